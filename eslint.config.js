@@ -1,0 +1,54 @@
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+
+const SOURCE = "{app,component,state,storage,device,rules,i18n,theme}/**/*.{ts,tsx}";
+const TESTS = "**/*.test.{ts,tsx}";
+
+/** Imports run one way: app → component → state → storage, device → rules. */
+const FORBIDDEN = {
+  app: ["@/storage/*"],
+  component: ["@/app/*", "@/storage/*"],
+  state: ["@/app/*", "@/component/*"],
+  storage: ["@/app/*", "@/component/*", "@/state/*", "@/device/*"],
+  device: ["@/app/*", "@/component/*", "@/state/*", "@/storage/*"],
+  i18n: ["@/app/*", "@/component/*", "@/state/*", "@/storage/*", "@/device/*"],
+  theme: ["@/app/*", "@/component/*", "@/state/*", "@/storage/*", "@/device/*"],
+  rules: ["@/*", "react", "react-*", "expo", "expo-*", "zustand"],
+};
+
+module.exports = defineConfig([
+  { ignores: ["dist", ".expo", "android", "ios", "test-results", "playwright-report"] },
+  expo,
+  { files: ["*.js", "scripts/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-require-imports": "off",
+    },
+  },
+  {
+    files: [SOURCE],
+    ignores: [TESTS],
+    rules: {
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  ...Object.entries(FORBIDDEN).map(([layer, group]) => ({
+    files: [`${layer}/**/*.{ts,tsx}`],
+    ignores: [TESTS],
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            // A refusal names its message, so rules/ may know the type of the message keys.
+            { group, allowTypeImports: layer === "rules", message: "Imports run one way." },
+            { group: ["../*"], message: "Import from another folder through @/." },
+          ],
+        },
+      ],
+    },
+  })),
+]);

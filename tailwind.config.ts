@@ -1,0 +1,17 @@
+import type { Config } from "tailwindcss";
+import { colors, fonts, textSizes } from "./theme/tokens";
+
+export default {
+  content: ["./app/**/*.tsx", "./component/**/*.tsx"],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    extend: {
+      colors,
+      fontFamily: { condensed: fonts.condensed },
+      fontSize: Object.fromEntries(
+        Object.entries(textSizes).map(([name, size]) => [name, `${size}px`]),
+      ),
+    },
+  },
+} satisfies Config;
