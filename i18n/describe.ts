@@ -1,0 +1,44 @@
+import type { TFunction } from "i18next";
+import { findRow } from "@/rules/change";
+import { isEvent } from "@/rules/entries";
+import { findAdjective } from "@/rules/library";
+import type { ActionType, Entry } from "@/rules/model";
+import { findMember, shirtLabel, sideOfTeam, type Squads } from "@/rules/squads";
+import { surname } from "@/rules/text";
+import { nameOf } from "./names";
+
+/** What an entry is, such as `Shot · goal`. */
+export function entryTitle(t: TFunction, entry: Entry, actions: readonly ActionType[]): string {
+  if (isEvent(entry)) {
+    const action = findRow(actions, entry.actionTypeId);
+    if (!action) return "?";
+    const adjective = findAdjective(action, entry.adjective);
+    const name = nameOf.action(t, action);
+    return adjective ? `${name} · ${nameOf.adjective(t, adjective)}` : name;
+  }
+  if ("card" in entry) {
+    return entry.automatic ? t("tagging.secondYellow") : t(`common.card.${entry.card}`);
+  }
+  return "text" in entry ? t("tagging.note") : t("tagging.substitution");
+}
+
+/** A player such as `FRA 10 Mbappé`, or else a team's name; empty if it is neither. */
+export function creditName(squads: Squads, teamId: string | null, playerId: string | null): string {
+  const member = findMember(squads, playerId);
+  if (member) return `${shirtLabel(squads, member)} ${surname(member.name)}`;
+  const side = sideOfTeam(squads, teamId);
+  return side ? squads[side].team.name : "";
+}
+
+/** Whom an entry is about, or a note's text. */
+export function entryDetail(t: TFunction, entry: Entry, squads: Squads): string {
+  if ("text" in entry) return entry.text;
+  if ("inPlayerId" in entry) {
+    const leaving = findMember(squads, entry.outPlayerId);
+    return t("tagging.replaces", {
+      entering: creditName(squads, null, entry.inPlayerId),
+      leaving: leaving ? `${leaving.number} ${surname(leaving.name)}` : "?",
+    });
+  }
+  return creditName(squads, isEvent(entry) ? entry.teamId : null, entry.playerId);
+}

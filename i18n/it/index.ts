@@ -1,0 +1,35 @@
+import { common } from "./common";
+import { grids } from "./grids";
+import { home } from "./home";
+import { library } from "./library";
+import { log } from "./log";
+import { patterns } from "./patterns";
+import { playerCard } from "./playerCard";
+import { presets } from "./presets";
+import { refusal } from "./refusal";
+import { safety } from "./safety";
+import { settings } from "./settings";
+import { setup } from "./setup";
+import { statistics } from "./statistics";
+import { tagging } from "./tagging";
+import { teams } from "./teams";
+import { video } from "./video";
+
+export const it = {
+  common,
+  refusal,
+  presets,
+  home,
+  tagging,
+  log,
+  library,
+  grids,
+  teams,
+  setup,
+  settings,
+  statistics,
+  playerCard,
+  patterns,
+  video,
+  safety,
+};

@@ -1,0 +1,15 @@
+import type { TFunction } from "i18next";
+import type { ActionType, Adjective, Category, Grid } from "@/rules/model";
+
+function preset(t: TFunction, kind: string, id: string): string {
+  return t(`presets.${kind}.${id}`, { defaultValue: id });
+}
+
+/** What the user called it or, while a preset is unedited, its name in the current language. */
+export const nameOf = {
+  category: (t: TFunction, { id, name }: Category): string => name ?? preset(t, "category", id),
+  action: (t: TFunction, { id, name }: ActionType): string => name ?? preset(t, "action", id),
+  adjective: (t: TFunction, { key, name }: Adjective): string =>
+    name ?? preset(t, "adjective", key),
+  grid: (t: TFunction, { id, name }: Grid): string => name ?? preset(t, "grid", id),
+};

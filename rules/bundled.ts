@@ -1,0 +1,49 @@
+import { z } from "zod";
+import type { Change } from "./change";
+import { schemas, type Mint, type Tables, type Team } from "./model";
+
+export const bundledPlayerSchema = schemas.players.pick({
+  number: true,
+  name: true,
+  position: true,
+});
+export const bundledTeamSchema = schemas.teams
+  .pick({ name: true, code: true, color: true })
+  .extend({ formation: z.string().optional(), players: z.array(bundledPlayerSchema) });
+export type BundledTeam = z.infer<typeof bundledTeamSchema>;
+
+/** Names a bundled player by his shirt in the asset, whatever the user changes in the copy. */
+export function bundledPlayerId(team: Pick<BundledTeam, "name">, number: number): string {
+  return `${team.name}:${number}`;
+}
+
+export function findCopy(tables: Tables, bundled: Pick<BundledTeam, "name">): Team | undefined {
+  return tables.teams.find((team) => team.bundledId === bundled.name);
+}
+
+/** Copies a bundled team into the user's records. An earlier copy stays as the user left it. */
+export function importTeam(tables: Tables, bundled: BundledTeam, mint: Mint): Change {
+  if (findCopy(tables, bundled)) return {};
+  const { name, code, color, formation = "" } = bundled;
+  const team: Team = {
+    id: mint.newId(),
+    name,
+    code,
+    color,
+    source: "bundled",
+    bundledId: name,
+    createdAt: mint.now,
+    formation,
+    savedLineup: [],
+  };
+  const players = bundled.players.map(({ number, name: playerName, position }) => ({
+    id: mint.newId(),
+    teamId: team.id,
+    number,
+    name: playerName,
+    position,
+    notes: "",
+    bundledId: bundledPlayerId(bundled, number),
+  }));
+  return { teams: { put: [team] }, players: { put: players } };
+}

@@ -1,0 +1,35 @@
+import type { Entry, MatchEvent, Tables } from "./model";
+
+export const ENTRY_COLLECTIONS = ["events", "substitutions", "bookings", "notes"] as const;
+export type EntryCollection = (typeof ENTRY_COLLECTIONS)[number];
+
+export function isEvent(entry: Entry): entry is MatchEvent {
+  return "actionTypeId" in entry;
+}
+
+export function collectionOf(entry: Entry): EntryCollection {
+  if (isEvent(entry)) return "events";
+  if ("card" in entry) return "bookings";
+  return "text" in entry ? "notes" : "substitutions";
+}
+
+export function isUnfinished(entry: Entry): boolean {
+  return isEvent(entry) && entry.teamId === null;
+}
+
+/** The entries made last, newest first. */
+export function latestEntries(tables: Tables, count: number): Entry[] {
+  return ENTRY_COLLECTIONS.flatMap((collection): Entry[] => tables[collection].slice(-count))
+    .sort((a, b) => b.id - a.id)
+    .slice(0, count);
+}
+
+export function lastEntryId(tables: Tables): number {
+  return latestEntries(tables, 1)[0]?.id ?? 0;
+}
+
+/** The players that an entry is about. */
+export function playersIn(entry: Entry): string[] {
+  if ("inPlayerId" in entry) return [entry.outPlayerId, entry.inPlayerId];
+  return "playerId" in entry && entry.playerId !== null ? [entry.playerId] : [];
+}
