@@ -1,0 +1,109 @@
+import { z } from "zod";
+import { schemas, type MatchEvent } from "@/rules/model";
+
+const { id, period, clockMs, x, y, createdAt } = schemas.events.shape;
+const ref = z.int().min(0);
+const optionalRef = ref.nullable();
+
+/** Each event is a tuple, and each id or key in it is a position in `names`. */
+const storedEvents = z.object({
+  names: z.array(z.string().min(1)),
+  rows: z.array(
+    z.tuple([
+      id,
+      ref,
+      period,
+      clockMs,
+      ref,
+      optionalRef,
+      optionalRef,
+      optionalRef,
+      x,
+      y,
+      createdAt,
+    ]),
+  ),
+});
+
+const BLOCK = 128;
+
+export type EventCodec = {
+  encode(events: readonly MatchEvent[]): string;
+  decode(members: unknown): MatchEvent[];
+};
+
+/** Keeps the text of each block of rows, so that a tap serialises only the block that it changed. */
+export function createEventCodec(): EventCodec {
+  let names = new Map<string, number>();
+  let blocks: string[] = [];
+  let previous: readonly MatchEvent[] = [];
+
+  function refTo(name: string | null): number | null {
+    if (name === null) return null;
+    if (!names.has(name)) names.set(name, names.size);
+    return names.get(name) ?? null;
+  }
+
+  function tupleOf(event: MatchEvent): (number | null)[] {
+    return [
+      event.id,
+      refTo(event.matchId),
+      event.period,
+      event.clockMs,
+      refTo(event.actionTypeId),
+      refTo(event.adjective),
+      refTo(event.teamId),
+      refTo(event.playerId),
+      event.x,
+      event.y,
+      event.createdAt,
+    ];
+  }
+
+  const blockText = (tuples: unknown[]): string => JSON.stringify(tuples).slice(1, -1);
+
+  return {
+    encode(events) {
+      let same = 0;
+      while (same < events.length && events[same] === previous[same]) same += 1;
+      if (same === 0) names = new Map();
+      blocks.length = Math.floor(same / BLOCK);
+      for (let start = blocks.length * BLOCK; start < events.length; start += BLOCK) {
+        blocks.push(blockText(events.slice(start, start + BLOCK).map(tupleOf)));
+      }
+      previous = events;
+      return `"names":${JSON.stringify([...names.keys()])},"rows":[${blocks.join(",")}]`;
+    },
+
+    decode(members) {
+      const stored = storedEvents.parse(members);
+      const name = (at: number): string => {
+        const found = stored.names[at];
+        if (found === undefined) throw new RangeError(`No name at ${at}`);
+        return found;
+      };
+      const optionalName = (at: number | null): string | null => (at === null ? null : name(at));
+      const events = stored.rows.map((row) => ({
+        id: row[0],
+        matchId: name(row[1]),
+        period: row[2],
+        clockMs: row[3],
+        actionTypeId: name(row[4]),
+        adjective: optionalName(row[5]),
+        teamId: optionalName(row[6]),
+        playerId: optionalName(row[7]),
+        x: row[8],
+        y: row[9],
+        createdAt: row[10],
+      }));
+      // The first tap after a restart should cost no more than any other.
+      names = new Map(stored.names.map((text, at) => [text, at]));
+      blocks = [];
+      for (let start = 0; start < events.length; start += BLOCK) {
+        blocks.push(blockText(stored.rows.slice(start, start + BLOCK)));
+      }
+      previous = events;
+      return events;
+    },
+  };
+}
