@@ -1,0 +1,3 @@
+import { SettingsScreen } from "./settings";
+
+export const settingsScreens = { Settings: SettingsScreen };

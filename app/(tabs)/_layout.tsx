@@ -1,0 +1,99 @@
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import { useNavigationState } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text } from "react-native";
+import { Layer } from "@/component/touch/Layer";
+import { Icon } from "@/component/ui/Icon";
+import { useSheet } from "@/state/sheet";
+import { colors, textSizes } from "@/theme/tokens";
+import { HomeScreen } from "./home";
+import { LogScreen } from "./log";
+import { ScoutingScreen } from "./scouting";
+import { StatisticsScreen } from "./statistics";
+
+type TabName = "home" | "scouting" | "log" | "statistics";
+
+function TabLabel({
+  name,
+  color,
+  beside,
+}: {
+  name: TabName;
+  color: string;
+  beside: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[styles.label, { color }, beside && styles.beside]}
+    >
+      {t(`common.tab.${name}`)}
+    </Text>
+  );
+}
+
+function tab(
+  name: TabName,
+  icon: "home" | "football" | "list" | "stats-chart",
+): BottomTabNavigationOptions {
+  return {
+    tabBarButtonTestID: `tab-${name}`,
+    tabBarLabel: ({ color, position }) => (
+      <TabLabel name={name} color={color} beside={position === "beside-icon"} />
+    ),
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} color={color} />
+    ),
+  };
+}
+
+/** The tab bar lies over the foot of the screen, and gives way while the tagging sheet asks something. */
+function YieldingBar({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Layer shown={useSheet(({ step }) => step.kind === "rest")} style={styles.bar}>
+      {children}
+    </Layer>
+  );
+}
+
+/** Only the chosen tab is mounted, so that no hidden screen works while the analyst tags. */
+function WhileChosen({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+  return useNavigationState(({ routes, index }) => routes[index]?.key === routeKey)
+    ? children
+    : null;
+}
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props: BottomTabBarProps) => (
+    <YieldingBar>
+      <BottomTabBar {...props} />
+    </YieldingBar>
+  ),
+  screenLayout: ({ route, children }) => <WhileChosen routeKey={route.key}>{children}</WhileChosen>,
+  screenOptions: {
+    headerShown: false,
+    tabBarIconStyle: { height: 24 },
+    tabBarActiveTintColor: colors.tab,
+    tabBarInactiveTintColor: colors.muted,
+  },
+  screens: {
+    Home: { screen: HomeScreen, options: tab("home", "home") },
+    Scouting: { screen: ScoutingScreen, options: tab("scouting", "football") },
+    Log: { screen: LogScreen, options: tab("log", "list") },
+    Statistics: { screen: StatisticsScreen, options: tab("statistics", "stats-chart") },
+  },
+});
+
+const styles = StyleSheet.create({
+  bar: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  label: { flexShrink: 0, fontSize: textSizes.fine, lineHeight: 14 },
+  beside: { marginLeft: 6 },
+});

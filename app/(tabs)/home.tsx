@@ -1,0 +1,63 @@
+import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MatchCard } from "@/component/home/MatchCard";
+import { NewMatchButtons } from "@/component/home/NewMatchButtons";
+import { PitchScene } from "@/component/home/PitchScene";
+import { TileStrip } from "@/component/home/TileStrip";
+import { selectMatch } from "@/rules/match";
+import { selectSquads } from "@/rules/squads";
+import { useTables } from "@/state/tables";
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottom = useBottomTabBarHeight();
+  const match = useTables(selectMatch);
+  const squads = useTables(selectSquads);
+  return (
+    <View
+      className="flex-1 bg-night"
+      style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+    >
+      <ScrollView contentContainerClassName="w-full max-w-4xl grow gap-3 self-center py-4">
+        <View className="items-end px-4">
+          <Text
+            role="heading"
+            allowFontScaling={false}
+            className="text-right text-wordmark font-bold tracking-tighter text-coral"
+          >
+            {t("home.wordmark")}
+          </Text>
+          <Text maxFontSizeMultiplier={1.2} className="text-right text-section text-sky">
+            {t("home.tagline")}
+          </Text>
+        </View>
+        <View className="min-h-28 grow">
+          <View className="absolute inset-0">
+            <PitchScene />
+          </View>
+        </View>
+        <View className="gap-3 px-4">
+          {match && squads ? (
+            <>
+              <MatchCard match={match} squads={squads} />
+              <NewMatchButtons onNight />
+            </>
+          ) : (
+            <View className="gap-2 rounded-lg border border-edge bg-white p-4">
+              <Text role="heading" className="text-card font-bold text-ink">
+                {t("common.noMatch")}
+              </Text>
+              <Text className="text-caption text-muted">{t("home.emptyHint")}</Text>
+              <NewMatchButtons onNight={false} />
+            </View>
+          )}
+        </View>
+        <TileStrip />
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BandScreen } from "@/component/frame/BandScreen";
+import { NoMatch } from "@/component/frame/NoMatch";
+import { Desk } from "@/component/tagging/Desk";
+import { LiveClockBar } from "@/component/tagging/LiveClockBar";
+import { selectMatch } from "@/rules/match";
+import { selectSquads } from "@/rules/squads";
+import { useTables } from "@/state/tables";
+
+export function ScoutingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const footer = useBottomTabBarHeight();
+  const match = useTables(selectMatch);
+  const squads = useTables(selectSquads);
+  if (!match || !squads) {
+    return (
+      <BandScreen title={t("common.tab.scouting")}>
+        <NoMatch />
+      </BandScreen>
+    );
+  }
+  return (
+    <Desk
+      squads={squads}
+      footer={footer}
+      clockBar={<LiveClockBar match={match} squads={squads} />}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { memo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, Text, View } from "react-native";
+import { entryDetail, entryTitle } from "@/i18n/describe";
+import { findRow } from "@/rules/change";
+import { isEvent, isUnfinished } from "@/rules/entries";
+import type { Entry, Tables } from "@/rules/model";
+import type { Squads } from "@/rules/squads";
+import { formatClock } from "@/rules/time";
+import { useTables } from "@/state/tables";
+import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
+
+function stripeOf({ actionTypes, categories }: Tables, entry: Entry): string {
+  if ("card" in entry) return entry.card === "yellow" ? colors.amber : colors.danger;
+  const action = isEvent(entry) ? findRow(actionTypes, entry.actionTypeId) : undefined;
+  return findRow(categories, action?.categoryId ?? null)?.color ?? colors.muted;
+}
+
+type FaceProps = { entry: Entry; squads: Squads; caption?: string };
+
+const EntryFace = memo(function EntryFace({ entry, squads, caption }: FaceProps): ReactElement {
+  const { t } = useTranslation();
+  const actions = useTables((tables) => tables.actionTypes);
+  const stripe = useTables((tables) => stripeOf(tables, entry));
+  const unfinished = isUnfinished(entry);
+  return (
+    <>
+      <View style={[styles.stripe, { backgroundColor: stripe }]} />
+      <View style={styles.when}>
+        <Text maxFontSizeMultiplier={1.3} style={styles.time}>
+          {formatClock(entry.clockMs)}
+        </Text>
+        {caption ? <Text style={styles.detail}>{caption}</Text> : null}
+      </View>
+      <View style={styles.what}>
+        <Text numberOfLines={1} style={styles.title}>
+          {entryTitle(t, entry, actions)}
+        </Text>
+        <Text numberOfLines={1} style={[styles.detail, unfinished && styles.unfinished]}>
+          {unfinished ? t("tagging.addPlayer") : entryDetail(t, entry, squads)}
+        </Text>
+      </View>
+    </>
+  );
+});
+
+/** `caption` goes under the time, and `children` is the button on the right. */
+type Props = FaceProps & { onPress: () => void; testID: string; children?: ReactNode };
+
+/** One entry of any kind, as the last five and the log show it. */
+export function EntryRow({ onPress, testID, children, ...face }: Props): ReactElement {
+  return (
+    <View style={styles.card}>
+      <Pressable
+        role="button"
+        onPress={onPress}
+        testID={testID}
+        className="flex-1 flex-row gap-2 active:opacity-60"
+      >
+        <EntryFace {...face} />
+      </Pressable>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: TOUCH + 2,
+    flexDirection: "row",
+    overflow: "hidden",
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.white,
+  },
+  stripe: { width: 8 },
+  when: { minWidth: 42, justifyContent: "center" },
+  what: { flex: 1, justifyContent: "center" },
+  time: { fontFamily: fonts.condensed, fontSize: textSizes.card, color: colors.ink },
+  title: { fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
+  detail: { fontSize: textSizes.caption, color: colors.muted },
+  unfinished: { color: colors.danger, fontWeight: "700" },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import {
+  useController,
+  type Control,
+  type FieldValues,
+  type FieldPathByValue,
+} from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { TextField, type TextFieldProps } from "./TextField";
+
+type Props<Typed extends FieldValues, Clean> = TextFieldProps & {
+  control: Control<Typed, unknown, Clean>;
+  name: FieldPathByValue<Typed, string>;
+};
+
+/** A text field of a react-hook-form form. Its error message is a message key, or finished text. */
+export function FormText<Typed extends FieldValues, Clean>({
+  control,
+  name,
+  ...input
+}: Props<Typed, Clean>): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const message = fieldState.error?.message;
+  return (
+    <TextField
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={message && t(message, { defaultValue: "{{message}}", replace: { message } })}
+      {...input}
+    />
+  );
+}

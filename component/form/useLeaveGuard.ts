@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { confirm } from "@/state/confirm";
+
+/**
+ * Asks before a form with unsaved changes is left. After saving, call the returned function to leave
+ * without the question: by going back, or by the navigation that it is given.
+ */
+export function useLeaveGuard(unsaved: boolean): (navigate?: () => void) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const leaving = useRef(false);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    const agreed =
+      leaving.current ||
+      (await confirm({
+        title: t("common.leaveTitle"),
+        message: t("common.leaveMessage"),
+        confirmLabel: t("common.discard"),
+        cancelLabel: t("common.keepEditing"),
+      }));
+    if (agreed) navigation.dispatch(data.action);
+  });
+
+  return (navigate = () => navigation.goBack()) => {
+    if (leaving.current) return;
+    leaving.current = true;
+    navigate();
+  };
+}

@@ -1,0 +1,48 @@
+import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/component/ui/Icon";
+import { colors } from "@/theme/tokens";
+
+/** A tab screen: the black band, then a white body that ends above the tab bar. */
+export function BandScreen({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top, left, right } = useSafeAreaInsets();
+  const sides = { paddingLeft: left, paddingRight: right };
+  return (
+    <View className="flex-1 bg-white" style={{ paddingBottom: useBottomTabBarHeight() }}>
+      <View className="bg-band" style={{ paddingTop: top, ...sides }}>
+        <View className="min-h-16 flex-row items-center px-4">
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={1.2}
+            className="flex-1 text-banner font-bold text-sky"
+          >
+            {title}
+          </Text>
+          <Pressable
+            role="button"
+            aria-label={t("common.goHome")}
+            onPress={() => navigation.navigate("Tabs", { screen: "Home" })}
+            className="h-11 w-11 items-center justify-center active:opacity-60"
+          >
+            <Icon name="football" size={36} color={colors.coral} />
+          </Pressable>
+        </View>
+      </View>
+      <View className="flex-1" style={sides}>
+        <View className="w-full max-w-3xl flex-1 self-center">{children}</View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, Pressable, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@/component/ui/IconButton";
+import { dismissToast, takeToastAction, useToast } from "@/state/toast";
+import { colors } from "@/theme/tokens";
+
+const SHOWN_MS = 8000;
+const ABOVE_TAB_BAR = 64;
+
+export function ToastBar(): ReactElement | null {
+  const { t } = useTranslation();
+  const toast = useToast((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(dismissToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View
+      testID="toast"
+      role="alert"
+      className={`w-full max-w-xl flex-row items-center self-center rounded-lg pl-3 ${toast.isError ? "bg-danger" : "bg-blue"}`}
+    >
+      <Text maxFontSizeMultiplier={1.3} className="flex-1 py-1 text-caption text-white">
+        {toast.text}
+      </Text>
+      {toast.action && (
+        <Pressable
+          role="button"
+          onPress={takeToastAction}
+          testID="toast-action"
+          className="min-h-11 justify-center pl-3 pr-1 active:opacity-60"
+        >
+          <Text maxFontSizeMultiplier={1.3} className="text-body font-bold text-white underline">
+            {toast.action.label}
+          </Text>
+        </Pressable>
+      )}
+      <IconButton
+        icon="close"
+        color={colors.white}
+        label={t("common.dismiss")}
+        onPress={dismissToast}
+        testID="toast-dismiss"
+      />
+    </View>
+  );
+}
+
+/** Toasts float at the foot of every screen but the tagging ones, which dock them. */
+export function FloatingToast(): ReactElement | null {
+  const { bottom } = useSafeAreaInsets();
+  if (useToast((state) => state.docked)) return null;
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-4"
+      style={{ bottom: bottom + ABOVE_TAB_BAR }}
+    >
+      <ToastBar />
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { useTicking } from "@/component/tagging/useTicking";
+import { Button } from "@/component/ui/Button";
+import { Pill } from "@/component/ui/Pill";
+import { formatDay } from "@/i18n/dates";
+import type { Match } from "@/rules/model";
+import { selectScore } from "@/rules/score";
+import type { Squads } from "@/rules/squads";
+import { formatClock } from "@/rules/time";
+import { useShownTime } from "@/state/clock";
+import { tagSampleAgain } from "@/state/match";
+import { useTables } from "@/state/tables";
+
+function Fixture({ match }: { match: Match }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { period, clockMs } = useShownTime();
+  useTicking(match.runningSince);
+  const underWay = match.status === "live" || match.status === "paused";
+  const parts = [
+    match.competition,
+    formatDay(match.date, i18n.language),
+    underWay && `${t(`common.periodShort.p${period}`)} ${formatClock(clockMs)}`,
+  ];
+  return <Text className="text-caption text-muted">{parts.filter(Boolean).join(" · ")}</Text>;
+}
+
+export function MatchCard({ match, squads }: { match: Match; squads: Squads }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const score = useTables(selectScore);
+  const scout = (): void => navigation.navigate("Tabs", { screen: "Scouting" });
+  const review = (): void => navigation.navigate("Tabs", { screen: "Statistics" });
+  const retag = async (): Promise<void> => {
+    if (await tagSampleAgain()) scout();
+  };
+  return (
+    <View testID="match-card" className="gap-2 rounded-lg border border-edge bg-white p-4">
+      <View className="flex-row items-start gap-2">
+        <Text role="heading" className="flex-1 text-card font-bold text-ink">
+          {`${squads.home.team.name} ${score.home}–${score.away} ${squads.away.team.name}`}
+        </Text>
+        <View
+          className={`rounded-full px-3 py-1 ${match.status === "live" ? "bg-green" : "bg-muted"}`}
+        >
+          <Text maxFontSizeMultiplier={1.3} className="text-caption font-medium text-white">
+            {t(`home.status.${match.status}`)}
+          </Text>
+        </View>
+      </View>
+      <Fixture match={match} />
+      {match.isSample ? (
+        <Button label={t("home.retag")} onPress={retag} testID="retag-sample" />
+      ) : match.status === "finished" ? (
+        <Button label={t("home.review")} onPress={review} testID="open-match" />
+      ) : (
+        <Button
+          label={t(match.status === "setup" ? "home.start" : "home.continue")}
+          onPress={scout}
+          testID="open-match"
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Pill
+          icon="shirt-outline"
+          label={t("home.lineup")}
+          onPress={() => navigation.navigate("Lineup")}
+          className="grow"
+          testID="open-lineup"
+        />
+        <Pill
+          icon="calendar-outline"
+          label={t("home.details")}
+          onPress={() => navigation.navigate("MatchSetup", { editing: true })}
+          className="grow"
+          testID="edit-match"
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+import { useSheet, type Step } from "@/state/sheet";
+import { CardMenu } from "./CardMenu";
+import { ClockMenu } from "./ClockMenu";
+import { GridMenu } from "./GridMenu";
+import { NoteForm } from "./NoteForm";
+import { PeriodMenu } from "./PeriodMenu";
+import { SwapQuestion } from "./SwapQuestion";
+
+const MENUS: Partial<Record<Step["kind"], ReactElement>> = {
+  card: <CardMenu />,
+  note: <NoteForm />,
+  period: <PeriodMenu />,
+  clock: <ClockMenu />,
+  grids: <GridMenu />,
+  swap: <SwapQuestion />,
+};
+
+/** The steps that are not part of every event, mounted when they are needed. */
+export function MenuStep(): ReactElement | null {
+  const menu = useSheet(({ step }) => MENUS[step.kind]);
+  if (!menu) return null;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-3 px-4 py-1"
+    >
+      {menu}
+    </ScrollView>
+  );
+}

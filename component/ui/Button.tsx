@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { colors, TOUCH } from "@/theme/tokens";
+
+const TONES = {
+  primary: { fill: colors.primary, edge: colors.primary, text: colors.white },
+  outline: { fill: colors.white, edge: colors.primary, text: colors.primary },
+  danger: { fill: colors.danger, edge: colors.danger, text: colors.white },
+  quiet: { fill: colors.muted, edge: colors.muted, text: colors.white },
+};
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  tone?: keyof typeof TONES;
+  /** Smaller type, for headers and rows of buttons. */
+  compact?: boolean;
+  /** Shares a row equally with its neighbours. */
+  grow?: boolean;
+  disabled?: boolean;
+  testID?: string;
+};
+
+/** Built on Paper's ripple rather than its Button, whose label cannot wrap under large text. */
+export function Button({ label, tone = "primary", compact, grow, ...rest }: Props): ReactElement {
+  const { fill, edge, text } = TONES[tone];
+  return (
+    <TouchableRipple
+      role="button"
+      borderless
+      style={[
+        styles.button,
+        { backgroundColor: fill, borderColor: edge },
+        !compact && styles.large,
+        grow && styles.grow,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    >
+      <Text
+        className={`text-center font-semibold ${compact ? "text-body" : "text-card"}`}
+        style={{ color: text }}
+      >
+        {label}
+      </Text>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH,
+    justifyContent: "center",
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: 8,
+    borderWidth: 2,
+  },
+  large: { minHeight: 50 },
+  grow: { flex: 1 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, Text, View } from "react-native";
+
+type Props = {
+  title: string;
+  detail?: string;
+  /** Before the text, such as a `Badge`. */
+  leading?: ReactNode;
+  /** Pills or icon buttons on the right. */
+  children?: ReactNode;
+  onPress: () => void;
+  testID?: string;
+};
+
+export function ListCard({ title, detail, leading, children, ...press }: Props): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1 rounded-lg border border-edge bg-white pr-2">
+      <Pressable
+        role="button"
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-60"
+        {...press}
+      >
+        {leading}
+        <View className="flex-1">
+          <Text className="text-card font-semibold text-ink">{title}</Text>
+          {detail ? <Text className="text-caption text-muted">{detail}</Text> : null}
+        </View>
+      </Pressable>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { Pressable, Text } from "react-native";
+import { textOn } from "@/theme/contrast";
+import { colors } from "@/theme/tokens";
+import { Icon, type IconName } from "./Icon";
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  /** Given for a filter or a choice, which is filled while chosen. Left out for an action. */
+  selected?: boolean;
+  /** A token that is dark enough to read on white. */
+  color?: string;
+  icon?: IconName;
+  /** Spoken in place of the label, where that alone is unclear. */
+  spoken?: string;
+  disabled?: boolean;
+  className?: string;
+  testID?: string;
+};
+
+export function Pill(props: Props): ReactElement {
+  const { label, selected, color = colors.blue, icon, spoken, className = "", ...rest } = props;
+  const ink = selected ? textOn(color) : color;
+  const dimmed = rest.disabled ? "opacity-40" : "";
+  return (
+    <Pressable
+      role={selected === undefined ? "button" : "checkbox"}
+      aria-checked={selected}
+      aria-label={spoken ?? label}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-full border-2 px-3 active:opacity-60 ${dimmed} ${className}`}
+      style={{ borderColor: color, backgroundColor: selected ? color : colors.white }}
+      {...rest}
+    >
+      {icon && <Icon name={icon} size={18} color={ink} />}
+      <Text className="shrink text-center text-caption font-medium" style={{ color: ink }}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

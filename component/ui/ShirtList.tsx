@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { Pressable, Text, View } from "react-native";
+import type { Member, Squads } from "@/rules/squads";
+import { surname } from "@/rules/text";
+import { Badge } from "./Badge";
+
+type Props = {
+  squads: Squads;
+  members: readonly Member[];
+  onPick: (member: Member) => void;
+  chosenId?: string | null;
+};
+
+/** Players to choose from, for anywhere that scrolls. */
+export function ShirtList({ squads, members, onPick, chosenId }: Props): ReactElement {
+  return (
+    <View className="flex-row flex-wrap">
+      {members.map((member) => {
+        const { code, color } = squads[member.side].team;
+        const chosen = member.id === chosenId;
+        return (
+          <View key={member.id} className="w-1/2 p-1">
+            <Pressable
+              role="radio"
+              aria-checked={chosen}
+              aria-label={`${code} ${member.number} ${member.name}`}
+              onPress={() => onPick(member)}
+              testID={`player-${member.side}-${member.number}`}
+              className={`min-h-12 flex-row items-center gap-2 rounded-lg border px-1.5 active:opacity-60 ${chosen ? "border-blue bg-blue" : "border-line bg-white"}`}
+            >
+              <Badge text={member.number} color={color} />
+              <Text
+                numberOfLines={2}
+                className={`flex-1 text-body font-medium ${chosen ? "text-white" : "text-ink"}`}
+              >
+                {surname(member.name)}
+              </Text>
+            </Pressable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

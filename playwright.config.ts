@@ -1,0 +1,25 @@
+import { defineConfig } from "@playwright/test";
+import { chromiumPath, PHONE, PORT, URL } from "./tests/support/browser";
+
+export default defineConfig({
+  testDir: "tests",
+  tsconfig: "tests/tsconfig.json",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    ...PHONE,
+    baseURL: URL,
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: chromiumPath() },
+    screenshot: "only-on-failure",
+  },
+  projects: [
+    { name: "screens", testMatch: "*.spec.ts" },
+    { name: "replay", testMatch: "replay.ts", timeout: 60 * 60_000 },
+  ],
+  webServer: { command: "tsx tests/support/serve.ts", url: URL, env: { PORT: String(PORT) } },
+});

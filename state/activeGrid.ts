@@ -1,0 +1,6 @@
+import { changeSettings } from "@/rules/settings";
+import { perform } from "./tables";
+
+export function chooseGrid(activeGridId: string): void {
+  perform((tables) => changeSettings(tables, { activeGridId }));
+}

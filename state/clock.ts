@@ -1,0 +1,127 @@
+import { AppState } from "react-native";
+import { create } from "zustand";
+import { haptics } from "@/device/haptics";
+import { i18n } from "@/i18n";
+import type { Change, Rule } from "@/rules/change";
+import * as rules from "@/rules/clock";
+import { changeMatch, requireMatch, selectMatch } from "@/rules/match";
+import type { Period } from "@/rules/model";
+import { required } from "@/rules/refusal";
+import { SECOND, type MatchTime } from "@/rules/time";
+import { perform, useTables } from "./tables";
+import { showToast } from "./toast";
+
+/** Where tags take their time from: the match clock, or a video being scouted. */
+export type TimeSource = {
+  /** The time to show. */
+  show(): MatchTime;
+  /** The time for an entry made now; `null` if the source must first ask the user something. */
+  stamp(): MatchTime | null;
+};
+
+/** The time on screen, in whole seconds. */
+export const useShownTime = create<MatchTime>(() => ({ period: 1, clockMs: 0 }));
+
+let lastSeen = { wall: 0, uptime: 0 };
+
+/** The phone's time. If it was set back, the running clock is anchored anew and carries on. */
+function wallTime(): number {
+  const before = lastSeen;
+  const { wall, uptime } = (lastSeen = { wall: Date.now(), uptime: performance.now() });
+  if (wall < before.wall) anchor(Math.round(before.wall + uptime - before.uptime), wall);
+  return wall;
+}
+
+/** Stores the running clock's reading at `readAt` as its reading at `now`. */
+function anchor(readAt: number, now: number): void {
+  const match = selectMatch(useTables.getState());
+  if (!match || match.runningSince === null) return;
+  perform((tables) => rules.setClock(tables, rules.readingAt(requireMatch(tables), readAt), now));
+}
+
+function liveTime(): MatchTime {
+  const now = wallTime();
+  const match = selectMatch(useTables.getState());
+  return { period: match?.currentPeriod ?? 1, clockMs: match ? rules.readingAt(match, now) : 0 };
+}
+
+const LIVE: TimeSource = { show: liveTime, stamp: liveTime };
+let source = LIVE;
+
+/** Takes the time from `next` until the returned function is called. */
+export function followTime(next: TimeSource): () => void {
+  source = next;
+  tick();
+  return () => {
+    if (source === next) source = LIVE;
+    tick();
+  };
+}
+
+export function stampTime(): MatchTime | null {
+  return source.stamp();
+}
+
+/** Brings the time on screen up to date, and returns the milliseconds until its next second. */
+export function tick(): number {
+  const { period, clockMs } = source.show();
+  useShownTime.setState({ period, clockMs: clockMs - (clockMs % SECOND) });
+  return SECOND - (clockMs % SECOND);
+}
+
+/** Call once the stored data is open: the phone's time may have been set back since the last run. */
+export function resumeClock(): void {
+  lastSeen = { wall: rules.lastWitnessed(useTables.getState()), uptime: performance.now() };
+  tick();
+}
+
+useTables.subscribe((tables, before) => {
+  if (tables.matches !== before.matches) tick();
+});
+
+// Leaving the app stores how far the clock has got, so that no later change of time sets it back.
+AppState.addEventListener("change", (state) => {
+  const now = wallTime();
+  if (state === "background") anchor(now, now);
+  tick();
+});
+
+export function toggleClock(): void {
+  const now = wallTime();
+  if (perform((tables) => rules.toggleClock(tables, now))) haptics.tagged();
+}
+
+/** Makes a change to the clock, and offers to bring back the clock as it would have run on. */
+function withUndo(rule: Rule, text: string): void {
+  const before = requireMatch(useTables.getState());
+  const undo: Rule = (tables) => {
+    required(tables.matches.find(({ id }) => id === before.id));
+    return changeMatch(tables, rules.clockOf(before));
+  };
+  if (!perform(rule)) return;
+  showToast({ text, action: { label: i18n.t("common.undo"), run: () => perform(undo) } });
+}
+
+export function switchPeriod(period: Period): void {
+  if (period === selectMatch(useTables.getState())?.currentPeriod) return;
+  withUndo(
+    (tables) => rules.switchPeriod(tables, period),
+    i18n.t("tagging.periodSwitched", { period: i18n.t(`common.period.p${period}`) }),
+  );
+}
+
+export function finishMatch(): void {
+  const now = wallTime();
+  withUndo((tables) => rules.finishMatch(tables, now), i18n.t("tagging.matchFinished"));
+}
+
+export function reopenMatch(): void {
+  perform((tables) => changeMatch(tables, { status: "paused" }));
+}
+
+/** Sets the clock to `target(its reading)`, moving this period's entries with it if asked to. */
+export function setClock(target: (reading: number) => number, shift: boolean): Change | null {
+  const now = wallTime();
+  const set = shift ? rules.setClockAndShift : rules.setClock;
+  return perform((tables) => set(tables, target(rules.readingAt(requireMatch(tables), now)), now));
+}

@@ -1,0 +1,66 @@
+import { i18n } from "@/i18n";
+import { creditName, entryTitle } from "@/i18n/describe";
+import type { Change, Rule } from "@/rules/change";
+import { lastEntryId } from "@/rules/entries";
+import type { Entry, Tables } from "@/rules/model";
+import { putEntries, removedBy, removeEntry } from "@/rules/recording";
+import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/settings";
+import { findMember, selectSquads, shirtLabel } from "@/rules/squads";
+import { formatClock } from "@/rules/time";
+import { perform, useTables } from "./tables";
+import { showToast } from "./toast";
+
+let issued = 0;
+
+/** Never an id that an undone entry had, since that entry can still be restored. */
+export function nextEntryId(): number {
+  issued = Math.max(issued, lastEntryId(useTables.getState())) + 1;
+  return issued;
+}
+
+/** The rule that adds an entry or replaces the one with its id. */
+export function putting(...entries: Entry[]): Rule {
+  return (tables) => putEntries(tables, entries, nextEntryId);
+}
+
+export function setDefault(credit: Credit | null): void {
+  perform((tables) => changeSettings(tables, defaultFields(credit)));
+}
+
+/** If saving `entry` cleared the default player, says so and offers his replacement. */
+export function announceClearedDefault(before: Tables, entry: Entry): void {
+  const squads = selectSquads(before);
+  const { defaultPlayerId } = selectSettings(before);
+  const cleared = defaultPlayerId !== selectSettings(useTables.getState()).defaultPlayerId;
+  if (!squads || !cleared) return;
+  const heir = "inPlayerId" in entry ? findMember(squads, entry.inPlayerId) : undefined;
+  showToast({
+    text: i18n.t("tagging.defaultLeft", { who: creditName(squads, null, defaultPlayerId) }),
+    action: heir && {
+      label: i18n.t("tagging.useAsDefault", { who: shirtLabel(squads, heir) }),
+      run: () => setDefault({ teamId: heir.teamId, playerId: heir.id }),
+    },
+  });
+}
+
+export function saveEntry(entry: Entry): Change | null {
+  const before = useTables.getState();
+  const change = perform(putting(entry));
+  announceClearedDefault(before, entry);
+  return change;
+}
+
+/** Removes an entry, with a toast that restores it. */
+export function deleteEntry(entry: Entry): Change | null {
+  const before = useTables.getState();
+  issued = Math.max(issued, lastEntryId(before));
+  const change = perform((tables) => removeEntry(tables, entry, nextEntryId));
+  const removed = change ? removedBy(before, change) : [];
+  if (removed.length === 0) return null;
+  const title = `${entryTitle(i18n.t, entry, before.actionTypes)} · ${formatClock(entry.clockMs)}`;
+  showToast({
+    text: i18n.t("tagging.removed", { entry: title }),
+    action: { label: i18n.t("common.restore"), run: () => perform(putting(...removed)) },
+  });
+  return change;
+}
