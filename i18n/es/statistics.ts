@@ -1,1 +1,30 @@
-export const statistics = {};
+import type { statistics as english } from "@/i18n/en/statistics";
+
+export const statistics = {
+  emptyTitle: "Aún no hay eventos",
+  emptyHint: "Los recuentos, la cronología y el mapa de tiros se completan mientras etiquetas.",
+  goScouting: "Ir a Scouting",
+  allEvents: "Todos los eventos",
+  noAdjective: "sin adjetivo",
+  noPlayer: "Sin jugador",
+  noTeam: "Sin equipo",
+  noPlayerEvents: "Este jugador aún no tiene eventos.",
+  section: {
+    actions: "Acciones",
+    timeline: "Cronología",
+    shots: "Mapa de tiros",
+    players: "Jugadores",
+  },
+  timelineHint: "Eventos cada 5 minutos: {{home}} arriba, {{away}} abajo.",
+  minutes: "Minutos del {{from}} al {{to}}",
+  minutesFrom: "Desde el minuto {{from}}",
+  bothTeams: "Ambos equipos",
+  shots_one: "{{count, number}} tiro",
+  shots_other: "{{count, number}} tiros",
+  goals_one: "{{count, number}} gol",
+  goals_other: "{{count, number}} goles",
+  unlocated_one: "{{count, number}} tiro no tiene posición y no se dibuja.",
+  unlocated_other: "{{count, number}} tiros no tienen posición y no se dibujan.",
+  directions: "{{home}} ataca hacia la derecha y {{away}} hacia la izquierda, en todas las partes.",
+  openCard: "Abre la ficha del jugador",
+} satisfies typeof english;

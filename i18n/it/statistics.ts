@@ -1,1 +1,30 @@
-export const statistics = {};
+import type { statistics as english } from "@/i18n/en/statistics";
+
+export const statistics = {
+  emptyTitle: "Ancora nessun evento",
+  emptyHint: "Conteggi, andamento e mappa dei tiri si riempiono mentre registri.",
+  goScouting: "Vai a Scouting",
+  allEvents: "Tutti gli eventi",
+  noAdjective: "senza aggettivo",
+  noPlayer: "Nessun giocatore",
+  noTeam: "Nessuna squadra",
+  noPlayerEvents: "Ancora nessun evento per questo giocatore.",
+  section: {
+    actions: "Azioni",
+    timeline: "Andamento",
+    shots: "Mappa dei tiri",
+    players: "Giocatori",
+  },
+  timelineHint: "Eventi ogni 5 minuti: {{home}} sopra, {{away}} sotto.",
+  minutes: "Minuti da {{from}} a {{to}}",
+  minutesFrom: "Dal minuto {{from}}",
+  bothTeams: "Entrambe",
+  shots_one: "{{count, number}} tiro",
+  shots_other: "{{count, number}} tiri",
+  goals_one: "{{count, number}} gol",
+  goals_other: "{{count, number}} gol",
+  unlocated_one: "{{count, number}} tiro non ha una posizione e non è disegnato.",
+  unlocated_other: "{{count, number}} tiri non hanno una posizione e non sono disegnati.",
+  directions: "{{home}} attacca verso destra e {{away}} verso sinistra, in ogni tempo.",
+  openCard: "Apre la scheda del giocatore",
+} satisfies typeof english;

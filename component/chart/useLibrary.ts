@@ -1,0 +1,7 @@
+import { useShallow } from "zustand/react/shallow";
+import type { Library } from "@/rules/tally";
+import { useTables } from "@/state/tables";
+
+export function useLibrary(): Library {
+  return useTables(useShallow(({ categories, actionTypes }) => ({ categories, actionTypes })));
+}
