@@ -28,6 +28,7 @@ export const tagging = {
   whoLeaves: "Who leaves?",
   whoEnters: "Who enters?",
   leaving: "for {{who}}",
+  noStarters: "Nobody is on the pitch yet. Mark the starters in Lineup first.",
   noReserves: "This team has no reserves. Mark them in Lineup first.",
   whoIsBooked: "Who is booked?",
   secondYellow: "Red card · second yellow",
