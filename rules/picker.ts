@@ -1,4 +1,4 @@
-import type { Lineup, Slot } from "./lineup";
+import { isOnPitch, type Lineup, type Slot } from "./lineup";
 import type { Position, Side } from "./model";
 import { stationOf } from "./roles";
 import { otherSide, type Member, type Squads } from "./squads";
@@ -66,4 +66,14 @@ export function pickerRows(squads: Squads, lineup: Lineup, side: Side): PickerRo
     ...byLine(own).map((places) => ({ places, large: true })),
     ...withMore(backToFront, ROWS - TEAM_ROWS).map((places) => ({ places, large: false })),
   ];
+}
+
+/** The same places, left empty wherever they hold someone who cannot be substituted. */
+export function onPitchOnly(rows: readonly PickerRow[], lineup: Lineup): PickerRow[] {
+  return rows.map(({ places, large }) => ({
+    large,
+    places: places.map((place) =>
+      place && place !== "more" && isOnPitch(lineup, place.id) ? place : null,
+    ),
+  }));
 }

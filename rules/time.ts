@@ -44,7 +44,10 @@ export function formatMinute({ period, clockMs }: MatchTime, periodLengthMin: nu
  * or seconds and is refused; `bareSeconds` is for fields that are labelled in seconds.
  */
 export function parseClock(typed: string, { bareSeconds = false } = {}): number {
-  const text = typed.normalize("NFKC").replace(/\s+/g, "");
+  const text = typed
+    .normalize("NFKC")
+    .trim()
+    .replace(/\s*([:.,])\s*/g, "$1");
   if (!/^\d+([:.,]\d+){0,2}$/.test(text)) throw new Refusal("refusal.timeFormat");
   const parts = text.split(/[:.,]/);
   const [first = "", ...later] = parts;

@@ -8,23 +8,29 @@ import type { GridCell, Tables } from "@/rules/model";
 import type { Squads } from "@/rules/squads";
 
 /** `variant` and `binding` are empty when the cell has none. A `dead` binding credits nobody. */
-export type CellText = { action: string; variant: string; binding: string; dead: boolean };
+export type CellText = {
+  action: string;
+  variant: string;
+  binding: string;
+  dead: boolean;
+  /** The bound team's colour, if that team is known. */
+  teamColor: string | undefined;
+};
 
 export type CellContext = Pick<Tables, "teams" | "players"> & {
   squads: Squads | null;
   lineup: Lineup;
 };
 
-function bindingText(
+function bindingOf(
   t: TFunction,
-  cell: GridCell,
+  { boundSide, boundPlayerId, boundTeamId }: GridCell,
   { teams, players, squads }: CellContext,
-): string {
-  if (cell.boundSide)
-    return squads?.[cell.boundSide].team.code ?? t(`common.side.${cell.boundSide}`);
-  const player = findRow(players, cell.boundPlayerId);
-  const code = findRow(teams, player?.teamId ?? cell.boundTeamId)?.code ?? "?";
-  return player ? `${code} ${player.number}` : code;
+): Pick<CellText, "binding" | "teamColor"> {
+  const player = findRow(players, boundPlayerId);
+  const team = boundSide ? squads?.[boundSide].team : findRow(teams, player?.teamId ?? boundTeamId);
+  const code = team?.code ?? (boundSide ? t(`common.side.${boundSide}`) : "?");
+  return { binding: player ? `${code} ${player.number}` : code, teamColor: team?.color };
 }
 
 export function cellText(t: TFunction, button: GridButton, context: CellContext): CellText {
@@ -34,7 +40,7 @@ export function cellText(t: TFunction, button: GridButton, context: CellContext)
   return {
     action: nameOf.action(t, action),
     variant: variant ? nameOf.adjective(t, variant) : "",
-    binding: bound ? bindingText(t, cell, context) : "",
+    ...(bound ? bindingOf(t, cell, context) : { binding: "", teamColor: undefined }),
     dead: bound && squads !== null && creditOf(cell, squads, lineup) === null,
   };
 }

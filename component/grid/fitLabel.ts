@@ -11,8 +11,8 @@ const WIDTHS = new Map(
 );
 /** Anything else may come from a wider fallback font. */
 const UNKNOWN = 0.8;
-const SMALLEST = 9;
 
+export const SMALLEST_LABEL = 9;
 export const LINE_HEIGHT = 1.1;
 
 function ems(text: string): number {
@@ -34,8 +34,8 @@ function linesFor(text: string, room: number): number {
 
 /** The largest font size up to `largest` at which `text` fits the box with every word whole. */
 export function fitLabel(text: string, width: number, height: number, largest: number): number {
-  for (let size = largest; size > SMALLEST; size -= 0.5) {
+  for (let size = largest; size > SMALLEST_LABEL; size -= 0.5) {
     if (linesFor(text, width / size) * size * LINE_HEIGHT <= height) return size;
   }
-  return SMALLEST;
+  return SMALLEST_LABEL;
 }

@@ -8,7 +8,7 @@ import { TouchPill } from "@/component/touch/TouchPill";
 import { ShirtList } from "@/component/ui/ShirtList";
 import { lineupAt, statusIn, type Lineup } from "@/rules/lineup";
 import { SIDES, type Side, type Tables } from "@/rules/model";
-import { pickerRows } from "@/rules/picker";
+import { onPitchOnly, pickerRows } from "@/rules/picker";
 import { findMember, otherSide, sideOfTeam, type Member, type Squads } from "@/rules/squads";
 import { chooseDefault, pick } from "@/state/quickEntries";
 import { showTeamTab, useSheet, type Step } from "@/state/sheet";
@@ -93,7 +93,14 @@ function Listed({
 const Picker = memo(function Picker(props: PickerProps): ReactElement {
   const { squads, lineup, side, purpose, more, width, height } = props;
   const { t } = useTranslation();
-  const rows = useMemo(() => pickerRows(squads, lineup, side), [squads, lineup, side]);
+  const leaves = purpose === "leaves";
+  const rows = useMemo(() => {
+    const all = pickerRows(squads, lineup, side);
+    return leaves ? onPitchOnly(all, lineup) : all;
+  }, [squads, lineup, side, leaves]);
+  if (leaves && lineup.slots.length === 0) {
+    return <Listed squads={squads} members={[]} empty={t("tagging.noStarters")} />;
+  }
 
   if (purpose === "enters") {
     const reserves = squads[side].members.filter(
