@@ -1,0 +1,9 @@
+import { findRow } from "@/rules/change";
+import type { Tables } from "@/rules/model";
+
+/** Who each stored event is credited to, as `FRA 9`, `FRA` or nothing. */
+export function credits({ events, teams, players }: Tables) {
+  return events.map(({ teamId, playerId }) =>
+    [findRow(teams, teamId)?.code, findRow(players, playerId)?.number].filter(Boolean).join(" "),
+  );
+}
