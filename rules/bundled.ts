@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Change } from "./change";
 import { schemas, type Mint, type Tables, type Team } from "./model";
 
-export const bundledPlayerSchema = schemas.players.pick({
+const bundledPlayerSchema = schemas.players.pick({
   number: true,
   name: true,
   position: true,
@@ -11,6 +11,12 @@ export const bundledTeamSchema = schemas.teams
   .pick({ name: true, code: true, color: true })
   .extend({ formation: z.string().optional(), players: z.array(bundledPlayerSchema) });
 export type BundledTeam = z.infer<typeof bundledTeamSchema>;
+
+export const leagueSchema = z.object({
+  season: z.string(),
+  divisions: z.array(z.object({ name: z.string(), teams: z.array(bundledTeamSchema) })).min(1),
+});
+export type League = z.infer<typeof leagueSchema>;
 
 /** Names a bundled player by his shirt in the asset, whatever the user changes in the copy. */
 export function bundledPlayerId(team: Pick<BundledTeam, "name">, number: number): string {

@@ -4,7 +4,7 @@ import type { Rule } from "@/rules/change";
 import { restartMatch, selectMatch } from "@/rules/match";
 import { required } from "@/rules/refusal";
 import { loadSample } from "@/rules/sample";
-import { readSample } from "@/storage/bundledSample";
+import { readSample } from "@/storage/bundled";
 import { confirm } from "./confirm";
 import { closeSheet } from "./sheet";
 import { perform, useTables } from "./tables";

@@ -1,3 +1,4 @@
+import { DefaultPickerScreen } from "./defaultPicker";
 import { SettingsScreen } from "./settings";
 
-export const settingsScreens = { Settings: SettingsScreen };
+export const settingsScreens = { DefaultPicker: DefaultPickerScreen, Settings: SettingsScreen };

@@ -1,6 +1,63 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native";
+import { CheckRow } from "@/component/form/CheckRow";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { DefaultCard } from "@/component/settings/DefaultCard";
+import { LanguageChoice } from "@/component/settings/LanguageChoice";
+import { Button } from "@/component/ui/Button";
+import { Icon } from "@/component/ui/Icon";
+import { ListCard } from "@/component/ui/ListCard";
+import { Section } from "@/component/ui/Section";
+import { resetApp } from "@/state/settings";
+import { showToast } from "@/state/toast";
+import { colors } from "@/theme/tokens";
+
+const CREDITS = ["squads", "sample", "font"] as const;
 
 export function SettingsScreen(): ReactElement {
-  return <PushedScreen title="Settings">{null}</PushedScreen>;
+  const { t } = useTranslation();
+  const [withTeams, setWithTeams] = useState(false);
+  return (
+    <PushedScreen title={t("settings.title")}>
+      <Section title={t("settings.default")}>
+        <DefaultCard />
+      </Section>
+      <Section title={t("settings.language")}>
+        <LanguageChoice />
+      </Section>
+      <Section title={t("settings.data")}>
+        <ListCard
+          title={t("settings.export")}
+          detail={t("settings.exportLocked")}
+          leading={<Icon name="lock-closed" size={28} color={colors.muted} />}
+          onPress={() => showToast({ text: t("settings.exportExplained") })}
+          testID="export"
+        />
+      </Section>
+      <Section title={t("settings.reset")}>
+        <Text className="text-body text-muted">{t("settings.resetHint")}</Text>
+        <CheckRow
+          label={t("settings.resetWithTeams")}
+          value={withTeams}
+          onChange={setWithTeams}
+          testID="reset-teams"
+        />
+        <Button
+          compact
+          tone="danger"
+          label={t("settings.reset")}
+          onPress={() => resetApp(withTeams)}
+          testID="reset-app"
+        />
+      </Section>
+      <Section title={t("settings.credits")}>
+        {CREDITS.map((credit) => (
+          <Text key={credit} className="text-caption text-muted">
+            {t(`settings.credit.${credit}`)}
+          </Text>
+        ))}
+      </Section>
+    </PushedScreen>
+  );
 }

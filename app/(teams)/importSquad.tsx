@@ -1,6 +1,58 @@
-import type { ReactElement } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { ChoiceField } from "@/component/form/ChoiceField";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { ClubRow } from "@/component/teams/ClubRow";
+import { EmptyState } from "@/component/ui/EmptyState";
+import type { League } from "@/rules/bundled";
+import { readLeague } from "@/state/teams";
+
+function Clubs({ league: { season, divisions } }: { league: League }): ReactElement {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState(0);
+  return (
+    <>
+      <View className="px-4 pb-3">
+        <ChoiceField
+          label={t("teams.division", { season })}
+          choices={divisions.map(({ name }, at) => ({
+            value: at,
+            label: name,
+            testID: `division-${name}`,
+          }))}
+          value={chosen}
+          onChange={setChosen}
+        />
+      </View>
+      <FlashList
+        key={chosen}
+        data={divisions[chosen]?.teams}
+        keyExtractor={(club) => club.name}
+        renderItem={({ item }) => <ClubRow club={item} />}
+        ListFooterComponent={
+          <Text className="p-4 text-caption text-muted">{t("settings.credit.squads")}</Text>
+        }
+      />
+    </>
+  );
+}
 
 export function ImportSquadScreen(): ReactElement {
-  return <PushedScreen title="ImportSquad">{null}</PushedScreen>;
+  const { t } = useTranslation();
+  const league = readLeague();
+  return (
+    <PushedScreen title={t("teams.import")} scrolls={false}>
+      {league ? (
+        <Clubs league={league} />
+      ) : (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t("teams.noSquads")}
+          hint={t("teams.squadsUnreadable")}
+        />
+      )}
+    </PushedScreen>
+  );
 }

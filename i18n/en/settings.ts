@@ -1,1 +1,39 @@
-export const settings = {};
+export const settings = {
+  title: "Settings",
+  default: "Default player or team",
+  defaultHint:
+    "The default is credited with every action you tag, unless its button is bound to someone else.",
+  noDefault: "No default",
+  changeDefault: "Tap to change",
+  needsMatch: "Create a match on Home, then choose one of its teams or players here.",
+  language: "Language",
+  deviceLanguage: "Device",
+  translated: "Spanish and Italian are model-translated.",
+  data: "Your data",
+  export: "Export",
+  exportLocked: "Locked: not in this version",
+  exportExplained:
+    "Export is not in this version. Lite keeps all your data on this device and sends nothing out.",
+  reset: "Reset app",
+  resetHint: "Deletes the match. Your actions, grids and patterns stay.",
+  resetWithTeams: "Also delete all teams and players",
+  resetTitle: "Reset the app for good?",
+  resetMatch_one:
+    "The match and its {{count}} event will be deleted, with its notes, substitutions, bookings and video.",
+  resetMatch_other:
+    "The match and its {{count, number}} events will be deleted, with its notes, substitutions, bookings and video.",
+  resetNoMatch: "There is no match to delete.",
+  resetTeams_one: "{{count}} team and its players will be deleted.",
+  resetTeams_other: "{{count}} teams and their players will be deleted.",
+  resetKeepsTeams: "No team will be deleted.",
+  resetConfirm: "Reset",
+  resetDone: "The app has been reset.",
+  credits: "Credits",
+  credit: {
+    squads:
+      "Squads: Wikipedia contributors, English Wikipedia club articles as of 9 November 2026, CC BY-SA 4.0. Reformatted; players without a shirt number left out.",
+    sample:
+      "Sample match: line-ups from openfootball (CC0); key moments after Pappalardo and Massucco (2019), Soccer match event dataset, recorded by Wyscout (CC BY 4.0). Seconds and coordinates are approximate and model-labelled.",
+    font: "Font: Barlow Condensed, © 2017 The Barlow Project Authors, SIL Open Font License 1.1.",
+  },
+};

@@ -1,1 +1,55 @@
-export const teams = {};
+import { LIMITS } from "@/rules/model";
+
+export const teams = {
+  title: "Teams",
+  add: "Add team",
+  import: "Import squad",
+  search: "Search by name",
+  empty: "No teams yet",
+  emptyHint: "Add your own team, or import a Premier League or Championship squad.",
+  noneFound: "No team found",
+  noneFoundHint: "Try fewer letters, or add or import the team.",
+  playerCount_one: "{{count}} player",
+  playerCount_other: "{{count}} players",
+  inMatch: "In the match",
+  deleteNamed: "Delete {{name}}",
+  deleted: "Deleted {{names}}",
+  division: "Division, {{season}}",
+  importNamed: "Import {{name}}",
+  imported: "In your teams",
+  noSquads: "No squads to import",
+  squadsUnreadable: "The league squads could not be read. You can still add your own teams.",
+  newTeam: "New team",
+  editTeam: "Edit team",
+  name: "Name",
+  code: "Code (3 letters)",
+  color: "Colour",
+  addPlayer: "Add player",
+  addShirts: "Add shirts 1 to {{last}}",
+  noPlayersHint:
+    "Add the players one by one. If you don’t know their names, add numbered shirts and rename them later.",
+  unnamedPlayer: "Player {{number}}",
+  newPlayer: "New player",
+  editPlayer: "Edit player",
+  shirt: "Shirt number",
+  position: "Position",
+  notes: "Notes",
+  hasNotes: "Has notes",
+  saveAndAdd: "Save and add another",
+  added: "Added {{number}} {{name}}",
+  done: "Done",
+  error: {
+    nameBlank: "Enter a name.",
+    teamNameLong: `A team’s name has at most ${LIMITS.teamName} characters.`,
+    playerNameLong: `A player’s name has at most ${LIMITS.playerName} characters.`,
+    code: "Enter exactly 3 letters, such as ARS.",
+    shirt: `Enter a whole number from 1 to ${LIMITS.shirtNumber}.`,
+    shirtTaken: "Shirt {{number}} is already taken by {{name}}.",
+    teamInMatch:
+      "{{name}} is in the current match and cannot be deleted until that match is replaced.",
+    playerInMatch_one:
+      "{{name}} has {{count}} entry in the match. Delete or reassign it in the event log first.",
+    playerInMatch_other:
+      "{{name}} has {{count, number}} entries in the match. Delete or reassign them in the event log first.",
+  },
+};

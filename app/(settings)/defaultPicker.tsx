@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { NoMatch } from "@/component/frame/NoMatch";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { Pill } from "@/component/ui/Pill";
+import { Section } from "@/component/ui/Section";
+import { ShirtList } from "@/component/ui/ShirtList";
+import { hasLeft, lineupAt } from "@/rules/lineup";
+import { SIDES } from "@/rules/model";
+import { selectSettings, type Credit } from "@/rules/settings";
+import { selectSquads, type Squads } from "@/rules/squads";
+import { setDefault } from "@/state/entries";
+import { useTables } from "@/state/tables";
+
+function Choices({ squads }: { squads: Squads }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lineup = useTables((tables) => lineupAt(tables));
+  const { defaultPlayerId, defaultTeamId } = useTables(selectSettings);
+  const choose = (credit: Credit | null): void => {
+    if (!navigation.isFocused()) return;
+    setDefault(credit);
+    navigation.goBack();
+  };
+  return (
+    <>
+      <Text className="text-body text-muted">{t("settings.defaultHint")}</Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Pill
+          label={t("settings.noDefault")}
+          selected={(defaultPlayerId ?? defaultTeamId) === null}
+          onPress={() => choose(null)}
+          testID="default-none"
+        />
+        {SIDES.map((side) => (
+          <Pill
+            key={side}
+            label={squads[side].team.name}
+            selected={squads[side].team.id === defaultTeamId}
+            onPress={() => choose({ teamId: squads[side].team.id, playerId: null })}
+            testID={`default-${side}`}
+          />
+        ))}
+      </View>
+      {SIDES.map((side) => squads[side])
+        .filter(({ members }) => members.length > 0)
+        .map(({ team, members }) => (
+          <Section key={team.id} title={team.name}>
+            <View role="radiogroup" aria-label={team.name} className="-mx-1">
+              <ShirtList
+                squads={squads}
+                members={members.filter(({ id }) => !hasLeft(lineup, id))}
+                chosenId={defaultPlayerId}
+                onPick={({ id, teamId }) => choose({ teamId, playerId: id })}
+              />
+            </View>
+          </Section>
+        ))}
+    </>
+  );
+}
+
+export function DefaultPickerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const squads = useTables(selectSquads);
+  return (
+    <PushedScreen title={t("settings.default")}>
+      {squads ? <Choices squads={squads} /> : <NoMatch />}
+    </PushedScreen>
+  );
+}

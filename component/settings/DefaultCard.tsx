@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native";
+import { Badge } from "@/component/ui/Badge";
+import { Icon } from "@/component/ui/Icon";
+import { ListCard } from "@/component/ui/ListCard";
+import { selectSettings } from "@/rules/settings";
+import { findMember, selectSquads, sideOfTeam } from "@/rules/squads";
+import { useTables } from "@/state/tables";
+import { colors } from "@/theme/tokens";
+
+/** The default player or team, and the way to change it. */
+export function DefaultCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const squads = useTables(selectSquads);
+  const { defaultPlayerId, defaultTeamId } = useTables(selectSettings);
+  if (!squads) return <Text className="text-body text-muted">{t("settings.needsMatch")}</Text>;
+
+  const member = findMember(squads, defaultPlayerId);
+  const side = member?.side ?? sideOfTeam(squads, defaultTeamId);
+  const team = side && squads[side].team;
+  return (
+    <ListCard
+      title={member?.name ?? team?.name ?? t("settings.noDefault")}
+      detail={t("settings.changeDefault")}
+      leading={
+        team ? (
+          <Badge text={member?.number ?? team.code} color={team.color} />
+        ) : (
+          <Icon name="person-outline" size={28} color={colors.primary} />
+        )
+      }
+      onPress={() => navigation.navigate("DefaultPicker")}
+      testID="default-setting"
+    />
+  );
+}

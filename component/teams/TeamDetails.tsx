@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { Controller, type Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { ColorField } from "@/component/form/ColorField";
+import { FormText } from "@/component/form/FormText";
+import type { TeamFields } from "@/rules/teams";
+
+export function TeamDetails({ control }: { control: Control<TeamFields> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormText
+        control={control}
+        name="name"
+        label={t("teams.name")}
+        autoCapitalize="words"
+        autoCorrect={false}
+        testID="team-name"
+      />
+      <FormText
+        control={control}
+        name="code"
+        label={t("teams.code")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        testID="team-code"
+      />
+      <Controller
+        control={control}
+        name="color"
+        render={({ field }) => (
+          <ColorField label={t("teams.color")} value={field.value} onChange={field.onChange} />
+        )}
+      />
+    </>
+  );
+}
