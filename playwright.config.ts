@@ -20,6 +20,7 @@ export default defineConfig({
   projects: [
     { name: "screens", testMatch: "*.spec.ts" },
     { name: "replay", testMatch: "replay.ts", timeout: 60 * 60_000 },
+    { name: "bench", testDir: "bench", testMatch: "*.bench.ts", timeout: 30 * 60_000 },
   ],
   webServer: { command: "tsx tests/support/serve.ts", url: URL, env: { PORT: String(PORT) } },
 });
