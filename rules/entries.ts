@@ -1,3 +1,4 @@
+import { findRow } from "./change";
 import type { Entry, MatchEvent, Tables } from "./model";
 
 export const ENTRY_COLLECTIONS = ["events", "substitutions", "bookings", "notes"] as const;
@@ -15,6 +16,10 @@ export function collectionOf(entry: Entry): EntryCollection {
 
 export function isUnfinished(entry: Entry): boolean {
   return isEvent(entry) && entry.teamId === null;
+}
+
+export function findEntry(tables: Tables, id: number): Entry | undefined {
+  return ENTRY_COLLECTIONS.flatMap((collection) => findRow<Entry>(tables[collection], id) ?? [])[0];
 }
 
 /** The entries made last, newest first. */

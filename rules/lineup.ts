@@ -15,6 +15,8 @@ export type Lineup = {
   slots: readonly Slot[];
   /** Players who were substituted off and have not returned. */
   replaced: ReadonlySet<string>;
+  /** Players who have had a yellow card. */
+  cautioned: ReadonlySet<string>;
   sentOff: ReadonlySet<string>;
 };
 
@@ -76,7 +78,9 @@ function afterBooking(
     const player = nameOf(findMember(squads, playerId));
     return new Refusal("refusal.alreadySentOff", { minute, player });
   }
-  if (card === "yellow") return lineup;
+  if (card === "yellow" && !lineup.cautioned.has(playerId)) {
+    return { ...lineup, cautioned: new Set(lineup.cautioned).add(playerId) };
+  }
   const sentOff = new Set(lineup.sentOff).add(playerId);
   return { ...lineup, slots: fill(lineup, playerId, null), sentOff };
 }
@@ -92,10 +96,13 @@ const selectHistory: (tables: Tables) => History = createSelector(
     const slots = [...(squads?.home.members ?? []), ...(squads?.away.members ?? [])]
       .filter((member) => member.status === "starter")
       .map((member) => ({ ...stationOf(member), side: member.side, member }));
-    let lineup: Lineup = { slots, replaced: new Set(), sentOff: new Set() };
+    let lineup: Lineup = { slots, replaced: new Set(), cautioned: new Set(), sentOff: new Set() };
     const history: History = { kickoff: lineup, changes: [], fault: null };
     if (!squads) return history;
-    for (const entry of [...substitutions, ...bookings].sort(compareMoments)) {
+    // The second yellow itself sends a player off: its red may have been entered much later, and
+    // would then sort behind other entries of the same instant.
+    const shown = bookings.filter((booking) => !booking.automatic);
+    for (const entry of [...substitutions, ...shown].sort(compareMoments)) {
       const minute = formatMinute(entry, periodLengthMin);
       const next: Lineup | Refusal =
         "card" in entry

@@ -5,6 +5,7 @@ import { selectMatch } from "./match";
 import { LIMITS, type Booking, type Entry, type Tables } from "./model";
 import { Refusal, required } from "./refusal";
 import { changeSettings, defaultFields, selectSettings } from "./settings";
+import { findMember, selectSquads, sideOfTeam } from "./squads";
 import { compareMoments } from "./time";
 
 /** Hands out the next entry id. */
@@ -22,7 +23,12 @@ export function cleanNote(typed: string): string {
 
 function checkReferences(tables: Tables, entry: Entry): void {
   if (entry.matchId !== selectMatch(tables)?.id) throw new Refusal("refusal.gone");
-  for (const playerId of playersIn(entry)) required(findRow(tables.players, playerId));
+  const squads = required(selectSquads(tables));
+  const members = playersIn(entry).map((playerId) => required(findMember(squads, playerId)));
+  if ("teamId" in entry) {
+    if (entry.teamId !== null) required(sideOfTeam(squads, entry.teamId));
+    if (members[0] && members[0].teamId !== entry.teamId) throw new Refusal("refusal.gone");
+  }
   if (!isEvent(entry)) return;
   const action = required(findRow(tables.actionTypes, entry.actionTypeId));
   if (entry.adjective) required(action.adjectives.find(({ key }) => key === entry.adjective));
