@@ -5,6 +5,8 @@ export default {
   content: ["./app/**/*.tsx", "./component/**/*.tsx"],
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // Otherwise every element of the web build carries some fifty CSS variables, which slows each tap.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors,

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useDeferredValue, useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Pressable, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,7 +11,8 @@ const ABOVE_TAB_BAR = 64;
 
 export function ToastBar(): ReactElement | null {
   const { t } = useTranslation();
-  const toast = useToast((state) => state.toast);
+  // The change itself is drawn first, and its toast a frame later.
+  const toast = useDeferredValue(useToast((state) => state.toast));
 
   useEffect(() => {
     if (!toast) return;

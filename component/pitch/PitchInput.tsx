@@ -16,7 +16,7 @@ type Props = Size & {
   onPoint: (seen: Point) => void;
 };
 
-const MARGIN = 14;
+const MARGIN = 18;
 const MARKER = 16;
 
 /** A pitch to tap. Its whole box takes taps, so one just outside the lines still counts. */

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { Layer } from "@/component/touch/Layer";
 import { TouchPill } from "@/component/touch/TouchPill";
 import { IconButton } from "@/component/ui/IconButton";
@@ -107,14 +107,12 @@ export function SheetHeader({ squads }: { squads: Squads }): ReactElement {
 
   return (
     <Layer shown={controls !== "none"} style={styles.header}>
-      <Layer shown={controls !== "menu"} style={styles.slot}>
-        <Discard />
-      </Layer>
+      {controls === "menu" ? <View style={styles.indent} /> : <Discard />}
       <Heading squads={squads} />
       <Close />
-      <Layer shown={controls === "event" || controls === "none"} style={styles.slot}>
+      {(controls === "event" || controls === "none") && (
         <TouchPill label={t("tagging.skip")} onTouch={skipQuestion} testID="sheet-skip" />
-      </Layer>
+      )}
     </Layer>
   );
 }
@@ -127,7 +125,7 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: 8,
   },
-  slot: { justifyContent: "center" },
+  indent: { width: 6 },
   title: { flex: 1, fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
   detail: { fontSize: textSizes.caption, fontWeight: "400", color: colors.muted },
 });
