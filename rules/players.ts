@@ -94,10 +94,10 @@ export function fillShirts(
 /** Takes him out of the lineups and the default too. Grid cells bound to him become dead bindings. */
 export function removePlayer(tables: Tables, id: string): Change {
   const { name, teamId } = required(findRow(tables.players, id));
-  const count = ENTRY_COLLECTIONS.flatMap((collection) =>
-    tables[collection].filter((entry) => playersIn(entry).includes(id)),
-  ).length;
-  if (count > 0) throw new Refusal("teams.error.playerInMatch", { name, count });
+  const hasEntries = ENTRY_COLLECTIONS.some((collection) =>
+    tables[collection].some((entry) => playersIn(entry).includes(id)),
+  );
+  if (hasEntries) throw new Refusal("teams.error.playerInMatch", { name });
   const team = required(findRow(tables.teams, teamId));
   const savedLineup = team.savedLineup.filter(({ playerId }) => playerId !== id);
   return mergeChanges(

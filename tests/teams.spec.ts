@@ -147,12 +147,12 @@ test("deleted teams all come back from the toast", async ({ analyst }) => {
   const tables = withClubs(["Arsenal", "Chelsea"]);
   await analyst.open(tables);
   await analyst.tap("open-teams");
-  await analyst.swipeLeft(analyst.find("team-Chelsea"));
-  await expect(analyst.find("team-Chelsea")).toBeHidden();
-  await analyst.tap("delete-team-Arsenal");
+  await analyst.tap("delete-team-Chelsea");
+  await analyst.swipeLeft(analyst.find("team-Arsenal"));
   await expect(analyst.find("toast")).toContainText("Deleted Arsenal, Chelsea");
   await expect.poll(async () => (await analyst.stored()).players).toEqual([]);
-  await analyst.tap("toast-action");
+  // Chromium spends the first touch after a swipe on stopping its fling.
+  await analyst.find("toast-action").click();
   await expect.poll(() => analyst.stored()).toEqual(tables);
 });
 
@@ -167,7 +167,7 @@ test("a team in the match cannot be deleted", async ({ analyst }) => {
 test("only a player with no entries can be deleted", async ({ analyst }) => {
   await analyst.open(sampleMatch());
   await analyst.tap("open-teams", "team-France", "delete-shirt-6");
-  await expect(analyst.find("toast")).toContainText(/Paul Pogba has \d+ entr/);
+  await expect(analyst.find("toast")).toContainText("Paul Pogba has entries in the match.");
   await analyst.tap("toast-dismiss", "delete-shirt-3");
   await expect(analyst.find("shirt-3")).toBeHidden();
   await analyst.tap("toast-action");

@@ -47,9 +47,7 @@ export const teams = {
     shirtTaken: "Shirt {{number}} is already taken by {{name}}.",
     teamInMatch:
       "{{name}} is in the current match and cannot be deleted until that match is replaced.",
-    playerInMatch_one:
-      "{{name}} has {{count}} entry in the match. Delete or reassign it in the event log first.",
-    playerInMatch_other:
-      "{{name}} has {{count, number}} entries in the match. Delete or reassign them in the event log first.",
+    playerInMatch:
+      "{{name}} has entries in the match. Delete or reassign them in the event log first.",
   },
 };

@@ -49,9 +49,7 @@ export const teams = {
     shirtTaken: "El dorsal {{number}} ya es de {{name}}.",
     teamInMatch:
       "{{name}} juega el partido actual y no se puede eliminar hasta que lo sustituyas por otro.",
-    playerInMatch_one:
-      "{{name}} tiene {{count}} entrada en el partido. Elimínala o reasígnala antes en el registro.",
-    playerInMatch_other:
-      "{{name}} tiene {{count, number}} entradas en el partido. Elimínalas o reasígnalas antes en el registro.",
+    playerInMatch:
+      "{{name}} tiene entradas en el partido. Elimínalas o reasígnalas antes en el registro.",
   },
 } satisfies typeof english;

@@ -49,9 +49,7 @@ export const teams = {
     shirtTaken: "La maglia {{number}} è già di {{name}}.",
     teamInMatch:
       "{{name}} gioca la partita attuale e non si può eliminare finché non la sostituisci.",
-    playerInMatch_one:
-      "{{name}} ha {{count}} voce nella partita. Prima eliminala o riassegnala nel registro.",
-    playerInMatch_other:
-      "{{name}} ha {{count, number}} voci nella partita. Prima eliminale o riassegnale nel registro.",
+    playerInMatch:
+      "{{name}} ha delle voci nella partita. Prima eliminale o riassegnale nel registro.",
   },
 } satisfies typeof english;
