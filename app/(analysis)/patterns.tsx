@@ -1,6 +1,116 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { lightFormat } from "date-fns/lightFormat";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { PatternCard } from "@/component/board/PatternCard";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { Button } from "@/component/ui/Button";
+import { EmptyState } from "@/component/ui/EmptyState";
+import { IconButton } from "@/component/ui/IconButton";
+import { SwipeToDelete } from "@/component/ui/SwipeToDelete";
+import { formatDay } from "@/i18n/dates";
+import type { Pattern, Row } from "@/rules/model";
+import { hasDraft, selectNewDraft, selectPatterns } from "@/rules/patterns";
+import { tidy } from "@/rules/text";
+import { deletePattern, discardChanges, newPatternId } from "@/state/patterns";
+import { useTables } from "@/state/tables";
+import { colors } from "@/theme/tokens";
+
+function SavedPattern({ pattern }: { pattern: Pattern }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const { id: patternId, title, updatedAt } = pattern;
+  const unsaved = useTables((tables) => hasDraft(tables, patternId));
+  const day = formatDay(lightFormat(updatedAt, "yyyy-MM-dd"), i18n.language);
+  return (
+    <SwipeToDelete id={patternId} onDelete={() => deletePattern(pattern)}>
+      <PatternCard
+        title={title}
+        detail={unsaved ? t("patterns.unsavedChanges") : day}
+        drawing={pattern}
+        onPress={() => navigation.navigate("PatternBoard", { patternId })}
+        testID="pattern-row"
+      >
+        <IconButton
+          icon="create-outline"
+          color={colors.blue}
+          label={t("patterns.renameNamed", { title })}
+          onPress={() => navigation.navigate("PatternTitle", { patternId })}
+          testID="rename-pattern"
+        />
+        <IconButton
+          icon="trash-outline"
+          color={colors.danger}
+          label={t("patterns.deleteNamed", { title })}
+          onPress={() => deletePattern(pattern)}
+          testID="delete-pattern"
+        />
+      </PatternCard>
+    </SwipeToDelete>
+  );
+}
+
+function UnsavedPattern({ draft }: { draft: Row<"patternDrafts"> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <PatternCard
+      title={tidy(draft.title) || t("patterns.untitled")}
+      detail={t("patterns.notSaved")}
+      drawing={draft}
+      onPress={() => navigation.navigate("PatternBoard", { patternId: draft.id })}
+      testID="pattern-draft"
+    >
+      <IconButton
+        icon="trash-outline"
+        color={colors.danger}
+        label={t("patterns.discardChanges")}
+        onPress={() => discardChanges(draft.id)}
+        testID="discard-draft"
+      />
+    </PatternCard>
+  );
+}
 
 export function PatternsScreen(): ReactElement {
-  return <PushedScreen title="Patterns">{null}</PushedScreen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const patterns = useTables(selectPatterns);
+  const draft = useTables(selectNewDraft);
+  const draw = (): void => navigation.navigate("PatternBoard", { patternId: newPatternId() });
+  const label = draft ? t("patterns.resume") : t("patterns.add");
+  return (
+    <PushedScreen
+      title={t("patterns.heading")}
+      scrolls={false}
+      action={<Button compact label={label} onPress={draw} testID="new-pattern" />}
+    >
+      {patterns.length === 0 && !draft ? (
+        <EmptyState
+          icon="easel-outline"
+          title={t("patterns.emptyTitle")}
+          hint={t("patterns.emptyHint")}
+        >
+          <Button label={t("patterns.drawFirst")} onPress={draw} />
+        </EmptyState>
+      ) : (
+        <FlashList<Pattern | Row<"patternDrafts">>
+          data={draft ? [draft, ...patterns] : patterns}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <View className="px-4 py-1.5">
+              {"updatedAt" in item ? (
+                <SavedPattern pattern={item} />
+              ) : (
+                <UnsavedPattern draft={item} />
+              )}
+            </View>
+          )}
+        />
+      )}
+    </PushedScreen>
+  );
 }

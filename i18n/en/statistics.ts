@@ -9,6 +9,7 @@ export const statistics = {
   noPlayerEvents: "No events are tagged for this player yet.",
   section: { actions: "Actions", timeline: "Timeline", shots: "Shot map", players: "Players" },
   timelineHint: "Events per 5 minutes: {{home}} above, {{away}} below.",
+  timelineNoTeam: "In brackets: no team.",
   minutes: "Minutes {{from}} to {{to}}",
   minutesFrom: "From minute {{from}}",
   bothTeams: "Both teams",

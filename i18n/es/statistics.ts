@@ -16,6 +16,7 @@ export const statistics = {
     players: "Jugadores",
   },
   timelineHint: "Eventos cada 5 minutos: {{home}} arriba, {{away}} abajo.",
+  timelineNoTeam: "Entre paréntesis: sin equipo.",
   minutes: "Minutos del {{from}} al {{to}}",
   minutesFrom: "Desde el minuto {{from}}",
   bothTeams: "Ambos equipos",

@@ -16,6 +16,7 @@ export const statistics = {
     players: "Giocatori",
   },
   timelineHint: "Eventi ogni 5 minuti: {{home}} sopra, {{away}} sotto.",
+  timelineNoTeam: "Tra parentesi: senza squadra.",
   minutes: "Minuti da {{from}} a {{to}}",
   minutesFrom: "Dal minuto {{from}}",
   bothTeams: "Entrambe",

@@ -1,0 +1,81 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { Board } from "@/component/board/Board";
+import { BoardTools } from "@/component/board/BoardTools";
+import { submitTitle, useTitleForm } from "@/component/board/useTitleForm";
+import { FormText } from "@/component/form/FormText";
+import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { Button } from "@/component/ui/Button";
+import { selectSketch } from "@/rules/patterns";
+import { resetBoard } from "@/state/board";
+import { discardChanges, saveBoard, typeTitle } from "@/state/patterns";
+import { useTables } from "@/state/tables";
+
+/** `patternId` may be one that has not been saved yet. */
+type Props = StaticScreenProps<{ patternId: string }>;
+
+export function PatternBoardScreen({ route }: Props): ReactElement {
+  const { patternId: id } = route.params;
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const storedTitle = (): string => selectSketch(useTables.getState(), id).title;
+  const form = useTitleForm(storedTitle());
+  // Leaving needs no question: the draft keeps everything.
+  const leave = useLeaveGuard(false);
+
+  useEffect(() => resetBoard, [id]);
+
+  async function discard(): Promise<void> {
+    if (!(await discardChanges(id))) return;
+    resetBoard();
+    form.reset({ title: storedTitle() });
+  }
+
+  const title = (
+    <FormText
+      control={form.control}
+      name="title"
+      label={t("patterns.title")}
+      placeholder={t("patterns.titleExample")}
+      returnKeyType="done"
+      onChange={({ nativeEvent }) => typeTitle(id, nativeEvent.text)}
+      testID="pattern-title"
+    />
+  );
+  const tools = <BoardTools id={id} onDiscard={discard} />;
+  return (
+    <PushedScreen
+      title={t("patterns.boardHeading")}
+      scrolls={false}
+      action={
+        <Button
+          compact
+          label={t("common.save")}
+          onPress={() => submitTitle(form, (typed) => saveBoard(id, typed), leave)}
+          testID="confirm"
+        />
+      }
+    >
+      {width > height ? (
+        <View className="flex-1 flex-row gap-4 px-4 pb-2">
+          <Board id={id} />
+          <View className="w-[328px]">
+            <ScrollView contentContainerClassName="gap-3" keyboardShouldPersistTaps="handled">
+              {title}
+              {tools}
+            </ScrollView>
+          </View>
+        </View>
+      ) : (
+        <View className="flex-1 gap-2 px-4 pb-2">
+          {title}
+          <Board id={id} />
+          {tools}
+        </View>
+      )}
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { submitTitle, useTitleForm } from "@/component/board/useTitleForm";
+import { FormText } from "@/component/form/FormText";
+import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { Button } from "@/component/ui/Button";
+import { findRow } from "@/rules/change";
+import { saveTitle } from "@/state/patterns";
+import { useTables } from "@/state/tables";
+
+type Props = StaticScreenProps<{ patternId: string }>;
+
+export function PatternTitleScreen({ route }: Props): ReactElement {
+  const { patternId } = route.params;
+  const { t } = useTranslation();
+  const form = useTitleForm(useTables(({ patterns }) => findRow(patterns, patternId)?.title ?? ""));
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const save = (): Promise<void> =>
+    submitTitle(form, (title) => saveTitle(patternId, title), leave);
+  return (
+    <PushedScreen title={t("patterns.rename")}>
+      <FormText
+        control={form.control}
+        name="title"
+        label={t("patterns.title")}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={save}
+        testID="pattern-title"
+      />
+      <Button label={t("common.save")} onPress={save} testID="confirm" />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { colord, extend } from "colord";
+import lab from "colord/plugins/lab";
+import type { Squads } from "@/rules/squads";
+import type { Owner } from "@/rules/timeline";
+import { textOn } from "@/theme/contrast";
+import { colors } from "@/theme/tokens";
+
+extend([lab]);
+
+/** On colord's scale of perceived difference, from 0 to 1. */
+const CLASH = 0.25;
+
+export type ChartColors = Record<Owner, string>;
+
+/** The teams' own colours, unless they clash: then the away team changes into black or white. */
+export function chartColors({ home, away }: Squads): ChartColors {
+  const clash = colord(home.team.color).delta(away.team.color) < CLASH;
+  return {
+    home: home.team.color,
+    away: clash ? textOn(home.team.color) : away.team.color,
+    none: colors.line,
+  };
+}

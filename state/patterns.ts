@@ -1,0 +1,60 @@
+import { mint } from "@/device/mint";
+import { i18n } from "@/i18n";
+import { findRow } from "@/rules/change";
+import type { Pattern } from "@/rules/model";
+import {
+  changeDraft,
+  discardDraft,
+  removePattern,
+  renamePattern,
+  savePattern,
+  selectNewDraft,
+} from "@/rules/patterns";
+import type { Refusal } from "@/rules/refusal";
+import { confirm } from "./confirm";
+import { perform, submit, useTables } from "./tables";
+import { showToast } from "./toast";
+
+/** The id under which to draw a new pattern. One that was left unsaved carries on. */
+export function newPatternId(): string {
+  return selectNewDraft(useTables.getState())?.id ?? mint().newId();
+}
+
+export function typeTitle(id: string, title: string): void {
+  perform((tables) => changeDraft(tables, id, { title }));
+}
+
+export function saveBoard(id: string, title: string): Promise<Refusal | null> {
+  return submit((tables) => savePattern(tables, id, title, mint().now));
+}
+
+export function saveTitle(id: string, title: string): Promise<Refusal | null> {
+  return submit((tables) => renamePattern(tables, id, title));
+}
+
+/** Asks first, and resolves to whether the unsaved work is gone. */
+export async function discardChanges(id: string): Promise<boolean> {
+  const agreed = await confirm({
+    title: i18n.t("common.leaveTitle"),
+    message: i18n.t("common.leaveMessage"),
+    confirmLabel: i18n.t("common.discard"),
+  });
+  return agreed && perform(() => discardDraft(id)) !== null;
+}
+
+/** Removes a pattern, with a toast that restores it and its unsaved changes. */
+export function deletePattern(pattern: Pattern): void {
+  const draft = findRow(useTables.getState().patternDrafts, pattern.id);
+  if (!perform(() => removePattern(pattern.id))) return;
+  showToast({
+    text: i18n.t("patterns.deleted", { title: pattern.title }),
+    action: {
+      label: i18n.t("common.restore"),
+      run: () =>
+        perform(() => ({
+          patterns: { put: [pattern] },
+          patternDrafts: { put: draft ? [draft] : [] },
+        })),
+    },
+  });
+}
