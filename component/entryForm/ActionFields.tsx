@@ -1,0 +1,106 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { ChoiceField } from "@/component/form/ChoiceField";
+import { categoryInk } from "@/component/log/categoryInk";
+import { Pill } from "@/component/ui/Pill";
+import { nameOf } from "@/i18n/names";
+import { findRow } from "@/rules/change";
+import { withAction } from "@/rules/entryDraft";
+import { bySortIndex } from "@/rules/library";
+import type { ActionType } from "@/rules/model";
+import { useTables } from "@/state/tables";
+import { FoldingField } from "./FoldingField";
+import type { EntryForm } from "./useEntryForm";
+
+type ChoicesProps = { form: EntryForm; onPick: (action: ActionType) => void };
+
+function ActionChoices({ form: { draft, initial }, onPick }: ChoicesProps): ReactElement {
+  const { t } = useTranslation();
+  const categories = useTables((tables) => tables.categories);
+  const offered = useTables((tables) => tables.actionTypes)
+    .filter(({ id, hidden }) => !hidden || id === initial.actionTypeId)
+    .sort(bySortIndex);
+  return (
+    <>
+      {categories.map((category) => {
+        const actions = offered.filter(({ categoryId }) => categoryId === category.id);
+        if (actions.length === 0) return null;
+        return (
+          <View key={category.id} className="gap-1.5">
+            <Text role="heading" className="text-caption font-semibold text-muted">
+              {nameOf.category(t, category)}
+            </Text>
+            <View className="flex-row flex-wrap gap-1.5">
+              {actions.map((action) => (
+                <Pill
+                  key={action.id}
+                  label={nameOf.action(t, action)}
+                  color={categoryInk(category)}
+                  selected={action.id === draft.actionTypeId}
+                  onPress={() => onPick(action)}
+                  testID={`action-${nameOf.action(t, action)}`}
+                />
+              ))}
+            </View>
+          </View>
+        );
+      })}
+    </>
+  );
+}
+
+/** The action and its adjective. A hidden one is offered only to the entry that already has it. */
+export function ActionFields({ form }: { form: EntryForm }): ReactElement {
+  const { t } = useTranslation();
+  const { draft, initial } = form;
+  const action = useTables((tables) => findRow(tables.actionTypes, draft.actionTypeId));
+  const category = useTables((tables) => findRow(tables.categories, action?.categoryId ?? null));
+  const adjectives = (action?.adjectives ?? [])
+    .filter(
+      ({ key, hidden }) =>
+        !hidden || (key === initial.adjective && action?.id === initial.actionTypeId),
+    )
+    .map((adjective) => {
+      const label = nameOf.adjective(t, adjective);
+      return { value: adjective.key, label, testID: `adjective-${label}` };
+    });
+  return (
+    <>
+      <FoldingField
+        label={t("log.action")}
+        value={action && nameOf.action(t, action)}
+        placeholder={t("log.choose")}
+        leading={
+          category && (
+            <View className="h-6 w-2 rounded-sm" style={{ backgroundColor: category.color }} />
+          )
+        }
+        startsOpen={!action}
+        error={form.formState.errors.actionTypeId?.message}
+        testID="entry-action"
+      >
+        {(close) => (
+          <ActionChoices
+            form={form}
+            onPick={(picked) => {
+              form.change(withAction(draft, picked));
+              close();
+            }}
+          />
+        )}
+      </FoldingField>
+      {adjectives.length > 0 && (
+        <ChoiceField<string | null>
+          label={t("log.adjective")}
+          choices={[
+            ...adjectives,
+            { value: null, label: t("log.noAdjective"), testID: "entry-no-adjective" },
+          ]}
+          value={draft.adjective}
+          onChange={(adjective) => form.change({ adjective })}
+        />
+      )}
+    </>
+  );
+}

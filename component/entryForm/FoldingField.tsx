@@ -1,0 +1,45 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { Pressable, Text, View } from "react-native";
+import { Field } from "@/component/form/Field";
+import { Icon } from "@/component/ui/Icon";
+import { colors } from "@/theme/tokens";
+
+type Props = {
+  label: string;
+  /** What is chosen; `placeholder` shows while nothing is. */
+  value: string | undefined;
+  placeholder: string;
+  leading?: ReactNode;
+  startsOpen: boolean;
+  error?: string;
+  testID: string;
+  /** The choices, which call `close` once one is picked. */
+  children: (close: () => void) => ReactNode;
+};
+
+/** One of many: a field that shows the choice, and unfolds the others beneath it. */
+export function FoldingField(props: Props): ReactElement {
+  const { label, value, placeholder, leading, startsOpen, error, testID, children } = props;
+  const [open, setOpen] = useState(startsOpen);
+  return (
+    <View className="gap-3">
+      <Field label={label} error={error}>
+        <Pressable
+          role="button"
+          aria-expanded={open}
+          aria-label={`${label}: ${value ?? placeholder}`}
+          onPress={() => setOpen(!open)}
+          testID={testID}
+          className={`min-h-12 flex-row items-center gap-3 rounded-lg border bg-field px-3 py-1 active:opacity-60 ${error ? "border-danger" : "border-line"}`}
+        >
+          {leading}
+          <Text className={`flex-1 text-body ${value ? "text-ink" : "text-muted"}`}>
+            {value ?? placeholder}
+          </Text>
+          <Icon name={open ? "chevron-up" : "chevron-down"} color={colors.muted} />
+        </Pressable>
+      </Field>
+      {open && children(() => setOpen(false))}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import type { Entry } from "@/rules/model";
+import type { Squads } from "@/rules/squads";
+import { useLogView } from "@/state/logFilter";
+import { LogRow } from "./LogRow";
+
+/** FlashList lays out every row that it is given, so it gets more only as the user scrolls. */
+const PAGE = 100;
+/** Holding the first row in place would leave an entry restored above it out of sight. */
+const FREE_POSITION = { disabled: true };
+/** Lets the last row scroll clear of a toast. */
+const FOOT = { paddingBottom: 72 };
+
+const keyOf = (entry: Entry): string => String(entry.id);
+
+/** `entries` is in match order. A change of filter or order starts again from the top. */
+export function LogList(props: { entries: readonly Entry[]; squads: Squads }): ReactElement {
+  const { entries, squads } = props;
+  const view = useLogView();
+  const list = useRef<FlashListRef<Entry>>(null);
+  const [reached, setReached] = useState({ view, length: PAGE });
+  const length = reached.view === view ? reached.length : PAGE;
+  const rows = useMemo(
+    () => (view.latestFirst ? entries.slice(-length).reverse() : entries.slice(0, length)),
+    [entries, length, view.latestFirst],
+  );
+
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <LogRow
+          entry={item}
+          squads={squads}
+          opensPeriod={rows[index - 1]?.period !== item.period}
+        />
+      )}
+      onEndReached={() => length < entries.length && setReached({ view, length: length * 2 })}
+      onEndReachedThreshold={3}
+      maintainVisibleContentPosition={FREE_POSITION}
+      contentContainerStyle={FOOT}
+      testID="log-list"
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { EntryRow } from "@/component/entry/EntryRow";
+import { IconButton } from "@/component/ui/IconButton";
+import { SwipeToDelete } from "@/component/ui/SwipeToDelete";
+import { entryTitle } from "@/i18n/describe";
+import { selectMatch } from "@/rules/match";
+import type { Entry } from "@/rules/model";
+import type { Squads } from "@/rules/squads";
+import { formatMinute } from "@/rules/time";
+import { deleteFromLog } from "@/state/corrections";
+import { useTables } from "@/state/tables";
+import { colors } from "@/theme/tokens";
+
+/** A row that `opensPeriod` carries the period's heading. */
+type Props = { entry: Entry; squads: Squads; opensPeriod: boolean };
+
+export const LogRow = memo(function LogRow({ entry, squads, opensPeriod }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useTables((tables) => tables.actionTypes);
+  const periodLength = useTables((tables) => selectMatch(tables)?.periodLengthMin ?? 0);
+  const minute = formatMinute(entry, periodLength);
+  const remove = (): void => deleteFromLog(entry);
+  return (
+    <View className="px-4 pb-1.5">
+      {opensPeriod && (
+        <Text role="heading" className="py-1.5 text-caption font-semibold text-muted">
+          {t(`common.period.p${entry.period}`)}
+        </Text>
+      )}
+      <SwipeToDelete id={entry.id} onDelete={remove}>
+        <EntryRow
+          entry={entry}
+          squads={squads}
+          caption={minute}
+          onPress={() => navigation.navigate("EntryEditor", { entryId: entry.id })}
+          testID="log-row"
+        >
+          <IconButton
+            icon="trash-outline"
+            color={colors.danger}
+            label={t("log.deleteEntry", { entry: entryTitle(t, entry, actions), minute })}
+            onPress={remove}
+            className="my-1 self-center"
+            testID="log-delete"
+          />
+        </EntryRow>
+      </SwipeToDelete>
+    </View>
+  );
+});

@@ -1,0 +1,72 @@
+import { i18n } from "@/i18n";
+import { entryTitle } from "@/i18n/describe";
+import { readingAt } from "@/rules/clock";
+import { findEntry } from "@/rules/entries";
+import type { Origin } from "@/rules/entryDraft";
+import { selectMatch } from "@/rules/match";
+import type { Entry } from "@/rules/model";
+import { sourceOf } from "@/rules/recording";
+import { required, type Refusal } from "@/rules/refusal";
+import { formatClock } from "@/rules/time";
+import { announceClearedDefault, deleteEntry, nextEntryId, putting, saveEntry } from "./entries";
+import { submit, useTables } from "./tables";
+import { showToast, useToast, type Toast } from "./toast";
+
+/** `entry` is left out for a missed one. `standsForRed` if its automatic red was asked for. */
+export type Correction = { origin: Origin; entry?: Entry; standsForRed: boolean };
+
+/** What the editor opens on: this entry, or with no id a new one at the clock's time. */
+export function startCorrection(entryId: number | undefined): Correction | null {
+  const tables = useTables.getState();
+  const match = selectMatch(tables);
+  const createdAt = Date.now();
+  if (!match) return null;
+  if (entryId === undefined) {
+    const time = { period: match.currentPeriod, clockMs: readingAt(match, createdAt) };
+    const origin = { id: nextEntryId(), matchId: match.id, ...time, createdAt };
+    return { origin, standsForRed: false };
+  }
+  const asked = findEntry(tables, entryId);
+  if (!asked) return null;
+  const entry = sourceOf(tables, asked);
+  return { origin: { createdAt, ...entry }, entry, standsForRed: entry !== asked };
+}
+
+/** Saves an edit of `original`, or a missed entry if there is none, with a toast that undoes it. */
+export async function saveCorrection(entry: Entry, original?: Entry): Promise<Refusal | null> {
+  const before = useTables.getState();
+  const refusal = await submit((tables) => {
+    if (original) required(findEntry(tables, original.id));
+    return putting(entry)(tables);
+  });
+  if (refusal) return refusal;
+  const title = `${entryTitle(i18n.t, entry, before.actionTypes)} · ${formatClock(entry.clockMs)}`;
+  showToast({
+    text: i18n.t(original ? "log.saved" : "log.added", { entry: title }),
+    action: {
+      label: i18n.t("common.undo"),
+      run: () => (original ? saveEntry(original) : deleteEntry(entry)),
+    },
+  });
+  announceClearedDefault(before, entry);
+  return null;
+}
+
+let lastDeletes: { toast: Toast; restores: (() => void)[] } | undefined;
+
+/**
+ * Deletes that follow each other share one Restore. The next row slides under the finger, so a
+ * double tap would otherwise delete two entries and offer only the second back.
+ */
+export function deleteFromLog(entry: Entry): void {
+  const earlier = lastDeletes?.toast === useToast.getState().toast ? lastDeletes.restores : [];
+  const own = deleteEntry(entry) && useToast.getState().toast;
+  if (!own?.action) return;
+  const restores = [own.action.run, ...earlier];
+  const toast = {
+    text: earlier.length > 0 ? i18n.t("log.removedMany", { number: restores.length }) : own.text,
+    action: { label: own.action.label, run: () => restores.forEach((restore) => restore()) },
+  };
+  lastDeletes = { toast, restores };
+  showToast(toast);
+}

@@ -1,0 +1,205 @@
+import type { Analyst } from "./support/analyst";
+import { loggedMatch } from "./support/loggedMatch";
+import { openLog, row, timesShown } from "./support/logView";
+import { longMatch, member } from "./support/matches";
+import { expect, test } from "./support/test";
+
+const tables = loggedMatch();
+const shot = tables.events[2]!;
+
+async function edit(analyst: Analyst, text: string, match = tables) {
+  await openLog(analyst, match);
+  await row(analyst, text).tap();
+}
+
+async function save(analyst: Analyst) {
+  await analyst.tap("confirm");
+  await expect(analyst.find("log-count")).toBeVisible();
+  return analyst.stored();
+}
+
+test("every field of an event can be changed, and the change undone", async ({ analyst }) => {
+  await edit(analyst, "05:00");
+  await analyst.type("entry-time", "20:15");
+  await analyst.tap("period-2", "entry-action", "action-Tackle", "adjective-won");
+  await expect(analyst.find("entry-minute")).toContainText("66′");
+  await analyst.tap("entry-player", "player-away-10");
+  await analyst.find("entry-no-location").scrollIntoViewIfNeeded();
+  await analyst.tapPitch(0.2, 0.3);
+  const { id: playerId, teamId } = member(tables, "away", 10);
+  expect((await save(analyst)).events[2]).toEqual({
+    ...shot,
+    period: 2,
+    clockMs: 1_215_000,
+    actionTypeId: "tackle",
+    adjective: "won",
+    teamId,
+    playerId,
+    x: expect.closeTo(0.8, 2),
+    y: expect.closeTo(0.7, 2),
+  });
+  await expect(row(analyst, "20:15")).toContainText("Tackle · won");
+  await analyst.tap("toast-action");
+  await expect(row(analyst, "05:00")).toContainText("Shot · goal");
+  expect((await analyst.stored()).events).toEqual(tables.events);
+});
+
+test("fields can be cleared, and an unedited time keeps its milliseconds", async ({ analyst }) => {
+  await edit(analyst, "05:00");
+  await analyst.tap("entry-no-adjective", "entry-player", "entry-no-player", "entry-no-location");
+  const cleared = { ...shot, adjective: null, playerId: null, x: null, y: null };
+  expect((await save(analyst)).events[2]).toEqual(cleared);
+  await row(analyst, "05:00").tap();
+  await analyst.tap("entry-no-team");
+  expect((await save(analyst)).events[2]).toEqual({ ...cleared, teamId: null });
+});
+
+test("the players of that moment come first, and More has the rest", async ({ analyst }) => {
+  await openLog(analyst, tables);
+  await analyst.tap("filter-unfinished", "log-row");
+  await expect(analyst.find("player-home-13")).toBeVisible();
+  await expect(analyst.find("player-home-15")).toBeHidden();
+  await analyst.tap("period-2");
+  await expect(analyst.find("player-home-15")).toBeVisible();
+  await expect(analyst.find("player-home-13")).toBeHidden();
+  await analyst.tap("player-more", "player-home-13");
+  expect((await save(analyst)).events[3]?.playerId).toBe(member(tables, "home", 13).id);
+  await expect(analyst.text("Nothing unfinished")).toBeVisible();
+});
+
+test("a scroll that starts on the pitch scrolls, and sets nothing", async ({ analyst, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await edit(analyst, "46:30");
+  await analyst.find("entry-delete").scrollIntoViewIfNeeded();
+  const { x, y } = await analyst.pointOn("pitch");
+  await analyst.drag(Array.from({ length: 12 }, (_, at) => ({ x, y: y + at * 12 })));
+  await expect.poll(async () => (await analyst.pointOn("pitch")).y).toBeGreaterThan(y + 50);
+  await expect(analyst.find("entry-no-location")).toBeHidden();
+  expect((await save(analyst)).events).toEqual(tables.events);
+});
+
+test("a bad time names its cause and loses nothing", async ({ analyst, page }) => {
+  await edit(analyst, "05:00");
+  await analyst.tap("adjective-blocked");
+  for (const [typed, cause] of [
+    ["12:75", "75 is too many: seconds go up to 59."],
+    ["7:5", "Write the seconds with two digits, such as 7:05 or 7:50."],
+    ["90", "Is 90 minutes or seconds?"],
+    ["", "Write the time as minutes and seconds"],
+  ] as const) {
+    await analyst.type("entry-time", typed);
+    await analyst.tap("confirm");
+    await expect(page.getByRole("alert")).toContainText(cause);
+    await expect(analyst.find("entry-time")).toHaveValue(typed);
+  }
+  await analyst.type("entry-time", "07.05");
+  expect((await save(analyst)).events[2]).toMatchObject({ clockMs: 425_000, adjective: "blocked" });
+  await row(analyst, "10:00").tap();
+  await analyst.type("entry-time", " 7:05 ");
+  expect((await save(analyst)).events[3]?.clockMs).toBe(425_000);
+});
+
+test("a note past 1,000 characters is refused, and stays typed", async ({ analyst, page }) => {
+  await edit(analyst, "Croatia press high");
+  await analyst.type("note-text", "a".repeat(1001));
+  await analyst.tap("confirm");
+  await expect(page.getByRole("alert")).toContainText("1,001 characters; the limit is 1,000");
+  await expect(analyst.find("note-text")).toHaveValue("a".repeat(1001));
+  await analyst.type("note-text", ' <b>"Press": 🔥 ');
+  expect((await save(analyst)).notes[0]?.text).toBe('<b>"Press": 🔥');
+  await expect(row(analyst, '<b>"Press": 🔥')).toBeVisible();
+});
+
+test("an edit that would make a later substitution impossible is refused", async ({
+  analyst,
+  page,
+}) => {
+  await edit(analyst, "09:00");
+  await analyst.tap("entry-enters", "player-home-18", "confirm");
+  await expect(page.getByRole("alert")).toContainText("75′ substitution");
+  await expect(page.getByRole("alert")).toBeInViewport();
+  expect((await analyst.stored()).substitutions).toEqual(tables.substitutions);
+  await analyst.tap("entry-enters", "player-home-15");
+  await expect(page.getByRole("alert")).toBeHidden();
+  await analyst.tap("entry-leaves", "player-home-6");
+  expect((await save(analyst)).substitutions[0]).toEqual({
+    ...tables.substitutions[0],
+    outPlayerId: member(tables, "home", 6).id,
+  });
+});
+
+test("an automatic red is edited through its second yellow", async ({ analyst }) => {
+  await openLog(analyst, { ...tables, substitutions: [] });
+  await analyst.tap("log-add", "entry-kind-bookings", "player-home-13");
+  await analyst.type("entry-time", "25:00");
+  await save(analyst);
+  await row(analyst, "second yellow").tap();
+  await expect(analyst.find("card-yellow")).toBeChecked();
+  await analyst.type("entry-time", "26:00");
+  expect((await save(analyst)).bookings.slice(1)).toMatchObject([
+    { card: "yellow", clockMs: 1_560_000 },
+    { card: "red", clockMs: 1_560_000, automatic: true },
+  ]);
+  await row(analyst, "second yellow").tap();
+  await analyst.tap("entry-player", "player-away-10", "card-red");
+  expect((await save(analyst)).bookings.slice(1)).toMatchObject([
+    { card: "red", playerId: member(tables, "away", 10).id, automatic: false },
+  ]);
+});
+
+test("a hidden action and adjective stay on the entry that uses them", async ({ analyst }) => {
+  const actionTypes = tables.actionTypes.map((action) => ({
+    ...action,
+    hidden: action.id === "shot" || action.id === "cross",
+    adjectives: action.adjectives.map((adjective) => ({ ...adjective, hidden: true })),
+  }));
+  await edit(analyst, "Shot · goal", { ...tables, actionTypes });
+  await analyst.tap("entry-action");
+  await expect(analyst.find("action-Shot")).toBeChecked();
+  await expect(analyst.find("adjective-goal")).toBeChecked();
+  await expect(analyst.find("action-Cross")).toBeHidden();
+  await expect(analyst.find("adjective-blocked")).toBeHidden();
+  await analyst.tap("period-2");
+  expect((await save(analyst)).events[2]).toEqual({ ...shot, period: 2 });
+});
+
+test("a missed event is added once, at the chosen time", async ({ analyst, page }) => {
+  await openLog(analyst, tables);
+  await analyst.tap("log-add", "confirm");
+  await expect(page.getByRole("alert")).toHaveText("Choose an action.");
+  await analyst.type("entry-time", "7:30");
+  await analyst.tap("action-Foul", "player-away-21");
+  await analyst.find("confirm").dblclick();
+  await expect(analyst.find("log-count")).toHaveText("6");
+  await expect.poll(async () => (await timesShown(analyst))[1]).toBe("07:30");
+  await analyst.restart();
+  expect((await analyst.stored()).events.slice(5)).toMatchObject([
+    { period: 1, clockMs: 450_000, actionTypeId: "foul", playerId: member(tables, "away", 21).id },
+  ]);
+});
+
+test("a missed substitution of the default player offers his replacement", async ({ analyst }) => {
+  await analyst.open(tables);
+  await analyst.tap("tab-scouting", "default-chip", "player-home-10", "tab-log", "log-add");
+  await analyst.tap("entry-kind-substitutions", "period-3", "player-home-10", "player-home-18");
+  expect((await save(analyst)).substitutions[2]).toMatchObject({ period: 3, clockMs: 0 });
+  await expect(analyst.find("toast")).toContainText("no longer the default");
+  await expect(analyst.find("toast-action")).toHaveText("Use FRA 18");
+});
+
+test("a full match refuses another event, and keeps the form", async ({ analyst, page }) => {
+  await openLog(analyst, longMatch(10_000));
+  await analyst.tap("log-add", "action-Foul", "confirm");
+  await expect(page.getByRole("alert")).toContainText("10,000 events");
+  await expect(analyst.find("entry-action")).toContainText("Foul");
+});
+
+test("leaving asks about unsaved changes, and Delete offers Restore", async ({ analyst }) => {
+  await edit(analyst, "05:00");
+  await analyst.tap("adjective-blocked", "back", "cancel");
+  await expect(analyst.find("adjective-blocked")).toBeChecked();
+  await analyst.tap("entry-delete");
+  await expect(analyst.find("log-count")).toHaveText("4");
+  await analyst.tap("toast-action");
+  await expect(row(analyst, "05:00")).toContainText("Shot · goal");
+});

@@ -1,0 +1,108 @@
+import { loggedMatch } from "./support/loggedMatch";
+import { openLog, row, timesShown } from "./support/logView";
+import { emptyMatch, longMatch } from "./support/matches";
+import { expect, test } from "./support/test";
+
+const ALL = ["05:00", "10:00", "20:00", "30:00", "46:30", "00:10", "09:00", "15:00", "30:00"];
+
+test("a first-half event at 46:30 sorts before a second-half one at 00:10", async ({ analyst }) => {
+  await openLog(analyst, loggedMatch());
+  await expect.poll(() => timesShown(analyst)).toEqual(ALL);
+  await expect(row(analyst, "46:30")).toContainText("45+2′");
+  await expect(row(analyst, "00:10")).toContainText("46′");
+  await expect(analyst.find("log-count")).toHaveText("5");
+  await analyst.tap("log-order");
+  await expect.poll(() => timesShown(analyst)).toEqual([...ALL].reverse());
+});
+
+test("filters by team, player, category and unfinished", async ({ analyst }) => {
+  await openLog(analyst, loggedMatch());
+  const steps: [taps: string[], count: number, times: string[]][] = [
+    [["filter-home"], 2, ["05:00", "20:00", "09:00", "15:00", "30:00"]],
+    [["filter-away"], 2, ["46:30", "00:10"]],
+    [["filter-category-attack"], 1, ["00:10"]],
+    [["filter-away"], 2, ["05:00", "00:10"]],
+    [["filter-category-defence"], 3, ["05:00", "10:00", "00:10"]],
+    [["filter-clear", "filter-player", "player-home-15"], 1, ["09:00", "15:00", "30:00"]],
+    [["filter-player", "player-home-13"], 0, ["20:00", "09:00"]],
+    [["filter-player", "filter-player-all"], 5, ALL],
+    [["filter-unfinished"], 1, ["10:00"]],
+  ];
+  for (const [taps, count, times] of steps) {
+    await analyst.tap(...taps);
+    await expect(analyst.find("log-count")).toHaveText(String(count));
+    await expect.poll(() => timesShown(analyst)).toEqual(times);
+  }
+});
+
+test("filters outlast a visit to another tab, but not the match", async ({ analyst }) => {
+  await openLog(analyst, { ...loggedMatch(), matches: [] });
+  await expect(analyst.text("No match yet")).toBeVisible();
+  await analyst.tap("tab-home", "load-sample", "tab-log", "filter-away", "tab-scouting", "tab-log");
+  await expect(analyst.find("filter-away")).toBeChecked();
+  await analyst.tap("tab-home", "retag-sample", "confirm", "tab-log");
+  await expect(analyst.find("filter-away")).not.toBeChecked();
+});
+
+test("an empty log and an empty result say what to do next", async ({ analyst }) => {
+  await openLog(analyst, emptyMatch());
+  await expect(analyst.find("log-count")).toHaveText("0");
+  await analyst.text("Start tagging").tap();
+  await analyst.tap("cell-1-1", "sheet-skip", "player-home-10", "sheet-skip", "tab-log");
+  await analyst.tap("filter-unfinished");
+  await expect(analyst.text("Nothing unfinished")).toBeVisible();
+  await analyst.tap("filter-away");
+  await expect(analyst.text("Nothing matches")).toBeVisible();
+  await analyst.text("Show all entries").tap();
+  await expect(analyst.find("log-row")).toHaveCount(1);
+});
+
+test("a swipe deletes one entry, and its toast restores it", async ({ analyst }) => {
+  const tables = loggedMatch();
+  await openLog(analyst, tables);
+  await analyst.swipeLeft(row(analyst, "05:00"));
+  await expect.poll(() => timesShown(analyst)).toEqual(ALL.slice(1));
+  await expect(analyst.find("log-count")).toHaveText("4");
+  await analyst.tap("toast-action");
+  await expect.poll(() => timesShown(analyst)).toEqual(ALL);
+  expect((await analyst.stored()).events).toEqual(tables.events);
+});
+
+test("deletes in a row share one Restore", async ({ analyst, page }) => {
+  const tables = loggedMatch();
+  await openLog(analyst, tables);
+  await page.getByRole("button", { name: "Delete Substitution, 75′" }).tap();
+  await page.getByRole("button", { name: "Delete Substitution, 54′" }).tap();
+  await expect(analyst.find("toast")).toContainText("Removed 2 entries");
+  expect((await analyst.stored()).substitutions).toEqual([]);
+  await analyst.tap("toast-action");
+  await expect.poll(() => timesShown(analyst)).toEqual(ALL);
+  expect((await analyst.stored()).substitutions).toEqual(tables.substitutions);
+});
+
+test("a delete that would make a later substitution impossible is refused", async ({ analyst }) => {
+  await openLog(analyst, loggedMatch());
+  await analyst.swipeLeft(row(analyst, "09:00"));
+  await expect(analyst.find("toast")).toContainText("75′ substitution");
+  await expect.poll(() => timesShown(analyst)).toEqual(ALL);
+});
+
+test("both ends of a 10,000-event match are a tap away", async ({ analyst }) => {
+  await openLog(analyst, longMatch(10_000));
+  await expect(analyst.find("log-count")).toHaveText("10000");
+  await expect(row(analyst, /^00:00/).first()).toBeInViewport();
+  await analyst.tap("log-order");
+  await expect(row(analyst, /^44:5990′/).first()).toBeInViewport();
+});
+
+test("scrolling reaches the last entry, and a filter starts from the top", async ({ analyst }) => {
+  await openLog(analyst, longMatch(900));
+  await expect(async () => {
+    await analyst.find("log-list").evaluate((list) => {
+      for (const part of [list, ...list.querySelectorAll("div")]) part.scrollTop = 1e6;
+    });
+    await expect(row(analyst, /^44:5490′/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await analyst.tap("filter-home");
+  await expect(analyst.text("First half")).toBeInViewport();
+});

@@ -1,0 +1,22 @@
+import type { Tables } from "@/rules/model";
+import type { Analyst } from "./analyst";
+
+export async function openLog(analyst: Analyst, tables: Tables) {
+  await analyst.open(tables);
+  await analyst.tap("tab-log");
+}
+
+export function row(analyst: Analyst, text: string | RegExp) {
+  return analyst.find("log-row").filter({ hasText: text });
+}
+
+/** The rows' times from top to bottom. The list recycles rows, so their order in the page says nothing. */
+export function timesShown(analyst: Analyst) {
+  return analyst
+    .find("log-row")
+    .evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((shown) => shown.textContent?.slice(0, 5)),
+    );
+}
