@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 import { haptics } from "@/device/haptics";
 import { i18n } from "@/i18n";
 import type { Change, Rule } from "@/rules/change";
@@ -17,6 +18,8 @@ export type TimeSource = {
   show(): MatchTime;
   /** The time for an entry made now; `null` if the source must first ask the user something. */
   stamp(): MatchTime | null;
+  /** What the period selector does. */
+  switchPeriod(period: Period): void;
 };
 
 /** The time on screen, in whole seconds. */
@@ -45,7 +48,7 @@ function liveTime(): MatchTime {
   return { period: match?.currentPeriod ?? 1, clockMs: match ? rules.readingAt(match, now) : 0 };
 }
 
-const LIVE: TimeSource = { show: liveTime, stamp: liveTime };
+const LIVE: TimeSource = { show: liveTime, stamp: liveTime, switchPeriod: switchLivePeriod };
 let source = LIVE;
 
 /** Takes the time from `next` until the returned function is called. */
@@ -65,7 +68,8 @@ export function stampTime(): MatchTime | null {
 /** Brings the time on screen up to date, and returns the milliseconds until its next second. */
 export function tick(): number {
   const { period, clockMs } = source.show();
-  useShownTime.setState({ period, clockMs: clockMs - (clockMs % SECOND) });
+  const time = { period, clockMs: clockMs - (clockMs % SECOND) };
+  if (!shallow(time, useShownTime.getState())) useShownTime.setState(time);
   return SECOND - (clockMs % SECOND);
 }
 
@@ -102,12 +106,16 @@ function withUndo(rule: Rule, text: string): void {
   showToast({ text, action: { label: i18n.t("common.undo"), run: () => perform(undo) } });
 }
 
-export function switchPeriod(period: Period): void {
+function switchLivePeriod(period: Period): void {
   if (period === selectMatch(useTables.getState())?.currentPeriod) return;
   withUndo(
     (tables) => rules.switchPeriod(tables, period),
     i18n.t("tagging.periodSwitched", { period: i18n.t(`common.period.p${period}`) }),
   );
+}
+
+export function switchPeriod(period: Period): void {
+  source.switchPeriod(period);
 }
 
 export function finishMatch(): void {

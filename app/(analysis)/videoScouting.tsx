@@ -1,6 +1,13 @@
 import type { ReactElement } from "react";
-import { PushedScreen } from "@/component/frame/PushedScreen";
+import { useFootage } from "@/component/video/useFootage";
+import { VideoDesk } from "@/component/video/VideoDesk";
+import { VideoFrame } from "@/component/video/VideoFrame";
 
 export function VideoScoutingScreen(): ReactElement {
-  return <PushedScreen title="VideoScouting">{null}</PushedScreen>;
+  const footage = useFootage();
+  return typeof footage === "string" ? (
+    <VideoFrame lack={footage} />
+  ) : (
+    <VideoDesk footage={footage} />
+  );
 }

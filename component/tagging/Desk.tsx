@@ -1,16 +1,17 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
 import { useCallback, type ReactElement, type ReactNode } from "react";
-import { BackHandler, useWindowDimensions, View } from "react-native";
+import { BackHandler, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastBar } from "@/component/frame/ToastBar";
 import { ActionGrid } from "@/component/grid/ActionGrid";
 import { TaggingSheet } from "@/component/sheet/TaggingSheet";
+import { Layer } from "@/component/touch/Layer";
 import type { Squads } from "@/rules/squads";
 import { closeSheet, currentStep } from "@/state/sheet";
 import { useToast } from "@/state/toast";
 import { ChipBar } from "./ChipBar";
-import { deskLayout } from "./deskLayout";
+import { deskLayout, mediaDeskLayout } from "./deskLayout";
 
 type Props = {
   squads: Squads;
@@ -18,6 +19,10 @@ type Props = {
   clockBar: ReactNode;
   /** The height of the tab bar that lies over the foot of the screen while the sheet is at rest. */
   footer: number;
+  /** A video to tag from, which fills the room that it is given. */
+  media?: ReactNode;
+  /** A question that stands in the grid's place until it is answered. */
+  question?: ReactNode;
 };
 
 /** Android's back button closes the sheet before it leaves the screen. */
@@ -32,8 +37,10 @@ function DockedToast(): ReactElement | null {
 }
 
 /** Everything that tagging needs on one screen: top bars, grid and sheet. */
-export function Desk({ squads, clockBar, footer }: Props): ReactElement {
-  const { bars, grid, sheet } = deskLayout(useWindowDimensions(), useSafeAreaInsets(), footer);
+export function Desk({ squads, clockBar, footer, media, question }: Props): ReactElement {
+  const [screen, insets] = [useWindowDimensions(), useSafeAreaInsets()];
+  const layout = media ? mediaDeskLayout(screen, insets) : deskLayout(screen, insets, footer);
+  const { clock, chips, grid, sheet } = layout;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useFocusEffect(
@@ -50,16 +57,21 @@ export function Desk({ squads, clockBar, footer }: Props): ReactElement {
 
   return (
     <View className="flex-1 overflow-hidden bg-night">
-      <View className="absolute gap-1 px-2 pt-1" style={bars}>
-        {clockBar}
-        <ChipBar squads={squads} />
-        <View pointerEvents="box-none" className="absolute inset-x-1 bottom-1">
-          <DockedToast />
+      {layout.media && (
+        <View className="absolute" style={layout.media}>
+          {media}
         </View>
+      )}
+      <View className="absolute px-2" style={clock}>
+        {clockBar}
       </View>
-      <View className="absolute" style={grid}>
+      <View className="absolute px-2" style={chips}>
+        <ChipBar squads={squads} />
+      </View>
+      <Layer shown={!question} style={[styles.placed, grid]}>
         <ActionGrid width={grid.width} height={grid.height} />
-      </View>
+      </Layer>
+      {question && <View style={[styles.placed, grid]}>{question}</View>}
       <TaggingSheet
         squads={squads}
         footer={footer}
@@ -67,6 +79,11 @@ export function Desk({ squads, clockBar, footer }: Props): ReactElement {
         width={sheet.width}
         height={sheet.height}
       />
+      <View pointerEvents="box-none" className="absolute px-1" style={layout.toast}>
+        <DockedToast />
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ placed: { position: "absolute" } });

@@ -7,8 +7,8 @@ import type { Squads } from "@/rules/squads";
 import { toggleClock } from "@/state/clock";
 import { toggleMenu } from "@/state/sheet";
 import { colors } from "@/theme/tokens";
-import { Chip } from "./Chip";
 import { ClockFace } from "./ClockFace";
+import { PeriodChip } from "./PeriodChip";
 import { ScoreLine } from "./ScoreLine";
 import { useTicking } from "./useTicking";
 
@@ -19,12 +19,7 @@ export function LiveClockBar({ match, squads }: { match: Match; squads: Squads }
   useTicking(match.runningSince);
   return (
     <View className="h-11 flex-row items-center gap-1.5">
-      <Chip
-        text={t(`common.periodShort.p${match.currentPeriod}`)}
-        spoken={t(`common.period.p${match.currentPeriod}`)}
-        onPress={() => toggleMenu("period")}
-        testID="period"
-      />
+      <PeriodChip period={match.currentPeriod} />
       <Pressable
         role="button"
         accessibilityHint={t("tagging.clockTitle")}

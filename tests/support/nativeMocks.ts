@@ -10,3 +10,8 @@ jest.mock("react-native-keyboard-controller", () =>
 );
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("@/app/global.css", () => ({}));
+jest.mock("expo-video", () => ({
+  VideoView: require("react-native").View,
+  useVideoPlayer: () =>
+    require("react").useState(() => new (require("./fakePlayer").FakePlayer)())[0],
+}));

@@ -1,0 +1,44 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { Button } from "@/component/ui/Button";
+import { attachVideo, forgetAttachProblem, useAttaching } from "@/state/video";
+import { AttachBusy, AttachCard, AttachProblem } from "./AttachCard";
+import type { Lack } from "./useFootage";
+
+/** `children` is shown while nothing is lacking and no video is being attached. */
+type Props = { lack: Lack | null; children?: ReactNode };
+
+/** The Video screen's header, and everything to do with attaching. */
+export function VideoFrame({ lack, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const busy = useAttaching((attaching) => attaching.busy);
+  const ready = !busy && lack === null;
+  const replaceable = !busy && lack !== "noMatch" && lack !== "none";
+  useEffect(() => forgetAttachProblem, []);
+  return (
+    <PushedScreen
+      title={t("home.tile.video")}
+      scrolls={!ready}
+      action={
+        replaceable && (
+          <Button
+            compact
+            tone="outline"
+            label={t("video.replace")}
+            onPress={() => void attachVideo()}
+            testID="video-replace"
+          />
+        )
+      }
+    >
+      {busy && <AttachBusy />}
+      {!busy && lack && <AttachCard lack={lack} />}
+      <View className={ready ? "px-4" : ""}>
+        <AttachProblem />
+      </View>
+      {ready && children}
+    </PushedScreen>
+  );
+}

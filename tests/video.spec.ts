@@ -1,0 +1,221 @@
+import { toggleClock } from "@/rules/clock";
+import { changeMatch } from "@/rules/match";
+import type { Tables } from "@/rules/model";
+import { formatClock } from "@/rules/time";
+import type { Analyst } from "./support/analyst";
+import { makeClip, pickClip } from "./support/clip";
+import { after, emptyMatch, longMatch } from "./support/matches";
+import { expect, test } from "./support/test";
+
+const picture = (analyst: Analyst) => analyst.find("video-picture").locator("video");
+
+const position = (analyst: Analyst) =>
+  picture(analyst).evaluate((video: HTMLVideoElement) => video.currentTime);
+
+async function loaded(analyst: Analyst) {
+  await expect(picture(analyst)).toHaveJSProperty("readyState", 4);
+}
+
+/** Puts the real player at an exact position, which a finger on the scrubber cannot. */
+async function moveTo(analyst: Analyst, seconds: number) {
+  await loaded(analyst);
+  await picture(analyst).evaluate(
+    (video: HTMLVideoElement, to) => (video.currentTime = to),
+    seconds,
+  );
+  await expect(analyst.page.getByRole("slider")).toHaveAttribute(
+    "aria-valuenow",
+    String(Math.floor(seconds)),
+  );
+}
+
+async function typeKickoff(analyst: Analyst, period: number, typed: string) {
+  await analyst.tap(`kickoff-${period}`);
+  await analyst.type("kickoff-text", typed);
+  await analyst.tap("confirm");
+}
+
+/** Attaches a clip whose first half kicks off at 60 s. */
+async function attach(analyst: Analyst, seconds = 240, tables: Tables = emptyMatch()) {
+  await analyst.open(tables);
+  const clip = await makeClip(analyst.page, { seconds, width: 160, height: 90 });
+  await analyst.tap("open-video");
+  await pickClip(analyst, clip);
+  await typeKickoff(analyst, 1, "60");
+  await analyst.tap("toast-dismiss");
+  return clip;
+}
+
+async function tagAt(analyst: Analyst, seconds: number) {
+  await moveTo(analyst, seconds);
+  await analyst.tap("cell-1-1", "sheet-close");
+}
+
+const times = async (analyst: Analyst) =>
+  (await analyst.stored()).events.map(({ period, clockMs }) => [period, clockMs]);
+
+test("acceptance 9: Video sync", async ({ analyst }) => {
+  await attach(analyst);
+  await analyst.tap("video-scout");
+  await tagAt(analyst, 90);
+  await expect(analyst.find("clock")).toHaveText("00:30");
+  await expect(analyst.find("recent-1")).toContainText("00:30");
+
+  await moveTo(analyst, 200);
+  await analyst.tap("back", "video-tab-markers");
+  await expect.poll(() => position(analyst)).toBe(200);
+  await analyst.tap("video-marker");
+  await expect.poll(() => position(analyst)).toBe(90);
+
+  await moveTo(analyst, 10);
+  const marker = await analyst.pointOn("video-scrubber", 93 / 240);
+  await analyst.page.touchscreen.tap(marker.x, marker.y);
+  await expect.poll(() => position(analyst)).toBe(90);
+});
+
+test("each half's markers seek by its own kickoff, and the match clock never moves", async ({
+  analyst,
+}) => {
+  const tables = emptyMatch();
+  await attach(analyst, 240, tables);
+  await analyst.tap("video-scout");
+  await tagAt(analyst, 20);
+  await tagAt(analyst, 90.4);
+
+  await analyst.tap("period", "period-2", "quick-booking");
+  await expect(analyst.find("toast")).toContainText("Second half: set its kickoff");
+  await moveTo(analyst, 150);
+  await analyst.tap("kickoff-here", "toast-dismiss");
+  await tagAt(analyst, 162.25);
+  expect(await times(analyst)).toEqual([
+    [1, 0],
+    [1, 30_400],
+    [2, 12_250],
+  ]);
+
+  await analyst.tap("period", "period-1");
+  await expect.poll(() => position(analyst)).toBe(60);
+  await analyst.tap("back", "video-tab-markers");
+  await analyst.find("video-marker").filter({ hasText: "00:12" }).tap();
+  await expect.poll(() => position(analyst)).toBeCloseTo(162.25, 3);
+  await analyst.find("video-marker").filter({ hasText: "00:30" }).tap();
+  await expect.poll(() => position(analyst)).toBeCloseTo(90.4, 3);
+  expect((await analyst.stored()).matches).toEqual(tables.matches);
+});
+
+test("the clock follows playback, and asks for a kickoff well past the period's end", async ({
+  analyst,
+}) => {
+  const tables = after(emptyMatch(), (now) => changeMatch(now, { periodLengthMin: 1 }));
+  await attach(analyst, 240, tables);
+  await analyst.tap("video-scout");
+  await moveTo(analyst, 133);
+  await expect(analyst.find("cell-1-1")).toBeVisible();
+  await analyst.tap("video-toggle");
+  await expect(analyst.find("kickoff-question")).toContainText("Second half");
+  await expect(analyst.find("cell-1-1")).toHaveCount(0);
+  await analyst.tap("video-toggle", "kickoff-dismiss");
+  await tagAt(analyst, 150);
+  expect(await times(analyst)).toEqual([[1, 90_000]]);
+});
+
+test("while the match clock runs it asks first, and leaves it running", async ({ analyst }) => {
+  const tables = after(emptyMatch(), (now) => toggleClock(now, Date.now()));
+  await attach(analyst, 120, tables);
+  await analyst.tap("video-scout", "cancel", "video-scout");
+  await analyst.page.getByRole("dialog").getByTestId("confirm").tap();
+  await tagAt(analyst, 75);
+  expect(await times(analyst)).toEqual([[1, 15_000]]);
+  expect((await analyst.stored()).matches).toEqual(tables.matches);
+});
+
+test("any of 1,500 events can be picked", async ({ analyst }) => {
+  const tables = longMatch(1500);
+  await attach(analyst, 6000, tables);
+  await analyst.tap("video-tab-markers");
+  const [from, to] = [0.1, 0.3].map((x) => analyst.pointOn("video-scrubber", x));
+  const [start, end] = [await from!, await to!];
+  await analyst.drag([start, { x: start.x + 30, y: start.y }, { x: end.x - 1, y: end.y }, end]);
+  await expect.poll(() => position(analyst)).toBeCloseTo(1800, -2);
+
+  const clockMs = (await position(analyst)) * 1000 - 60_000;
+  const next = tables.events.find((event) => event.clockMs > clockMs)!;
+  const row = analyst.find("video-marker").filter({ hasText: formatClock(next.clockMs) });
+  await expect(row).toBeInViewport();
+  await row.tap();
+  await expect.poll(() => position(analyst)).toBeCloseTo(60 + next.clockMs / 1000, 3);
+});
+
+test("a marker asks for its period's kickoff, or says that it is past the end", async ({
+  analyst,
+}) => {
+  await attach(analyst, 120, longMatch(4));
+  await analyst.tap("video-tab-markers");
+  await analyst.find("video-marker").filter({ hasText: "22:301H" }).tap();
+  await expect(analyst.find("toast")).toContainText("the video ends at 02:00");
+  await analyst.find("video-marker").filter({ hasText: "00:002H" }).tap();
+  await expect(analyst.find("kickoff-2")).toBeChecked();
+  expect(await position(analyst)).toBe(0);
+});
+
+test("a bad kickoff is explained, and nothing is lost", async ({ analyst }) => {
+  await attach(analyst, 120);
+  for (const [typed, message] of [
+    ["5:00", "The video ends at 02:00"],
+    ["0:30", "after the previous one, at 01:00"],
+    ["soon", "minutes and seconds"],
+  ] as const) {
+    await typeKickoff(analyst, 2, typed);
+    await expect(analyst.text(message)).toBeVisible();
+    await expect(analyst.find("kickoff-text")).toHaveValue(typed);
+  }
+  expect((await analyst.stored()).videos[0]?.laterOffsetsMs).toEqual([null, null, null]);
+});
+
+test("a missing video is reattached with its kickoffs, and a bad file changes nothing", async ({
+  analyst,
+}) => {
+  const clip = await attach(analyst, 120);
+  await typeKickoff(analyst, 2, "1:40");
+  await expect(analyst.find("toast")).toContainText("01:40");
+  await analyst.restart();
+  await analyst.tap("open-video");
+  await expect(analyst.text("Video unavailable – reattach")).toBeVisible();
+
+  const buffer = Buffer.from("not a video");
+  for (const [file, message] of [
+    [{ ...clip, buffer }, "cannot be played"],
+    [{ name: "notes.txt", mimeType: "text/plain", buffer }, "could not be attached"],
+    [await makeClip(analyst.page, { seconds: 5 }), "ends at 00:05"],
+  ] as const) {
+    await pickClip(analyst, file, "video-reattach");
+    await expect(analyst.find("video-problem")).toContainText(message);
+  }
+  await pickClip(analyst, clip, "video-reattach");
+  await loaded(analyst);
+  expect((await analyst.stored()).videos).toMatchObject([
+    { kickoffOffsetMs: 60_000, laterOffsetsMs: [100_000, null, null] },
+  ]);
+});
+
+test("the full grid keeps its touch targets beside the video, either way up", async ({
+  analyst,
+}) => {
+  await attach(analyst, 120);
+  await analyst.tap("video-scout", "grid-switcher", "grid-Full");
+  for (const [width, height] of [
+    [360, 740],
+    [740, 360],
+  ] as const) {
+    await analyst.page.setViewportSize({ width, height });
+    await expect(analyst.find("cell-4-7")).toBeInViewport({ ratio: 1 });
+    const cell = (await analyst.find("cell-4-7").boundingBox())!;
+    expect(Math.min(cell.width, cell.height)).toBeGreaterThanOrEqual(44);
+  }
+});
+
+test("with no match, it says what to do", async ({ analyst }) => {
+  await analyst.open();
+  await analyst.tap("open-video");
+  await expect(analyst.text("Create a match or load the sample on Home.")).toBeVisible();
+});
