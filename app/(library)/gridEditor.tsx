@@ -1,7 +1,22 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { GridWorkbench } from "@/component/gridEditor/GridWorkbench";
+import { NewGridForm } from "@/component/gridEditor/NewGridForm";
+import { UseGridPill } from "@/component/gridEditor/UseGridPill";
+import { nameOf } from "@/i18n/names";
+import { findRow } from "@/rules/change";
+import { useTables } from "@/state/tables";
 
-export function GridEditorScreen(_props: StaticScreenProps<{ gridId?: string }>): ReactElement {
-  return <PushedScreen title="GridEditor">{null}</PushedScreen>;
+/** With no `gridId` it starts a new grid. */
+export function GridEditorScreen({ route }: StaticScreenProps<{ gridId?: string }>): ReactElement {
+  const { t } = useTranslation();
+  const grid = useTables((tables) => findRow(tables.grids, route.params.gridId ?? null));
+  if (!grid) return <NewGridForm />;
+  return (
+    <PushedScreen title={nameOf.grid(t, grid)} action={<UseGridPill grid={grid} />} scrolls={false}>
+      <GridWorkbench key={grid.id} grid={grid} />
+    </PushedScreen>
+  );
 }

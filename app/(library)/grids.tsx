@@ -1,6 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { GridCard } from "@/component/gridEditor/GridCard";
+import { RestorePresetsButton } from "@/component/library/RestorePresetsButton";
+import { Button } from "@/component/ui/Button";
+import { selectGrids } from "@/rules/library";
+import { useTables } from "@/state/tables";
 
 export function GridsScreen(): ReactElement {
-  return <PushedScreen title="Grids">{null}</PushedScreen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const grids = useTables(selectGrids);
+  const add = (
+    <Button
+      compact
+      label={t("library.add")}
+      onPress={() => navigation.navigate("GridEditor", {})}
+      testID="add-grid"
+    />
+  );
+  return (
+    <PushedScreen title={t("grids.title")} action={add}>
+      <View className="gap-3">
+        {grids.map((grid, at) => (
+          <GridCard key={grid.id} grid={grid} at={at} count={grids.length} />
+        ))}
+      </View>
+      <RestorePresetsButton />
+    </PushedScreen>
+  );
 }

@@ -1,6 +1,61 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { RestorePresetsButton } from "@/component/library/RestorePresetsButton";
+import { ShelfSection } from "@/component/library/ShelfSection";
+import { Button } from "@/component/ui/Button";
+import { Pill } from "@/component/ui/Pill";
+import { nameOf } from "@/i18n/names";
+import { selectShelves } from "@/rules/libraryEdits";
+import { useTables } from "@/state/tables";
 
 export function LibraryScreen(): ReactElement {
-  return <PushedScreen title="Library">{null}</PushedScreen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shelves = useTables(selectShelves);
+  const [categoryId, setCategoryId] = useState<string>();
+  const add = (
+    <Button
+      compact
+      label={t("library.add")}
+      onPress={() => navigation.navigate("ActionEditor", { categoryId })}
+      testID="add-action"
+    />
+  );
+  return (
+    <PushedScreen title={t("library.title")} action={add} scrolls={false}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="shrink-0 grow-0"
+        contentContainerClassName="gap-2 px-4 py-2"
+      >
+        <Pill
+          label={t("library.all")}
+          selected={categoryId === undefined}
+          onPress={() => setCategoryId(undefined)}
+          testID="filter-all"
+        />
+        {shelves.map(({ category }) => (
+          <Pill
+            key={category.id}
+            label={nameOf.category(t, category)}
+            selected={category.id === categoryId}
+            onPress={() => setCategoryId(category.id)}
+            testID={`filter-${category.index}`}
+          />
+        ))}
+      </ScrollView>
+      <ScrollView key={categoryId} contentContainerClassName="gap-6 px-4 pb-4 pt-2">
+        {shelves
+          .filter(({ category }) => categoryId === undefined || category.id === categoryId)
+          .map((shelf) => (
+            <ShelfSection key={shelf.category.id} {...shelf} />
+          ))}
+        <RestorePresetsButton />
+      </ScrollView>
+    </PushedScreen>
+  );
 }

@@ -1,0 +1,42 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useController, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { ColorField } from "@/component/form/ColorField";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { CategoryBar } from "@/component/library/CategoryBar";
+import { NameField } from "@/component/library/NameField";
+import { SaveButton } from "@/component/library/SaveButton";
+import { useSaving } from "@/component/library/useSaving";
+import { nameOf } from "@/i18n/names";
+import { findRow } from "@/rules/change";
+import { categoryForm } from "@/rules/libraryEdits";
+import { required } from "@/rules/refusal";
+import { tidy } from "@/rules/text";
+import { saveCategory } from "@/state/library";
+import { useTables } from "@/state/tables";
+
+export function CategoryEditorScreen({
+  route,
+}: StaticScreenProps<{ categoryId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { categoryId } = route.params;
+  const category = required(useTables((tables) => findRow(tables.categories, categoryId)));
+  const savedName = nameOf.category(t, category);
+  const form = useForm({
+    resolver: zodResolver(categoryForm),
+    defaultValues: { name: savedName, color: category.color },
+  });
+  const { control } = form;
+  const name = useWatch({ control, name: "name" });
+  const color = useController({ control, name: "color" }).field;
+  const { save } = useSaving(form, (draft) => saveCategory(categoryId, draft));
+  return (
+    <PushedScreen title={t("library.category")} action={<SaveButton onPress={save} />}>
+      <CategoryBar name={tidy(name) || savedName} color={color.value} />
+      <NameField control={control} name="name" testID="category-name" />
+      <ColorField label={t("library.color")} value={color.value} onChange={color.onChange} />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { NameField } from "@/component/library/NameField";
+import { SaveButton } from "@/component/library/SaveButton";
+import { useSaving } from "@/component/library/useSaving";
+import { nameOf } from "@/i18n/names";
+import { findRow } from "@/rules/change";
+import { gridNameForm } from "@/rules/gridEdits";
+import { saveGridName } from "@/state/grids";
+import { useTables } from "@/state/tables";
+
+export function GridNameScreen({ route }: StaticScreenProps<{ gridId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { gridId } = route.params;
+  const grid = useTables((tables) => findRow(tables.grids, gridId));
+  const form = useForm({
+    resolver: zodResolver(gridNameForm),
+    defaultValues: { name: grid ? nameOf.grid(t, grid) : "" },
+  });
+  const { save } = useSaving(form, (draft) => saveGridName(gridId, draft));
+  return (
+    <PushedScreen title={t("grids.rename")} action={<SaveButton onPress={save} />}>
+      <NameField
+        control={form.control}
+        name="name"
+        autoFocus
+        onSubmitEditing={save}
+        testID="grid-name"
+      />
+    </PushedScreen>
+  );
+}

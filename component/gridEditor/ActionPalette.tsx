@@ -1,0 +1,84 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, Text, View } from "react-native";
+import { CellFace } from "@/component/grid/CellFace";
+import { cellLabel } from "@/component/grid/cellText";
+import { Icon } from "@/component/ui/Icon";
+import { nameOf } from "@/i18n/names";
+import { offeredAdjectives } from "@/rules/library";
+import { selectShelves } from "@/rules/libraryEdits";
+import type { ActionType, Adjective, GridCell } from "@/rules/model";
+import { useTables } from "@/state/tables";
+import { edgeOn, textOn } from "@/theme/contrast";
+import { TOUCH } from "@/theme/tokens";
+
+const GAP = 4;
+const INSET = 6;
+/** Room for the adjective to be read, since it is what tells these tiles apart. */
+const VARIANT_HEIGHT = 56;
+const NO_BINDING = { binding: "", dead: false, teamColor: undefined };
+
+export type PaletteChoice = Pick<GridCell, "actionTypeId" | "adjective">;
+
+type Props = {
+  width: number;
+  /** Offers each adjective as a button of its own, in place of its action. */
+  variants: boolean;
+  /** What is on the grid already gets a tick. */
+  placed: readonly PaletteChoice[];
+  onPick: (choice: PaletteChoice) => void;
+};
+
+/** Every action that is not hidden, in one column for each category. */
+export function ActionPalette({ width, variants, placed, onPick }: Props): ReactElement {
+  const { t } = useTranslation();
+  const shelves = useTables(selectShelves);
+  const column = (width + GAP) / shelves.length - GAP;
+  const height = variants ? VARIANT_HEIGHT : TOUCH;
+
+  const tile = (color: string, action: ActionType, adjective?: Adjective): ReactElement => {
+    const choice = { actionTypeId: action.id, adjective: adjective?.key ?? null };
+    const variant = adjective ? nameOf.adjective(t, adjective) : "";
+    const text = { action: nameOf.action(t, action), variant, ...NO_BINDING };
+    const ticked = placed.some(
+      (cell) => cell.actionTypeId === action.id && cell.adjective === choice.adjective,
+    );
+    const label = cellLabel(t, text);
+    return (
+      <Pressable
+        key={`${action.id}:${choice.adjective}`}
+        role="button"
+        aria-label={ticked ? t("grids.onGrid", { label }) : label}
+        onPress={() => onPick(choice)}
+        testID={`pick-${text.action}${variant && `:${variant}`}`}
+        className="items-center justify-center rounded-lg border active:opacity-60"
+        style={{ height, backgroundColor: color, borderColor: edgeOn(color) }}
+      >
+        <CellFace {...text} color={color} width={column - INSET} height={height} />
+        {ticked && (
+          <View className="absolute right-0.5 top-0.5">
+            <Icon name="checkmark-circle" size={13} color={textOn(color)} />
+          </View>
+        )}
+      </Pressable>
+    );
+  };
+  const tiles = (color: string, action: ActionType): ReactElement[] => {
+    const adjectives = variants ? offeredAdjectives(action) : [];
+    if (adjectives.length === 0) return [tile(color, action)];
+    return adjectives.map((adjective) => tile(color, action, adjective));
+  };
+
+  return (
+    <View className="flex-row" style={{ gap: GAP }}>
+      {shelves.map(({ category, actions }) => (
+        <View key={category.id} style={{ width: column, gap: GAP }}>
+          <Text numberOfLines={1} className="text-center font-condensed text-caption text-muted">
+            {nameOf.category(t, category)}
+          </Text>
+          {actions.flatMap((action) => (action.hidden ? [] : tiles(category.color, action)))}
+        </View>
+      ))}
+    </View>
+  );
+}

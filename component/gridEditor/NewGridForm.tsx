@@ -1,0 +1,45 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { NameField } from "@/component/library/NameField";
+import { useSaving } from "@/component/library/useSaving";
+import { Button } from "@/component/ui/Button";
+import { mint } from "@/device/mint";
+import { FIRST_SHAPE, gridNameForm } from "@/rules/gridEdits";
+import { freeName } from "@/rules/naming";
+import type { Refusal } from "@/rules/refusal";
+import { createGrid } from "@/state/grids";
+import { shownNames } from "@/state/shownNames";
+import { useTables } from "@/state/tables";
+import { GridThumbnail } from "./GridThumbnail";
+import { ShapeSteppers } from "./ShapeSteppers";
+
+/** The first step of the Grid editor: a name and a size. Then the same screen edits the cells. */
+export function NewGridForm(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [gridId] = useState(() => mint().newId());
+  const [shape, setShape] = useState(FIRST_SHAPE);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const grids = useTables((tables) => tables.grids);
+  const form = useForm({
+    resolver: zodResolver(gridNameForm),
+    defaultValues: { name: freeName(t("grids.firstName"), grids.map(shownNames.grid)) },
+  });
+  const { save } = useSaving(
+    form,
+    (draft) => createGrid(gridId, { ...draft, ...shape }),
+    () => navigation.navigate("GridEditor", { gridId }),
+  );
+  return (
+    <PushedScreen title={t("grids.newGrid")}>
+      <NameField control={form.control} name="name" selectTextOnFocus testID="grid-name" />
+      <ShapeSteppers shape={shape} onChange={setShape} refusal={refusal} onRefusal={setRefusal} />
+      <GridThumbnail shape={shape} buttons={[]} width={286} height={166} />
+      <Button label={t("grids.create")} onPress={save} testID="confirm" />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { nextEmptyPlace, samePlace, type CellContent, type Place } from "@/rules/cellEdits";
+import type { Grid, GridCell } from "@/rules/model";
+import { moveButton, saveButton } from "@/state/grids";
+
+type Selection = {
+  /** `null` while the grid is full and no button has been tapped. */
+  place: Place | null;
+  /** The next cell tapped is where the selected button goes. */
+  moving: boolean;
+  setMoving: (moving: boolean) => void;
+  tap: (place: Place) => void;
+  /** Fills the selected cell, and selects the next empty one. */
+  fill: (content: CellContent) => void;
+};
+
+/** The cell being edited: the one last tapped or, failing that, the first empty one. */
+export function useSelection(grid: Grid, cells: readonly GridCell[]): Selection {
+  const [picked, setPicked] = useState<Place | null>(null);
+  const [lifted, setLifted] = useState<Place | null>(null);
+  const fits = picked !== null && picked.row <= grid.rows && picked.col <= grid.cols;
+  const place = fits ? picked : nextEmptyPlace(grid, cells);
+  const moving = lifted === place && cells.some((cell) => samePlace(cell, place));
+  return {
+    place,
+    moving,
+    setMoving: (lifts) => setLifted(lifts ? place : null),
+    tap: (target) => {
+      if (place && moving) moveButton(grid.id, place, target);
+      setLifted(null);
+      setPicked(target);
+    },
+    fill: (content) => {
+      if (!place) return;
+      saveButton(grid.id, place, content);
+      setPicked(nextEmptyPlace(grid, cells, place));
+    },
+  };
+}
