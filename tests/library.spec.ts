@@ -1,0 +1,143 @@
+import { findRow } from "@/rules/change";
+import { PRESET_ACTIONS } from "@/rules/presets";
+import { answerDialog, fillCells, finishGrid, startGrid } from "./support/gridBuilding";
+import { emptyMatch, sampleMatch } from "./support/matches";
+import { expect, test } from "./support/test";
+
+test("an action of the user's own is added, put on a grid, and scores by its flags", async ({
+  analyst,
+}) => {
+  const name = 'Volley: "<b>" ⚽';
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-library", "add-action-1");
+  await analyst.type("action-name", ` ${name} `);
+  await analyst.tap("is-shot", "asks-location", "add-adjective", "add-adjective");
+  await analyst.type("adjective-name-1", "wide");
+  await analyst.type("adjective-name-2", "in: off the bar");
+  await analyst.tap("adjective-goal-for-2", "down-wide");
+  // Both presses land before the form has closed.
+  await analyst.find("confirm").evaluate((save: HTMLElement) => [save.click(), save.click()]);
+  await expect(analyst.find(`action-${name}`)).toContainText("in: off the bar · wide");
+  expect((await analyst.stored()).actionTypes.filter(({ preset }) => !preset)).toMatchObject([
+    { name, categoryId: "attack", isShot: true, asksLocation: false },
+  ]);
+
+  await analyst.restart();
+  await startGrid(analyst, "Volleys", 1, 2);
+  await fillCells(analyst, [name]);
+  await finishGrid(analyst, "Volleys");
+  await analyst.tap("tab-scouting", "cell-1-1", "adjective-in: off the bar", "player-away-4");
+  await expect(analyst.find("score")).toHaveText("FRA 0–1 CRO");
+  await expect(analyst.find("recent-1")).toContainText(`${name} · in: off the bar`);
+});
+
+test("renaming an action or an adjective changes no score", async ({ analyst }) => {
+  const tables = sampleMatch();
+  await analyst.open(tables);
+  await analyst.tap("open-library", "action-Shot");
+  await analyst.type("action-name", "Attempt");
+  await analyst.type("adjective-name-1", "scored");
+  await analyst.type("adjective-name-2", "goal");
+  await analyst.tap("confirm");
+  await expect(analyst.find("action-Attempt")).toContainText("scored · goal · off target");
+  await analyst.tap("action-Own goal");
+  await analyst.type("action-name", "Deflection");
+  await analyst.tap("confirm");
+  await expect(analyst.find("action-Deflection")).toBeVisible();
+
+  await analyst.restart();
+  await analyst.tap("tab-scouting");
+  await expect(analyst.find("score")).toHaveText("FRA 4–2 CRO");
+  expect((await analyst.stored()).events).toEqual(tables.events);
+});
+
+test("a bad name is explained under its field, and nothing typed is lost", async ({ analyst }) => {
+  await analyst.open();
+  await analyst.tap("open-library", "action-Shot", "add-adjective", "confirm");
+  await expect(analyst.text("The name is empty.")).toBeVisible();
+  await analyst.type("adjective-name-6", "On Target ");
+  await analyst.tap("confirm");
+  await expect(analyst.text("This action already has the adjective “on target”.")).toBeVisible();
+  await expect(analyst.find("adjective-name-6")).toHaveValue("On Target ");
+
+  await analyst.type("adjective-name-6", "header");
+  await analyst.type("action-name", "x".repeat(41));
+  await expect(analyst.text(/the limit is 40 characters/)).toBeVisible();
+  await analyst.type("action-name", " KEY  pass");
+  await analyst.tap("confirm");
+  await expect(analyst.text("Another action is already called “Key pass”.")).toBeInViewport();
+  await expect(analyst.find("action-name")).toBeFocused();
+
+  await analyst.tap("back");
+  await answerDialog(analyst, "cancel");
+  await expect(analyst.find("adjective-name-6")).toHaveValue("header");
+  expect((await analyst.stored()).actionTypes).toEqual(PRESET_ACTIONS);
+});
+
+test("an adjective in use is hidden with its flag, and comes back", async ({ analyst }) => {
+  await analyst.open(sampleMatch());
+  await analyst.tap("open-library", "action-Shot", "remove-adjective-1", "confirm");
+  await expect(analyst.find("action-Shot")).toHaveText(/^Shoton target/);
+  await analyst.restart();
+  await analyst.tap("tab-scouting");
+  await expect(analyst.find("score")).toHaveText("FRA 4–2 CRO");
+  await analyst.tap("cell-1-1");
+  await expect(analyst.find("adjective-on target")).toBeVisible();
+  await expect(analyst.find("adjective-goal")).toHaveCount(0);
+
+  await analyst.restart();
+  await analyst.tap("open-library", "action-Shot", "show-adjective-goal", "confirm");
+  await expect(analyst.find("action-Shot")).toContainText("woodwork · goal");
+  const shot = findRow((await analyst.stored()).actionTypes, "shot");
+  expect(shot?.adjectives.at(-1)).toEqual({ key: "goal", name: null, goal: "for", hidden: false });
+});
+
+test("an action in use cannot be deleted, and Hide is offered", async ({ analyst, page }) => {
+  await analyst.open(sampleMatch());
+  await analyst.tap("open-library", "action-Shot", "delete-action");
+  await expect(page.getByRole("dialog")).toContainText(/cannot be deleted\d+ events use it/);
+  await answerDialog(analyst, "confirm");
+  await analyst.tap("delete-action");
+  await expect(analyst.find("toast")).toContainText("Events use this action");
+  await analyst.tap("toast-dismiss", "back");
+  await expect(analyst.find("action-Shot")).toContainText("Hidden");
+
+  await analyst.tap("back", "tab-scouting");
+  await expect(analyst.find("score")).toHaveText("FRA 4–2 CRO");
+  await expect(analyst.find("cell-1-1")).toHaveCount(0);
+  await analyst.tap("tab-home", "open-library", "hide-Shot", "back", "tab-scouting");
+  await expect(analyst.find("cell-1-1")).toHaveText("Shot");
+});
+
+test("a category is renamed and recoloured, and its buttons follow", async ({ analyst }) => {
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-library", "edit-category-1");
+  await analyst.type("category-name", "defence ");
+  await analyst.tap("color-yellow", "confirm");
+  await expect(analyst.text("Another category is already called “Defence”.")).toBeVisible();
+  await analyst.type("category-name", "Final third");
+  await analyst.tap("confirm");
+  await expect(analyst.find("filter-1")).toHaveText("Final third");
+  await analyst.tap("back", "tab-scouting");
+  await expect(analyst.find("cell-1-1")).toHaveCSS("background-color", "rgb(250, 204, 21)");
+});
+
+test("Restore presets undoes deleting and reordering, and keeps the user's own", async ({
+  analyst,
+  page,
+}) => {
+  const attack = page.getByTestId(/^action-/);
+  await analyst.open();
+  await analyst.tap("open-library", "filter-1", "up-Dribble", "action-Shot", "delete-action");
+  await expect(page.getByRole("dialog")).toContainText("Its 9 buttons leave the grids too.");
+  await answerDialog(analyst, "confirm");
+  await expect(attack.first()).toContainText("Dribble");
+  await analyst.tap("add-action");
+  await analyst.type("action-name", "Counter");
+  await analyst.tap("confirm", "restore-presets");
+  await answerDialog(analyst, "confirm");
+
+  await expect(attack).toHaveCount(8);
+  await expect(attack).toContainText(["Shot", "Cross", "Dribble", "Counter"]);
+  expect(findRow((await analyst.stored()).gridCells, "simple:1:2")?.actionTypeId).toBe("shot");
+});

@@ -1,0 +1,35 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { findRow } from "@/rules/change";
+import { emptyMatch, member } from "./support/matches";
+import { launch, stored, tap } from "./support/phone";
+
+async function type(testId: string, text: string) {
+  fireEvent.changeText(await screen.findByTestId(testId), text);
+}
+
+test("the library edits a category and an action", async () => {
+  await launch();
+  await tap("open-library", "filter-1", "edit-category-1");
+  await type("category-name", "Final third");
+  await tap("confirm", "action-Cross", "add-adjective");
+  await type("adjective-name-3", "cut back");
+  await tap("confirm");
+  expect(await screen.findByText("accurate · inaccurate · cut back")).toBeTruthy();
+  expect(findRow((await stored()).categories, "attack")?.name).toBe("Final third");
+});
+
+test("the grid editor builds and renames a grid with a bound button", async () => {
+  const tables = emptyMatch();
+  await launch(tables);
+  await tap("open-grids", "add-grid", "confirm", "pick-Shot", "slot-1-1", "variant-goal");
+  await tap("bind-team-France", "bind-player-9", "rename-grid");
+  await type("grid-name", "Giroud");
+  await tap("confirm");
+  const { grids, gridCells } = await stored();
+  expect(grids.at(-1)).toMatchObject({ name: "Giroud", rows: 3, cols: 4 });
+  expect(gridCells.at(-1)).toMatchObject({
+    gridId: grids.at(-1)!.id,
+    adjective: "goal",
+    boundPlayerId: member(tables, "home", 9).id,
+  });
+});
