@@ -1,6 +1,48 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, Text, View } from "react-native";
+import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { LineupFooter } from "@/component/lineup/LineupFooter";
+import { SquadColumn } from "@/component/lineup/SquadColumn";
+import { SquadHeading } from "@/component/lineup/SquadHeading";
+import { selectMatch } from "@/rules/match";
+import { SIDES } from "@/rules/model";
+import { selectSquads } from "@/rules/squads";
+import { useTables } from "@/state/tables";
 
 export function LineupScreen(): ReactElement {
-  return <PushedScreen title="Lineup">{null}</PushedScreen>;
+  const { t } = useTranslation();
+  const match = useTables(selectMatch);
+  const squads = useTables(selectSquads);
+  return (
+    <PushedScreen title={t("setup.lineup.title")} scrolls={false}>
+      {match && squads ? (
+        <>
+          <View className="flex-row gap-2 border-b border-line px-4 pb-2">
+            {SIDES.map((side) => (
+              <SquadHeading key={side} squad={squads[side]} />
+            ))}
+          </View>
+          <ScrollView className="flex-1" contentContainerClassName="gap-2 px-4 py-2">
+            <Text className="text-caption text-muted">
+              {t(match.status === "setup" ? "setup.lineup.hint" : "setup.lineup.hintUnderWay")}
+            </Text>
+            <View className="flex-row gap-2">
+              {SIDES.map((side) => (
+                <SquadColumn
+                  key={side}
+                  squad={squads[side]}
+                  periodLengthMin={match.periodLengthMin}
+                />
+              ))}
+            </View>
+          </ScrollView>
+          <LineupFooter squads={squads} />
+        </>
+      ) : (
+        <NoMatch />
+      )}
+    </PushedScreen>
+  );
 }

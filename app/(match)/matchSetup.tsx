@@ -1,7 +1,62 @@
-import type { StaticScreenProps } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useEffect, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useLeaveGuard } from "@/component/form/useLeaveGuard";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { FixedTeams } from "@/component/setup/FixedTeams";
+import { FixtureDetails } from "@/component/setup/FixtureDetails";
+import { TeamField } from "@/component/setup/TeamField";
+import { Button } from "@/component/ui/Button";
+import { fixtureForm, typedFixture } from "@/rules/fixture";
+import type { Fixture } from "@/rules/match";
+import { SIDES, type Side } from "@/rules/model";
+import { openingFixture, saveMatchDetails, saveNewMatch } from "@/state/kickoff";
 
-export function MatchSetupScreen(_props: StaticScreenProps<{ editing?: boolean }>): ReactElement {
-  return <PushedScreen title="MatchSetup">{null}</PushedScreen>;
+/** `editing` changes the current match. `picked` is how the team picker answers. */
+type Props = StaticScreenProps<{ editing?: boolean; picked?: { side: Side; teamId: string } }>;
+
+export function MatchSetupScreen({ route }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { editing = false, picked } = route.params;
+  const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
+    resolver: zodResolver(fixtureForm),
+    defaultValues: typedFixture(openingFixture(editing)),
+  });
+  const leave = useLeaveGuard(formState.isDirty);
+
+  useEffect(() => {
+    if (!picked) return;
+    setValue(`${picked.side}TeamId`, picked.teamId, { shouldDirty: true });
+    // Either choice can cause or clear "the same team twice".
+    const fields = SIDES.map((side) => `${side}TeamId` as const);
+    void trigger(fields.filter((field) => getValues(field) !== ""));
+  }, [picked, getValues, setValue, trigger]);
+
+  async function save(fixture: Fixture): Promise<void> {
+    if (editing) {
+      if (await saveMatchDetails(fixture)) leave();
+    } else if (await saveNewMatch(fixture)) {
+      leave(() => navigation.dispatch(StackActions.replace("Lineup")));
+    }
+  }
+
+  return (
+    <PushedScreen title={t(editing ? "setup.editTitle" : "setup.title")}>
+      {editing ? (
+        <FixedTeams />
+      ) : (
+        SIDES.map((side) => <TeamField key={side} control={control} side={side} />)
+      )}
+      <FixtureDetails control={control} />
+      <Button
+        label={t(editing ? "common.save" : "setup.toLineup")}
+        disabled={formState.isSubmitting}
+        onPress={handleSubmit(save)}
+        testID="confirm"
+      />
+    </PushedScreen>
+  );
 }

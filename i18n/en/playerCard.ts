@@ -1,1 +1,26 @@
-export const playerCard = {};
+import { LIMITS } from "@/rules/model";
+import { LONGEST_ROLE } from "@/rules/playerCard";
+
+export const playerCard = {
+  title: "Player card",
+  role: "Role in this match",
+  roleHint: "Type one, or pick below",
+  notes: "Match notes",
+  record: "Match record",
+  atKickoff: "At kickoff",
+  substitutions: "Substitutions",
+  bookings: "Bookings",
+  none: { substitutions: "None", bookings: "None" },
+  cameOn: "On for {{who}}",
+  wentOff: "Off for {{who}}",
+  events: "Events",
+  verdict: "Assessment",
+  conclusion: "Conclusions",
+  rating: `Rating (1 to ${LIMITS.rating})`,
+  judgment: "Judgment",
+  error: {
+    roleLong: `A role has at most ${LONGEST_ROLE} characters.`,
+    textLong: `Use at most ${LIMITS.noteLength} characters.`,
+    rating: `A rating is a whole number from 1 to ${LIMITS.rating}.`,
+  },
+};

@@ -1,1 +1,27 @@
-export const playerCard = {};
+import type { playerCard as english } from "@/i18n/en/playerCard";
+import { LIMITS } from "@/rules/model";
+import { LONGEST_ROLE } from "@/rules/playerCard";
+
+export const playerCard = {
+  title: "Ficha del jugador",
+  role: "Rol en este partido",
+  roleHint: "Escribe uno o elígelo abajo",
+  notes: "Notas del partido",
+  record: "Su partido",
+  atKickoff: "Al inicio",
+  substitutions: "Sustituciones",
+  bookings: "Tarjetas",
+  none: { substitutions: "Ninguna", bookings: "Ninguna" },
+  cameOn: "Entra por {{who}}",
+  wentOff: "Sustituido por {{who}}",
+  events: "Eventos",
+  verdict: "Valoración",
+  conclusion: "Conclusiones",
+  rating: `Puntuación (de 1 a ${LIMITS.rating})`,
+  judgment: "Juicio",
+  error: {
+    roleLong: `Un rol tiene como máximo ${LONGEST_ROLE} caracteres.`,
+    textLong: `Usa como máximo ${LIMITS.noteLength} caracteres.`,
+    rating: `La puntuación es un número entero de 1 a ${LIMITS.rating}.`,
+  },
+} satisfies typeof english;

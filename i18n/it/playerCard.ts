@@ -1,1 +1,27 @@
-export const playerCard = {};
+import type { playerCard as english } from "@/i18n/en/playerCard";
+import { LIMITS } from "@/rules/model";
+import { LONGEST_ROLE } from "@/rules/playerCard";
+
+export const playerCard = {
+  title: "Scheda giocatore",
+  role: "Ruolo in questa partita",
+  roleHint: "Scrivilo o sceglilo qui sotto",
+  notes: "Note sulla partita",
+  record: "La sua partita",
+  atKickoff: "Al calcio d’inizio",
+  substitutions: "Sostituzioni",
+  bookings: "Cartellini",
+  none: { substitutions: "Nessuna", bookings: "Nessuno" },
+  cameOn: "Entra per {{who}}",
+  wentOff: "Sostituito da {{who}}",
+  events: "Eventi",
+  verdict: "Valutazione",
+  conclusion: "Conclusioni",
+  rating: `Voto (da 1 a ${LIMITS.rating})`,
+  judgment: "Giudizio",
+  error: {
+    roleLong: `Un ruolo ha al massimo ${LONGEST_ROLE} caratteri.`,
+    textLong: `Usa al massimo ${LIMITS.noteLength} caratteri.`,
+    rating: `Il voto è un numero intero da 1 a ${LIMITS.rating}.`,
+  },
+} satisfies typeof english;

@@ -1,0 +1,51 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native";
+import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { NoMatch } from "@/component/frame/NoMatch";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { FormationFields } from "@/component/lineup/FormationFields";
+import { Button } from "@/component/ui/Button";
+import { formationsForm, suggestFormations } from "@/rules/formation";
+import { SIDES } from "@/rules/model";
+import { selectSquads, type Squads } from "@/rules/squads";
+import { keepFormations } from "@/state/kickoff";
+import { useTables } from "@/state/tables";
+
+function FormationsForm({ squads }: { squads: Squads }): ReactElement {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(formationsForm),
+    defaultValues: suggestFormations(squads),
+  });
+  const leave = useLeaveGuard(formState.isDirty);
+  const ticks = useWatch({ control, name: ["home.keep", "away.keep"] });
+  return (
+    <>
+      <Text className="text-body text-muted">{t("setup.formation.hint")}</Text>
+      {SIDES.map((side) => (
+        <FormationFields key={side} control={control} squad={squads[side]} />
+      ))}
+      <Button
+        label={t("common.save")}
+        disabled={!ticks.includes(true)}
+        onPress={handleSubmit(async (formations) => {
+          if (await keepFormations(formations)) leave();
+        })}
+        testID="confirm"
+      />
+    </>
+  );
+}
+
+export function FormationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const squads = useTables(selectSquads);
+  return (
+    <PushedScreen title={t("setup.formation.title")}>
+      {squads ? <FormationsForm squads={squads} /> : <NoMatch />}
+    </PushedScreen>
+  );
+}

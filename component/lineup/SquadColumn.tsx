@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { Pill } from "@/component/ui/Pill";
+import type { Squad } from "@/rules/squads";
+import { PlayerTile } from "./PlayerTile";
+
+type Props = { squad: Squad; periodLengthMin: number };
+
+export function SquadColumn({ squad, periodLengthMin }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { side, team, members } = squad;
+  const label = t(members.length === 0 ? "setup.lineup.addPlayers" : "setup.lineup.editSquad");
+  return (
+    <View className="flex-1 gap-1.5">
+      {members.map((member) => (
+        <PlayerTile
+          key={member.id}
+          member={member}
+          teamCode={team.code}
+          periodLengthMin={periodLengthMin}
+        />
+      ))}
+      {members.length === 0 && (
+        <Text className="py-2 text-center text-body text-muted">{t("setup.lineup.noPlayers")}</Text>
+      )}
+      <Pill
+        label={label}
+        spoken={`${label}: ${team.name}`}
+        onPress={() => navigation.navigate("TeamEditor", { teamId: team.id })}
+        testID={`edit-squad-${side}`}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { Badge } from "@/component/ui/Badge";
+import { Pill } from "@/component/ui/Pill";
+import type { Squad } from "@/rules/squads";
+import { FULL_SIDE, withStatus } from "@/rules/teamSheet";
+import { sendRestToBench } from "@/state/kickoff";
+
+/** The top of a team's column, which stays in view: its name, its counter and Rest to bench. */
+export function SquadHeading({ squad }: { squad: Squad }): ReactElement {
+  const { t } = useTranslation();
+  const { side, team } = squad;
+  const starters = withStatus(squad, "starter").length;
+  const tone =
+    starters > FULL_SIDE ? "text-danger" : starters < FULL_SIDE ? "text-ink" : "text-green";
+  return (
+    <View className="flex-1 gap-1.5">
+      <Text
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="text-body font-semibold text-ink"
+      >
+        {team.name}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        <Badge text={team.code} color={team.color} />
+        <Text
+          maxFontSizeMultiplier={1.3}
+          className={`font-condensed text-title ${tone}`}
+          testID={`starters-${side}`}
+        >
+          {`${starters}/${FULL_SIDE}`}
+        </Text>
+        <Text numberOfLines={1} maxFontSizeMultiplier={1} className="flex-1 text-fine text-muted">
+          {t("setup.lineup.starters")}
+        </Text>
+      </View>
+      <Pill
+        label={t("setup.lineup.restToBench")}
+        spoken={`${t("setup.lineup.restToBench")}: ${team.name}`}
+        disabled={withStatus(squad, "out").length === 0}
+        onPress={() => sendRestToBench(side)}
+        className="grow"
+        testID={`bench-${side}`}
+      />
+    </View>
+  );
+}

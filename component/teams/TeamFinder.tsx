@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { FieldError } from "@/component/form/Field";
+import { TextField } from "@/component/form/TextField";
+import { Button } from "@/component/ui/Button";
+import { EmptyState } from "@/component/ui/EmptyState";
+import { searchTeams, type TeamListing } from "@/rules/teams";
+import { readLeague } from "@/state/teams";
+
+function NewTeamButtons(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const readable = readLeague() !== null;
+  return (
+    <View className="gap-2 px-4 pb-3">
+      <View className="flex-row gap-2">
+        <Button
+          compact
+          grow
+          label={t("teams.add")}
+          onPress={() => navigation.navigate("TeamEditor", {})}
+          testID="add-team"
+        />
+        <Button
+          compact
+          grow
+          tone="outline"
+          label={t("teams.import")}
+          disabled={!readable}
+          onPress={() => navigation.navigate("ImportSquad")}
+          testID="import-team"
+        />
+      </View>
+      {!readable && <FieldError error={t("teams.squadsUnreadable")} />}
+    </View>
+  );
+}
+
+type Props = {
+  listings: readonly TeamListing[];
+  renderTeam: (listing: TeamListing) => ReactElement;
+};
+
+function TeamList({ listings, renderTeam }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  const found = useMemo(() => searchTeams(listings, query), [listings, query]);
+  return (
+    <>
+      <View className="px-4 pb-3">
+        <TextField
+          label={t("teams.search")}
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+          returnKeyType="search"
+          clearButtonMode="while-editing"
+          testID="team-search"
+        />
+      </View>
+      <FlashList
+        data={found}
+        keyExtractor={({ team }) => team.id}
+        renderItem={({ item }) => renderTeam(item)}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState icon="search" title={t("teams.noneFound")} hint={t("teams.noneFoundHint")} />
+        }
+      />
+    </>
+  );
+}
+
+/** The saved teams under a search field, with the two ways to get another. */
+export function TeamFinder(props: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NewTeamButtons />
+      {props.listings.length === 0 ? (
+        <EmptyState icon="people-outline" title={t("teams.empty")} hint={t("teams.emptyHint")} />
+      ) : (
+        <TeamList {...props} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { answer, chooseTeams } from "./support/kickoff";
+import { withClubs } from "./support/league";
+import { emptyMatch, member, sampleMatch } from "./support/matches";
+import { expect, test } from "./support/test";
+
+test("acceptance 3: Lineup toggle", async ({ analyst }) => {
+  await analyst.open(withClubs(["Arsenal", "Chelsea"]));
+  await analyst.tap("create-match");
+  await chooseTeams(analyst, "Arsenal", "Chelsea");
+  await analyst.tap("confirm");
+  const saka = analyst.find("lineup-home-7");
+  await expect(saka).toContainText("Out");
+  await saka.tap();
+  await expect(saka).toContainText("Starter");
+  await expect(analyst.find("starters-home")).toHaveText("1/11");
+  await saka.tap();
+  await expect(saka).toContainText("Reserve");
+  await expect(analyst.find("starters-home")).toHaveText("0/11");
+
+  await analyst.restart();
+  await analyst.tap("open-lineup");
+  await expect(saka).toContainText("Reserve");
+  await saka.tap();
+  await expect(saka).toContainText("Out");
+});
+
+test("a twelfth starter is saved with a warning, and no tile moves", async ({ analyst }) => {
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-lineup");
+  const place = await analyst.find("lineup-home-4").boundingBox();
+  await analyst.tap("lineup-home-3", "lineup-home-3");
+  await expect(analyst.find("starters-home")).toHaveText("12/11");
+  await expect(analyst.find("too-many-home")).toContainText("France has 12 starters");
+  await expect(analyst.find("too-many-away")).toHaveCount(0);
+  expect(await analyst.find("lineup-home-4").boundingBox()).toEqual(place);
+  await analyst.tap("to-scouting", "cell-1-1", "sheet-skip");
+  await expect(analyst.find("player-home-3")).toBeVisible();
+});
+
+test("later changes show beside the kickoff statuses", async ({ analyst }) => {
+  await analyst.open(emptyMatch());
+  await analyst.tap("tab-scouting", "quick-substitution", "player-home-9", "player-home-18");
+  await analyst.tap("quick-booking", "player-away-10", "card-red", "period", "open-lineup");
+  await expect(analyst.find("lineup-home-9")).toContainText(/Starter.*1′ now reserve/);
+  await expect(analyst.find("lineup-home-18")).toContainText(/Reserve.*1′ now starter/);
+  await expect(analyst.find("lineup-away-10")).toContainText(/Starter.*1′ sent off/);
+  await expect(analyst.find("starters-home")).toHaveText("11/11");
+});
+
+test("a status that a substitution needs is refused, and mended through it", async ({
+  analyst,
+}) => {
+  await analyst.open(sampleMatch());
+  await analyst.tap("open-lineup", "lineup-home-9");
+  await expect(analyst.find("toast")).toContainText(/substitution \(18 Nabil Fekir for 9 Olivier/);
+  await expect(analyst.find("lineup-home-9")).toContainText("Starter");
+  await analyst.tap("toast-action", "entry-delete");
+  await analyst.tap("toast-dismiss", "lineup-home-9");
+  await expect(analyst.find("lineup-home-9")).toHaveText(/Reserve · FW$/);
+});
+
+test("a formation is saved for the ticked team only, and opens its next match", async ({
+  analyst,
+}) => {
+  const tables = emptyMatch();
+  await analyst.open(tables);
+  await analyst.tap("open-lineup", "card-home-10", "role-RW", "confirm");
+  await analyst.tap("save-formation", "keep-away");
+  await analyst.type("formation-home", "x".repeat(31));
+  await analyst.tap("confirm");
+  await expect(analyst.text("Use at most 30 characters.")).toBeVisible();
+  await analyst.type("formation-home", " 4-4-2  diamond ");
+  await analyst.tap("confirm");
+  await expect(analyst.find("toast")).toContainText("Formation saved");
+
+  await analyst.restart();
+  await analyst.tap("create-match", "home-team");
+  await expect(analyst.find("pick-France")).toContainText("4-4-2 diamond");
+  await analyst.tap("pick-France", "confirm");
+  await answer(analyst, "confirm");
+  await expect(analyst.find("starters-home")).toHaveText("11/11");
+  await expect(analyst.find("starters-away")).toHaveText("0/11");
+  await expect(analyst.find("lineup-home-10")).toContainText("Starter · RW");
+});
+
+test("an empty squad leads to the team editor", async ({ analyst }) => {
+  const tables = emptyMatch();
+  const { teamId } = member(tables, "away", 10);
+  const others = <R extends { teamId: string }>(rows: readonly R[]) =>
+    rows.filter((row) => row.teamId !== teamId);
+  await analyst.open({
+    ...tables,
+    players: others(tables.players),
+    matchPlayers: others(tables.matchPlayers),
+  });
+  await analyst.tap("open-lineup");
+  await expect(analyst.text("This team has no players yet.")).toBeVisible();
+  await analyst.tap("edit-squad-away", "add-shirts", "confirm", "bench-away");
+  await expect(analyst.find("lineup-away-18")).toContainText("Reserve");
+});

@@ -1,0 +1,66 @@
+import { findRow } from "@/rules/change";
+import { answer } from "./support/kickoff";
+import { emptyMatch, member, sampleMatch } from "./support/matches";
+import { expect, test } from "./support/test";
+
+test("the card shows a player's substitutions, bookings and events", async ({ analyst }) => {
+  const tables = sampleMatch();
+  await analyst.open(tables);
+  await analyst.tap("open-lineup", "card-home-13");
+  await expect(analyst.find("player-heading")).toContainText("N'Golo Kanté");
+  await expect(analyst.find("player-substitutions")).toContainText(/Off for FRA 15 .*55′/);
+  await expect(analyst.find("player-bookings")).toContainText(/Yellow card.*2\d′/);
+  await analyst.tap("back", "card-home-10");
+  const own = tables.events.filter(({ playerId }) => playerId === member(tables, "home", 10).id);
+  await expect(analyst.find("player-count")).toHaveText(String(own.length));
+  await expect(analyst.find("player-count-Shot:goal")).toHaveText("1");
+});
+
+test("a rating of 11 is explained, and the rest is kept until it is mended", async ({
+  analyst,
+}) => {
+  const tables = emptyMatch();
+  await analyst.open(tables);
+  await analyst.tap("open-lineup", "card-away-10");
+  await analyst.type("player-role", " Deep  playmaker ");
+  await analyst.type("player-match-notes", "Drops between the centre backs.\n<b>Left</b> side.");
+  await analyst.type("player-conclusion", "Press him early.");
+  await analyst.type("player-rating", "11");
+  await analyst.type("player-judgment", "Ran the game.");
+  await analyst.find("player-heading").scrollIntoViewIfNeeded();
+  await analyst.tap("confirm");
+  await expect(analyst.text("A rating is a whole number from 1 to 10.")).toBeInViewport();
+  await analyst.tap("back");
+  await answer(analyst, "cancel");
+  await analyst.type("player-rating", " 09 ");
+  await analyst.tap("confirm");
+  await expect(analyst.find("lineup-away-10")).toContainText("Starter · Deep playmaker");
+
+  await analyst.restart();
+  await analyst.tap("open-lineup", "card-away-10");
+  await expect(analyst.find("player-rating")).toHaveValue("9");
+  const { matchPlayers } = await analyst.stored();
+  expect(findRow(matchPlayers, member(tables, "away", 10).id)).toMatchObject({
+    status: "starter",
+    role: "Deep playmaker",
+    notes: "Drops between the centre backs.\n<b>Left</b> side.",
+    conclusion: "Press him early.",
+    rating: 9,
+    judgment: "Ran the game.",
+  });
+});
+
+test("a listed role, tapped or typed, places the shirt in the picker", async ({ analyst }) => {
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-lineup", "card-home-2", "role-RB");
+  await expect(analyst.find("player-role")).toHaveValue("Right back");
+  await analyst.tap("confirm", "card-home-21");
+  await analyst.type("player-role", " LEFT-back");
+  await expect(analyst.find("role-LB")).toBeChecked();
+  await analyst.tap("confirm", "to-scouting", "cell-1-1", "sheet-skip");
+  const left = await analyst.pointOn("player-home-21");
+  const centre = await analyst.pointOn("player-home-4");
+  const right = await analyst.pointOn("player-home-2");
+  expect(left.x).toBeLessThan(centre.x);
+  expect(centre.x).toBeLessThan(right.x);
+});
