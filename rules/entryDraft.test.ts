@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { member, sampleMatch } from "@/tests/support/matches";
 import { lineupMetBy, playersOnBench, playersOnPitch } from "./candidates";
 import { draftOf, draftSchema, readTime, withAction, withPlayer } from "./entryDraft";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { after, emptyMatch, member } from "@/tests/support/matches";
 import { applyChange, type Change } from "./change";
 import { lineupAt } from "./lineup";

@@ -1,6 +1,6 @@
 import { loggedMatch } from "./support/loggedMatch";
 import { openLog, row, timesShown } from "./support/logView";
-import { emptyMatch, longMatch } from "./support/matches";
+import { emptyMatch, freshInstall, longMatch } from "./support/matches";
 import { expect, test } from "./support/test";
 
 const ALL = ["05:00", "10:00", "20:00", "30:00", "46:30", "00:10", "09:00", "15:00", "30:00"];
@@ -36,7 +36,7 @@ test("filters by team, player, category and unfinished", async ({ analyst }) => 
 });
 
 test("filters outlast a visit to another tab, but not the match", async ({ analyst }) => {
-  await openLog(analyst, { ...loggedMatch(), matches: [] });
+  await openLog(analyst, freshInstall());
   await expect(analyst.text("No match yet")).toBeVisible();
   await analyst.tap("tab-home", "load-sample", "tab-log", "filter-away", "tab-scouting", "tab-log");
   await expect(analyst.find("filter-away")).toBeChecked();
@@ -95,7 +95,9 @@ test("both ends of a 10,000-event match are a tap away", async ({ analyst }) => 
   await expect(row(analyst, /^44:5990′/).first()).toBeInViewport();
 });
 
-test("scrolling reaches the last entry, and a filter starts from the top", async ({ analyst }) => {
+test("scrolling reaches the end, an edit stays there, and a filter starts anew", async ({
+  analyst,
+}) => {
   await openLog(analyst, longMatch(900));
   await expect(async () => {
     await analyst.find("log-list").evaluate((list) => {
@@ -103,6 +105,10 @@ test("scrolling reaches the last entry, and a filter starts from the top", async
     });
     await expect(row(analyst, /^44:5490′/)).toBeInViewport({ timeout: 500 });
   }).toPass();
+  await row(analyst, /^44:5490′/).tap();
+  await analyst.type("entry-time", "44:55");
+  await analyst.tap("confirm");
+  await expect(row(analyst, /^44:5590′/)).toBeInViewport();
   await analyst.tap("filter-home");
   await expect(analyst.text("First half")).toBeInViewport();
 });

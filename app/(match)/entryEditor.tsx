@@ -10,6 +10,7 @@ import { useLeaveGuard } from "@/component/form/useLeaveGuard";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { Pill } from "@/component/ui/Pill";
 import { explain } from "@/i18n";
 import { selectMatch } from "@/rules/match";
 import type { Entry, Match } from "@/rules/model";
@@ -17,6 +18,7 @@ import { selectSquads, type Squads } from "@/rules/squads";
 import { saveCorrection, startCorrection, type Correction } from "@/state/corrections";
 import { deleteEntry } from "@/state/entries";
 import { useTables } from "@/state/tables";
+import { colors } from "@/theme/tokens";
 
 type EditorProps = Correction & { match: Match; squads: Squads };
 
@@ -59,15 +61,14 @@ function Editor({ origin, entry, standsForRed, match, squads }: EditorProps): Re
           {standsForRed && <Text className="text-body text-muted">{t("log.secondYellow")}</Text>}
           <EntryFields form={form} match={match} isNew={!entry} />
           {entry && (
-            <View className="mt-4">
-              <Button
-                compact
-                tone="danger"
-                label={t("common.delete")}
-                onPress={() => deleteEntry(entry) && leave()}
-                testID="entry-delete"
-              />
-            </View>
+            <Pill
+              icon="trash-outline"
+              color={colors.danger}
+              label={t("common.delete")}
+              onPress={() => deleteEntry(entry) && leave()}
+              className="mt-4 self-start"
+              testID="entry-delete"
+            />
           )}
         </View>
       </KeyboardAwareScrollView>

@@ -9,6 +9,8 @@ type Props = {
   /** What is chosen; `placeholder` shows while nothing is. */
   value: string | undefined;
   placeholder: string;
+  /** Spoken in place of `value`, where `leading` says something too. */
+  spoken?: string;
   leading?: ReactNode;
   startsOpen: boolean;
   error?: string;
@@ -19,7 +21,7 @@ type Props = {
 
 /** One of many: a field that shows the choice, and unfolds the others beneath it. */
 export function FoldingField(props: Props): ReactElement {
-  const { label, value, placeholder, leading, startsOpen, error, testID, children } = props;
+  const { label, value, placeholder, spoken, leading, startsOpen, error, testID, children } = props;
   const [open, setOpen] = useState(startsOpen);
   return (
     <View className="gap-3">
@@ -27,7 +29,7 @@ export function FoldingField(props: Props): ReactElement {
         <Pressable
           role="button"
           aria-expanded={open}
-          aria-label={`${label}: ${value ?? placeholder}`}
+          aria-label={`${label}: ${spoken ?? value ?? placeholder}`}
           onPress={() => setOpen(!open)}
           testID={testID}
           className={`min-h-12 flex-row items-center gap-3 rounded-lg border bg-field px-3 py-1 active:opacity-60 ${error ? "border-danger" : "border-line"}`}

@@ -11,7 +11,7 @@ import { orient, type Point } from "@/rules/pitch";
 import type { EntryForm } from "./useEntryForm";
 
 /** The grass that `PitchInput` leaves around the lines. */
-const MARGIN = 14;
+const MARGIN = 18;
 const TALLEST = 320;
 const TAP_SLOP = 10;
 

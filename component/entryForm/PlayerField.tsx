@@ -4,7 +4,7 @@ import { Text, View } from "react-native";
 import { SquadGroups, type SquadGroup } from "@/component/log/SquadGroups";
 import { Badge } from "@/component/ui/Badge";
 import { Pill } from "@/component/ui/Pill";
-import { findMember, type Member, type Squads } from "@/rules/squads";
+import { findMember, shirtLabel, type Member, type Squads } from "@/rules/squads";
 import { FoldingField } from "./FoldingField";
 
 type Props = {
@@ -37,6 +37,7 @@ export function PlayerField(props: Props): ReactElement {
     <FoldingField
       {...field}
       value={player?.name}
+      spoken={player && `${shirtLabel(squads, player)} ${player.name}`}
       placeholder={t(onClear ? "log.noPlayer" : "log.choose")}
       leading={player && <Badge text={player.number} color={squads[player.side].team.color} />}
     >

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Pill } from "@/component/ui/Pill";
-import { otherSide, type Member, type Squads } from "@/rules/squads";
+import { findMember, otherSide, type Member, type Squads } from "@/rules/squads";
 import { filterByPlayer, useLogView } from "@/state/logFilter";
 import { SquadGroups } from "./SquadGroups";
 
@@ -11,7 +11,7 @@ export function PlayerFilter(props: { squads: Squads; onDone: () => void }): Rea
   const { squads, onDone } = props;
   const { t } = useTranslation();
   const { side, playerId } = useLogView((view) => view.filter);
-  const first = side ?? "home";
+  const first = side ?? findMember(squads, playerId)?.side ?? "home";
   const groups = [squads[first], squads[otherSide(first)]].map(({ team, members }) => ({
     title: team.name,
     members,
