@@ -119,6 +119,28 @@ test("the clock follows playback, and asks for a kickoff well past the period's 
   expect(await times(analyst)).toEqual([[1, 90_000]]);
 });
 
+test("playback changes nothing in the grid", async ({ analyst }) => {
+  await attach(analyst, 120);
+  await analyst.tap("video-scout");
+  await moveTo(analyst, 60);
+  const changes = await analyst.find("action-grid").evaluateHandle((grid) => {
+    const seen: string[] = [];
+    const observer = new MutationObserver((records) =>
+      seen.push(...records.map(({ type }) => type)),
+    );
+    observer.observe(grid, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+    return seen;
+  });
+  await analyst.tap("video-toggle");
+  await expect(analyst.find("clock")).not.toHaveText(/00:0[01]/);
+  expect(await changes.jsonValue()).toEqual([]);
+});
+
 test("while the match clock runs it asks first, and leaves it running", async ({ analyst }) => {
   const tables = after(emptyMatch(), (now) => toggleClock(now, Date.now()));
   await attach(analyst, 120, tables);

@@ -19,9 +19,9 @@ const SMALLEST_GRID = { width: LIMITS.gridCols * TOUCH, height: LIMITS.gridRows 
 /** A header, the team tabs and five rows of shirts. */
 const SHEET_HEIGHT = 7 * (TOUCH + 6);
 /** The same, with no shirt lower than a touch target. */
-const SMALLEST_SHEET = 5 * TOUCH + 100;
+const SMALLEST_SHEET = 5 * TOUCH + 106;
 /** The video's own two rows of controls. */
-const SMALLEST_MEDIA = 2 * TOUCH;
+const SMALLEST_MEDIA = 2 * TOUCH + MARGIN;
 const PICTURE_SHAPE = 9 / 16;
 
 function row(left: number, top: number, width: number): Box {

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -18,9 +18,10 @@ export type Panel = "markers" | Period;
 type Props = { footage: Footage; firstPanel: Panel };
 
 /** The player, and under it (or beside it, in landscape) the markers or the kickoffs. */
-export function Review({ footage: { squads, ...player }, firstPanel }: Props): ReactElement {
+export function Review({ footage: { squads, ...player }, firstPanel }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const { width, height } = useWindowDimensions();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const [panel, setPanel] = useState(firstPanel);
@@ -30,9 +31,13 @@ export function Review({ footage: { squads, ...player }, firstPanel }: Props): R
   const upright = typing ? "h-0 overflow-hidden" : "max-h-[55%]";
 
   async function scout(): Promise<void> {
-    if (await confirmFollowingVideo()) navigation.navigate("VideoScouting");
+    if (!(await confirmFollowingVideo())) return;
+    navigation.navigate("VideoScouting");
+    setPanel("markers");
   }
 
+  // Hidden behind the tagging desk, the list would still be sorted and redrawn at every tag.
+  if (!focused) return null;
   return (
     <View className={`flex-1 gap-2 px-4 ${wide ? "flex-row" : ""}`}>
       <View className={wide ? "flex-1 pb-2" : upright}>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useEffect, useMemo, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -13,14 +13,15 @@ import { colors, TOUCH } from "@/theme/tokens";
 import { SKIP_MS } from "./Transport";
 
 const SLICES = 360;
-const KNOB = 14;
+const KNOB = { width: 12, height: 20 };
 /** How far from a marker a tap still means it. */
 const REACH = 12;
 const STEPS = [{ name: "increment" }, { name: "decrement" }];
 
 /** All the markers as one path, which is no longer for 10,000 of them than for 360. */
 const Markers = memo(function Markers({ video }: { video: VideoAttachment }): ReactElement {
-  const events = useTables((tables) => tables.events);
+  // Deferred, so that a tag shows its next step before its marker is drawn.
+  const events = useDeferredValue(useTables((tables) => tables.events));
   const path = useMemo(
     () =>
       markedSlices(video, events, SLICES)
@@ -55,15 +56,20 @@ function Playhead({ durationMs, width }: { durationMs: number; width: number }):
       }
       style={StyleSheet.absoluteFill}
     >
-      <View style={[styles.knob, { transform: [{ translateX: left - KNOB / 2 }] }]} />
+      <View style={[styles.knob, { transform: [{ translateX: left - KNOB.width / 2 }] }]} />
     </View>
   );
 }
 
-type Props = { video: VideoAttachment; onScrubbed?: () => void };
+type Props = {
+  video: VideoAttachment;
+  /** Draws the track at the foot of its touch area, to cover less of a picture behind it. */
+  low?: boolean;
+  onScrubbed?: () => void;
+};
 
 /** The whole video with its markers. A drag goes anywhere; a tap goes to the marker that it is near. */
-export const Scrubber = memo(function Scrubber({ video, onScrubbed }: Props): ReactElement {
+export const Scrubber = memo(function Scrubber({ video, low, onScrubbed }: Props): ReactElement {
   const navigation = useNavigation();
   const [width, setWidth] = useState(1);
   const timeAcross = (points: number): number => (points / width) * video.durationMs;
@@ -90,26 +96,28 @@ export const Scrubber = memo(function Scrubber({ video, onScrubbed }: Props): Re
         collapsable={false}
         pointerEvents="box-only"
         onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
-        style={styles.scrubber}
+        style={[styles.scrubber, low && styles.low]}
         testID="video-scrubber"
       >
-        <View aria-hidden style={styles.track}>
-          <Markers video={video} />
+        <View style={styles.line}>
+          <View aria-hidden style={styles.track}>
+            <Markers video={video} />
+          </View>
+          <Playhead durationMs={video.durationMs} width={width} />
         </View>
-        <Playhead durationMs={video.durationMs} width={width} />
       </View>
     </GestureDetector>
   );
 });
 
 const styles = StyleSheet.create({
-  scrubber: { flex: 1, height: TOUCH, justifyContent: "center", marginHorizontal: KNOB / 2 },
+  scrubber: { flex: 1, height: TOUCH, justifyContent: "center", marginHorizontal: KNOB.width / 2 },
+  low: { justifyContent: "flex-end" },
+  line: { height: KNOB.height, justifyContent: "center" },
   track: { borderRadius: 3, overflow: "hidden", backgroundColor: colors.dusk },
   knob: {
-    width: KNOB,
-    height: 2 * KNOB,
-    marginTop: TOUCH / 2 - KNOB,
-    borderRadius: KNOB / 2,
+    ...KNOB,
+    borderRadius: KNOB.width / 2,
     borderWidth: 2,
     borderColor: colors.night,
     backgroundColor: colors.sky,

@@ -46,12 +46,12 @@ function Media({ video, uri, onFailure }: Footage): ReactElement {
         color={colors.white}
         label={t("common.back")}
         onPress={() => navigation.goBack()}
-        className="ml-2 rounded-xl bg-dusk"
+        className="ml-2 mt-1 rounded-xl bg-dusk"
         testID="back"
       />
       <View className="flex-row gap-1 px-2">
         <SkipButton way="back" />
-        <Scrubber video={video} />
+        <Scrubber low video={video} />
         <SkipButton way="forward" />
       </View>
     </View>
