@@ -51,6 +51,21 @@ test("renaming an action or an adjective changes no score", async ({ analyst }) 
   expect((await analyst.stored()).events).toEqual(tables.events);
 });
 
+test("taking a goal mark off changes the score, and Restore presets puts it back", async ({
+  analyst,
+}) => {
+  await analyst.open(sampleMatch());
+  await analyst.tap("open-library", "action-Penalty", "down-goal", "adjective-goal-for-2");
+  await analyst.tap("confirm", "action-Own goal", "goal-never", "confirm");
+  await analyst.find("filter-all").waitFor();
+  await analyst.tap("back", "tab-scouting");
+  await expect(analyst.find("score")).toHaveText("FRA 2–2 CRO");
+  await analyst.tap("tab-home", "open-library", "restore-presets");
+  await answerDialog(analyst, "confirm");
+  await analyst.tap("toast-dismiss", "back", "tab-scouting");
+  await expect(analyst.find("score")).toHaveText("FRA 4–2 CRO");
+});
+
 test("a bad name is explained under its field, and nothing typed is lost", async ({ analyst }) => {
   await analyst.open();
   await analyst.tap("open-library", "action-Shot", "add-adjective", "confirm");

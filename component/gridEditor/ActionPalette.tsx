@@ -54,7 +54,12 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
         className="items-center justify-center rounded-lg border active:opacity-60"
         style={{ height, backgroundColor: color, borderColor: edgeOn(color) }}
       >
-        <CellFace {...text} color={color} width={column - INSET} height={height} />
+        <CellFace
+          {...text}
+          color={color}
+          width={column - INSET}
+          height={Math.max(TOUCH, height - INSET)}
+        />
         {ticked && (
           <View className="absolute right-0.5 top-0.5">
             <Icon name="checkmark-circle" size={13} color={textOn(color)} />
