@@ -8,7 +8,7 @@ test("the card shows a player's substitutions, bookings and events", async ({ an
   await analyst.open(tables);
   await analyst.tap("open-lineup", "card-home-13");
   await expect(analyst.find("player-heading")).toContainText("N'Golo Kanté");
-  await expect(analyst.find("player-substitutions")).toContainText(/Off for FRA 15 .*55′/);
+  await expect(analyst.find("player-substitutions")).toContainText(/Replaced by FRA 15 .*55′/);
   await expect(analyst.find("player-bookings")).toContainText(/Yellow card.*2\d′/);
   await analyst.tap("back", "card-home-10");
   const own = tables.events.filter(({ playerId }) => playerId === member(tables, "home", 10).id);
@@ -29,12 +29,15 @@ test("a rating of 11 is explained, and the rest is kept until it is mended", asy
   await analyst.type("player-judgment", "Ran the game.");
   await analyst.find("player-heading").scrollIntoViewIfNeeded();
   await analyst.tap("confirm");
-  await expect(analyst.text("A rating is a whole number from 1 to 10.")).toBeInViewport();
+  const message = "A rating is a whole number from 1 to 10.";
+  await expect(analyst.find("toast")).toContainText(message);
+  await expect(analyst.text(message)).toHaveCount(2);
   await analyst.tap("back");
   await answer(analyst, "cancel");
   await analyst.type("player-rating", " 09 ");
   await analyst.tap("confirm");
   await expect(analyst.find("lineup-away-10")).toContainText("Starter · Deep playmaker");
+  await expect(analyst.find("toast")).toHaveCount(0);
 
   await analyst.restart();
   await analyst.tap("open-lineup", "card-away-10");

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { PlayerCounts } from "@/component/chart/PlayerCounts";
 import { FormText } from "@/component/form/FormText";
@@ -15,11 +15,12 @@ import { VerdictFields } from "@/component/player/VerdictFields";
 import { Button } from "@/component/ui/Button";
 import { Section } from "@/component/ui/Section";
 import { listedRole, roleName } from "@/i18n/roles";
-import { cardForm, typedCard } from "@/rules/playerCard";
+import { cardForm, typedCard, type Card, type TypedCard } from "@/rules/playerCard";
 import { findMember, selectSquads, type Member, type Squads } from "@/rules/squads";
 import { matchPlayerOf } from "@/rules/teamSheet";
 import { savePlayerCard } from "@/state/kickoff";
 import { useTables } from "@/state/tables";
+import { dismissToast, showToast } from "@/state/toast";
 
 function MemberCard({ squads, member }: { squads: Squads; member: Member }): ReactElement {
   const { t } = useTranslation();
@@ -31,14 +32,30 @@ function MemberCard({ squads, member }: { squads: Squads; member: Member }): Rea
     },
   });
   const leave = useLeaveGuard(formState.isDirty);
-  const save = handleSubmit(async (card) => {
+
+  async function save(card: Card): Promise<void> {
+    dismissToast();
     const role = listedRole(t, card.role) ?? card.role;
     if (await savePlayerCard(member.id, { ...card, role })) leave();
-  });
+  }
+
+  // The card is longer than the screen, so the field at fault may be out of view.
+  function announce(errors: FieldErrors<TypedCard>): void {
+    const message = Object.values(errors)[0]?.message ?? "";
+    showToast({ text: t(message, { defaultValue: message }), isError: true });
+  }
+
   return (
     <PushedScreen
       title={t("playerCard.title")}
-      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
+      action={
+        <Button
+          compact
+          label={t("common.save")}
+          onPress={handleSubmit(save, announce)}
+          testID="confirm"
+        />
+      }
     >
       <PlayerHeading member={member} team={squads[member.side].team} />
       <RoleField control={control} />

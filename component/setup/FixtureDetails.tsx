@@ -1,22 +1,35 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { DateField } from "@/component/form/DateField";
+import { FoldingField } from "@/component/entryForm/FoldingField";
+import { CalendarCard } from "@/component/form/CalendarCard";
 import { FormText } from "@/component/form/FormText";
+import { formatDay } from "@/i18n/dates";
 import type { FixtureControl } from "./TeamField";
 
 /** The parts of a match that can still be changed after it is created. */
 export function FixtureDetails({ control }: { control: FixtureControl }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { field: date } = useController({ control, name: "date" });
   return (
     <>
-      <DateField
+      <FoldingField
         label={t("setup.date")}
-        value={date.value}
-        onChange={date.onChange}
+        value={formatDay(date.value, i18n.language)}
+        placeholder=""
+        startsOpen={false}
         testID="match-date"
-      />
+      >
+        {(close) => (
+          <CalendarCard
+            value={date.value}
+            onChange={(day) => {
+              date.onChange(day);
+              close();
+            }}
+          />
+        )}
+      </FoldingField>
       <FormText
         control={control}
         name="competition"

@@ -2,14 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Pressable, Text } from "react-native";
 import { Field } from "@/component/form/Field";
-import { PickerBox } from "@/component/form/PickerBox";
 import { Badge } from "@/component/ui/Badge";
+import { Icon } from "@/component/ui/Icon";
 import { findRow } from "@/rules/change";
 import type { TypedFixture } from "@/rules/fixture";
 import type { Fixture } from "@/rules/match";
 import type { Side } from "@/rules/model";
 import { useTables } from "@/state/tables";
+import { colors } from "@/theme/tokens";
 
 export type FixtureControl = Control<TypedFixture, unknown, Fixture>;
 type Props = { control: FixtureControl; side: Side };
@@ -20,19 +22,23 @@ export function TeamField({ control, side }: Props): ReactElement {
   const { field, fieldState } = useController({ control, name: `${side}TeamId` });
   const team = useTables((tables) => findRow(tables.teams, field.value));
   const label = t(`setup.team.${side}`);
+  const text = team?.name ?? t("setup.chooseTeam");
   const message = fieldState.error?.message;
   return (
     <Field label={label} error={message && t(message, { defaultValue: message })}>
-      <PickerBox
-        label={label}
-        text={team?.name ?? t("setup.chooseTeam")}
-        empty={!team}
-        invalid={fieldState.invalid}
-        leading={team && <Badge text={team.code} color={team.color} />}
-        icon="chevron-forward"
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${text}`}
         onPress={() => navigation.navigate("TeamPicker", { side })}
         testID={`${side}-team`}
-      />
+        className={`min-h-14 flex-row items-center gap-3 rounded-lg border bg-field px-3 py-1 active:opacity-60 ${message ? "border-danger" : "border-line"}`}
+      >
+        {team && <Badge text={team.code} color={team.color} />}
+        <Text className={`flex-1 text-body ${team ? "font-semibold text-ink" : "text-muted"}`}>
+          {text}
+        </Text>
+        <Icon name="chevron-forward" color={colors.muted} />
+      </Pressable>
     </Field>
   );
 }
