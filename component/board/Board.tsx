@@ -29,6 +29,9 @@ function Surface({ id, frame }: { id: string; frame: BoardFrame }): ReactElement
     })
     .onStart((touch) => moveFinger(touchedPoint(frame, touch)))
     .onUpdate((touch) => moveFinger(touchedPoint(frame, touch)))
+    .onEnd((touch, lifted) => {
+      if (lifted) moveFinger(touchedPoint(frame, touch));
+    })
     // Also when the system or a second finger interrupts: what was drawn so far is kept.
     .onFinalize(() => liftFinger(id));
   return (

@@ -11,6 +11,8 @@ import { inMetres, type BoardFrame } from "./boardFrame";
 export const TOKEN_RADIUS = 3;
 const STROKE_WIDTH = 0.8;
 const BARB = { length: 3, angle: Math.PI / 6 };
+/** In points, so that a stroke still shows on a thumbnail. */
+const THINNEST = 1.5;
 /** Text is laid out large and scaled down, since a font of a few units is spaced badly. */
 const LABEL = { size: 40, scale: 0.1, baseline: 14 };
 
@@ -38,7 +40,12 @@ export function Overlay({
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height} aria-hidden>
-        <G transform={`translate(${pitch.margin} ${pitch.margin}) scale(${scale})`}>{children}</G>
+        <G
+          transform={`translate(${pitch.margin} ${pitch.margin}) scale(${scale})`}
+          strokeWidth={Math.max(STROKE_WIDTH, THINNEST / scale)}
+        >
+          {children}
+        </G>
       </Svg>
     </View>
   );
@@ -54,7 +61,6 @@ export const StrokeMark = memo(function StrokeMark({ tool, color, points }: Stro
       d={`M${corners.map(coordinates).join("L")}${head}`}
       fill="none"
       stroke={color}
-      strokeWidth={STROKE_WIDTH}
       strokeLinecap="round"
       strokeLinejoin="round"
     />

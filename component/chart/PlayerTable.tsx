@@ -50,7 +50,7 @@ export function PlayerTable({ squads, statistics, kits }: Props): ReactElement {
     const parts = chosen ? byAdjective(t, tally, chosen) : byAction(t, tally, actions);
     const listed = parts.map(({ name, count }) => `${name}\u00a0${count}`).join(" · ");
     const more = !chosen && tally.actions.size > parts.length;
-    return { count: countOf(tally), detail: more ? `${listed} …` : listed };
+    return { count: countOf(tally), detail: more ? `${listed}\u00a0…` : listed };
   }
 
   return (

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Badge } from "@/component/ui/Badge";
-import type { Team } from "@/rules/model";
 import { selectScore } from "@/rules/score";
 import type { Squads } from "@/rules/squads";
 import type { Statistics } from "@/rules/statistics";
@@ -12,23 +11,14 @@ import { CountRow } from "./CountRow";
 
 type Props = { squads: Squads; statistics: Statistics; kits: ChartColors };
 
-function TeamName({ team, color }: { team: Team; color: string }): ReactElement {
-  return (
-    <View className="flex-1 items-center gap-1">
-      <Badge text={team.code} color={color} />
-      <Text className="max-w-full text-center text-body font-semibold text-ink">{team.name}</Text>
-    </View>
-  );
-}
-
 /** The score and the event totals, with each team in the colour that it has in the charts. */
 export function Summary({ squads, statistics, kits }: Props): ReactElement {
   const { t } = useTranslation();
   const { home, away } = useTables(selectScore);
   return (
-    <View className="gap-2 rounded-lg border border-edge p-3">
-      <View className="flex-row gap-3">
-        <TeamName team={squads.home.team} color={kits.home} />
+    <View className="gap-2 rounded-lg border border-edge px-3 pb-3 pt-1">
+      <View className="flex-row items-center justify-between">
+        <Badge text={squads.home.team.code} color={kits.home} />
         <Text
           testID="statistics-score"
           allowFontScaling={false}
@@ -36,7 +26,13 @@ export function Summary({ squads, statistics, kits }: Props): ReactElement {
         >
           {`${home}–${away}`}
         </Text>
-        <TeamName team={squads.away.team} color={kits.away} />
+        <Badge text={squads.away.team.code} color={kits.away} />
+      </View>
+      <View className="-mt-3 flex-row gap-3">
+        <Text className="flex-1 text-body font-semibold text-ink">{squads.home.team.name}</Text>
+        <Text className="flex-1 text-right text-body font-semibold text-ink">
+          {squads.away.team.name}
+        </Text>
       </View>
       <View className="border-t border-line pt-2">
         <CountRow
