@@ -1,0 +1,48 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { emptyMatch } from "./support/matches";
+import { launch, stored, tap } from "./support/phone";
+import { tagged } from "./support/tagged";
+
+async function saveAs(title: string) {
+  fireEvent.changeText(await screen.findByTestId("pattern-title"), title);
+  await tap("confirm");
+  await waitFor(async () => expect((await stored()).patterns).toMatchObject([{ title }]));
+}
+
+test("Statistics counts a player's shots by adjective", async () => {
+  const shot = { side: "home", number: 10, adjective: "onTarget", x: 0.9, y: 0.5 } as const;
+  await launch(tagged(emptyMatch(), shot, shot, { ...shot, adjective: "goal" }));
+  await tap("tab-statistics", "players-by-Shot");
+  expect(screen.getByTestId("count-home-Shot:on target")).toHaveTextContent("2");
+  expect(screen.getByTestId("player-detail-home-10")).toHaveTextContent("goal 1 · on target 2");
+  expect(screen.getByLabelText("Minutes 1 to 5, France 3, Croatia 0")).toBeTruthy();
+});
+
+test("a stroke that the system interrupts is kept, saved and renamed", async () => {
+  await launch();
+  await tap("open-patterns", "new-pattern");
+  fireEvent(await screen.findByTestId("board-room"), "layout", {
+    nativeEvent: { layout: { width: 360, height: 600 } },
+  });
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("board"), [
+      { state: State.BEGAN, x: 0, y: 600 },
+      { state: State.ACTIVE, x: 360, y: 0 },
+      { state: State.CANCELLED, x: 360, y: 0 },
+    ]),
+  );
+  await saveAs("Switch of play");
+  expect((await stored()).patterns[0]!.strokes).toMatchObject([
+    {
+      tool: "line",
+      points: [
+        [0, 0],
+        [1, 1],
+      ],
+    },
+  ]);
+  await tap("rename-pattern");
+  await saveAs("Long diagonal");
+});
