@@ -4,8 +4,8 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
-import { useNavigationState } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text } from "react-native";
 import { Layer } from "@/component/touch/Layer";
@@ -66,9 +66,17 @@ function YieldingBar({ children }: { children: ReactNode }): ReactElement {
 
 /** Only the chosen tab is mounted, so that no hidden screen works while the analyst tags. */
 function WhileChosen({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
-  return useNavigationState(({ routes, index }) => routes[index]?.key === routeKey)
-    ? children
-    : null;
+  const navigation = useNavigation();
+  // `useNavigationState` misses a switch that is made with `navigate("Tabs", { screen })`.
+  const subscribe = useCallback(
+    (notify: () => void) => navigation.addListener("state", notify),
+    [navigation],
+  );
+  const chosen = useSyncExternalStore(subscribe, () => {
+    const state = navigation.getState();
+    return state?.routes[state.index]?.key === routeKey;
+  });
+  return chosen ? children : null;
 }
 
 export const Tabs = createBottomTabNavigator({
