@@ -1,7 +1,7 @@
 import type { Analyst } from "./support/analyst";
 import { loggedMatch } from "./support/loggedMatch";
 import { openLog, row, timesShown } from "./support/logView";
-import { longMatch, member } from "./support/matches";
+import { emptyMatch, longMatch, member } from "./support/matches";
 import { expect, test } from "./support/test";
 
 const tables = loggedMatch();
@@ -175,6 +175,15 @@ test("a missed event is added once, at the chosen time", async ({ analyst, page 
   expect((await analyst.stored()).events.slice(5)).toMatchObject([
     { period: 1, clockMs: 450_000, actionTypeId: "foul", playerId: member(tables, "away", 21).id },
   ]);
+});
+
+test("a missed note can be the log's first entry", async ({ analyst }) => {
+  await openLog(analyst, emptyMatch());
+  await analyst.tap("log-add", "entry-kind-notes");
+  await analyst.type("note-text", "Late kickoff");
+  await save(analyst);
+  await expect(row(analyst, "Late kickoff")).toBeInViewport();
+  await expect(analyst.find("log-count")).toHaveText("0");
 });
 
 test("a missed substitution of the default player offers his replacement", async ({ analyst }) => {

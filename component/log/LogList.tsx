@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { View, type LayoutChangeEvent } from "react-native";
 import type { Entry } from "@/rules/model";
 import type { Squads } from "@/rules/squads";
 import { useLogView } from "@/state/logFilter";
@@ -26,25 +27,42 @@ export function LogList(props: { entries: readonly Entry[]; squads: Squads }): R
     [entries, length, view.latestFirst],
   );
 
+  // Under another screen the list may be left with no room. It would then measure its rows as empty
+  // and lose its place, so it goes, and comes back at the row that was on top.
+  const topRow = useRef(0);
+  const [room, setRoom] = useState({ any: true, resumeAt: 0 });
+  const resumeAt = Math.min(room.resumeAt, rows.length - 1);
+
+  function measure({ nativeEvent }: LayoutChangeEvent): void {
+    const any = nativeEvent.layout.height > 0;
+    if (any !== room.any) setRoom({ any, resumeAt: topRow.current });
+  }
+
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <LogRow
-          entry={item}
-          squads={squads}
-          opensPeriod={rows[index - 1]?.period !== item.period}
+    <View className="flex-1" onLayout={measure}>
+      {room.any && (
+        <FlashList
+          ref={list}
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item, index }) => (
+            <LogRow
+              entry={item}
+              squads={squads}
+              opensPeriod={rows[index - 1]?.period !== item.period}
+            />
+          )}
+          initialScrollIndex={resumeAt > 0 ? resumeAt : undefined}
+          onScroll={() => (topRow.current = list.current?.getFirstVisibleIndex() ?? 0)}
+          onEndReached={() => length < entries.length && setReached({ view, length: length * 2 })}
+          onEndReachedThreshold={3}
+          maintainVisibleContentPosition={FREE_POSITION}
+          contentContainerStyle={FOOT}
+          testID="log-list"
         />
       )}
-      onEndReached={() => length < entries.length && setReached({ view, length: length * 2 })}
-      onEndReachedThreshold={3}
-      maintainVisibleContentPosition={FREE_POSITION}
-      contentContainerStyle={FOOT}
-      testID="log-list"
-    />
+    </View>
   );
 }
