@@ -63,7 +63,8 @@ test("a swipe deletes one entry, and its toast restores it", async ({ analyst })
   await analyst.swipeLeft(row(analyst, "05:00"));
   await expect.poll(() => timesShown(analyst)).toEqual(ALL.slice(1));
   await expect(analyst.find("log-count")).toHaveText("4");
-  await analyst.tap("toast-action");
+  // For half a second Chromium spends a touch on stopping the swipe's fling.
+  await analyst.find("toast-action").click();
   await expect.poll(() => timesShown(analyst)).toEqual(ALL);
   expect((await analyst.stored()).events).toEqual(tables.events);
 });
