@@ -1,10 +1,22 @@
-import { createStaticNavigation, type StaticParamList } from "@react-navigation/native";
+import {
+  createStaticNavigation,
+  type InitialState,
+  type StaticParamList,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
+import { Fault } from "@/component/safety/Fault";
+import { UnreadableBanner } from "@/component/safety/UnreadableBanner";
+import { partsOf } from "@/rules/unreadable";
+import { answerConfirm } from "@/state/confirm";
+import { closeSheet } from "@/state/sheet";
+import { useStartup } from "@/state/startup";
 import { analysisScreens } from "./(analysis)/_layout";
 import { libraryScreens } from "./(library)/_layout";
 import { matchScreens } from "./(match)/_layout";
+import { UnreadableScreen } from "./(safety)/unreadable";
 import { settingsScreens } from "./(settings)/_layout";
 import { Tabs } from "./(tabs)/_layout";
 import { teamScreens } from "./(teams)/_layout";
@@ -12,7 +24,11 @@ import { teamScreens } from "./(teams)/_layout";
 const Stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
-    Tabs,
+    Tabs: {
+      screen: Tabs,
+      layout: ({ children }) => <UnreadableBanner>{children}</UnreadableBanner>,
+    },
+    Unreadable: UnreadableScreen,
     ...matchScreens,
     ...teamScreens,
     ...libraryScreens,
@@ -30,7 +46,31 @@ declare global {
 
 const Container = createStaticNavigation(Stack);
 
+function firstScreens(): InitialState | undefined {
+  const whole = partsOf(useStartup.getState().unreadable).length === 0;
+  return whole ? undefined : { routes: [{ name: "Tabs" }, { name: "Unreadable" }] };
+}
+
+/** The question or step that was open may be what could not be drawn. */
+function dropOpenSteps(): void {
+  answerConfirm(false);
+  closeSheet();
+}
+
+/** Every screen. The data and the clock live outside them, so they outlast a fault in one. */
 export function Navigation(): ReactElement {
   const { t } = useTranslation();
-  return <Container documentTitle={{ formatter: () => t("home.wordmark") }} />;
+  const [start, setStart] = useState(firstScreens);
+  return (
+    <ErrorBoundary
+      FallbackComponent={Fault}
+      onError={dropOpenSteps}
+      onReset={(details) => {
+        if (details.reason !== "imperative-api") return;
+        setStart({ routes: [{ name: "Tabs", params: { screen: details.args[0] } }] });
+      }}
+    >
+      <Container initialState={start} documentTitle={{ formatter: () => t("home.wordmark") }} />
+    </ErrorBoundary>
+  );
 }

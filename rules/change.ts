@@ -73,6 +73,20 @@ export function mergeChanges(...changes: Change[]): Change {
   return merged as Change;
 }
 
+/** The change that leads from one state to another. A row that is the same object is left alone. */
+export function difference(before: Tables, after: Tables): Change {
+  const altered = COLLECTIONS.filter((collection) => before[collection] !== after[collection]);
+  return Object.fromEntries(
+    altered.map((collection) => {
+      const known = new Set<Keyed>(before[collection]);
+      const kept = new Set(after[collection].map(({ id }) => id));
+      const put = after[collection].filter((row) => !known.has(row));
+      const remove = before[collection].map(({ id }) => id).filter((id) => !kept.has(id));
+      return [collection, { put, remove }];
+    }),
+  );
+}
+
 /** Removes every row of these collections. */
 export function emptying(tables: Tables, collections: readonly Collection[]): Change {
   return Object.fromEntries(

@@ -3,6 +3,7 @@ import { ENTRY_COLLECTIONS } from "./entries";
 import { checkHistory } from "./lineup";
 import { changeMatch, requireMatch } from "./match";
 import type { Match, Period, Tables } from "./model";
+import { SECOND } from "./time";
 
 /** The fields of a match that make up its clock. */
 export type Clock = Pick<Match, "status" | "currentPeriod" | "clockMs" | "runningSince">;
@@ -58,8 +59,10 @@ export function setClockAndShift(tables: Tables, clockMs: number, now: number): 
 /** The latest wall-clock time that the stored data proves the running clock to have reached. */
 export function lastWitnessed({ matches: [match], events }: Tables): number {
   if (!match || match.runningSince === null) return 0;
-  const event = events.at(-1);
-  const onThisRun =
-    event?.period === match.currentPeriod && event.clockMs === readingAt(match, event.createdAt);
-  return Math.max(match.runningSince, onThisRun ? event.createdAt : 0);
+  // An event's two times are read a moment apart, and one that was edited since proves nothing.
+  const witness = events.findLast(
+    ({ period, clockMs, createdAt }) =>
+      period === match.currentPeriod && Math.abs(clockMs - readingAt(match, createdAt)) < SECOND,
+  );
+  return Math.max(match.runningSince, witness?.createdAt ?? 0);
 }

@@ -1,22 +1,23 @@
 import { create } from "zustand";
 import { deviceLocale } from "@/device/language";
 import { i18n } from "@/i18n";
-import { EMPTY_TABLES } from "@/rules/change";
-import { COLLECTIONS, type Collection, type Tables } from "@/rules/model";
-import { FIRST_INSTALL } from "@/rules/presets";
+import { applyChange, type Change } from "@/rules/change";
+import type { Tables } from "@/rules/model";
+import { openingChange } from "@/rules/opening";
 import { selectSettings } from "@/rules/settings";
+import { partsOf, type Unreadable } from "@/rules/unreadable";
 import { createDeviceRepository } from "@/storage/deviceRepository";
-import { UnreadableError, type Unreadability } from "@/storage/envelope";
 import type { Repository } from "@/storage/repository";
 import { resumeClock } from "./clock";
 import { closeSheet } from "./sheet";
-import { connect, perform, useTables } from "./tables";
+import { connect, useTables } from "./tables";
 
-export type Unreadable = Partial<Record<Collection, Unreadability>>;
+type Startup = { ready: boolean; unreadable: Unreadable; repository: Repository };
 
-export const useStartup = create<{ ready: boolean; unreadable: Unreadable }>(() => ({
+export const useStartup = create<Startup>(() => ({
   ready: false,
   unreadable: {},
+  repository: createDeviceRepository(),
 }));
 
 function followLanguage(tables: Tables): void {
@@ -28,22 +29,18 @@ useTables.subscribe((tables, before) => {
 });
 
 /** Reads every collection. One that cannot be read is reported, and stays on disk untouched. */
-export async function openApp(repository: Repository = createDeviceRepository()): Promise<void> {
-  const unreadable: Unreadable = {};
-  let tables = EMPTY_TABLES;
-  for (const collection of COLLECTIONS) {
-    try {
-      tables = { ...tables, [collection]: await repository.list(collection) };
-    } catch (error) {
-      unreadable[collection] = error instanceof UnreadableError ? error.reason : "failed";
-    }
-  }
+export async function openApp(repository = useStartup.getState().repository): Promise<void> {
+  const { tables, unreadable } = await repository.open();
+  const parts = partsOf(unreadable);
+  const change = parts.length === 0 ? openingChange(tables) : {};
+  // On a full disk the presets of a first install are shown all the same, and written later.
+  const owed = await repository.commit(change).then(
+    (): Change => ({}),
+    () => change,
+  );
   closeSheet();
-  connect(repository, tables);
+  connect(repository, applyChange(tables, change), { unreadable: parts, owed });
   followLanguage(tables);
-  if (tables.categories.length === 0 && Object.keys(unreadable).length === 0) {
-    perform(() => FIRST_INSTALL);
-  }
   resumeClock();
-  useStartup.setState({ ready: true, unreadable });
+  useStartup.setState({ ready: true, unreadable, repository });
 }

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { Refusal } from "@/rules/refusal";
+import type { Unreadability } from "@/rules/unreadable";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /**
  * iOS keeps a value of over 1,024 characters in a file of its own, and a kill can lose the key
@@ -10,8 +11,6 @@ export const FORMAT_VERSION = 1;
 const MIN_LENGTH = 1025;
 /** Android writes a value of over 2 MB, and then cannot read it back. */
 const MAX_BYTES = 1_900_000;
-
-export type Unreadability = "failed" | "damaged" | "newer";
 
 export class UnreadableError extends Error {
   readonly reason: Unreadability;

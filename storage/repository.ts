@@ -1,12 +1,17 @@
-import { findRow, patchesOf, patchRows, type Change } from "@/rules/change";
-import { schemas, type Collection, type Row } from "@/rules/model";
+import { EMPTY_TABLES, findRow, patchesOf, patchRows, type Change } from "@/rules/change";
+import { COLLECTIONS, schemas, type Collection, type Row, type Tables } from "@/rules/model";
+import type { Part, Unreadable } from "@/rules/unreadable";
+import { UnreadableError } from "./envelope";
 import { createFormat } from "./format";
-import { createJournaledStore } from "./journal";
+import { createJournaledStore, type JournaledStore } from "./journal";
 import { createMemoryStore, type KeyValueStore } from "./keyValue";
 
 type Rows = readonly Row<Collection>[];
 
-/** Calls take effect in the order made. A collection that cannot be read is never written. */
+/** A collection that is `unreadable` has no rows in `tables`. */
+export type Contents = { tables: Tables; unreadable: Unreadable };
+
+/** Calls take effect in the order made. Only `startOver` writes over what cannot be read. */
 export interface Repository {
   /** Rejects with an `UnreadableError` when the stored value cannot be read. */
   list<C extends Collection>(collection: C): Promise<readonly Row<C>[]>;
@@ -15,12 +20,18 @@ export interface Repository {
   remove<C extends Collection>(collection: C, id: Row<C>["id"]): Promise<void>;
   /** All or nothing, even across a kill. */
   commit(change: Change): Promise<void>;
+  /** Reads everything afresh from the store. */
+  open(): Promise<Contents>;
+  /** Empties the `lost` parts, readable or not, and makes `change`, all or nothing. */
+  startOver(lost: readonly Part[], change: Change): Promise<void>;
 }
 
 export function createRepository(store: KeyValueStore): Repository {
-  const journaled = createJournaledStore(store);
   const format = createFormat();
+  const openJournal = (): JournaledStore =>
+    createJournaledStore(store, (key, value) => format.decode(key as Collection, value));
   const saved = new Map<Collection, Rows>();
+  let journaled = openJournal();
   let queue: Promise<unknown> = Promise.resolve();
 
   function inTurn<T>(task: () => Promise<T>): Promise<T> {
@@ -38,23 +49,36 @@ export function createRepository(store: KeyValueStore): Repository {
     return rows;
   }
 
-  async function write(change: Change): Promise<void> {
+  async function open(): Promise<Contents> {
+    journaled = openJournal();
+    saved.clear();
+    const unreadable: Unreadable = {};
+    const noting = (part: Part) => (error: unknown) => {
+      unreadable[part] = error instanceof UnreadableError ? error.reason : "failed";
+    };
+    await journaled.recover().catch(noting("journal"));
+    await Promise.all(COLLECTIONS.map((collection) => load(collection).catch(noting(collection))));
+    return { tables: { ...EMPTY_TABLES, ...Object.fromEntries(saved) }, unreadable };
+  }
+
+  async function write(change: Change, lost: readonly Part[]): Promise<void> {
     const next = new Map<Collection, Rows>();
-    const values: Record<string, string> = {};
+    for (const part of lost) if (part !== "journal") next.set(part, []);
     for (const [collection, patch] of patchesOf(change)) {
       // A row that would not pass when read must never reach the disk.
       for (const row of patch.put ?? []) schemas[collection].parse(row);
-      const rows = patchRows(await load(collection), patch) as Rows;
-      next.set(collection, rows);
-      values[collection] = format.encode(collection, rows);
+      const rows = next.get(collection) ?? (await load(collection));
+      next.set(collection, patchRows(rows, patch) as Rows);
     }
-    await journaled.write(values);
+    const values: Record<string, string> = {};
+    for (const [collection, rows] of next) values[collection] = format.encode(collection, rows);
+    await (lost.includes("journal") ? journaled.overwrite(values) : journaled.write(values));
     for (const [collection, rows] of next) saved.set(collection, rows);
   }
 
   const list = <C extends Collection>(collection: C): Promise<readonly Row<C>[]> =>
     inTurn(() => load(collection)) as Promise<readonly Row<C>[]>;
-  const commit = (change: Change): Promise<void> => inTurn(() => write(change));
+  const commit = (change: Change): Promise<void> => inTurn(() => write(change, []));
 
   return {
     list,
@@ -62,6 +86,8 @@ export function createRepository(store: KeyValueStore): Repository {
     get: async (collection, id) => findRow(await list(collection), id),
     put: (collection, row) => commit({ [collection]: { put: [row] } }),
     remove: (collection, id) => commit({ [collection]: { remove: [id] } }),
+    open: () => inTurn(open),
+    startOver: (lost, change) => inTurn(() => write(change, lost)),
   };
 }
 

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { UnreadableList } from "@/component/safety/UnreadableList";
+import { Button } from "@/component/ui/Button";
+import { readAgain, startOver } from "@/state/recovery";
+import { useStartup } from "@/state/startup";
+
+export function UnreadableScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unreadable = useStartup((startup) => startup.unreadable);
+  const [busy, setBusy] = useState(false);
+  const leave = (): void => navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+
+  async function attempt(remedy: () => Promise<boolean>): Promise<void> {
+    setBusy(true);
+    if (await remedy()) leave();
+    else setBusy(false);
+  }
+
+  return (
+    <PushedScreen title={t("safety.title")}>
+      <Text className="text-body text-ink">{t("safety.intro")}</Text>
+      <UnreadableList unreadable={unreadable} />
+      <View className="gap-3">
+        <Button
+          label={t("safety.tryAgain")}
+          disabled={busy}
+          onPress={() => attempt(readAgain)}
+          testID="read-again"
+        />
+        <Button
+          tone="outline"
+          label={t("safety.continue")}
+          disabled={busy}
+          onPress={leave}
+          testID="continue-with-rest"
+        />
+        <Text className="text-caption text-muted">
+          {t(unreadable.journal ? "safety.continueReadOnly" : "safety.continueHint")}
+        </Text>
+      </View>
+      <Button
+        compact
+        tone="danger"
+        label={t("safety.startOver")}
+        disabled={busy}
+        onPress={() => attempt(startOver)}
+        testID="start-over"
+      />
+    </PushedScreen>
+  );
+}

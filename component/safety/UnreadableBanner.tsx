@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, Text, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/component/ui/Icon";
+import { partsOf } from "@/rules/unreadable";
+import { useStartup } from "@/state/startup";
+import { useToast } from "@/state/toast";
+import { colors } from "@/theme/tokens";
+
+/**
+ * Stands above the tabs while any data is unreadable, so that it is never mistaken for empty. It
+ * gives way to a tagging screen, which needs the whole window.
+ */
+export function UnreadableBanner({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const parts = partsOf(useStartup((startup) => startup.unreadable));
+  const shown = useToast(({ docked }) => parts.length > 0 && !docked);
+  const below = useMemo(() => (shown ? { ...insets, top: 0 } : insets), [shown, insets]);
+  const { top, left, right } = insets;
+  return (
+    <View className="flex-1">
+      {shown && (
+        <View
+          className="bg-danger"
+          style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+        >
+          <Pressable
+            role="button"
+            onPress={() => navigation.navigate("Unreadable")}
+            testID="open-unreadable"
+            className="min-h-11 flex-row items-center gap-2 px-4 py-1 active:opacity-60"
+          >
+            <Icon name="warning-outline" color={colors.white} />
+            <Text numberOfLines={2} className="flex-1 text-caption font-semibold text-white">
+              {t("safety.banner", {
+                parts: parts.map((part) => t(`safety.part.${part}`)).join(" · "),
+              })}
+            </Text>
+            <Icon name="chevron-forward" color={colors.white} />
+          </Pressable>
+        </View>
+      )}
+      <SafeAreaInsetsContext.Provider value={below}>{children}</SafeAreaInsetsContext.Provider>
+    </View>
+  );
+}
