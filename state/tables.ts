@@ -119,9 +119,8 @@ async function drain(from: Writer): Promise<void> {
   try {
     while (from.pending.length > 0) {
       const batch = from.pending.slice(0, batchSize(from.pending));
-      const refusal = await from.repository
-        .commit(mergeChanges(from.owed, ...batch.map(({ change }) => change)))
-        .then(() => null, refusalOf);
+      const merged = mergeChanges(from.owed, ...batch.map(({ change }) => change));
+      const refusal = await from.repository.commit(merged).then(() => null, refusalOf);
       from.pending.splice(0, batch.length);
       for (const item of batch) {
         if (!refusal) from.saved = item.after;
@@ -130,7 +129,7 @@ async function drain(from: Writer): Promise<void> {
       if (refusal) takeBack(from, batch, refusal);
       else {
         from.owed = {};
-        from.takenBack.remind(useTables.getState());
+        if (merged.events?.put?.length) from.takenBack.remind(useTables.getState());
       }
     }
   } finally {

@@ -10,7 +10,7 @@ import { showToast, useToast } from "./toast";
 /** The tags that failed writes took back. An event missed live is gone, so they wait for Retry. */
 export type TakenBack = {
   add(events: readonly MatchEvent[], tables: Tables): void;
-  /** Call after a write that went through: offers the tags a last time, once no toast is in the way. */
+  /** Call when an event has been saved: offers the tags a last time, if no toast is in the way. */
   remind(tables: Tables): void;
 };
 

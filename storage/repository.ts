@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { EMPTY_TABLES, findRow, patchesOf, patchRows, type Change } from "@/rules/change";
 import { COLLECTIONS, schemas, type Collection, type Row, type Tables } from "@/rules/model";
 import type { Part, Unreadable } from "@/rules/unreadable";
@@ -29,7 +30,9 @@ export interface Repository {
 export function createRepository(store: KeyValueStore): Repository {
   const format = createFormat();
   const openJournal = (): JournaledStore =>
-    createJournaledStore(store, (key, value) => format.decode(key as Collection, value));
+    createJournaledStore(store, (key, value) =>
+      format.decode(z.enum(COLLECTIONS).parse(key), value),
+    );
   const saved = new Map<Collection, Rows>();
   let journaled = openJournal();
   let queue: Promise<unknown> = Promise.resolve();

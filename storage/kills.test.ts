@@ -1,0 +1,88 @@
+import { isDeepStrictEqual } from "node:util";
+import sample from "@/assets/data/sample.json";
+import { applyChange, type Rule } from "@/rules/change";
+import { lastEntryId } from "@/rules/entries";
+import { restartMatch } from "@/rules/match";
+import type { Tables } from "@/rules/model";
+import { openingChange } from "@/rules/opening";
+import { removeEntry } from "@/rules/recording";
+import { loadSample, sampleSchema } from "@/rules/sample";
+import { Disk, PLATFORMS } from "@/tests/support/disk";
+import { freshInstall, member, mint, toStored } from "@/tests/support/matches";
+import { adding, wholePhone } from "@/tests/support/wholePhone";
+import { createRepository } from "./repository";
+
+const next = (tables: Tables) => ({ id: lastEntryId(tables) + 1, clockMs: 2_700_000 });
+
+// Mbappé is the default player and on a yellow, so his leaving also changes the settings.
+const CHANGES: Record<string, Rule> = {
+  tag: (tables) => adding({ ...tables.events[0]!, ...next(tables) })(tables),
+  amend: (tables) => adding({ ...tables.events.at(-1)!, x: 0.999 })(tables),
+  undo: (tables) => removeEntry(tables, tables.events.at(-1)!, () => next(tables).id),
+  substitution: (tables) =>
+    adding({
+      ...tables.substitutions[0]!,
+      ...next(tables),
+      outPlayerId: member(tables, "home", 10).id,
+      inPlayerId: member(tables, "home", 18).id,
+    })(tables),
+  "second yellow": (tables) => adding({ ...tables.bookings[0]!, ...next(tables) })(tables),
+  "adjective rename": ({ actionTypes: [shot] }) => {
+    const adjectives = shot!.adjectives.map((one, at) => (at ? one : { ...one, name: "gol" }));
+    return { actionTypes: { put: [{ ...shot!, adjectives }] } };
+  },
+  "replace match": (tables) => restartMatch(tables, mint),
+  "load sample": (tables) => loadSample(tables, sampleSchema.parse(sample), mint),
+};
+
+/** Kills `act` before each of its steps in turn, then lets it finish, and hands over each disk. */
+async function* kills(from: Disk, act: (disk: Disk, killAt: number) => Promise<unknown>) {
+  for (let killAt = 0, killed = true; killed; killAt += 1) {
+    const disk = from.copy();
+    const saved = await act(disk, killAt).then(
+      () => true,
+      () => false,
+    );
+    killed = disk.killed;
+    yield { disk, killed, saved };
+  }
+}
+
+/** Checks every kill of a change, and of the recovery from each. Returns how many there were. */
+async function survives(from: Disk, rule: Rule): Promise<number> {
+  const { tables: before } = await createRepository(from.run()).open();
+  const change = rule(before);
+  const after = applyChange(before, change);
+  expect(after).not.toEqual(before);
+  let points = 0;
+  const commit = (disk: Disk, at: number) => createRepository(disk.run(at)).commit(change);
+  const recover = (disk: Disk, at: number) => createRepository(disk.run(at)).open();
+  for await (const first of kills(from, commit)) {
+    for await (const second of kills(first.disk, recover)) {
+      const found = await createRepository(second.disk.run()).open();
+      expect(found.unreadable).toEqual({});
+      // Stricter than either: a change is there exactly if the app was told that it is saved.
+      expect(isDeepStrictEqual(found.tables, first.saved ? after : before)).toBe(true);
+      if (first.killed) points += 1;
+    }
+  }
+  return points;
+}
+
+test("over 1,000 kills each reopen as wholly before or wholly after", async () => {
+  let points = 0;
+  for (const platform of PLATFORMS) {
+    const disk = new Disk(platform, await toStored(wholePhone()));
+    for (const rule of Object.values(CHANGES)) points += await survives(disk, rule);
+    const installed = new Disk(platform, await toStored(freshInstall()));
+    points += await survives(installed, CHANGES["load sample"]!);
+    points += await survives(new Disk(platform), openingChange);
+  }
+  expect(points).toBeGreaterThanOrEqual(1000);
+});
+
+test("the model of iOS loses a key that is killed while it shrinks, as the phone does", async () => {
+  const disk = new Disk("ios", { events: "x".repeat(2000) });
+  await expect(disk.run(1).setItem("events", "[]")).rejects.toThrow("Killed");
+  expect(await disk.run().getItem("events")).toBeNull();
+});

@@ -1,0 +1,115 @@
+import { findRow } from "@/rules/change";
+import { ENTRY_COLLECTIONS, lastEntryId, playersIn } from "@/rules/entries";
+import { findAdjective, plainCell } from "@/rules/library";
+import { changeMatch } from "@/rules/match";
+import type { Entry, Tables } from "@/rules/model";
+import { putEntries } from "@/rules/recording";
+import { changeSettings } from "@/rules/settings";
+import { after, KICKOFF, longMatch, member } from "./matches";
+
+/** The rule that saves entries, whose ids the caller chose. */
+export const adding =
+  (...entries: Entry[]) =>
+  (tables: Tables) => {
+    let last = Math.max(lastEntryId(tables), ...entries.map(({ id }) => id));
+    return putEntries(tables, entries, () => ++last);
+  };
+
+/** A phone in mid-match with rows in every collection, and the user's own action and grid. */
+export function wholePhone(events = 12, seed = 7): Tables {
+  const tables = longMatch(events, seed);
+  const matchId = tables.matches[0]!.id;
+  const [kante, nzonzi, mbappe] = [13, 15, 10].map((number) => member(tables, "home", number));
+  const at = (offset: number) => ({ id: events + offset, matchId, period: 2 as const });
+  const drawing = {
+    strokes: [{ tool: "arrow" as const, color: "#FFFFFF", points: [[0.25, 0.5] as [0.25, 0.5]] }],
+    tokens: [{ label: "10", x: 0.75, y: 0.125, color: "#2563EB" }],
+  };
+  const high = { key: "own-high", name: "alta", goal: null, hidden: false };
+  const press = { ...tables.actionTypes[4]!, id: "own-press", name: "Presión", preset: false };
+  const cell = { adjective: high.key, boundPlayerId: mbappe!.id };
+  return after(
+    tables,
+    (now) => changeMatch(now, { status: "paused", currentPeriod: 2, clockMs: 2_700_000 }),
+    (now) => changeSettings(now, { defaultPlayerId: mbappe!.id }),
+    (now) => ({
+      teams: {
+        put: [
+          {
+            ...now.teams[0]!,
+            savedLineup: [{ playerId: kante!.id, status: "starter", role: "DM" }],
+          },
+        ],
+      },
+      actionTypes: { put: [{ ...press, adjectives: [high], sortIndex: 28 }] },
+      grids: { put: [{ id: "own-grid", name: "Pressing", rows: 1, cols: 2, sortIndex: 4 }] },
+      gridCells: { put: [{ ...plainCell("own-grid", 1, 1, press.id), ...cell }] },
+      noteDrafts: { put: [{ id: matchId, period: 2, clockMs: 900_000, text: "Back three " }] },
+      videos: {
+        put: [
+          {
+            id: matchId,
+            localUri: "match.mp4",
+            durationMs: 6_600_000,
+            kickoffOffsetMs: 60_000,
+            laterOffsetsMs: [3_700_000, null, null],
+          },
+        ],
+      },
+      patterns: { put: [{ id: "corner", title: "Near post", ...drawing, updatedAt: KICKOFF }] },
+      patternDrafts: { put: [{ id: "new", title: "", ...drawing }] },
+    }),
+    adding(
+      { ...tables.events[0]!, actionTypeId: press.id, adjective: high.key },
+      { ...tables.events[1]!, adjective: null, teamId: null, playerId: null, x: null, y: null },
+      { ...at(1), clockMs: 60_000, playerId: mbappe!.id, card: "yellow", automatic: false },
+      {
+        ...at(2),
+        clockMs: 600_000,
+        teamId: kante!.teamId,
+        outPlayerId: kante!.id,
+        inPlayerId: nzonzi!.id,
+      },
+      { ...at(3), clockMs: 700_000, text: 'Modrić "drops" deep\n⚽' },
+    ),
+  );
+}
+
+/** Describes every reference that leads nowhere. */
+export function dangling(tables: Tables): string[] {
+  const found: string[] = [];
+  const check = (what: string, rows: readonly { id: string }[], ...ids: (string | null)[]) => {
+    for (const id of ids) if (id !== null && !findRow(rows, id)) found.push(`${what} → ${id}`);
+  };
+  const { teams, players, matches, actionTypes, grids } = tables;
+  for (const team of teams)
+    check("lineup", players, ...team.savedLineup.map((row) => row.playerId));
+  for (const player of players) check("player", teams, player.teamId);
+  for (const match of matches) check("match", teams, match.homeTeamId, match.awayTeamId);
+  for (const action of actionTypes) check("action", tables.categories, action.categoryId);
+  for (const row of tables.matchPlayers) {
+    check("lineup", players, row.id);
+    check("lineup", matches, row.matchId);
+  }
+  for (const { id } of [...tables.videos, ...tables.noteDrafts]) check("attachment", matches, id);
+  for (const entry of ENTRY_COLLECTIONS.flatMap((name): readonly Entry[] => tables[name])) {
+    check("entry", matches, entry.matchId);
+    check("entry", players, ...playersIn(entry));
+    if ("teamId" in entry) check("entry", teams, entry.teamId);
+  }
+  for (const { actionTypeId, adjective } of [...tables.events, ...tables.gridCells]) {
+    const action = findRow(actionTypes, actionTypeId);
+    if (!action || (adjective && !findAdjective(action, adjective))) found.push(actionTypeId);
+  }
+  for (const cell of tables.gridCells) {
+    check("cell", grids, cell.gridId);
+    check("cell", players, cell.boundPlayerId);
+    check("cell", teams, cell.boundTeamId);
+  }
+  for (const settings of tables.settings) {
+    check("settings", players, settings.defaultPlayerId);
+    check("settings", teams, settings.defaultTeamId);
+    check("settings", grids, settings.activeGridId);
+  }
+  return found;
+}
