@@ -12,6 +12,7 @@ import { ThemeProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmDialog } from "@/component/frame/ConfirmDialog";
 import { FloatingToast } from "@/component/frame/ToastBar";
+import { SecondTapShield } from "@/component/safety/SecondTapShield";
 import { openApp, useStartup } from "@/state/startup";
 import { paperTheme } from "@/theme/paper";
 import { colors, fonts } from "@/theme/tokens";
@@ -40,6 +41,7 @@ export function App(): ReactElement {
             <StatusBar style="light" />
             {ready && <Navigation />}
             <FloatingToast />
+            <SecondTapShield />
             <ConfirmDialog />
           </ThemeProvider>
         </KeyboardProvider>

@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import type { FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
@@ -21,19 +21,21 @@ export function Fault({ resetErrorBoundary }: FallbackProps): ReactElement {
           title={t("safety.faultTitle")}
           hint={t("safety.faultHint")}
         >
-          {hasMatch && (
+          <View className="w-full max-w-sm gap-3 pt-2">
+            {hasMatch && (
+              <Button
+                label={t("safety.backToMatch")}
+                onPress={() => resetErrorBoundary("Scouting")}
+                testID="back-to-match"
+              />
+            )}
             <Button
-              label={t("safety.backToMatch")}
-              onPress={() => resetErrorBoundary("Scouting")}
-              testID="back-to-match"
+              tone={hasMatch ? "outline" : "primary"}
+              label={t("common.goHome")}
+              onPress={() => resetErrorBoundary("Home")}
+              testID="back-to-home"
             />
-          )}
-          <Button
-            tone={hasMatch ? "outline" : "primary"}
-            label={t("common.goHome")}
-            onPress={() => resetErrorBoundary("Home")}
-            testID="back-to-home"
-          />
+          </View>
         </EmptyState>
       </ScrollView>
     </SafeAreaView>

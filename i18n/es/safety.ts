@@ -75,10 +75,8 @@ export const safety = {
     action: "Acción recuperada {{number}}",
     adjective: "recuperado {{number}}",
   },
-  takenBack_one:
-    "No se ha podido guardar y se ha retirado el evento. ¿Está lleno el almacenamiento?",
-  takenBack_other:
-    "No se ha podido guardar y se han retirado {{count, number}} eventos. ¿Está lleno el almacenamiento?",
+  takenBack_one: "Evento sin guardar. ¿Falta espacio?",
+  takenBack_other: "{{count, number}} eventos sin guardar. ¿Falta espacio?",
   savingAgain_one: "Ya se puede guardar. Aún falta {{count, number}} evento anterior.",
   savingAgain_other: "Ya se puede guardar. Aún faltan {{count, number}} eventos anteriores.",
   retry: "Reintentar",

@@ -73,9 +73,8 @@ export const safety = {
     action: "Azione recuperata {{number}}",
     adjective: "recuperato {{number}}",
   },
-  takenBack_one: "Impossibile salvare: l’evento è stato annullato. La memoria è piena?",
-  takenBack_other:
-    "Impossibile salvare: {{count, number}} eventi sono stati annullati. La memoria è piena?",
+  takenBack_one: "Evento non salvato. La memoria è piena?",
+  takenBack_other: "{{count, number}} eventi non salvati. La memoria è piena?",
   savingAgain_one:
     "Il salvataggio funziona di nuovo. Manca ancora {{count, number}} evento precedente.",
   savingAgain_other:

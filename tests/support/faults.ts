@@ -1,0 +1,36 @@
+import type { Tables } from "@/rules/model";
+import type { Analyst } from "./analyst";
+import { toStored } from "./matches";
+
+/** Opens the app on a phone that holds `tables`, but with these values under some of its keys. */
+export async function openSpoiled(analyst: Analyst, tables: Tables, spoiled: object) {
+  await analyst.page.goto("/metadata.json");
+  const values = { ...(await toStored(tables)), ...spoiled };
+  await analyst.page.evaluate((all) => void Object.assign(localStorage, all), values);
+  await analyst.page.goto("/");
+  await analyst.find("read-again").waitFor();
+  return values;
+}
+
+export function rawValues({ page }: Analyst) {
+  return page.evaluate(() => ({ ...localStorage }));
+}
+
+/** Uses up the browser's real quota, to the last character. */
+export function fillStorage({ page }: Analyst) {
+  return page.evaluate(() => {
+    let ballast = "";
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem("ballast", ballast + "x".repeat(size));
+        ballast += "x".repeat(size);
+      } catch {
+        // Too much: try half as much.
+      }
+    }
+  });
+}
+
+export function freeStorage({ page }: Analyst) {
+  return page.evaluate(() => localStorage.removeItem("ballast"));
+}
