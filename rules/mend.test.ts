@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { after, freshInstall, KICKOFF, mint } from "@/tests/support/matches";
 import { dangling, wholePhone } from "@/tests/support/wholePhone";
 import { applyChange, EMPTY_TABLES, patchesOf } from "./change";

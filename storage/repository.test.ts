@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { applyChange, EMPTY_TABLES, mergeChanges, type Change } from "@/rules/change";
 import { LIMITS, type MatchEvent, type Pattern } from "@/rules/model";
 import { Disk, PLATFORMS } from "@/tests/support/disk";

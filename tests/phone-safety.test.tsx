@@ -6,8 +6,6 @@ import { useStartup } from "@/state/startup";
 import { longMatch, toStored } from "./support/matches";
 import { launch, stored, tap } from "./support/phone";
 
-afterEach(() => jest.restoreAllMocks());
-
 test("damaged data has its screen and its banner until it is started over", async () => {
   const tables = longMatch(3);
   await AsyncStorage.clear();
@@ -15,7 +13,8 @@ test("damaged data has its screen and its banner until it is started over", asyn
   useStartup.setState(useStartup.getInitialState());
   render(<App />);
   await screen.findByText("This data is damaged.", {}, { timeout: 30_000 });
-  await tap("continue-with-rest", "open-unreadable", "start-over");
+  await tap("continue-with-rest", "open-unreadable");
+  fireEvent.press(screen.getByTestId("start-over"));
   expect(await AsyncStorage.getItem("teams")).toBe("{");
   await tap("confirm");
   expect(await screen.findByText(/^Recovered team 1 .* Recovered team 2$/)).toBeTruthy();
@@ -25,7 +24,7 @@ test("damaged data has its screen and its banner until it is started over", asyn
 
 test("two taps on Confirm that arrive together make one change", async () => {
   await launch(longMatch(3));
-  await tap("load-sample");
+  fireEvent.press(screen.getByTestId("load-sample"));
   const setItem = jest.mocked(AsyncStorage.setItem).mockClear();
   const confirm = screen.getByTestId("confirm");
   await act(async () => [confirm, confirm].forEach((button) => fireEvent.press(button)));
@@ -35,13 +34,14 @@ test("two taps on Confirm that arrive together make one change", async () => {
 
 test("a render error leads back to the match", async () => {
   await launch(longMatch(3));
-  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  const report = jest.spyOn(console, "error").mockImplementation(() => undefined);
   const title = jest.spyOn(describing, "entryTitle").mockImplementation(() => {
     throw new Error("Cannot be drawn");
   });
   await tap("tab-scouting");
   expect(screen.getByText("This screen could not be shown")).toBeTruthy();
   title.mockRestore();
+  report.mockRestore();
   await tap("back-to-match", "cell-1-1");
   expect((await stored()).events).toHaveLength(4);
 });
