@@ -134,6 +134,7 @@ test("each club is one tap to import, and a second tap keeps the edits", async (
 test("search ignores case and accents", async ({ analyst }) => {
   await analyst.open(withClubs());
   await analyst.tap("open-teams");
+  await expect(analyst.find("team-Brentford")).toBeInViewport();
   await analyst.type("team-search", " WRÉX ");
   await expect(analyst.find("team-Wrexham")).toBeVisible();
   await expect(analyst.find("team-Arsenal")).toBeHidden();

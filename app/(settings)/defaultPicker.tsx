@@ -66,7 +66,7 @@ export function DefaultPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const squads = useTables(selectSquads);
   return (
-    <PushedScreen title={t("settings.default")}>
+    <PushedScreen title={t("settings.defaultTitle")}>
       {squads ? <Choices squads={squads} /> : <NoMatch />}
     </PushedScreen>
   );

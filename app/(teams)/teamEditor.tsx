@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { Text, View, type ScrollViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useShallow } from "zustand/react/shallow";
 import { useLeaveGuard } from "@/component/form/useLeaveGuard";
@@ -17,6 +17,10 @@ import type { Player } from "@/rules/model";
 import { freeShirts, MATCHDAY_SHIRTS, playersOf } from "@/rules/players";
 import { useTables } from "@/state/tables";
 import { addShirts } from "@/state/teams";
+
+function Scroller(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={48} {...props} />;
+}
 
 /** Adding a player saves the team first, so a squad is on disk as it is typed. */
 export function TeamEditorScreen({ route }: StaticScreenProps<{ teamId?: string }>): ReactElement {
@@ -71,7 +75,7 @@ export function TeamEditorScreen({ route }: StaticScreenProps<{ teamId?: string 
         data={squad}
         keyExtractor={(player) => player.id}
         renderItem={({ item }) => <PlayerRow player={item} color={color} />}
-        renderScrollComponent={KeyboardAwareScrollView}
+        renderScrollComponent={Scroller}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}

@@ -1,17 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FieldError } from "@/component/form/Field";
 import { TextField } from "@/component/form/TextField";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { TeamRow } from "@/component/teams/TeamRow";
+import { useListings } from "@/component/teams/useListings";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
-import { searchTeams, selectTeamListings } from "@/rules/teams";
 import { useTables } from "@/state/tables";
 import { readLeague } from "@/state/teams";
+
+/** One row beyond the screen. */
+const DRAW_DISTANCE = 70;
 
 function NewTeamButtons(): ReactElement {
   const { t } = useTranslation();
@@ -45,8 +48,7 @@ function NewTeamButtons(): ReactElement {
 function TeamList(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const listings = useTables(selectTeamListings);
-  const found = useMemo(() => searchTeams(listings, query), [listings, query]);
+  const found = useListings(query);
   return (
     <>
       <View className="px-4 pb-3">
@@ -64,6 +66,7 @@ function TeamList(): ReactElement {
         data={found}
         keyExtractor={({ team }) => team.id}
         renderItem={({ item }) => <TeamRow team={item.team} playerCount={item.playerCount} />}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}

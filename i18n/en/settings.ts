@@ -1,6 +1,7 @@
 export const settings = {
   title: "Settings",
   default: "Default player or team",
+  defaultTitle: "Default",
   defaultHint:
     "The default is credited with every action you tag, unless its button is bound to someone else.",
   noDefault: "No default",

@@ -3,6 +3,7 @@ import type { settings as english } from "@/i18n/en/settings";
 export const settings = {
   title: "Ajustes",
   default: "Jugador o equipo predeterminado",
+  defaultTitle: "Predeterminado",
   defaultHint: "Se le asigna cada acción que etiquetes, salvo que su botón esté vinculado a otro.",
   noDefault: "Sin predeterminado",
   changeDefault: "Toca para cambiar",

@@ -3,6 +3,7 @@ import type { settings as english } from "@/i18n/en/settings";
 export const settings = {
   title: "Impostazioni",
   default: "Giocatore o squadra predefiniti",
+  defaultTitle: "Predefinito",
   defaultHint:
     "Riceve ogni azione che registri, a meno che il pulsante non sia associato a qualcun altro.",
   noDefault: "Nessun predefinito",
@@ -16,10 +17,10 @@ export const settings = {
   exportLocked: "Bloccato: non è in questa versione",
   exportExplained:
     "Questa versione non consente di esportare. Lite conserva tutti i dati su questo dispositivo e non invia nulla.",
-  reset: "Ripristina l’app",
+  reset: "Azzera l’app",
   resetHint: "Elimina la partita. Azioni, griglie e schemi restano.",
   resetWithTeams: "Elimina anche tutte le squadre e i giocatori",
-  resetTitle: "Ripristinare l’app in modo definitivo?",
+  resetTitle: "Azzerare l’app in modo definitivo?",
   resetMatch_one:
     "La partita e {{count}} evento saranno eliminati, con note, sostituzioni, cartellini e video.",
   resetMatch_other:
@@ -28,8 +29,8 @@ export const settings = {
   resetTeams_one: "Sarà eliminata {{count}} squadra con i suoi giocatori.",
   resetTeams_other: "Saranno eliminate {{count}} squadre con i loro giocatori.",
   resetKeepsTeams: "Nessuna squadra sarà eliminata.",
-  resetConfirm: "Ripristina",
-  resetDone: "L’app è stata ripristinata.",
+  resetConfirm: "Azzera",
+  resetDone: "L’app è stata azzerata.",
   credits: "Crediti",
   credit: {
     squads:
