@@ -21,8 +21,10 @@ const project = (displayName, platform, testMatch) => ({
   setupFilesAfterEnv: ["<rootDir>/tests/support/nativeMocks.ts"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
-    // The source, which is what Metro bundles for phones; the CommonJS build breaks its worklets.
+    // The sources, which are what Metro bundles for phones; the CommonJS builds break their worklets.
     "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable/index",
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join("|")})/)`],
 });

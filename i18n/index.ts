@@ -17,5 +17,5 @@ void i18n.use(initReactI18next).init({
 });
 
 export function explain({ key, values }: Refusal): string {
-  return i18n.t(key, { replace: values });
+  return i18n.t(key, { replace: values, count: Number(values.count ?? 0) });
 }

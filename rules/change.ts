@@ -35,8 +35,13 @@ export function findRow<R extends Keyed>(rows: readonly R[], id: R["id"] | null)
 export function patchRows<R extends Keyed>(rows: readonly R[], patch: Patch<R>): readonly R[] {
   const removed = new Set(patch.remove);
   const next = removed.size > 0 ? rows.filter((row) => !removed.has(row.id)) : rows.slice();
-  for (const row of patch.put ?? []) {
-    const place = placeOf(next, row.id);
+  const { put = [] } = patch;
+  // One scan finds the new rows among many with string ids, such as an imported squad.
+  const held =
+    put.length > 1 && typeof put[0]?.id === "string" && new Set(next.map(({ id }) => id));
+  for (const row of put) {
+    const place = held && !held.has(row.id) ? next.length : placeOf(next, row.id);
+    if (held) held.add(row.id);
     next.splice(place, next[place]?.id === row.id ? 1 : 0, row);
   }
   return next;

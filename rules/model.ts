@@ -161,7 +161,7 @@ export const schemas = {
     laterOffsetsMs: z.tuple([millis.nullable(), millis.nullable(), millis.nullable()]),
   }),
   patterns: z.object({ id, title: z.string().min(1), ...drawing, updatedAt: z.int() }),
-  /** A drawing in progress. `id` is its pattern's id, or "new". */
+  /** A drawing in progress. `id` is the id that its pattern has, or will have once saved. */
   patternDrafts: z.object({ id, title: z.string(), ...drawing }),
   settings: z.object({
     id: z.literal("settings"),

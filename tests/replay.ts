@@ -6,6 +6,7 @@ import { PRESET_ACTIONS, PRESET_CELLS } from "@/rules/presets";
 import { compareMoments, type MatchTime } from "@/rules/time";
 import type { Analyst } from "./support/analyst";
 import { KICKOFF } from "./support/matches";
+import { expectTotalsToAddUp } from "./support/readStatistics";
 import { expect, test } from "./support/test";
 
 type Row = MatchTime & {
@@ -140,4 +141,6 @@ test("a real match, tapped through the screens, is stored as its feed says", asy
   await analyst.tap("tab-statistics");
   await expectStatistics(analyst, "home", home);
   await expectStatistics(analyst, "away", away);
+  const total = (side: Side) => rows.filter((row) => row.side === side).length;
+  await expectTotalsToAddUp(analyst, { home: total("home"), away: total("away") });
 });

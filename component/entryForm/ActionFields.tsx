@@ -10,7 +10,7 @@ import { withAction } from "@/rules/entryDraft";
 import { bySortIndex } from "@/rules/library";
 import type { ActionType } from "@/rules/model";
 import { useTables } from "@/state/tables";
-import { FoldingField } from "./FoldingField";
+import { FoldingField } from "@/component/form/FoldingField";
 import type { EntryForm } from "./useEntryForm";
 
 type ChoicesProps = { form: EntryForm; onPick: (action: ActionType) => void };

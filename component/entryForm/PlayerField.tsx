@@ -5,7 +5,7 @@ import { SquadGroups, type SquadGroup } from "@/component/log/SquadGroups";
 import { Badge } from "@/component/ui/Badge";
 import { Pill } from "@/component/ui/Pill";
 import { findMember, shirtLabel, type Member, type Squads } from "@/rules/squads";
-import { FoldingField } from "./FoldingField";
+import { FoldingField } from "@/component/form/FoldingField";
 
 type Props = {
   label: string;

@@ -20,13 +20,18 @@ export function FormText<Typed extends FieldValues, Clean>({
   ...input
 }: Props<Typed, Clean>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   const message = fieldState.error?.message;
   return (
     <TextField
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      // A refused field takes the focus, which brings its error into sight.
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={message && t(message, { defaultValue: "{{message}}", replace: { message } })}
       {...input}
     />

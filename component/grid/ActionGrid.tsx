@@ -2,10 +2,8 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import type { Size } from "@/component/pitch/PitchLines";
-import { useShownLineup } from "@/component/tagging/useShownLineup";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { selectActiveButtons, selectActiveGrid, type GridButton } from "@/rules/library";
-import { selectSquads } from "@/rules/squads";
 import { useSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
 import { tag } from "@/state/tagging";
@@ -13,6 +11,7 @@ import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
 import { CellFace } from "./CellFace";
 import { cellLabel, cellText, type CellText } from "./cellText";
+import { useCellContext } from "./useCellContext";
 
 /** The gap between cells is their border, so no tap can fall between two. */
 const BORDER = 1;
@@ -49,12 +48,7 @@ export const ActionGrid = memo(function ActionGrid({ width, height }: Size): Rea
   const { t } = useTranslation();
   const grid = useTables(selectActiveGrid);
   const buttons = useTables(selectActiveButtons);
-  const context = {
-    teams: useTables((tables) => tables.teams),
-    players: useTables((tables) => tables.players),
-    squads: useTables(selectSquads),
-    lineup: useShownLineup(),
-  };
+  const context = useCellContext();
   return (
     <View testID="action-grid" className="justify-center" style={{ width, height }}>
       {buttons.length === 0 && (

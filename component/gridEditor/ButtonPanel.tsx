@@ -13,7 +13,7 @@ import { removeButton, saveButton } from "@/state/grids";
 import { colors } from "@/theme/tokens";
 import { ActionPalette } from "./ActionPalette";
 import { BindingField } from "./BindingField";
-import { useCellContext } from "./useCellContext";
+import { useCellContext } from "@/component/grid/useCellContext";
 
 /** What a tap on the button will do in Scouting. */
 function Outcome({ button }: { button: GridButton }): ReactElement {

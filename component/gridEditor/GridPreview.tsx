@@ -8,7 +8,7 @@ import { Icon } from "@/component/ui/Icon";
 import { placesOf, samePlace, type Place } from "@/rules/cellEdits";
 import type { Shape } from "@/rules/gridEdits";
 import { colors } from "@/theme/tokens";
-import { useCellContext } from "./useCellContext";
+import { useCellContext } from "@/component/grid/useCellContext";
 import { FRAME } from "./useEditorLayout";
 import type { GridContents } from "./useGridContents";
 

@@ -31,6 +31,9 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const score = useTables(selectScore);
+  // Tagging from video never starts the clock.
+  const tagged = useTables((tables) => tables.events.length > 0);
+  const status = match.status === "setup" && tagged ? "paused" : match.status;
   const scout = (): void => navigation.navigate("Tabs", { screen: "Scouting" });
   const review = (): void => navigation.navigate("Tabs", { screen: "Statistics" });
   const retag = async (): Promise<void> => {
@@ -42,22 +45,20 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
         <Text role="heading" className="flex-1 text-card font-bold text-ink">
           {`${squads.home.team.name} ${score.home}–${score.away} ${squads.away.team.name}`}
         </Text>
-        <View
-          className={`rounded-full px-3 py-1 ${match.status === "live" ? "bg-green" : "bg-muted"}`}
-        >
+        <View className={`rounded-full px-3 py-1 ${status === "live" ? "bg-green" : "bg-muted"}`}>
           <Text maxFontSizeMultiplier={1.3} className="text-caption font-medium text-white">
-            {t(`home.status.${match.status}`)}
+            {t(`home.status.${status}`)}
           </Text>
         </View>
       </View>
       <Fixture match={match} />
       {match.isSample ? (
         <Button label={t("home.retag")} onPress={retag} testID="retag-sample" />
-      ) : match.status === "finished" ? (
+      ) : status === "finished" ? (
         <Button label={t("home.review")} onPress={review} testID="open-match" />
       ) : (
         <Button
-          label={t(match.status === "setup" ? "home.start" : "home.continue")}
+          label={t(status === "setup" ? "home.start" : "home.continue")}
           onPress={scout}
           testID="open-match"
         />

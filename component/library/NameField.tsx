@@ -1,10 +1,5 @@
 import type { ReactElement } from "react";
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from "react-hook-form";
+import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormText } from "@/component/form/FormText";
 import type { TextFieldProps } from "@/component/form/TextField";
@@ -14,9 +9,7 @@ type Props<Draft extends FieldValues> = Partial<TextFieldProps> & {
   name: FieldPathByValue<Draft, string>;
 };
 
-/** A name that takes the focus when it is refused, which brings its error into sight. */
 export function NameField<Draft extends FieldValues>(props: Props<Draft>): ReactElement {
   const { t } = useTranslation();
-  const { ref } = useController({ control: props.control, name: props.name }).field;
-  return <FormText ref={ref} label={t("library.name")} returnKeyType="done" {...props} />;
+  return <FormText label={t("library.name")} returnKeyType="done" {...props} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FoldingField } from "@/component/entryForm/FoldingField";
+import { FoldingField } from "@/component/form/FoldingField";
 import { CalendarCard } from "@/component/form/CalendarCard";
 import { FormText } from "@/component/form/FormText";
 import { formatDay } from "@/i18n/dates";

@@ -41,7 +41,7 @@ const Shirt = memo(function Shirt({
         >
           {member.number}
         </Text>
-        {large && (
+        {large && box.height > TOUCH && (
           <Text
             allowFontScaling={false}
             numberOfLines={1}

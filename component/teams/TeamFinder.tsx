@@ -10,6 +10,9 @@ import { EmptyState } from "@/component/ui/EmptyState";
 import { searchTeams, type TeamListing } from "@/rules/teams";
 import { readLeague } from "@/state/teams";
 
+/** One row beyond the screen, since rows that swipe are slow to mount. */
+const DRAW_DISTANCE = 70;
+
 function NewTeamButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -65,6 +68,7 @@ function TeamList({ listings, renderTeam }: Props): ReactElement {
         data={found}
         keyExtractor={({ team }) => team.id}
         renderItem={({ item }) => renderTeam(item)}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -42,8 +42,10 @@ export class Analyst {
     if (tables) {
       await this.page.goto("/metadata.json");
       await this.page.evaluate(
-        (values) =>
-          Object.entries(values).forEach(([key, value]) => localStorage.setItem(key, value)),
+        (values) => {
+          localStorage.clear();
+          for (const [key, value] of Object.entries(values)) localStorage.setItem(key, value);
+        },
         await toStored(tables),
       );
     }

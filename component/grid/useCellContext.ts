@@ -1,7 +1,7 @@
-import type { CellContext } from "@/component/grid/cellText";
 import { useShownLineup } from "@/component/tagging/useShownLineup";
 import { selectSquads } from "@/rules/squads";
 import { useTables } from "@/state/tables";
+import type { CellContext } from "./cellText";
 
 /** What `cellText` needs to name a binding, and to tell whether it is dead. */
 export function useCellContext(): CellContext {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { Pressable, Text, View } from "react-native";
-import { Field } from "@/component/form/Field";
+import { Field } from "./Field";
 import { Icon } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
 
