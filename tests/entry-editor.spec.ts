@@ -168,7 +168,10 @@ test("a missed event is added once, at the chosen time", async ({ analyst, page 
   await expect(page.getByRole("alert")).toHaveText("Choose an action.");
   await analyst.type("entry-time", "7:30");
   await analyst.tap("action-Foul", "player-away-21");
-  await analyst.find("confirm").dblclick();
+  await analyst.find("confirm").evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
   await expect(analyst.find("log-count")).toHaveText("6");
   await expect.poll(async () => (await timesShown(analyst))[1]).toBe("07:30");
   await analyst.restart();
