@@ -4,7 +4,6 @@ import { setActionHidden } from "@/rules/libraryEdits";
 import type { Analyst } from "./support/analyst";
 import { credits } from "./support/events";
 import {
-  answerDialog,
   fillCells,
   finishGrid,
   refineButton,
@@ -140,10 +139,10 @@ test("shrinking asks only when it drops buttons", async ({ analyst, page }) => {
   await expect(slots(analyst)).toHaveCount(12);
   await analyst.tap("rows-fewer");
   await expect(page.getByRole("dialog")).toContainText("4 buttons no longer fit");
-  await answerDialog(analyst, "cancel");
+  await analyst.answer("cancel");
   await expect(slots(analyst)).toHaveCount(12);
   await analyst.tap("rows-fewer");
-  await answerDialog(analyst, "confirm");
+  await analyst.answer("confirm");
   await expect(slots(analyst)).toHaveCount(8);
   await analyst.tap("rows-more");
   await expect(analyst.find("slot-3-1")).toHaveAccessibleName(/^Empty/);
@@ -169,7 +168,7 @@ test("grids are duplicated, renamed, reordered and deleted, and one remains", as
 
   for (const name of order.slice(1)) {
     await analyst.tap(`delete-${name}`);
-    await answerDialog(analyst, "confirm");
+    await analyst.answer("confirm");
   }
   await analyst.tap("delete-Youth");
   await expect(analyst.find("toast")).toContainText("This is the only grid");

@@ -1,6 +1,6 @@
 import { findRow } from "@/rules/change";
 import { PRESET_ACTIONS } from "@/rules/presets";
-import { answerDialog, fillCells, finishGrid, startGrid } from "./support/gridBuilding";
+import { fillCells, finishGrid, startGrid } from "./support/gridBuilding";
 import { emptyMatch, sampleMatch } from "./support/matches";
 import { expect, test } from "./support/test";
 
@@ -61,7 +61,7 @@ test("taking a goal mark off changes the score, and Restore presets puts it back
   await analyst.tap("back", "tab-scouting");
   await expect(analyst.find("score")).toHaveText("FRA 2–2 CRO");
   await analyst.tap("tab-home", "open-library", "restore-presets");
-  await answerDialog(analyst, "confirm");
+  await analyst.answer("confirm");
   await analyst.tap("toast-dismiss", "back", "tab-scouting");
   await expect(analyst.find("score")).toHaveText("FRA 4–2 CRO");
 });
@@ -84,7 +84,7 @@ test("a bad name is explained under its field, and nothing typed is lost", async
   await expect(analyst.find("action-name")).toBeFocused();
 
   await analyst.tap("back");
-  await answerDialog(analyst, "cancel");
+  await analyst.answer("cancel");
   await expect(analyst.find("adjective-name-6")).toHaveValue("header");
   expect((await analyst.stored()).actionTypes).toEqual(PRESET_ACTIONS);
 });
@@ -111,7 +111,7 @@ test("an action in use cannot be deleted, and Hide is offered", async ({ analyst
   await analyst.open(sampleMatch());
   await analyst.tap("open-library", "action-Shot", "delete-action");
   await expect(page.getByRole("dialog")).toContainText(/cannot be deleted\d+ events use it/);
-  await answerDialog(analyst, "confirm");
+  await analyst.answer("confirm");
   await analyst.tap("delete-action");
   await expect(analyst.find("toast")).toContainText("Events use this action");
   await analyst.tap("toast-dismiss", "back");
@@ -145,12 +145,12 @@ test("Restore presets undoes deleting and reordering, and keeps the user's own",
   await analyst.open();
   await analyst.tap("open-library", "filter-1", "up-Dribble", "action-Shot", "delete-action");
   await expect(page.getByRole("dialog")).toContainText("Its 9 buttons leave the grids too.");
-  await answerDialog(analyst, "confirm");
+  await analyst.answer("confirm");
   await expect(attack.first()).toContainText("Dribble");
   await analyst.tap("add-action");
   await analyst.type("action-name", "Counter");
   await analyst.tap("confirm", "restore-presets");
-  await answerDialog(analyst, "confirm");
+  await analyst.answer("confirm");
 
   await expect(attack).toHaveCount(8);
   await expect(attack).toContainText(["Shot", "Cross", "Dribble", "Counter"]);

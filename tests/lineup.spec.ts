@@ -1,4 +1,4 @@
-import { answer, chooseTeams } from "./support/kickoff";
+import { chooseTeams } from "./support/kickoff";
 import { withClubs } from "./support/league";
 import { emptyMatch, member, sampleMatch } from "./support/matches";
 import { expect, test } from "./support/test";
@@ -77,7 +77,7 @@ test("a formation is saved for the ticked team only, and opens its next match", 
   await analyst.tap("create-match", "home-team");
   await expect(analyst.find("pick-France")).toContainText("4-4-2 diamond");
   await analyst.tap("pick-France", "confirm");
-  await answer(analyst, "confirm");
+  await analyst.answer("confirm");
   await expect(analyst.find("starters-home")).toHaveText("11/11");
   await expect(analyst.find("starters-away")).toHaveText("0/11");
   await expect(analyst.find("lineup-home-10")).toContainText("Starter · RW");

@@ -1,7 +1,6 @@
 import type { Analyst } from "./support/analyst";
 import {
   addTeam,
-  answer,
   chooseTeams,
   countTaps,
   ELEVEN,
@@ -35,7 +34,7 @@ test("two imported clubs kick off within 45 taps, and their next match within 12
   await analyst.tap("tab-home", "create-match");
   await chooseTeams(analyst, "Chelsea", "Arsenal");
   await analyst.tap("confirm");
-  await answer(analyst, "confirm");
+  await analyst.answer("confirm");
   await kickOff(analyst);
   await expect(analyst.find("score")).toHaveText("CHE 0–0 ARS");
   await expect(analyst.find("clock")).not.toHaveText("00:00");
@@ -72,11 +71,11 @@ test("acceptance 10: Replacing the match", async ({ analyst }) => {
   await chooseTeams(analyst, "Arsenal", "Chelsea");
   await analyst.tap("confirm");
   await expect(analyst.text(`Its ${before.events.length} events will be deleted`)).toBeVisible();
-  await answer(analyst, "cancel");
+  await analyst.answer("cancel");
   expect(await analyst.stored()).toEqual(before);
 
   await analyst.tap("confirm");
-  await answer(analyst, "confirm");
+  await analyst.answer("confirm");
   await expect(analyst.find("starters-home")).toHaveText("0/11");
   await analyst.tap("back");
   await expect(analyst.find("match-card")).toContainText("Arsenal 0–0 Chelsea");
@@ -113,10 +112,10 @@ test("leaving asks only if something was entered, and keeps the match", async ({
   await analyst.tap("create-match");
   await expect(analyst.find("home-team")).toContainText("France");
   await analyst.tap("back", "create-match", "home-team", "pick-Croatia", "back");
-  await answer(analyst, "cancel");
+  await analyst.answer("cancel");
   await expect(analyst.find("home-team")).toContainText("Croatia");
   await analyst.tap("back");
-  await answer(analyst, "confirm");
+  await analyst.answer("confirm");
   await expect(analyst.find("match-card")).toBeVisible();
   expect(await analyst.stored()).toEqual(before);
 });

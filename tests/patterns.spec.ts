@@ -56,7 +56,7 @@ async function drawAndSave(analyst: Analyst, title: string) {
   await saveAs(analyst, title);
 }
 
-test("acceptance 11: patterns", async ({ analyst, page }) => {
+test("acceptance 11: Patterns", async ({ analyst, page }) => {
   await analyst.open();
   await analyst.tap("open-patterns");
   await expect(analyst.text("No patterns yet")).toBeVisible();
@@ -125,7 +125,7 @@ test("a drawing in progress survives a restart, until it is discarded", async ({
   expect(await picture(analyst)).toEqual(drawn);
   await expect(analyst.find("pattern-title")).toHaveValue("High pre");
   await analyst.tap("board-discard");
-  await page.getByRole("dialog").getByTestId("confirm").tap();
+  await analyst.answer("confirm");
   await expect(marks(analyst, "stroke")).toHaveCount(0);
   await expect(analyst.find("pattern-title")).toHaveValue("");
   expect((await analyst.stored()).patternDrafts).toEqual([]);
@@ -175,7 +175,7 @@ test("a pattern is renamed, deleted and restored, and outlives the match", async
   await expect(analyst.text("No patterns yet")).toBeVisible();
   await stopFling(analyst);
   await analyst.tap("toast-action", "back", "load-sample");
-  await page.getByRole("dialog").getByTestId("confirm").tap();
+  await analyst.answer("confirm");
   await expect(analyst.text("France 4–2 Croatia")).toBeVisible();
   expect((await analyst.stored()).patterns).toEqual(patterns);
 

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { emptyMatch, member } from "./support/matches";
 import { launch, stored, tap, touch } from "./support/phone";
@@ -36,4 +36,18 @@ test("the back button closes the sheet first, and keeps the event", async () => 
   expect(screen.queryByTestId("adjective-goal")).toBeNull();
   expect(back()).toBe(false);
   expect((await stored()).events).toHaveLength(1);
+});
+
+test("neither a tag nor a tick of the clock redraws the grid", async () => {
+  await launch(emptyMatch());
+  await tap("tab-scouting", "clock-toggle");
+  const drawn = () => screen.getAllByTestId(/^cell-/).map((cell) => cell.props.children);
+  const before = drawn();
+  await tap("cell-1-1", "adjective-goal", "player-away-17", "sheet-skip");
+  const shown = screen.getByTestId("clock").props.children;
+  await waitFor(() => expect(screen.getByTestId("clock")).not.toHaveTextContent(shown), {
+    timeout: 30_000,
+  });
+  const redrawn = drawn().filter((children, at) => children !== before[at]);
+  expect(redrawn).toHaveLength(0);
 });

@@ -1,5 +1,4 @@
 import { findRow } from "@/rules/change";
-import { answer } from "./support/kickoff";
 import { emptyMatch, member, sampleMatch } from "./support/matches";
 import { expect, test } from "./support/test";
 
@@ -33,7 +32,7 @@ test("a rating of 11 is explained, and the rest is kept until it is mended", asy
   await expect(analyst.find("toast")).toContainText(message);
   await expect(analyst.text(message)).toHaveCount(2);
   await analyst.tap("back");
-  await answer(analyst, "cancel");
+  await analyst.answer("cancel");
   await analyst.type("player-rating", " 09 ");
   await analyst.tap("confirm");
   await expect(analyst.find("lineup-away-10")).toContainText("Starter · Deep playmaker");

@@ -27,7 +27,7 @@ async function marksOf(analyst: Analyst, testId: string) {
   ]);
 }
 
-test("acceptance 7: adjective statistics", async ({ analyst }) => {
+test("acceptance 7: Adjective statistics", async ({ analyst }) => {
   await analyst.scout(emptyMatch());
   for (const [adjective, number] of [
     ["on target", 10],

@@ -82,11 +82,11 @@ test("a bad shirt or player name is explained, and stays as typed", async ({ ana
 test("leaving either form with changes asks first", async ({ analyst }) => {
   await startTeam(analyst, "Visitors", "VIS");
   await analyst.tap("back");
-  await answer(analyst, "cancel");
+  await analyst.answer("cancel");
   await analyst.tap("add-player");
   await analyst.type("player-notes", "Left-footed");
   await analyst.tap("back");
-  await answer(analyst, "confirm");
+  await analyst.answer("confirm");
   await expect(analyst.text("0 players")).toBeVisible();
   await analyst.tap("back");
   await expect(analyst.find("team-Visitors")).toBeVisible();

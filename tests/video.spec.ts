@@ -145,7 +145,7 @@ test("while the match clock runs it asks first, and leaves it running", async ({
   const tables = after(emptyMatch(), (now) => toggleClock(now, Date.now()));
   await attach(analyst, 120, tables);
   await analyst.tap("video-scout", "cancel", "video-scout");
-  await analyst.page.getByRole("dialog").getByTestId("confirm").tap();
+  await analyst.answer("confirm");
   await tagAt(analyst, 75);
   expect(await times(analyst)).toEqual([[1, 15_000]]);
   expect((await analyst.stored()).matches).toEqual(tables.matches);

@@ -10,7 +10,7 @@ export class Analyst {
     this.page = page;
   }
 
-  find(testId: string) {
+  find(testId: string | RegExp) {
     return this.page.getByTestId(testId).filter({ visible: true });
   }
 
@@ -20,6 +20,11 @@ export class Analyst {
 
   async tap(...testIds: string[]) {
     for (const testId of testIds) await this.find(testId).tap();
+  }
+
+  /** Answers the open dialog, whose buttons have the same ids as a form's. */
+  async answer(testId: "confirm" | "cancel") {
+    await this.page.getByRole("dialog").getByTestId(testId).tap();
   }
 
   async type(testId: string, text: string) {

@@ -10,10 +10,6 @@ export function slots(analyst: Analyst) {
   return analyst.page.getByTestId(/^slot-/).filter({ visible: true });
 }
 
-export async function answerDialog(analyst: Analyst, answer: "confirm" | "cancel") {
-  await analyst.page.getByRole("dialog").getByTestId(answer).tap();
-}
-
 /** Steps the Grid editor to a shape. It grows first, so it never passes through 1×1. */
 export async function setShape(analyst: Analyst, rows: number, cols: number) {
   for (const step of [1, -1]) {

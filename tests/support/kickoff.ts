@@ -10,11 +10,6 @@ export function firstEleven(club: string) {
   return players.map(({ number }) => number).slice(0, 11);
 }
 
-/** Answers the open dialog, whose buttons have the same ids as a form's. */
-export function answer(analyst: Analyst, testId: "confirm" | "cancel") {
-  return analyst.page.getByRole("dialog").getByTestId(testId).tap();
-}
-
 /** On Match setup, chooses two saved teams that are near the top of the list. */
 export function chooseTeams(analyst: Analyst, home: string, away: string) {
   return analyst.tap("home-team", `pick-${home}`, "away-team", `pick-${away}`);
