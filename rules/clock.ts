@@ -21,10 +21,13 @@ function stop(tables: Tables, status: Match["status"], now: number): Change {
   return changeMatch(tables, { status, clockMs, runningSince: null });
 }
 
-export function toggleClock(tables: Tables, now: number): Change {
-  return requireMatch(tables).runningSince === null
-    ? changeMatch(tables, { status: "live", runningSince: now })
-    : stop(tables, "paused", now);
+export function startClock(tables: Tables, now: number): Change {
+  const clockMs = readingAt(requireMatch(tables), now);
+  return changeMatch(tables, { status: "live", clockMs, runningSince: now });
+}
+
+export function pauseClock(tables: Tables, now: number): Change {
+  return stop(tables, "paused", now);
 }
 
 export function finishMatch(tables: Tables, now: number): Change {

@@ -1,7 +1,7 @@
 import { after, KICKOFF, longMatch } from "@/tests/support/matches";
-import { lastWitnessed, toggleClock } from "./clock";
+import { lastWitnessed, startClock } from "./clock";
 
-const running = after(longMatch(1), (tables) => toggleClock(tables, KICKOFF));
+const running = after(longMatch(1), (tables) => startClock(tables, KICKOFF));
 
 /** Each event as its clock time, and the phone's time since kickoff when it was made. */
 function witnessed(...times: [clockMs: number, wall: number][]) {

@@ -3,7 +3,7 @@ import { explain } from "@/i18n";
 import { mint } from "@/tests/support/matches";
 import { adding, wholePhone } from "@/tests/support/wholePhone";
 import type { Rule } from "./change";
-import { toggleClock } from "./clock";
+import { startClock } from "./clock";
 import { changeMatch, replaceMatch } from "./match";
 import { outcomeOf, Refusal } from "./refusal";
 import { loadSample, sampleSchema } from "./sample";
@@ -16,7 +16,7 @@ const press = phone.actionTypes.at(-1)!;
 const RULES = {
   tag: adding({ ...phone.events[0]!, id: 99 }),
   book: adding({ ...phone.bookings[0]!, id: 99 }),
-  "start the clock": (tables) => toggleClock(tables, 0),
+  "start the clock": (tables) => startClock(tables, 0),
   "change language": (tables) => changeSettings(tables, { locale: "it" }),
   "rename an action": () => ({ actionTypes: { put: [{ ...press, name: "Press" }] } }),
   "delete an action": () => ({ actionTypes: { remove: [press.id] } }),

@@ -27,11 +27,15 @@ export const useShownTime = create<MatchTime>(() => ({ period: 1, clockMs: 0 }))
 
 let lastSeen = { wall: 0, uptime: 0 };
 
-/** The phone's time. If it was set back, the running clock is anchored anew and carries on. */
-function wallTime(): number {
+/**
+ * The phone's time. If it was set back, the running clock is anchored anew and carries on. On the
+ * app's return that may show only as less time having passed than the phone has been awake.
+ */
+function wallTime(returning = false): number {
   const before = lastSeen;
   const { wall, uptime } = (lastSeen = { wall: Date.now(), uptime: performance.now() });
-  if (wall < before.wall) anchor(Math.round(before.wall + uptime - before.uptime), wall);
+  const atLeast = Math.round(before.wall + uptime - before.uptime);
+  if (wall < before.wall || (returning && wall < atLeast - SECOND)) anchor(atLeast, wall);
   return wall;
 }
 
@@ -85,14 +89,16 @@ useTables.subscribe((tables, before) => {
 
 // Leaving the app stores how far the clock has got, so that no later change of time sets it back.
 AppState.addEventListener("change", (state) => {
-  const now = wallTime();
+  const now = wallTime(state === "active");
   if (state === "background") anchor(now, now);
   tick();
 });
 
 export function toggleClock(): void {
   const now = wallTime();
-  if (perform((tables) => rules.toggleClock(tables, now))) haptics.tagged();
+  const stopped = requireMatch(useTables.getState()).runningSince === null;
+  const rule = stopped ? rules.startClock : rules.pauseClock;
+  if (perform((tables) => rule(tables, now))) haptics.tagged();
 }
 
 /** Makes a change to the clock, and offers to bring back the clock as it would have run on. */

@@ -10,7 +10,7 @@ import { required, type Refusal } from "@/rules/refusal";
 import { formatClock } from "@/rules/time";
 import { announceClearedDefault, deleteEntry, nextEntryId, putting, saveEntry } from "./entries";
 import { submit, useTables } from "./tables";
-import { showToast, useToast, type Toast } from "./toast";
+import { showToast } from "./toast";
 
 /** `entry` is left out for a missed one. `standsForRed` if its automatic red was asked for. */
 export type Correction = { origin: Origin; entry?: Entry; standsForRed: boolean };
@@ -50,23 +50,4 @@ export async function saveCorrection(entry: Entry, original?: Entry): Promise<Re
   });
   announceClearedDefault(before, entry);
   return null;
-}
-
-let lastDeletes: { toast: Toast; restores: (() => void)[] } | undefined;
-
-/**
- * Deletes that follow each other share one Restore. The next row slides under the finger, so a
- * double tap would otherwise delete two entries and offer only the second back.
- */
-export function deleteFromLog(entry: Entry): void {
-  const earlier = lastDeletes?.toast === useToast.getState().toast ? lastDeletes.restores : [];
-  const own = deleteEntry(entry) && useToast.getState().toast;
-  if (!own?.action) return;
-  const restores = [own.action.run, ...earlier];
-  const toast = {
-    text: earlier.length > 0 ? i18n.t("log.removedMany", { number: restores.length }) : own.text,
-    action: { label: own.action.label, run: () => restores.forEach((restore) => restore()) },
-  };
-  lastDeletes = { toast, restores };
-  showToast(toast);
 }

@@ -7,6 +7,7 @@ import { putEntries, removedBy, removeEntry } from "@/rules/recording";
 import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/settings";
 import { findMember, selectSquads, shirtLabel } from "@/rules/squads";
 import { formatClock } from "@/rules/time";
+import { offerRestore } from "./restore";
 import { perform, useTables } from "./tables";
 import { showToast } from "./toast";
 
@@ -58,9 +59,6 @@ export function deleteEntry(entry: Entry): Change | null {
   const removed = change ? removedBy(before, change) : [];
   if (removed.length === 0) return null;
   const title = `${entryTitle(i18n.t, entry, before.actionTypes)} · ${formatClock(entry.clockMs)}`;
-  showToast({
-    text: i18n.t("tagging.removed", { entry: title }),
-    action: { label: i18n.t("common.restore"), run: () => perform(putting(...removed)) },
-  });
+  offerRestore(i18n.t("tagging.removed", { entry: title }), putting(...removed));
   return change;
 }

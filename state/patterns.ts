@@ -12,8 +12,8 @@ import {
 } from "@/rules/patterns";
 import type { Refusal } from "@/rules/refusal";
 import { confirm } from "./confirm";
+import { offerRestore } from "./restore";
 import { perform, submit, useTables } from "./tables";
-import { showToast } from "./toast";
 
 /** The id under which to draw a new pattern. One that was left unsaved carries on. */
 export function newPatternId(): string {
@@ -46,15 +46,8 @@ export async function discardChanges(id: string): Promise<boolean> {
 export function deletePattern(pattern: Pattern): void {
   const draft = findRow(useTables.getState().patternDrafts, pattern.id);
   if (!perform(() => removePattern(pattern.id))) return;
-  showToast({
-    text: i18n.t("patterns.deleted", { title: pattern.title }),
-    action: {
-      label: i18n.t("common.restore"),
-      run: () =>
-        perform(() => ({
-          patterns: { put: [pattern] },
-          patternDrafts: { put: draft ? [draft] : [] },
-        })),
-    },
-  });
+  offerRestore(i18n.t("patterns.deleted", { title: pattern.title }), () => ({
+    patterns: { put: [pattern] },
+    patternDrafts: { put: draft ? [draft] : [] },
+  }));
 }

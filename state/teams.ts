@@ -12,8 +12,8 @@ import {
 } from "@/rules/players";
 import type { Refusal } from "@/rules/refusal";
 import { putTeam, removeTeam, restoreTeam, type TeamFields } from "@/rules/teams";
+import { offerRestore } from "./restore";
 import { perform, submit, useTables } from "./tables";
-import { showToast, useToast, type Toast } from "./toast";
 
 export { readLeague } from "@/storage/bundled";
 
@@ -37,12 +37,6 @@ export function addShirts(teamId: string): void {
   perform((tables) => fillShirts(tables, teamId, nameFor, mint().newId));
 }
 
-type Deletion = { name: string; restore: Rule };
-
-const NAMES_IN_TOAST = 3;
-const restorable = new WeakMap<Toast, Deletion[]>();
-
-/** Deletions in quick succession share one toast, so that a slip of the thumb loses none of them. */
 function deleteRestorably(
   name: string,
   remove: Rule,
@@ -50,22 +44,7 @@ function deleteRestorably(
 ): void {
   const before = useTables.getState();
   if (!perform(remove)) return;
-  const shown = useToast.getState().toast;
-  const deletions: Deletion[] = [
-    { name, restore: (tables) => restore(tables, before) },
-    ...((shown && restorable.get(shown)) ?? []),
-  ];
-  const names = deletions.slice(0, NAMES_IN_TOAST).map((deletion) => deletion.name);
-  if (deletions.length > NAMES_IN_TOAST) names.push(`+${deletions.length - NAMES_IN_TOAST}`);
-  const toast: Toast = {
-    text: i18n.t("teams.deleted", { names: names.join(", ") }),
-    action: {
-      label: i18n.t("common.restore"),
-      run: () => deletions.forEach((deletion) => perform(deletion.restore)),
-    },
-  };
-  restorable.set(toast, deletions);
-  showToast(toast);
+  offerRestore(i18n.t("teams.deleted", { name }), (tables) => restore(tables, before));
 }
 
 export function deleteTeam({ id, name }: Team): void {

@@ -45,6 +45,8 @@ for (const [locale, width, height] of [
     await page.evaluate(axe.source);
     const faults: string[] = [];
     await tour(analyst, async (screen) => {
+      // A control is dimmed for a moment after its tap, which is not its resting contrast.
+      await page.waitForTimeout(300);
       const { violations } = await page.evaluate(() =>
         window.axe.run({ resultTypes: ["violations"] }),
       );

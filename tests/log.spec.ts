@@ -69,14 +69,14 @@ test("a swipe deletes one entry, and its toast restores it", async ({ analyst })
   expect((await analyst.stored()).events).toEqual(tables.events);
 });
 
-test("deletes in a row share one Restore", async ({ analyst, page }) => {
+test("deletes in a row are restored one by one", async ({ analyst, page }) => {
   const tables = loggedMatch();
   await openLog(analyst, tables);
   await page.getByRole("button", { name: "Delete Substitution, 75′" }).tap();
   await page.getByRole("button", { name: "Delete Substitution, 54′" }).tap();
-  await expect(analyst.find("toast")).toContainText("Removed 2 entries");
+  await expect(analyst.find("toast")).toContainText("Removed Substitution · 09:00");
   expect((await analyst.stored()).substitutions).toEqual([]);
-  await analyst.tap("toast-action");
+  await analyst.tap("toast-action", "toast-action");
   await expect.poll(() => timesShown(analyst)).toEqual(ALL);
   expect((await analyst.stored()).substitutions).toEqual(tables.substitutions);
 });

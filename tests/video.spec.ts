@@ -1,4 +1,4 @@
-import { toggleClock } from "@/rules/clock";
+import { startClock } from "@/rules/clock";
 import { changeMatch } from "@/rules/match";
 import type { Tables } from "@/rules/model";
 import { formatClock } from "@/rules/time";
@@ -142,7 +142,7 @@ test("playback changes nothing in the grid", async ({ analyst }) => {
 });
 
 test("while the match clock runs it asks first, and leaves it running", async ({ analyst }) => {
-  const tables = after(emptyMatch(), (now) => toggleClock(now, Date.now()));
+  const tables = after(emptyMatch(), (now) => startClock(now, Date.now()));
   await attach(analyst, 120, tables);
   await analyst.tap("video-scout", "cancel", "video-scout");
   await analyst.answer("confirm");

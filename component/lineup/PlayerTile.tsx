@@ -29,7 +29,7 @@ export function PlayerTile({ member, teamCode, periodLengthMin }: Props): ReactE
   const later = useTables(useShallow((tables) => laterChange(tables, member)));
   const { id, side, number, name, status } = member;
   const { fill, edge, ink } = LOOKS[status];
-  const who = `${teamCode} ${number} ${name}`;
+  const who = `${teamCode} ${number} ${surname(name)}`;
   const role = shortRole(t, member.role) || t(`setup.positionShort.${member.position}`);
   const standing = `${t(`common.status.${status}`)} · ${role}`;
   const since =

@@ -10,7 +10,7 @@ import { selectMatch } from "@/rules/match";
 import type { Entry } from "@/rules/model";
 import type { Squads } from "@/rules/squads";
 import { formatMinute } from "@/rules/time";
-import { deleteFromLog } from "@/state/corrections";
+import { deleteEntry } from "@/state/entries";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
 
@@ -23,7 +23,7 @@ export const LogRow = memo(function LogRow({ entry, squads, opensPeriod }: Props
   const actions = useTables((tables) => tables.actionTypes);
   const periodLength = useTables((tables) => selectMatch(tables)?.periodLengthMin ?? 0);
   const minute = formatMinute(entry, periodLength);
-  const remove = (): void => deleteFromLog(entry);
+  const remove = (): void => void deleteEntry(entry);
   return (
     <View className="px-4 pb-1.5">
       {opensPeriod && (

@@ -29,7 +29,7 @@ const Shirt = memo(function Shirt({
   const number = Math.min(40, Math.max(24, box.height * 0.45));
   return (
     <TouchDown
-      label={`${code} ${member.number} ${member.name}`}
+      label={`${code} ${member.number} ${name}`}
       onTouch={() => pick({ teamId: member.teamId, playerId: member.id })}
       style={[styles.place, box]}
       testID={`player-${member.side}-${member.number}`}

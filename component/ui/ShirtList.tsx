@@ -23,7 +23,7 @@ export function ShirtList({ squads, members, onPick, chosenId }: Props): ReactEl
             <Pressable
               role="radio"
               aria-checked={chosen}
-              aria-label={`${code} ${member.number} ${member.name}`}
+              aria-label={`${code} ${member.number} ${surname(member.name)}`}
               onPress={() => onPick(member)}
               testID={`player-${member.side}-${member.number}`}
               className={`min-h-12 flex-row items-center gap-2 rounded-lg border px-1.5 active:opacity-60 ${chosen ? "border-blue bg-blue" : "border-line bg-white"}`}

@@ -10,7 +10,6 @@ export const log = {
   reverseOrder: "Reverses the order",
   addMissed: "Add a missed event",
   deleteEntry: "Delete {{entry}}, {{minute}}",
-  removedMany: "Removed {{number}} entries",
   empty: "Nothing tagged yet",
   emptyHint:
     "What you tag in Scouting is listed here, ready to mend. Use + to add something you missed.",

@@ -13,7 +13,7 @@ export const teams = {
   playerCount_other: "{{count}} players",
   inMatch: "In the match",
   deleteNamed: "Delete {{name}}",
-  deleted: "Deleted {{names}}",
+  deleted: "Deleted {{name}}",
   division: "Division, {{season}}",
   importNamed: "Import {{name}}",
   imported: "In your teams",

@@ -12,7 +12,6 @@ export const log = {
   reverseOrder: "Invierte el orden",
   addMissed: "Añadir un evento que falta",
   deleteEntry: "Eliminar {{entry}}, {{minute}}",
-  removedMany: "Se eliminaron {{number}} entradas",
   empty: "Aún no hay nada registrado",
   emptyHint: "Lo que registres aparece aquí, listo para corregir. Usa + para añadir lo que falte.",
   goScouting: "Empezar a registrar",

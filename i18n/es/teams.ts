@@ -14,7 +14,7 @@ export const teams = {
   playerCount_other: "{{count}} jugadores",
   inMatch: "En el partido",
   deleteNamed: "Eliminar {{name}}",
-  deleted: "Has eliminado {{names}}",
+  deleted: "Has eliminado {{name}}",
   division: "División, {{season}}",
   importNamed: "Importar {{name}}",
   imported: "En tus equipos",

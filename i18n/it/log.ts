@@ -12,7 +12,6 @@ export const log = {
   reverseOrder: "Inverte l’ordine",
   addMissed: "Aggiungi un evento mancante",
   deleteEntry: "Elimina {{entry}}, {{minute}}",
-  removedMany: "{{number}} voci eliminate",
   empty: "Ancora nessun evento",
   emptyHint:
     "Ciò che registri compare qui, pronto da correggere. Usa + per aggiungere ciò che manca.",

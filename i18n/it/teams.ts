@@ -14,7 +14,7 @@ export const teams = {
   playerCount_other: "{{count}} giocatori",
   inMatch: "In partita",
   deleteNamed: "Elimina {{name}}",
-  deleted: "Hai eliminato {{names}}",
+  deleted: "Hai eliminato {{name}}",
   division: "Campionato, {{season}}",
   importNamed: "Importa {{name}}",
   imported: "Tra le tue squadre",

@@ -25,7 +25,7 @@ export async function tap(...testIds: string[]) {
   for (const testId of testIds) {
     const control = await screen.findByTestId(testId);
     if (control.props.onAccessibilityAction && !control.props.onClick) await touch(testId);
-    else await act(async () => fireEvent.press(control));
+    else await act(async () => void fireEvent.press(control));
   }
 }
 
