@@ -210,3 +210,15 @@ for (const [answer, x] of [
     expect(matches[0].homeAttacksLeft).toEqual([1, 3]);
   });
 }
+
+test("two teams in the same colour are told apart in the picker", async ({ analyst }) => {
+  await analyst.scout(
+    after(emptyMatch(), ({ teams }) => ({
+      teams: { put: teams.map((team) => ({ ...team, color: "#FFFFFF" })) },
+    })),
+  );
+  await analyst.tap(CARRY);
+  const shirt = (testId: string) => analyst.find(testId).locator("> div");
+  await expect(shirt("player-home-7")).toHaveCSS("background-color", "rgb(255, 255, 255)");
+  await expect(shirt("player-away-7")).toHaveCSS("background-color", "rgb(0, 0, 0)");
+});

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { ActionCounts } from "@/component/chart/ActionCounts";
-import { chartColors } from "@/component/chart/chartColors";
+import { kitsOf } from "@/component/ui/kits";
 import { PlayerTable } from "@/component/chart/PlayerTable";
 import { ShotMap } from "@/component/chart/ShotMap";
 import { Summary } from "@/component/chart/Summary";
@@ -44,7 +44,7 @@ const Report = memo(function Report({ width }: { width: number }): ReactElement 
   if (!squads || !statistics) return <NoMatch />;
   if (statistics.all.total === 0) return <NothingTagged />;
   const match = { squads, statistics };
-  const kits = chartColors(squads);
+  const kits = kitsOf(squads);
   return (
     <View className="gap-6" style={{ padding: GUTTER }}>
       <Summary {...match} kits={kits} />

@@ -10,12 +10,12 @@ import { SIDES, type ActionType } from "@/rules/model";
 import type { Squads } from "@/rules/squads";
 import type { Statistics } from "@/rules/statistics";
 import { countAction, countedActions, countVariant, variantsOf, type Tally } from "@/rules/tally";
-import type { ChartColors } from "./chartColors";
+import type { Kits } from "@/component/ui/kits";
 import { PlayerRow } from "./PlayerRow";
 import { useLibrary } from "./useLibrary";
 import { variantName } from "./variantName";
 
-type Props = { squads: Squads; statistics: Statistics; kits: ChartColors };
+type Props = { squads: Squads; statistics: Statistics; kits: Kits };
 type Part = { name: string; count: number };
 
 const MOST_FREQUENT = 3;

@@ -10,10 +10,10 @@ import type { Squads } from "@/rules/squads";
 import { OWNERS, unlocatedShots, type Statistics } from "@/rules/statistics";
 import type { Owner } from "@/rules/timeline";
 import { edgeOn, textOn } from "@/theme/contrast";
-import type { ChartColors } from "./chartColors";
+import type { Kits } from "@/component/ui/kits";
 import { GOAL_MARK, SHOT_MARK } from "./shotMarks";
 
-type Props = { squads: Squads; statistics: Statistics; kits: ChartColors; width: number };
+type Props = { squads: Squads; statistics: Statistics; kits: Kits; width: number };
 
 const MARGIN = 12;
 const KEY = 22;

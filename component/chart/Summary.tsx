@@ -6,10 +6,10 @@ import { selectScore } from "@/rules/score";
 import type { Squads } from "@/rules/squads";
 import type { Statistics } from "@/rules/statistics";
 import { useTables } from "@/state/tables";
-import type { ChartColors } from "./chartColors";
+import type { Kits } from "@/component/ui/kits";
 import { CountRow } from "./CountRow";
 
-type Props = { squads: Squads; statistics: Statistics; kits: ChartColors };
+type Props = { squads: Squads; statistics: Statistics; kits: Kits };
 
 /** The score and the event totals, with each team in the colour that it has in the charts. */
 export function Summary({ squads, statistics, kits }: Props): ReactElement {

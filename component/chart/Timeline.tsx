@@ -4,10 +4,10 @@ import { Text, View } from "react-native";
 import type { Squads } from "@/rules/squads";
 import type { Statistics } from "@/rules/statistics";
 import type { Bin } from "@/rules/timeline";
-import type { ChartColors } from "./chartColors";
+import type { Kits } from "@/component/ui/kits";
 import { TimelineStrip } from "./TimelineStrip";
 
-type Props = { squads: Squads; statistics: Statistics; kits: ChartColors; width: number };
+type Props = { squads: Squads; statistics: Statistics; kits: Kits; width: number };
 
 /** A half of 45 minutes with all its added time. A longer period wraps. */
 const MOST_BINS = 12;

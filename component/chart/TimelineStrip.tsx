@@ -7,11 +7,11 @@ import type { Squads } from "@/rules/squads";
 import type { Bin, Owner } from "@/rules/timeline";
 import { edgeOn } from "@/theme/contrast";
 import { colors, fonts, textSizes } from "@/theme/tokens";
-import type { ChartColors } from "./chartColors";
+import type { Kits } from "@/component/ui/kits";
 
 type Props = {
   squads: Squads;
-  kits: ChartColors;
+  kits: Kits;
   bins: Bin[];
   /** The minute at which the period's regular time ends. */
   end: number;

@@ -1,11 +1,12 @@
 import type { TFunction } from "i18next";
+import { kitsOf } from "@/component/ui/kits";
 import { nameOf } from "@/i18n/names";
 import { creditOf, isBound } from "@/rules/attribution";
 import { findRow } from "@/rules/change";
 import type { GridButton } from "@/rules/library";
 import type { Lineup } from "@/rules/lineup";
 import type { GridCell, Tables } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
+import { sideOfTeam, type Squads } from "@/rules/squads";
 
 /** `variant` and `binding` are empty when the cell has none. A `dead` binding credits nobody. */
 export type CellText = {
@@ -30,7 +31,9 @@ function bindingOf(
   const player = findRow(players, boundPlayerId);
   const team = boundSide ? squads?.[boundSide].team : findRow(teams, player?.teamId ?? boundTeamId);
   const code = team?.code ?? (boundSide ? t(`common.side.${boundSide}`) : "?");
-  return { binding: player ? `${code} ${player.number}` : code, teamColor: team?.color };
+  const side = squads && sideOfTeam(squads, team?.id ?? null);
+  const teamColor = side ? kitsOf(squads)[side] : team?.color;
+  return { binding: player ? `${code} ${player.number}` : code, teamColor };
 }
 
 export function cellText(t: TFunction, button: GridButton, context: CellContext): CellText {

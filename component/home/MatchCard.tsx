@@ -24,7 +24,9 @@ function Fixture({ match }: { match: Match }): ReactElement {
     formatDay(match.date, i18n.language),
     underWay && `${t(`common.periodShort.p${period}`)} ${formatClock(clockMs)}`,
   ];
-  return <Text className="text-caption text-muted">{parts.filter(Boolean).join(" · ")}</Text>;
+  return (
+    <Text className="flex-1 text-caption text-muted">{parts.filter(Boolean).join(" · ")}</Text>
+  );
 }
 
 export function MatchCard({ match, squads }: { match: Match; squads: Squads }): ReactElement {
@@ -41,17 +43,17 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
   };
   return (
     <View testID="match-card" className="gap-2 rounded-lg border border-edge bg-white p-4">
-      <View className="flex-row items-start gap-2">
-        <Text role="heading" className="flex-1 text-card font-bold text-ink">
-          {`${squads.home.team.name} ${score.home}–${score.away} ${squads.away.team.name}`}
-        </Text>
+      <Text role="heading" className="text-card font-bold text-ink">
+        {`${squads.home.team.name} ${score.home}–${score.away} ${squads.away.team.name}`}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        <Fixture match={match} />
         <View className={`rounded-full px-3 py-1 ${status === "live" ? "bg-green" : "bg-muted"}`}>
           <Text maxFontSizeMultiplier={1.3} className="text-caption font-medium text-white">
             {t(`home.status.${status}`)}
           </Text>
         </View>
       </View>
-      <Fixture match={match} />
       {match.isSample ? (
         <Button label={t("home.retag")} onPress={retag} testID="retag-sample" />
       ) : status === "finished" ? (

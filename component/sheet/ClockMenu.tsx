@@ -34,7 +34,7 @@ export function ClockMenu(): ReactElement {
             key={seconds}
             label={t("tagging.nudge", { amount: seconds > 0 ? `+${seconds}` : `−${-seconds}` })}
             onPress={() => setClock((reading) => reading + seconds * SECOND, shift)}
-            className="flex-1"
+            className="grow"
             testID={`nudge-${seconds > 0 ? "plus" : "minus"}-${Math.abs(seconds)}`}
           />
         ))}

@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { fitLabel } from "@/component/grid/fitLabel";
 import type { Size } from "@/component/pitch/PitchLines";
 import type { Box } from "@/component/tagging/deskLayout";
 import { TouchDown } from "@/component/touch/TouchDown";
+import { kitsOf } from "@/component/ui/kits";
 import type { PickerRow } from "@/rules/picker";
 import type { Member, Squads } from "@/rules/squads";
 import { surname } from "@/rules/text";
@@ -68,6 +69,7 @@ export const ShirtBoard = memo(function ShirtBoard({
   height,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const kits = useMemo(() => kitsOf(squads), [squads]);
   const smallRows = rows.filter((row) => !row.large).length;
   const small = Math.min(height / rows.length, Math.max(TOUCH, (0.85 * height) / rows.length));
   const large = (height - smallRows * small) / (rows.length - smallRows);
@@ -89,14 +91,14 @@ export const ShirtBoard = memo(function ShirtBoard({
     <View style={{ width, height }}>
       {[...squads.home.members, ...squads.away.members].map((member) => {
         const found = places.find(({ place }) => place === member);
-        const { code, color } = squads[member.side].team;
+
         return (
           found && (
             <Shirt
               key={member.id}
               member={member}
-              code={code}
-              color={color}
+              code={squads[member.side].team.code}
+              color={kits[member.side]}
               large={found.large}
               {...found.box}
             />

@@ -22,7 +22,9 @@ export function ListCard({ title, detail, leading, children, ...press }: Props):
       >
         {leading}
         <View className="flex-1">
-          <Text className="text-card font-semibold text-ink">{title}</Text>
+          <Text maxFontSizeMultiplier={1.3} className="text-card font-semibold text-ink">
+            {title}
+          </Text>
           {detail ? <Text className="text-caption text-muted">{detail}</Text> : null}
         </View>
       </Pressable>

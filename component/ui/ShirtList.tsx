@@ -3,6 +3,7 @@ import { Pressable, Text, View } from "react-native";
 import type { Member, Squads } from "@/rules/squads";
 import { surname } from "@/rules/text";
 import { Badge } from "./Badge";
+import { kitsOf } from "./kits";
 
 type Props = {
   squads: Squads;
@@ -13,10 +14,11 @@ type Props = {
 
 /** Players to choose from, for anywhere that scrolls. */
 export function ShirtList({ squads, members, onPick, chosenId }: Props): ReactElement {
+  const kits = kitsOf(squads);
   return (
     <View className="flex-row flex-wrap">
       {members.map((member) => {
-        const { code, color } = squads[member.side].team;
+        const { code } = squads[member.side].team;
         const chosen = member.id === chosenId;
         return (
           <View key={member.id} className="w-1/2 p-1">
@@ -28,10 +30,11 @@ export function ShirtList({ squads, members, onPick, chosenId }: Props): ReactEl
               testID={`player-${member.side}-${member.number}`}
               className={`min-h-12 flex-row items-center gap-2 rounded-lg border px-1.5 active:opacity-60 ${chosen ? "border-blue bg-blue" : "border-line bg-white"}`}
             >
-              <Badge text={member.number} color={color} />
+              <Badge text={member.number} color={kits[member.side]} />
               <Text
                 numberOfLines={2}
-                className={`flex-1 text-body font-medium ${chosen ? "text-white" : "text-ink"}`}
+                maxFontSizeMultiplier={1.3}
+                className={`min-w-0 flex-1 text-body font-medium ${chosen ? "text-white" : "text-ink"}`}
               >
                 {surname(member.name)}
               </Text>

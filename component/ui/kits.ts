@@ -10,10 +10,10 @@ extend([lab]);
 /** On colord's scale of perceived difference, from 0 to 1. */
 const CLASH = 0.25;
 
-export type ChartColors = Record<Owner, string>;
+export type Kits = Record<Owner, string>;
 
 /** The teams' own colours, unless they clash: then the away team changes into black or white. */
-export function chartColors({ home, away }: Squads): ChartColors {
+export function kitsOf({ home, away }: Squads): Kits {
   const clash = colord(home.team.color).delta(away.team.color) < CLASH;
   return {
     home: home.team.color,
