@@ -1,30 +1,25 @@
 import { z } from "zod";
 import { schemas, type MatchEvent } from "@/rules/model";
 
-const { id, period, clockMs, x, y, createdAt } = schemas.events.shape;
+const { id, period, x, y } = schemas.events.shape;
+const step = z.int();
 const ref = z.int().min(0);
 const optionalRef = ref.nullable();
 
-/** Each event is a tuple, and each id or key in it is a position in `names`. */
+/**
+ * Every tap writes all events, so rows are kept short: each is a tuple, its ids and keys are
+ * positions in `names`, and its long numbers are steps from the row before.
+ */
 const storedEvents = z.object({
   names: z.array(z.string().min(1)),
   rows: z.array(
-    z.tuple([
-      id,
-      ref,
-      period,
-      clockMs,
-      ref,
-      optionalRef,
-      optionalRef,
-      optionalRef,
-      x,
-      y,
-      createdAt,
-    ]),
+    z.tuple([id, ref, period, step, ref, optionalRef, optionalRef, optionalRef, x, y, step]),
   ),
 });
 
+type Numbers = Pick<MatchEvent, "id" | "clockMs" | "createdAt">;
+
+const BEFORE_FIRST: Numbers = { id: 0, clockMs: 0, createdAt: 0 };
 const BLOCK = 128;
 
 export type EventCodec = {
@@ -44,19 +39,20 @@ export function createEventCodec(): EventCodec {
     return names.get(name) ?? null;
   }
 
-  function tupleOf(event: MatchEvent): (number | null)[] {
+  function tupleOf(event: MatchEvent, before: Numbers = BEFORE_FIRST): (number | null)[] {
+    const elapsed = event.clockMs - before.clockMs;
     return [
-      event.id,
+      event.id - before.id,
       refTo(event.matchId),
       event.period,
-      event.clockMs,
+      elapsed,
       refTo(event.actionTypeId),
       refTo(event.adjective),
       refTo(event.teamId),
       refTo(event.playerId),
       event.x,
       event.y,
-      event.createdAt,
+      event.createdAt - before.createdAt - elapsed,
     ];
   }
 
@@ -69,7 +65,8 @@ export function createEventCodec(): EventCodec {
       if (same === 0) names = new Map();
       blocks.length = Math.floor(same / BLOCK);
       for (let start = blocks.length * BLOCK; start < events.length; start += BLOCK) {
-        blocks.push(blockText(events.slice(start, start + BLOCK).map(tupleOf)));
+        const block = events.slice(start, start + BLOCK);
+        blocks.push(blockText(block.map((event, at) => tupleOf(event, events[start + at - 1]))));
       }
       previous = events;
       return `"names":${JSON.stringify([...names.keys()])},"rows":[${blocks.join(",")}]`;
@@ -83,19 +80,25 @@ export function createEventCodec(): EventCodec {
         return found;
       };
       const optionalName = (at: number | null): string | null => (at === null ? null : name(at));
-      const events = stored.rows.map((row) => ({
-        id: row[0],
-        matchId: name(row[1]),
-        period: row[2],
-        clockMs: row[3],
-        actionTypeId: name(row[4]),
-        adjective: optionalName(row[5]),
-        teamId: optionalName(row[6]),
-        playerId: optionalName(row[7]),
-        x: row[8],
-        y: row[9],
-        createdAt: row[10],
-      }));
+      let before = BEFORE_FIRST;
+      const events = stored.rows.map((row) => {
+        const event = {
+          id: before.id + row[0],
+          matchId: name(row[1]),
+          period: row[2],
+          clockMs: before.clockMs + row[3],
+          actionTypeId: name(row[4]),
+          adjective: optionalName(row[5]),
+          teamId: optionalName(row[6]),
+          playerId: optionalName(row[7]),
+          x: row[8],
+          y: row[9],
+          createdAt: before.createdAt + row[3] + row[10],
+        };
+        if (event.clockMs < 0) throw new RangeError(`Event ${event.id} is before kickoff`);
+        before = event;
+        return event;
+      });
       // The first tap after a restart should cost no more than any other.
       names = new Map(stored.names.map((text, at) => [text, at]));
       blocks = [];

@@ -16,15 +16,16 @@ function stripeOf({ actionTypes, categories }: Tables, entry: Entry): string {
   return findRow(categories, action?.categoryId ?? null)?.color ?? colors.muted;
 }
 
-type FaceProps = { entry: Entry; squads: Squads; caption?: string };
+type FaceProps = { entry: Entry; squads: Squads; caption?: string; onPress: () => void };
 
-const EntryFace = memo(function EntryFace({ entry, squads, caption }: FaceProps): ReactElement {
+const EntryFace = memo(function EntryFace(props: FaceProps): ReactElement {
+  const { entry, squads, caption, onPress } = props;
   const { t } = useTranslation();
   const actions = useTables((tables) => tables.actionTypes);
   const stripe = useTables((tables) => stripeOf(tables, entry));
   const unfinished = isUnfinished(entry);
   return (
-    <>
+    <Pressable role="button" onPress={onPress} className="grow flex-row gap-2 active:opacity-60">
       <View style={[styles.stripe, { backgroundColor: stripe }]} />
       <View style={styles.when}>
         <Text maxFontSizeMultiplier={1.3} style={styles.time}>
@@ -40,25 +41,20 @@ const EntryFace = memo(function EntryFace({ entry, squads, caption }: FaceProps)
           {unfinished ? t("tagging.addPlayer") : entryDetail(t, entry, squads)}
         </Text>
       </View>
-    </>
+    </Pressable>
   );
 });
 
 /** `caption` goes under the time, and `children` is the button on the right. */
-type Props = FaceProps & { onPress: () => void; testID: string; children?: ReactNode };
+type Props = FaceProps & { testID: string; children?: ReactNode };
 
 /** One entry of any kind, as the last five and the log show it. */
-export function EntryRow({ onPress, testID, children, ...face }: Props): ReactElement {
+export function EntryRow({ testID, children, ...face }: Props): ReactElement {
   return (
     <View style={styles.card}>
-      <Pressable
-        role="button"
-        onPress={onPress}
-        testID={testID}
-        className="flex-1 flex-row gap-2 active:opacity-60"
-      >
+      <View style={styles.face} testID={testID}>
         <EntryFace {...face} />
-      </Pressable>
+      </View>
       {children}
     </View>
   );
@@ -74,6 +70,7 @@ const styles = StyleSheet.create({
     borderColor: colors.edge,
     backgroundColor: colors.white,
   },
+  face: { flex: 1 },
   stripe: { width: 8 },
   when: { minWidth: 42, justifyContent: "center" },
   what: { flex: 1, justifyContent: "center" },

@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { fitLabel } from "@/component/grid/fitLabel";
 import type { Size } from "@/component/pitch/PitchLines";
+import { Layer } from "@/component/touch/Layer";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
@@ -57,9 +58,9 @@ const Adjectives = memo(function Adjectives({
   const edge = { borderColor: edgeOn(color ?? colors.blue) };
   return (
     <View style={styles.tiles}>
-      {choices.map(({ key, name }) => (
+      {choices.map(({ key, name }, place) => (
         <TouchDown
-          key={key}
+          key={place}
           label={name}
           onTouch={() => answerAdjective(key)}
           style={tile}
@@ -82,11 +83,18 @@ const Adjectives = memo(function Adjectives({
   );
 });
 
-export function AdjectiveStep(size: Size): ReactElement | null {
+/** The last action's tiles stay mounted, so that the next action only relabels them. */
+export function AdjectiveStep(size: Size): ReactElement {
   const step = useSheet((sheet) => (sheet.step.kind === "adjective" ? sheet.step : null));
   const event = useTables((tables) => (step ? eventOfStep(tables, step) : undefined));
-  const action = useTables((tables) => findRow(tables.actionTypes, event?.actionTypeId ?? null));
-  return event && action ? <Adjectives action={action} chosen={event.adjective} {...size} /> : null;
+  const [actionId, setActionId] = useState<string | null>(null);
+  if (event && event.actionTypeId !== actionId) setActionId(event.actionTypeId);
+  const action = useTables((tables) => findRow(tables.actionTypes, actionId));
+  return (
+    <Layer shown={event !== undefined}>
+      {action && <Adjectives action={action} chosen={event?.adjective ?? null} {...size} />}
+    </Layer>
+  );
 }
 
 const styles = StyleSheet.create({
