@@ -1,3 +1,5 @@
+import type { TextStyle } from "react-native";
+
 /** The one source of the look: Tailwind, Paper and the SVG drawings all read these. */
 export const colors = {
   night: "#060B28",
@@ -55,3 +57,6 @@ export const textSizes = {
 
 /** The smallest side of anything that can be tapped. */
 export const TOUCH = 44;
+
+/** Digits of equal width, so that a running time stands still. NativeWind has no class for it on phones. */
+export const STEADY_DIGITS: TextStyle = { fontVariant: ["tabular-nums"] };

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 import { formatClock, formatMinute } from "@/rules/time";
 import { useShownTime } from "@/state/clock";
+import { STEADY_DIGITS } from "@/theme/tokens";
 
 /** `halted` is the word for a clock that is not running, which also turns it amber. */
 type Props = { periodLengthMin: number; halted: string | null };
@@ -14,7 +15,8 @@ export function ClockFace({ periodLengthMin, halted }: Props): ReactElement {
       <Text
         testID="clock"
         allowFontScaling={false}
-        className={`font-condensed text-[36px] tabular-nums leading-[44px] ${halted ? "text-amber" : "text-sky"}`}
+        className={`font-condensed text-[36px] leading-[44px] ${halted ? "text-amber" : "text-sky"}`}
+        style={STEADY_DIGITS}
       >
         {formatClock(time.clockMs)}
       </Text>

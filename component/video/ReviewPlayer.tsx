@@ -5,6 +5,7 @@ import type { Match, VideoAttachment } from "@/rules/model";
 import { formatClock } from "@/rules/time";
 import { timeAt } from "@/rules/video";
 import { usePlayback } from "@/state/playback";
+import { STEADY_DIGITS } from "@/theme/tokens";
 import { Picture, type PictureProps } from "./Picture";
 import { Scrubber } from "./Scrubber";
 import { PlayButton, SkipButton } from "./Transport";
@@ -19,14 +20,16 @@ function Times({ video, match }: Timed): ReactElement {
     <View className="flex-1 items-end">
       <Text
         allowFontScaling={false}
-        className="font-condensed text-section tabular-nums leading-6 text-sky"
+        className="font-condensed text-section leading-6 text-sky"
+        style={STEADY_DIGITS}
         testID="video-match-time"
       >
         {`${t(`common.periodShort.p${period}`)} ${formatClock(clockMs)}`}
       </Text>
       <Text
         allowFontScaling={false}
-        className="font-condensed text-body tabular-nums leading-5 text-white"
+        className="font-condensed text-body leading-5 text-white"
+        style={STEADY_DIGITS}
         testID="video-time"
       >
         {`${formatClock(positionMs)} / ${formatClock(video.durationMs)}`}

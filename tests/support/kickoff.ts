@@ -5,7 +5,7 @@ import { CLUBS } from "./league";
 export const ELEVEN = Array.from({ length: 11 }, (_, at) => at + 1);
 
 /** The eleven lowest shirt numbers of a bundled club. */
-export function firstEleven(club: string) {
+function firstEleven(club: string) {
   const { players } = CLUBS.find(({ name }) => name === club)!;
   return players.map(({ number }) => number).slice(0, 11);
 }
@@ -16,7 +16,7 @@ export function chooseTeams(analyst: Analyst, home: string, away: string) {
 }
 
 /** On Match setup, imports two clubs of one division and chooses them. */
-export async function importClubs(analyst: Analyst, division: string, home: string, away: string) {
+async function importClubs(analyst: Analyst, division: string, home: string, away: string) {
   await analyst.tap("home-team", "import-team", `division-${division}`);
   await analyst.tap(`import-${home}`, `import-${away}`, "back");
   await analyst.tap(`pick-${home}`, "away-team", `pick-${away}`);

@@ -7,7 +7,7 @@ import { useStartup } from "@/state/startup";
 import { fromStored, toStored } from "./matches";
 
 /** Starts the whole app under the current phone preset, on whatever is stored. */
-export async function relaunch() {
+async function relaunch() {
   useStartup.setState(useStartup.getInitialState());
   render(<App />);
   await screen.findByTestId("tab-home", {}, { timeout: 30_000 });

@@ -1,0 +1,63 @@
+// Takes the pictures in docs/images from the web build: npm run screenshots
+import { changeMatch } from "@/rules/match";
+import type { Analyst } from "@/tests/support/analyst";
+import { after, KICKOFF, sampleMatch } from "@/tests/support/matches";
+import { test } from "@/tests/support/test";
+
+test.use({ deviceScaleFactor: 1.25 });
+
+/** Saves a row of screens, each reached by its taps from the one before. */
+async function strip(analyst: Analyst, name: string, ...screens: string[][]) {
+  const { page } = analyst;
+  const pictures = [];
+  for (const taps of screens) {
+    await analyst.tap(...taps);
+    await page.waitForTimeout(500);
+    pictures.push(
+      `<img width="390" src="data:image/png;base64,${(await page.screenshot()).toString("base64")}">`,
+    );
+  }
+  await page.setViewportSize({ width: screens.length * 406 + 16, height: 876 });
+  await page.goto("about:blank");
+  await page.setContent(`<meta name="viewport" content="width=device-width">
+    <style>body { display: flex; gap: 16px; margin: 16px; background: #e5e7eb } img { border-radius: 20px }</style>
+    ${pictures.join("")}`);
+  await page.screenshot({ path: `docs/images/${name}.png` });
+}
+
+/** The sample as it stood just before France's fourth goal. */
+function inThe65thMinute() {
+  const clockMs = 19 * 60_000 + 15_000;
+  const tables = sampleMatch();
+  const soFar = <T extends { period: number; clockMs: number }>(entries: readonly T[]) =>
+    entries.filter((entry) => entry.period === 1 || entry.clockMs < clockMs);
+  const { events, substitutions, bookings } = tables;
+  return after(
+    {
+      ...tables,
+      events: soFar(events),
+      substitutions: soFar(substitutions),
+      bookings: soFar(bookings),
+    },
+    (now) => changeMatch(now, { status: "live", isSample: false, clockMs, runningSince: KICKOFF }),
+  );
+}
+
+test("tagging", async ({ analyst, page }) => {
+  await page.clock.setFixedTime(KICKOFF);
+  await analyst.scout(inThe65thMinute());
+  await strip(
+    analyst,
+    "tagging",
+    [],
+    ["cell-1-1"],
+    ["adjective-goal", "team-tab-home"],
+    ["player-home-10"],
+  );
+});
+
+test("around the match", async ({ analyst }) => {
+  await analyst.open(sampleMatch());
+  const editor = ["open-grids", "open-grid-One tap", "slot-1-2"];
+  await strip(analyst, "screens", [], editor, ["back", "back", "tab-log"], ["tab-statistics"]);
+});
