@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { emptyMatch } from "@/tests/support/matches";
 import { lineupAt } from "./lineup";
 import { blankMatchPlayer } from "./match";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { after, longMatch } from "@/tests/support/matches";
 import { onPitch, orient, swapEnds, turnLocations } from "./pitch";
 

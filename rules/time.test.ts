@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { outcomeOf, Refusal } from "./refusal";
 import { compareMoments, formatClock, formatMinute, parseClock, type Moment } from "./time";
 
