@@ -5,7 +5,7 @@ export const tagging = {
   pause: "Ferma il cronometro",
   stopped: "Fermo",
   finished: "Finita",
-  noDefault: "Nessun predefinito",
+  noDefault: "Nessuno",
   none: "Nessuno",
   defaultLabel: "Predefinito: {{who}}",
   gridLabel: "Griglia: {{name}}",
