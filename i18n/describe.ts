@@ -5,6 +5,7 @@ import { findAdjective } from "@/rules/library";
 import type { ActionType, Entry } from "@/rules/model";
 import { findMember, shirtLabel, sideOfTeam, type Squads } from "@/rules/squads";
 import { surname } from "@/rules/text";
+import { formatClock } from "@/rules/time";
 import { nameOf } from "./names";
 
 /** What an entry is, such as `Shot · goal`. */
@@ -20,6 +21,11 @@ export function entryTitle(t: TFunction, entry: Entry, actions: readonly ActionT
     return entry.automatic ? t("tagging.secondYellow") : t(`common.card.${entry.card}`);
   }
   return "text" in entry ? t("tagging.note") : t("tagging.substitution");
+}
+
+/** An entry as a toast names it, such as `Shot · goal · 19:15`. */
+export function timedTitle(t: TFunction, entry: Entry, actions: readonly ActionType[]): string {
+  return `${entryTitle(t, entry, actions)} · ${formatClock(entry.clockMs)}`;
 }
 
 /** A player such as `FRA 10 Mbappé`, or else a team's name; empty if it is neither. */

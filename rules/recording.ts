@@ -1,5 +1,6 @@
 import { applyChange, findRow, mergeChanges, type Change } from "./change";
 import { collectionOf, ENTRY_COLLECTIONS, isEvent, playersIn } from "./entries";
+import { findAdjective } from "./library";
 import { checkHistory, hasLeft, lineupAt } from "./lineup";
 import { selectMatch } from "./match";
 import { LIMITS, type Booking, type Entry, type Tables } from "./model";
@@ -31,7 +32,7 @@ function checkReferences(tables: Tables, entry: Entry): void {
   }
   if (!isEvent(entry)) return;
   const action = required(findRow(tables.actionTypes, entry.actionTypeId));
-  if (entry.adjective) required(action.adjectives.find(({ key }) => key === entry.adjective));
+  if (entry.adjective) required(findAdjective(action, entry.adjective));
 }
 
 function yellowsOf(bookings: readonly Booking[], playerId: string): Booking[] {

@@ -1,5 +1,5 @@
 import { i18n } from "@/i18n";
-import { entryTitle } from "@/i18n/describe";
+import { timedTitle } from "@/i18n/describe";
 import { readingAt } from "@/rules/clock";
 import { findEntry } from "@/rules/entries";
 import type { Origin } from "@/rules/entryDraft";
@@ -7,7 +7,6 @@ import { selectMatch } from "@/rules/match";
 import type { Entry } from "@/rules/model";
 import { sourceOf } from "@/rules/recording";
 import { required, type Refusal } from "@/rules/refusal";
-import { formatClock } from "@/rules/time";
 import { announceClearedDefault, deleteEntry, nextEntryId, putting, saveEntry } from "./entries";
 import { submit, useTables } from "./tables";
 import { showToast } from "./toast";
@@ -40,7 +39,7 @@ export async function saveCorrection(entry: Entry, original?: Entry): Promise<Re
     return putting(entry)(tables);
   });
   if (refusal) return refusal;
-  const title = `${entryTitle(i18n.t, entry, before.actionTypes)} · ${formatClock(entry.clockMs)}`;
+  const title = timedTitle(i18n.t, entry, before.actionTypes);
   showToast({
     text: i18n.t(original ? "log.saved" : "log.added", { entry: title }),
     action: {

@@ -1,12 +1,11 @@
 import { i18n } from "@/i18n";
-import { creditName, entryTitle } from "@/i18n/describe";
+import { creditName, timedTitle } from "@/i18n/describe";
 import type { Change, Rule } from "@/rules/change";
 import { lastEntryId } from "@/rules/entries";
 import type { Entry, Tables } from "@/rules/model";
 import { putEntries, removedBy, removeEntry } from "@/rules/recording";
 import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/settings";
 import { findMember, selectSquads, shirtLabel } from "@/rules/squads";
-import { formatClock } from "@/rules/time";
 import { offerRestore } from "./restore";
 import { perform, useTables } from "./tables";
 import { showToast } from "./toast";
@@ -58,7 +57,7 @@ export function deleteEntry(entry: Entry): Change | null {
   const change = perform((tables) => removeEntry(tables, entry, nextEntryId));
   const removed = change ? removedBy(before, change) : [];
   if (removed.length === 0) return null;
-  const title = `${entryTitle(i18n.t, entry, before.actionTypes)} · ${formatClock(entry.clockMs)}`;
+  const title = timedTitle(i18n.t, entry, before.actionTypes);
   offerRestore(i18n.t("tagging.removed", { entry: title }), putting(...removed));
   return change;
 }

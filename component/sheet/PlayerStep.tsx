@@ -6,7 +6,8 @@ import { useShownLineup } from "@/component/tagging/useShownLineup";
 import { Layer } from "@/component/touch/Layer";
 import { TouchPill } from "@/component/touch/TouchPill";
 import { ShirtList } from "@/component/ui/ShirtList";
-import { lineupAt, statusIn, type Lineup } from "@/rules/lineup";
+import { playersOnBench } from "@/rules/candidates";
+import { lineupAt, type Lineup } from "@/rules/lineup";
 import { SIDES, type Side, type Tables } from "@/rules/model";
 import { onPitchOnly, pickerRows } from "@/rules/picker";
 import { findMember, otherSide, sideOfTeam, type Member, type Squads } from "@/rules/squads";
@@ -103,9 +104,7 @@ const Picker = memo(function Picker(props: PickerProps): ReactElement {
   }
 
   if (purpose === "enters") {
-    const reserves = squads[side].members.filter(
-      (member) => statusIn(lineup, member) === "reserve",
-    );
+    const reserves = playersOnBench(squads[side], lineup);
     return <Listed squads={squads} members={reserves} empty={t("tagging.noReserves")} />;
   }
   const rest = (): Member[] =>
