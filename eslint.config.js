@@ -13,7 +13,20 @@ const FORBIDDEN = {
   device: ["@/app/*", "@/component/*", "@/state/*", "@/storage/*"],
   i18n: ["@/app/*", "@/component/*", "@/state/*", "@/storage/*", "@/device/*"],
   theme: ["@/app/*", "@/component/*", "@/state/*", "@/storage/*", "@/device/*"],
-  rules: ["@/*", "react", "react-*", "expo", "expo-*", "zustand"],
+  rules: [
+    "@/app/*",
+    "@/component/*",
+    "@/state/*",
+    "@/storage/*",
+    "@/device/*",
+    "@/i18n",
+    "@/theme/*",
+    "react",
+    "react-*",
+    "expo",
+    "expo-*",
+    "zustand",
+  ],
 };
 
 module.exports = defineConfig([
@@ -25,6 +38,18 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-require-imports": "off",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true, args: "after-used", argsIgnorePattern: "^_" },
+      ],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "sibling"],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
     },
   },
   {
@@ -42,9 +67,15 @@ module.exports = defineConfig([
       "@typescript-eslint/no-restricted-imports": [
         "error",
         {
+          paths: [
+            {
+              name: "react-native",
+              importNames: ["Pressable", "TouchableOpacity"],
+              message: "Use Tappable, which ignores a bounced tap.",
+            },
+          ],
           patterns: [
-            // A refusal names its message, so rules/ may know the type of the message keys.
-            { group, allowTypeImports: layer === "rules", message: "Imports run one way." },
+            { group, message: "Imports run one way." },
             { group: ["../*"], message: "Import from another folder through @/." },
           ],
         },

@@ -9,6 +9,9 @@ const UNTRANSPILED = [
   "@shopify",
   "nativewind",
   "react-error-boundary",
+  "uuid",
+  "d3-.*",
+  "internmap",
 ];
 
 /** Screens (`.test.tsx`) run under both phone presets; logic (`.test.ts`) runs once. */

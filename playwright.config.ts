@@ -7,7 +7,6 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",
@@ -20,7 +19,7 @@ export default defineConfig({
   },
   projects: [
     { name: "screens", testMatch: "*.spec.ts" },
-    { name: "replay", testMatch: "replay.ts", timeout: 60 * 60_000 },
+    { name: "replay", testMatch: ["replay.ts", "review.ts"], timeout: 60 * 60_000 },
     { name: "screenshots", testDir: "scripts", testMatch: "screenshots.ts" },
     { name: "bench", testDir: "bench", testMatch: "*.bench.ts", timeout: 30 * 60_000 },
   ],

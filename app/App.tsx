@@ -1,6 +1,6 @@
 import "./global.css";
-import { BarlowCondensed_600SemiBold } from "@expo-google-fonts/barlow-condensed/600SemiBold";
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { BarlowCondensed_600SemiBold } from "@expo-google-fonts/barlow-condensed/600SemiBold";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -12,7 +12,6 @@ import { ThemeProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmDialog } from "@/component/frame/ConfirmDialog";
 import { FloatingToast } from "@/component/frame/ToastBar";
-import { SecondTapShield } from "@/component/safety/SecondTapShield";
 import { openApp, useStartup } from "@/state/startup";
 import { paperTheme } from "@/theme/paper";
 import { colors, fonts } from "@/theme/tokens";
@@ -41,7 +40,6 @@ export function App(): ReactElement {
             <StatusBar style="light" />
             {ready && <Navigation />}
             <FloatingToast />
-            <SecondTapShield />
             <ConfirmDialog />
           </ThemeProvider>
         </KeyboardProvider>

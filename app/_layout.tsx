@@ -9,11 +9,13 @@ import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { Fault } from "@/component/safety/Fault";
 import { UnreadableBanner } from "@/component/safety/UnreadableBanner";
-import { partsOf } from "@/rules/unreadable";
+import { noteArrival } from "@/component/touch/bounce";
+import { partsOf } from "@/rules/recovery/unreadable";
 import { answerConfirm } from "@/state/confirm";
 import { closeSheet } from "@/state/sheet";
 import { useStartup } from "@/state/startup";
 import { analysisScreens } from "./(analysis)/_layout";
+import { clockScreens } from "./(clock)/_layout";
 import { libraryScreens } from "./(library)/_layout";
 import { matchScreens } from "./(match)/_layout";
 import { UnreadableScreen } from "./(safety)/unreadable";
@@ -30,6 +32,7 @@ const Stack = createNativeStackNavigator({
     },
     Unreadable: UnreadableScreen,
     ...matchScreens,
+    ...clockScreens,
     ...teamScreens,
     ...libraryScreens,
     ...analysisScreens,
@@ -70,7 +73,11 @@ export function Navigation(): ReactElement {
         setStart({ routes: [{ name: "Tabs", params: { screen: details.args[0] } }] });
       }}
     >
-      <Container initialState={start} documentTitle={{ formatter: () => t("home.wordmark") }} />
+      <Container
+        initialState={start}
+        onStateChange={() => noteArrival()}
+        documentTitle={{ formatter: () => t("home.wordmark") }}
+      />
     </ErrorBoundary>
   );
 }

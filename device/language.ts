@@ -1,5 +1,5 @@
 import { getLocales } from "expo-localization";
-import { LOCALES, type Locale } from "@/rules/model";
+import { LOCALES, type Locale } from "@/rules/core/model";
 
 /** The first of the device's preferred languages that the app speaks. */
 export function deviceLocale(): Locale {

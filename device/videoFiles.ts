@@ -1,6 +1,6 @@
 import { File, Paths } from "expo-file-system";
 import type { ImagePickerAsset } from "expo-image-picker";
-import type { VideoFile } from "@/rules/video";
+import type { VideoFile } from "@/rules/video/video";
 
 /**
  * Takes over the copy that the picker made. It stays in the cache, which no system backs up, and is

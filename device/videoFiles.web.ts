@@ -1,6 +1,6 @@
 import type { ImagePickerAsset } from "expo-image-picker";
-import { SECOND } from "@/rules/time";
-import type { VideoFile } from "@/rules/video";
+import { SECOND } from "@/rules/clock/time";
+import type { VideoFile } from "@/rules/video/video";
 
 /** A browser's picker gives a `blob:` address, which lives only as long as the page. */
 const alive = new Set<string>();

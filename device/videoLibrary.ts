@@ -1,5 +1,5 @@
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
-import type { VideoFile } from "@/rules/video";
+import type { VideoFile } from "@/rules/video/video";
 import { keepCopy } from "./videoFiles";
 
 export { openSettings } from "expo-linking";

@@ -1,9 +1,9 @@
 import type { VideoPlayer } from "expo-video";
 import { Platform } from "react-native";
-import { SECOND } from "@/rules/time";
+import { SECOND } from "@/rules/clock/time";
 
 /** A video player, in whole milliseconds. */
-export type Player = {
+export type Playback = {
   position(): number;
   seekTo(ms: number): void;
   play(): void;
@@ -24,7 +24,7 @@ export function drivePlayer(
   native: VideoPlayer,
   startAtMs: number,
   listener: PlayerListener,
-): Player & { stop(): void } {
+): Playback & { stop(): void } {
   // Until the file has loaded, the player reads 0 and may drop a seek.
   let waitingAtMs: number | null = startAtMs;
   let playing = false;

@@ -1,9 +1,9 @@
+import type { Locale as DateLocale } from "date-fns";
 import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
 import { es } from "date-fns/locale/es";
 import { it } from "date-fns/locale/it";
 import { parseISO } from "date-fns/parseISO";
-import type { Locale as DateLocale } from "date-fns";
 
 const DATE_LOCALES: Record<string, DateLocale> = { en: enGB, es, it };
 

@@ -1,11 +1,10 @@
 import type { TFunction } from "i18next";
-import { findRow } from "@/rules/change";
-import { isEvent } from "@/rules/entries";
-import { findAdjective } from "@/rules/library";
-import type { ActionType, Entry } from "@/rules/model";
-import { findMember, shirtLabel, sideOfTeam, type Squads } from "@/rules/squads";
-import { surname } from "@/rules/text";
-import { formatClock } from "@/rules/time";
+import { formatClock } from "@/rules/clock/time";
+import { findRow } from "@/rules/core/change";
+import type { ActionType, Entry } from "@/rules/core/model";
+import { findAdjective } from "@/rules/library/library";
+import { findMember, shirtLabel, sideOfTeam, type Squads } from "@/rules/match/squads";
+import { isEvent } from "@/rules/tagging/entries";
 import { nameOf } from "./names";
 
 /** What an entry is, such as `Shot · goal`. */
@@ -17,10 +16,10 @@ export function entryTitle(t: TFunction, entry: Entry, actions: readonly ActionT
     const name = nameOf.action(t, action);
     return adjective ? `${name} · ${nameOf.adjective(t, adjective)}` : name;
   }
-  if ("card" in entry) {
+  if (entry.kind === "booking") {
     return entry.automatic ? t("tagging.secondYellow") : t(`common.card.${entry.card}`);
   }
-  return "text" in entry ? t("tagging.note") : t("tagging.substitution");
+  return entry.kind === "note" ? t("tagging.note") : t("tagging.substitution");
 }
 
 /** An entry as a toast names it, such as `Shot · goal · 19:15`. */
@@ -31,19 +30,19 @@ export function timedTitle(t: TFunction, entry: Entry, actions: readonly ActionT
 /** A player such as `FRA 10 Mbappé`, or else a team's name; empty if it is neither. */
 export function creditName(squads: Squads, teamId: string | null, playerId: string | null): string {
   const member = findMember(squads, playerId);
-  if (member) return `${shirtLabel(squads, member)} ${surname(member.name)}`;
+  if (member) return `${shirtLabel(squads, member)} ${member.shirtName}`;
   const side = sideOfTeam(squads, teamId);
   return side ? squads[side].team.name : "";
 }
 
 /** Whom an entry is about, or a note's text. */
 export function entryDetail(t: TFunction, entry: Entry, squads: Squads): string {
-  if ("text" in entry) return entry.text;
-  if ("inPlayerId" in entry) {
+  if (entry.kind === "note") return entry.text;
+  if (entry.kind === "substitution") {
     const leaving = findMember(squads, entry.outPlayerId);
     return t("tagging.replaces", {
       entering: creditName(squads, null, entry.inPlayerId),
-      leaving: leaving ? `${leaving.number} ${surname(leaving.name)}` : "?",
+      leaving: leaving ? `${leaving.number} ${leaving.shirtName}` : "?",
     });
   }
   return creditName(squads, isEvent(entry) ? entry.teamId : null, entry.playerId);

@@ -1,6 +1,6 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import type { Refusal } from "@/rules/refusal";
+import type { Refusal } from "@/rules/core/refusal";
 import { en } from "./en";
 import { es } from "./es";
 import { it } from "./it";

@@ -7,4 +7,8 @@ declare module "i18next" {
   }
 }
 
-export type MessageKey = ParseKeys;
+declare module "@/rules/core/messages" {
+  interface Messages {
+    key: ParseKeys;
+  }
+}

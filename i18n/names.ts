@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { ActionType, Adjective, Category, Grid } from "@/rules/model";
+import type { ActionType, Adjective, Category, Grid } from "@/rules/core/model";
 
 function preset(t: TFunction, kind: string, id: string): string {
   return t(`presets.${kind}.${id}`, { defaultValue: id });

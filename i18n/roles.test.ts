@@ -1,7 +1,7 @@
-import { LOCALES } from "@/rules/model";
-import { ROLE_CODES } from "@/rules/roles";
-import { i18n } from "./index";
+import { LOCALES } from "@/rules/core/model";
+import { ROLE_CODES } from "@/rules/match/roles";
 import { listedRole, roleName, shortRole } from "./roles";
+import { i18n } from "./index";
 
 test.each(LOCALES)("in %s every listed role reads back from its name and its letters", (locale) => {
   const t = i18n.getFixedT(locale);

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
-import { ROLE_CODES, roleCodeOf, type RoleCode } from "@/rules/roles";
-import { fold } from "@/rules/text";
+import { fold } from "@/rules/core/text";
+import { ROLE_CODES, roleCodeOf, type RoleCode } from "@/rules/match/roles";
 
 /** A stored role in words: a listed one in the current language, and any other as it was typed. */
 export function roleName(t: TFunction, role: string): string {

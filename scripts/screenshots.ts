@@ -1,5 +1,5 @@
 // Takes the pictures in docs/images from the web build: npm run screenshots
-import { changeMatch } from "@/rules/match";
+import { changeMatch } from "@/rules/match/match";
 import type { Analyst } from "@/tests/support/analyst";
 import { after, KICKOFF, sampleMatch } from "@/tests/support/matches";
 import { test } from "@/tests/support/test";

@@ -1,4 +1,4 @@
-import { changeSettings } from "@/rules/settings";
+import { changeSettings } from "@/rules/core/settings";
 import { perform } from "./tables";
 
 export function chooseGrid(activeGridId: string): void {

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import type { Point } from "@/rules/core/pitch";
 import {
   dropToken,
   extendTrace,
@@ -11,9 +12,8 @@ import {
   type Stroke,
   type Token,
   type Trace,
-} from "@/rules/drawing";
-import { changeDraft, selectSketch } from "@/rules/patterns";
-import type { Point } from "@/rules/pitch";
+} from "@/rules/patterns/drawing";
+import { changeDraft, selectSketch } from "@/rules/patterns/patterns";
 import { swatches } from "@/theme/tokens";
 import { perform, useTables } from "./tables";
 

@@ -1,9 +1,10 @@
 import { AppState } from "react-native";
-import { MINUTE } from "@/rules/time";
+import { MINUTE } from "@/rules/clock/time";
 import { createMemoryRepository } from "@/storage/repository";
 import { emptyMatch, KICKOFF } from "@/tests/support/matches";
 import { resumeClock, stampTime, toggleClock } from "./clock";
 import { connect, useTables, whenWritten } from "./tables";
+import "./effects";
 
 function at(wall: number, uptime: number) {
   jest.spyOn(Date, "now").mockReturnValue(KICKOFF + wall);

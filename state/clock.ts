@@ -3,12 +3,13 @@ import { create } from "zustand";
 import { shallow } from "zustand/shallow";
 import { haptics } from "@/device/haptics";
 import { i18n } from "@/i18n";
-import type { Change, Rule } from "@/rules/change";
-import * as rules from "@/rules/clock";
-import { changeMatch, requireMatch, selectMatch } from "@/rules/match";
-import type { Period } from "@/rules/model";
-import { required } from "@/rules/refusal";
-import { SECOND, type MatchTime } from "@/rules/time";
+import { periodName } from "@/i18n/periods";
+import * as rules from "@/rules/clock/clock";
+import { SECOND, type MatchTime } from "@/rules/clock/time";
+import type { Change, Rule } from "@/rules/core/change";
+import type { Period, Tables } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
+import { changeMatch, requireMatch, selectMatch, selectFormat } from "@/rules/match/match";
 import { perform, useTables } from "./tables";
 import { showToast } from "./toast";
 
@@ -83,9 +84,9 @@ export function resumeClock(): void {
   tick();
 }
 
-useTables.subscribe((tables, before) => {
+export function keepTimeShown(tables: Tables, before: Tables): void {
   if (tables.matches !== before.matches) tick();
-});
+}
 
 // Leaving the app stores how far the clock has got, so that no later change of time sets it back.
 AppState.addEventListener("change", (state) => {
@@ -116,7 +117,9 @@ function switchLivePeriod(period: Period): void {
   if (period === selectMatch(useTables.getState())?.currentPeriod) return;
   withUndo(
     (tables) => rules.switchPeriod(tables, period),
-    i18n.t("tagging.periodSwitched", { period: i18n.t(`common.period.p${period}`) }),
+    i18n.t("tagging.periodSwitched", {
+      period: periodName(i18n.t, period, selectFormat(useTables.getState())),
+    }),
   );
 }
 

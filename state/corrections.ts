@@ -1,13 +1,13 @@
 import { i18n } from "@/i18n";
 import { timedTitle } from "@/i18n/describe";
-import { readingAt } from "@/rules/clock";
-import { findEntry } from "@/rules/entries";
-import type { Origin } from "@/rules/entryDraft";
-import { selectMatch } from "@/rules/match";
-import type { Entry } from "@/rules/model";
-import { sourceOf } from "@/rules/recording";
-import { required, type Refusal } from "@/rules/refusal";
-import { announceClearedDefault, deleteEntry, nextEntryId, putting, saveEntry } from "./entries";
+import { readingAt } from "@/rules/clock/clock";
+import type { Entry } from "@/rules/core/model";
+import { required, type Refusal } from "@/rules/core/refusal";
+import { selectMatch } from "@/rules/match/match";
+import { findEntry } from "@/rules/tagging/entries";
+import type { Origin } from "@/rules/tagging/entryDraft";
+import { sourceOf } from "@/rules/tagging/recording";
+import { announceClearedDefault, deleteEntry, nextEntryId, ruleToSave, saveEntry } from "./entries";
 import { submit, useTables } from "./tables";
 import { showToast } from "./toast";
 
@@ -36,7 +36,7 @@ export async function saveCorrection(entry: Entry, original?: Entry): Promise<Re
   const before = useTables.getState();
   const refusal = await submit((tables) => {
     if (original) required(findEntry(tables, original.id));
-    return putting(entry)(tables);
+    return ruleToSave(entry)(tables);
   });
   if (refusal) return refusal;
   const title = timedTitle(i18n.t, entry, before.actionTypes);

@@ -1,11 +1,11 @@
 import { i18n } from "@/i18n";
 import { creditName, timedTitle } from "@/i18n/describe";
-import type { Change, Rule } from "@/rules/change";
-import { lastEntryId } from "@/rules/entries";
-import type { Entry, Tables } from "@/rules/model";
-import { putEntries, removedBy, removeEntry } from "@/rules/recording";
-import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/settings";
-import { findMember, selectSquads, shirtLabel } from "@/rules/squads";
+import type { Change, Rule } from "@/rules/core/change";
+import type { Entry, Tables } from "@/rules/core/model";
+import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/core/settings";
+import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
+import { lastEntryId } from "@/rules/tagging/entries";
+import { putEntries, removedBy, removeEntry } from "@/rules/tagging/recording";
 import { offerRestore } from "./restore";
 import { perform, useTables } from "./tables";
 import { showToast } from "./toast";
@@ -19,8 +19,9 @@ export function nextEntryId(): number {
 }
 
 /** The rule that adds an entry or replaces the one with its id. */
-export function putting(...entries: Entry[]): Rule {
-  return (tables) => putEntries(tables, entries, nextEntryId);
+export function ruleToSave(...entries: Entry[]): Rule {
+  const lastUsedId = issued;
+  return (tables) => putEntries(tables, entries, lastUsedId);
 }
 
 export function setDefault(credit: Credit | null): void {
@@ -33,7 +34,7 @@ export function announceClearedDefault(before: Tables, entry: Entry): void {
   const { defaultPlayerId } = selectSettings(before);
   const cleared = defaultPlayerId !== selectSettings(useTables.getState()).defaultPlayerId;
   if (!squads || !cleared) return;
-  const heir = "inPlayerId" in entry ? findMember(squads, entry.inPlayerId) : undefined;
+  const heir = entry.kind === "substitution" ? findMember(squads, entry.inPlayerId) : undefined;
   showToast({
     text: i18n.t("tagging.defaultLeft", { who: creditName(squads, null, defaultPlayerId) }),
     action: heir && {
@@ -45,7 +46,7 @@ export function announceClearedDefault(before: Tables, entry: Entry): void {
 
 export function saveEntry(entry: Entry): Change | null {
   const before = useTables.getState();
-  const change = perform(putting(entry));
+  const change = perform(ruleToSave(entry));
   announceClearedDefault(before, entry);
   return change;
 }
@@ -53,11 +54,11 @@ export function saveEntry(entry: Entry): Change | null {
 /** Removes an entry, with a toast that restores it. */
 export function deleteEntry(entry: Entry): Change | null {
   const before = useTables.getState();
-  issued = Math.max(issued, lastEntryId(before));
-  const change = perform((tables) => removeEntry(tables, entry, nextEntryId));
+  const lastUsedId = (issued = Math.max(issued, lastEntryId(before)));
+  const change = perform((tables) => removeEntry(tables, entry, lastUsedId));
   const removed = change ? removedBy(before, change) : [];
   if (removed.length === 0) return null;
   const title = timedTitle(i18n.t, entry, before.actionTypes);
-  offerRestore(i18n.t("tagging.removed", { entry: title }), putting(...removed));
+  offerRestore(i18n.t("tagging.removed", { entry: title }), ruleToSave(...removed));
   return change;
 }

@@ -1,6 +1,15 @@
-import { mint } from "@/device/mint";
+import { randomId } from "@/device/ids";
 import { i18n } from "@/i18n";
-import { clearCell, moveCell, putCell, type CellContent, type Place } from "@/rules/cellEdits";
+import type { Grid } from "@/rules/core/model";
+import type { Shift } from "@/rules/core/ordering";
+import type { Refusal } from "@/rules/core/refusal";
+import {
+  clearCell,
+  moveCell,
+  putCell,
+  type CellContent,
+  type CellPosition,
+} from "@/rules/library/cellEdits";
 import {
   addGrid,
   cellsOutside,
@@ -11,10 +20,7 @@ import {
   shiftGrid,
   type GridNameDraft,
   type Shape,
-} from "@/rules/gridEdits";
-import type { Grid } from "@/rules/model";
-import type { Shift } from "@/rules/ordering";
-import type { Refusal } from "@/rules/refusal";
+} from "@/rules/library/gridEdits";
 import { confirm } from "./confirm";
 import { shownNames } from "./shownNames";
 import { perform, submit, useTables } from "./tables";
@@ -41,7 +47,7 @@ export async function changeShape(id: string, shape: Shape): Promise<void> {
 }
 
 export function duplicateGrid(id: string): void {
-  const copyId = mint().newId();
+  const copyId = randomId();
   perform((tables) => copyGrid(tables, id, copyId, shownNames));
 }
 
@@ -61,14 +67,14 @@ export async function deleteGrid(grid: Grid): Promise<void> {
   if (agreed) perform((tables) => removeGrid(tables, grid.id));
 }
 
-export function saveButton(gridId: string, place: Place, content: CellContent): void {
+export function saveButton(gridId: string, place: CellPosition, content: CellContent): void {
   perform((tables) => putCell(tables, gridId, place, content));
 }
 
-export function moveButton(gridId: string, from: Place, to: Place): void {
+export function moveButton(gridId: string, from: CellPosition, to: CellPosition): void {
   perform((tables) => moveCell(tables, gridId, from, to));
 }
 
-export function removeButton(gridId: string, place: Place): void {
+export function removeButton(gridId: string, place: CellPosition): void {
   perform(() => clearCell(gridId, place));
 }

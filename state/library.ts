@@ -1,4 +1,7 @@
 import { i18n } from "@/i18n";
+import type { ActionType } from "@/rules/core/model";
+import type { Shift } from "@/rules/core/ordering";
+import type { Refusal } from "@/rules/core/refusal";
 import {
   cellsUsing,
   countEventsUsing,
@@ -9,11 +12,8 @@ import {
   shiftAction,
   type ActionDraft,
   type CategoryDraft,
-} from "@/rules/libraryEdits";
-import type { ActionType } from "@/rules/model";
-import type { Shift } from "@/rules/ordering";
-import { restorePresets } from "@/rules/presetRestoring";
-import type { Refusal } from "@/rules/refusal";
+} from "@/rules/library/libraryEdits";
+import { restorePresets } from "@/rules/library/presetRestoring";
 import { confirm } from "./confirm";
 import { shownNames } from "./shownNames";
 import { perform, submit, useTables } from "./tables";

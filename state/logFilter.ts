@@ -1,9 +1,8 @@
 import { create } from "zustand";
-import { NO_FILTER, type LogFilter } from "@/rules/log";
-import { selectMatch } from "@/rules/match";
-import type { Side } from "@/rules/model";
-import { findMember, selectSquads, type Member } from "@/rules/squads";
-import { useTables } from "./tables";
+import type { Side, Tables } from "@/rules/core/model";
+import { selectMatch } from "@/rules/match/match";
+import { findMember, selectSquads, type Member } from "@/rules/match/squads";
+import { NO_FILTER, type LogFilter } from "@/rules/stats/log";
 
 type LogView = { filter: LogFilter; latestFirst: boolean };
 
@@ -45,9 +44,9 @@ export function toggleOrder(): void {
   useLogView.setState(({ latestFirst }) => ({ latestFirst: !latestFirst }));
 }
 
-useTables.subscribe((tables, before) => {
+export function keepFilterValid(tables: Tables, before: Tables): void {
   if (selectMatch(tables)?.id !== selectMatch(before)?.id) return clearFilters();
   const { playerId } = useLogView.getState().filter;
   const squads = playerId !== null && selectSquads(tables);
   if (squads && !findMember(squads, playerId)) filterByPlayer(null);
-});
+}

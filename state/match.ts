@@ -1,21 +1,22 @@
-import { mint } from "@/device/mint";
+import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
-import type { Rule } from "@/rules/change";
-import { restartMatch, selectMatch } from "@/rules/match";
-import { required } from "@/rules/refusal";
-import { loadSample } from "@/rules/sample";
+import type { Rule } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
+import { restartMatch, selectMatch } from "@/rules/match/match";
+import { loadSample } from "@/rules/match/sample";
 import { readSample } from "@/storage/bundled";
 import { confirm } from "./confirm";
 import { closeSheet } from "./sheet";
 import { perform, useTables } from "./tables";
 import { dismissToast } from "./toast";
 
-// Nothing of a replaced match may come back, through an open step or a toast's Restore.
-useTables.subscribe((tables, before) => {
+/** Nothing of a replaced match may come back, through an open step or a toast's Restore. */
+export function forgetReplacedMatch(tables: Tables, before: Tables): void {
   if (selectMatch(tables)?.id === selectMatch(before)?.id) return;
   closeSheet();
   dismissToast();
-});
+}
 
 /** Resolves to whether the current match, if there is one, may be deleted. */
 export async function confirmReplacingMatch(): Promise<boolean> {
@@ -37,9 +38,11 @@ export function isSampleReadable(): boolean {
 }
 
 export function openSample(): Promise<boolean> {
-  return replaceWith((tables) => loadSample(tables, required(readSample()), mint()));
+  const creation = newCreation();
+  return replaceWith((tables) => loadSample(tables, required(readSample()), creation));
 }
 
 export function tagSampleAgain(): Promise<boolean> {
-  return replaceWith((tables) => restartMatch(tables, mint()));
+  const creation = newCreation();
+  return replaceWith((tables) => restartMatch(tables, creation));
 }

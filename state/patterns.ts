@@ -1,7 +1,8 @@
-import { mint } from "@/device/mint";
+import { randomId } from "@/device/ids";
 import { i18n } from "@/i18n";
-import { findRow } from "@/rules/change";
-import type { Pattern } from "@/rules/model";
+import { findRow } from "@/rules/core/change";
+import type { Pattern } from "@/rules/core/model";
+import type { Refusal } from "@/rules/core/refusal";
 import {
   changeDraft,
   discardDraft,
@@ -9,15 +10,14 @@ import {
   renamePattern,
   savePattern,
   selectNewDraft,
-} from "@/rules/patterns";
-import type { Refusal } from "@/rules/refusal";
+} from "@/rules/patterns/patterns";
 import { confirm } from "./confirm";
 import { offerRestore } from "./restore";
 import { perform, submit, useTables } from "./tables";
 
 /** The id under which to draw a new pattern. One that was left unsaved carries on. */
 export function newPatternId(): string {
-  return selectNewDraft(useTables.getState())?.id ?? mint().newId();
+  return selectNewDraft(useTables.getState())?.id ?? randomId();
 }
 
 export function typeTitle(id: string, title: string): void {
@@ -25,7 +25,8 @@ export function typeTitle(id: string, title: string): void {
 }
 
 export function saveBoard(id: string, title: string): Promise<Refusal | null> {
-  return submit((tables) => savePattern(tables, id, title, mint().now));
+  const now = Date.now();
+  return submit((tables) => savePattern(tables, id, title, now));
 }
 
 export function saveTitle(id: string, title: string): Promise<Refusal | null> {

@@ -1,11 +1,13 @@
 import { create } from "zustand";
-import type { Player } from "@/device/videoPlayer";
+import type { Playback } from "@/device/videoPlayer";
 import { i18n } from "@/i18n";
-import { nearestMarker } from "@/rules/markers";
-import type { Period } from "@/rules/model";
-import { Refusal } from "@/rules/refusal";
-import { formatClock, type MatchTime } from "@/rules/time";
-import { positionOf, selectVideo } from "@/rules/video";
+import { periodName } from "@/i18n/periods";
+import { formatClock, type MatchTime } from "@/rules/clock/time";
+import type { Period, Tables } from "@/rules/core/model";
+import { Refusal } from "@/rules/core/refusal";
+import { selectFormat } from "@/rules/match/match";
+import { nearestMarker } from "@/rules/video/markers";
+import { positionOf, selectVideo } from "@/rules/video/video";
 import { useTables } from "./tables";
 import { showRefusal } from "./toast";
 
@@ -15,16 +17,16 @@ export const usePlayback = create(() => ({ positionMs: 0, playing: false }));
 /** A player stops a frame or two short of the length that the picker measured. */
 const END_MARGIN_MS = 250;
 
-let player: Player | null = null;
+let player: Playback | null = null;
 
-useTables.subscribe((tables, before) => {
+export function resetPlayback(tables: Tables, before: Tables): void {
   if (selectVideo(tables)?.localUri === selectVideo(before)?.localUri) return;
   player = null;
   usePlayback.setState({ positionMs: 0, playing: false });
-});
+}
 
 /** Makes the commands below act on `next`, until the returned function is called. */
-export function connectPlayer(next: Player): () => void {
+export function connectPlayer(next: Playback): () => void {
   player = next;
   return () => {
     if (player !== next) return;
@@ -78,7 +80,11 @@ export function togglePlayback(): void {
 
 export function askForKickoff(period: Period): void {
   pause();
-  showRefusal(new Refusal("video.needsKickoff", { period: i18n.t(`common.period.p${period}`) }));
+  showRefusal(
+    new Refusal("video.needsKickoff", {
+      period: periodName(i18n.t, period, selectFormat(useTables.getState())),
+    }),
+  );
 }
 
 /** Seeks to a moment of the match, or says why not. */

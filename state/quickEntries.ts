@@ -1,13 +1,13 @@
 import { haptics } from "@/device/haptics";
-import { mergeChanges, type Change } from "@/rules/change";
-import { requireMatch } from "@/rules/match";
-import type { Booking, Entry, Row, Tables } from "@/rules/model";
-import { cleanNote } from "@/rules/recording";
-import { required, type Refusal } from "@/rules/refusal";
-import type { Credit } from "@/rules/settings";
-import type { MatchTime } from "@/rules/time";
+import type { MatchTime } from "@/rules/clock/time";
+import { mergeChanges, type Change } from "@/rules/core/change";
+import type { Booking, Entry, Row, Tables } from "@/rules/core/model";
+import { required, type Refusal } from "@/rules/core/refusal";
+import type { Credit } from "@/rules/core/settings";
+import { requireMatch } from "@/rules/match/match";
+import { cleanNote } from "@/rules/tagging/recording";
 import { stampTime } from "./clock";
-import { nextEntryId, putting, saveEntry, setDefault } from "./entries";
+import { nextEntryId, ruleToSave, saveEntry, setDefault } from "./entries";
 import { closeSheet, currentStep, openStep } from "./sheet";
 import { perform, submit, useTables } from "./tables";
 import { answerCredit } from "./tagging";
@@ -38,7 +38,13 @@ export function pick(credit: Credit): void {
   if (step.kind === "leaves") openStep({ kind: "enters", time: step.time, playerId });
   if (step.kind === "booked") openStep({ kind: "card", time: step.time, playerId });
   if (step.kind === "enters") {
-    record({ ...newEntry(step.time), teamId, outPlayerId: step.playerId, inPlayerId: playerId });
+    record({
+      kind: "substitution",
+      ...newEntry(step.time),
+      teamId,
+      outPlayerId: step.playerId,
+      inPlayerId: playerId,
+    });
   }
 }
 
@@ -50,7 +56,13 @@ export function chooseDefault(credit: Credit | null): void {
 export function showCard(card: Booking["card"]): void {
   const step = currentStep();
   if (step.kind !== "card") return;
-  record({ ...newEntry(step.time), playerId: step.playerId, card, automatic: false });
+  record({
+    kind: "booking",
+    ...newEntry(step.time),
+    playerId: step.playerId,
+    card,
+    automatic: false,
+  });
 }
 
 export function selectNoteDraft(tables: Tables): Row<"noteDrafts"> | undefined {
@@ -86,8 +98,8 @@ export async function saveNote(typed: string): Promise<Refusal | null> {
   const id = nextEntryId();
   const refusal = await submit((tables) => {
     const { id: matchId, period, clockMs } = required(selectNoteDraft(tables));
-    const note = { id, matchId, period, clockMs, text: cleanNote(typed) };
-    return mergeChanges(putting(note)(tables), withoutDraft(tables));
+    const note: Entry = { kind: "note", id, matchId, period, clockMs, text: cleanNote(typed) };
+    return mergeChanges(ruleToSave(note)(tables), withoutDraft(tables));
   });
   if (!refusal && currentStep().kind === "note") closeSheet();
   return refusal;

@@ -1,10 +1,10 @@
 import { i18n } from "@/i18n";
-import type { Change } from "@/rules/change";
-import { mend } from "@/rules/mend";
-import type { Tables } from "@/rules/model";
-import { removedBy } from "@/rules/recording";
-import { Refusal } from "@/rules/refusal";
-import { partsOf, type Part } from "@/rules/unreadable";
+import type { Change } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { Refusal } from "@/rules/core/refusal";
+import { repair } from "@/rules/recovery/repair";
+import { partsOf, type Part } from "@/rules/recovery/unreadable";
+import { removedBy } from "@/rules/tagging/recording";
 import { confirm } from "./confirm";
 import { openApp, useStartup } from "./startup";
 import { useTables, whenWritten } from "./tables";
@@ -28,13 +28,13 @@ export async function readAgain(): Promise<boolean> {
   return false;
 }
 
-function mending(tables: Tables): Change {
-  return mend(tables, Date.now(), (kind, number) => i18n.t(`safety.standIn.${kind}`, { number }));
+function repairing(tables: Tables): Change {
+  return repair(tables, Date.now(), (kind, number) => i18n.t(`safety.standIn.${kind}`, { number }));
 }
 
 function confirmLosing(lost: readonly Part[]): Promise<boolean> {
   const tables = useTables.getState();
-  const count = removedBy(tables, mending(tables)).length;
+  const count = removedBy(tables, repairing(tables)).length;
   const lines = [
     i18n.t("safety.startOverMessage"),
     ...lost.map((part) => `${i18n.t(`safety.part.${part}`)}: ${i18n.t(`safety.loss.${part}`)}`),
@@ -57,7 +57,7 @@ export async function startOver(): Promise<boolean> {
   if (lost.length === 0) return true;
   if (lost.join() !== agreed.join()) return startOver();
   try {
-    await useStartup.getState().repository.startOver(lost, mending(useTables.getState()));
+    await useStartup.getState().repository.startOver(lost, repairing(useTables.getState()));
   } catch {
     showRefusal(new Refusal("safety.startOverFailed"));
     return false;

@@ -1,5 +1,5 @@
 import { i18n } from "@/i18n";
-import type { Rule } from "@/rules/change";
+import type { Rule } from "@/rules/core/change";
 import { perform } from "./tables";
 import { showToast, useToast, type Toast } from "./toast";
 

@@ -1,8 +1,8 @@
 import { i18n } from "@/i18n";
-import { selectMatch } from "@/rules/match";
-import type { Locale } from "@/rules/model";
-import { wipe } from "@/rules/reset";
-import { changeSettings } from "@/rules/settings";
+import type { Locale } from "@/rules/core/model";
+import { wipe } from "@/rules/core/reset";
+import { changeSettings } from "@/rules/core/settings";
+import { selectMatch } from "@/rules/match/match";
 import { confirm } from "./confirm";
 import { perform, submit, useTables } from "./tables";
 import { showToast } from "./toast";

@@ -1,7 +1,7 @@
 import { create } from "zustand";
-import type { Side } from "@/rules/model";
-import type { Question } from "@/rules/tagging";
-import type { MatchTime } from "@/rules/time";
+import type { MatchTime } from "@/rules/clock/time";
+import type { Side } from "@/rules/core/model";
+import type { Question } from "@/rules/tagging/tagging";
 
 /** A question about a saved event. `cellId` is the grid button that made it. */
 export type EventStep = {

@@ -1,6 +1,6 @@
 import { i18n } from "@/i18n";
 import { nameOf } from "@/i18n/names";
-import type { Names } from "@/rules/naming";
+import type { Names } from "@/rules/core/naming";
 
 /** The names on screen now, for the rules that compare them with typed ones. */
 export const shownNames: Names = {

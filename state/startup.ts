@@ -1,16 +1,14 @@
 import { create } from "zustand";
-import { deviceLocale } from "@/device/language";
-import { i18n } from "@/i18n";
-import { applyChange, type Change } from "@/rules/change";
-import type { Tables } from "@/rules/model";
-import { openingChange } from "@/rules/opening";
-import { selectSettings } from "@/rules/settings";
-import { partsOf, type Unreadable } from "@/rules/unreadable";
+import { applyChange, type Change } from "@/rules/core/change";
+import { startupChange } from "@/rules/recovery/startup";
+import { partsOf, type Unreadable } from "@/rules/recovery/unreadable";
 import { createDeviceRepository } from "@/storage/deviceRepository";
 import type { Repository } from "@/storage/repository";
 import { resumeClock } from "./clock";
+import "./effects";
+import { applyLanguage } from "./language";
 import { closeSheet } from "./sheet";
-import { connect, useTables } from "./tables";
+import { connect } from "./tables";
 
 type Startup = { ready: boolean; unreadable: Unreadable; repository: Repository };
 
@@ -20,19 +18,11 @@ export const useStartup = create<Startup>(() => ({
   repository: createDeviceRepository(),
 }));
 
-function followLanguage(tables: Tables): void {
-  void i18n.changeLanguage(selectSettings(tables).locale ?? deviceLocale());
-}
-
-useTables.subscribe((tables, before) => {
-  if (selectSettings(tables).locale !== selectSettings(before).locale) followLanguage(tables);
-});
-
 /** Reads every collection. One that cannot be read is reported, and stays on disk untouched. */
 export async function openApp(repository = useStartup.getState().repository): Promise<void> {
   const { tables, unreadable } = await repository.open();
   const parts = partsOf(unreadable);
-  const change = parts.length === 0 ? openingChange(tables) : {};
+  const change = parts.length === 0 ? startupChange(tables) : {};
   // On a full disk the presets of a first install are shown all the same, and written later.
   const owed = await repository.commit(change).then(
     (): Change => ({}),
@@ -40,7 +30,7 @@ export async function openApp(repository = useStartup.getState().repository): Pr
   );
   closeSheet();
   connect(repository, applyChange(tables, change), { unreadable: parts, owed });
-  followLanguage(tables);
+  applyLanguage(tables);
   resumeClock();
   useStartup.setState({ ready: true, unreadable, repository });
 }

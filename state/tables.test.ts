@@ -1,7 +1,7 @@
-import { restartMatch } from "@/rules/match";
-import { LIMITS, type Tables } from "@/rules/model";
-import { selectActiveButtons } from "@/rules/library";
-import { changeSettings } from "@/rules/settings";
+import { LIMITS, type Tables } from "@/rules/core/model";
+import { changeSettings } from "@/rules/core/settings";
+import { selectActiveButtons } from "@/rules/library/library";
+import { restartMatch } from "@/rules/match/match";
 import { createRepository } from "@/storage/repository";
 import { Disk, PLATFORMS, type Platform } from "@/tests/support/disk";
 import {
@@ -10,7 +10,7 @@ import {
   fromStored,
   KICKOFF,
   longMatch,
-  mint,
+  creation,
   seeded,
   toStored,
 } from "@/tests/support/matches";
@@ -132,7 +132,7 @@ test("a match that cannot be saved leaves the old one whole, and the error in vi
   const disk = await start(longMatch(5));
   const good = shown();
   failNext(disk);
-  perform((tables) => restartMatch(tables, mint));
+  perform((tables) => restartMatch(tables, creation()));
   tap();
   await expectSavedAsShown(disk);
   expect(shown()).toEqual(good);
@@ -144,7 +144,7 @@ test("the tags of a replaced match are not offered again", async () => {
   failNext(disk);
   tap();
   await whenWritten();
-  await submit((tables) => restartMatch(tables, mint));
+  await submit((tables) => restartMatch(tables, creation()));
   await whenWritten();
   expect(toast()).toBeNull();
 });

@@ -7,13 +7,13 @@ import {
   patchesOf,
   type Change,
   type Rule,
-} from "@/rules/change";
-import { MATCH_COLLECTIONS, selectMatch } from "@/rules/match";
-import type { MatchEvent, Tables } from "@/rules/model";
-import { outcomeOf, Refusal } from "@/rules/refusal";
-import { checkReadable, type Part } from "@/rules/unreadable";
+} from "@/rules/core/change";
+import type { MatchEvent, Tables } from "@/rules/core/model";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { MATCH_COLLECTIONS, selectMatch } from "@/rules/match/match";
+import { checkReadable, type Part } from "@/rules/recovery/unreadable";
 import type { Repository } from "@/storage/repository";
-import { createTakenBack, type TakenBack } from "./takenBack";
+import { createTakenBack, type TakenBack } from "./failedChanges";
 import { showRefusal } from "./toast";
 
 /** What the screens show: everything saved, plus the changes still being written. */

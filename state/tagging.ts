@@ -1,15 +1,15 @@
 import { haptics } from "@/device/haptics";
-import { findRow } from "@/rules/change";
-import { isUnfinished } from "@/rules/entries";
-import type { GridButton } from "@/rules/library";
-import { requireMatch } from "@/rules/match";
-import type { MatchEvent, Tables } from "@/rules/model";
-import { locatedIn, orient, swapEnds, turnLocations, type Point } from "@/rules/pitch";
-import { required } from "@/rules/refusal";
-import type { Credit } from "@/rules/settings";
-import { eventFromTap, openQuestions, questionsFor, type Question } from "@/rules/tagging";
+import { findRow } from "@/rules/core/change";
+import type { MatchEvent, Tables } from "@/rules/core/model";
+import { locatedIn, orient, swapEnds, turnLocations, type Point } from "@/rules/core/pitch";
+import { required } from "@/rules/core/refusal";
+import type { Credit } from "@/rules/core/settings";
+import type { GridButton } from "@/rules/library/library";
+import { requireMatch } from "@/rules/match/match";
+import { isUnfinished } from "@/rules/tagging/entries";
+import { eventFromTap, openQuestions, questionsFor, type Question } from "@/rules/tagging/tagging";
 import { stampTime } from "./clock";
-import { deleteEntry, nextEntryId, putting } from "./entries";
+import { deleteEntry, nextEntryId, ruleToSave } from "./entries";
 import { closeSheet, currentStep, openStep, type Step } from "./sheet";
 import { perform, useTables } from "./tables";
 
@@ -19,11 +19,11 @@ export function eventOfStep(tables: Tables, step: Step): MatchEvent | undefined 
   return "eventId" in about ? findRow(tables.events, about.eventId) : undefined;
 }
 
-// A failed write can take back the very event that the sheet is asking about.
-useTables.subscribe((tables) => {
+/** A failed write can take back the very event that the sheet is asking about. */
+export function closeOrphanedStep(tables: Tables): void {
   const step = currentStep();
   if ("eventId" in step && !eventOfStep(tables, step)) closeSheet();
-});
+}
 
 function ask(eventId: number, [kind, ...later]: readonly Question[], cellId: string | null): void {
   if (kind) openStep({ kind, eventId, later, cellId });
@@ -35,7 +35,7 @@ export function tag(button: GridButton): void {
   const time = stampTime();
   if (!time) return;
   const stamp = { ...time, id: nextEntryId(), createdAt: Date.now() };
-  const change = perform((tables) => putting(eventFromTap(tables, button, stamp))(tables));
+  const change = perform((tables) => ruleToSave(eventFromTap(tables, button, stamp))(tables));
   const event = change?.events?.put?.[0];
   if (!event) return;
   haptics.tagged();
@@ -54,7 +54,7 @@ function answer(question: Question, fields: Partial<MatchEvent>): void {
   const step = currentStep();
   if (step.kind !== question) return;
   const amended = perform((tables) =>
-    putting({ ...required(eventOfStep(tables, step)), ...fields })(tables),
+    ruleToSave({ ...required(eventOfStep(tables, step)), ...fields })(tables),
   );
   if (!amended) return;
   haptics.answered();

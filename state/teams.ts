@@ -1,17 +1,17 @@
-import { mint } from "@/device/mint";
+import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
-import { findCopy, importTeam, type BundledTeam } from "@/rules/bundled";
-import type { Change, Rule } from "@/rules/change";
-import type { Player, Tables, Team } from "@/rules/model";
+import type { Change, Rule } from "@/rules/core/change";
+import type { Player, Tables, Team } from "@/rules/core/model";
+import type { Refusal } from "@/rules/core/refusal";
+import { findCopy, importTeam, type BundledTeam } from "@/rules/teams/bundled";
 import {
   fillShirts,
   putPlayer,
   removePlayer,
   restorePlayer,
   type PlayerFields,
-} from "@/rules/players";
-import type { Refusal } from "@/rules/refusal";
-import { putTeam, removeTeam, restoreTeam, type TeamFields } from "@/rules/teams";
+} from "@/rules/teams/players";
+import { putTeam, removeTeam, restoreTeam, type TeamFields } from "@/rules/teams/teams";
 import { offerRestore } from "./restore";
 import { perform, submit, useTables } from "./tables";
 
@@ -19,11 +19,13 @@ export { readLeague } from "@/storage/bundled";
 
 export function importClub(club: BundledTeam): void {
   if (findCopy(useTables.getState(), club)) return;
-  perform((tables) => importTeam(tables, club, mint()));
+  const creation = newCreation();
+  perform((tables) => importTeam(tables, club, creation));
 }
 
 export function saveTeam(id: string, fields: TeamFields): Promise<Refusal | null> {
-  return submit((tables) => putTeam(tables, id, fields, mint().now));
+  const now = Date.now();
+  return submit((tables) => putTeam(tables, id, fields, now));
 }
 
 export function savePlayer(
@@ -34,7 +36,8 @@ export function savePlayer(
 
 export function addShirts(teamId: string): void {
   const nameFor = (number: number): string => i18n.t("teams.unnamedPlayer", { number });
-  perform((tables) => fillShirts(tables, teamId, nameFor, mint().newId));
+  const creation = newCreation();
+  perform((tables) => fillShirts(tables, teamId, nameFor, creation));
 }
 
 function deleteRestorably(

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { haptics } from "@/device/haptics";
 import { explain } from "@/i18n";
-import type { Refusal } from "@/rules/refusal";
+import type { Refusal } from "@/rules/core/refusal";
 
 export type Toast = {
   text: string;

@@ -1,10 +1,11 @@
 import { File, Paths } from "expo-file-system";
-import { restartMatch } from "@/rules/match";
+import { restartMatch } from "@/rules/match/match";
 import { createMemoryRepository } from "@/storage/repository";
-import { emptyMatch, mint } from "@/tests/support/matches";
+import { emptyMatch, creation } from "@/tests/support/matches";
 import { withVideo } from "@/tests/support/video";
 import { connect, perform, useTables } from "./tables";
 import "./video";
+import "./effects";
 
 const copy = new File(Paths.cache, "match-first.mp4");
 const settled = () => new Promise((resolve) => setTimeout(resolve));
@@ -16,7 +17,7 @@ async function startReplacing() {
   const commit = jest.fn().mockResolvedValue(undefined);
   commit.mockReturnValueOnce(new Promise<void>((succeed, fail) => (write = { succeed, fail })));
   connect({ ...createMemoryRepository(), commit }, withVideo(emptyMatch()));
-  perform((tables) => restartMatch(tables, mint));
+  perform((tables) => restartMatch(tables, creation()));
   await settled();
   return write;
 }

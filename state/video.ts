@@ -2,11 +2,12 @@ import { create } from "zustand";
 import { deleteCopy } from "@/device/videoFiles";
 import { pickVideo } from "@/device/videoLibrary";
 import { i18n } from "@/i18n";
-import { requireMatch } from "@/rules/match";
-import type { Period } from "@/rules/model";
-import { Refusal } from "@/rules/refusal";
-import { formatClock } from "@/rules/time";
-import * as rules from "@/rules/video";
+import { periodName } from "@/i18n/periods";
+import { formatClock } from "@/rules/clock/time";
+import type { Period, Tables } from "@/rules/core/model";
+import { Refusal } from "@/rules/core/refusal";
+import { requireMatch, selectFormat } from "@/rules/match/match";
+import * as rules from "@/rules/video/video";
 import { confirm } from "./confirm";
 import { perform, submit, useTables } from "./tables";
 import { showToast } from "./toast";
@@ -27,12 +28,12 @@ async function deleteIfUnlinked(localUri: string): Promise<void> {
   if (!refusal && !linked) deleteCopy(localUri);
 }
 
-useTables.subscribe((tables, before) => {
+export function deleteUnlinkedVideo(tables: Tables, before: Tables): void {
   const old = rules.selectVideo(before)?.localUri;
   if (old === undefined || old === rules.selectVideo(tables)?.localUri) return;
   // The store is in the middle of a change, and must finish it before it takes another.
   queueMicrotask(() => void deleteIfUnlinked(old));
-});
+}
 
 /** Has the user pick a video and links it by `rule`. Resolves to whether it was linked. */
 async function link(rule: typeof rules.attachVideo): Promise<boolean> {
@@ -75,7 +76,10 @@ export function forgetAttachProblem(): void {
 
 export async function saveKickoff(period: Period, atMs: number): Promise<Refusal | null> {
   const refusal = await submit((tables) => rules.setKickoff(tables, period, atMs));
-  const values = { period: i18n.t(`common.period.p${period}`), time: formatClock(atMs) };
+  const values = {
+    period: periodName(i18n.t, period, selectFormat(useTables.getState())),
+    time: formatClock(atMs),
+  };
   if (!refusal) showToast({ text: i18n.t("video.kickoffSaved", values) });
   return refusal;
 }

@@ -1,9 +1,9 @@
 import { create } from "zustand";
 import { i18n } from "@/i18n";
-import { selectMatch } from "@/rules/match";
-import type { Period } from "@/rules/model";
-import type { MatchTime } from "@/rules/time";
-import { kickoffOf, overdueKickoff, selectVideo, timeAt } from "@/rules/video";
+import type { MatchTime } from "@/rules/clock/time";
+import type { Period, Tables } from "@/rules/core/model";
+import { selectMatch } from "@/rules/match/match";
+import { kickoffOf, overdueKickoff, selectVideo, timeAt } from "@/rules/video/video";
 import { followTime, tick, type TimeSource } from "./clock";
 import { confirm } from "./confirm";
 import { askForKickoff, pause, readPosition, seekTo, usePlayback } from "./playback";
@@ -18,6 +18,7 @@ const NO_QUESTION: Question = { period: null, overrun: null };
 
 export const useKickoffQuestion = create<Question>(() => NO_QUESTION);
 
+let following = false;
 /** A period chosen in the selector that has no kickoff yet. */
 let chosen: Period | null = null;
 /** The periods that the analyst says really ran that long. */
@@ -30,8 +31,8 @@ function readingAt(positionMs: number): { time: MatchTime; question: Question } 
   if (chosen && kickoffOf(video, chosen) === null) {
     return { time: { period: chosen, clockMs: 0 }, question: { period: chosen, overrun: null } };
   }
-  const time = timeAt(video, positionMs, match.periodLengthMin);
-  const period = !ranLong.has(time.period) && overdueKickoff(video, time, match.periodLengthMin);
+  const time = timeAt(video, positionMs, match);
+  const period = !ranLong.has(time.period) && overdueKickoff(video, time, match);
   return { time, question: period ? { period, overrun: time.period } : NO_QUESTION };
 }
 
@@ -61,9 +62,10 @@ const VIDEO: TimeSource = {
   },
 };
 
-useTables.subscribe((tables, before) => {
+export function keepVideoClock(tables: Tables, before: Tables): void {
   if (selectVideo(tables)?.localUri !== selectVideo(before)?.localUri) ranLong.clear();
-});
+  if (following && tables.videos !== before.videos) refresh();
+}
 
 /** Resolves to whether tags may take the video's time: while the match clock runs, it asks. */
 export async function confirmFollowingVideo(): Promise<boolean> {
@@ -77,14 +79,12 @@ export async function confirmFollowingVideo(): Promise<boolean> {
 
 /** Tags take the video's time until the returned function is called. The match clock is left alone. */
 export function followVideo(): () => void {
-  const stops = [
-    usePlayback.subscribe(refresh),
-    useTables.subscribe((tables, before) => tables.videos !== before.videos && refresh()),
-    followTime(VIDEO),
-  ];
+  following = true;
+  const stops = [usePlayback.subscribe(refresh), followTime(VIDEO)];
   refresh();
   return () => {
     stops.forEach((stop) => stop());
+    following = false;
     chosen = null;
     useKickoffQuestion.setState(NO_QUESTION);
   };

@@ -1,7 +1,7 @@
 import sample from "@/assets/data/sample.json";
 import squads from "@/assets/data/squads.json";
 import { settings } from "@/i18n/en/settings";
-import { teamForm } from "@/rules/teams";
+import { teamForm } from "@/rules/teams/teams";
 import { CLUBS, withClubs } from "@/tests/support/league";
 import { fromStored, sampleMatch, toStored } from "@/tests/support/matches";
 import { readLeague, readSample } from "./bundled";

@@ -1,6 +1,6 @@
 import type { ZodType } from "zod";
-import { leagueSchema } from "@/rules/bundled";
-import { sampleSchema } from "@/rules/sample";
+import { sampleSchema } from "@/rules/match/sample";
+import { leagueSchema } from "@/rules/teams/bundled";
 
 /** Loads and checks an asset on first use. One that cannot be read gives `null`. */
 function lazily<T>(schema: ZodType<T>, load: () => unknown): () => T | null {

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { Refusal } from "@/rules/refusal";
-import type { Unreadability } from "@/rules/unreadable";
+import { Refusal } from "@/rules/core/refusal";
+import type { Unreadability } from "@/rules/recovery/unreadable";
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /**
  * iOS keeps a value of over 1,024 characters in a file of its own, and a kill can lose the key
@@ -34,11 +34,11 @@ export function seal(members: string): string {
 const versioned = z.looseObject({ version: z.int().min(1) });
 
 /** Checks a stored value's version and hands its members to `read`, which throws if they are wrong. */
-export function unseal<T>(value: string, read: (members: unknown) => T): T {
+export function unseal<T>(value: string, read: (members: unknown, version: number) => T): T {
   try {
     const members = versioned.parse(JSON.parse(value));
     if (members.version > FORMAT_VERSION) throw new UnreadableError("newer");
-    return read(members);
+    return read(members, members.version);
   } catch (error) {
     throw error instanceof UnreadableError ? error : new UnreadableError("damaged", error);
   }

@@ -1,10 +1,26 @@
 import { z } from "zod";
-import { schemas, type MatchEvent } from "@/rules/model";
+import { schemas, type MatchEvent } from "@/rules/core/model";
 
 const { id, period, x, y } = schemas.events.shape;
 const step = z.int();
 const ref = z.int().min(0);
 const optionalRef = ref.nullable();
+const others = schemas.events
+  .omit({
+    kind: true,
+    id: true,
+    matchId: true,
+    period: true,
+    clockMs: true,
+    actionTypeId: true,
+    adjective: true,
+    teamId: true,
+    playerId: true,
+    x: true,
+    y: true,
+    createdAt: true,
+  })
+  .optional();
 
 /**
  * Every tap writes all events, so rows are kept short: each is a tuple, its ids and keys are
@@ -13,7 +29,20 @@ const optionalRef = ref.nullable();
 const storedEvents = z.object({
   names: z.array(z.string().min(1)),
   rows: z.array(
-    z.tuple([id, ref, period, step, ref, optionalRef, optionalRef, optionalRef, x, y, step]),
+    z.tuple([
+      id,
+      ref,
+      period,
+      step,
+      ref,
+      optionalRef,
+      optionalRef,
+      optionalRef,
+      x,
+      y,
+      step,
+      others,
+    ]),
   ),
 });
 
@@ -39,7 +68,22 @@ export function createEventCodec(): EventCodec {
     return names.get(name) ?? null;
   }
 
-  function tupleOf(event: MatchEvent, before: Numbers = BEFORE_FIRST): (number | null)[] {
+  function tupleOf(event: MatchEvent, before: Numbers = BEFORE_FIRST): unknown[] {
+    const {
+      kind,
+      id,
+      matchId,
+      period,
+      clockMs,
+      actionTypeId,
+      adjective,
+      teamId,
+      playerId,
+      x,
+      y,
+      createdAt,
+      ...rest
+    } = event;
     const elapsed = event.clockMs - before.clockMs;
     return [
       event.id - before.id,
@@ -53,6 +97,7 @@ export function createEventCodec(): EventCodec {
       event.x,
       event.y,
       event.createdAt - before.createdAt - elapsed,
+      ...(Object.keys(rest).length > 0 ? [rest] : []),
     ];
   }
 
@@ -82,7 +127,8 @@ export function createEventCodec(): EventCodec {
       const optionalName = (at: number | null): string | null => (at === null ? null : name(at));
       let before = BEFORE_FIRST;
       const events = stored.rows.map((row) => {
-        const event = {
+        const event: MatchEvent = {
+          kind: "event",
           id: before.id + row[0],
           matchId: name(row[1]),
           period: row[2],
@@ -94,6 +140,7 @@ export function createEventCodec(): EventCodec {
           x: row[8],
           y: row[9],
           createdAt: before.createdAt + row[3] + row[10],
+          ...row[11],
         };
         if (event.clockMs < 0) throw new RangeError(`Event ${event.id} is before kickoff`);
         before = event;

@@ -1,9 +1,12 @@
 import { z } from "zod";
-import { schemas, type Collection, type MatchEvent, type Row } from "@/rules/model";
+import { schemas, type Collection, type MatchEvent, type Row } from "@/rules/core/model";
+import { migrate } from "@/storage/migrations/migrate";
 import { seal, unseal } from "./envelope";
 import { createEventCodec } from "./eventCodec";
 
 type Rows = readonly Row<Collection>[];
+
+const storedRows = z.object({ rows: z.array(z.looseObject({})) });
 
 export type Format = {
   encode(collection: Collection, rows: Rows): string;
@@ -21,10 +24,14 @@ export function createFormat(): Format {
           : `"rows":${JSON.stringify(rows)}`,
       ),
     decode: (collection, value) =>
-      unseal<Rows>(value, (members) =>
+      unseal<Rows>(value, (members, version) =>
         collection === "events"
           ? events.decode(members)
-          : z.object({ rows: z.array(schemas[collection]) }).parse(members).rows,
+          : z
+              .array(schemas[collection])
+              .parse(
+                storedRows.parse(members).rows.map((row) => migrate(collection, row, version)),
+              ),
       ),
   };
 }

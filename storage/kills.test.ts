@@ -1,14 +1,14 @@
 import { isDeepStrictEqual } from "node:util";
 import sample from "@/assets/data/sample.json";
-import { applyChange, type Rule } from "@/rules/change";
-import { lastEntryId } from "@/rules/entries";
-import { restartMatch } from "@/rules/match";
-import type { Tables } from "@/rules/model";
-import { openingChange } from "@/rules/opening";
-import { removeEntry } from "@/rules/recording";
-import { loadSample, sampleSchema } from "@/rules/sample";
+import { applyChange, type Rule } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { restartMatch } from "@/rules/match/match";
+import { loadSample, sampleSchema } from "@/rules/match/sample";
+import { startupChange } from "@/rules/recovery/startup";
+import { lastEntryId } from "@/rules/tagging/entries";
+import { removeEntry } from "@/rules/tagging/recording";
 import { Disk, PLATFORMS } from "@/tests/support/disk";
-import { freshInstall, member, mint, toStored } from "@/tests/support/matches";
+import { freshInstall, member, creation, toStored } from "@/tests/support/matches";
 import { adding, wholePhone } from "@/tests/support/wholePhone";
 import { createRepository } from "./repository";
 
@@ -18,7 +18,7 @@ const next = (tables: Tables) => ({ id: lastEntryId(tables) + 1, clockMs: 2_700_
 const CHANGES: Record<string, Rule> = {
   tag: (tables) => adding({ ...tables.events[0]!, ...next(tables) })(tables),
   amend: (tables) => adding({ ...tables.events.at(-1)!, x: 0.999 })(tables),
-  undo: (tables) => removeEntry(tables, tables.events.at(-1)!, () => next(tables).id),
+  undo: (tables) => removeEntry(tables, tables.events.at(-1)!),
   substitution: (tables) =>
     adding({
       ...tables.substitutions[0]!,
@@ -31,8 +31,8 @@ const CHANGES: Record<string, Rule> = {
     const adjectives = shot!.adjectives.map((one, at) => (at ? one : { ...one, name: "gol" }));
     return { actionTypes: { put: [{ ...shot!, adjectives }] } };
   },
-  "replace match": (tables) => restartMatch(tables, mint),
-  "load sample": (tables) => loadSample(tables, sampleSchema.parse(sample), mint),
+  "replace match": (tables) => restartMatch(tables, creation()),
+  "load sample": (tables) => loadSample(tables, sampleSchema.parse(sample), creation()),
 };
 
 /** Kills `act` before each of its steps in turn, then lets it finish, and hands over each disk. */
@@ -76,7 +76,7 @@ test("over 1,000 kills each reopen as wholly before or wholly after", async () =
     for (const rule of Object.values(CHANGES)) points += await survives(disk, rule);
     const installed = new Disk(platform, await toStored(freshInstall()));
     points += await survives(installed, CHANGES["load sample"]!);
-    points += await survives(new Disk(platform), openingChange);
+    points += await survives(new Disk(platform), startupChange);
   }
   expect(points).toBeGreaterThanOrEqual(1000);
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as fc from "fast-check";
-import { applyChange, EMPTY_TABLES, mergeChanges, type Change } from "@/rules/change";
-import { LIMITS, type MatchEvent, type Pattern } from "@/rules/model";
+import { applyChange, EMPTY_TABLES, mergeChanges, type Change } from "@/rules/core/change";
+import { LIMITS, type MatchEvent, type Pattern } from "@/rules/core/model";
 import { Disk, PLATFORMS } from "@/tests/support/disk";
 import { longMatch, toStored } from "@/tests/support/matches";
 import { wholePhone } from "@/tests/support/wholePhone";
@@ -125,7 +125,7 @@ describe("what cannot be read", () => {
     ["damaged", '{"version":1,"names":[],"rows":[[1,0,1,0,0,null,null,null,null,null,0]]}'],
     ["damaged", '{"version":1,"names":[],"rows":{}}'],
     ["damaged", "[]"],
-    ["newer", '{"version":2,"pages":[]}'],
+    ["newer", '{"version":99,"pages":[]}'],
     ["failed", "x".repeat(2_200_000)],
   ])("is reported as %s, and never written (%#)", async (reason, events) => {
     const disk = new Disk("android", { ...(await toStored(phone)), events });

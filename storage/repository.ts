@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { EMPTY_TABLES, findRow, patchesOf, patchRows, type Change } from "@/rules/change";
-import { COLLECTIONS, schemas, type Collection, type Row, type Tables } from "@/rules/model";
-import type { Part, Unreadable } from "@/rules/unreadable";
+import { EMPTY_TABLES, findRow, patchesOf, patchRows, type Change } from "@/rules/core/change";
+import { COLLECTIONS, schemas, type Collection, type Row, type Tables } from "@/rules/core/model";
+import type { Part, Unreadable } from "@/rules/recovery/unreadable";
 import { UnreadableError } from "./envelope";
 import { createFormat } from "./format";
 import { createJournaledStore, type JournaledStore } from "./journal";

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "@/rules/time";
+import { MINUTE, SECOND } from "@/rules/clock/time";
 import { emptyMatch, KICKOFF } from "./support/matches";
 import { expect, test } from "./support/test";
 

@@ -9,7 +9,7 @@ const shot = tables.events[2]!;
 
 async function edit(analyst: Analyst, text: string, match = tables) {
   await openLog(analyst, match);
-  await row(analyst, text).tap();
+  await analyst.press(row(analyst, text));
 }
 
 async function save(analyst: Analyst) {
@@ -49,7 +49,7 @@ test("fields can be cleared, and an unedited time keeps its milliseconds", async
   await analyst.tap("entry-no-adjective", "entry-player", "entry-no-player", "entry-no-location");
   const cleared = { ...shot, adjective: null, playerId: null, x: null, y: null };
   expect((await save(analyst)).events[2]).toEqual(cleared);
-  await row(analyst, "05:00").tap();
+  await analyst.press(row(analyst, "05:00"));
   await analyst.tap("entry-no-team");
   expect((await save(analyst)).events[2]).toEqual({ ...cleared, teamId: null });
 });
@@ -93,7 +93,7 @@ test("a bad time names its cause and loses nothing", async ({ analyst, page }) =
   }
   await analyst.type("entry-time", "07.05");
   expect((await save(analyst)).events[2]).toMatchObject({ clockMs: 425_000, adjective: "blocked" });
-  await row(analyst, "10:00").tap();
+  await analyst.press(row(analyst, "10:00"));
   await analyst.type("entry-time", " 7:05 ");
   expect((await save(analyst)).events[3]?.clockMs).toBe(425_000);
 });
@@ -132,14 +132,14 @@ test("an automatic red is edited through its second yellow", async ({ analyst })
   await analyst.tap("log-add", "entry-kind-bookings", "player-home-13");
   await analyst.type("entry-time", "25:00");
   await save(analyst);
-  await row(analyst, "second yellow").tap();
+  await analyst.press(row(analyst, "second yellow"));
   await expect(analyst.find("card-yellow")).toBeChecked();
   await analyst.type("entry-time", "26:00");
   expect((await save(analyst)).bookings.slice(1)).toMatchObject([
     { card: "yellow", clockMs: 1_560_000 },
     { card: "red", clockMs: 1_560_000, automatic: true },
   ]);
-  await row(analyst, "second yellow").tap();
+  await analyst.press(row(analyst, "second yellow"));
   await analyst.tap("entry-player", "player-away-10", "card-red");
   expect((await save(analyst)).bookings.slice(1)).toMatchObject([
     { card: "red", playerId: member(tables, "away", 10).id, automatic: false },

@@ -1,6 +1,6 @@
 import { presets } from "@/i18n/en/presets";
-import { findRow } from "@/rules/change";
-import { setActionHidden } from "@/rules/libraryEdits";
+import { findRow } from "@/rules/core/change";
+import { setActionHidden } from "@/rules/library/libraryEdits";
 import type { Analyst } from "./support/analyst";
 import { credits } from "./support/events";
 import {
@@ -52,7 +52,7 @@ test("a new grid is refused a bad name or 1×1, and keeps what was entered", asy
   await expect(analyst.find("grid-name")).toHaveValue(" one  TAP");
 
   await analyst.type("grid-name", "Duels");
-  await analyst.find("confirm").dblclick();
+  await analyst.bounce(analyst.find("confirm"));
   await expect(slots(analyst)).toHaveCount(2);
   expect((await analyst.stored()).grids).toHaveLength(5);
 });

@@ -1,7 +1,7 @@
-import { plainCell } from "@/rules/library";
-import { LOCALES, type Grid, type Locale } from "@/rules/model";
-import { PRESET_ACTIONS, PRESET_CELLS } from "@/rules/presets";
-import { changeSettings } from "@/rules/settings";
+import { LOCALES, type Grid, type Locale } from "@/rules/core/model";
+import { changeSettings } from "@/rules/core/settings";
+import { plainCell } from "@/rules/library/library";
+import { PRESET_ACTIONS, PRESET_CELLS } from "@/rules/library/presets";
 import type { Analyst } from "./support/analyst";
 import { after, emptyMatch } from "./support/matches";
 import { expect, test } from "./support/test";

@@ -1,4 +1,4 @@
-import { MINUTE } from "@/rules/time";
+import { MINUTE } from "@/rules/clock/time";
 import { credits } from "./support/events";
 import { fillCells, finishGrid, refineButton, startGrid } from "./support/gridBuilding";
 import { kickOff, setUpClubs } from "./support/kickoff";
@@ -40,7 +40,7 @@ test("from a fresh install to the statistics of a match tagged on an own grid", 
   // The first half's unfinished pass is offered the players of its own time.
   await analyst.tap("recent-3", "adjective-accurate", "player-home-7", "sheet-skip");
   await analyst.tap("period", "finish-match", "tab-log");
-  await row(analyst, "on target").tap();
+  await analyst.press(row(analyst, "on target"));
   await analyst.tap("adjective-goal", "confirm");
   await expect(analyst.find("log-count")).toHaveText("4");
 

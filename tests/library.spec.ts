@@ -1,5 +1,5 @@
-import { findRow } from "@/rules/change";
-import { PRESET_ACTIONS } from "@/rules/presets";
+import { findRow } from "@/rules/core/change";
+import { PRESET_ACTIONS } from "@/rules/library/presets";
 import { fillCells, finishGrid, startGrid } from "./support/gridBuilding";
 import { emptyMatch, sampleMatch } from "./support/matches";
 import { expect, test } from "./support/test";
@@ -19,7 +19,7 @@ test("an action of the user's own is added, put on a grid, and scores by its fla
   await analyst.find("confirm").evaluate((save: HTMLElement) => [save.click(), save.click()]);
   await expect(analyst.find(`action-${name}`)).toContainText("in: off the bar · wide");
   expect((await analyst.stored()).actionTypes.filter(({ preset }) => !preset)).toMatchObject([
-    { name, categoryId: "attack", isShot: true, asksLocation: false },
+    { name, categoryId: "attack", kind: "shot", asksLocation: false },
   ]);
 
   await analyst.restart();
@@ -104,7 +104,13 @@ test("an adjective in use is hidden with its flag, and comes back", async ({ ana
   await analyst.tap("open-library", "action-Shot", "show-adjective-goal", "confirm");
   await expect(analyst.find("action-Shot")).toContainText("woodwork · goal");
   const shot = findRow((await analyst.stored()).actionTypes, "shot");
-  expect(shot?.adjectives.at(-1)).toEqual({ key: "goal", name: null, goal: "for", hidden: false });
+  expect(shot?.adjectives.at(-1)).toEqual({
+    key: "goal",
+    name: null,
+    outcome: "success",
+    goal: "for",
+    hidden: false,
+  });
 });
 
 test("an action in use cannot be deleted, and Hide is offered", async ({ analyst, page }) => {

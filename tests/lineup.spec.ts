@@ -10,17 +10,17 @@ test("acceptance 3: Lineup toggle", async ({ analyst }) => {
   await analyst.tap("confirm");
   const saka = analyst.find("lineup-home-7");
   await expect(saka).toContainText("Out");
-  await saka.tap();
+  await analyst.press(saka);
   await expect(saka).toContainText("Starter");
   await expect(analyst.find("starters-home")).toHaveText("1/11");
-  await saka.tap();
+  await analyst.press(saka);
   await expect(saka).toContainText("Reserve");
   await expect(analyst.find("starters-home")).toHaveText("0/11");
 
   await analyst.restart();
   await analyst.tap("open-lineup");
   await expect(saka).toContainText("Reserve");
-  await saka.tap();
+  await analyst.press(saka);
   await expect(saka).toContainText("Out");
 });
 

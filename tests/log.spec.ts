@@ -47,13 +47,13 @@ test("filters outlast a visit to another tab, but not the match", async ({ analy
 test("an empty log and an empty result say what to do next", async ({ analyst }) => {
   await openLog(analyst, emptyMatch());
   await expect(analyst.find("log-count")).toHaveText("0");
-  await analyst.text("Start tagging").tap();
+  await analyst.press(analyst.text("Start tagging"));
   await analyst.tap("cell-1-1", "sheet-skip", "player-home-10", "sheet-skip", "tab-log");
   await analyst.tap("filter-unfinished");
   await expect(analyst.text("Nothing unfinished")).toBeVisible();
   await analyst.tap("filter-away");
   await expect(analyst.text("Nothing matches")).toBeVisible();
-  await analyst.text("Show all entries").tap();
+  await analyst.press(analyst.text("Show all entries"));
   await expect(analyst.find("log-row")).toHaveCount(1);
 });
 
@@ -72,8 +72,8 @@ test("a swipe deletes one entry, and its toast restores it", async ({ analyst })
 test("deletes in a row are restored one by one", async ({ analyst, page }) => {
   const tables = loggedMatch();
   await openLog(analyst, tables);
-  await page.getByRole("button", { name: "Delete Substitution, 75′" }).tap();
-  await page.getByRole("button", { name: "Delete Substitution, 54′" }).tap();
+  await analyst.press(page.getByRole("button", { name: "Delete Substitution, 75′" }));
+  await analyst.press(page.getByRole("button", { name: "Delete Substitution, 54′" }));
   await expect(analyst.find("toast")).toContainText("Removed Substitution · 09:00");
   expect((await analyst.stored()).substitutions).toEqual([]);
   await analyst.tap("toast-action", "toast-action");
@@ -106,7 +106,7 @@ test("scrolling reaches the end, an edit stays there, and a filter starts anew",
     });
     await expect(row(analyst, /^44:5490′/)).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await row(analyst, /^44:5490′/).tap();
+  await analyst.press(row(analyst, /^44:5490′/));
   await analyst.type("entry-time", "44:55");
   await analyst.tap("confirm");
   await expect(row(analyst, /^44:5590′/)).toBeInViewport();

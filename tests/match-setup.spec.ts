@@ -137,7 +137,7 @@ test("among 44 teams one is found by search, and a new one comes first", async (
   await analyst.open(withClubs());
   await analyst.tap("create-match", "home-team");
   await analyst.type("team-search", " WOLVER ");
-  await analyst.page.getByTestId(/^pick-Wolverhampton/).tap();
+  await analyst.press(analyst.page.getByTestId(/^pick-Wolverhampton/));
   await addTeam(analyst, "away", "Youth team", "YTH");
   await expect(analyst.find("home-team")).toContainText("Wolverhampton");
   await expect(analyst.find("away-team")).toContainText("Youth team");

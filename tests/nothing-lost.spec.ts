@@ -1,5 +1,5 @@
-import { LIMITS } from "@/rules/model";
-import { MINUTE, SECOND } from "@/rules/time";
+import { MINUTE, SECOND } from "@/rules/clock/time";
+import { LIMITS } from "@/rules/core/model";
 import { fillStorage, freeStorage } from "./support/faults";
 import { emptyMatch, KICKOFF, longMatch } from "./support/matches";
 import { expect, test } from "./support/test";
@@ -84,7 +84,7 @@ test("a screen that cannot be drawn leads back to the match", async ({ analyst, 
   });
   await analyst.tap("tab-log");
   await expect(analyst.text("This screen could not be shown")).toBeVisible();
-  await mendPadding.evaluate((mend) => mend());
+  await mendPadding.evaluate((repair) => repair());
   await page.clock.setFixedTime(KICKOFF + MINUTE);
   await analyst.tap("back-to-match");
   await expect(analyst.find("clock")).toHaveText("01:00");

@@ -10,8 +10,8 @@ const CURVE: Spot[] = Array.from({ length: 12 }, (_, at) => [
 ]);
 
 /** Chromium spends the first tap after a quick drag on stopping its fling, so it gets a spare one. */
-async function stopFling({ page }: Analyst) {
-  await page.getByRole("heading").filter({ visible: true }).first().tap();
+async function stopFling(analyst: Analyst) {
+  await analyst.press(analyst.page.getByRole("heading").filter({ visible: true }).first());
 }
 
 /** One finger through these fractions of the board. */
@@ -110,10 +110,7 @@ test("tokens are added, moved and dragged off, and undo retraces each step", asy
   await expect(analyst.text("No patterns yet")).toBeVisible();
 });
 
-test("a drawing in progress survives a restart, until it is discarded", async ({
-  analyst,
-  page,
-}) => {
+test("a drawing in progress survives a restart, until it is discarded", async ({ analyst }) => {
   await analyst.open();
   await analyst.tap("open-patterns", "new-pattern");
   await draw(analyst, ...CURVE);
@@ -160,10 +157,7 @@ test("changes to a saved pattern wait for Save", async ({ analyst }) => {
   expect((await analyst.stored()).patterns.map(({ strokes }) => strokes.length)).toEqual([2]);
 });
 
-test("a pattern is renamed, deleted and restored, and outlives the match", async ({
-  analyst,
-  page,
-}) => {
+test("a pattern is renamed, deleted and restored, and outlives the match", async ({ analyst }) => {
   await analyst.open(emptyMatch());
   await drawAndSave(analyst, "Overlap");
   await analyst.tap("rename-pattern");

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { findRow } from "@/rules/change";
+import { findRow } from "@/rules/core/change";
 import { emptyMatch, member } from "./support/matches";
 import { launch, stored, tap } from "./support/phone";
 

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { openSettings } from "expo-linking";
-import type { VideoAttachment } from "@/rules/model";
+import type { VideoAttachment } from "@/rules/core/model";
 import { FakePlayer } from "./support/fakePlayer";
 import { emptyMatch } from "./support/matches";
 import { launch, stored, tap } from "./support/phone";

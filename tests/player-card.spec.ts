@@ -1,4 +1,4 @@
-import { findRow } from "@/rules/change";
+import { findRow } from "@/rules/core/change";
 import { emptyMatch, member, sampleMatch } from "./support/matches";
 import { expect, test } from "./support/test";
 

@@ -1,4 +1,4 @@
-import { SECOND } from "@/rules/time";
+import { SECOND } from "@/rules/clock/time";
 import { emptyMatch, KICKOFF } from "./support/matches";
 import { expect, test } from "./support/test";
 

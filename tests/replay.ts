@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 import { presets } from "@/i18n/en/presets";
-import { findRow } from "@/rules/change";
-import type { Side, Tables } from "@/rules/model";
-import { PRESET_ACTIONS, PRESET_CELLS } from "@/rules/presets";
-import { compareMoments, type MatchTime } from "@/rules/time";
+import { compareMoments, type MatchTime } from "@/rules/clock/time";
+import { findRow } from "@/rules/core/change";
+import type { Side, Tables } from "@/rules/core/model";
+import { PRESET_ACTIONS, PRESET_CELLS } from "@/rules/library/presets";
 import type { Analyst } from "./support/analyst";
 import { KICKOFF } from "./support/matches";
 import { expectTotalsToAddUp } from "./support/readStatistics";

@@ -1,5 +1,5 @@
-import type { Tables } from "@/rules/model";
-import { MINUTE } from "@/rules/time";
+import { MINUTE } from "@/rules/clock/time";
+import type { Tables } from "@/rules/core/model";
 import type { Analyst } from "./support/analyst";
 import { emptyMatch, longMatch, sampleMatch } from "./support/matches";
 import { expectTotalsToAddUp } from "./support/readStatistics";
@@ -171,6 +171,6 @@ test("with no match or no events, it says what to do next", async ({ analyst, pa
   await expect(page.getByRole("button", { name: "Go to Home" }).last()).toBeVisible();
   await expect(analyst.text("No match yet")).toBeVisible();
   await review(analyst, emptyMatch());
-  await page.getByRole("button", { name: "Go to Scouting" }).tap();
+  await analyst.press(page.getByRole("button", { name: "Go to Scouting" }));
   await expect(analyst.find("cell-1-1")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { plainCell } from "@/rules/library";
+import { plainCell } from "@/rules/library/library";
 import type { Analyst } from "./support/analyst";
 import { credits } from "./support/events";
 import { after, emptyMatch, member } from "./support/matches";

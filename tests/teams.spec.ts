@@ -153,6 +153,7 @@ test("deleted teams all come back from the toast", async ({ analyst }) => {
   // Chromium spends the first touch after a swipe on stopping its fling.
   await analyst.find("toast-action").click();
   await expect(analyst.find("toast")).toContainText("Deleted Chelsea");
+  await analyst.page.waitForTimeout(300);
   await analyst.find("toast-action").click();
   await expect.poll(() => analyst.stored()).toEqual(tables);
 });

@@ -1,4 +1,4 @@
-import { COLLECTIONS } from "@/rules/model";
+import { COLLECTIONS } from "@/rules/core/model";
 import { openSpoiled, rawValues } from "./support/faults";
 import { expect, test } from "./support/test";
 import { dangling, wholePhone } from "./support/wholePhone";
@@ -22,7 +22,7 @@ test("damaged events are named and kept, and the rest stays usable", async ({ an
 });
 
 test("data of a newer version is started over only on the user's word", async ({ analyst }) => {
-  const values = await openSpoiled(analyst, phone, { actionTypes: '{"version":2,"tree":{}}' });
+  const values = await openSpoiled(analyst, phone, { actionTypes: '{"version":99,"tree":{}}' });
   await expect(analyst.find("unreadable-newer")).toContainText("Update the app");
   await analyst.tap("start-over", "cancel");
   expect(await rawValues(analyst)).toEqual(values);

@@ -1,7 +1,7 @@
-import { startClock } from "@/rules/clock";
-import { changeMatch } from "@/rules/match";
-import type { Tables } from "@/rules/model";
-import { formatClock } from "@/rules/time";
+import { startClock } from "@/rules/clock/clock";
+import { formatClock } from "@/rules/clock/time";
+import type { Tables } from "@/rules/core/model";
+import { changeMatch } from "@/rules/match/match";
 import type { Analyst } from "./support/analyst";
 import { makeClip, pickClip } from "./support/clip";
 import { after, emptyMatch, longMatch } from "./support/matches";
@@ -96,9 +96,9 @@ test("each half's markers seek by its own kickoff, and the match clock never mov
   await analyst.tap("period", "period-1");
   await expect.poll(() => position(analyst)).toBe(60);
   await analyst.tap("back", "video-tab-markers");
-  await analyst.find("video-marker").filter({ hasText: "00:12" }).tap();
+  await analyst.press(analyst.find("video-marker").filter({ hasText: "00:12" }));
   await expect.poll(() => position(analyst)).toBeCloseTo(162.25, 3);
-  await analyst.find("video-marker").filter({ hasText: "00:30" }).tap();
+  await analyst.press(analyst.find("video-marker").filter({ hasText: "00:30" }));
   await expect.poll(() => position(analyst)).toBeCloseTo(90.4, 3);
   expect((await analyst.stored()).matches).toEqual(tables.matches);
 });
@@ -164,7 +164,7 @@ test("any of 1,500 events can be picked", async ({ analyst }) => {
   const next = tables.events.find((event) => event.clockMs > clockMs)!;
   const row = analyst.find("video-marker").filter({ hasText: formatClock(next.clockMs) });
   await expect(row).toBeInViewport();
-  await row.tap();
+  await analyst.press(row);
   await expect.poll(() => position(analyst)).toBeCloseTo(60 + next.clockMs / 1000, 3);
 });
 
@@ -173,9 +173,9 @@ test("a marker asks for its period's kickoff, or says that it is past the end", 
 }) => {
   await attach(analyst, 120, longMatch(4));
   await analyst.tap("video-tab-markers");
-  await analyst.find("video-marker").filter({ hasText: "22:301H" }).tap();
+  await analyst.press(analyst.find("video-marker").filter({ hasText: "22:301H" }));
   await expect(analyst.find("toast")).toContainText("the video ends at 02:00");
-  await analyst.find("video-marker").filter({ hasText: "00:002H" }).tap();
+  await analyst.press(analyst.find("video-marker").filter({ hasText: "00:002H" }));
   await expect(analyst.find("kickoff-2")).toBeChecked();
   expect(await position(analyst)).toBe(0);
 });

@@ -9,7 +9,7 @@ import { FormText } from "@/component/form/FormText";
 import { useLeaveGuard } from "@/component/form/useLeaveGuard";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
-import { selectSketch } from "@/rules/patterns";
+import { selectSketch } from "@/rules/patterns/patterns";
 import { resetBoard } from "@/state/board";
 import { discardChanges, saveBoard, typeTitle } from "@/state/patterns";
 import { useTables } from "@/state/tables";

@@ -6,7 +6,7 @@ import { FormText } from "@/component/form/FormText";
 import { useLeaveGuard } from "@/component/form/useLeaveGuard";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
-import { findRow } from "@/rules/change";
+import { findRow } from "@/rules/core/change";
 import { saveTitle } from "@/state/patterns";
 import { useTables } from "@/state/tables";
 

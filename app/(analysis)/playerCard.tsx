@@ -15,10 +15,10 @@ import { VerdictFields } from "@/component/player/VerdictFields";
 import { Button } from "@/component/ui/Button";
 import { Section } from "@/component/ui/Section";
 import { listedRole, roleName } from "@/i18n/roles";
-import { cardForm, typedCard, type Card, type TypedCard } from "@/rules/playerCard";
-import { findMember, selectSquads, type Member, type Squads } from "@/rules/squads";
-import { matchPlayerOf } from "@/rules/teamSheet";
-import { savePlayerCard } from "@/state/kickoff";
+import { matchPlayerOf } from "@/rules/match/lineupEdits";
+import { cardForm, typedCard, type Card, type TypedCard } from "@/rules/match/playerCard";
+import { findMember, selectSquads, type Member, type Squads } from "@/rules/match/squads";
+import { savePlayerCard } from "@/state/matchSetup";
 import { useTables } from "@/state/tables";
 import { dismissToast, showToast } from "@/state/toast";
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useFootage } from "@/component/video/useFootage";
-import { VideoDesk } from "@/component/video/VideoDesk";
 import { VideoFrame } from "@/component/video/VideoFrame";
+import { VideoTagging } from "@/component/video/VideoTagging";
 
 export function VideoScoutingScreen(): ReactElement {
   const footage = useFootage();
   return typeof footage === "string" ? (
-    <VideoFrame lack={footage} />
+    <VideoFrame problem={footage} />
   ) : (
-    <VideoDesk footage={footage} />
+    <VideoTagging footage={footage} />
   );
 }

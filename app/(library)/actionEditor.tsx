@@ -4,16 +4,21 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { ActionTraits } from "@/component/library/ActionTraits";
 import { AdjectiveList } from "@/component/library/AdjectiveList";
 import { NameField } from "@/component/library/NameField";
 import { SaveButton } from "@/component/library/SaveButton";
-import { useSaving } from "@/component/library/useSaving";
 import { Button } from "@/component/ui/Button";
-import { mint } from "@/device/mint";
-import { findRow } from "@/rules/change";
-import { actionForm, blankDraft, draftOf, selectShelves } from "@/rules/libraryEdits";
+import { randomId } from "@/device/ids";
+import { findRow } from "@/rules/core/change";
+import {
+  actionForm,
+  blankDraft,
+  actionDraftOf,
+  selectActionsByCategory,
+} from "@/rules/library/libraryEdits";
 import { deleteAction, saveAction, toggleHidden } from "@/state/library";
 import { shownNames } from "@/state/shownNames";
 import { useTables } from "@/state/tables";
@@ -24,14 +29,18 @@ type Props = StaticScreenProps<{ actionId?: string; categoryId?: string }>;
 export function ActionEditorScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const { actionId, categoryId } = route.params;
-  const [id] = useState(() => actionId ?? mint().newId());
+  const [id] = useState(() => actionId ?? randomId());
   const action = useTables((tables) => findRow(tables.actionTypes, actionId ?? null));
-  const firstCategoryId = useTables((tables) => selectShelves(tables)[0]?.category.id ?? "");
+  const firstCategoryId = useTables(
+    (tables) => selectActionsByCategory(tables)[0]?.category.id ?? "",
+  );
   const form = useForm({
     resolver: zodResolver(actionForm),
-    defaultValues: action ? draftOf(action, shownNames) : blankDraft(categoryId ?? firstCategoryId),
+    defaultValues: action
+      ? actionDraftOf(action, shownNames)
+      : blankDraft(categoryId ?? firstCategoryId),
   });
-  const { save, leave } = useSaving(form, (draft) => saveAction(id, draft));
+  const { save, leave } = useSave(form, (draft) => saveAction(id, draft));
 
   return (
     <PushedScreen

@@ -4,16 +4,16 @@ import type { ReactElement } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ColorField } from "@/component/form/ColorField";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { CategoryBar } from "@/component/library/CategoryBar";
 import { NameField } from "@/component/library/NameField";
 import { SaveButton } from "@/component/library/SaveButton";
-import { useSaving } from "@/component/library/useSaving";
 import { nameOf } from "@/i18n/names";
-import { findRow } from "@/rules/change";
-import { categoryForm } from "@/rules/libraryEdits";
-import { required } from "@/rules/refusal";
-import { tidy } from "@/rules/text";
+import { findRow } from "@/rules/core/change";
+import { required } from "@/rules/core/refusal";
+import { tidy } from "@/rules/core/text";
+import { categoryForm } from "@/rules/library/libraryEdits";
 import { saveCategory } from "@/state/library";
 import { useTables } from "@/state/tables";
 
@@ -31,7 +31,7 @@ export function CategoryEditorScreen({
   const { control } = form;
   const name = useWatch({ control, name: "name" });
   const color = useController({ control, name: "color" }).field;
-  const { save } = useSaving(form, (draft) => saveCategory(categoryId, draft));
+  const { save } = useSave(form, (draft) => saveCategory(categoryId, draft));
   return (
     <PushedScreen title={t("library.category")} action={<SaveButton onPress={save} />}>
       <CategoryBar name={tidy(name) || savedName} color={color.value} />

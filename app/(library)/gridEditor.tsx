@@ -6,7 +6,7 @@ import { GridWorkbench } from "@/component/gridEditor/GridWorkbench";
 import { NewGridForm } from "@/component/gridEditor/NewGridForm";
 import { UseGridPill } from "@/component/gridEditor/UseGridPill";
 import { nameOf } from "@/i18n/names";
-import { findRow } from "@/rules/change";
+import { findRow } from "@/rules/core/change";
 import { useTables } from "@/state/tables";
 
 /** With no `gridId` it starts a new grid. */

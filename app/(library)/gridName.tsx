@@ -3,13 +3,13 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { NameField } from "@/component/library/NameField";
 import { SaveButton } from "@/component/library/SaveButton";
-import { useSaving } from "@/component/library/useSaving";
 import { nameOf } from "@/i18n/names";
-import { findRow } from "@/rules/change";
-import { gridNameForm } from "@/rules/gridEdits";
+import { findRow } from "@/rules/core/change";
+import { gridNameForm } from "@/rules/library/gridEdits";
 import { saveGridName } from "@/state/grids";
 import { useTables } from "@/state/tables";
 
@@ -21,7 +21,7 @@ export function GridNameScreen({ route }: StaticScreenProps<{ gridId: string }>)
     resolver: zodResolver(gridNameForm),
     defaultValues: { name: grid ? nameOf.grid(t, grid) : "" },
   });
-  const { save } = useSaving(form, (draft) => saveGridName(gridId, draft));
+  const { save } = useSave(form, (draft) => saveGridName(gridId, draft));
   return (
     <PushedScreen title={t("grids.rename")} action={<SaveButton onPress={save} />}>
       <NameField

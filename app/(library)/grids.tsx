@@ -6,7 +6,7 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { GridCard } from "@/component/gridEditor/GridCard";
 import { RestorePresetsButton } from "@/component/library/RestorePresetsButton";
 import { Button } from "@/component/ui/Button";
-import { selectGrids } from "@/rules/library";
+import { selectGrids } from "@/rules/library/library";
 import { useTables } from "@/state/tables";
 
 export function GridsScreen(): ReactElement {

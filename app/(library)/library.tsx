@@ -3,18 +3,18 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { CategorySection } from "@/component/library/CategorySection";
 import { RestorePresetsButton } from "@/component/library/RestorePresetsButton";
-import { ShelfSection } from "@/component/library/ShelfSection";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
-import { selectShelves } from "@/rules/libraryEdits";
+import { selectActionsByCategory } from "@/rules/library/libraryEdits";
 import { useTables } from "@/state/tables";
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const shelves = useTables(selectShelves);
+  const groups = useTables(selectActionsByCategory);
   const [categoryId, setCategoryId] = useState<string>();
   const add = (
     <Button
@@ -38,7 +38,7 @@ export function LibraryScreen(): ReactElement {
           onPress={() => setCategoryId(undefined)}
           testID="filter-all"
         />
-        {shelves.map(({ category }) => (
+        {groups.map(({ category }) => (
           <Pill
             key={category.id}
             label={nameOf.category(t, category)}
@@ -49,10 +49,10 @@ export function LibraryScreen(): ReactElement {
         ))}
       </ScrollView>
       <ScrollView key={categoryId} contentContainerClassName="gap-6 px-4 pb-4 pt-2">
-        {shelves
+        {groups
           .filter(({ category }) => categoryId === undefined || category.id === categoryId)
-          .map((shelf) => (
-            <ShelfSection key={shelf.category.id} {...shelf} />
+          .map((group) => (
+            <CategorySection key={group.category.id} {...group} />
           ))}
         <RestorePresetsButton />
       </ScrollView>

@@ -8,10 +8,10 @@ import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { FormationFields } from "@/component/lineup/FormationFields";
 import { Button } from "@/component/ui/Button";
-import { formationsForm, suggestFormations } from "@/rules/formation";
-import { SIDES } from "@/rules/model";
-import { selectSquads, type Squads } from "@/rules/squads";
-import { keepFormations } from "@/state/kickoff";
+import { SIDES } from "@/rules/core/model";
+import { formationsForm, suggestFormations } from "@/rules/match/formation";
+import { selectSquads, type Squads } from "@/rules/match/squads";
+import { keepFormations } from "@/state/matchSetup";
 import { useTables } from "@/state/tables";
 
 function FormationsForm({ squads }: { squads: Squads }): ReactElement {

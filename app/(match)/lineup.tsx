@@ -6,9 +6,9 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { LineupFooter } from "@/component/lineup/LineupFooter";
 import { SquadColumn } from "@/component/lineup/SquadColumn";
 import { SquadHeading } from "@/component/lineup/SquadHeading";
-import { selectMatch } from "@/rules/match";
-import { SIDES } from "@/rules/model";
-import { selectSquads } from "@/rules/squads";
+import { SIDES } from "@/rules/core/model";
+import { selectMatch } from "@/rules/match/match";
+import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
 
 export function LineupScreen(): ReactElement {
@@ -30,11 +30,7 @@ export function LineupScreen(): ReactElement {
             </Text>
             <View className="flex-row gap-2">
               {SIDES.map((side) => (
-                <SquadColumn
-                  key={side}
-                  squad={squads[side]}
-                  periodLengthMin={match.periodLengthMin}
-                />
+                <SquadColumn key={side} squad={squads[side]} format={match} />
               ))}
             </View>
           </ScrollView>

@@ -9,10 +9,10 @@ import { FixedTeams } from "@/component/setup/FixedTeams";
 import { FixtureDetails } from "@/component/setup/FixtureDetails";
 import { TeamField } from "@/component/setup/TeamField";
 import { Button } from "@/component/ui/Button";
-import { fixtureForm, typedFixture } from "@/rules/fixture";
-import type { Fixture } from "@/rules/match";
-import { SIDES, type Side } from "@/rules/model";
-import { openingFixture, saveMatchDetails, saveNewMatch } from "@/state/kickoff";
+import { SIDES, type Side } from "@/rules/core/model";
+import { fixtureForm, typedFixture } from "@/rules/match/fixture";
+import type { Fixture } from "@/rules/match/match";
+import { initialFixture, saveMatchDetails, saveNewMatch } from "@/state/matchSetup";
 
 /** `editing` changes the current match. `picked` is how the team picker answers. */
 type Props = StaticScreenProps<{ editing?: boolean; picked?: { side: Side; teamId: string } }>;
@@ -23,7 +23,7 @@ export function MatchSetupScreen({ route }: Props): ReactElement {
   const { editing = false, picked } = route.params;
   const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(fixtureForm),
-    defaultValues: typedFixture(openingFixture(editing)),
+    defaultValues: typedFixture(initialFixture(editing)),
   });
   const leave = useLeaveGuard(formState.isDirty);
 

@@ -6,8 +6,8 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { TeamFinder } from "@/component/teams/TeamFinder";
 import { Badge } from "@/component/ui/Badge";
 import { ListCard } from "@/component/ui/ListCard";
-import type { Side } from "@/rules/model";
-import { selectTeamListings, type TeamListing } from "@/rules/teams";
+import type { Side } from "@/rules/core/model";
+import { selectTeamListings, type TeamListing } from "@/rules/teams/teams";
 import { useTables } from "@/state/tables";
 
 /** Hands one side's team back to Match setup, whose form stays as it was underneath. */

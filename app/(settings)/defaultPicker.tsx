@@ -7,10 +7,10 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Pill } from "@/component/ui/Pill";
 import { Section } from "@/component/ui/Section";
 import { ShirtList } from "@/component/ui/ShirtList";
-import { hasLeft, lineupAt } from "@/rules/lineup";
-import { SIDES } from "@/rules/model";
-import { selectSettings, type Credit } from "@/rules/settings";
-import { selectSquads, type Squads } from "@/rules/squads";
+import { SIDES } from "@/rules/core/model";
+import { selectSettings, type Credit } from "@/rules/core/settings";
+import { hasLeft, lineupAt } from "@/rules/match/lineup";
+import { selectSquads, type Squads } from "@/rules/match/squads";
 import { setDefault } from "@/state/entries";
 import { useTables } from "@/state/tables";
 

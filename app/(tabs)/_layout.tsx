@@ -1,6 +1,7 @@
 import {
   BottomTabBar,
   createBottomTabNavigator,
+  type BottomTabBarButtonProps,
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
@@ -9,6 +10,7 @@ import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } 
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text } from "react-native";
 import { Layer } from "@/component/touch/Layer";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { useSheet } from "@/state/sheet";
 import { colors, textSizes } from "@/theme/tokens";
@@ -40,12 +42,27 @@ function TabLabel({
   );
 }
 
+function TabButton({
+  children,
+  onPress,
+  style,
+  testID,
+  "aria-selected": selected,
+}: BottomTabBarButtonProps): ReactElement {
+  return (
+    <Tappable role="tab" aria-selected={selected} onPress={onPress} style={style} testID={testID}>
+      {children}
+    </Tappable>
+  );
+}
+
 function tab(
   name: TabName,
   icon: "home" | "football" | "list" | "stats-chart",
 ): BottomTabNavigationOptions {
   return {
     tabBarButtonTestID: `tab-${name}`,
+    tabBarButton: (props) => <TabButton {...props} />,
     tabBarLabel: ({ color, position }) => (
       <TabLabel name={name} color={color} beside={position === "beside-icon"} />
     ),

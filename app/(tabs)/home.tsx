@@ -7,8 +7,8 @@ import { MatchCard } from "@/component/home/MatchCard";
 import { NewMatchButtons } from "@/component/home/NewMatchButtons";
 import { PitchScene } from "@/component/home/PitchScene";
 import { TileStrip } from "@/component/home/TileStrip";
-import { selectMatch } from "@/rules/match";
-import { selectSquads } from "@/rules/squads";
+import { selectMatch } from "@/rules/match/match";
+import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
 
 export function HomeScreen(): ReactElement {

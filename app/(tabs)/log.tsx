@@ -7,8 +7,8 @@ import { FilterBar } from "@/component/log/FilterBar";
 import { LogList } from "@/component/log/LogList";
 import { LogToolbar } from "@/component/log/LogToolbar";
 import { PlayerFilter } from "@/component/log/PlayerFilter";
-import { countEvents, filterEntries, selectEntries } from "@/rules/log";
-import { selectSquads, type Squads } from "@/rules/squads";
+import { selectSquads, type Squads } from "@/rules/match/squads";
+import { countEvents, filterEntries, selectEntries } from "@/rules/stats/log";
 import { useLogView } from "@/state/logFilter";
 import { useTables } from "@/state/tables";
 

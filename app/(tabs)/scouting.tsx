@@ -1,12 +1,12 @@
 import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { LiveClockBar } from "@/component/clock/LiveClockBar";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
-import { Desk } from "@/component/tagging/Desk";
-import { LiveClockBar } from "@/component/tagging/LiveClockBar";
-import { selectMatch } from "@/rules/match";
-import { selectSquads } from "@/rules/squads";
+import { TaggingScreen } from "@/component/tagging/TaggingScreen";
+import { selectMatch } from "@/rules/match/match";
+import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
 
 export function ScoutingScreen(): ReactElement {
@@ -22,7 +22,7 @@ export function ScoutingScreen(): ReactElement {
     );
   }
   return (
-    <Desk
+    <TaggingScreen
       squads={squads}
       footer={footer}
       clockBar={<LiveClockBar match={match} squads={squads} />}

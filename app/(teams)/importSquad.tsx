@@ -6,7 +6,7 @@ import { ChoiceField } from "@/component/form/ChoiceField";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { ClubRow } from "@/component/teams/ClubRow";
 import { EmptyState } from "@/component/ui/EmptyState";
-import type { League } from "@/rules/bundled";
+import type { League } from "@/rules/teams/bundled";
 import { readLeague } from "@/state/teams";
 
 function Clubs({ league: { season, divisions } }: { league: League }): ReactElement {

@@ -8,9 +8,9 @@ import { useLeaveGuard } from "@/component/form/useLeaveGuard";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { PlayerDetails } from "@/component/teams/PlayerDetails";
 import { Button } from "@/component/ui/Button";
-import { mint } from "@/device/mint";
+import { randomId } from "@/device/ids";
 import { explain } from "@/i18n";
-import { playerForm, startingValues, type PlayerFields } from "@/rules/players";
+import { playerForm, startingValues, type PlayerFields } from "@/rules/teams/players";
 import { useTables } from "@/state/tables";
 import { savePlayer } from "@/state/teams";
 
@@ -19,7 +19,7 @@ type Props = StaticScreenProps<{ teamId: string; playerId?: string }>;
 export function PlayerEditorScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const { teamId, playerId } = route.params;
-  const [id, setId] = useState(() => playerId ?? mint().newId());
+  const [id, setId] = useState(() => playerId ?? randomId());
   const [added, setAdded] = useState<PlayerFields | null>(null);
   const { control, formState, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(playerForm),
@@ -37,7 +37,7 @@ export function PlayerEditorScreen({ route }: Props): ReactElement {
     });
   const startNext = (fields: PlayerFields): void => {
     setAdded(fields);
-    setId(mint().newId());
+    setId(randomId());
     reset(startingValues(useTables.getState(), teamId));
   };
   // After "add another", Save on the untouched form means that the last player was the last.

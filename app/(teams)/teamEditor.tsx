@@ -8,13 +8,13 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useShallow } from "zustand/react/shallow";
 import { useLeaveGuard } from "@/component/form/useLeaveGuard";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { PlayerRow } from "@/component/teams/PlayerRow";
+import { SquadRow } from "@/component/teams/SquadRow";
 import { TeamDetails } from "@/component/teams/TeamDetails";
 import { useTeamForm } from "@/component/teams/useTeamForm";
 import { Button } from "@/component/ui/Button";
 import { Section } from "@/component/ui/Section";
-import type { Player } from "@/rules/model";
-import { freeShirts, MATCHDAY_SHIRTS, playersOf } from "@/rules/players";
+import type { Player } from "@/rules/core/model";
+import { freeShirts, MATCHDAY_SHIRTS, playersOf } from "@/rules/teams/players";
 import { useTables } from "@/state/tables";
 import { addShirts } from "@/state/teams";
 
@@ -74,7 +74,7 @@ export function TeamEditorScreen({ route }: StaticScreenProps<{ teamId?: string 
         ref={list}
         data={squad}
         keyExtractor={(player) => player.id}
-        renderItem={({ item }) => <PlayerRow player={item} color={color} />}
+        renderItem={({ item }) => <SquadRow player={item} color={color} />}
         renderScrollComponent={Scroller}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

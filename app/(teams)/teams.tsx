@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { TeamFinder } from "@/component/teams/TeamFinder";
 import { TeamRow } from "@/component/teams/TeamRow";
-import { selectTeamListings, type TeamListing } from "@/rules/teams";
+import { selectTeamListings, type TeamListing } from "@/rules/teams/teams";
 import { useTables } from "@/state/tables";
 
 function renderTeam({ team, playerCount }: TeamListing): ReactElement {

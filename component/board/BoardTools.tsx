@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
-import { isBlank } from "@/rules/drawing";
-import { hasDraft, selectSketch } from "@/rules/patterns";
+import { isBlank } from "@/rules/patterns/drawing";
+import { hasDraft, selectSketch } from "@/rules/patterns/patterns";
 import { chooseColor, chooseTool, undoStep, useBoard } from "@/state/board";
 import { useTables } from "@/state/tables";
 import { edgeOn, textOn } from "@/theme/contrast";
@@ -32,7 +33,7 @@ function Inks(): ReactElement {
   return (
     <View role="radiogroup" aria-label={t("patterns.color")} className="flex-row gap-1">
       {INKS.map(([name, color]) => (
-        <Pressable
+        <Tappable
           key={name}
           role="radio"
           aria-checked={color === chosen}
@@ -43,7 +44,7 @@ function Inks(): ReactElement {
           style={{ backgroundColor: color, borderColor: edgeOn(color) }}
         >
           {color === chosen && <Icon name="checkmark" size={26} color={textOn(color)} />}
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { ListCard } from "@/component/ui/ListCard";
-import type { Drawing } from "@/rules/drawing";
+import type { Drawing } from "@/rules/patterns/drawing";
 import { fitBoard } from "./boardFrame";
 import { PatternPicture } from "./PatternPicture";
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { PitchLines } from "@/component/pitch/PitchLines";
-import type { Drawing } from "@/rules/drawing";
+import type { Drawing } from "@/rules/patterns/drawing";
 import type { BoardFrame } from "./boardFrame";
 import { Overlay, StrokeMark, TokenMark } from "./marks";
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { G } from "react-native-svg";
-import { isOffBoard, type Trace } from "@/rules/drawing";
-import { onPitch } from "@/rules/pitch";
+import { clampToPitch } from "@/rules/core/pitch";
+import { isOffBoard, type Trace } from "@/rules/patterns/drawing";
 import { useBoard } from "@/state/board";
 import type { BoardFrame } from "./boardFrame";
 import { Overlay, StrokeMark, TokenMark } from "./marks";
@@ -30,7 +30,7 @@ export function UnderFinger({ frame }: { frame: BoardFrame }): ReactElement {
         {trace && <StrokeMark tool={trace.tool} color={trace.color} points={trace.tail} />}
         {held && (
           <G opacity={isOffBoard(held.at) ? 0.35 : 1}>
-            <TokenMark {...held.token} {...onPitch(held.at)} />
+            <TokenMark {...held.token} {...clampToPitch(held.at)} />
           </G>
         )}
       </Overlay>

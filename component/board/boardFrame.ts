@@ -1,5 +1,5 @@
 import { fitPitch, type PitchFrame, type Size } from "@/component/pitch/PitchLines";
-import { PITCH, type Point } from "@/rules/pitch";
+import { PITCH, type Point } from "@/rules/core/pitch";
 
 /**
  * The board stands the pitch upright, attacking upwards, to fill a phone. `pitch` is the frame before

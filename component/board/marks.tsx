@@ -1,8 +1,8 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path, Text } from "react-native-svg";
-import type { Stroke, Token } from "@/rules/drawing";
-import type { Point } from "@/rules/pitch";
+import type { Point } from "@/rules/core/pitch";
+import type { Stroke, Token } from "@/rules/patterns/drawing";
 import { textOn } from "@/theme/contrast";
 import { fonts } from "@/theme/tokens";
 import { inMetres, type BoardFrame } from "./boardFrame";

@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { explain } from "@/i18n";
-import { titleForm } from "@/rules/patterns";
-import type { Refusal } from "@/rules/refusal";
+import type { Refusal } from "@/rules/core/refusal";
+import { titleForm } from "@/rules/patterns/patterns";
 
 type Typed = { title: string };
 export type TitleForm = UseFormReturn<Typed, unknown, Typed>;

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import type { Side } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
-import type { Owner } from "@/rules/timeline";
+import type { Side } from "@/rules/core/model";
+import type { Squads } from "@/rules/match/squads";
+import type { Owner } from "@/rules/stats/timeline";
 
 type Props = {
   squads: Squads;

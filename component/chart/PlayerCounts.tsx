@@ -2,9 +2,15 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { nameOf } from "@/i18n/names";
-import type { ActionType } from "@/rules/model";
-import { playerTally } from "@/rules/statistics";
-import { countAction, countedActions, countVariant, variantsOf, type Tally } from "@/rules/tally";
+import type { ActionType } from "@/rules/core/model";
+import { playerTally } from "@/rules/stats/statistics";
+import {
+  countAction,
+  countedActions,
+  countVariant,
+  variantsOf,
+  type Tally,
+} from "@/rules/stats/tally";
 import { useTables } from "@/state/tables";
 import { useLibrary } from "./useLibrary";
 import { variantId, variantName } from "./variantName";

@@ -4,14 +4,20 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { Badge } from "@/component/ui/Badge";
+import type { Kits } from "@/component/ui/kits";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
-import { SIDES, type ActionType } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
-import type { Statistics } from "@/rules/statistics";
-import { countAction, countedActions, countVariant, variantsOf, type Tally } from "@/rules/tally";
-import type { Kits } from "@/component/ui/kits";
-import { PlayerRow } from "./PlayerRow";
+import { SIDES, type ActionType } from "@/rules/core/model";
+import type { Squads } from "@/rules/match/squads";
+import type { Statistics } from "@/rules/stats/statistics";
+import {
+  countAction,
+  countedActions,
+  countVariant,
+  variantsOf,
+  type Tally,
+} from "@/rules/stats/tally";
+import { PlayerFigures } from "./PlayerFigures";
 import { useLibrary } from "./useLibrary";
 import { variantName } from "./variantName";
 
@@ -89,7 +95,7 @@ export function PlayerTable({ squads, statistics, kits }: Props): ReactElement {
               const own = players.get(id);
               const listed = own && (countOf(own) > 0 || (!chosen && status === "starter"));
               return listed ? (
-                <PlayerRow
+                <PlayerFigures
                   key={id}
                   id={`${side}-${number}`}
                   badge={<Badge text={number} color={kits[side]} />}
@@ -100,13 +106,17 @@ export function PlayerTable({ squads, statistics, kits }: Props): ReactElement {
               ) : null;
             })}
             {countOf(noPlayer) > 0 && (
-              <PlayerRow id={`${side}-none`} name={t("statistics.noPlayer")} {...cells(noPlayer)} />
+              <PlayerFigures
+                id={`${side}-none`}
+                name={t("statistics.noPlayer")}
+                {...cells(noPlayer)}
+              />
             )}
           </View>
         );
       })}
       {countOf(statistics.none.tally) > 0 && (
-        <PlayerRow id="none" name={t("statistics.noTeam")} {...cells(statistics.none.tally)} />
+        <PlayerFigures id="none" name={t("statistics.noTeam")} {...cells(statistics.none.tally)} />
       )}
     </View>
   );

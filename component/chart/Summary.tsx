@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Badge } from "@/component/ui/Badge";
-import { selectScore } from "@/rules/score";
-import type { Squads } from "@/rules/squads";
-import type { Statistics } from "@/rules/statistics";
-import { useTables } from "@/state/tables";
 import type { Kits } from "@/component/ui/kits";
+import { selectScore } from "@/rules/match/score";
+import type { Squads } from "@/rules/match/squads";
+import type { Statistics } from "@/rules/stats/statistics";
+import { useTables } from "@/state/tables";
 import { CountRow } from "./CountRow";
 
 type Props = { squads: Squads; statistics: Statistics; kits: Kits };

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import type { Squads } from "@/rules/squads";
-import type { Statistics } from "@/rules/statistics";
-import type { Bin } from "@/rules/timeline";
 import type { Kits } from "@/component/ui/kits";
+import { periodName } from "@/i18n/periods";
+import { selectFormat } from "@/rules/match/match";
+import type { Squads } from "@/rules/match/squads";
+import type { Statistics } from "@/rules/stats/statistics";
+import type { Bin } from "@/rules/stats/timeline";
+import { useTables } from "@/state/tables";
 import { TimelineStrip } from "./TimelineStrip";
 
 type Props = { squads: Squads; statistics: Statistics; kits: Kits; width: number };
@@ -22,6 +25,7 @@ function strips(bins: Bin[]): Bin[][] {
 /** Events per 5 minutes, period by period, on one scale. */
 export function Timeline({ squads, statistics, kits, width }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useTables(selectFormat);
   const { timeline } = statistics;
   const columns = Math.min(
     MOST_BINS,
@@ -40,7 +44,7 @@ export function Timeline({ squads, statistics, kits, width }: Props): ReactEleme
       <Text className="text-caption text-muted">{hints.join(" ").trim()}</Text>
       {timeline.map(({ period, end, bins }) => (
         <View key={period} testID={`timeline-${period}`}>
-          <Text className="text-body font-semibold text-ink">{t(`common.period.p${period}`)}</Text>
+          <Text className="text-body font-semibold text-ink">{periodName(t, period, format)}</Text>
           {strips(bins).map((strip, at) => (
             <TimelineStrip
               key={at}

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { SIDES, type Side } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
-import type { Bin, Owner } from "@/rules/timeline";
+import type { Kits } from "@/component/ui/kits";
+import { SIDES, type Side } from "@/rules/core/model";
+import type { Squads } from "@/rules/match/squads";
+import type { Bin, Owner } from "@/rules/stats/timeline";
 import { edgeOn } from "@/theme/contrast";
 import { colors, fonts, textSizes } from "@/theme/tokens";
-import type { Kits } from "@/component/ui/kits";
 
 type Props = {
   squads: Squads;

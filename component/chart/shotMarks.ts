@@ -1,4 +1,4 @@
-import type { Owner } from "@/rules/timeline";
+import type { Owner } from "@/rules/stats/timeline";
 
 /** An outline in relative path commands: it is drawn around wherever the pen was moved to. */
 function polygon(corners: number, radiusAt: (corner: number) => number): string {

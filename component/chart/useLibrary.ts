@@ -1,5 +1,5 @@
 import { useShallow } from "zustand/react/shallow";
-import type { Library } from "@/rules/tally";
+import type { Library } from "@/rules/stats/tally";
 import { useTables } from "@/state/tables";
 
 export function useLibrary(): Library {

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import { nameOf } from "@/i18n/names";
-import type { Adjective } from "@/rules/model";
+import type { Adjective } from "@/rules/core/model";
 
 export function variantName(t: TFunction, variant: Adjective | null): string {
   return variant ? nameOf.adjective(t, variant) : t("statistics.noAdjective");

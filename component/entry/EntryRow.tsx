@@ -1,17 +1,18 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { entryDetail, entryTitle } from "@/i18n/describe";
-import { findRow } from "@/rules/change";
-import { isEvent, isUnfinished } from "@/rules/entries";
-import type { Entry, Tables } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
-import { formatClock } from "@/rules/time";
+import { formatClock } from "@/rules/clock/time";
+import { findRow } from "@/rules/core/change";
+import type { Entry, Tables } from "@/rules/core/model";
+import type { Squads } from "@/rules/match/squads";
+import { isEvent, isUnfinished } from "@/rules/tagging/entries";
 import { useTables } from "@/state/tables";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
 function stripeOf({ actionTypes, categories }: Tables, entry: Entry): string {
-  if ("card" in entry) return entry.card === "yellow" ? colors.amber : colors.danger;
+  if (entry.kind === "booking") return entry.card === "yellow" ? colors.amber : colors.danger;
   const action = isEvent(entry) ? findRow(actionTypes, entry.actionTypeId) : undefined;
   return findRow(categories, action?.categoryId ?? null)?.color ?? colors.muted;
 }
@@ -25,7 +26,7 @@ const EntryFace = memo(function EntryFace(props: FaceProps): ReactElement {
   const stripe = useTables((tables) => stripeOf(tables, entry));
   const unfinished = isUnfinished(entry);
   return (
-    <Pressable role="button" onPress={onPress} className="grow flex-row gap-2 active:opacity-60">
+    <Tappable role="button" onPress={onPress} className="grow flex-row gap-2 active:opacity-60">
       <View style={[styles.stripe, { backgroundColor: stripe }]} />
       <View style={styles.when}>
         <Text maxFontSizeMultiplier={1.3} style={styles.time}>
@@ -41,7 +42,7 @@ const EntryFace = memo(function EntryFace(props: FaceProps): ReactElement {
           {unfinished ? t("tagging.addPlayer") : entryDetail(t, entry, squads)}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 });
 

@@ -6,8 +6,8 @@ import { Field } from "@/component/form/Field";
 import { fitPitch } from "@/component/pitch/PitchLines";
 import { PitchView, pointIn, TAP_MARGIN } from "@/component/pitch/PitchView";
 import { Pill } from "@/component/ui/Pill";
-import type { Match } from "@/rules/model";
-import { orient } from "@/rules/pitch";
+import type { Match } from "@/rules/core/model";
+import { orient } from "@/rules/core/pitch";
 import type { EntryForm } from "./useEntryForm";
 
 const TALLEST = 320;

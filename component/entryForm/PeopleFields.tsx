@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceField } from "@/component/form/ChoiceField";
-import { likelyPlayers, playersOnBench, playersOnPitch } from "@/rules/candidates";
-import { withPlayer, withTeam } from "@/rules/entryDraft";
-import { SIDES } from "@/rules/model";
-import { otherSide, sideOfTeam, type Squad } from "@/rules/squads";
+import { SIDES } from "@/rules/core/model";
+import { likelyPlayers, playersOnBench, playersOnPitch } from "@/rules/match/candidates";
+import { otherSide, sideOfTeam, type Squad } from "@/rules/match/squads";
+import { withPlayer, withTeam } from "@/rules/tagging/entryDraft";
 import { PlayerField } from "./PlayerField";
 import type { EntryForm } from "./useEntryForm";
 

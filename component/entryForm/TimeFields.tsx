@@ -4,12 +4,16 @@ import { Text, View } from "react-native";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { FormText } from "@/component/form/FormText";
 import { TIME_KEYBOARD } from "@/component/form/keyboards";
-import { PERIODS, type Match } from "@/rules/model";
-import { formatMinute } from "@/rules/time";
+import { periodCode, periodName } from "@/i18n/periods";
+import { formatMinute } from "@/rules/clock/time";
+import { PERIODS, type Match } from "@/rules/core/model";
+import { selectFormat } from "@/rules/match/match";
+import { useTables } from "@/state/tables";
 import type { EntryForm } from "./useEntryForm";
 
 export function TimeFields({ form, match }: { form: EntryForm; match: Match }): ReactElement {
   const { t } = useTranslation();
+  const format = useTables(selectFormat);
   const { draft, time } = form;
   return (
     <>
@@ -17,7 +21,7 @@ export function TimeFields({ form, match }: { form: EntryForm; match: Match }): 
         label={t("tagging.periodTitle")}
         choices={PERIODS.map((period) => ({
           value: period,
-          label: t(`common.periodShort.p${period}`),
+          label: periodCode(t, period, format),
           testID: `period-${period}`,
         }))}
         value={draft.period}
@@ -39,8 +43,8 @@ export function TimeFields({ form, match }: { form: EntryForm; match: Match }): 
           <Text testID="entry-minute" className="text-caption text-muted">
             {time
               ? t("log.matchMinute", {
-                  period: t(`common.period.p${time.period}`),
-                  minute: formatMinute(time, match.periodLengthMin),
+                  period: periodName(t, time.period, format),
+                  minute: formatMinute(time, match),
                 })
               : t("log.timeHint")}
           </Text>

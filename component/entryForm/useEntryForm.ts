@@ -2,13 +2,19 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useMemo } from "react";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { explain } from "@/i18n";
-import { lineupMetBy } from "@/rules/candidates";
-import { draftOf, draftSchema, readTime, type Draft, type Origin } from "@/rules/entryDraft";
-import type { Lineup } from "@/rules/lineup";
-import type { Entry } from "@/rules/model";
-import { outcomeOf, Refusal } from "@/rules/refusal";
-import type { Squads } from "@/rules/squads";
-import type { MatchTime } from "@/rules/time";
+import type { MatchTime } from "@/rules/clock/time";
+import type { Entry } from "@/rules/core/model";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { lineupMetBy } from "@/rules/match/candidates";
+import type { Lineup } from "@/rules/match/lineup";
+import type { Squads } from "@/rules/match/squads";
+import {
+  entryDraftOf,
+  draftSchema,
+  readTime,
+  type Draft,
+  type Origin,
+} from "@/rules/tagging/entryDraft";
 import { useTables } from "@/state/tables";
 
 /** What the editor's fields share. */
@@ -28,7 +34,7 @@ export type EntryForm = Pick<
 };
 
 export function useEntryForm(origin: Origin, entry: Entry | undefined, squads: Squads): EntryForm {
-  const initial = useMemo(() => draftOf(origin, entry, squads), [origin, entry, squads]);
+  const initial = useMemo(() => entryDraftOf(origin, entry, squads), [origin, entry, squads]);
   const resolver = useMemo(() => zodResolver(draftSchema(origin, explain)), [origin]);
   const { control, formState, handleSubmit, setError, clearErrors, setValue, trigger } = useForm({
     defaultValues: initial,

@@ -3,8 +3,9 @@ import { format } from "date-fns/format";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { useEffect, type ComponentProps, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Calendar, LocaleConfig, type CalendarProps } from "react-native-calendars";
+import { Tappable } from "@/component/touch/Tappable";
 import { IconButton } from "@/component/ui/IconButton";
 import { dateLocale, formatDay } from "@/i18n/dates";
 import { colors } from "@/theme/tokens";
@@ -70,7 +71,7 @@ function Day({ date, marking, state, onPress }: DayProps): ReactElement | null {
   if (!date) return null;
   const chosen = marking?.selected === true;
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-checked={chosen}
       aria-label={formatDay(date.dateString, i18n.language)}
@@ -84,7 +85,7 @@ function Day({ date, marking, state, onPress }: DayProps): ReactElement | null {
       >
         {date.day}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
 
@@ -7,7 +8,7 @@ type Props = { label: string; value: boolean; onChange: (value: boolean) => void
 
 export function CheckRow({ label, value, onChange, testID }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-checked={value}
       onPress={() => onChange(!value)}
@@ -16,6 +17,6 @@ export function CheckRow({ label, value, onChange, testID }: Props): ReactElemen
     >
       <Icon name={value ? "checkbox" : "square-outline"} size={28} color={colors.primary} />
       <Text className="flex-1 text-body text-ink">{label}</Text>
-    </Pressable>
+    </Tappable>
   );
 }

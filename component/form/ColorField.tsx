@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { swatches } from "@/theme/tokens";
@@ -21,7 +22,7 @@ export function ColorField({ label, value, onChange }: Props): ReactElement {
     <Field label={label}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {offered.map(([name, color]) => (
-          <Pressable
+          <Tappable
             key={name}
             role="radio"
             aria-checked={color === value}
@@ -32,7 +33,7 @@ export function ColorField({ label, value, onChange }: Props): ReactElement {
             style={{ backgroundColor: color, borderColor: edgeOn(color) }}
           >
             {color === value && <Icon name="checkmark" size={26} color={textOn(color)} />}
-          </Pressable>
+          </Tappable>
         ))}
       </View>
     </Field>

@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { Pressable, Text, View } from "react-native";
-import { Field } from "./Field";
+import { Text, View } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
+import { Field } from "./Field";
 
 type Props = {
   label: string;
@@ -26,7 +27,7 @@ export function FoldingField(props: Props): ReactElement {
   return (
     <View className="gap-3">
       <Field label={label} error={error}>
-        <Pressable
+        <Tappable
           role="button"
           aria-expanded={open}
           aria-label={`${label}: ${spoken ?? value ?? placeholder}`}
@@ -39,7 +40,7 @@ export function FoldingField(props: Props): ReactElement {
             {value ?? placeholder}
           </Text>
           <Icon name={open ? "chevron-up" : "chevron-down"} color={colors.muted} />
-        </Pressable>
+        </Tappable>
       </Field>
       {open && children(() => setOpen(false))}
     </View>

@@ -2,8 +2,9 @@ import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
 
@@ -30,14 +31,14 @@ export function BandScreen({
           >
             {title}
           </Text>
-          <Pressable
+          <Tappable
             role="button"
             aria-label={t("common.goHome")}
             onPress={() => navigation.navigate("Tabs", { screen: "Home" })}
             className="h-11 w-11 items-center justify-center active:opacity-60"
           >
             <Icon name="football" size={36} color={colors.coral} />
-          </Pressable>
+          </Tappable>
         </View>
       </View>
       <View className="flex-1" style={sides}>

@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, Text, View } from "react-native";
+import { noteArrival } from "@/component/touch/bounce";
 import { Button } from "@/component/ui/Button";
 import { answerConfirm, useConfirm } from "@/state/confirm";
 
@@ -8,6 +9,7 @@ import { answerConfirm, useConfirm } from "@/state/confirm";
 export function ConfirmDialog(): ReactElement | null {
   const { t } = useTranslation();
   const asked = useConfirm((state) => state.asked);
+  useLayoutEffect(() => noteArrival(), [asked]);
   if (!asked) return null;
   return (
     <Modal

@@ -1,7 +1,9 @@
 import { useDeferredValue, useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Pressable, Text, View } from "react-native";
+import { AccessibilityInfo, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { noteArrival } from "@/component/touch/bounce";
+import { Tappable } from "@/component/touch/Tappable";
 import { IconButton } from "@/component/ui/IconButton";
 import { dismissToast, takeToastAction, useToast } from "@/state/toast";
 import { colors } from "@/theme/tokens";
@@ -15,6 +17,8 @@ export function ToastBar(): ReactElement | null {
   const toast = useDeferredValue(useToast((state) => state.toast));
 
   useEffect(() => {
+    // What a toast reports has often moved a list under the finger.
+    noteArrival();
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(dismissToast, SHOWN_MS);
@@ -32,7 +36,7 @@ export function ToastBar(): ReactElement | null {
         {toast.text}
       </Text>
       {toast.action && (
-        <Pressable
+        <Tappable
           role="button"
           onPress={takeToastAction}
           testID="toast-action"
@@ -41,7 +45,7 @@ export function ToastBar(): ReactElement | null {
           <Text maxFontSizeMultiplier={1.3} className="text-body font-bold text-white underline">
             {toast.action.label}
           </Text>
-        </Pressable>
+        </Tappable>
       )}
       <IconButton
         icon="close"

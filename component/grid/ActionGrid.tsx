@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import type { Size } from "@/component/pitch/PitchLines";
 import { TouchDown } from "@/component/touch/TouchDown";
-import { selectActiveButtons, selectActiveGrid, type GridButton } from "@/rules/library";
+import { selectActiveButtons, selectActiveGrid, type GridButton } from "@/rules/library/library";
 import { useSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
 import { tag } from "@/state/tagging";

@@ -1,12 +1,12 @@
 import type { TFunction } from "i18next";
 import { kitsOf } from "@/component/ui/kits";
 import { nameOf } from "@/i18n/names";
-import { creditOf, isBound } from "@/rules/attribution";
-import { findRow } from "@/rules/change";
-import type { GridButton } from "@/rules/library";
-import type { Lineup } from "@/rules/lineup";
-import type { GridCell, Tables } from "@/rules/model";
-import { sideOfTeam, type Squads } from "@/rules/squads";
+import { findRow } from "@/rules/core/change";
+import type { GridCell, Tables } from "@/rules/core/model";
+import type { GridButton } from "@/rules/library/library";
+import type { Lineup } from "@/rules/match/lineup";
+import { sideOfTeam, type Squads } from "@/rules/match/squads";
+import { creditOf, isBound } from "@/rules/tagging/attribution";
 
 /** `variant` and `binding` are empty when the cell has none. A `dead` binding credits nobody. */
 export type CellText = {

@@ -1,5 +1,5 @@
 import { useShownLineup } from "@/component/tagging/useShownLineup";
-import { selectSquads } from "@/rules/squads";
+import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
 import type { CellContext } from "./cellText";
 

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { CellFace } from "@/component/grid/CellFace";
 import { cellLabel } from "@/component/grid/cellText";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { nameOf } from "@/i18n/names";
-import { offeredAdjectives } from "@/rules/library";
-import { selectShelves } from "@/rules/libraryEdits";
-import type { ActionType, Adjective, GridCell } from "@/rules/model";
+import type { ActionType, Adjective, GridCell } from "@/rules/core/model";
+import { offeredAdjectives } from "@/rules/library/library";
+import { selectActionsByCategory } from "@/rules/library/libraryEdits";
 import { useTables } from "@/state/tables";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { TOUCH } from "@/theme/tokens";
@@ -32,8 +33,8 @@ type Props = {
 /** Every action that is not hidden, in one column for each category. */
 export function ActionPalette({ width, variants, placed, onPick }: Props): ReactElement {
   const { t } = useTranslation();
-  const shelves = useTables(selectShelves);
-  const column = (width + GAP) / shelves.length - GAP;
+  const groups = useTables(selectActionsByCategory);
+  const column = (width + GAP) / groups.length - GAP;
   const height = variants ? VARIANT_HEIGHT : TOUCH;
 
   const tile = (color: string, action: ActionType, adjective?: Adjective): ReactElement => {
@@ -45,7 +46,7 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
     );
     const label = cellLabel(t, text);
     return (
-      <Pressable
+      <Tappable
         key={`${action.id}:${choice.adjective}`}
         role="button"
         aria-label={ticked ? t("grids.onGrid", { label }) : label}
@@ -65,7 +66,7 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
             <Icon name="checkmark-circle" size={13} color={textOn(color)} />
           </View>
         )}
-      </Pressable>
+      </Tappable>
     );
   };
   const tiles = (color: string, action: ActionType): ReactElement[] => {
@@ -76,7 +77,7 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
 
   return (
     <View className="flex-row" style={{ gap: GAP }}>
-      {shelves.map(({ category, actions }) => (
+      {groups.map(({ category, actions }) => (
         <View key={category.id} style={{ width: column, gap: GAP }}>
           <Text numberOfLines={1} className="text-center font-condensed text-caption text-muted">
             {nameOf.category(t, category)}

@@ -5,11 +5,11 @@ import { useShallow } from "zustand/react/shallow";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { Field } from "@/component/form/Field";
 import { Pill } from "@/component/ui/Pill";
-import { isBound, type Binding } from "@/rules/attribution";
-import { bindableTeams, UNBOUND } from "@/rules/cellEdits";
-import { findRow } from "@/rules/change";
-import { SIDES } from "@/rules/model";
-import { surname } from "@/rules/text";
+import { findRow } from "@/rules/core/change";
+import { SIDES } from "@/rules/core/model";
+import { surname } from "@/rules/core/text";
+import { bindableTeams, UNBOUND } from "@/rules/library/cellEdits";
+import { isBound, type Binding } from "@/rules/tagging/attribution";
 import { useTables } from "@/state/tables";
 
 /** The match's two teams. The rest wait behind one pill, as a whole league may be saved. */

@@ -4,16 +4,16 @@ import { Text, View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { cellText } from "@/component/grid/cellText";
+import { useCellContext } from "@/component/grid/useCellContext";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
-import { questionsLeft, type CellContent } from "@/rules/cellEdits";
-import { offeredAdjectives, type GridButton } from "@/rules/library";
-import type { GridCell } from "@/rules/model";
+import type { GridCell } from "@/rules/core/model";
+import { questionsLeft, type CellContent } from "@/rules/library/cellEdits";
+import { offeredAdjectives, type GridButton } from "@/rules/library/library";
 import { removeButton, saveButton } from "@/state/grids";
 import { colors } from "@/theme/tokens";
 import { ActionPalette } from "./ActionPalette";
 import { BindingField } from "./BindingField";
-import { useCellContext } from "@/component/grid/useCellContext";
 
 /** What a tap on the button will do in Scouting. */
 function Outcome({ button }: { button: GridButton }): ReactElement {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/component/ui/Button";
-import { selectActiveGrid } from "@/rules/library";
+import { selectActiveGrid } from "@/rules/library/library";
 import { chooseGrid } from "@/state/activeGrid";
 import { useTables } from "@/state/tables";
 

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { OrderButtons } from "@/component/library/OrderButtons";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
 import { nameOf } from "@/i18n/names";
-import type { Grid } from "@/rules/model";
+import type { Grid } from "@/rules/core/model";
 import { deleteGrid, duplicateGrid, reorderGrid } from "@/state/grids";
 import { colors } from "@/theme/tokens";
 import { GridThumbnail } from "./GridThumbnail";
@@ -23,7 +24,7 @@ export function GridCard({ grid, ...order }: Props): ReactElement {
   const name = nameOf.grid(t, grid);
   return (
     <View className="rounded-lg border border-edge bg-white">
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => navigation.navigate("GridEditor", { gridId: grid.id })}
         testID={`open-grid-${name}`}
@@ -37,7 +38,7 @@ export function GridCard({ grid, ...order }: Props): ReactElement {
           </Text>
         </View>
         <Icon name="chevron-forward" color={colors.muted} />
-      </Pressable>
+      </Tappable>
       <View className="flex-row flex-wrap items-center justify-end pb-2 pl-3 pr-1">
         <View className="grow items-start">
           <UseGridPill grid={grid} />

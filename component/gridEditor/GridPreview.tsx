@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { CellFace } from "@/component/grid/CellFace";
 import { cellLabel, cellText } from "@/component/grid/cellText";
-import type { Size } from "@/component/pitch/PitchLines";
-import { Icon } from "@/component/ui/Icon";
-import { placesOf, samePlace, type Place } from "@/rules/cellEdits";
-import type { Shape } from "@/rules/gridEdits";
-import { colors } from "@/theme/tokens";
 import { useCellContext } from "@/component/grid/useCellContext";
+import type { Size } from "@/component/pitch/PitchLines";
+import { Tappable } from "@/component/touch/Tappable";
+import { Icon } from "@/component/ui/Icon";
+import { placesOf, samePlace, type CellPosition } from "@/rules/library/cellEdits";
+import type { Shape } from "@/rules/library/gridEdits";
+import { colors } from "@/theme/tokens";
 import { FRAME } from "./useEditorLayout";
 import type { GridContents } from "./useGridContents";
 
@@ -17,8 +18,8 @@ const INSET = 4;
 type Props = Size & {
   shape: Shape;
   contents: GridContents;
-  selected: Place | null;
-  onPress: (place: Place) => void;
+  selected: CellPosition | null;
+  onPress: (place: CellPosition) => void;
 };
 
 /** The grid as Scouting will draw it, with its empty cells too. */
@@ -31,7 +32,7 @@ export function GridPreview(props: Props): ReactElement {
     height: (height - 2 * FRAME) / shape.rows,
   };
 
-  const draw = (place: Place): ReactElement => {
+  const draw = (place: CellPosition): ReactElement => {
     const { row, col } = place;
     const button = contents.buttons.find(({ cell }) => samePlace(cell, place));
     const text = button && cellText(t, button, context);
@@ -41,7 +42,7 @@ export function GridPreview(props: Props): ReactElement {
     const color = button?.category.color ?? colors.dusk;
     const corner = { left: FRAME + (col - 1) * size.width, top: FRAME + (row - 1) * size.height };
     return (
-      <Pressable
+      <Tappable
         key={`${row}-${col}`}
         role="radio"
         aria-checked={chosen}
@@ -67,7 +68,7 @@ export function GridPreview(props: Props): ReactElement {
             className="absolute -inset-1 rounded-xl border-[3px] border-white"
           />
         )}
-      </Pressable>
+      </Tappable>
     );
   };
   return (

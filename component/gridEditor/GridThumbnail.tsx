@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Size } from "@/component/pitch/PitchLines";
-import { placesOf, samePlace } from "@/rules/cellEdits";
-import type { Shape } from "@/rules/gridEdits";
-import type { GridButton } from "@/rules/library";
+import { placesOf, samePlace } from "@/rules/library/cellEdits";
+import type { Shape } from "@/rules/library/gridEdits";
+import type { GridButton } from "@/rules/library/library";
 import { colors } from "@/theme/tokens";
 
 const FRAME = 3;

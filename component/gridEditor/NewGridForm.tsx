@@ -3,14 +3,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { NameField } from "@/component/library/NameField";
-import { useSaving } from "@/component/library/useSaving";
 import { Button } from "@/component/ui/Button";
-import { mint } from "@/device/mint";
-import { FIRST_SHAPE, gridNameForm } from "@/rules/gridEdits";
-import { freeName } from "@/rules/naming";
-import type { Refusal } from "@/rules/refusal";
+import { randomId } from "@/device/ids";
+import { freeName } from "@/rules/core/naming";
+import type { Refusal } from "@/rules/core/refusal";
+import { FIRST_SHAPE, gridNameForm } from "@/rules/library/gridEdits";
 import { createGrid } from "@/state/grids";
 import { shownNames } from "@/state/shownNames";
 import { useTables } from "@/state/tables";
@@ -21,7 +21,7 @@ import { ShapeSteppers } from "./ShapeSteppers";
 export function NewGridForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [gridId] = useState(() => mint().newId());
+  const [gridId] = useState(() => randomId());
   const [shape, setShape] = useState(FIRST_SHAPE);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const grids = useTables((tables) => tables.grids);
@@ -29,11 +29,9 @@ export function NewGridForm(): ReactElement {
     resolver: zodResolver(gridNameForm),
     defaultValues: { name: freeName(t("grids.firstName"), grids.map(shownNames.grid)) },
   });
-  const { save } = useSaving(
-    form,
-    (draft) => createGrid(gridId, { ...draft, ...shape }),
-    () => navigation.navigate("GridEditor", { gridId }),
-  );
+  const { save } = useSave(form, (draft) => createGrid(gridId, { ...draft, ...shape }), {
+    next: () => navigation.navigate("GridEditor", { gridId }),
+  });
   return (
     <PushedScreen title={t("grids.newGrid")}>
       <NameField control={form.control} name="name" selectTextOnFocus testID="grid-name" />

@@ -4,8 +4,8 @@ import { Text, View } from "react-native";
 import { FieldError } from "@/component/form/Field";
 import { IconButton } from "@/component/ui/IconButton";
 import { explain } from "@/i18n";
-import { shapeRefusal, type Shape } from "@/rules/gridEdits";
-import type { Refusal } from "@/rules/refusal";
+import type { Refusal } from "@/rules/core/refusal";
+import { shapeRefusal, type Shape } from "@/rules/library/gridEdits";
 import { colors } from "@/theme/tokens";
 
 type StepperProps = { axis: keyof Shape; value: number; onChange: (value: number) => void };
@@ -20,6 +20,7 @@ function Stepper({ axis, value, onChange }: StepperProps): ReactElement {
           icon="remove"
           color={colors.blue}
           label={t(`grids.${axis}.fewer`)}
+          repeats
           onPress={() => onChange(value - 1)}
           testID={`${axis}-fewer`}
         />
@@ -30,6 +31,7 @@ function Stepper({ axis, value, onChange }: StepperProps): ReactElement {
           icon="add"
           color={colors.blue}
           label={t(`grids.${axis}.more`)}
+          repeats
           onPress={() => onChange(value + 1)}
           testID={`${axis}-more`}
         />

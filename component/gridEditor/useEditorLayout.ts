@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Size } from "@/component/pitch/PitchLines";
-import { LIMITS } from "@/rules/model";
+import { LIMITS } from "@/rules/core/model";
 import { TOUCH } from "@/theme/tokens";
 
 /** The body of a `PushedScreen` is at most this wide. */

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { cellsOf } from "@/rules/gridEdits";
-import { buttonsOf, type GridButton } from "@/rules/library";
-import type { GridCell } from "@/rules/model";
+import type { GridCell } from "@/rules/core/model";
+import { cellsOf } from "@/rules/library/gridEdits";
+import { buttonsOf, type GridButton } from "@/rules/library/library";
 import { useTables } from "@/state/tables";
 
 /** A cell whose action is hidden is among `cells`, but has no button. */

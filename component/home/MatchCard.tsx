@@ -2,27 +2,30 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import { useTicking } from "@/component/tagging/useTicking";
+import { useTicking } from "@/component/clock/useTicking";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { formatDay } from "@/i18n/dates";
-import type { Match } from "@/rules/model";
-import { selectScore } from "@/rules/score";
-import type { Squads } from "@/rules/squads";
-import { formatClock } from "@/rules/time";
+import { periodCode } from "@/i18n/periods";
+import { formatClock } from "@/rules/clock/time";
+import type { Match } from "@/rules/core/model";
+import { selectFormat } from "@/rules/match/match";
+import { selectScore } from "@/rules/match/score";
+import type { Squads } from "@/rules/match/squads";
 import { useShownTime } from "@/state/clock";
 import { tagSampleAgain } from "@/state/match";
 import { useTables } from "@/state/tables";
 
 function Fixture({ match }: { match: Match }): ReactElement {
   const { t, i18n } = useTranslation();
+  const format = useTables(selectFormat);
   const { period, clockMs } = useShownTime();
   useTicking(match.runningSince);
   const underWay = match.status === "live" || match.status === "paused";
   const parts = [
     match.competition,
     formatDay(match.date, i18n.language),
-    underWay && `${t(`common.periodShort.p${period}`)} ${formatClock(clockMs)}`,
+    underWay && `${periodCode(t, period, format)} ${formatClock(clockMs)}`,
   ];
   return (
     <Text className="flex-1 text-caption text-muted">{parts.filter(Boolean).join(" · ")}</Text>

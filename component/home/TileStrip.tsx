@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, Text } from "react-native";
+import { ScrollView, Text } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
 
@@ -25,7 +26,7 @@ export function TileStrip(): ReactElement {
       contentContainerClassName="gap-3 px-4"
     >
       {TILES.map(([name, icon, screen]) => (
-        <Pressable
+        <Tappable
           key={name}
           role="button"
           onPress={() => navigation.navigate(screen)}
@@ -36,7 +37,7 @@ export function TileStrip(): ReactElement {
           <Text className="text-center text-body font-semibold text-night">
             {t(`home.tile.${name}`)}
           </Text>
-        </Pressable>
+        </Tappable>
       ))}
     </ScrollView>
   );

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { nameOf } from "@/i18n/names";
-import { selectShelves, type ActionDraft } from "@/rules/libraryEdits";
+import { selectActionsByCategory, type ActionDraft } from "@/rules/library/libraryEdits";
 import { useTables } from "@/state/tables";
 
 const GOALS = ["never", "for", "against"] as const;
@@ -13,19 +13,19 @@ const GOALS = ["never", "for", "against"] as const;
 /** The category and the flags. The score and the shot map come from the flags, never the name. */
 export function ActionTraits({ control }: { control: Control<ActionDraft> }): ReactElement {
   const { t } = useTranslation();
-  const shelves = useTables(selectShelves);
+  const groups = useTables(selectActionsByCategory);
   const category = useController({ control, name: "categoryId" }).field;
   const location = useController({ control, name: "asksLocation" }).field;
-  const shot = useController({ control, name: "isShot" }).field;
+  const shot = useController({ control, name: "kind" }).field;
   const goal = useController({ control, name: "goal" }).field;
   return (
     <>
       <ChoiceField
         label={t("library.category")}
-        choices={shelves.map((shelf) => ({
-          value: shelf.category.id,
-          label: nameOf.category(t, shelf.category),
-          testID: `category-${shelf.category.index}`,
+        choices={groups.map((group) => ({
+          value: group.category.id,
+          label: nameOf.category(t, group.category),
+          testID: `category-${group.category.index}`,
         }))}
         value={category.value}
         onChange={category.onChange}
@@ -39,8 +39,8 @@ export function ActionTraits({ control }: { control: Control<ActionDraft> }): Re
         />
         <CheckRow
           label={t("library.isShot")}
-          value={shot.value}
-          onChange={shot.onChange}
+          value={shot.value === "shot"}
+          onChange={(isShot) => shot.onChange(isShot ? "shot" : null)}
           testID="is-shot"
         />
       </View>

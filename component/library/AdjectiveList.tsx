@@ -6,11 +6,11 @@ import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
 import { Section } from "@/component/ui/Section";
-import { mint } from "@/device/mint";
+import { randomId } from "@/device/ids";
 import { nameOf } from "@/i18n/names";
-import type { ActionDraft } from "@/rules/libraryEdits";
-import type { Adjective } from "@/rules/model";
-import type { Shift } from "@/rules/ordering";
+import type { Adjective } from "@/rules/core/model";
+import type { Shift } from "@/rules/core/ordering";
+import type { ActionDraft } from "@/rules/library/libraryEdits";
 import { colors } from "@/theme/tokens";
 import { NameField } from "./NameField";
 import { OrderButtons } from "./OrderButtons";
@@ -81,7 +81,7 @@ export function AdjectiveList({ control, saved }: Props): ReactElement {
   );
 
   const add = (): void => {
-    const key = mint().newId();
+    const key = randomId();
     setNewest(key);
     append({ key, name: "", goal: null });
   };

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/component/ui/IconButton";
-import type { Shift } from "@/rules/ordering";
+import type { Shift } from "@/rules/core/ordering";
 import { colors } from "@/theme/tokens";
 
 /** The item called `name` is number `at` of `count`, from 0. */

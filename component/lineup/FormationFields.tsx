@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { FormText } from "@/component/form/FormText";
-import type { Formations } from "@/rules/formation";
-import type { Squad } from "@/rules/squads";
-import { withStatus } from "@/rules/teamSheet";
+import type { Formations } from "@/rules/match/formation";
+import { withStatus } from "@/rules/match/lineupEdits";
+import type { Squad } from "@/rules/match/squads";
 
 type Props = { control: Control<Formations>; squad: Squad };
 

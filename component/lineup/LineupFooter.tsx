@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { Icon } from "@/component/ui/Icon";
-import { SIDES } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
-import { FULL_SIDE, withStatus } from "@/rules/teamSheet";
+import { SIDES } from "@/rules/core/model";
+import { FULL_SIDE, withStatus } from "@/rules/match/lineupEdits";
+import type { Squads } from "@/rules/match/squads";
 import { colors } from "@/theme/tokens";
 
 /** Warnings show here, below the players, so that no tile moves under the thumb. */

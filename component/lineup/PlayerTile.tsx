@@ -1,16 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
+import { Tappable } from "@/component/touch/Tappable";
 import { IconButton } from "@/component/ui/IconButton";
 import { shortRole } from "@/i18n/roles";
-import type { Status } from "@/rules/model";
-import type { Member } from "@/rules/squads";
-import { laterChange } from "@/rules/teamSheet";
-import { surname } from "@/rules/text";
-import { formatMinute } from "@/rules/time";
-import { stepStatus } from "@/state/kickoff";
+import { formatMinute } from "@/rules/clock/time";
+import type { MatchFormat } from "@/rules/clock/time";
+import type { Status } from "@/rules/core/model";
+import { surname } from "@/rules/core/text";
+import { laterChange } from "@/rules/match/lineupEdits";
+import type { Member } from "@/rules/match/squads";
+import { stepStatus } from "@/state/matchSetup";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
 
@@ -20,10 +22,10 @@ const LOOKS: Record<Status, { fill: string; edge: string; ink: string }> = {
   out: { fill: colors.field, edge: colors.field, ink: colors.muted },
 };
 
-type Props = { member: Member; teamCode: string; periodLengthMin: number };
+type Props = { member: Member; teamCode: string; format: MatchFormat };
 
 /** A tap moves the kickoff status on. The tile keeps its size, so the next one stays in place. */
-export function PlayerTile({ member, teamCode, periodLengthMin }: Props): ReactElement {
+export function PlayerTile({ member, teamCode, format }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const later = useTables(useShallow((tables) => laterChange(tables, member)));
@@ -33,17 +35,17 @@ export function PlayerTile({ member, teamCode, periodLengthMin }: Props): ReactE
   const role = shortRole(t, member.role) || t(`setup.positionShort.${member.position}`);
   const standing = `${t(`common.status.${status}`)} · ${role}`;
   const since =
-    later &&
-    t(`setup.lineup.became.${later.became}`, { minute: formatMinute(later.at, periodLengthMin) });
+    later && t(`setup.lineup.became.${later.became}`, { minute: formatMinute(later.at, format) });
   return (
     <View
       className="flex-row items-center rounded-lg border-2"
       style={{ backgroundColor: fill, borderColor: edge }}
     >
-      <Pressable
+      <Tappable
         role="button"
         aria-label={[who, standing, since].filter(Boolean).join(", ")}
         accessibilityHint={t("setup.lineup.hint")}
+        repeats
         onPress={() => stepStatus(id, (entryId) => navigation.navigate("EntryEditor", { entryId }))}
         testID={`lineup-${side}-${number}`}
         className="min-h-12 flex-1 justify-center py-0.5 pl-2 active:opacity-60"
@@ -78,7 +80,7 @@ export function PlayerTile({ member, teamCode, periodLengthMin }: Props): ReactE
             {since}
           </Text>
         )}
-      </Pressable>
+      </Tappable>
       <IconButton
         icon="create-outline"
         color={ink}

@@ -3,12 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Pill } from "@/component/ui/Pill";
-import type { Squad } from "@/rules/squads";
+import type { MatchFormat } from "@/rules/clock/time";
+import type { Squad } from "@/rules/match/squads";
 import { PlayerTile } from "./PlayerTile";
 
-type Props = { squad: Squad; periodLengthMin: number };
+type Props = { squad: Squad; format: MatchFormat };
 
-export function SquadColumn({ squad, periodLengthMin }: Props): ReactElement {
+export function SquadColumn({ squad, format }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { side, team, members } = squad;
@@ -16,12 +17,7 @@ export function SquadColumn({ squad, periodLengthMin }: Props): ReactElement {
   return (
     <View className="flex-1 gap-1.5">
       {members.map((member) => (
-        <PlayerTile
-          key={member.id}
-          member={member}
-          teamCode={team.code}
-          periodLengthMin={periodLengthMin}
-        />
+        <PlayerTile key={member.id} member={member} teamCode={team.code} format={format} />
       ))}
       {members.length === 0 && (
         <Text className="py-2 text-center text-body text-muted">{t("setup.lineup.noPlayers")}</Text>

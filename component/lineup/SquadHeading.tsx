@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Badge } from "@/component/ui/Badge";
 import { Pill } from "@/component/ui/Pill";
-import type { Squad } from "@/rules/squads";
-import { FULL_SIDE, withStatus } from "@/rules/teamSheet";
-import { sendRestToBench } from "@/state/kickoff";
+import { FULL_SIDE, withStatus } from "@/rules/match/lineupEdits";
+import type { Squad } from "@/rules/match/squads";
+import { sendRestToBench } from "@/state/matchSetup";
 
 /** The top of a team's column, which stays in view: its name, its counter and Rest to bench. */
 export function SquadHeading({ squad }: { squad: Squad }): ReactElement {

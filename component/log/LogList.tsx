@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { View, type LayoutChangeEvent } from "react-native";
-import type { Entry } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
+import type { Entry } from "@/rules/core/model";
+import type { Squads } from "@/rules/match/squads";
 import { useLogView } from "@/state/logFilter";
 import { LogRow } from "./LogRow";
 

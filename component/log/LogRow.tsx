@@ -6,10 +6,11 @@ import { EntryRow } from "@/component/entry/EntryRow";
 import { IconButton } from "@/component/ui/IconButton";
 import { SwipeToDelete } from "@/component/ui/SwipeToDelete";
 import { entryTitle } from "@/i18n/describe";
-import { selectMatch } from "@/rules/match";
-import type { Entry } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
-import { formatMinute } from "@/rules/time";
+import { periodName } from "@/i18n/periods";
+import { formatMinute } from "@/rules/clock/time";
+import type { Entry } from "@/rules/core/model";
+import { selectFormat } from "@/rules/match/match";
+import type { Squads } from "@/rules/match/squads";
 import { deleteEntry } from "@/state/entries";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
@@ -21,14 +22,14 @@ export const LogRow = memo(function LogRow({ entry, squads, opensPeriod }: Props
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useTables((tables) => tables.actionTypes);
-  const periodLength = useTables((tables) => selectMatch(tables)?.periodLengthMin ?? 0);
-  const minute = formatMinute(entry, periodLength);
+  const format = useTables(selectFormat);
+  const minute = formatMinute(entry, format);
   const remove = (): void => void deleteEntry(entry);
   return (
     <View className="px-4 pb-1.5">
       {opensPeriod && (
         <Text role="heading" className="py-1.5 text-caption font-semibold text-muted">
-          {t(`common.period.p${entry.period}`)}
+          {periodName(t, entry.period, format)}
         </Text>
       )}
       <SwipeToDelete id={entry.id} onDelete={remove}>

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
-import { isFiltering } from "@/rules/log";
+import { isFiltering } from "@/rules/stats/log";
 import { clearFilters, toggleOrder, useLogView } from "@/state/logFilter";
 import { colors } from "@/theme/tokens";
 
@@ -37,7 +38,7 @@ export function LogToolbar({ count }: { count: number }): ReactElement {
           />
         )}
       </View>
-      <Pressable
+      <Tappable
         role="button"
         accessibilityHint={t("log.reverseOrder")}
         onPress={toggleOrder}
@@ -48,7 +49,7 @@ export function LogToolbar({ count }: { count: number }): ReactElement {
         <Text maxFontSizeMultiplier={1.3} className="text-caption font-medium text-blue">
           {t(latestFirst ? "log.latestFirst" : "log.earliestFirst")}
         </Text>
-      </Pressable>
+      </Tappable>
       <IconButton
         icon="add"
         color={colors.white}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Pill } from "@/component/ui/Pill";
-import { findMember, otherSide, type Member, type Squads } from "@/rules/squads";
+import { findMember, otherSide, type Member, type Squads } from "@/rules/match/squads";
 import { filterByPlayer, useLogView } from "@/state/logFilter";
 import { SquadGroups } from "./SquadGroups";
 

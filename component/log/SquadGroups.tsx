@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 import { ShirtList } from "@/component/ui/ShirtList";
-import type { Member, Squads } from "@/rules/squads";
+import type { Member, Squads } from "@/rules/match/squads";
 
 export type SquadGroup = { title: string; members: readonly Member[] };
 

@@ -1,4 +1,4 @@
-import type { Category } from "@/rules/model";
+import type { Category } from "@/rules/core/model";
 import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
 

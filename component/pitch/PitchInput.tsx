@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
-import type { Point } from "@/rules/pitch";
+import type { Point } from "@/rules/core/pitch";
 import { fitPitch, type Size } from "./PitchLines";
 import { directions, PitchView, pointIn, TAP_MARGIN, type PitchState } from "./PitchView";
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import Svg, { Circle, G, Line, Path, Rect } from "react-native-svg";
-import { PITCH } from "@/rules/pitch";
+import { PITCH } from "@/rules/core/pitch";
 import { colors } from "@/theme/tokens";
 
 export type Size = { width: number; height: number };

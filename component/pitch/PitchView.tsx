@@ -2,9 +2,9 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
-import type { Side } from "@/rules/model";
-import type { Point } from "@/rules/pitch";
-import type { Squads } from "@/rules/squads";
+import type { Side } from "@/rules/core/model";
+import type { Point } from "@/rules/core/pitch";
+import type { Squads } from "@/rules/match/squads";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 import { PitchLines, type PitchFrame } from "./PitchLines";
 

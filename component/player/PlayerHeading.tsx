@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Badge } from "@/component/ui/Badge";
-import type { Team } from "@/rules/model";
-import type { Member } from "@/rules/squads";
+import type { Team } from "@/rules/core/model";
+import type { Member } from "@/rules/match/squads";
 
 /** Who the player is, with the notes that his team keeps from match to match. */
 export function PlayerHeading({ member, team }: { member: Member; team: Team }): ReactElement {

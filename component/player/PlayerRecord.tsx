@@ -6,23 +6,23 @@ import { useShallow } from "zustand/react/shallow";
 import { DetailRow } from "@/component/ui/DetailRow";
 import { Section } from "@/component/ui/Section";
 import { creditName, entryTitle } from "@/i18n/describe";
-import { selectMatch } from "@/rules/match";
-import type { Booking, Substitution } from "@/rules/model";
-import type { Member, Squads } from "@/rules/squads";
-import { involving } from "@/rules/teamSheet";
-import { formatMinute } from "@/rules/time";
+import { formatMinute } from "@/rules/clock/time";
+import type { Booking, Substitution } from "@/rules/core/model";
+import { involving } from "@/rules/match/lineupEdits";
+import { selectFormat } from "@/rules/match/match";
+import type { Member, Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
 
 /** A player's kickoff status, substitutions and bookings. An entry opens for editing. */
 export function PlayerRecord({ squads, member }: { squads: Squads; member: Member }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const periodLengthMin = useTables((tables) => selectMatch(tables)?.periodLengthMin ?? 0);
+  const format = useTables(selectFormat);
   const swaps = useTables(useShallow((tables) => involving(tables.substitutions, member.id)));
   const cards = useTables(useShallow((tables) => involving(tables.bookings, member.id)));
 
   function describe(entry: Substitution | Booking): string {
-    if ("card" in entry) return entryTitle(t, entry, []);
+    if (entry.kind === "booking") return entryTitle(t, entry, []);
     return entry.inPlayerId === member.id
       ? t("playerCard.cameOn", { who: creditName(squads, null, entry.outPlayerId) })
       : t("playerCard.wentOff", { who: creditName(squads, null, entry.inPlayerId) });
@@ -39,7 +39,7 @@ export function PlayerRecord({ squads, member }: { squads: Squads; member: Membe
       <DetailRow
         key={entry.id}
         label={describe(entry)}
-        value={formatMinute(entry, periodLengthMin)}
+        value={formatMinute(entry, format)}
         onPress={() => navigation.navigate("EntryEditor", { entryId: entry.id })}
         testID={`player-${kind}`}
       />

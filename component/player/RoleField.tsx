@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { FormText } from "@/component/form/FormText";
 import { Pill } from "@/component/ui/Pill";
 import { listedRole, roleName, shortRole } from "@/i18n/roles";
-import type { Card, TypedCard } from "@/rules/playerCard";
-import { ROLE_CODES } from "@/rules/roles";
+import type { Card, TypedCard } from "@/rules/match/playerCard";
+import { ROLE_CODES } from "@/rules/match/roles";
 
 export type CardControl = Control<TypedCard, unknown, Card>;
 

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
-import { partsOf } from "@/rules/unreadable";
+import { partsOf } from "@/rules/recovery/unreadable";
 import { useStartup } from "@/state/startup";
 import { useToast } from "@/state/toast";
 import { colors } from "@/theme/tokens";
@@ -28,7 +29,7 @@ export function UnreadableBanner({ children }: { children: ReactNode }): ReactEl
           className="bg-danger"
           style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
         >
-          <Pressable
+          <Tappable
             role="button"
             onPress={() => navigation.navigate("Unreadable")}
             testID="open-unreadable"
@@ -41,7 +42,7 @@ export function UnreadableBanner({ children }: { children: ReactNode }): ReactEl
               })}
             </Text>
             <Icon name="chevron-forward" color={colors.white} />
-          </Pressable>
+          </Tappable>
         </View>
       )}
       <SafeAreaInsetsContext.Provider value={below}>{children}</SafeAreaInsetsContext.Provider>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Icon } from "@/component/ui/Icon";
-import { partsOf, type Unreadable } from "@/rules/unreadable";
+import { partsOf, type Unreadable } from "@/rules/recovery/unreadable";
 import { colors } from "@/theme/tokens";
 
 const REASONS = ["failed", "damaged", "newer"] as const;

@@ -5,8 +5,8 @@ import { Text } from "react-native";
 import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
 import { ListCard } from "@/component/ui/ListCard";
-import { selectSettings } from "@/rules/settings";
-import { findMember, selectSquads, sideOfTeam } from "@/rules/squads";
+import { selectSettings } from "@/rules/core/settings";
+import { findMember, selectSquads, sideOfTeam } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
 

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Pill } from "@/component/ui/Pill";
-import { LOCALES, type Locale } from "@/rules/model";
-import { selectSettings } from "@/rules/settings";
+import { LOCALES, type Locale } from "@/rules/core/model";
+import { selectSettings } from "@/rules/core/settings";
 import { setLanguage } from "@/state/settings";
 import { useTables } from "@/state/tables";
 

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { DetailRow } from "@/component/ui/DetailRow";
-import { SIDES } from "@/rules/model";
-import { selectSquads } from "@/rules/squads";
+import { SIDES } from "@/rules/core/model";
+import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
 
 /** The teams of the current match, which its entries depend on. */

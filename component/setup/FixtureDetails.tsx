@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FoldingField } from "@/component/form/FoldingField";
 import { CalendarCard } from "@/component/form/CalendarCard";
+import { FoldingField } from "@/component/form/FoldingField";
 import { FormText } from "@/component/form/FormText";
 import { formatDay } from "@/i18n/dates";
 import type { FixtureControl } from "./TeamField";

@@ -2,14 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
 import { Field } from "@/component/form/Field";
+import { Tappable } from "@/component/touch/Tappable";
 import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
-import { findRow } from "@/rules/change";
-import type { TypedFixture } from "@/rules/fixture";
-import type { Fixture } from "@/rules/match";
-import type { Side } from "@/rules/model";
+import { findRow } from "@/rules/core/change";
+import type { Side } from "@/rules/core/model";
+import type { TypedFixture } from "@/rules/match/fixture";
+import type { Fixture } from "@/rules/match/match";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
 
@@ -26,7 +27,7 @@ export function TeamField({ control, side }: Props): ReactElement {
   const message = fieldState.error?.message;
   return (
     <Field label={label} error={message && t(message, { defaultValue: message })}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${label}: ${text}`}
         onPress={() => navigation.navigate("TeamPicker", { side })}
@@ -38,7 +39,7 @@ export function TeamField({ control, side }: Props): ReactElement {
           {text}
         </Text>
         <Icon name="chevron-forward" color={colors.muted} />
-      </Pressable>
+      </Tappable>
     </Field>
   );
 }

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
-import { selectActiveGrid, selectGrids } from "@/rules/library";
+import { selectActiveGrid, selectGrids } from "@/rules/library/library";
 import { chooseGrid } from "@/state/activeGrid";
 import { closeSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
+import { ClockMenu } from "@/component/clock/ClockMenu";
+import { PeriodMenu } from "@/component/clock/PeriodMenu";
 import { useSheet, type Step } from "@/state/sheet";
 import { CardMenu } from "./CardMenu";
-import { ClockMenu } from "./ClockMenu";
 import { GridMenu } from "./GridMenu";
 import { NoteForm } from "./NoteForm";
-import { PeriodMenu } from "./PeriodMenu";
 import { SwapQuestion } from "./SwapQuestion";
 
 const MENUS: Partial<Record<Step["kind"], ReactElement>> = {

@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { fitLabel } from "@/component/grid/fitLabel";
 import type { Size } from "@/component/pitch/PitchLines";
-import type { Box } from "@/component/tagging/deskLayout";
+import type { Box } from "@/component/tagging/taggingLayout";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { kitsOf } from "@/component/ui/kits";
-import type { PickerRow } from "@/rules/picker";
-import type { Member, Squads } from "@/rules/squads";
-import { surname } from "@/rules/text";
+import type { Member, Squads } from "@/rules/match/squads";
+import type { PickerRow } from "@/rules/tagging/picker";
 import { pick } from "@/state/quickEntries";
 import { showMorePlayers } from "@/state/sheet";
 import { edgeOn, textOn } from "@/theme/contrast";
@@ -25,7 +24,7 @@ const Shirt = memo(function Shirt({
   large,
   ...box
 }: ShirtProps): ReactElement {
-  const name = surname(member.name);
+  const name = member.shirtName;
   const ink = textOn(color);
   const number = Math.min(40, Math.max(24, box.height * 0.45));
   return (

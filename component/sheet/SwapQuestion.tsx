@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import { Button } from "@/component/ui/Button";
-import { locatedIn } from "@/rules/pitch";
+import { locatedIn } from "@/rules/core/pitch";
 import { useSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
 import { answerSwap, eventOfStep } from "@/state/tagging";

@@ -3,7 +3,7 @@ import { memo, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Size } from "@/component/pitch/PitchLines";
-import type { Squads } from "@/rules/squads";
+import type { Squads } from "@/rules/match/squads";
 import { colors } from "@/theme/tokens";
 import { AdjectiveStep } from "./AdjectiveStep";
 import { LocationStep } from "./LocationStep";

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon, type IconName } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
 
@@ -17,7 +18,7 @@ type Props = {
 export function Chip({ text, spoken, icon, lit, ...press }: Props): ReactElement {
   const color = lit ? colors.night : colors.white;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken}
       className={`h-11 flex-row items-center justify-center gap-1 rounded-full px-2.5 active:opacity-60 ${icon ? "flex-1" : ""} ${lit ? "bg-sky" : "bg-dusk"}`}
@@ -33,6 +34,6 @@ export function Chip({ text, spoken, icon, lit, ...press }: Props): ReactElement
         {text}
       </Text>
       <Icon name="caret-down" size={11} color={color} />
-    </Pressable>
+    </Tappable>
   );
 }

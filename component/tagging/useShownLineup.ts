@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
-import { lineupAt, type Lineup } from "@/rules/lineup";
-import { SECOND } from "@/rules/time";
+import { SECOND } from "@/rules/clock/time";
+import { lineupAt, type Lineup } from "@/rules/match/lineup";
 import { useShownTime } from "@/state/clock";
 import { useTables } from "@/state/tables";
 

@@ -5,7 +5,7 @@ import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
 import { ListCard } from "@/component/ui/ListCard";
-import { findCopy, type BundledTeam } from "@/rules/bundled";
+import { findCopy, type BundledTeam } from "@/rules/teams/bundled";
 import { useTables } from "@/state/tables";
 import { importClub } from "@/state/teams";
 import { colors } from "@/theme/tokens";

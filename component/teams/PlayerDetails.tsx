@@ -3,8 +3,8 @@ import { Controller, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { FormText } from "@/component/form/FormText";
-import { POSITIONS } from "@/rules/model";
-import type { PlayerFields, TypedPlayer } from "@/rules/players";
+import { POSITIONS } from "@/rules/core/model";
+import type { PlayerFields, TypedPlayer } from "@/rules/teams/players";
 
 type Props = { control: Control<TypedPlayer, unknown, PlayerFields> };
 

@@ -3,7 +3,7 @@ import { Controller, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ColorField } from "@/component/form/ColorField";
 import { FormText } from "@/component/form/FormText";
-import type { TeamFields } from "@/rules/teams";
+import type { TeamFields } from "@/rules/teams/teams";
 
 export function TeamDetails({ control }: { control: Control<TeamFields> }): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { FieldError } from "@/component/form/Field";
 import { TextField } from "@/component/form/TextField";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
-import { searchTeams, type TeamListing } from "@/rules/teams";
+import { searchTeams, type TeamListing } from "@/rules/teams/teams";
 import { readLeague } from "@/state/teams";
 
 /** One row beyond the screen, since rows that swipe are slow to mount. */

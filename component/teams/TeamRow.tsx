@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Team } from "@/rules/model";
-import { isInMatch } from "@/rules/teams";
+import type { Team } from "@/rules/core/model";
+import { isInMatch } from "@/rules/teams/teams";
 import { useTables } from "@/state/tables";
 import { deleteTeam } from "@/state/teams";
 import { DeletableCard } from "./DeletableCard";

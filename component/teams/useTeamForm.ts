@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import { mint } from "@/device/mint";
-import { findRow } from "@/rules/change";
-import { teamForm, type TeamFields } from "@/rules/teams";
+import { randomId } from "@/device/ids";
+import { findRow } from "@/rules/core/change";
+import { teamForm, type TeamFields } from "@/rules/teams/teams";
 import { useTables } from "@/state/tables";
 import { saveTeam } from "@/state/teams";
 import { swatches } from "@/theme/tokens";
@@ -19,7 +19,7 @@ type TeamForm = {
 
 /** The form of an existing team, or of a new one, which has its id before it is first saved. */
 export function useTeamForm(existingId: string | undefined, onInvalid: () => void): TeamForm {
-  const [teamId] = useState(() => existingId ?? mint().newId());
+  const [teamId] = useState(() => existingId ?? randomId());
   const { name, code, color } = findRow(useTables.getState().teams, teamId) ?? BLANK;
   const form = useForm({ resolver: zodResolver(teamForm), defaultValues: { name, code, color } });
 

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { LayerArrival, noteArrival, type Arrival } from "./bounce";
 
 type Props = { shown: boolean; style?: StyleProp<ViewStyle>; children: ReactNode };
 
@@ -13,9 +14,11 @@ const styles = StyleSheet.create({
 
 /** Stays mounted and laid out while hidden, so that showing it costs a tap next to nothing. */
 export function Layer({ shown, style = StyleSheet.absoluteFill, children }: Props): ReactElement {
+  const [arrival] = useState<Arrival>({ touches: 0 });
+  useLayoutEffect(() => noteArrival(arrival), [arrival, shown]);
   return (
     <View aria-hidden={!shown} collapsable={false} style={[style, !shown && styles.hidden]}>
-      {children}
+      <LayerArrival value={arrival}>{children}</LayerArrival>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
-import { TouchableRipple } from "react-native-paper";
+import { Tappable } from "@/component/touch/Tappable";
 import { colors, TOUCH } from "@/theme/tokens";
 
 const TONES = {
@@ -22,13 +22,13 @@ type Props = {
   testID?: string;
 };
 
-/** Built on Paper's ripple rather than its Button, whose label cannot wrap under large text. */
+/** Not Paper's Button, whose label cannot wrap under large text. */
 export function Button({ label, tone = "primary", compact, grow, ...rest }: Props): ReactElement {
   const { fill, edge, text } = TONES[tone];
   return (
-    <TouchableRipple
+    <Tappable
       role="button"
-      borderless
+      className="active:opacity-60"
       style={[
         styles.button,
         { backgroundColor: fill, borderColor: edge },
@@ -44,7 +44,7 @@ export function Button({ label, tone = "primary", compact, grow, ...rest }: Prop
       >
         {label}
       </Text>
-    </TouchableRipple>
+    </Tappable>
   );
 }
 

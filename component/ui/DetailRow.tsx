@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { colors } from "@/theme/tokens";
 import { Icon } from "./Icon";
 
@@ -17,7 +18,7 @@ export function DetailRow({ label, value, onPress, testID }: Props): ReactElemen
     </>
   );
   return onPress ? (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       testID={testID}
@@ -25,7 +26,7 @@ export function DetailRow({ label, value, onPress, testID }: Props): ReactElemen
     >
       {texts}
       <Icon name="chevron-forward" size={18} color={colors.muted} />
-    </Pressable>
+    </Tappable>
   ) : (
     <View accessible testID={testID} className={ROW}>
       {texts}

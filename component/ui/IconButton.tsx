@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { Icon, type IconName } from "./Icon";
 
 type Props = {
@@ -8,6 +8,7 @@ type Props = {
   onPress: () => void;
   color?: string;
   disabled?: boolean;
+  repeats?: boolean;
   className?: string;
   testID?: string;
 };
@@ -15,13 +16,13 @@ type Props = {
 export function IconButton({ icon, label, color, className = "", ...rest }: Props): ReactElement {
   const dimmed = rest.disabled ? "opacity-30" : "";
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       className={`h-11 w-11 items-center justify-center active:opacity-60 ${dimmed} ${className}`}
       {...rest}
     >
       <Icon name={icon} color={color} />
-    </Pressable>
+    </Tappable>
   );
 }

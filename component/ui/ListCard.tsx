@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 
 type Props = {
   title: string;
@@ -15,7 +16,7 @@ type Props = {
 export function ListCard({ title, detail, leading, children, ...press }: Props): ReactElement {
   return (
     <View className="flex-row items-center gap-1 rounded-lg border border-edge bg-white pr-2">
-      <Pressable
+      <Tappable
         role="button"
         className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-60"
         {...press}
@@ -27,7 +28,7 @@ export function ListCard({ title, detail, leading, children, ...press }: Props):
           </Text>
           {detail ? <Text className="text-caption text-muted">{detail}</Text> : null}
         </View>
-      </Pressable>
+      </Tappable>
       {children}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
 import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
 import { Icon, type IconName } from "./Icon";
@@ -15,6 +16,7 @@ type Props = {
   /** Spoken in place of the label, where that alone is unclear. */
   spoken?: string;
   disabled?: boolean;
+  repeats?: boolean;
   className?: string;
   testID?: string;
 };
@@ -24,7 +26,7 @@ export function Pill(props: Props): ReactElement {
   const ink = selected ? textOn(color) : color;
   const dimmed = rest.disabled ? "opacity-40" : "";
   return (
-    <Pressable
+    <Tappable
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
       aria-label={spoken ?? label}
@@ -36,6 +38,6 @@ export function Pill(props: Props): ReactElement {
       <Text className="shrink text-center text-caption font-medium" style={{ color: ink }}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, Text, View } from "react-native";
-import type { Member, Squads } from "@/rules/squads";
-import { surname } from "@/rules/text";
+import { Text, View } from "react-native";
+import { Tappable } from "@/component/touch/Tappable";
+import type { Member, Squads } from "@/rules/match/squads";
 import { Badge } from "./Badge";
 import { kitsOf } from "./kits";
 
@@ -22,10 +22,10 @@ export function ShirtList({ squads, members, onPick, chosenId }: Props): ReactEl
         const chosen = member.id === chosenId;
         return (
           <View key={member.id} className="w-1/2 p-1">
-            <Pressable
+            <Tappable
               role="radio"
               aria-checked={chosen}
-              aria-label={`${code} ${member.number} ${surname(member.name)}`}
+              aria-label={`${code} ${member.number} ${member.shirtName}`}
               onPress={() => onPick(member)}
               testID={`player-${member.side}-${member.number}`}
               className={`min-h-12 flex-row items-center gap-2 rounded-lg border px-1.5 active:opacity-60 ${chosen ? "border-blue bg-blue" : "border-line bg-white"}`}
@@ -36,9 +36,9 @@ export function ShirtList({ squads, members, onPick, chosenId }: Props): ReactEl
                 maxFontSizeMultiplier={1.3}
                 className={`min-w-0 flex-1 text-body font-medium ${chosen ? "text-white" : "text-ink"}`}
               >
-                {surname(member.name)}
+                {member.shirtName}
               </Text>
-            </Pressable>
+            </Tappable>
           </View>
         );
       })}

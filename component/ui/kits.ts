@@ -1,7 +1,7 @@
 import { colord, extend } from "colord";
 import lab from "colord/plugins/lab";
-import type { Squads } from "@/rules/squads";
-import type { Owner } from "@/rules/timeline";
+import type { Squads } from "@/rules/match/squads";
+import type { Owner } from "@/rules/stats/timeline";
 import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
 

@@ -8,7 +8,7 @@ import { openSettings } from "@/device/videoLibrary";
 import { explain } from "@/i18n";
 import { attachVideo, reattachVideo, useAttaching } from "@/state/video";
 import { colors } from "@/theme/tokens";
-import type { Lack } from "./useFootage";
+import type { VideoProblem } from "./useFootage";
 
 /** Why the last video was not attached, with the way to Settings if it was the permission. */
 export function AttachProblem(): ReactElement | null {
@@ -47,15 +47,15 @@ export function AttachBusy(): ReactElement {
 }
 
 /** What is lacking for the video to play, and the button that mends it. */
-export function AttachCard({ lack }: { lack: Lack }): ReactElement {
+export function AttachCard({ problem }: { problem: VideoProblem }): ReactElement {
   const { t } = useTranslation();
-  if (lack === "noMatch") return <NoMatch />;
-  const first = lack === "none";
+  if (problem === "noMatch") return <NoMatch />;
+  const first = problem === "none";
   return (
     <EmptyState
       icon={first ? "videocam-outline" : "videocam-off-outline"}
-      title={t(`video.lack.${lack}`)}
-      hint={t(`video.lackHint.${lack}`)}
+      title={t(`video.problem.${problem}`)}
+      hint={t(`video.lackHint.${problem}`)}
     >
       <Button
         label={t(first ? "video.attach" : "video.reattach")}

@@ -9,17 +9,21 @@ import { useLeaveGuard } from "@/component/form/useLeaveGuard";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { explain } from "@/i18n";
-import { PERIODS, type Period, type VideoAttachment } from "@/rules/model";
-import { outcomeOf, Refusal } from "@/rules/refusal";
-import { formatClock } from "@/rules/time";
-import { kickoffOf, parseOffset } from "@/rules/video";
+import { periodCode, periodName } from "@/i18n/periods";
+import { formatClock } from "@/rules/clock/time";
+import { PERIODS, type Period, type VideoAttachment } from "@/rules/core/model";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { selectFormat } from "@/rules/match/match";
+import { kickoffOf, parseOffset } from "@/rules/video/video";
 import { readPosition } from "@/state/playback";
+import { useTables } from "@/state/tables";
 import { clearKickoff, saveKickoff } from "@/state/video";
 
 type Props = { video: VideoAttachment; period: Period; onPeriod: (period: Period) => void };
 
 function KickoffField({ video, period }: Omit<Props, "onPeriod">): ReactElement {
   const { t } = useTranslation();
+  const format = useTables(selectFormat);
   const kickoff = kickoffOf(video, period);
   const { control, formState, handleSubmit, reset, setError } = useForm({
     defaultValues: { offset: kickoff === null ? "" : formatClock(kickoff) },
@@ -55,7 +59,7 @@ function KickoffField({ video, period }: Omit<Props, "onPeriod">): ReactElement 
       <FormText
         control={control}
         name="offset"
-        label={t("video.offsetField", { period: t(`common.period.p${period}`) })}
+        label={t("video.offsetField", { period: periodName(t, period, format) })}
         placeholder={t("video.offsetExample")}
         keyboardType={TIME_KEYBOARD}
         onSubmitEditing={() => void saveTyped()}
@@ -88,6 +92,7 @@ function KickoffField({ video, period }: Omit<Props, "onPeriod">): ReactElement 
 /** Each period's kickoff in the video: taken from the playhead, or typed. */
 export function KickoffForm({ video, period, onPeriod }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useTables(selectFormat);
   return (
     <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled">
       <View className="gap-2.5 pb-20">
@@ -99,8 +104,8 @@ export function KickoffForm({ video, period, onPeriod }: Props): ReactElement {
             return (
               <Pill
                 key={choice}
-                label={`${t(`common.periodShort.p${choice}`)}\n${time ?? "–"}`}
-                spoken={`${t(`common.period.p${choice}`)}, ${time ?? t("video.notSet")}`}
+                label={`${periodCode(t, choice, format)}\n${time ?? "–"}`}
+                spoken={`${periodName(t, choice, format)}, ${time ?? t("video.notSet")}`}
                 selected={choice === period}
                 onPress={() => onPeriod(choice)}
                 className="grow"

@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { EntryRow } from "@/component/entry/EntryRow";
 import { Icon } from "@/component/ui/Icon";
-import { selectEntries } from "@/rules/log";
-import { nearestMarker } from "@/rules/markers";
-import type { Entry, Period, VideoAttachment } from "@/rules/model";
-import type { Squads } from "@/rules/squads";
-import { SECOND } from "@/rules/time";
-import { positionOf } from "@/rules/video";
+import { periodCode } from "@/i18n/periods";
+import { SECOND } from "@/rules/clock/time";
+import type { Entry, Period, VideoAttachment } from "@/rules/core/model";
+import { selectFormat } from "@/rules/match/match";
+import type { Squads } from "@/rules/match/squads";
+import { selectEntries } from "@/rules/stats/log";
+import { nearestMarker } from "@/rules/video/markers";
+import { positionOf } from "@/rules/video/video";
 import { seekToMoment, usePlayback } from "@/state/playback";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
@@ -22,6 +24,7 @@ type Shared = { video: VideoAttachment; squads: Squads; onNoKickoff: (period: Pe
 const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElement {
   const { entry, video, squads, onNoKickoff } = props;
   const { t } = useTranslation();
+  const format = useTables(selectFormat);
   const atMs = positionOf(video, entry);
   const current = usePlayback(
     ({ positionMs }) => atMs !== null && positionMs >= atMs && positionMs < atMs + CURRENT_MS,
@@ -35,7 +38,7 @@ const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElem
       <EntryRow
         entry={entry}
         squads={squads}
-        caption={t(`common.periodShort.p${entry.period}`)}
+        caption={periodCode(t, entry.period, format)}
         onPress={seek}
         testID="video-marker"
       >

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Pill } from "@/component/ui/Pill";
-import type { Period } from "@/rules/model";
+import type { Period } from "@/rules/core/model";
 import { confirmFollowingVideo } from "@/state/videoClock";
 import { colors } from "@/theme/tokens";
 import { KickoffForm } from "./KickoffForm";

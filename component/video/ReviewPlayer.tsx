@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import type { Match, VideoAttachment } from "@/rules/model";
-import { formatClock } from "@/rules/time";
-import { timeAt } from "@/rules/video";
+import { periodCode } from "@/i18n/periods";
+import { formatClock } from "@/rules/clock/time";
+import type { Match, VideoAttachment } from "@/rules/core/model";
+import { selectFormat } from "@/rules/match/match";
+import { timeAt } from "@/rules/video/video";
 import { usePlayback } from "@/state/playback";
+import { useTables } from "@/state/tables";
 import { STEADY_DIGITS } from "@/theme/tokens";
 import { Picture, type PictureProps } from "./Picture";
 import { Scrubber } from "./Scrubber";
@@ -14,8 +17,9 @@ type Timed = { video: VideoAttachment; match: Match };
 
 function Times({ video, match }: Timed): ReactElement {
   const { t } = useTranslation();
+  const format = useTables(selectFormat);
   const positionMs = usePlayback((playback) => playback.positionMs);
-  const { period, clockMs } = timeAt(video, positionMs, match.periodLengthMin);
+  const { period, clockMs } = timeAt(video, positionMs, match);
   return (
     <View className="flex-1 items-end">
       <Text
@@ -24,7 +28,7 @@ function Times({ video, match }: Timed): ReactElement {
         style={STEADY_DIGITS}
         testID="video-match-time"
       >
-        {`${t(`common.periodShort.p${period}`)} ${formatClock(clockMs)}`}
+        {`${periodCode(t, period, format)} ${formatClock(clockMs)}`}
       </Text>
       <Text
         allowFontScaling={false}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/component/ui/IconButton";
-import { SECOND } from "@/rules/time";
+import { SECOND } from "@/rules/clock/time";
 import { skipBy, togglePlayback, usePlayback } from "@/state/playback";
 import { colors } from "@/theme/tokens";
 
@@ -30,6 +30,7 @@ export function SkipButton({ way }: { way: "back" | "forward" }): ReactElement {
       icon={`play-${way}`}
       color={colors.white}
       label={t(`video.skip.${way}`, { seconds: SKIP_S })}
+      repeats
       onPress={() => skipBy(way === "back" ? -SKIP_MS : SKIP_MS)}
       className="rounded-full bg-dusk"
       testID={`video-${way}`}

@@ -5,17 +5,17 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { attachVideo, forgetAttachProblem, useAttaching } from "@/state/video";
 import { AttachBusy, AttachCard, AttachProblem } from "./AttachCard";
-import type { Lack } from "./useFootage";
+import type { VideoProblem } from "./useFootage";
 
 /** `children` is shown while nothing is lacking and no video is being attached. */
-type Props = { lack: Lack | null; children?: ReactNode };
+type Props = { problem: VideoProblem | null; children?: ReactNode };
 
 /** The Video screen's header, and everything to do with attaching. */
-export function VideoFrame({ lack, children }: Props): ReactElement {
+export function VideoFrame({ problem, children }: Props): ReactElement {
   const { t } = useTranslation();
   const busy = useAttaching((attaching) => attaching.busy);
-  const ready = !busy && lack === null;
-  const replaceable = !busy && lack !== "noMatch" && lack !== "none";
+  const ready = !busy && problem === null;
+  const replaceable = !busy && problem !== "noMatch" && problem !== "none";
   useEffect(() => forgetAttachProblem, []);
   return (
     <PushedScreen
@@ -34,7 +34,7 @@ export function VideoFrame({ lack, children }: Props): ReactElement {
       }
     >
       {busy && <AttachBusy />}
-      {!busy && lack && <AttachCard lack={lack} />}
+      {!busy && problem && <AttachCard problem={problem} />}
       <View className={ready ? "px-4" : ""}>
         <AttachProblem />
       </View>

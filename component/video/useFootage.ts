@@ -1,19 +1,19 @@
 import { useState } from "react";
 import { locateCopy } from "@/device/videoFiles";
-import { selectMatch } from "@/rules/match";
-import type { Match, VideoAttachment } from "@/rules/model";
-import { selectSquads, type Squads } from "@/rules/squads";
-import { selectVideo } from "@/rules/video";
+import type { Match, VideoAttachment } from "@/rules/core/model";
+import { selectMatch } from "@/rules/match/match";
+import { selectSquads, type Squads } from "@/rules/match/squads";
+import { selectVideo } from "@/rules/video/video";
 import { useTables } from "@/state/tables";
 import type { PictureProps } from "./Picture";
 
 export type Footage = PictureProps & { match: Match; squads: Squads; video: VideoAttachment };
 
 /** Why there is nothing to play. */
-export type Lack = "noMatch" | "none" | "missing" | "broken";
+export type VideoProblem = "noMatch" | "none" | "missing" | "broken";
 
 /** What the video screens need in order to play, or what is lacking. */
-export function useFootage(): Footage | Lack {
+export function useFootage(): Footage | VideoProblem {
   const match = useTables(selectMatch);
   const squads = useTables(selectSquads);
   const video = useTables(selectVideo);

@@ -17,8 +17,6 @@ export const common = {
   keepEditing: "Keep editing",
   tab: { home: "Home", scouting: "Scouting", log: "Event log", statistics: "Statistics" },
   side: { home: "Home", away: "Away" },
-  period: { p1: "First half", p2: "Second half", p3: "Extra time 1", p4: "Extra time 2" },
-  periodShort: { p1: "1H", p2: "2H", p3: "ET1", p4: "ET2" },
   status: { starter: "Starter", reserve: "Reserve", out: "Out" },
   position: { GK: "Goalkeeper", DF: "Defender", MF: "Midfielder", FW: "Forward" },
   card: { yellow: "Yellow card", red: "Red card" },

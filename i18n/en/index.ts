@@ -1,4 +1,6 @@
+import { clock } from "./clock";
 import { common } from "./common";
+import { consequences } from "./consequences";
 import { grids } from "./grids";
 import { home } from "./home";
 import { library } from "./library";
@@ -8,6 +10,7 @@ import { playerCard } from "./playerCard";
 import { presets } from "./presets";
 import { refusal } from "./refusal";
 import { safety } from "./safety";
+import { selection } from "./selection";
 import { settings } from "./settings";
 import { setup } from "./setup";
 import { statistics } from "./statistics";
@@ -32,4 +35,7 @@ export const en = {
   patterns,
   video,
   safety,
+  selection,
+  consequences,
+  clock,
 };

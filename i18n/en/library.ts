@@ -1,4 +1,4 @@
-import { NAME_LENGTH } from "@/rules/naming";
+import { NAME_LENGTH } from "@/rules/core/naming";
 
 export const library = {
   title: "Action library",

@@ -1,5 +1,5 @@
-import { LIMITS } from "@/rules/model";
-import { LONGEST_ROLE } from "@/rules/playerCard";
+import { LIMITS } from "@/rules/core/model";
+import { LONGEST_ROLE } from "@/rules/match/playerCard";
 
 export const playerCard = {
   title: "Player card",

@@ -23,6 +23,8 @@ export const safety = {
   entriesGo_one: "{{count, number}} entry of the match depends on it and will be deleted too.",
   entriesGo_other: "{{count, number}} entries of the match depend on it and will be deleted too.",
   part: {
+    halfEntries: "Half-entered substitutions and bookings",
+    kicks: "Shoot-out",
     journal: "Last change",
     teams: "Teams",
     players: "Players",
@@ -43,6 +45,8 @@ export const safety = {
     settings: "Settings",
   },
   loss: {
+    halfEntries: "They are deleted.",
+    kicks: "They are deleted.",
     journal: "whatever of it was not yet saved is dropped.",
     teams: "the squads and the match stay, under team names for you to correct.",
     players: "every squad is emptied. Events keep their team but lose their player.",

@@ -1,5 +1,5 @@
-import { LONGEST_COMPETITION, LONGEST_PERIOD_MIN } from "@/rules/fixture";
-import { LONGEST_FORMATION } from "@/rules/formation";
+import { LONGEST_COMPETITION, LONGEST_PERIOD_MIN } from "@/rules/match/fixture";
+import { LONGEST_FORMATION } from "@/rules/match/formation";
 
 export const setup = {
   title: "Match setup",

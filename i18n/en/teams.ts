@@ -1,4 +1,4 @@
-import { LIMITS } from "@/rules/model";
+import { LIMITS } from "@/rules/core/model";
 
 export const teams = {
   title: "Teams",

@@ -1,5 +1,5 @@
 export const video = {
-  lack: {
+  problem: {
     none: "No video yet",
     missing: "Video unavailable – reattach",
     broken: "This video cannot be played",

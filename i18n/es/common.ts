@@ -19,8 +19,6 @@ export const common = {
   keepEditing: "Seguir editando",
   tab: { home: "Inicio", scouting: "Scouting", log: "Registro", statistics: "Estadísticas" },
   side: { home: "Local", away: "Visitante" },
-  period: { p1: "Primera parte", p2: "Segunda parte", p3: "Prórroga 1", p4: "Prórroga 2" },
-  periodShort: { p1: "1T", p2: "2T", p3: "PR1", p4: "PR2" },
   status: { starter: "Titular", reserve: "Suplente", out: "Fuera" },
   position: { GK: "Portero", DF: "Defensa", MF: "Centrocampista", FW: "Delantero" },
   card: { yellow: "Tarjeta amarilla", red: "Tarjeta roja" },

@@ -1,5 +1,5 @@
 import type { library as english } from "@/i18n/en/library";
-import { NAME_LENGTH } from "@/rules/naming";
+import { NAME_LENGTH } from "@/rules/core/naming";
 
 export const library = {
   title: "Acciones",

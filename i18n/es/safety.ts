@@ -27,6 +27,8 @@ export const safety = {
   entriesGo_other:
     "{{count, number}} registros del partido dependen de ellos y también se eliminarán.",
   part: {
+    halfEntries: "Cambios y tarjetas a medias",
+    kicks: "Tanda de penaltis",
     journal: "Último cambio",
     teams: "Equipos",
     players: "Jugadores",
@@ -47,6 +49,8 @@ export const safety = {
     settings: "Ajustes",
   },
   loss: {
+    halfEntries: "Se eliminan.",
+    kicks: "Se eliminan.",
     journal: "se descarta lo que faltaba por guardar.",
     teams:
       "las plantillas y el partido se conservan, con nombres de equipo que tendrás que corregir.",

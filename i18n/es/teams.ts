@@ -1,5 +1,5 @@
 import type { teams as english } from "@/i18n/en/teams";
-import { LIMITS } from "@/rules/model";
+import { LIMITS } from "@/rules/core/model";
 
 export const teams = {
   title: "Equipos",

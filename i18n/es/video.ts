@@ -1,7 +1,7 @@
 import type { video as english } from "@/i18n/en/video";
 
 export const video = {
-  lack: {
+  problem: {
     none: "Aún no hay vídeo",
     missing: "Vídeo no disponible – vuelve a adjuntarlo",
     broken: "No se puede reproducir este vídeo",

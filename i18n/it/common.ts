@@ -19,8 +19,6 @@ export const common = {
   keepEditing: "Continua",
   tab: { home: "Home", scouting: "Scouting", log: "Registro", statistics: "Statistiche" },
   side: { home: "Casa", away: "Ospiti" },
-  period: { p1: "Primo tempo", p2: "Secondo tempo", p3: "Supplementare 1", p4: "Supplementare 2" },
-  periodShort: { p1: "1T", p2: "2T", p3: "TS1", p4: "TS2" },
   status: { starter: "Titolare", reserve: "Riserva", out: "Fuori" },
   position: { GK: "Portiere", DF: "Difensore", MF: "Centrocampista", FW: "Attaccante" },
   card: { yellow: "Cartellino giallo", red: "Cartellino rosso" },

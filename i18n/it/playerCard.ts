@@ -1,6 +1,6 @@
 import type { playerCard as english } from "@/i18n/en/playerCard";
-import { LIMITS } from "@/rules/model";
-import { LONGEST_ROLE } from "@/rules/playerCard";
+import { LIMITS } from "@/rules/core/model";
+import { LONGEST_ROLE } from "@/rules/match/playerCard";
 
 export const playerCard = {
   title: "Scheda giocatore",

@@ -26,6 +26,8 @@ export const safety = {
   entriesGo_one: "Sarà eliminata anche {{count, number}} voce della partita che ne dipende.",
   entriesGo_other: "Saranno eliminate anche {{count, number}} voci della partita che ne dipendono.",
   part: {
+    halfEntries: "Cambi e cartellini incompleti",
+    kicks: "Calci di rigore",
     journal: "Ultima modifica",
     teams: "Squadre",
     players: "Giocatori",
@@ -46,6 +48,8 @@ export const safety = {
     settings: "Impostazioni",
   },
   loss: {
+    halfEntries: "Vengono eliminati.",
+    kicks: "Vengono eliminati.",
     journal: "la parte non ancora salvata viene scartata.",
     teams: "le rose e la partita restano, con nomi di squadra da correggere.",
     players:

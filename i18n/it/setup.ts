@@ -1,6 +1,6 @@
 import type { setup as english } from "@/i18n/en/setup";
-import { LONGEST_COMPETITION, LONGEST_PERIOD_MIN } from "@/rules/fixture";
-import { LONGEST_FORMATION } from "@/rules/formation";
+import { LONGEST_COMPETITION, LONGEST_PERIOD_MIN } from "@/rules/match/fixture";
+import { LONGEST_FORMATION } from "@/rules/match/formation";
 
 export const setup = {
   title: "Prepara partita",

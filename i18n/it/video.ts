@@ -1,7 +1,7 @@
 import type { video as english } from "@/i18n/en/video";
 
 export const video = {
-  lack: {
+  problem: {
     none: "Ancora nessun video",
     missing: "Video non disponibile – allegalo di nuovo",
     broken: "Impossibile riprodurre questo video",

@@ -1,10 +1,34 @@
-import type { Page } from "@playwright/test";
-import type { Tables } from "@/rules/model";
+import { setTimeout } from "node:timers/promises";
+import { expect, type Locator, type Page } from "@playwright/test";
+import type { Tables } from "@/rules/core/model";
 import { fromStored, toStored } from "./matches";
+
+type Point = { x: number; y: number };
+
+/** A little more than the app's own 250 ms and 32 points. */
+const BOUNCE_MS = 260;
+const NEAR_POINTS = 40;
+
+/** Brings a control into view in the lists that scroll, and gives its centre. Runs in the page. */
+function scrollByFinger(control: Element) {
+  for (let list = control.parentElement; list; list = list.parentElement) {
+    const [box, frame] = [control.getBoundingClientRect(), list.getBoundingClientRect()];
+    const { overflowX, overflowY } = getComputedStyle(list);
+    if (/auto|scroll/.test(overflowY) && (box.top < frame.top || box.bottom > frame.bottom)) {
+      list.scrollTop += (box.top + box.bottom - frame.top - frame.bottom) / 2;
+    }
+    if (/auto|scroll/.test(overflowX) && (box.left < frame.left || box.right > frame.right)) {
+      list.scrollLeft += (box.left + box.right - frame.left - frame.right) / 2;
+    }
+  }
+  const { x, y, width, height } = control.getBoundingClientRect();
+  return { x: x + width / 2, y: y + height / 2 };
+}
 
 /** Uses the web build as a person would: by touch, and only on what can be seen. */
 export class Analyst {
   readonly page: Page;
+  private lastTouch: Point | undefined;
 
   constructor(page: Page) {
     this.page = page;
@@ -19,12 +43,50 @@ export class Analyst {
   }
 
   async tap(...testIds: string[]) {
-    for (const testId of testIds) await this.find(testId).tap();
+    for (const testId of testIds) await this.press(this.find(testId));
+  }
+
+  /** One deliberate tap. It fails on a control that is out of view and that no finger can scroll to. */
+  async press(control: Locator) {
+    const centre = await control.evaluate(scrollByFinger);
+    await expect(control).toBeInViewport();
+    await this.outwaitBounce(centre);
+    await control.tap();
+  }
+
+  /** One deliberate tap at a point on screen. */
+  async tapAt(point: Point) {
+    await this.outwaitBounce(point);
+    await this.page.touchscreen.tap(point.x, point.y);
+  }
+
+  /** Two taps on one spot, as a thumb that bounces makes them. */
+  async bounce(control: Locator, gapMs = 40) {
+    const point = await control.evaluate(scrollByFinger);
+    await this.outwaitBounce(point);
+    const input = await this.page.context().newCDPSession(this.page);
+    // Sent without waiting for the page, which may be busy with the first tap.
+    const tap = () => [
+      input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [point] }),
+      input.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] }),
+    ];
+    const first = tap();
+    await setTimeout(gapMs);
+    await Promise.all([...first, ...tap()]);
+    await input.detach();
+  }
+
+  /** A touch that follows another on the same spot waits, or the app would take it for a bounce. */
+  async outwaitBounce(point: Point) {
+    const last = this.lastTouch;
+    this.lastTouch = point;
+    if (!last || Math.hypot(point.x - last.x, point.y - last.y) > NEAR_POINTS) return;
+    await this.page.evaluate((ms) => new Promise((done) => window.setTimeout(done, ms)), BOUNCE_MS);
   }
 
   /** Answers the open dialog, whose buttons have the same ids as a form's. */
   async answer(testId: "confirm" | "cancel") {
-    await this.page.getByRole("dialog").getByTestId(testId).tap();
+    await this.press(this.page.getByRole("dialog").getByTestId(testId));
   }
 
   async type(testId: string, text: string) {
@@ -38,8 +100,7 @@ export class Analyst {
   }
 
   async tapPitch(x: number, y: number) {
-    const point = await this.pointOn("pitch", x, y);
-    await this.page.touchscreen.tap(point.x, point.y);
+    await this.tapAt(await this.pointOn("pitch", x, y));
   }
 
   /** Opens the app: a fresh install, or a phone that already holds `tables`. */
@@ -82,7 +143,9 @@ export class Analyst {
   }
 
   /** One finger through these points on screen. */
-  async drag(points: { x: number; y: number }[]) {
+  async drag(points: Point[]) {
+    await this.outwaitBounce(points[0]!);
+    this.lastTouch = points.at(-1);
     const input = await this.page.context().newCDPSession(this.page);
     for (const [at, point] of points.entries()) {
       const type = at === 0 ? "touchStart" : "touchMove";

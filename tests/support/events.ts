@@ -1,5 +1,5 @@
-import { findRow } from "@/rules/change";
-import type { Tables } from "@/rules/model";
+import { findRow } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
 
 /** Who each stored event is credited to, as `FRA 9`, `FRA` or nothing. */
 export function credits({ events, teams, players }: Tables) {

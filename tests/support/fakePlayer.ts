@@ -1,12 +1,12 @@
 import { EventEmitter } from "node:events";
 import { Platform } from "react-native";
-import type { Player } from "@/device/videoPlayer";
+import type { Playback } from "@/device/videoPlayer";
 
 /**
  * A player with a settable position and `seekTo(ms)`. It also has the part of expo-video's player
  * that the app uses, in seconds, so that it can stand in for that one under the screens.
  */
-export class FakePlayer implements Player {
+export class FakePlayer implements Playback {
   /** The one that the app made last. */
   static latest: FakePlayer;
 

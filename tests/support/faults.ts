@@ -1,4 +1,4 @@
-import type { Tables } from "@/rules/model";
+import type { Tables } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
 import { toStored } from "./matches";
 

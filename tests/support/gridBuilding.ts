@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import type { Side } from "@/rules/model";
+import type { Side } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
 
 /** A side, a team by its name, or that team's player by his number. */

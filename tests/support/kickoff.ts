@@ -1,4 +1,4 @@
-import type { Side } from "@/rules/model";
+import type { Side } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
 import { CLUBS } from "./league";
 

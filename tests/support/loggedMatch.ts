@@ -1,5 +1,5 @@
-import type { MatchEvent, Period, Side, Tables } from "@/rules/model";
-import { parseClock } from "@/rules/time";
+import { parseClock } from "@/rules/clock/time";
+import type { MatchEvent, Period, Side, Tables } from "@/rules/core/model";
 import { emptyMatch, KICKOFF, member } from "./matches";
 
 /**
@@ -20,12 +20,14 @@ export function loggedMatch(): Tables {
     return { teamId, playerId: id };
   };
   const swap = (leaving: number, entering: number) => ({
+    kind: "substitution" as const,
     teamId: credit("home", leaving).teamId,
     outPlayerId: credit("home", leaving).playerId,
     inPlayerId: credit("home", entering).playerId,
   });
   const bare = { adjective: null, teamId: null, playerId: null, x: null, y: null };
   const event = (at: ReturnType<typeof stamp>, action: string, rest?: Partial<MatchEvent>) => ({
+    kind: "event" as const,
     ...at,
     ...bare,
     actionTypeId: action,
@@ -48,8 +50,16 @@ export function loggedMatch(): Tables {
       event(stamp(4, 1, "10:00"), "tackle"),
       event(stamp(5, 2, "15:00"), "pass", credit("home", 15)),
     ],
-    bookings: [{ ...stamp(6, 1, "20:00"), playerId: kante, card: "yellow", automatic: false }],
-    notes: [{ ...stamp(7, 1, "30:00"), text: "Croatia press high" }],
+    bookings: [
+      {
+        kind: "booking",
+        ...stamp(6, 1, "20:00"),
+        playerId: kante,
+        card: "yellow",
+        automatic: false,
+      },
+    ],
+    notes: [{ kind: "note", ...stamp(7, 1, "30:00"), text: "Croatia press high" }],
     substitutions: [
       { ...stamp(8, 2, "09:00"), ...swap(13, 15) },
       { ...stamp(9, 2, "30:00"), ...swap(15, 12) },

@@ -1,20 +1,18 @@
 import sample from "@/assets/data/sample.json";
-import { applyChange, EMPTY_TABLES, type Rule } from "@/rules/change";
-import { restartMatch } from "@/rules/match";
-import { COLLECTIONS, type MatchEvent, type Side, type Tables } from "@/rules/model";
-import { FIRST_INSTALL, PRESET_ACTIONS } from "@/rules/presets";
-import { loadSample, sampleSchema } from "@/rules/sample";
-import { selectSquads } from "@/rules/squads";
+import { applyChange, EMPTY_TABLES, type Rule } from "@/rules/core/change";
+import { COLLECTIONS, type MatchEvent, type Side, type Tables } from "@/rules/core/model";
+import { FIRST_INSTALL, PRESET_ACTIONS } from "@/rules/library/presets";
+import { restartMatch } from "@/rules/match/match";
+import { loadSample, sampleSchema } from "@/rules/match/sample";
+import { selectSquads } from "@/rules/match/squads";
 import { createMemoryStore } from "@/storage/keyValue";
 import { createRepository } from "@/storage/repository";
 
 export const KICKOFF = Date.parse("2026-10-10T15:00:00Z");
 
-let minted = 0;
-export const mint = {
-  newId: () => `00000000-0000-4000-8000-${String(++minted).padStart(12, "0")}`,
-  now: KICKOFF,
-};
+let idsMade = 0;
+export const madeUpId = () => `00000000-0000-4000-8000-${String(++idsMade).padStart(12, "0")}`;
+export const creation = () => ({ now: KICKOFF, idSeed: madeUpId() });
 
 export function after(tables: Tables, ...rules: Rule[]) {
   return rules.reduce((now, rule) => applyChange(now, rule(now)), tables);
@@ -24,10 +22,10 @@ export const freshInstall = () => applyChange(EMPTY_TABLES, FIRST_INSTALL);
 
 /** The finished sample: France 4–2 Croatia. */
 export const sampleMatch = () =>
-  after(freshInstall(), (tables) => loadSample(tables, sampleSchema.parse(sample), mint));
+  after(freshInstall(), (tables) => loadSample(tables, sampleSchema.parse(sample), creation()));
 
 /** France and Croatia with their starting elevens, and nothing tagged. */
-export const emptyMatch = () => after(sampleMatch(), (tables) => restartMatch(tables, mint));
+export const emptyMatch = () => after(sampleMatch(), (tables) => restartMatch(tables, creation()));
 
 export function member(tables: Tables, side: Side, number: number) {
   return selectSquads(tables)![side].members.find((player) => player.number === number)!;
@@ -48,6 +46,7 @@ export function longMatch(count: number, seed = 7): Tables {
     const [action, player] = [any(PRESET_ACTIONS)!, any(starters)!];
     const elapsed = Math.floor((at / count) * 5_400_000);
     return {
+      kind: "event",
       id: at + 1,
       matchId: player.matchId,
       period: elapsed < 2_700_000 ? 1 : 2,

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { App } from "@/app/App";
-import type { Tables } from "@/rules/model";
+import type { Tables } from "@/rules/core/model";
 import { useStartup } from "@/state/startup";
 import { fromStored, toStored } from "./matches";
 

@@ -1,5 +1,5 @@
 import type { Locator } from "@playwright/test";
-import { SIDES, type Side } from "@/rules/model";
+import { SIDES, type Side } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
 import { expect } from "./test";
 

@@ -1,5 +1,5 @@
-import type { MatchEvent, Side, Tables } from "@/rules/model";
-import { selectSquads } from "@/rules/squads";
+import type { MatchEvent, Side, Tables } from "@/rules/core/model";
+import { selectSquads } from "@/rules/match/squads";
 import { KICKOFF, member } from "./matches";
 
 type Tag = Partial<MatchEvent> & { side?: Side; number?: number };
@@ -7,6 +7,7 @@ type Tag = Partial<MatchEvent> & { side?: Side; number?: number };
 /** These tables with exactly these events: unless said otherwise, shots at 00:00 with no team. */
 export function tagged(tables: Tables, ...tags: Tag[]): Tables {
   const events = tags.map(({ side, number, ...fields }, at): MatchEvent => ({
+    kind: "event",
     id: at + 1,
     matchId: tables.matches[0]!.id,
     period: 1,

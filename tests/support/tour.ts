@@ -1,5 +1,5 @@
-import type { Locale } from "@/rules/model";
-import { changeSettings } from "@/rules/settings";
+import type { Locale } from "@/rules/core/model";
+import { changeSettings } from "@/rules/core/settings";
 import type { Analyst } from "./analyst";
 import { makeClip, pickClip } from "./clip";
 import { after, KICKOFF, sampleMatch } from "./matches";
@@ -77,7 +77,7 @@ const STOPS: [screen: string, ...taps: (string | RegExp)[]][] = [
 /** Visits every screen of the open app, and calls `look` on each. */
 export async function tour(analyst: Analyst, look: (screen: string) => Promise<void>) {
   for (const [screen, ...taps] of STOPS) {
-    for (const testId of taps) await analyst.find(testId).first().tap();
+    for (const testId of taps) await analyst.press(analyst.find(testId).first());
     await look(screen);
   }
   await pickClip(analyst, await makeClip(analyst.page, { seconds: 90 }));

@@ -1,4 +1,4 @@
-import type { Tables, VideoAttachment } from "@/rules/model";
+import type { Tables, VideoAttachment } from "@/rules/core/model";
 
 /** The match with a two-hour video whose first half kicks off at 60 s. */
 export function withVideo(tables: Tables, fields: Partial<VideoAttachment> = {}): Tables {

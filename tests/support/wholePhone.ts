@@ -1,19 +1,18 @@
-import { findRow } from "@/rules/change";
-import { ENTRY_COLLECTIONS, lastEntryId, playersIn } from "@/rules/entries";
-import { findAdjective, plainCell } from "@/rules/library";
-import { changeMatch } from "@/rules/match";
-import type { Entry, Tables } from "@/rules/model";
-import { putEntries } from "@/rules/recording";
-import { changeSettings } from "@/rules/settings";
+import { findRow } from "@/rules/core/change";
+import type { Entry, Tables } from "@/rules/core/model";
+import { changeSettings } from "@/rules/core/settings";
+import { findAdjective, plainCell } from "@/rules/library/library";
+import { changeMatch } from "@/rules/match/match";
+import { ENTRY_COLLECTIONS, playersIn } from "@/rules/tagging/entries";
+import { putEntries } from "@/rules/tagging/recording";
 import { after, KICKOFF, longMatch, member } from "./matches";
+import { syncedVideo } from "./syncedVideo";
 
 /** The rule that saves entries, whose ids the caller chose. */
 export const adding =
   (...entries: Entry[]) =>
-  (tables: Tables) => {
-    let last = Math.max(lastEntryId(tables), ...entries.map(({ id }) => id));
-    return putEntries(tables, entries, () => ++last);
-  };
+  (tables: Tables) =>
+    putEntries(tables, entries);
 
 /** A phone in mid-match with rows in every collection, and the user's own action and grid. */
 export function wholePhone(events = 12, seed = 7): Tables {
@@ -25,7 +24,7 @@ export function wholePhone(events = 12, seed = 7): Tables {
     strokes: [{ tool: "arrow" as const, color: "#FFFFFF", points: [[0.25, 0.5] as [0.25, 0.5]] }],
     tokens: [{ label: "10", x: 0.75, y: 0.125, color: "#2563EB" }],
   };
-  const high = { key: "own-high", name: "alta", goal: null, hidden: false };
+  const high = { key: "own-high", name: "alta", outcome: null, goal: null, hidden: false };
   const press = { ...tables.actionTypes[4]!, id: "own-press", name: "Presión", preset: false };
   const cell = { adjective: high.key, boundPlayerId: mbappe!.id };
   return after(
@@ -45,32 +44,30 @@ export function wholePhone(events = 12, seed = 7): Tables {
       grids: { put: [{ id: "own-grid", name: "Pressing", rows: 1, cols: 2, sortIndex: 4 }] },
       gridCells: { put: [{ ...plainCell("own-grid", 1, 1, press.id), ...cell }] },
       noteDrafts: { put: [{ id: matchId, period: 2, clockMs: 900_000, text: "Back three " }] },
-      videos: {
-        put: [
-          {
-            id: matchId,
-            localUri: "match.mp4",
-            durationMs: 6_600_000,
-            kickoffOffsetMs: 60_000,
-            laterOffsetsMs: [3_700_000, null, null],
-          },
-        ],
-      },
+      videos: { put: [syncedVideo(matchId)] },
       patterns: { put: [{ id: "corner", title: "Near post", ...drawing, updatedAt: KICKOFF }] },
       patternDrafts: { put: [{ id: "new", title: "", ...drawing }] },
     }),
     adding(
       { ...tables.events[0]!, actionTypeId: press.id, adjective: high.key },
       { ...tables.events[1]!, adjective: null, teamId: null, playerId: null, x: null, y: null },
-      { ...at(1), clockMs: 60_000, playerId: mbappe!.id, card: "yellow", automatic: false },
       {
+        kind: "booking",
+        ...at(1),
+        clockMs: 60_000,
+        playerId: mbappe!.id,
+        card: "yellow",
+        automatic: false,
+      },
+      {
+        kind: "substitution",
         ...at(2),
         clockMs: 600_000,
         teamId: kante!.teamId,
         outPlayerId: kante!.id,
         inPlayerId: nzonzi!.id,
       },
-      { ...at(3), clockMs: 700_000, text: 'Modrić "drops" deep\n⚽' },
+      { kind: "note", ...at(3), clockMs: 700_000, text: 'Modrić "drops" deep\n⚽' },
     ),
   );
 }
@@ -95,7 +92,8 @@ export function dangling(tables: Tables): string[] {
   for (const entry of ENTRY_COLLECTIONS.flatMap((name): readonly Entry[] => tables[name])) {
     check("entry", matches, entry.matchId);
     check("entry", players, ...playersIn(entry));
-    if ("teamId" in entry) check("entry", teams, entry.teamId);
+    if (entry.kind === "event" || entry.kind === "substitution")
+      check("entry", teams, entry.teamId);
   }
   for (const { actionTypeId, adjective } of [...tables.events, ...tables.gridCells]) {
     const action = findRow(actionTypes, actionTypeId);

@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import type { TFunction } from "i18next";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { IconButton } from "@/component/ui/IconButton";
+import { ListCard } from "@/component/ui/ListCard";
+import { nameOf } from "@/i18n/names";
+import type { ActionType } from "@/rules/core/model";
+import { offeredAdjectives } from "@/rules/library/library";
+import type { CategoryActions } from "@/rules/library/libraryEdits";
+import { reorderAction, toggleHidden } from "@/state/library";
+import { textOn } from "@/theme/contrast";
+import { colors } from "@/theme/tokens";
+import { CategoryBar } from "./CategoryBar";
+import { OrderButtons } from "./OrderButtons";
+
+function detailOf(t: TFunction, action: ActionType): string {
+  if (action.hidden) return t("library.hidden");
+  return offeredAdjectives(action)
+    .map((adjective) => nameOf.adjective(t, adjective))
+    .join(" · ");
+}
+
+type CardProps = { action: ActionType; at: number; count: number };
+
+const ActionCard = memo(function ActionCard({ action, ...order }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = nameOf.action(t, action);
+  return (
+    <ListCard
+      title={name}
+      detail={detailOf(t, action)}
+      onPress={() => navigation.navigate("ActionEditor", { actionId: action.id })}
+      testID={`action-${name}`}
+    >
+      <IconButton
+        icon={action.hidden ? "eye-off" : "eye-outline"}
+        color={action.hidden ? colors.danger : colors.blue}
+        label={t(action.hidden ? "library.showNamed" : "library.hideNamed", { name })}
+        onPress={() => toggleHidden(action)}
+        testID={`hide-${name}`}
+      />
+      <OrderButtons name={name} {...order} onShift={(shift) => reorderAction(action.id, shift)} />
+    </ListCard>
+  );
+});
+
+/** One category of the library, and its actions. */
+export function CategorySection({ category, actions }: CategoryActions): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = nameOf.category(t, category);
+  const ink = textOn(category.color);
+  return (
+    <View className="gap-2">
+      <CategoryBar name={name} color={category.color}>
+        <IconButton
+          icon="create-outline"
+          color={ink}
+          label={t("library.editCategoryNamed", { name })}
+          onPress={() => navigation.navigate("CategoryEditor", { categoryId: category.id })}
+          testID={`edit-category-${category.index}`}
+        />
+        <IconButton
+          icon="add"
+          color={ink}
+          label={t("library.addTo", { name })}
+          onPress={() => navigation.navigate("ActionEditor", { categoryId: category.id })}
+          testID={`add-action-${category.index}`}
+        />
+      </CategoryBar>
+      {actions.length === 0 && (
+        <Text className="p-3 text-body text-muted">{t("library.noActions")}</Text>
+      )}
+      {actions.map((action, at) => (
+        <ActionCard key={action.id} action={action} at={at} count={actions.length} />
+      ))}
+    </View>
+  );
+}

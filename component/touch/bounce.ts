@@ -1,0 +1,61 @@
+import { createContext, useContext, useLayoutEffect, useState, type RefObject } from "react";
+import type { View } from "react-native";
+
+export const BOUNCE_MS = 250;
+export const BOUNCE_POINTS = 32;
+
+/** In points, from the window's top left corner. */
+export type WindowPoint = { x: number; y: number };
+
+/** How many touches had landed when something came into view. */
+export type Arrival = { touches: number };
+
+let touches = 0;
+let lastLift: WindowPoint | null = null;
+let lastTouched: Arrival | null = null;
+let forgetting: ReturnType<typeof setTimeout> | undefined;
+const screen: Arrival = { touches: 0 };
+
+/** The arrival of the layer that a control is in, for controls that stay mounted while hidden. */
+export const LayerArrival = createContext<Arrival>(screen);
+
+/** Call as something comes into view. With no argument: a new screen, a dialog, or rows that move up. */
+export function noteArrival(arrival = screen): void {
+  arrival.touches = touches;
+}
+
+export function noteLift(at: WindowPoint): void {
+  lastLift = at;
+  clearTimeout(forgetting);
+  // A timer, not a clock: a bounce that waits behind a slow render is still queued ahead of it.
+  forgetting = setTimeout(() => (lastLift = null), BOUNCE_MS);
+}
+
+function covers(view: View | null, { x, y }: WindowPoint): boolean {
+  const box = view?.getBoundingClientRect();
+  return !box || (x >= box.left && x <= box.right && y >= box.top && y <= box.bottom);
+}
+
+/**
+ * The one bounce guard. The returned function takes a touch as it lands on `view`, and tells whether
+ * it counts. One that lands just where the last lifted does not, unless it is on another control
+ * that was there already. A control that `repeats` may be that same one.
+ */
+export function useBounceGuard(
+  view: RefObject<View | null>,
+): (at: WindowPoint, repeats?: boolean) => boolean {
+  const layer = useContext(LayerArrival);
+  const [own] = useState<Arrival>(() => ({ touches }));
+  useLayoutEffect(() => noteArrival(own), [own]);
+
+  return (at, repeats) => {
+    if (lastLift && Math.hypot(at.x - lastLift.x, at.y - lastLift.y) <= BOUNCE_POINTS) {
+      if (repeats && lastTouched === own) return true;
+      const isNew = [own, layer, screen].some((arrival) => arrival.touches === touches);
+      if (isNew || lastTouched === own || covers(view.current, lastLift)) return false;
+    }
+    touches += 1;
+    lastTouched = own;
+    return true;
+  };
+}

@@ -1,0 +1,3 @@
+import type { consequences as english } from "@/i18n/en/consequences";
+
+export const consequences = {} satisfies typeof english;

@@ -1,0 +1,103 @@
+import { COLLECTIONS, type Collection, type Row, type Tables } from "./model";
+
+export type Keyed = { readonly id: string | number };
+export type Patch<R extends Keyed> = { put?: readonly R[]; remove?: readonly R["id"][] };
+/** Rows to remove, then rows to add or replace, in any number of collections. */
+export type Change = { [C in Collection]?: Patch<Row<C>> };
+/** Works out a change from the current data, or throws a `Refusal`. */
+export type Rule = (tables: Tables) => Change;
+
+export const EMPTY_TABLES = Object.fromEntries(
+  COLLECTIONS.map((collection) => [collection, []]),
+) as unknown as Tables;
+
+/** Where a row is or would go. Numbered rows are kept in order, so a long match costs no scan. */
+function placeOf(rows: readonly Keyed[], id: Keyed["id"]): number {
+  if (typeof id === "string") {
+    const found = rows.findIndex((row) => row.id === id);
+    return found < 0 ? rows.length : found;
+  }
+  let low = 0;
+  let high = rows.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (Number(rows[middle]?.id) < id) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function findRow<R extends Keyed>(rows: readonly R[], id: R["id"] | null): R | undefined {
+  const row = id === null ? undefined : rows[placeOf(rows, id)];
+  return row?.id === id ? row : undefined;
+}
+
+export function patchRows<R extends Keyed>(rows: readonly R[], patch: Patch<R>): readonly R[] {
+  const removed = new Set(patch.remove);
+  const next = removed.size > 0 ? rows.filter((row) => !removed.has(row.id)) : rows.slice();
+  const { put = [] } = patch;
+  // One scan finds the new rows among many with string ids, such as an imported squad.
+  const held =
+    put.length > 1 && typeof put[0]?.id === "string" && new Set(next.map(({ id }) => id));
+  for (const row of put) {
+    const place = held && !held.has(row.id) ? next.length : placeOf(next, row.id);
+    if (held) held.add(row.id);
+    next.splice(place, next[place]?.id === row.id ? 1 : 0, row);
+  }
+  return next;
+}
+
+/** The collections that a change alters, each with its patch. */
+export function patchesOf(change: Change): [Collection, Patch<Keyed>][] {
+  const patches = Object.entries(change) as [Collection, Patch<Keyed> | undefined][];
+  return patches.flatMap(([collection, patch]) =>
+    patch?.put?.length || patch?.remove?.length ? [[collection, patch]] : [],
+  );
+}
+
+export function applyChange(tables: Tables, change: Change): Tables {
+  const next: Record<Collection, readonly Keyed[]> = { ...tables };
+  for (const [collection, patch] of patchesOf(change)) {
+    next[collection] = patchRows(next[collection], patch);
+  }
+  return next as Tables;
+}
+
+/** One change with the effect of making these in turn. */
+export function mergeChanges(...changes: Change[]): Change {
+  const merged: Partial<Record<Collection, Patch<Keyed>>> = {};
+  for (const [collection, patch] of changes.flatMap(patchesOf)) {
+    const earlier = merged[collection];
+    merged[collection] = earlier
+      ? {
+          put: patchRows(patchRows([], earlier), patch),
+          remove: [...(earlier.remove ?? []), ...(patch.remove ?? [])],
+        }
+      : patch;
+  }
+  return merged as Change;
+}
+
+/** The change that leads from one state to another. A row that is the same object is left alone. */
+export function difference(before: Tables, after: Tables): Change {
+  const altered = COLLECTIONS.filter((collection) => before[collection] !== after[collection]);
+  return Object.fromEntries(
+    altered.map((collection) => {
+      const known = new Set<Keyed>(before[collection]);
+      const kept = new Set(after[collection].map(({ id }) => id));
+      const put = after[collection].filter((row) => !known.has(row));
+      const remove = before[collection].map(({ id }) => id).filter((id) => !kept.has(id));
+      return [collection, { put, remove }];
+    }),
+  );
+}
+
+/** Removes every row of these collections. */
+export function emptying(tables: Tables, collections: readonly Collection[]): Change {
+  return Object.fromEntries(
+    collections.map((collection) => [
+      collection,
+      { remove: tables[collection].map((row) => row.id) },
+    ]),
+  );
+}

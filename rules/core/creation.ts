@@ -1,0 +1,9 @@
+import { v5 } from "uuid";
+
+/** What a rule needs from outside to create rows. A rule that is run again makes the same ones. */
+export type Creation = { now: number; idSeed: string };
+
+/** The uuid of the new row that `name` stands for in this creation. */
+export function newId({ idSeed }: Creation, name: string): string {
+  return v5(name, idSeed);
+}

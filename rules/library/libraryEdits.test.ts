@@ -1,0 +1,154 @@
+import { i18n } from "@/i18n";
+import { findRow } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { freeName } from "@/rules/core/naming";
+import { selectScore } from "@/rules/match/score";
+import { shownNames as names } from "@/state/shownNames";
+import { after, freshInstall, sampleMatch } from "@/tests/support/matches";
+import {
+  actionForm,
+  blankDraft,
+  actionDraftOf,
+  putAction,
+  putCategory,
+  removeAction,
+  selectActionsByCategory,
+  setActionHidden,
+  shiftAction,
+  type ActionDraft,
+} from "./libraryEdits";
+import { restorePresets } from "./presetRestoring";
+
+const action = (tables: Tables, id: string) => findRow(tables.actionTypes, id)!;
+
+/** Opens an action's form, changes it, and saves. */
+function edit(tables: Tables, id: string, change: (draft: ActionDraft) => unknown) {
+  const known = findRow(tables.actionTypes, id);
+  const draft = known ? actionDraftOf(known, names) : blankDraft("attack");
+  change(draft);
+  return after(tables, (now) => putAction(now, id, actionForm.parse(draft), names));
+}
+const rename = (tables: Tables, id: string, name: string) =>
+  edit(tables, id, (draft) => (draft.name = name));
+const addAdjective = (tables: Tables, id: string, name: string) =>
+  edit(tables, id, (draft) => draft.adjectives.push({ key: "own", name, goal: null }));
+const dropFirstAdjective = (tables: Tables, id: string) =>
+  edit(tables, id, (draft) => draft.adjectives.shift());
+const restore = (tables: Tables) => after(tables, (now) => restorePresets(now, names));
+
+afterEach(() => i18n.changeLanguage("en"));
+
+describe("names", () => {
+  test.each(["en", "es", "it"])("saving presets unchanged in %s changes nothing", async (code) => {
+    await i18n.changeLanguage(code);
+    const tables = freshInstall();
+    const saved = tables.actionTypes.reduce((now, { id }) => edit(now, id, () => null), tables);
+    expect(saved).toEqual(tables);
+  });
+
+  test("a preset given its own name back follows the language again", () => {
+    const renamed = rename(freshInstall(), "shot", "Attempt");
+    expect(action(renamed, "shot").name).toBe("Attempt");
+    expect(action(rename(renamed, "shot", " Shot "), "shot").name).toBeNull();
+    expect(action(rename(renamed, "shot", "SHOT"), "shot").name).toBe("SHOT");
+  });
+
+  test("a recoloured category keeps following the language", () => {
+    const draft = { name: "Attack", color: "#000000" };
+    const [category] = putCategory(freshInstall(), "attack", draft, names).categories!.put!;
+    expect(category).toMatchObject({ name: null, color: "#000000" });
+  });
+
+  test("a taken name is refused whatever its case, spacing or way of writing accents", () => {
+    const tables = rename(freshInstall(), "own", "Caño");
+    expect(() => rename(tables, "pass", " CAN\u0303O ")).toThrow("actionTaken");
+    const hidden = after(tables, (now) => setActionHidden(now, "own", true));
+    expect(() => rename(hidden, "pass", "caño")).toThrow("actionHidden");
+  });
+
+  test("names that only a change of language made alike block no other edit", async () => {
+    const tables = rename(freshInstall(), "own", "Tiro");
+    await i18n.changeLanguage("es");
+    const edited = edit(tables, "own", (draft) => (draft.kind = "shot"));
+    expect(action(edited, "own")).toMatchObject({ name: "Tiro", kind: "shot" });
+  });
+
+  test("a numbered name stays within the limit and splits no emoji", () => {
+    const long = "🥅".repeat(20);
+    expect(freeName(long, [long])).toBe(`${"🥅".repeat(18)} (2)`);
+    expect(freeName("Full (2)", ["Full", "full (2)"])).toBe("Full (3)");
+  });
+});
+
+describe("adjectives", () => {
+  test("removing one that no event uses frees the buttons that fixed it", () => {
+    const tables = dropFirstAdjective(freshInstall(), "shot");
+    expect(action(tables, "shot").adjectives).toHaveLength(4);
+    expect(findRow(tables.gridCells, "oneTap:1:1")).toMatchObject({ adjective: null });
+  });
+
+  test("one in use is hidden, still scores, and returns with its flag when added again", () => {
+    const hidden = dropFirstAdjective(sampleMatch(), "shot");
+    const goal = { key: "goal", name: null, goal: "for" };
+    expect(action(hidden, "shot").adjectives.at(-1)).toEqual({ ...goal, hidden: true });
+    expect(selectScore(hidden)).toEqual({ home: 4, away: 2 });
+    const back = action(addAdjective(hidden, "shot", " GOAL"), "shot").adjectives;
+    expect(back.slice(4)).toEqual([{ ...goal, hidden: false }]);
+  });
+
+  test("a removed preset that is added again is the preset", () => {
+    const tables = addAdjective(dropFirstAdjective(freshInstall(), "shot"), "shot", "goal");
+    expect(action(tables, "shot").adjectives.at(-1)).toMatchObject({ key: "goal", goal: "for" });
+  });
+
+  test("another cannot be renamed to a hidden one, which would merge two counts", () => {
+    const hidden = dropFirstAdjective(sampleMatch(), "shot");
+    const merge = () => edit(hidden, "shot", (draft) => (draft.adjectives[0]!.name = "Goal"));
+    expect(merge).toThrow("adjectiveHidden");
+  });
+
+  test("two can exchange names in one save", () => {
+    const tables = edit(freshInstall(), "tackle", ({ adjectives: [won, lost] }) => {
+      [won!.name, lost!.name] = [lost!.name, won!.name];
+    });
+    expect(action(tables, "tackle").adjectives).toMatchObject([
+      { key: "won", name: "lost" },
+      { key: "lost", name: "won" },
+    ]);
+  });
+});
+
+describe("actions", () => {
+  test("one that events use is not deleted", () => {
+    expect(() => removeAction(sampleMatch(), "shot")).toThrow("actionInUse");
+  });
+
+  test("one moves only within its category, and joins another at its end", () => {
+    const ids = (tables: Tables) => selectActionsByCategory(tables)[1]!.actions.map(({ id }) => id);
+    const tables = freshInstall();
+    expect(after(tables, (now) => shiftAction(now, "pass", -1))).toEqual(tables);
+    const moved = edit(tables, "shot", (draft) => (draft.categoryId = "possession"));
+    expect(ids(moved).at(-1)).toBe("shot");
+    const raised = after(moved, (now) => shiftAction(now, "shot", -1));
+    expect(ids(raised).slice(-2)).toEqual(["shot", "looseBall"]);
+  });
+});
+
+describe("restoring the presets", () => {
+  test("changes nothing on a fresh install", () => {
+    expect(restore(freshInstall())).toEqual(freshInstall());
+  });
+
+  test("numbers a preset whose name one of the user's own has taken", () => {
+    let tables = rename(rename(sampleMatch(), "shot", "Attempt"), "own", "shot");
+    tables = edit(tables, "shot", (draft) => (draft.adjectives[0]!.name = "scored"));
+    const restored = restore(addAdjective(tables, "shot", "Goal"));
+    expect(action(restored, "own")).toEqual(action(tables, "own"));
+    expect(action(restored, "shot").name).toBe("Shot (2)");
+    expect(action(restored, "shot").adjectives.map(names.adjective)).toEqual([
+      ...["goal (2)", "on target", "off target", "blocked", "woodwork"],
+      "Goal",
+    ]);
+    expect(selectScore(restored)).toEqual({ home: 4, away: 2 });
+  });
+});

@@ -1,0 +1,121 @@
+import { createSelector } from "reselect";
+import { z } from "zod";
+import { findRow, type Change } from "@/rules/core/change";
+import {
+  schemas,
+  type ActionType,
+  type Category,
+  type GridCell,
+  type Tables,
+} from "@/rules/core/model";
+import { checkNameFree, renamed, typedName, type Names } from "@/rules/core/naming";
+import { nextSortIndex, shifted, type Shift } from "@/rules/core/ordering";
+import { Refusal, required } from "@/rules/core/refusal";
+import { editedAdjectives } from "./adjectiveEdits";
+import { bySortIndex, findAdjective, offeredAdjectives } from "./library";
+
+const stored = schemas.actionTypes;
+
+export const categoryForm = schemas.categories.pick({ color: true }).extend({ name: typedName });
+export const actionForm = stored
+  .pick({ categoryId: true, asksLocation: true, kind: true, goal: true })
+  .extend({
+    name: typedName,
+    adjectives: z.array(z.object({ key: z.string(), name: typedName, goal: stored.shape.goal })),
+  });
+
+export type CategoryDraft = z.infer<typeof categoryForm>;
+export type ActionDraft = z.infer<typeof actionForm>;
+
+/** A category with its actions in order, the hidden ones too. */
+export type CategoryActions = { category: Category; actions: ActionType[] };
+
+export const selectActionsByCategory: (tables: Tables) => CategoryActions[] = createSelector(
+  [(tables: Tables) => tables.categories, (tables: Tables) => tables.actionTypes],
+  (categories, actions) =>
+    [...categories]
+      .sort((a, b) => a.index - b.index)
+      .map((category) => ({
+        category,
+        actions: actions.filter((action) => action.categoryId === category.id).sort(bySortIndex),
+      })),
+);
+
+export function putCategory(
+  tables: Tables,
+  id: string,
+  { name, color }: CategoryDraft,
+  names: Names,
+): Change {
+  const category = required(findRow(tables.categories, id));
+  const others = tables.categories.filter((other) => other !== category).map(names.category);
+  checkNameFree(name, names.category(category), others, "library.refusal.categoryTaken");
+  return { categories: { put: [{ ...renamed(category, name, names.category), color }] } };
+}
+
+/** What the form of a new action starts with. */
+export function blankDraft(categoryId: string): ActionDraft {
+  return { name: "", categoryId, asksLocation: true, kind: null, goal: null, adjectives: [] };
+}
+
+/** What the form of an existing action starts with. */
+export function actionDraftOf(action: ActionType, names: Names): ActionDraft {
+  const { categoryId, asksLocation, kind, goal } = action;
+  const adjectives = offeredAdjectives(action).map((adjective) => ({
+    key: adjective.key,
+    name: names.adjective(adjective),
+    goal: adjective.goal,
+  }));
+  return { name: names.action(action), categoryId, asksLocation, kind, goal, adjectives };
+}
+
+export function cellsUsing(tables: Tables, actionId: string): GridCell[] {
+  return tables.gridCells.filter((cell) => cell.actionTypeId === actionId);
+}
+
+export function countEventsUsing(tables: Tables, actionId: string): number {
+  return tables.events.filter((event) => event.actionTypeId === actionId).length;
+}
+
+/** Adds the action with this id, or edits it. A button whose variant is gone asks for one again. */
+export function putAction(tables: Tables, id: string, draft: ActionDraft, names: Names): Change {
+  const { name, adjectives, ...traits } = draft;
+  const known = findRow(tables.actionTypes, id);
+  const before = known && names.action(known);
+  const others = tables.actionTypes.filter((other) => other !== known);
+  const hidden = others.filter((other) => other.hidden);
+  checkNameFree(name, before, hidden.map(names.action), "library.refusal.actionHidden");
+  checkNameFree(name, before, others.map(names.action), "library.refusal.actionTaken");
+
+  const sortIndex =
+    known?.categoryId === traits.categoryId ? known.sortIndex : nextSortIndex(others);
+  const base = known
+    ? renamed(known, name, names.action)
+    : { id, name, adjectives: [], hidden: false, preset: false };
+  const edited: ActionType = { ...base, ...traits, sortIndex };
+  const action = { ...edited, adjectives: editedAdjectives(tables, edited, adjectives, names) };
+  const loosened = cellsUsing(tables, id)
+    .filter((cell) => cell.adjective !== null && !findAdjective(action, cell.adjective))
+    .map((cell) => ({ ...cell, adjective: null }));
+  return { actionTypes: { put: [action] }, gridCells: { put: loosened } };
+}
+
+/** A hidden action keeps its cells, so that showing it again puts its buttons back. */
+export function setActionHidden(tables: Tables, id: string, hidden: boolean): Change {
+  return { actionTypes: { put: [{ ...required(findRow(tables.actionTypes, id)), hidden }] } };
+}
+
+export function shiftAction(tables: Tables, id: string, shift: Shift): Change {
+  const action = required(findRow(tables.actionTypes, id));
+  const peers = tables.actionTypes.filter((other) => other.categoryId === action.categoryId);
+  return { actionTypes: { put: shifted(tables.actionTypes, peers, action, shift) } };
+}
+
+export function removeAction(tables: Tables, id: string): Change {
+  const count = countEventsUsing(tables, id);
+  if (count > 0) throw new Refusal("library.refusal.actionInUse", { events: count });
+  return {
+    actionTypes: { remove: [id] },
+    gridCells: { remove: cellsUsing(tables, id).map((cell) => cell.id) },
+  };
+}

@@ -1,0 +1,25 @@
+import type { Moment } from "@/rules/clock/time";
+import { applyChange } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { lineupAt, statusIn, type Lineup } from "./lineup";
+import type { Member, Squad } from "./squads";
+
+/** The lineup that an entry meets at `moment`, leaving out what it does where it stands now. */
+export function lineupMetBy(tables: Tables, moment: Required<Moment>): Lineup {
+  const itself = { remove: [moment.id] };
+  return lineupAt(applyChange(tables, { substitutions: itself, bookings: itself }), moment);
+}
+
+export function playersOnPitch({ members }: Squad, lineup: Lineup): Member[] {
+  return members.filter((member) => statusIn(lineup, member) === "starter");
+}
+
+export function playersOnBench({ members }: Squad, lineup: Lineup): Member[] {
+  return members.filter((member) => statusIn(lineup, member) === "reserve");
+}
+
+/** Who is offered first: those on the pitch or, for a team with no starters, its whole squad. */
+export function likelyPlayers(squad: Squad, lineup: Lineup): readonly Member[] {
+  const playing = playersOnPitch(squad, lineup);
+  return playing.length > 0 ? playing : squad.members;
+}

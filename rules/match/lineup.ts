@@ -1,0 +1,130 @@
+import { createSelector } from "reselect";
+import { compareMoments, formatMinute, type Moment } from "@/rules/clock/time";
+import { applyChange, type Change } from "@/rules/core/change";
+import type { Booking, Side, Status, Substitution, Tables } from "@/rules/core/model";
+import { Refusal } from "@/rules/core/refusal";
+import { selectFormat } from "./match";
+import { stationOf, type Station } from "./roles";
+import { findMember, selectSquads, type Member, type Squads } from "./squads";
+
+/** A starter's place in the formation. A substitute inherits it; a red card leaves it empty. */
+export type Slot = Station & { side: Side; member: Member | null };
+
+/** Who is where at one moment of the match. */
+export type Lineup = {
+  slots: readonly Slot[];
+  /** Players who were substituted off and have not returned. */
+  replaced: ReadonlySet<string>;
+  /** Players who have had a yellow card. */
+  cautioned: ReadonlySet<string>;
+  sentOff: ReadonlySet<string>;
+};
+
+type History = {
+  kickoff: Lineup;
+  changes: { from: Moment; lineup: Lineup }[];
+  /** The first substitution or card that cannot have happened. */
+  fault: Refusal | null;
+};
+
+export function isOnPitch(lineup: Lineup, playerId: string): boolean {
+  return lineup.slots.some((slot) => slot.member?.id === playerId);
+}
+
+export function hasLeft(lineup: Lineup, playerId: string): boolean {
+  return lineup.replaced.has(playerId) || lineup.sentOff.has(playerId);
+}
+
+/** The status at that moment: a substitution swaps two, and a player who was sent off is out. */
+export function statusIn(lineup: Lineup, member: Member): Status {
+  if (lineup.sentOff.has(member.id)) return "out";
+  if (isOnPitch(lineup, member.id)) return "starter";
+  return member.status === "out" ? "out" : "reserve";
+}
+
+function fill(lineup: Lineup, playerId: string, member: Member | null): Slot[] {
+  return lineup.slots.map((slot) => (slot.member?.id === playerId ? { ...slot, member } : slot));
+}
+
+function nameOf(member: Member | undefined): string {
+  return member ? `${member.number} ${member.name}` : "?";
+}
+
+function afterSubstitution(
+  lineup: Lineup,
+  { outPlayerId, inPlayerId }: Substitution,
+  squads: Squads,
+  minute: string,
+): Lineup | Refusal {
+  const leaving = findMember(squads, outPlayerId);
+  const entering = findMember(squads, inPlayerId);
+  const names = { minute, leaving: nameOf(leaving), entering: nameOf(entering) };
+  if (!isOnPitch(lineup, outPlayerId)) return new Refusal("refusal.notOnPitch", names);
+  if (!entering || entering.side !== leaving?.side || statusIn(lineup, entering) !== "reserve") {
+    return new Refusal("refusal.notReserve", names);
+  }
+  const replaced = new Set(lineup.replaced).add(outPlayerId);
+  replaced.delete(inPlayerId);
+  return { ...lineup, slots: fill(lineup, outPlayerId, entering), replaced };
+}
+
+function afterBooking(
+  lineup: Lineup,
+  { playerId, card }: Booking,
+  squads: Squads,
+  minute: string,
+): Lineup | Refusal {
+  if (lineup.sentOff.has(playerId)) {
+    const player = nameOf(findMember(squads, playerId));
+    return new Refusal("refusal.alreadySentOff", { minute, player });
+  }
+  if (card === "yellow" && !lineup.cautioned.has(playerId)) {
+    return { ...lineup, cautioned: new Set(lineup.cautioned).add(playerId) };
+  }
+  const sentOff = new Set(lineup.sentOff).add(playerId);
+  return { ...lineup, slots: fill(lineup, playerId, null), sentOff };
+}
+
+const selectHistory: (tables: Tables) => History = createSelector(
+  [
+    selectSquads,
+    (tables: Tables) => tables.substitutions,
+    (tables: Tables) => tables.bookings,
+    selectFormat,
+  ],
+  (squads, substitutions, bookings, format) => {
+    const slots = [...(squads?.home.members ?? []), ...(squads?.away.members ?? [])]
+      .filter((member) => member.status === "starter")
+      .map((member) => ({ ...stationOf(member), side: member.side, member }));
+    let lineup: Lineup = { slots, replaced: new Set(), cautioned: new Set(), sentOff: new Set() };
+    const history: History = { kickoff: lineup, changes: [], fault: null };
+    if (!squads) return history;
+    // The second yellow itself sends a player off: its red may have been entered much later, and
+    // would then sort behind other entries of the same instant.
+    const shown = bookings.filter((booking) => !booking.automatic);
+    for (const entry of [...substitutions, ...shown].sort(compareMoments)) {
+      const minute = formatMinute(entry, format);
+      const next: Lineup | Refusal =
+        entry.kind === "booking"
+          ? afterBooking(lineup, entry, squads, minute)
+          : afterSubstitution(lineup, entry, squads, minute);
+      if (next instanceof Refusal) history.fault ??= next;
+      else history.changes.push({ from: entry, lineup: (lineup = next) });
+    }
+    return history;
+  },
+);
+
+/** The lineup just before `moment`, or after all entries. The same lineup is the same object. */
+export function lineupAt(tables: Tables, moment?: Moment): Lineup {
+  const { kickoff, changes } = selectHistory(tables);
+  const latest = changes.findLast(({ from }) => !moment || compareMoments(from, moment) < 0);
+  return latest?.lineup ?? kickoff;
+}
+
+/** Passes a change through, or refuses it by naming the substitution or card that it would break. */
+export function checkHistory(tables: Tables, change: Change): Change {
+  const { fault } = selectHistory(applyChange(tables, change));
+  if (fault) throw fault;
+  return change;
+}

@@ -1,0 +1,114 @@
+import { createSelector } from "reselect";
+import { halvesOf, USUAL_FORMAT, type MatchFormat } from "@/rules/clock/time";
+import { emptying, findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { newId, type Creation } from "@/rules/core/creation";
+import type { Collection, Match, MatchPlayer, Player, Tables } from "@/rules/core/model";
+import { Refusal, required } from "@/rules/core/refusal";
+import { changeSettings, defaultFields, selectSettings } from "@/rules/core/settings";
+
+/** Everything that goes when the match is replaced. Teams, the library and patterns stay. */
+export const MATCH_COLLECTIONS: readonly Collection[] = [
+  "matches",
+  "matchPlayers",
+  "events",
+  "substitutions",
+  "bookings",
+  "notes",
+  "noteDrafts",
+  "halfEntries",
+  "kicks",
+  "videos",
+];
+
+export type Fixture = Pick<
+  Match,
+  "homeTeamId" | "awayTeamId" | "date" | "competition" | "periodLengthMin"
+>;
+export type LineupChoice = Pick<MatchPlayer, "status" | "role" | "place"> & { playerId: string };
+
+export function selectMatch(tables: Tables): Match | undefined {
+  return tables.matches[0];
+}
+
+/** The same format is the same object, whatever else changes in the match. */
+export const selectFormat: (tables: Tables) => MatchFormat = createSelector(
+  [
+    (tables: Tables) => (selectMatch(tables) ?? USUAL_FORMAT).playedIn,
+    (tables: Tables) => (selectMatch(tables) ?? USUAL_FORMAT).periodLengthMin,
+    (tables: Tables) => (selectMatch(tables) ?? USUAL_FORMAT).extraLengthMin,
+  ],
+  (playedIn, periodLengthMin, extraLengthMin) => ({ playedIn, periodLengthMin, extraLengthMin }),
+);
+
+export function requireMatch(tables: Tables): Match {
+  return required(selectMatch(tables));
+}
+
+export function changeMatch(tables: Tables, fields: Partial<Match>): Change {
+  return { matches: { put: [{ ...requireMatch(tables), ...fields }] } };
+}
+
+/** The lineup row of a player about whom nothing has been said yet. */
+export function blankMatchPlayer(matchId: string, player: Player): MatchPlayer {
+  return {
+    id: player.id,
+    matchId,
+    teamId: player.teamId,
+    status: "out",
+    role: "",
+    notes: "",
+    conclusion: "",
+    rating: null,
+    judgment: "",
+  };
+}
+
+/** A new match in place of the old one. It clears a default who does not play in it. */
+export function replaceMatch(
+  tables: Tables,
+  fixture: Fixture,
+  lineup: readonly LineupChoice[],
+  creation: Creation,
+): Change {
+  const { homeTeamId, awayTeamId, date, competition, periodLengthMin } = fixture;
+  if (homeTeamId === awayTeamId) throw new Refusal("refusal.sameTeam");
+  const teamIds = [homeTeamId, awayTeamId].map((id) => required(findRow(tables.teams, id)).id);
+  const match: Match = {
+    id: newId(creation, "match"),
+    homeTeamId,
+    awayTeamId,
+    date,
+    competition,
+    ...halvesOf(periodLengthMin),
+    status: "setup",
+    currentPeriod: 1,
+    clockMs: 0,
+    runningSince: null,
+    homeAttacksLeft: [2, 4],
+    isSample: false,
+  };
+  const matchPlayers = lineup.flatMap(({ playerId, ...choice }) => {
+    const player = findRow(tables.players, playerId);
+    return player ? [{ ...blankMatchPlayer(match.id, player), ...choice }] : [];
+  });
+  const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
+  const defaultTeam = findRow(tables.players, defaultPlayerId)?.teamId ?? defaultTeamId;
+  return mergeChanges(
+    emptying(tables, MATCH_COLLECTIONS),
+    { matches: { put: [match] }, matchPlayers: { put: matchPlayers } },
+    defaultTeam === null || teamIds.includes(defaultTeam)
+      ? {}
+      : changeSettings(tables, defaultFields(null)),
+  );
+}
+
+/** A fresh match with the current one's teams and starting lineups. */
+export function restartMatch(tables: Tables, creation: Creation): Change {
+  const lineup = tables.matchPlayers.map(({ id, status, role, place }) => ({
+    playerId: id,
+    status,
+    role,
+    ...(place && { place }),
+  }));
+  return replaceMatch(tables, requireMatch(tables), lineup, creation);
+}

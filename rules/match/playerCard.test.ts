@@ -1,0 +1,42 @@
+import { after, emptyMatch, member } from "@/tests/support/matches";
+import { matchPlayerOf } from "./lineupEdits";
+import { cardForm, changePlayerCard, typedCard } from "./playerCard";
+
+const BLANK = { role: "", notes: "", conclusion: "", rating: "", judgment: "" };
+const faults = (fields: Partial<typeof BLANK>) =>
+  cardForm.safeParse({ ...BLANK, ...fields }).error?.issues.map(({ message }) => message);
+
+test.each([
+  [" ", null],
+  ["1", 1],
+  [" 07 ", 7],
+  ["7 / 10", 7],
+  ["7,0", 7],
+  ["10", 10],
+])("a rating of %j is %j", (rating, expected) => {
+  expect(cardForm.parse({ ...BLANK, rating }).rating).toBe(expected);
+});
+
+test.each(["0", "11", "-1", "6.5", "4/5", "good"])("a rating of %j is refused", (rating) => {
+  expect(faults({ rating })).toEqual(["playerCard.error.rating"]);
+});
+
+test("text is refused only past its limit", () => {
+  expect(faults({ role: "x".repeat(40), judgment: "x".repeat(1000) })).toBeUndefined();
+  expect(faults({ role: "x".repeat(41), judgment: "x".repeat(1001) })).toEqual([
+    "playerCard.error.roleLong",
+    "playerCard.error.textLong",
+  ]);
+});
+
+test("a player who is out gets a card, and stays out", () => {
+  const blank = { ...emptyMatch(), matchPlayers: [] };
+  const { id } = member(blank, "away", 10);
+  const typed = { ...BLANK, notes: "Injured.", rating: "6" };
+  const row = matchPlayerOf(
+    after(blank, (tables) => changePlayerCard(tables, id, cardForm.parse(typed))),
+    id,
+  );
+  expect(row.status).toBe("out");
+  expect(typedCard(row)).toEqual(typed);
+});

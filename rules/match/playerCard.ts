@@ -1,0 +1,48 @@
+import { z } from "zod";
+import type { Change } from "@/rules/core/change";
+import type { MessageKey } from "@/rules/core/messages";
+import { LIMITS, type MatchPlayer, type Tables } from "@/rules/core/model";
+import { tidy } from "@/rules/core/text";
+import { matchPlayerOf } from "./lineupEdits";
+
+export const LONGEST_ROLE = 40;
+/** A whole mark, as in `7`, `7.0` or `7/10`. */
+const MARK = /^(\d+)(?:[.,]0)?(?: ?\/ ?10)?$/;
+
+const prose = z
+  .string()
+  .trim()
+  .max(LIMITS.noteLength, "playerCard.error.textLong" satisfies MessageKey);
+
+/** From what was typed on a Player card to what is stored. Its messages are message keys. */
+export const cardForm = z.object({
+  role: z
+    .string()
+    .overwrite(tidy)
+    .max(LONGEST_ROLE, "playerCard.error.roleLong" satisfies MessageKey),
+  notes: prose,
+  conclusion: prose,
+  rating: z
+    .string()
+    .overwrite(tidy)
+    .transform((typed) => (typed === "" ? null : Number(MARK.exec(typed)?.[1])))
+    .pipe(
+      z
+        .number("playerCard.error.rating" satisfies MessageKey)
+        .min(1)
+        .max(LIMITS.rating)
+        .nullable(),
+    ),
+  judgment: prose,
+});
+
+export type TypedCard = z.input<typeof cardForm>;
+export type Card = z.output<typeof cardForm>;
+
+export function typedCard({ role, notes, conclusion, rating, judgment }: MatchPlayer): TypedCard {
+  return { role, notes, conclusion, rating: rating?.toString() ?? "", judgment };
+}
+
+export function changePlayerCard(tables: Tables, playerId: string, card: Card): Change {
+  return { matchPlayers: { put: [{ ...matchPlayerOf(tables, playerId), ...card }] } };
+}

@@ -1,0 +1,55 @@
+import { applyChange, difference, findRow, type Change } from "@/rules/core/change";
+import type { Entry, Tables } from "@/rules/core/model";
+import { FIRST_INSTALL, PRESET_CELLS } from "@/rules/library/presets";
+import { lastEntryId } from "@/rules/tagging/entries";
+
+/** Fills whichever of the library, the grids and the settings is empty with what a new install has. */
+export function withPresets(tables: Tables): Tables {
+  const { categories, actionTypes, grids, settings } = FIRST_INSTALL;
+  const blank = tables.grids.length === 0 || tables.gridCells.length === 0;
+  const cells = PRESET_CELLS.filter(
+    ({ gridId }) => blank && !tables.gridCells.some((cell) => cell.gridId === gridId),
+  );
+  return applyChange(tables, {
+    ...(tables.categories.length === 0 && { categories }),
+    ...(tables.actionTypes.length === 0 && { actionTypes }),
+    ...(tables.grids.length === 0 && { grids }),
+    ...(tables.settings.length === 0 && { settings }),
+    gridCells: { put: cells },
+  });
+}
+
+/**
+ * An entry made while another kind could not be read may share its id with one of those. Cards and
+ * substitutions keep theirs where they can, since their order decides who is on the pitch.
+ */
+function withDistinctIds(tables: Tables): Tables {
+  const { bookings, substitutions, events, notes } = tables;
+  let last = lastEntryId(tables);
+  function apart<E extends Entry>(rows: readonly E[], ...kept: (readonly Entry[])[]): readonly E[] {
+    // Searching from the shorter side spares a long match a scan at every start.
+    const clashes = kept.flatMap((others) =>
+      rows.length < others.length
+        ? rows.filter(({ id }) => findRow(others, id))
+        : others.flatMap(({ id }) => findRow(rows, id) ?? []),
+    );
+    if (clashes.length === 0) return rows;
+    const moved = new Set(clashes);
+    return [
+      ...rows.filter((row) => !moved.has(row)),
+      ...[...moved].map((row) => ({ ...row, id: (last += 1) })),
+    ];
+  }
+  return {
+    ...tables,
+    substitutions: apart(substitutions, bookings),
+    events: apart(events, bookings, substitutions),
+    notes: apart(notes, bookings, substitutions, events),
+  };
+}
+
+/** What wholly readable data needs before use. Nearly always nothing, but for a first install. */
+export function startupChange(tables: Tables): Change {
+  const installed = tables.categories.length === 0 ? withPresets(tables) : tables;
+  return difference(tables, withDistinctIds(installed));
+}

@@ -1,0 +1,104 @@
+import { compareMoments } from "@/rules/clock/time";
+import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { LIMITS, type Booking, type Entry, type Tables } from "@/rules/core/model";
+import { Refusal, required } from "@/rules/core/refusal";
+import { changeSettings, defaultFields, selectSettings } from "@/rules/core/settings";
+import { findAdjective } from "@/rules/library/library";
+import { checkHistory, hasLeft, lineupAt } from "@/rules/match/lineup";
+import { selectMatch } from "@/rules/match/match";
+import { findMember, selectSquads, sideOfTeam } from "@/rules/match/squads";
+import { collectionOf, ENTRY_COLLECTIONS, isEvent, lastEntryId, playersIn } from "./entries";
+
+/** A note's text as it is stored. */
+export function cleanNote(typed: string): string {
+  const text = typed.trim();
+  if (text === "") throw new Refusal("refusal.noteEmpty");
+  if (text.length > LIMITS.noteLength) {
+    throw new Refusal("refusal.noteTooLong", { length: text.length, limit: LIMITS.noteLength });
+  }
+  return text;
+}
+
+function checkReferences(tables: Tables, entry: Entry): void {
+  if (entry.matchId !== selectMatch(tables)?.id) throw new Refusal("refusal.gone");
+  const squads = required(selectSquads(tables));
+  const members = playersIn(entry).map((playerId) => required(findMember(squads, playerId)));
+  if (entry.kind === "event" || entry.kind === "substitution") {
+    if (entry.teamId !== null) required(sideOfTeam(squads, entry.teamId));
+    if (members[0] && members[0].teamId !== entry.teamId) throw new Refusal("refusal.gone");
+  }
+  if (!isEvent(entry)) return;
+  const action = required(findRow(tables.actionTypes, entry.actionTypeId));
+  if (entry.adjective) required(findAdjective(action, entry.adjective));
+}
+
+function yellowsOf(bookings: readonly Booking[], playerId: string): Booking[] {
+  return bookings
+    .filter((booking) => booking.playerId === playerId && booking.card === "yellow")
+    .sort(compareMoments);
+}
+
+/** The entry to edit or delete in place of this one: an automatic red stands for its second yellow. */
+export function sourceOf(tables: Tables, entry: Entry): Entry {
+  if (entry.kind !== "booking" || !entry.automatic) return entry;
+  return yellowsOf(tables.bookings, entry.playerId)[1] ?? entry;
+}
+
+/** Gives each player with two yellows one automatic red, just after the second, and nobody else. */
+function automaticReds(tables: Tables, lastUsedId: number): Change {
+  const { bookings } = tables;
+  let lastId = Math.max(lastUsedId, lastEntryId(tables));
+  const put: Booking[] = [];
+  const remove: number[] = [];
+  for (const playerId of new Set(bookings.map((booking) => booking.playerId))) {
+    const second = yellowsOf(bookings, playerId)[1];
+    const reds = bookings.filter((booking) => booking.automatic && booking.playerId === playerId);
+    const kept = second && reds.find((red) => red.id > second.id);
+    remove.push(...reds.filter((red) => red !== kept).map((red) => red.id));
+    if (second && (kept?.period !== second.period || kept.clockMs !== second.clockMs)) {
+      put.push({ ...second, id: kept?.id ?? (lastId += 1), card: "red", automatic: true });
+    }
+  }
+  return { bookings: { put, remove } };
+}
+
+/** Adds what follows from a change to substitutions or cards, and refuses an impossible history. */
+function withConsequences(tables: Tables, change: Change, lastUsedId: number): Change {
+  if (!change.substitutions && !change.bookings) return change;
+  const reds = automaticReds(applyChange(tables, change), lastUsedId);
+  const whole = checkHistory(tables, mergeChanges(change, reds));
+  const { defaultPlayerId } = selectSettings(tables);
+  const defaultLeaves =
+    defaultPlayerId !== null &&
+    !hasLeft(lineupAt(tables), defaultPlayerId) &&
+    hasLeft(lineupAt(applyChange(tables, whole)), defaultPlayerId);
+  return defaultLeaves ? mergeChanges(whole, changeSettings(tables, defaultFields(null))) : whole;
+}
+
+/**
+ * Adds entries, or replaces those with the same ids. Every entry is saved through this rule. An
+ * automatic red gets an id past `lastUsedId`, which may be that of an entry waiting to be restored.
+ */
+export function putEntries(tables: Tables, entries: readonly Entry[], lastUsedId = 0): Change {
+  for (const entry of entries) checkReferences(tables, entry);
+  const added = entries.filter((entry) => isEvent(entry) && !findRow(tables.events, entry.id));
+  if (tables.events.length + added.length > LIMITS.events) {
+    throw new Refusal("refusal.eventLimit", { limit: LIMITS.events });
+  }
+  const puts = entries.map((entry): Change => ({ [collectionOf(entry)]: { put: [entry] } }));
+  return withConsequences(tables, mergeChanges(...puts), lastUsedId);
+}
+
+export function removeEntry(tables: Tables, entry: Entry, lastUsedId = 0): Change {
+  const { id } = sourceOf(tables, entry);
+  return withConsequences(tables, { [collectionOf(entry)]: { remove: [id] } }, lastUsedId);
+}
+
+/** The entries that a change takes away, for `putEntries` to restore. */
+export function removedBy(tables: Tables, change: Change): Entry[] {
+  return ENTRY_COLLECTIONS.flatMap((collection) =>
+    (change[collection]?.remove ?? []).flatMap(
+      (id) => findRow<Entry>(tables[collection], id) ?? [],
+    ),
+  );
+}

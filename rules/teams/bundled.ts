@@ -1,0 +1,56 @@
+import { z } from "zod";
+import type { Change } from "@/rules/core/change";
+import { newId, type Creation } from "@/rules/core/creation";
+import { schemas, type Tables, type Team } from "@/rules/core/model";
+
+const bundledPlayerSchema = schemas.players.pick({
+  number: true,
+  name: true,
+  position: true,
+});
+export const bundledTeamSchema = schemas.teams
+  .pick({ name: true, code: true, color: true })
+  .extend({ formation: z.string().optional(), players: z.array(bundledPlayerSchema) });
+export type BundledTeam = z.infer<typeof bundledTeamSchema>;
+
+export const leagueSchema = z.object({
+  season: z.string(),
+  divisions: z.array(z.object({ name: z.string(), teams: z.array(bundledTeamSchema) })).min(1),
+});
+export type League = z.infer<typeof leagueSchema>;
+
+/** Names a bundled player by his shirt in the asset, whatever the user changes in the copy. */
+export function bundledPlayerId(team: Pick<BundledTeam, "name">, number: number): string {
+  return `${team.name}:${number}`;
+}
+
+export function findCopy(tables: Tables, bundled: Pick<BundledTeam, "name">): Team | undefined {
+  return tables.teams.find((team) => team.bundledId === bundled.name);
+}
+
+/** Copies a bundled team into the user's records. An earlier copy stays as the user left it. */
+export function importTeam(tables: Tables, bundled: BundledTeam, creation: Creation): Change {
+  if (findCopy(tables, bundled)) return {};
+  const { name, code, color, formation = "" } = bundled;
+  const team: Team = {
+    id: newId(creation, name),
+    name,
+    code,
+    color,
+    source: "bundled",
+    bundledId: name,
+    createdAt: creation.now,
+    formation,
+    savedLineup: [],
+  };
+  const players = bundled.players.map(({ number, name: playerName, position }) => ({
+    id: newId(creation, bundledPlayerId(bundled, number)),
+    teamId: team.id,
+    number,
+    name: playerName,
+    position,
+    notes: "",
+    bundledId: bundledPlayerId(bundled, number),
+  }));
+  return { teams: { put: [team] }, players: { put: players } };
+}

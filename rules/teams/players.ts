@@ -1,0 +1,130 @@
+import { z } from "zod";
+import { findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { newId, type Creation } from "@/rules/core/creation";
+import type { MessageKey } from "@/rules/core/messages";
+import { LIMITS, POSITIONS, type Player, type Position, type Tables } from "@/rules/core/model";
+import { Refusal, required } from "@/rules/core/refusal";
+import { changeSettings, selectSettings } from "@/rules/core/settings";
+import { tidy } from "@/rules/core/text";
+import { selectMatch } from "@/rules/match/match";
+import { ENTRY_COLLECTIONS, playersIn } from "@/rules/tagging/entries";
+
+const NOT_A_SHIRT: MessageKey = "teams.error.shirt";
+
+export const playerForm = z.object({
+  number: z
+    .string()
+    .overwrite((typed) => typed.normalize("NFKC").trim())
+    .regex(/^\d+$/, NOT_A_SHIRT)
+    .transform(Number)
+    .refine((number) => number >= 1 && number <= LIMITS.shirtNumber, NOT_A_SHIRT),
+  name: z
+    .string()
+    .overwrite(tidy)
+    .min(1, "teams.error.nameBlank" satisfies MessageKey)
+    .max(LIMITS.playerName, "teams.error.playerNameLong" satisfies MessageKey),
+  position: z.enum(POSITIONS),
+  notes: z.string().trim(),
+});
+export type TypedPlayer = z.input<typeof playerForm>;
+export type PlayerFields = z.output<typeof playerForm>;
+
+/** Shirts 1 to 18 by tradition: an eleven in 4-3-3, then a bench that covers every line. */
+const USUAL_POSITIONS: readonly Position[] = [
+  ...(["GK", "DF", "DF", "DF", "DF", "MF", "MF", "MF", "FW", "FW", "FW"] as const),
+  ...(["GK", "DF", "DF", "MF", "MF", "FW", "FW"] as const),
+];
+export const MATCHDAY_SHIRTS = USUAL_POSITIONS.length;
+
+function usualPosition(number: number): Position {
+  return USUAL_POSITIONS[number - 1] ?? "MF";
+}
+
+/** A team's players in shirt order. */
+export function playersOf(tables: Tables, teamId: string): Player[] {
+  return tables.players
+    .filter((player) => player.teamId === teamId)
+    .sort((a, b) => a.number - b.number);
+}
+
+export function freeShirts(squad: readonly Player[], upTo: number = LIMITS.shirtNumber): number[] {
+  const taken = new Set(squad.map(({ number }) => number));
+  return Array.from({ length: upTo }, (_, at) => at + 1).filter((number) => !taken.has(number));
+}
+
+/** What the form opens with: the player as he is, or a new one in the lowest free shirt. */
+export function startingValues(tables: Tables, teamId: string, playerId?: string): TypedPlayer {
+  const [free = LIMITS.shirtNumber] = freeShirts(playersOf(tables, teamId));
+  const blank = { number: free, name: "", position: usualPosition(free), notes: "" };
+  const { number, name, position, notes } = findRow(tables.players, playerId ?? null) ?? blank;
+  return { number: String(number), name, position, notes };
+}
+
+/** Edits the player with this id, or creates him, so that saving twice makes one player. */
+export function putPlayer(
+  tables: Tables,
+  player: PlayerFields & Pick<Player, "id" | "teamId">,
+): Change {
+  const { id, teamId, number } = player;
+  required(findRow(tables.teams, teamId));
+  const wearer = playersOf(tables, teamId).find((each) => each.number === number && each.id !== id);
+  if (wearer) throw new Refusal("teams.error.shirtTaken", { number, name: wearer.name });
+  return { players: { put: [{ bundledId: null, ...findRow(tables.players, id), ...player }] } };
+}
+
+/** A player for each free matchday shirt, for a team whose names are unknown. */
+export function fillShirts(
+  tables: Tables,
+  teamId: string,
+  nameFor: (number: number) => string,
+  creation: Creation,
+): Change {
+  required(findRow(tables.teams, teamId));
+  const put = freeShirts(playersOf(tables, teamId), MATCHDAY_SHIRTS).map((number) => ({
+    id: newId(creation, `shirt ${number}`),
+    teamId,
+    number,
+    name: nameFor(number),
+    position: usualPosition(number),
+    notes: "",
+    bundledId: null,
+  }));
+  return { players: { put } };
+}
+
+/** Takes him out of the lineups and the default too. Grid cells bound to him become dead bindings. */
+export function removePlayer(tables: Tables, id: string): Change {
+  const { name, teamId } = required(findRow(tables.players, id));
+  const hasEntries = ENTRY_COLLECTIONS.some((collection) =>
+    tables[collection].some((entry) => playersIn(entry).includes(id)),
+  );
+  if (hasEntries) throw new Refusal("teams.error.playerInMatch", { name });
+  const team = required(findRow(tables.teams, teamId));
+  const savedLineup = team.savedLineup.filter(({ playerId }) => playerId !== id);
+  return mergeChanges(
+    { players: { remove: [id] }, teams: { put: [{ ...team, savedLineup }] } },
+    { matchPlayers: { remove: [id] } },
+    selectSettings(tables).defaultPlayerId === id
+      ? changeSettings(tables, { defaultPlayerId: null })
+      : {},
+  );
+}
+
+/** Brings a player back as he was `before`, with his places in the lineups and as the default. */
+export function restorePlayer(tables: Tables, before: Tables, id: string): Change {
+  const player = required(findRow(before.players, id));
+  const team = required(findRow(tables.teams, player.teamId));
+  const { savedLineup } = required(findRow(before.teams, team.id));
+  const place = savedLineup.filter(({ playerId }) => playerId === id);
+  const sameMatch = selectMatch(tables)?.id === selectMatch(before)?.id;
+  const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
+  const noDefault = (defaultPlayerId ?? defaultTeamId) === null;
+  return mergeChanges(
+    putPlayer(tables, player),
+    { teams: { put: [{ ...team, savedLineup: [...team.savedLineup, ...place] }] } },
+    sameMatch ? { matchPlayers: { put: before.matchPlayers.filter((row) => row.id === id) } } : {},
+    sameMatch && noDefault && selectSettings(before).defaultPlayerId === id
+      ? changeSettings(tables, { defaultPlayerId: id })
+      : {},
+  );
+}

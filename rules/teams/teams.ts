@@ -1,0 +1,94 @@
+import { createSelector } from "reselect";
+import { z } from "zod";
+import { findRow, mergeChanges, type Change } from "@/rules/core/change";
+import type { MessageKey } from "@/rules/core/messages";
+import { LIMITS, schemas, type Tables, type Team } from "@/rules/core/model";
+import { Refusal, required } from "@/rules/core/refusal";
+import { changeSettings, defaultFields, selectSettings } from "@/rules/core/settings";
+import { fold, matcher, tidy } from "@/rules/core/text";
+import { selectMatch } from "@/rules/match/match";
+import { findCopy } from "./bundled";
+
+export const teamForm = z.object({
+  name: z
+    .string()
+    .overwrite(tidy)
+    .min(1, "teams.error.nameBlank" satisfies MessageKey)
+    .max(LIMITS.teamName, "teams.error.teamNameLong" satisfies MessageKey),
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/\s/g, "").toUpperCase().normalize("NFC"))
+    .refine(
+      (code) => code.length === 3 && /^\p{L}{3}$/u.test(code),
+      "teams.error.code" satisfies MessageKey,
+    ),
+  color: schemas.teams.shape.color,
+});
+export type TeamFields = z.infer<typeof teamForm>;
+
+export type TeamListing = { team: Team; playerCount: number; folded: string };
+
+/** Every team with the size of its squad, in alphabetical order. */
+export const selectTeamListings: (tables: Tables) => readonly TeamListing[] = createSelector(
+  [(tables: Tables) => tables.teams, (tables: Tables) => tables.players],
+  (teams, players) => {
+    const counts = new Map<string, number>();
+    for (const { teamId } of players) counts.set(teamId, (counts.get(teamId) ?? 0) + 1);
+    return teams
+      .map((team) => ({
+        team,
+        playerCount: counts.get(team.id) ?? 0,
+        folded: fold(`${team.name} ${team.code}`),
+      }))
+      .sort((a, b) => Number(a.folded > b.folded) - Number(a.folded < b.folded));
+  },
+);
+
+/** The teams whose name or code holds every word of the query. */
+export function searchTeams(listings: readonly TeamListing[], query: string): TeamListing[] {
+  const matches = matcher(query);
+  return listings.filter(({ folded }) => matches(folded));
+}
+
+export function isInMatch(tables: Tables, teamId: string): boolean {
+  const match = selectMatch(tables);
+  return match?.homeTeamId === teamId || match?.awayTeamId === teamId;
+}
+
+/** Edits the team with this id, or creates it, so that saving twice makes one team. */
+export function putTeam(tables: Tables, id: string, fields: TeamFields, now: number): Change {
+  const team: Omit<Team, keyof TeamFields> = findRow(tables.teams, id) ?? {
+    id,
+    source: "user",
+    bundledId: null,
+    createdAt: now,
+    formation: "",
+    savedLineup: [],
+  };
+  return { teams: { put: [{ ...team, ...fields }] } };
+}
+
+/** Grid cells that are bound to the team or its players stay, as dead bindings. */
+export function removeTeam(tables: Tables, id: string): Change {
+  const team = required(findRow(tables.teams, id));
+  if (isInMatch(tables, id)) throw new Refusal("teams.error.teamInMatch", { name: team.name });
+  const playerIds = tables.players.filter(({ teamId }) => teamId === id).map((player) => player.id);
+  const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
+  const isDefault = defaultTeamId === id || playerIds.some((each) => each === defaultPlayerId);
+  return mergeChanges(
+    { teams: { remove: [id] }, players: { remove: playerIds } },
+    isDefault ? changeSettings(tables, defaultFields(null)) : {},
+  );
+}
+
+/** Brings a team back as it was `before`. If its club was imported again since, both are kept. */
+export function restoreTeam(tables: Tables, before: Tables, id: string): Change {
+  const team = required(findRow(before.teams, id));
+  const superseded = team.bundledId !== null && findCopy(tables, { name: team.bundledId });
+  const origin = superseded ? { bundledId: null } : {};
+  const players = before.players.filter(({ teamId }) => teamId === id);
+  return {
+    teams: { put: [{ ...team, ...origin }] },
+    players: { put: players.map((player) => ({ ...player, ...origin })) },
+  };
+}
