@@ -89,7 +89,7 @@ describe("adjectives", () => {
 
   test("one in use is hidden, still scores, and returns with its flag when added again", () => {
     const hidden = dropFirstAdjective(sampleMatch(), "shot");
-    const goal = { key: "goal", name: null, goal: "for" };
+    const goal = { key: "goal", name: null, outcome: "success", goal: "for" };
     expect(action(hidden, "shot").adjectives.at(-1)).toEqual({ ...goal, hidden: true });
     expect(selectScore(hidden)).toEqual({ home: 4, away: 2 });
     const back = action(addAdjective(hidden, "shot", " GOAL"), "shot").adjectives;
