@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { Review } from "@/component/video/Review";
 import { useFootage } from "@/component/video/useFootage";
@@ -5,7 +6,10 @@ import { VideoFrame } from "@/component/video/VideoFrame";
 import { selectVideo } from "@/rules/video/video";
 import { useTables } from "@/state/tables";
 
-export function VideoScreen(): ReactElement {
+/** `watch` plays the clips of the selection at once. */
+type Props = StaticScreenProps<{ watch?: boolean } | undefined>;
+
+export function VideoScreen(_props: Props): ReactElement {
   const footage = useFootage();
   const [openedWith] = useState(() => selectVideo(useTables.getState())?.localUri);
   if (typeof footage === "string") return <VideoFrame problem={footage} />;
