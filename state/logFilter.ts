@@ -3,6 +3,7 @@ import type { Side, Tables } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
 import { findMember, selectSquads, type Member } from "@/rules/match/squads";
 import { NO_FILTER, type LogFilter } from "@/rules/stats/log";
+import { keepFilterValid as keepSelectionValid } from "./selection";
 
 type LogView = { filter: LogFilter; latestFirst: boolean };
 
@@ -45,6 +46,7 @@ export function toggleOrder(): void {
 }
 
 export function keepFilterValid(tables: Tables, before: Tables): void {
+  keepSelectionValid(tables, before);
   if (selectMatch(tables)?.id !== selectMatch(before)?.id) return clearFilters();
   const { playerId } = useLogView.getState().filter;
   const squads = playerId !== null && selectSquads(tables);

@@ -1,8 +1,9 @@
-import { createSelector } from "reselect";
-import { compareMoments } from "@/rules/clock/time";
-import type { ActionType, Entry, Side, Tables } from "@/rules/core/model";
-import { findMember, type Squads } from "@/rules/match/squads";
+import type { ActionType, Entry, Side } from "@/rules/core/model";
+import { type Squads } from "@/rules/match/squads";
 import { isEvent, isUnfinished, playersIn } from "@/rules/tagging/entries";
+import { teamOf } from "./entries";
+
+export { countEvents, selectEntries, teamOf } from "./entries";
 
 /** An entry must pass every filter that is set, and be in any one of the chosen categories. */
 export type LogFilter = {
@@ -19,26 +20,11 @@ export const NO_FILTER: LogFilter = {
   unfinished: false,
 };
 
-/** Every event, substitution, booking and note, in match order. */
-export const selectEntries: (tables: Tables) => readonly Entry[] = createSelector(
-  [
-    (tables: Tables) => tables.events,
-    (tables: Tables) => tables.substitutions,
-    (tables: Tables) => tables.bookings,
-    (tables: Tables) => tables.notes,
-  ],
-  (...collections) => ([] as Entry[]).concat(...collections).sort(compareMoments),
-);
 
 export function isFiltering({ side, playerId, categoryIds, unfinished }: LogFilter): boolean {
   return side !== null || playerId !== null || categoryIds.length > 0 || unfinished;
 }
 
-/** The team that an entry is about. A note and an unfinished event have none. */
-export function teamOf(entry: Entry, squads: Squads): string | null {
-  if (entry.kind === "event" || entry.kind === "substitution") return entry.teamId;
-  return findMember(squads, entry.playerId ?? null)?.teamId ?? null;
-}
 
 export function filterEntries(
   entries: readonly Entry[],
@@ -61,6 +47,3 @@ export function filterEntries(
   );
 }
 
-export function countEvents(entries: readonly Entry[]): number {
-  return entries.reduce((count, entry) => (isEvent(entry) ? count + 1 : count), 0);
-}
