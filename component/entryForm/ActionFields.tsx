@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { FoldingField } from "@/component/form/FoldingField";
-import { categoryInk } from "@/component/log/categoryInk";
+import { categoryInk } from "@/component/selection/categoryInk";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { FoldingField } from "@/component/form/FoldingField";
-import { SquadGroups, type SquadGroup } from "@/component/log/SquadGroups";
+import { SquadGroups, type SquadGroup } from "@/component/selection/SquadGroups";
 import { Badge } from "@/component/ui/Badge";
 import { Pill } from "@/component/ui/Pill";
 import { findMember, shirtLabel, type Member, type Squads } from "@/rules/match/squads";

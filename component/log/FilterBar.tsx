@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { categoryInk } from "@/component/selection/categoryInk";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import { SIDES } from "@/rules/core/model";
@@ -8,7 +9,6 @@ import { findMember, shirtLabel, type Squads } from "@/rules/match/squads";
 import { toggleCategory, toggleSide, toggleUnfinished, useLogView } from "@/state/logFilter";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
-import { categoryInk } from "./categoryInk";
 
 type Props = {
   squads: Squads;

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { SquadGroups } from "@/component/selection/SquadGroups";
 import { Pill } from "@/component/ui/Pill";
 import { findMember, otherSide, type Member, type Squads } from "@/rules/match/squads";
 import { filterByPlayer, useLogView } from "@/state/logFilter";
-import { SquadGroups } from "./SquadGroups";
 
 /** Both squads, with the filtered team first. */
 export function PlayerFilter(props: { squads: Squads; onDone: () => void }): ReactElement {

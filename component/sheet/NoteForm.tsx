@@ -1,28 +1,39 @@
 import { useState, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSave } from "@/component/form/useSave";
+import { PlayerChoices } from "@/component/selection/PlayerChoices";
 import { Button } from "@/component/ui/Button";
-import { explain } from "@/i18n";
-import { saveNote, selectNoteDraft, typeNote } from "@/state/quickEntries";
+import { Pill } from "@/component/ui/Pill";
+import { creditName } from "@/i18n/describe";
+import { selectSquads } from "@/rules/match/squads";
+import { changeNote, closeNote, saveNote, useNoteDraft } from "@/state/notes";
 import { useTables } from "@/state/tables";
 import { SheetField } from "./SheetField";
 
 export function NoteForm(): ReactElement {
   const { t } = useTranslation();
-  // The field keeps its own copy, so that a failed write takes back nothing that was typed.
-  const [text, setText] = useState(() => selectNoteDraft(useTables.getState())?.text ?? "");
-  const [error, setError] = useState<string>();
+  const squads = useTables(selectSquads);
+  const { text = "", playerId = null } = useNoteDraft() ?? {};
+  const form = useForm({ values: { text } });
+  const { save } = useSave(form, saveNote, { keepsDraft: true, next: closeNote });
+  const [naming, setNaming] = useState(false);
+  const who = squads && creditName(squads, null, playerId);
 
-  function change(typed: string): void {
-    setText(typed);
-    setError(undefined);
-    typeNote(typed);
+  if (naming && squads) {
+    return (
+      <PlayerChoices
+        squads={squads}
+        chosenId={playerId}
+        nobody={{ label: t("log.noPlayer"), testID: "note-no-player" }}
+        onPick={(member) => {
+          changeNote({ playerId: member?.id });
+          setNaming(false);
+        }}
+      />
+    );
   }
-
-  async function save(): Promise<void> {
-    const refusal = await saveNote(text);
-    if (refusal) setError(explain(refusal));
-  }
-
   return (
     <>
       <SheetField
@@ -30,11 +41,21 @@ export function NoteForm(): ReactElement {
         multiline
         label={t("tagging.noteField")}
         value={text}
-        onChangeText={change}
-        error={error}
+        onChangeText={(typed) => changeNote({ text: typed })}
+        error={form.formState.errors.text?.message}
         testID="note-text"
       />
-      <Button label={t("common.save")} onPress={save} testID="confirm" />
+      <View className="flex-row gap-2">
+        <Pill
+          icon={who ? "person" : "person-add-outline"}
+          label={who || t("log.namePlayer")}
+          spoken={who ? t("log.noteAbout", { who }) : undefined}
+          onPress={() => setNaming(true)}
+          className="max-w-[60%]"
+          testID="note-player"
+        />
+        <Button compact grow label={t("common.save")} onPress={save} testID="confirm" />
+      </View>
     </>
   );
 }

@@ -47,4 +47,7 @@ export const log = {
   added: "Added {{entry}}",
   gone: "This entry is gone",
   goneHint: "It was deleted, or its match was replaced.",
+  draftRemoved: "Removed the note you were typing",
+  namePlayer: "Name a player",
+  noteAbout: "Note about {{who}}",
 };

@@ -48,4 +48,7 @@ export const log = {
   added: "Añadido: {{entry}}",
   gone: "Esta entrada ya no existe",
   goneHint: "Se eliminó, o se sustituyó su partido.",
+  draftRemoved: "Se eliminó la nota que escribías",
+  namePlayer: "Indicar jugador",
+  noteAbout: "Nota sobre {{who}}",
 } satisfies typeof english;

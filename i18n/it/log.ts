@@ -49,4 +49,7 @@ export const log = {
   added: "Aggiunto: {{entry}}",
   gone: "Questa voce non c’è più",
   goneHint: "È stata eliminata, o la sua partita è stata sostituita.",
+  draftRemoved: "Eliminata la nota che stavi scrivendo",
+  namePlayer: "Indica giocatore",
+  noteAbout: "Nota su {{who}}",
 } satisfies typeof english;
