@@ -1,1 +1,46 @@
-export const consequences = {};
+export const consequences = {
+  score: "The score will change from {{from}} to {{to}}.",
+  deletes: "This deletes {{list}}.",
+  recounted_one: "{{count, number}} event already tagged will count differently.",
+  recounted_other: "{{count, number}} events already tagged will count differently.",
+  orphanedButtons_one:
+    "{{count, number}} grid button is bound to a player or team that goes. It will ask for the player instead.",
+  orphanedButtons_other:
+    "{{count, number}} grid buttons are bound to a player or team that goes. They will ask for the player instead.",
+  loosenedButtons_one:
+    "{{count, number}} grid button will no longer record its adjective, until that is added again.",
+  loosenedButtons_other:
+    "{{count, number}} grid buttons will no longer record their adjective, until that is added again.",
+  lost: {
+    events_one: "{{count, number}} event",
+    events_other: "{{count, number}} events",
+    substitutions_one: "{{count, number}} substitution",
+    substitutions_other: "{{count, number}} substitutions",
+    bookings_one: "{{count, number}} booking",
+    bookings_other: "{{count, number}} bookings",
+    notes_one: "{{count, number}} note",
+    notes_other: "{{count, number}} notes",
+    kicks_one: "{{count, number}} shoot-out kick",
+    kicks_other: "{{count, number}} shoot-out kicks",
+    ratings_one: "{{count, number}} rating",
+    ratings_other: "{{count, number}} ratings",
+    judgments_one: "{{count, number}} judgment",
+    judgments_other: "{{count, number}} judgments",
+    conclusions_one: "{{count, number}} conclusion",
+    conclusions_other: "{{count, number}} conclusions",
+    playerNotes_one: "{{count, number}} note on a player card",
+    playerNotes_other: "{{count, number}} notes on player cards",
+    videos_one: "{{count, number}} video link",
+    videos_other: "{{count, number}} video links",
+    places_one: "{{count, number}} place in the starting lineup",
+    places_other: "{{count, number}} places in the starting lineup",
+    savedPlaces_one: "{{count, number}} place in the saved formation",
+    savedPlaces_other: "{{count, number}} places in the saved formation",
+    teams_one: "{{count, number}} team",
+    teams_other: "{{count, number}} teams",
+    players_one: "{{count, number}} player",
+    players_other: "{{count, number}} players",
+    formations_one: "{{count, number}} saved formation",
+    formations_other: "{{count, number}} saved formations",
+  },
+};
