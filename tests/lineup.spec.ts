@@ -56,7 +56,7 @@ test("a status that a substitution needs is refused, and mended through it", asy
   await expect(analyst.find("lineup-home-9")).toContainText("Starter");
   await analyst.tap("toast-action", "entry-delete");
   await analyst.tap("toast-dismiss", "lineup-home-9");
-  await expect(analyst.find("lineup-home-9")).toHaveText(/Reserve · FW$/);
+  await expect(analyst.find("lineup-home-9")).toHaveText(/Reserve · ST$/);
 });
 
 test("a formation is saved for the ticked team only, and opens its next match", async ({

@@ -10,7 +10,7 @@ test("a formation keeps its name, or is named by the starters' lines", () => {
   const named = emptyMatch();
   expect(homeName(named)).toBe("4-2-3-1");
   const unnamed = { ...named, teams: named.teams.map((team) => ({ ...team, formation: "" })) };
-  expect(homeName(unnamed)).toBe("4-3-3");
+  expect(homeName(unnamed)).toBe("4-2-3-1");
   const keeper = member(unnamed, "home", 1).id;
   expect(homeName(after(unnamed, (tables) => cycleStatus(tables, keeper)))).toBe("");
 });

@@ -1,10 +1,11 @@
 import { z } from "zod";
-import type { Change } from "@/rules/core/change";
+import { findRow, type Change } from "@/rules/core/change";
 import type { MessageKey } from "@/rules/core/messages";
 import { POSITIONS, SIDES, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { tidy } from "@/rules/core/text";
 import { withStatus } from "./lineupEdits";
+import { choiceOf } from "./match";
 import { stationOf } from "./roles";
 import { selectSquads, type Squad, type Squads } from "./squads";
 
@@ -40,11 +41,12 @@ export function suggestFormations({ home, away }: Squads): Formations {
 export function saveFormations(tables: Tables, formations: Formations): Change {
   const squads = required(selectSquads(tables));
   const put = SIDES.filter((side) => formations[side].keep).map((side) => ({
-    ...squads[side].team,
+    // Not the squad's team, whose code may have been changed for display.
+    ...required(findRow(tables.teams, squads[side].team.id)),
     formation: formations[side].name,
     savedLineup: squads[side].members
       .filter(({ status, role }) => status !== "out" || role !== "")
-      .map(({ id, status, role }) => ({ playerId: id, status, role })),
+      .map(choiceOf),
   }));
   return { teams: { put } };
 }

@@ -26,6 +26,12 @@ export type Fixture = Pick<
 >;
 export type LineupChoice = Pick<MatchPlayer, "status" | "role" | "place"> & { playerId: string };
 
+/** What carries over from a player's lineup row to another match. */
+export function choiceOf(row: Pick<MatchPlayer, "id" | "status" | "role" | "place">): LineupChoice {
+  const { id, status, role, place } = row;
+  return { playerId: id, status, role, ...(place && { place }) };
+}
+
 export function selectMatch(tables: Tables): Match | undefined {
   return tables.matches[0];
 }
@@ -104,11 +110,5 @@ export function replaceMatch(
 
 /** A fresh match with the current one's teams and starting lineups. */
 export function restartMatch(tables: Tables, creation: Creation): Change {
-  const lineup = tables.matchPlayers.map(({ id, status, role, place }) => ({
-    playerId: id,
-    status,
-    role,
-    ...(place && { place }),
-  }));
-  return replaceMatch(tables, requireMatch(tables), lineup, creation);
+  return replaceMatch(tables, requireMatch(tables), tables.matchPlayers.map(choiceOf), creation);
 }

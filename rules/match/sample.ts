@@ -9,10 +9,12 @@ import { findAdjective } from "@/rules/library/library";
 import { PRESET_ACTIONS } from "@/rules/library/presets";
 import { bundledPlayerId, bundledTeamSchema, findCopy, importTeam } from "@/rules/teams/bundled";
 import { changeMatch, replaceMatch, requireMatch, type LineupChoice } from "./match";
+import { linesOf } from "./shapes";
 
 const shirt = schemas.players.shape.number;
 const moment = schemas.events.pick({ period: true, clockMs: true }).extend({ side: z.enum(SIDES) });
-const sampleTeam = bundledTeamSchema.extend({ starters: z.array(shirt) });
+/** `starters` fill the formation line by line from the keeper, each line from left to right. */
+const sampleTeam = bundledTeamSchema.extend({ formation: z.string(), starters: z.array(shirt) });
 
 export const sampleSchema = schemas.matches
   .pick({ date: true, competition: true, periodLengthMin: true, clockMs: true })
@@ -45,8 +47,10 @@ function kickOff(tables: Tables, sample: Sample, creation: Creation): Change {
   const lineup = SIDES.flatMap((side) =>
     sample[side].players.flatMap(({ number }): LineupChoice[] => {
       const playerId = playerIdOf(tables, sample, side, number);
-      const status = sample[side].starters.includes(number) ? "starter" : "reserve";
-      return playerId ? [{ playerId, status, role: "" }] : [];
+      const { formation, starters } = sample[side];
+      const spot = linesOf(formation).flat()[starters.indexOf(number)];
+      if (!playerId) return [];
+      return [{ playerId, status: spot ? "starter" : "reserve", role: "", ...spot }];
     }),
   );
   const homeTeamId = teamIdOf(tables, sample, "home");
