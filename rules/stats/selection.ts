@@ -42,8 +42,9 @@ export function selectionOf(parts: Partial<Selection>): Selection {
   return { ...EVERYTHING, ...parts };
 }
 
-function hasSubject({ figure, categoryIds, actionId, adjective, outcome }: Subject): boolean {
-  return categoryIds.length > 0 || Boolean(figure ?? actionId ?? adjective ?? outcome);
+function hasSubject(subject: Subject): boolean {
+  const { figure, categoryIds, actionId, adjective, outcome, rated } = subject;
+  return rated || categoryIds.length > 0 || Boolean(figure ?? actionId ?? adjective ?? outcome);
 }
 
 export function isNarrowed(selection: Selection): boolean {
@@ -114,7 +115,8 @@ export function stillValid(tables: Tables, selection: Selection): Selection {
   const isGone = (id: string | null): boolean =>
     id !== null && id !== NONE && !(squads && findMember(squads, id));
   const action = findRow(tables.actionTypes, actionId);
-  const isVariantGone = action && adjective && adjective !== NONE && !findAdjective(action, adjective);
+  const isVariantGone =
+    action && adjective && adjective !== NONE && !findAdjective(action, adjective);
   const dropped: Partial<Selection> = {
     ...(isGone(playerId) && { playerId: null }),
     ...(isGone(receiverId) && { receiverId: null }),

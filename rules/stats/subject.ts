@@ -17,6 +17,8 @@ export type Subject = {
   /** An adjective's key, or `NONE`. */
   adjective: string | null;
   outcome: Outcome | null;
+  /** Only successes and failures: the events of which a rate is made. */
+  rated: boolean;
 };
 
 export const ANY_SUBJECT: Subject = {
@@ -25,6 +27,7 @@ export const ANY_SUBJECT: Subject = {
   actionId: null,
   adjective: null,
   outcome: null,
+  rated: false,
 };
 
 function isInFigure(figure: Figure, action: ActionType, variant: Adjective | undefined): boolean {
@@ -40,7 +43,8 @@ function isInFigure(figure: Figure, action: ActionType, variant: Adjective | und
       return kind === "duel" || kind === "dribble";
     case "losses":
       return (
-        kind === "loss" || ((kind === "pass" || kind === "dribble") && variant?.outcome === "failure")
+        kind === "loss" ||
+        ((kind === "pass" || kind === "dribble") && variant?.outcome === "failure")
       );
     case "goals":
       return (variant?.goal ?? action.goal) !== null;
@@ -51,7 +55,7 @@ function isInFigure(figure: Figure, action: ActionType, variant: Adjective | und
 
 /** Whether events of this action and adjective belong. Every count and every list asks here. */
 export function covers(
-  { figure, categoryIds, actionId, adjective, outcome }: Partial<Subject>,
+  { figure, categoryIds, actionId, adjective, outcome, rated }: Partial<Subject>,
   action: ActionType,
   variant: Adjective | undefined,
 ): boolean {
@@ -60,7 +64,8 @@ export function covers(
     (!categoryIds?.length || categoryIds.includes(action.categoryId)) &&
     (!actionId || actionId === action.id) &&
     (!adjective || adjective === (variant?.key ?? NONE)) &&
-    (!outcome || outcome === variant?.outcome)
+    (!outcome || outcome === variant?.outcome) &&
+    (!rated || Boolean(variant?.outcome))
   );
 }
 
