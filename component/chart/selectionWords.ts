@@ -42,8 +42,8 @@ export function outcomeName(t: TFunction, outcome: Outcome, figure?: Figure | nu
 }
 
 export function zoneName(t: TFunction, { third, lane }: Zone): string {
-  const name = t(`statistics.third.${third}`);
-  return lane ? `${name}, ${t(`statistics.lane.${lane}`)}` : name;
+  const name = t(`statistics.third.t${third}`);
+  return lane ? `${name}, ${t(`statistics.lane.l${lane}`)}` : name;
 }
 
 /** The parts that are set: who, what, where and when. */
