@@ -5,7 +5,7 @@ import { haptics } from "@/device/haptics";
 import { i18n } from "@/i18n";
 import { periodName } from "@/i18n/periods";
 import * as rules from "@/rules/clock/clock";
-import { SECOND, type MatchTime } from "@/rules/clock/time";
+import { SECOND, type MatchTime, type Stamp } from "@/rules/clock/time";
 import type { Change, Rule } from "@/rules/core/change";
 import type { Period, Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
@@ -66,8 +66,13 @@ export function followTime(next: TimeSource): () => void {
   };
 }
 
-export function stampTime(): MatchTime | null {
-  return source.stamp();
+/** The stamp of an entry made now; `null` if the source must first ask the user something. */
+export function stampTime(): Stamp | null {
+  const time = source.stamp();
+  if (!time) return null;
+  const { period, clockMs } = time;
+  if (source === LIVE) return { period, clockMs, createdAt: lastSeen.wall };
+  return { period, clockMs, createdAt: Date.now(), timedBy: "video" };
 }
 
 /** Brings the time on screen up to date, and returns the milliseconds until its next second. */

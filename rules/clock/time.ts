@@ -1,9 +1,13 @@
+import { PERIODS } from "@/rules/core/fields";
 import type { Match, Period } from "@/rules/core/model";
 import { Refusal } from "@/rules/core/refusal";
 
 export type MatchTime = { period: Period; clockMs: number };
 /** A place in the match's order. With no `id`, it comes after everything entered at that time. */
 export type Moment = MatchTime & { id?: number };
+
+/** When an entry happened, when it was made by the phone's time, and whether a video timed it. */
+export type Stamp = MatchTime & { createdAt: number; timedBy?: "video" };
 
 export type MatchFormat = Pick<Match, "playedIn" | "periodLengthMin" | "extraLengthMin">;
 
@@ -28,6 +32,15 @@ export function periodSpan(
     return { start: (period - 1) * periodLengthMin, length: periodLengthMin };
   }
   return { start: 2 * periodLengthMin + (period - 3) * length, length };
+}
+
+/** Added time beyond a quarter of a period is more likely the break, or the next period. */
+export function isWellPastEnd({ period, clockMs }: MatchTime, format: MatchFormat): boolean {
+  return clockMs > periodSpan(period, format).length * MINUTE * 1.25;
+}
+
+export function nextPeriod(period: Period): Period | undefined {
+  return PERIODS.find((later) => later > period);
 }
 
 /** Two halves, with extra time of a third of a half. */

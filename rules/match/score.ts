@@ -42,3 +42,24 @@ export const selectScore: (tables: Tables) => Score = createSelector(
     return scoreOf(home, away);
   },
 );
+
+/** The kicks that each side scored in the shoot-out, or `null` if none has been taken. */
+export const selectShootoutScore: (tables: Tables) => Score | null = createSelector(
+  [(tables: Tables) => tables.kicks],
+  (kicks) => {
+    const scored = (by: Side): number =>
+      kicks.filter((kick) => kick.side === by && kick.scored).length;
+    return kicks.length === 0 ? null : { home: scored("home"), away: scored("away") };
+  },
+);
+
+export function formatScore({ home, away }: Score): string {
+  return `${home}–${away}`;
+}
+
+/** `4–2`, or `2–2 (3–4)` with a shoot-out. */
+export function scoreText(tables: Tables): string {
+  const shootout = selectShootoutScore(tables);
+  const score = formatScore(selectScore(tables));
+  return shootout ? `${score} (${formatScore(shootout)})` : score;
+}

@@ -1,0 +1,73 @@
+import type { ComponentType, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { TIME_KEYBOARD } from "@/component/form/keyboards";
+import { TextField, type TextFieldProps } from "@/component/form/TextField";
+import { Pill } from "@/component/ui/Pill";
+import { periodName } from "@/i18n/periods";
+import { formatMinute } from "@/rules/clock/time";
+import { READINGS, readingsOf, type TypedTime } from "@/rules/clock/typedTime";
+import type { Period } from "@/rules/core/model";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { selectFormat } from "@/rules/match/match";
+import { useTables } from "@/state/tables";
+
+const LONGEST_TEXT = 12;
+
+type Props = Omit<TextFieldProps, "value" | "onChange" | "onChangeText" | "label"> & {
+  period: Period;
+  value: TypedTime;
+  onChange: (value: TypedTime) => void;
+  label?: string;
+  /** `SheetField` inside the tagging sheet. */
+  Input?: ComponentType<TextFieldProps>;
+  /** The id of the line that gives the period and minute of what is typed. */
+  minuteTestID?: string;
+};
+
+/** A typed match time. One that could be television's or the period's own is offered both ways. */
+export function TimeField(props: Props): ReactElement {
+  const { period, value, onChange, label, Input = TextField, minuteTestID, ...input } = props;
+  const { t } = useTranslation();
+  const format = useTables(selectFormat);
+  const outcome = outcomeOf(() => readingsOf(value.text, period, format));
+  const readings = outcome instanceof Refusal ? null : outcome;
+  const minuteAt = (clockMs: number): string => formatMinute({ period, clockMs }, format);
+  const meant = readings?.match === null ? "period" : value.reading;
+  const clockMs = readings && meant && readings[meant];
+  return (
+    <View className="gap-1.5">
+      <Input
+        label={label ?? t("clock.timeField")}
+        placeholder="12:30"
+        keyboardType={TIME_KEYBOARD}
+        returnKeyType="done"
+        autoCorrect={false}
+        selectTextOnFocus
+        maxLength={LONGEST_TEXT}
+        value={value.text}
+        onChangeText={(text) => onChange({ text, reading: null })}
+        {...input}
+      />
+      {readings && readings.match !== null && (
+        <View className="flex-row gap-2">
+          {READINGS.map((reading) => (
+            <Pill
+              key={reading}
+              label={t(`clock.reading.${reading}`, { minute: minuteAt(readings[reading] ?? 0) })}
+              selected={value.reading === reading}
+              onPress={() => onChange({ ...value, reading })}
+              className="flex-1"
+              testID={`time-as-${reading}`}
+            />
+          ))}
+        </View>
+      )}
+      {clockMs !== null && !input.error && (
+        <Text testID={minuteTestID} className="text-caption text-muted">
+          {`${periodName(t, period, format)} · ${minuteAt(clockMs)}`}
+        </Text>
+      )}
+    </View>
+  );
+}

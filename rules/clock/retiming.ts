@@ -1,0 +1,116 @@
+import { mergeChanges, type Change } from "@/rules/core/change";
+import type { Entry, HalfEntry, Match, Period, Row, Tables } from "@/rules/core/model";
+import { orient, type Point } from "@/rules/core/pitch";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { checkHistory } from "@/rules/match/lineup";
+import { requireMatch } from "@/rules/match/match";
+import { putEntries } from "@/rules/tagging/recording";
+import { formatClock, SECOND, type MatchTime } from "./time";
+
+/** Anything that has a time in the match. */
+export type Timed = Entry | HalfEntry | Row<"noteDrafts">;
+/** Where something goes, or `null` if it stays. A time before kickoff is negative. */
+export type Move = (timed: Timed) => MatchTime | null;
+
+/** One moment may fall this far before kickoff and become 00:00, as the kickoff itself often does. */
+const LEEWAY_MS = 10 * SECOND;
+
+/** A stored place after a move between periods, such that it is drawn where it was tapped. */
+export function placeAsSeen(point: Point, from: Period, to: Period, match: Match): Point {
+  const turns = match.homeAttacksLeft.includes(from) !== match.homeAttacksLeft.includes(to);
+  return turns ? orient(point, true) : point;
+}
+
+/** `row` in another period. If it has a place, that stays where the analyst saw it. */
+export function inPeriod<R extends { period: Period; x?: number | null; y?: number | null }>(
+  row: R,
+  period: Period,
+  match: Match,
+): R {
+  const { x, y } = row;
+  const located = typeof x === "number" && typeof y === "number";
+  return { ...row, period, ...(located && placeAsSeen({ x, y }, row.period, period, match)) };
+}
+
+type Early = { from: MatchTime; byMs: number };
+
+function refusePileUp(early: readonly Early[]): void {
+  const moments = new Set(early.map(({ from }) => `${from.period} ${from.clockMs}`));
+  const furthest = early.reduce((most, { byMs }) => Math.max(most, byMs), 0);
+  if (moments.size > 1 || furthest > LEEWAY_MS) {
+    const time = formatClock(Math.max(SECOND, furthest));
+    throw new Refusal("clock.pileUp", { count: early.length, time });
+  }
+}
+
+/**
+ * The one way to move what is recorded in time: period, time and place together. It refuses a move
+ * that piles entries up at 00:00, or that makes a substitution or a card impossible.
+ */
+export function retime(tables: Tables, move: Move): Change {
+  const match = requireMatch(tables);
+  const early: Early[] = [];
+
+  function moved<R extends Timed>(rows: readonly R[]): R[] {
+    return rows.flatMap((row) => {
+      const to = move(row);
+      if (!to) return [];
+      const clockMs = Math.max(0, Math.round(to.clockMs));
+      if (to.period === row.period && clockMs === row.clockMs) return [];
+      if (to.clockMs < 0) early.push({ from: row, byMs: -to.clockMs });
+      return [{ ...inPeriod(row, to.period, match), clockMs }];
+    });
+  }
+
+  const change: Change = {
+    events: { put: moved(tables.events) },
+    notes: { put: moved(tables.notes) },
+    noteDrafts: { put: moved(tables.noteDrafts) },
+    halfEntries: { put: moved(tables.halfEntries) },
+  };
+  // An automatic red follows its second yellow by itself.
+  const cards = tables.bookings.filter(({ automatic }) => !automatic);
+  const lineupChanges = moved([...tables.substitutions, ...cards]);
+  refusePileUp(early);
+  return checkHistory(tables, mergeChanges(change, putEntries(tables, lineupChanges)));
+}
+
+/** How many entries a change writes. A note that is being typed is not one yet. */
+export function entriesMovedBy(change: Change): number {
+  const { events, substitutions, bookings, notes, halfEntries } = change;
+  return [events, substitutions, bookings, notes, halfEntries].reduce(
+    (count, patch) => count + (patch?.put?.length ?? 0),
+    0,
+  );
+}
+
+/** How many entries `move` would move, or why it would be refused. */
+export function previewRetiming(tables: Tables, move: Move): number | Refusal {
+  return outcomeOf(() => entriesMovedBy(retime(tables, move)));
+}
+
+/** Moves all of one period by the same amount. */
+export function shiftOf(period: Period, byMs: number): Move {
+  return (timed) => (timed.period === period ? { period, clockMs: timed.clockMs + byMs } : null);
+}
+
+/**
+ * `entry`, whose time was typed in whole seconds, behind the others that show that second: a red at
+ * `20:00` follows the yellow at 20:00.6. It goes first instead if only that order is possible.
+ */
+export function behindItsSecond<E extends Entry>(tables: Tables, entry: E): E {
+  const start = entry.clockMs - (entry.clockMs % SECOND);
+  let clockMs = start;
+  for (const rows of [tables.events, tables.substitutions, tables.bookings, tables.notes]) {
+    for (const other of rows) {
+      if (other.id === entry.id || other.period !== entry.period) continue;
+      if (other.clockMs >= start + SECOND) continue;
+      clockMs = Math.max(clockMs, other.clockMs + (other.id > entry.id ? 1 : 0));
+    }
+  }
+  const last = { ...entry, clockMs: Math.min(clockMs, start + SECOND - 1) };
+  const first = { ...entry, clockMs: start };
+  const fits = (tried: E): boolean =>
+    !(outcomeOf(() => putEntries(tables, [tried])) instanceof Refusal);
+  return !fits(last) && fits(first) ? first : last;
+}
