@@ -1,15 +1,24 @@
-import { memo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
-import { entryDetail, entryTitle } from "@/i18n/describe";
-import { formatClock } from "@/rules/clock/time";
+import { Icon } from "@/component/ui/Icon";
+import { creditName, entryDetail, entryTitle } from "@/i18n/describe";
+import { formatClock, formatMinute } from "@/rules/clock/time";
 import { findRow } from "@/rules/core/change";
 import type { Entry, Tables } from "@/rules/core/model";
+import { findAdjective } from "@/rules/library/library";
+import { selectFormat } from "@/rules/match/match";
 import type { Squads } from "@/rules/match/squads";
-import { isEvent, isUnfinished } from "@/rules/tagging/entries";
+import { isEvent } from "@/rules/tagging/entries";
 import { useTables } from "@/state/tables";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
+
+const MARKS = {
+  goal: <Icon name="football" size={18} />,
+  success: <Icon name="checkmark-sharp" size={18} color={colors.green} />,
+  failure: <Icon name="close-sharp" size={18} color={colors.danger} />,
+};
 
 function stripeOf({ actionTypes, categories }: Tables, entry: Entry): string {
   if (entry.kind === "booking") return entry.card === "yellow" ? colors.amber : colors.danger;
@@ -17,45 +26,68 @@ function stripeOf({ actionTypes, categories }: Tables, entry: Entry): string {
   return findRow(categories, action?.categoryId ?? null)?.color ?? colors.muted;
 }
 
-type FaceProps = { entry: Entry; squads: Squads; caption?: string; onPress: () => void };
+function markOf(actions: Tables["actionTypes"], entry: Entry): keyof typeof MARKS | null {
+  const action = isEvent(entry) && findRow(actions, entry.actionTypeId);
+  if (!action) return null;
+  const adjective = findAdjective(action, entry.adjective);
+  return (adjective?.goal ?? action.goal) ? "goal" : (adjective?.outcome ?? null);
+}
 
-const EntryFace = memo(function EntryFace(props: FaceProps): ReactElement {
-  const { entry, squads, caption, onPress } = props;
+type Props = {
+  entry: Entry;
+  squads: Squads;
+  /** Said before whom the entry is about. */
+  caption?: string;
+  /** Lets a long variant or note take all the lines that it needs, in place of one. */
+  whole?: boolean;
+  onPress: () => void;
+  testID: string;
+  /** The button on the right. */
+  children?: ReactNode;
+};
+
+/** One entry of any kind, as the log, the video and the Player card list it. */
+export function EntryRow(props: Props): ReactElement {
+  const { entry, squads, caption, whole, onPress, testID, children } = props;
   const { t } = useTranslation();
   const actions = useTables((tables) => tables.actionTypes);
   const stripe = useTables((tables) => stripeOf(tables, entry));
-  const unfinished = isUnfinished(entry);
-  return (
-    <Tappable role="button" onPress={onPress} className="grow flex-row gap-2 active:opacity-60">
-      <View style={[styles.stripe, { backgroundColor: stripe }]} />
-      <View style={styles.when}>
-        <Text maxFontSizeMultiplier={1.3} style={styles.time}>
-          {formatClock(entry.clockMs)}
-        </Text>
-        {caption ? <Text style={styles.detail}>{caption}</Text> : null}
-      </View>
-      <View style={styles.what}>
-        <Text numberOfLines={1} style={styles.title}>
-          {entryTitle(t, entry, actions)}
-        </Text>
-        <Text numberOfLines={1} style={[styles.detail, unfinished && styles.unfinished]}>
-          {unfinished ? t("tagging.addPlayer") : entryDetail(t, entry, squads)}
-        </Text>
-      </View>
-    </Tappable>
-  );
-});
-
-/** `caption` goes under the time, and `children` is the button on the right. */
-type Props = FaceProps & { testID: string; children?: ReactNode };
-
-/** One entry of any kind, as the last five and the log show it. */
-export function EntryRow({ testID, children, ...face }: Props): ReactElement {
+  const format = useTables(selectFormat);
+  const mark = markOf(actions, entry);
+  const lines = whole ? undefined : 1;
+  const teamless = isEvent(entry) && entry.teamId === null;
+  const about = entry.kind === "note" && creditName(squads, null, entry.playerId ?? null);
+  const detail = entry.kind === "note" ? entry.text : entryDetail(t, entry, squads);
   return (
     <View style={styles.card}>
-      <View style={styles.face} testID={testID}>
-        <EntryFace {...face} />
-      </View>
+      <Tappable
+        role="button"
+        accessibilityHint={mark ? t(`log.mark.${mark}`) : undefined}
+        onPress={onPress}
+        className="active:opacity-60"
+        style={[styles.face, { borderLeftColor: stripe }]}
+        testID={testID}
+      >
+        <View style={styles.when}>
+          <Text maxFontSizeMultiplier={1.3} style={styles.time}>
+            {formatClock(entry.clockMs)}
+          </Text>
+          <Text maxFontSizeMultiplier={1.3} style={styles.detail}>
+            {formatMinute(entry, format)}
+          </Text>
+        </View>
+        <View style={styles.what}>
+          <View style={styles.heading}>
+            <Text numberOfLines={lines} style={styles.title}>
+              {[entryTitle(t, entry, actions), about].filter(Boolean).join(" · ")}
+            </Text>
+            {mark && MARKS[mark]}
+          </View>
+          <Text numberOfLines={lines} style={teamless ? styles.missing : styles.detail}>
+            {[caption, teamless ? t("log.addPlayer") : detail].filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      </Tappable>
       {children}
     </View>
   );
@@ -63,7 +95,6 @@ export function EntryRow({ testID, children, ...face }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: TOUCH + 2,
     flexDirection: "row",
     overflow: "hidden",
     borderRadius: 8,
@@ -71,12 +102,21 @@ const styles = StyleSheet.create({
     borderColor: colors.edge,
     backgroundColor: colors.white,
   },
-  face: { flex: 1 },
-  stripe: { width: 8 },
-  when: { minWidth: 42, justifyContent: "center" },
-  what: { flex: 1, justifyContent: "center" },
+  face: {
+    flex: 1,
+    minHeight: TOUCH,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingVertical: 4,
+    paddingLeft: 8,
+    borderLeftWidth: 8,
+  },
+  when: { minWidth: 44, alignSelf: "flex-start" },
+  what: { flex: 1 },
+  heading: { flexDirection: "row", alignItems: "center", gap: 4 },
   time: { fontFamily: fonts.condensed, fontSize: textSizes.card, color: colors.ink },
-  title: { fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
+  title: { flexShrink: 1, fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
   detail: { fontSize: textSizes.caption, color: colors.muted },
-  unfinished: { color: colors.danger, fontWeight: "700" },
+  missing: { fontSize: textSizes.caption, fontWeight: "700", color: colors.danger },
 });

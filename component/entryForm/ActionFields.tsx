@@ -1,54 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { FoldingField } from "@/component/form/FoldingField";
-import { categoryInk } from "@/component/selection/categoryInk";
-import { Pill } from "@/component/ui/Pill";
+import { ActionChoices } from "@/component/selection/ActionChoices";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
-import type { ActionType } from "@/rules/core/model";
-import { bySortIndex } from "@/rules/library/library";
 import { withAction } from "@/rules/tagging/entryDraft";
 import { useTables } from "@/state/tables";
 import type { EntryForm } from "./useEntryForm";
-
-type ChoicesProps = { form: EntryForm; onPick: (action: ActionType) => void };
-
-function ActionChoices({ form: { draft, initial }, onPick }: ChoicesProps): ReactElement {
-  const { t } = useTranslation();
-  const categories = useTables((tables) => tables.categories);
-  const offered = useTables((tables) => tables.actionTypes)
-    .filter(({ id, hidden }) => !hidden || id === initial.actionTypeId)
-    .sort(bySortIndex);
-  return (
-    <>
-      {categories.map((category) => {
-        const actions = offered.filter(({ categoryId }) => categoryId === category.id);
-        if (actions.length === 0) return null;
-        return (
-          <View key={category.id} className="gap-1.5">
-            <Text role="heading" className="text-caption font-semibold text-muted">
-              {nameOf.category(t, category)}
-            </Text>
-            <View className="flex-row flex-wrap gap-1.5">
-              {actions.map((action) => (
-                <Pill
-                  key={action.id}
-                  label={nameOf.action(t, action)}
-                  color={categoryInk(category)}
-                  selected={action.id === draft.actionTypeId}
-                  onPress={() => onPick(action)}
-                  testID={`action-${nameOf.action(t, action)}`}
-                />
-              ))}
-            </View>
-          </View>
-        );
-      })}
-    </>
-  );
-}
 
 /** The action and its adjective. A hidden one is offered only to the entry that already has it. */
 export function ActionFields({ form }: { form: EntryForm }): ReactElement {
@@ -82,7 +42,8 @@ export function ActionFields({ form }: { form: EntryForm }): ReactElement {
       >
         {(close) => (
           <ActionChoices
-            form={form}
+            offers={({ id, hidden }) => !hidden || id === initial.actionTypeId}
+            chosenId={draft.actionTypeId}
             onPick={(picked) => {
               form.change(withAction(draft, picked));
               close();

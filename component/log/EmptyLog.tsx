@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
-import { clearFilters, useLogView } from "@/state/logFilter";
+import { isNarrowed } from "@/rules/stats/selection";
+import { clearSelection, useSelection } from "@/state/selection";
 
 export function NothingTagged(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function NothingTagged(): ReactElement {
 
 export function NothingFound(): ReactElement {
   const { t } = useTranslation();
-  const allDone = useLogView(({ filter }) => filter.unfinished && filter.categoryIds.length === 0);
+  const allDone = useSelection((selection) => selection.unfinished && !isNarrowed({ ...selection, unfinished: false }));
   return (
     <ScrollView contentContainerClassName="grow">
       <EmptyState
@@ -31,7 +32,7 @@ export function NothingFound(): ReactElement {
         title={t(allDone ? "log.allFinished" : "log.noneFound")}
         hint={t(allDone ? "log.allFinishedHint" : "log.noneFoundHint")}
       >
-        <Button tone="outline" label={t("log.showAll")} onPress={clearFilters} />
+        <Button tone="outline" label={t("log.showAll")} onPress={clearSelection} />
       </EmptyState>
     </ScrollView>
   );

@@ -1,10 +1,15 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
-import { View, type LayoutChangeEvent } from "react-native";
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { ListCell } from "@/component/ui/ListCell";
+import { compareMoments } from "@/rules/clock/time";
 import type { Entry } from "@/rules/core/model";
 import type { Squads } from "@/rules/match/squads";
-import { useLogView } from "@/state/logFilter";
+import { deleteEntry } from "@/state/entries";
+import { keepLogPlace, logPlace, useLogOrder } from "@/state/logView";
+import { useSelection } from "@/state/selection";
 import { LogRow } from "./LogRow";
+import { SwipeArea } from "./swipe";
 
 /** FlashList lays out every row that it is given, so it gets more only as the user scrolls. */
 const PAGE = 100;
@@ -12,57 +17,85 @@ const PAGE = 100;
 const FREE_POSITION = { disabled: true };
 /** Lets the last row scroll clear of a toast. */
 const FOOT = { paddingBottom: 72 };
+/** How far beyond the screen rows are drawn. A filter redraws them all. */
+const DRAW_DISTANCE = 120;
 
 const keyOf = (entry: Entry): string => String(entry.id);
 
-/** `entries` is in match order. A change of filter or order starts again from the top. */
-export function LogList(props: { entries: readonly Entry[]; squads: Squads }): ReactElement {
-  const { entries, squads } = props;
-  const view = useLogView();
+type Props = { entries: readonly Entry[]; squads: Squads };
+
+/** The row at which the log was left or, if that entry has gone, the one after it. */
+function resumeIndex(entries: readonly Entry[], latestFirst: boolean): number {
+  const place = logPlace();
+  if (!place) return 0;
+  const direction = latestFirst ? -1 : 1;
+  const above = entries.filter((entry) => compareMoments(entry, place) * direction < 0);
+  return Math.min(above.length, entries.length - 1);
+}
+
+function Rows({ entries, squads }: Props): ReactElement {
+  const selection = useSelection();
+  const { latestFirst } = useLogOrder();
+  const view = useMemo(() => ({ selection, latestFirst }), [selection, latestFirst]);
   const list = useRef<FlashListRef<Entry>>(null);
-  const [reached, setReached] = useState({ view, length: PAGE });
+  const [start] = useState(() => ({ view, index: resumeIndex(entries, latestFirst) }));
+  const [reached, setReached] = useState({ view, length: start.index + PAGE });
   const length = reached.view === view ? reached.length : PAGE;
   const rows = useMemo(
-    () => (view.latestFirst ? entries.slice(-length).reverse() : entries.slice(0, length)),
-    [entries, length, view.latestFirst],
+    () => (latestFirst ? entries.slice(-length).reverse() : entries.slice(0, length)),
+    [entries, length, latestFirst],
   );
 
-  // Under another screen the list may be left with no room. It would then measure its rows as empty
-  // and lose its place, so it goes, and comes back at the row that was on top.
-  const topRow = useRef(0);
-  const [room, setRoom] = useState({ any: true, resumeAt: 0 });
-  const resumeAt = Math.min(room.resumeAt, rows.length - 1);
+  useLayoutEffect(() => {
+    if (view !== start.view) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view, start]);
 
-  function measure({ nativeEvent }: LayoutChangeEvent): void {
-    const any = nativeEvent.layout.height > 0;
-    if (any !== room.any) setRoom({ any, resumeAt: topRow.current });
-  }
-
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<Entry>) => (
+      <LogRow entry={item} squads={squads} opensPeriod={rows[index - 1]?.period !== item.period} />
+    ),
+    [rows, squads],
+  );
 
   return (
-    <View className="flex-1" onLayout={measure}>
-      {room.any && (
-        <FlashList
-          ref={list}
-          data={rows}
-          keyExtractor={keyOf}
-          renderItem={({ item, index }) => (
-            <LogRow
-              entry={item}
-              squads={squads}
-              opensPeriod={rows[index - 1]?.period !== item.period}
-            />
-          )}
-          initialScrollIndex={resumeAt > 0 ? resumeAt : undefined}
-          onScroll={() => (topRow.current = list.current?.getFirstVisibleIndex() ?? 0)}
-          onEndReached={() => length < entries.length && setReached({ view, length: length * 2 })}
-          onEndReachedThreshold={3}
-          maintainVisibleContentPosition={FREE_POSITION}
-          contentContainerStyle={FOOT}
-          testID="log-list"
-        />
-      )}
-    </View>
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
+      initialScrollIndex={
+        view === start.view && start.index > 0 ? Math.min(start.index, rows.length - 1) : undefined
+      }
+      onScroll={({ nativeEvent }) => {
+        // A list that another screen has left with no room is put back to its start.
+        if (nativeEvent.layoutMeasurement.height === 0) return;
+        const top = list.current?.getFirstVisibleIndex() ?? 0;
+        keepLogPlace(top > 0 ? rows[top] : undefined);
+      }}
+      onEndReached={() => length < entries.length && setReached({ view, length: length * 2 })}
+      onEndReachedThreshold={3}
+      maintainVisibleContentPosition={FREE_POSITION}
+      contentContainerStyle={FOOT}
+      testID="log-list"
+    />
+  );
+}
+
+/** `entries` is in match order. A change of filter or order starts again from the top. */
+export function LogList(props: Props): ReactElement {
+  // Under another screen the list may have no room, and would measure its rows as empty.
+  const [hasRoom, setHasRoom] = useState(true);
+  return (
+    <SwipeArea onSwiped={deleteEntry}>
+      <View
+        collapsable={false}
+        className="flex-1"
+        onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.height > 0)}
+      >
+        {hasRoom && <Rows {...props} />}
+      </View>
+    </SwipeArea>
   );
 }

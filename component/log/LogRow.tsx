@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { EntryRow } from "@/component/entry/EntryRow";
 import { IconButton } from "@/component/ui/IconButton";
-import { SwipeToDelete } from "@/component/ui/SwipeToDelete";
 import { entryTitle } from "@/i18n/describe";
 import { periodName } from "@/i18n/periods";
 import { formatMinute } from "@/rules/clock/time";
@@ -13,7 +12,8 @@ import { selectFormat } from "@/rules/match/match";
 import type { Squads } from "@/rules/match/squads";
 import { deleteEntry } from "@/state/entries";
 import { useTables } from "@/state/tables";
-import { colors } from "@/theme/tokens";
+import { colors, textSizes } from "@/theme/tokens";
+import { SwipeRow } from "./swipe";
 
 /** A row that `opensPeriod` carries the period's heading. */
 type Props = { entry: Entry; squads: Squads; opensPeriod: boolean };
@@ -24,19 +24,18 @@ export const LogRow = memo(function LogRow({ entry, squads, opensPeriod }: Props
   const actions = useTables((tables) => tables.actionTypes);
   const format = useTables(selectFormat);
   const minute = formatMinute(entry, format);
-  const remove = (): void => void deleteEntry(entry);
   return (
-    <View className="px-4 pb-1.5">
+    <View style={styles.row}>
       {opensPeriod && (
-        <Text role="heading" className="py-1.5 text-caption font-semibold text-muted">
+        <Text role="heading" style={styles.period}>
           {periodName(t, entry.period, format)}
         </Text>
       )}
-      <SwipeToDelete id={entry.id} onDelete={remove}>
+      <SwipeRow entry={entry}>
         <EntryRow
           entry={entry}
           squads={squads}
-          caption={minute}
+          whole
           onPress={() => navigation.navigate("EntryEditor", { entryId: entry.id })}
           testID="log-row"
         >
@@ -44,12 +43,17 @@ export const LogRow = memo(function LogRow({ entry, squads, opensPeriod }: Props
             icon="trash-outline"
             color={colors.danger}
             label={t("log.deleteEntry", { entry: entryTitle(t, entry, actions), minute })}
-            onPress={remove}
-            className="my-1 self-center"
+            onPress={() => deleteEntry(entry)}
+            className="self-center"
             testID="log-delete"
           />
         </EntryRow>
-      </SwipeToDelete>
+      </SwipeRow>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 16, paddingBottom: 6 },
+  period: { paddingVertical: 6, fontSize: textSizes.caption, fontWeight: "600", color: colors.muted },
 });

@@ -5,51 +5,58 @@ import { Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
-import { isFiltering } from "@/rules/stats/log";
-import { clearFilters, toggleOrder, useLogView } from "@/state/logFilter";
+import { Pill } from "@/component/ui/Pill";
+import { isNarrowed } from "@/rules/stats/selection";
+import { toggleOrder, useLogOrder } from "@/state/logView";
+import { clearSelection, useSelection } from "@/state/selection";
 import { colors } from "@/theme/tokens";
 
-/** `count` is the number of events that match the filters. */
-export function LogToolbar({ count }: { count: number }): ReactElement {
+/** `count` is the number of events that match the filters, and `listed` that of all entries. */
+export function LogToolbar({ count, listed }: { count: number; listed: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const filtering = useLogView((view) => isFiltering(view.filter));
-  const latestFirst = useLogView((view) => view.latestFirst);
+  const narrowed = useSelection(isNarrowed);
+  const { latestFirst } = useLogOrder();
   return (
-    <View className="flex-row items-center gap-2 px-4 py-2">
-      <View className="flex-1 flex-row items-center">
-        <Text
-          aria-live="polite"
-          maxFontSizeMultiplier={1.3}
-          className="shrink text-body text-muted"
+    <View className="flex-row items-center gap-1.5 px-4 py-2">
+      <View className="flex-1 items-start">
+        <Tappable
+          role="button"
+          accessibilityHint={t("log.reverseOrder")}
+          onPress={toggleOrder}
+          testID="log-order"
+          className="min-h-11 max-w-full justify-center active:opacity-60"
         >
-          <Text testID="log-count" className="text-card font-bold text-ink">
-            {count}
+          <Text aria-live="polite" maxFontSizeMultiplier={1.3} className="text-body text-muted">
+            <Text testID="log-count" className="text-card font-bold text-ink">
+              {count}
+            </Text>
+            {` ${t("log.events", { count })}`}
           </Text>
-          {` ${t("log.events", { count })}`}
-        </Text>
-        {filtering && (
-          <IconButton
-            icon="close-circle"
-            color={colors.muted}
-            label={t("log.clearFilters")}
-            onPress={clearFilters}
-            testID="filter-clear"
-          />
-        )}
+          <Text maxFontSizeMultiplier={1.3} className="text-caption font-medium text-blue">
+            <Icon name="swap-vertical" size={14} color={colors.blue} />
+            {` ${t(latestFirst ? "log.latestFirst" : "log.earliestFirst")}`}
+          </Text>
+        </Tappable>
       </View>
-      <Tappable
-        role="button"
-        accessibilityHint={t("log.reverseOrder")}
-        onPress={toggleOrder}
-        testID="log-order"
-        className="min-h-11 flex-row items-center gap-1 px-1 active:opacity-60"
-      >
-        <Icon name="swap-vertical" size={18} color={colors.blue} />
-        <Text maxFontSizeMultiplier={1.3} className="text-caption font-medium text-blue">
-          {t(latestFirst ? "log.latestFirst" : "log.earliestFirst")}
-        </Text>
-      </Tappable>
+      {narrowed && (
+        <IconButton
+          icon="close-circle"
+          color={colors.muted}
+          label={t("log.clearFilters")}
+          onPress={clearSelection}
+          testID="filter-clear"
+        />
+      )}
+      <Pill
+        icon="play"
+        label={t("log.watch")}
+        spoken={t("log.watchThese")}
+        color={colors.primary}
+        disabled={listed === 0}
+        onPress={() => navigation.navigate("Video", { watch: true })}
+        testID="watch-these"
+      />
       <IconButton
         icon="add"
         color={colors.white}

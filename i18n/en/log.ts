@@ -1,7 +1,4 @@
 export const log = {
-  filters: "Filters",
-  unfinished: "Unfinished",
-  allPlayers: "All players",
   clearFilters: "Clear the filters",
   events_one: "event",
   events_other: "events",
@@ -50,4 +47,8 @@ export const log = {
   draftRemoved: "Removed the note you were typing",
   namePlayer: "Name a player",
   noteAbout: "Note about {{who}}",
+  watch: "Watch",
+  watchThese: "Watch these in the video",
+  addPlayer: "Add player",
+  mark: {"goal": "Goal", "success": "Success", "failure": "Failure"},
 };

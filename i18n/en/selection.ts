@@ -1,1 +1,15 @@
-export const selection = {};
+export const selection = {
+  filters: "Filters",
+  unfinished: "Unfinished",
+  player: "Player",
+  allPlayers: "All players",
+  time: "Time",
+  wholeMatch: "Whole match",
+  action: "Action",
+  allActions: "All actions",
+  outcome: "Outcome",
+  anyOutcome: "Any outcome",
+  success: "Successful",
+  failure: "Failed",
+  noAdjective: "No adjective",
+};

@@ -1,9 +1,6 @@
 import type { log as english } from "@/i18n/en/log";
 
 export const log = {
-  filters: "Filtros",
-  unfinished: "Sin terminar",
-  allPlayers: "Todos los jugadores",
   clearFilters: "Quitar los filtros",
   events_one: "evento",
   events_other: "eventos",
@@ -51,4 +48,8 @@ export const log = {
   draftRemoved: "Se eliminó la nota que escribías",
   namePlayer: "Indicar jugador",
   noteAbout: "Nota sobre {{who}}",
+  watch: "Ver",
+  watchThese: "Ver estos en el vídeo",
+  addPlayer: "Añadir jugador",
+  mark: {"goal": "Gol", "success": "Acierto", "failure": "Fallo"},
 } satisfies typeof english;

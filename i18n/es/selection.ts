@@ -1,3 +1,17 @@
 import type { selection as english } from "@/i18n/en/selection";
 
-export const selection = {} satisfies typeof english;
+export const selection = {
+  filters: "Filtros",
+  unfinished: "Sin terminar",
+  player: "Jugador",
+  allPlayers: "Todos los jugadores",
+  time: "Tiempo",
+  wholeMatch: "Todo el partido",
+  action: "Acción",
+  allActions: "Todas las acciones",
+  outcome: "Resultado",
+  anyOutcome: "Cualquier resultado",
+  success: "Aciertos",
+  failure: "Fallos",
+  noAdjective: "Sin adjetivo",
+} satisfies typeof english;

@@ -1,9 +1,6 @@
 import type { log as english } from "@/i18n/en/log";
 
 export const log = {
-  filters: "Filtri",
-  unfinished: "Incompleti",
-  allPlayers: "Tutti i giocatori",
   clearFilters: "Togli i filtri",
   events_one: "evento",
   events_other: "eventi",
@@ -52,4 +49,8 @@ export const log = {
   draftRemoved: "Eliminata la nota che stavi scrivendo",
   namePlayer: "Indica giocatore",
   noteAbout: "Nota su {{who}}",
+  watch: "Guarda",
+  watchThese: "Guarda questi nel video",
+  addPlayer: "Aggiungi giocatore",
+  mark: {"goal": "Gol", "success": "Riuscito", "failure": "Non riuscito"},
 } satisfies typeof english;

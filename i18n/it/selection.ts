@@ -1,3 +1,17 @@
 import type { selection as english } from "@/i18n/en/selection";
 
-export const selection = {} satisfies typeof english;
+export const selection = {
+  filters: "Filtri",
+  unfinished: "Incompleti",
+  player: "Giocatore",
+  allPlayers: "Tutti i giocatori",
+  time: "Tempo",
+  wholeMatch: "Tutta la partita",
+  action: "Azione",
+  allActions: "Tutte le azioni",
+  outcome: "Esito",
+  anyOutcome: "Qualsiasi esito",
+  success: "Riusciti",
+  failure: "Non riusciti",
+  noAdjective: "Senza aggettivo",
+} satisfies typeof english;
