@@ -4,7 +4,7 @@ import { changeSelection, useSelection } from "./selection";
 /** A team, a player and "unfinished" each say whose entries to show, so one replaces another. */
 const ANYONE = { side: null, playerId: null, receiverId: null, unfinished: false };
 /** So do a figure, categories and an action, which say what to show. */
-const ANYTHING = { figure: null, categoryIds: [], actionId: null, adjective: null };
+const ANYTHING = { figure: null, categoryIds: [], actionId: null, adjective: null, rated: false };
 
 export function toggleSide(side: Side): void {
   changeSelection({ ...ANYONE, side: useSelection.getState().side === side ? null : side });

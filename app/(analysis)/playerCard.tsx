@@ -1,76 +1,47 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useForm, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { PlayerCounts } from "@/component/chart/PlayerCounts";
-import { FormText } from "@/component/form/FormText";
-import { useLeaveGuard } from "@/component/form/useLeaveGuard";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { RoleFields, VerdictFields } from "@/component/player/CardFields";
 import { PlayerHeading } from "@/component/player/PlayerHeading";
+import { PlayerNotes } from "@/component/player/PlayerNotes";
 import { PlayerRecord } from "@/component/player/PlayerRecord";
-import { RoleField } from "@/component/player/RoleField";
-import { VerdictFields } from "@/component/player/VerdictFields";
+import { useCardForm } from "@/component/player/useCardForm";
 import { Button } from "@/component/ui/Button";
 import { Section } from "@/component/ui/Section";
-import { listedRole, roleName } from "@/i18n/roles";
-import { matchPlayerOf } from "@/rules/match/lineupEdits";
-import { cardForm, typedCard, type Card, type TypedCard } from "@/rules/match/playerCard";
+import type { Tables } from "@/rules/core/model";
+import { selectMatch } from "@/rules/match/match";
 import { findMember, selectSquads, type Member, type Squads } from "@/rules/match/squads";
-import { savePlayerCard } from "@/state/matchSetup";
+import { lastEntryId } from "@/rules/tagging/entries";
 import { useTables } from "@/state/tables";
-import { dismissToast, showToast } from "@/state/toast";
 
+function hasBegun(tables: Tables): boolean {
+  return selectMatch(tables)?.status !== "setup" || lastEntryId(tables) > 0;
+}
+
+/** It opens on the report or, before there is anything to report, on the role. */
 function MemberCard({ squads, member }: { squads: Squads; member: Member }): ReactElement {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(cardForm),
-    defaultValues: {
-      ...typedCard(matchPlayerOf(useTables.getState(), member.id)),
-      role: roleName(t, member.role),
-    },
-  });
-  const leave = useLeaveGuard(formState.isDirty);
-
-  async function save(card: Card): Promise<void> {
-    dismissToast();
-    const role = listedRole(t, card.role) ?? card.role;
-    if (await savePlayerCard(member.id, { ...card, role })) leave();
-  }
-
-  // The card is longer than the screen, so the field at fault may be out of view.
-  function announce(errors: FieldErrors<TypedCard>): void {
-    const message = Object.values(errors)[0]?.message ?? "";
-    showToast({ text: t(message, { defaultValue: message }), isError: true });
-  }
-
+  const { control, finish } = useCardForm(member.id);
+  const begun = useTables(hasBegun);
   return (
     <PushedScreen
       title={t("playerCard.title")}
-      action={
-        <Button
-          compact
-          label={t("common.save")}
-          onPress={handleSubmit(save, announce)}
-          testID="confirm"
-        />
-      }
+      action={<Button compact label={t("playerCard.done")} onPress={finish} testID="confirm" />}
     >
       <PlayerHeading member={member} team={squads[member.side].team} />
-      <RoleField control={control} />
-      <FormText
-        multiline
-        control={control}
-        name="notes"
-        label={t("playerCard.notes")}
-        testID="player-match-notes"
-      />
+      {!begun && <RoleFields control={control} />}
       <PlayerRecord squads={squads} member={member} />
-      <Section title={t("playerCard.events")}>
-        <PlayerCounts playerId={member.id} />
-      </Section>
+      <PlayerNotes playerId={member.id} />
       <VerdictFields control={control} />
+      {begun && <RoleFields control={control} />}
+      {begun && (
+        <Section title={t("playerCard.events")}>
+          <PlayerCounts playerId={member.id} />
+        </Section>
+      )}
     </PushedScreen>
   );
 }

@@ -24,7 +24,9 @@ export function NothingTagged(): ReactElement {
 
 export function NothingFound(): ReactElement {
   const { t } = useTranslation();
-  const allDone = useSelection((selection) => selection.unfinished && !isNarrowed({ ...selection, unfinished: false }));
+  const allDone = useSelection(
+    (selection) => selection.unfinished && !isNarrowed({ ...selection, unfinished: false }),
+  );
   return (
     <ScrollView contentContainerClassName="grow">
       <EmptyState

@@ -55,5 +55,10 @@ export const LogRow = memo(function LogRow({ entry, squads, opensPeriod }: Props
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingBottom: 6 },
-  period: { paddingVertical: 6, fontSize: textSizes.caption, fontWeight: "600", color: colors.muted },
+  period: {
+    paddingVertical: 6,
+    fontSize: textSizes.caption,
+    fontWeight: "600",
+    color: colors.muted,
+  },
 });

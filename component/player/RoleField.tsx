@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
-import { useController, type Control } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FormText } from "@/component/form/FormText";
 import { Pill } from "@/component/ui/Pill";
 import { listedRole, roleName, shortRole } from "@/i18n/roles";
-import type { Card, TypedCard } from "@/rules/match/playerCard";
 import { ROLE_CODES } from "@/rules/match/roles";
-
-export type CardControl = Control<TypedCard, unknown, Card>;
+import type { CardControl } from "./useCardForm";
 
 /** Free text, which a tap on a listed role fills in and a second tap clears. */
 export function RoleField({ control }: { control: CardControl }): ReactElement {

@@ -27,7 +27,11 @@ type Menu = keyof typeof MENUS;
 /** Whether a pill shows this part. What Statistics alone can select, such as a zone, gets a chip. */
 function hasPill(part: string, { side }: Selection): boolean {
   if (part === "side") return side !== "none";
-  return ["categoryIds", "unfinished", ...Object.values(MENUS).flatMap(({ shows }) => shows)].includes(part);
+  return [
+    "categoryIds",
+    "unfinished",
+    ...Object.values(MENUS).flatMap(({ shows }) => shows),
+  ].includes(part);
 }
 
 /** The filters over the one selection. `compact` puts them on one line, for where height is short. */
@@ -75,7 +79,11 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
     ));
 
   return (
-    <View role="group" aria-label={t("selection.filters")} className={compact ? "" : "gap-1.5 pt-3"}>
+    <View
+      role="group"
+      aria-label={t("selection.filters")}
+      className={compact ? "" : "gap-1.5 pt-3"}
+    >
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View className={compact ? "flex-row gap-1.5" : "gap-1.5 px-4"}>
           <View className="flex-row gap-1.5">

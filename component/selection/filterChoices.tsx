@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { spanName } from "@/component/chart/selectionWords";
+import { outcomeName, spanName, variantName } from "@/component/chart/selectionWords";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import { periodName } from "@/i18n/periods";
@@ -66,7 +66,7 @@ export function OutcomeFilter(): ReactElement {
       key={adjective ?? id}
       label={label}
       selected={chosen.outcome === outcome && chosen.adjective === adjective}
-      onPress={() => changeSelection({ outcome, adjective })}
+      onPress={() => changeSelection({ outcome, adjective, rated: false })}
       testID={id}
     />
   );
@@ -74,7 +74,14 @@ export function OutcomeFilter(): ReactElement {
     <>
       {choice(t("selection.anyOutcome"), "filter-outcome-all", null, null)}
       <PillGroup>
-        {OUTCOMES.map((each) => choice(t(`selection.${each}`), `filter-${each}`, each, null))}
+        {OUTCOMES.map((each) =>
+          choice(
+            outcomeName(t, each, action?.kind === "shot" ? "shots" : chosen.figure),
+            `filter-${each}`,
+            each,
+            null,
+          ),
+        )}
       </PillGroup>
       {action && action.adjectives.length > 0 && (
         <PillGroup title={nameOf.action(t, action)}>
@@ -82,7 +89,7 @@ export function OutcomeFilter(): ReactElement {
             const name = nameOf.adjective(t, adjective);
             return choice(name, `adjective-${name}`, null, adjective.key);
           })}
-          {choice(t("selection.noAdjective"), "filter-no-adjective", null, NONE)}
+          {choice(variantName(t, undefined), "filter-no-adjective", null, NONE)}
         </PillGroup>
       )}
     </>

@@ -50,5 +50,5 @@ export const log = {
   watch: "Watch",
   watchThese: "Watch these in the video",
   addPlayer: "Add player",
-  mark: {"goal": "Goal", "success": "Success", "failure": "Failure"},
+  mark: { goal: "Goal", success: "Success", failure: "Failure" },
 };

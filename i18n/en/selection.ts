@@ -9,7 +9,4 @@ export const selection = {
   allActions: "All actions",
   outcome: "Outcome",
   anyOutcome: "Any outcome",
-  success: "Successful",
-  failure: "Failed",
-  noAdjective: "No adjective",
 };

@@ -51,5 +51,5 @@ export const log = {
   watch: "Ver",
   watchThese: "Ver estos en el vídeo",
   addPlayer: "Añadir jugador",
-  mark: {"goal": "Gol", "success": "Acierto", "failure": "Fallo"},
+  mark: { goal: "Gol", success: "Acierto", failure: "Fallo" },
 } satisfies typeof english;

@@ -24,4 +24,6 @@ export const playerCard = {
     textLong: `Usa como máximo ${LIMITS.noteLength} caracteres.`,
     rating: `La puntuación es un número entero de 1 a ${LIMITS.rating}.`,
   },
+  done: "Listo",
+  namedNotes: "Anotado en el partido",
 } satisfies typeof english;

@@ -11,7 +11,4 @@ export const selection = {
   allActions: "Todas las acciones",
   outcome: "Resultado",
   anyOutcome: "Cualquier resultado",
-  success: "Aciertos",
-  failure: "Fallos",
-  noAdjective: "Sin adjetivo",
 } satisfies typeof english;

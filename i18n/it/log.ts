@@ -52,5 +52,5 @@ export const log = {
   watch: "Guarda",
   watchThese: "Guarda questi nel video",
   addPlayer: "Aggiungi giocatore",
-  mark: {"goal": "Gol", "success": "Riuscito", "failure": "Non riuscito"},
+  mark: { goal: "Gol", success: "Riuscito", failure: "Non riuscito" },
 } satisfies typeof english;

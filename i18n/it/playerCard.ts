@@ -24,4 +24,6 @@ export const playerCard = {
     textLong: `Usa al massimo ${LIMITS.noteLength} caratteri.`,
     rating: `Il voto è un numero intero da 1 a ${LIMITS.rating}.`,
   },
+  done: "Fatto",
+  namedNotes: "Annotato in partita",
 } satisfies typeof english;

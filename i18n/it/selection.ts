@@ -11,7 +11,4 @@ export const selection = {
   allActions: "Tutte le azioni",
   outcome: "Esito",
   anyOutcome: "Qualsiasi esito",
-  success: "Riusciti",
-  failure: "Non riusciti",
-  noAdjective: "Senza aggettivo",
 } satisfies typeof english;

@@ -1,6 +1,6 @@
 import { after, emptyMatch, member } from "@/tests/support/matches";
 import { matchPlayerOf } from "./lineupEdits";
-import { cardForm, changePlayerCard, typedCard } from "./playerCard";
+import { cardForm, cardSoFar, changePlayerCard, typedCard } from "./playerCard";
 
 const BLANK = { role: "", notes: "", conclusion: "", rating: "", judgment: "" };
 const faults = (fields: Partial<typeof BLANK>) =>
@@ -27,6 +27,16 @@ test("text is refused only past its limit", () => {
     "playerCard.error.roleLong",
     "playerCard.error.textLong",
   ]);
+});
+
+test("a card with mistakes keeps its text up to the limit, and the earlier rating", () => {
+  const typed = { ...BLANK, notes: " Quick ", judgment: "x".repeat(1001), rating: "11" };
+  expect(cardSoFar(typed, 6)).toMatchObject({
+    notes: "Quick",
+    judgment: "x".repeat(1000),
+    rating: 6,
+  });
+  expect(cardSoFar({ ...typed, rating: "" }, 6).rating).toBeNull();
 });
 
 test("a player who is out gets a card, and stays out", () => {

@@ -43,6 +43,22 @@ export function typedCard({ role, notes, conclusion, rating, judgment }: MatchPl
   return { role, notes, conclusion, rating: rating?.toString() ?? "", judgment };
 }
 
-export function changePlayerCard(tables: Tables, playerId: string, card: Card): Change {
+/**
+ * What to store while the card is being typed, mistakes and all. Text is kept up to its limit. A
+ * wrong rating leaves the `earlier` one: on the way to `11`, the analyst did not mean `1`.
+ */
+export function cardSoFar(typed: TypedCard, earlier: number | null): Card {
+  const kept = (text: string): string => text.trim().slice(0, LIMITS.noteLength);
+  const rating = cardForm.shape.rating.safeParse(typed.rating);
+  return {
+    role: tidy(typed.role).slice(0, LONGEST_ROLE),
+    notes: kept(typed.notes),
+    conclusion: kept(typed.conclusion),
+    rating: rating.success ? rating.data : earlier,
+    judgment: kept(typed.judgment),
+  };
+}
+
+export function changePlayerCard(tables: Tables, playerId: string, card: Partial<Card>): Change {
   return { matchPlayers: { put: [{ ...matchPlayerOf(tables, playerId), ...card }] } };
 }

@@ -3,20 +3,32 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FormText } from "@/component/form/FormText";
 import { Section } from "@/component/ui/Section";
-import type { CardControl } from "./RoleField";
+import { RoleField } from "./RoleField";
+import type { CardControl } from "./useCardForm";
 
-export function VerdictFields({ control }: { control: CardControl }): ReactElement {
+type Props = { control: CardControl };
+
+export function RoleFields({ control }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RoleField control={control} />
+      <FormText
+        multiline
+        control={control}
+        name="notes"
+        label={t("playerCard.notes")}
+        testID="player-match-notes"
+      />
+    </>
+  );
+}
+
+export function VerdictFields({ control }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t("playerCard.verdict")}>
       <View className="gap-5">
-        <FormText
-          multiline
-          control={control}
-          name="conclusion"
-          label={t("playerCard.conclusion")}
-          testID="player-conclusion"
-        />
         <FormText
           control={control}
           name="rating"
@@ -31,6 +43,13 @@ export function VerdictFields({ control }: { control: CardControl }): ReactEleme
           name="judgment"
           label={t("playerCard.judgment")}
           testID="player-judgment"
+        />
+        <FormText
+          multiline
+          control={control}
+          name="conclusion"
+          label={t("playerCard.conclusion")}
+          testID="player-conclusion"
         />
       </View>
     </Section>
