@@ -1,9 +1,10 @@
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
 let project: string;
+let warnings: string;
 
 const read = (path: string) => readFileSync(join(project, path), "utf8");
 const manifest = (build: string) => read(`android/app/src/${build}/AndroidManifest.xml`);
@@ -26,10 +27,13 @@ beforeAll(() => {
     cpSync(path, join(project, path), { recursive: true });
   }
   symlinkSync(resolve("node_modules"), join(project, "node_modules"), "junction");
-  execFileSync(process.execPath, [resolve("scripts/expo.js"), "prebuild", "--no-install"], {
-    cwd: project,
-    env: { ...process.env, CI: "1" },
-  });
+  const { status, stderr } = spawnSync(
+    process.execPath,
+    [resolve("scripts/expo.js"), "prebuild", "--no-install"],
+    { cwd: project, env: { ...process.env, CI: "1" }, encoding: "utf8" },
+  );
+  if (status !== 0) throw new Error(stderr);
+  warnings = stderr;
 }, 300_000);
 
 afterAll(() => rmSync(project, { recursive: true }));
@@ -67,4 +71,21 @@ test("iOS asks only for the photo library, and keeps the store out of backups", 
   expect(plist).toContain("The video stays on this device.");
   expect(plist).toMatch(/<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
   expect(plist).not.toContain("UIFileSharingEnabled");
+});
+
+// Built with Xcode 27, an app that makes its own window in place of a scene dies at launch.
+test("iOS starts in a scene", () => {
+  expect(read("ios/MatchTagging/Info.plist")).toMatch(
+    /<key>UIApplicationSceneManifest<.*<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s,
+  );
+  const delegate = read("ios/MatchTagging/AppDelegate.swift");
+  expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+  expect(delegate).not.toMatch(/UIWindow\(frame|startReactNative/);
+});
+
+test("prebuild accepts the versions that package.json names", () => {
+  expect(warnings).not.toContain("instead of recommended");
+  expect(JSON.parse(read("package.json")).dependencies).toEqual(
+    JSON.parse(readFileSync("package.json", "utf8")).dependencies,
+  );
 });
