@@ -9,7 +9,7 @@ jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("@/app/global.css", () => ({}));
+jest.mock("@/app/global.css", () => require("./nativeStyles"));
 jest.mock("expo-video", () => ({
   VideoView: require("react-native").View,
   useVideoPlayer: () =>

@@ -1,7 +1,14 @@
 // Does for Jest what Metro makes of app/global.css: it gives class names their compiled styles.
 import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { Platform } from "react-native";
 // NativeWind skips this under Jest, and `className` then does nothing.
@@ -30,7 +37,10 @@ function compiledStyles() {
     mkdirSync(CACHE, { recursive: true });
     // Written under another name first, since another worker may be about to read it.
     const partial = `${file}.${process.pid}`;
-    writeFileSync(partial, execFileSync(process.execPath, ["scripts/compileStyles.js", Platform.OS]));
+    writeFileSync(
+      partial,
+      execFileSync(process.execPath, ["scripts/compileStyles.js", Platform.OS]),
+    );
     renameSync(partial, file);
   }
   // JSON turns the gaps in NativeWind's arrays into nulls.
