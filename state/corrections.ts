@@ -1,52 +1,61 @@
 import { i18n } from "@/i18n";
 import { timedTitle } from "@/i18n/describe";
 import { readingAt } from "@/rules/clock/clock";
-import type { Entry } from "@/rules/core/model";
+import { behindItsSecond } from "@/rules/clock/retiming";
+import type { Change } from "@/rules/core/change";
+import type { Entry, Tables } from "@/rules/core/model";
 import { required, type Refusal } from "@/rules/core/refusal";
 import { selectMatch } from "@/rules/match/match";
+import { uncrossed } from "@/rules/tagging/crossing";
 import { findEntry } from "@/rules/tagging/entries";
 import type { Origin } from "@/rules/tagging/entryDraft";
 import { sourceOf } from "@/rules/tagging/recording";
-import { announceClearedDefault, deleteEntry, nextEntryId, ruleToSave, saveEntry } from "./entries";
+import { announceClearedDefault, nextEntryId, ruleToSave } from "./entries";
 import { submit, useTables } from "./tables";
-import { showToast } from "./toast";
+import { offerUndo } from "./undo";
 
-/** `entry` is left out for a missed one. `standsForRed` if its automatic red was asked for. */
-export type Correction = { origin: Origin; entry?: Entry; standsForRed: boolean };
+/** `standsForRed` if the entry is a second yellow, and its automatic red was asked for. */
+export type Correction = { origin: Origin; standsForRed: boolean };
 
-/** What the editor opens on: this entry, or with no id a new one at the clock's time. */
+/** What the editor opens on: this entry, or with no id a missed one at the clock's time. */
 export function startCorrection(entryId: number | undefined): Correction | null {
   const tables = useTables.getState();
   const match = selectMatch(tables);
-  const createdAt = Date.now();
   if (!match) return null;
   if (entryId === undefined) {
+    const createdAt = Date.now();
     const time = { period: match.currentPeriod, clockMs: readingAt(match, createdAt) };
-    const origin = { id: nextEntryId(), matchId: match.id, ...time, createdAt };
+    const origin: Origin = { id: nextEntryId(), matchId: match.id, ...time, createdAt, timedBy: "hand" };
     return { origin, standsForRed: false };
   }
   const asked = findEntry(tables, entryId);
   if (!asked) return null;
-  const entry = sourceOf(tables, asked);
-  return { origin: { createdAt, ...entry }, entry, standsForRed: entry !== asked };
+  const origin = sourceOf(tables, asked);
+  return { origin, standsForRed: origin !== asked };
 }
 
-/** Saves an edit of `original`, or a missed entry if there is none, with a toast that undoes it. */
-export async function saveCorrection(entry: Entry, original?: Entry): Promise<Refusal | null> {
-  const before = useTables.getState();
+/** The entry as it is saved, and after it the substitution that it trades a player with, if any. */
+function entriesToSave(tables: Tables, entry: Entry, isNew: boolean): Entry[] {
+  if (isNew) return [behindItsSecond(tables, entry)];
+  const original = required(findEntry(tables, entry.id));
+  const placed = entry.clockMs === original.clockMs ? entry : behindItsSecond(tables, entry);
+  const other = uncrossed(tables, original, placed);
+  return other ? [placed, other] : [placed];
+}
+
+/** Saves an edit or a missed entry, with a toast that undoes it. */
+export async function saveCorrection(entry: Entry, isNew: boolean): Promise<Refusal | null> {
+  let before = useTables.getState();
+  let change: Change = {};
   const refusal = await submit((tables) => {
-    if (original) required(findEntry(tables, original.id));
-    return ruleToSave(entry)(tables);
+    before = tables;
+    return (change = ruleToSave(...entriesToSave(tables, entry, isNew))(tables));
   });
   if (refusal) return refusal;
+  const traded = change.substitutions?.put?.length === 2;
   const title = timedTitle(i18n.t, entry, before.actionTypes);
-  showToast({
-    text: i18n.t(original ? "log.saved" : "log.added", { entry: title }),
-    action: {
-      label: i18n.t("common.undo"),
-      run: () => (original ? saveEntry(original) : deleteEntry(entry)),
-    },
-  });
+  const message = traded ? "log.savedBoth" : isNew ? "log.added" : "log.saved";
+  offerUndo(i18n.t(message, { entry: title }), before, change);
   announceClearedDefault(before, entry);
   return null;
 }

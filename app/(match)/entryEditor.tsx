@@ -6,12 +6,13 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { EntryFields } from "@/component/entryForm/EntryFields";
 import { useEntryForm } from "@/component/entryForm/useEntryForm";
 import { FieldError } from "@/component/form/Field";
-import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
 import { Pill } from "@/component/ui/Pill";
-import { explain } from "@/i18n";
+import { FieldRefusal, type Refusal } from "@/rules/core/refusal";
+import { findEntry } from "@/rules/tagging/entries";
 import type { Entry, Match } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
 import { selectSquads, type Squads } from "@/rules/match/squads";
@@ -19,62 +20,6 @@ import { saveCorrection, startCorrection, type Correction } from "@/state/correc
 import { deleteEntry } from "@/state/entries";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
-
-type EditorProps = Correction & { match: Match; squads: Squads };
-
-function Editor({ origin, entry, standsForRed, match, squads }: EditorProps): ReactElement {
-  const { t } = useTranslation();
-  const form = useEntryForm(origin, entry, squads);
-  const { isDirty, isSubmitting, errors } = form.formState;
-  const leave = useLeaveGuard(isDirty);
-  const body = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-  const showErrors = (): void => body.current?.scrollTo({ y: 0 });
-
-  async function save(corrected: Entry): Promise<void> {
-    const refusal = entry && !isDirty ? null : await saveCorrection(corrected, entry);
-    if (!refusal) return leave();
-    form.setError("root", { message: explain(refusal) });
-    showErrors();
-  }
-
-  return (
-    <PushedScreen
-      title={t(entry ? `log.kind.${form.draft.kind}` : "log.addTitle")}
-      scrolls={false}
-      action={
-        <Button
-          compact
-          label={t("common.save")}
-          disabled={isSubmitting}
-          onPress={() => form.handleSubmit(save, showErrors)()}
-          testID="confirm"
-        />
-      }
-    >
-      <KeyboardAwareScrollView ref={body} bottomOffset={48} keyboardShouldPersistTaps="handled">
-        <View className="gap-4 px-4 pb-8 pt-2">
-          {errors.root && (
-            <View className="rounded-lg bg-blush p-3">
-              <FieldError error={errors.root.message} />
-            </View>
-          )}
-          {standsForRed && <Text className="text-body text-muted">{t("log.secondYellow")}</Text>}
-          <EntryFields form={form} match={match} isNew={!entry} />
-          {entry && (
-            <Pill
-              icon="trash-outline"
-              color={colors.danger}
-              label={t("common.delete")}
-              onPress={() => deleteEntry(entry) && leave()}
-              className="mt-4 self-start"
-              testID="entry-delete"
-            />
-          )}
-        </View>
-      </KeyboardAwareScrollView>
-    </PushedScreen>
-  );
-}
 
 function Gone(): ReactElement {
   const { t } = useTranslation();
@@ -84,6 +29,65 @@ function Gone(): ReactElement {
       <EmptyState icon="list-outline" title={t("log.gone")} hint={t("log.goneHint")}>
         <Button label={t("common.back")} onPress={() => navigation.goBack()} />
       </EmptyState>
+    </PushedScreen>
+  );
+}
+
+type EditorProps = Correction & { match: Match; squads: Squads };
+
+function Editor({ origin, standsForRed, match, squads }: EditorProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useEntryForm(origin, match, squads);
+  const { stored } = form;
+  const { isDirty, errors } = form.formState;
+  const body = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const [deleted, setDeleted] = useState(false);
+  const gone = useTables((tables) => stored !== undefined && !findEntry(tables, stored.id));
+  const { save, leave } = useSave(form, store, {
+    onInvalid: () => body.current?.scrollTo({ y: 0 }),
+    keepsDraft: gone,
+  });
+
+  // A refusal names other entries and is long to read, so it stays above the form.
+  async function store(entry: Entry): Promise<Refusal | null> {
+    const refusal = stored && !isDirty ? null : await saveCorrection(entry, !stored);
+    return refusal && new FieldRefusal("root", refusal.key, refusal.values);
+  }
+
+  function remove(entry: Entry): void {
+    if (!deleteEntry(entry)) return;
+    setDeleted(true);
+    leave();
+  }
+
+  if (gone && !deleted) return <Gone />;
+  return (
+    <PushedScreen
+      title={t(stored ? `log.kind.${stored.kind}` : "log.addTitle")}
+      scrolls={false}
+      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
+    >
+      <KeyboardAwareScrollView ref={body} bottomOffset={96} keyboardShouldPersistTaps="handled">
+        <View className="gap-4 px-4 pb-8 pt-2">
+          {errors.root && (
+            <View className="rounded-lg bg-blush p-3">
+              <FieldError error={errors.root.message} />
+            </View>
+          )}
+          {standsForRed && <Text className="text-body text-muted">{t("log.secondYellow")}</Text>}
+          <EntryFields form={form} />
+          {stored && (
+            <Pill
+              icon="trash-outline"
+              color={colors.danger}
+              label={t("common.delete")}
+              onPress={() => remove(stored)}
+              className="mt-4 self-start"
+              testID="entry-delete"
+            />
+          )}
+        </View>
+      </KeyboardAwareScrollView>
     </PushedScreen>
   );
 }

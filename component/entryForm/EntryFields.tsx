@@ -2,52 +2,55 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { FormText } from "@/component/form/FormText";
-import type { Match } from "@/rules/core/model";
-import { ENTRY_COLLECTIONS } from "@/rules/tagging/entries";
+import { ENTRY_KINDS, withKind } from "@/rules/tagging/entryDraft";
+import { useTables } from "@/state/tables";
 import { ActionFields } from "./ActionFields";
 import { LocationField } from "./LocationField";
-import { BookingFields, CreditFields, SubstitutionFields } from "./PeopleFields";
+import { AnyPlayerField, BookingFields, CreditFields } from "./PeopleFields";
+import { SubstitutionFields } from "./SubstitutionFields";
 import { TimeFields } from "./TimeFields";
 import type { EntryForm } from "./useEntryForm";
 
-type Props = { form: EntryForm; match: Match; isNew: boolean };
-
-/** When, then what, who and where. Only a new entry can choose its kind. */
-export function EntryFields({ form, match, isNew }: Props): ReactElement {
+/** When, then what, who and where. Only a missed entry can choose its kind. */
+export function EntryFields({ form }: { form: EntryForm }): ReactElement {
   const { t } = useTranslation();
-  const { kind } = form.draft;
+  const { draft, time } = form;
+  const { kind } = draft;
   return (
     <>
-      {isNew && (
+      {!form.stored && (
         <ChoiceField
           label={t("log.whatWasMissed")}
-          choices={ENTRY_COLLECTIONS.map((value) => ({
+          choices={ENTRY_KINDS.map((value) => ({
             value,
             label: t(`log.kind.${value}`),
-            testID: `entry-kind-${value}`,
+            testID: `entry-kind-${value}s`,
           }))}
           value={kind}
-          onChange={(chosen) => form.change({ kind: chosen })}
+          onChange={(chosen) => form.change(withKind(draft, chosen, useTables.getState(), time))}
         />
       )}
-      <TimeFields form={form} match={match} />
-      {kind === "events" && (
+      <TimeFields form={form} />
+      {kind === "event" && (
         <>
           <ActionFields form={form} />
           <CreditFields form={form} />
-          <LocationField form={form} match={match} />
+          <LocationField form={form} />
         </>
       )}
-      {kind === "substitutions" && <SubstitutionFields form={form} />}
-      {kind === "bookings" && <BookingFields form={form} />}
-      {kind === "notes" && (
-        <FormText
-          control={form.control}
-          name="text"
-          label={t("tagging.noteField")}
-          multiline
-          testID="note-text"
-        />
+      {kind === "substitution" && <SubstitutionFields form={form} />}
+      {kind === "booking" && <BookingFields form={form} />}
+      {kind === "note" && (
+        <>
+          <FormText
+            control={form.control}
+            name="text"
+            label={t("tagging.noteField")}
+            multiline
+            testID="note-text"
+          />
+          <AnyPlayerField form={form} optional startsOpen={false} />
+        </>
       )}
     </>
   );

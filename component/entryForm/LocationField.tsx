@@ -6,7 +6,6 @@ import { Field } from "@/component/form/Field";
 import { fitPitch } from "@/component/pitch/PitchLines";
 import { PitchView, pointIn, TAP_MARGIN } from "@/component/pitch/PitchView";
 import { Pill } from "@/component/ui/Pill";
-import type { Match } from "@/rules/core/model";
 import { orient } from "@/rules/core/pitch";
 import type { EntryForm } from "./useEntryForm";
 
@@ -14,11 +13,11 @@ const TALLEST = 320;
 const TAP_SLOP = 10;
 
 /** The pitch as the analyst saw it in that period. It waits for the finger to lift, since a form scrolls. */
-export function LocationField({ form, match }: { form: EntryForm; match: Match }): ReactElement {
+export function LocationField({ form }: { form: EntryForm }): ReactElement {
   const { t } = useTranslation();
   const [room, setRoom] = useState(0);
   const { period, x, y } = form.draft;
-  const turned = match.homeAttacksLeft.includes(period);
+  const turned = form.match.homeAttacksLeft.includes(period);
   const marker = x === null || y === null ? null : orient({ x, y }, turned);
   const frame = fitPitch({ width: room, height: TALLEST }, TAP_MARGIN);
   const tap = Gesture.Tap()

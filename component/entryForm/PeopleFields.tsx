@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { SIDES } from "@/rules/core/model";
-import { likelyPlayers, playersOnBench, playersOnPitch } from "@/rules/match/candidates";
+import { likelyPlayers } from "@/rules/match/candidates";
 import { otherSide, sideOfTeam, type Squad } from "@/rules/match/squads";
 import { withPlayer, withTeam } from "@/rules/tagging/entryDraft";
 import { PlayerField } from "./PlayerField";
@@ -11,13 +11,14 @@ import type { EntryForm } from "./useEntryForm";
 type Props = { form: EntryForm };
 
 /** Both squads, with the entry's own first. */
-function squadsInOrder({ squads, draft }: EntryForm): Squad[] {
+export function squadsInOrder({ squads, draft }: EntryForm): Squad[] {
   const first = sideOfTeam(squads, draft.teamId) ?? "home";
   return [squads[first], squads[otherSide(first)]];
 }
 
 /** Any player of either squad, with those who were playing first. */
-function AnyPlayerField({ form, optional }: Props & { optional: boolean }): ReactElement {
+export function AnyPlayerField(props: Props & { optional: boolean; startsOpen: boolean }): ReactElement {
+  const { form, optional, startsOpen } = props;
   const { t } = useTranslation();
   const { draft, squads, lineup } = form;
   const teams = squadsInOrder(form).map((squad) => ({
@@ -37,7 +38,7 @@ function AnyPlayerField({ form, optional }: Props & { optional: boolean }): Reac
       emptyHint={t("log.noSquads")}
       onPick={(member) => form.change(withPlayer(draft, member))}
       onClear={optional ? () => form.change({ playerId: null }) : undefined}
-      startsOpen={optional ? draft.teamId === null : draft.playerId === null}
+      startsOpen={startsOpen}
       error={form.formState.errors.playerId?.message}
       testID="entry-player"
     />
@@ -60,7 +61,7 @@ export function CreditFields({ form }: Props): ReactElement {
         value={draft.teamId}
         onChange={(teamId) => form.change(withTeam(draft, teamId))}
       />
-      <AnyPlayerField form={form} optional />
+      <AnyPlayerField form={form} optional startsOpen={draft.teamId === null} />
     </>
   );
 }
@@ -79,48 +80,7 @@ export function BookingFields({ form }: Props): ReactElement {
         value={form.draft.card}
         onChange={(card) => form.change({ card })}
       />
-      <AnyPlayerField form={form} optional={false} />
-    </>
-  );
-}
-
-export function SubstitutionFields({ form }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { draft, squads, lineup } = form;
-  const { errors } = form.formState;
-  const side = sideOfTeam(squads, draft.teamId);
-  return (
-    <>
-      <PlayerField
-        label={t("tagging.whoLeaves")}
-        squads={squads}
-        playerId={draft.playerId}
-        offered={squadsInOrder(form).map((squad) => ({
-          title: squad.team.name,
-          members: playersOnPitch(squad, lineup),
-        }))}
-        emptyHint={t("log.noStarters")}
-        onPick={(member) => form.change(withPlayer(draft, member))}
-        startsOpen={draft.playerId === null}
-        error={errors.playerId?.message}
-        testID="entry-leaves"
-      />
-      {side && (
-        <PlayerField
-          key={side}
-          label={t("tagging.whoEnters")}
-          squads={squads}
-          playerId={draft.inPlayerId}
-          offered={[
-            { title: squads[side].team.name, members: playersOnBench(squads[side], lineup) },
-          ]}
-          emptyHint={t("tagging.noReserves")}
-          onPick={({ id }) => form.change({ inPlayerId: id })}
-          startsOpen={draft.inPlayerId === null}
-          error={errors.inPlayerId?.message}
-          testID="entry-enters"
-        />
-      )}
+      <AnyPlayerField form={form} optional={false} startsOpen={form.draft.playerId === null} />
     </>
   );
 }

@@ -1,35 +1,49 @@
 import * as fc from "fast-check";
-import { formatClock } from "@/rules/clock/time";
+import { USUAL_FORMAT } from "@/rules/clock/time";
+import { typedTimeOf } from "@/rules/clock/typedTime";
 import type { Entry } from "@/rules/core/model";
 import { lineupMetBy, playersOnBench, playersOnPitch } from "@/rules/match/candidates";
 import { selectSquads } from "@/rules/match/squads";
-import { selectEntries } from "@/rules/stats/log";
+import { selectEntries } from "@/rules/stats/entries";
 import { member, sampleMatch } from "@/tests/support/matches";
-import { entryDraftOf, draftSchema, readTime, withAction, withPlayer } from "./entryDraft";
+import { draftSchema, editsIn, entryDraftOf, readTime, withAction, withPlayer } from "./entryDraft";
 
 const tables = sampleMatch();
 const squads = selectSquads(tables)!;
-const originOf = (entry: Entry) => ({ createdAt: 0, ...entry });
+const schemaOf = (entry: Entry) => draftSchema(entry, USUAL_FORMAT, ({ key }) => key);
+const typed = (text: string) => ({ text, reading: null });
 const goal = tables.events.find(({ adjective, playerId }) => adjective === "goal" && playerId)!;
-const draft = entryDraftOf(originOf(goal), goal, squads);
+const draft = entryDraftOf(goal, squads);
 
 test("every entry comes back from its draft unchanged", () => {
-  for (const entry of selectEntries(tables)) {
-    const schema = draftSchema(originOf(entry), ({ key }) => key);
-    expect(schema.parse(entryDraftOf(originOf(entry), entry, squads))).toEqual(entry);
+  for (const stored of selectEntries(tables)) {
+    const entry: Entry = { ...stored, createdAt: 12_345, timedBy: "video" };
+    expect(schemaOf(entry).parse(entryDraftOf(entry, squads))).toEqual(entry);
   }
 });
 
+test("only a change of time or period makes an entry timed by hand", () => {
+  const timedBy = (edits: object) => schemaOf(goal).parse({ ...draft, ...edits }).timedBy;
+  expect(timedBy({ adjective: null })).toBeUndefined();
+  expect(timedBy({ time: typed("0:01") })).toBe("hand");
+  expect(timedBy({ period: 4 })).toBe("hand");
+});
+
+test("an edited adjective counts as an edit of its action too", () => {
+  expect(editsIn({ ...draft, time: { ...draft.time } }, draft)).toEqual({});
+  expect(editsIn({ ...draft, adjective: null }, draft)).toEqual({ actionTypeId: goal.actionTypeId, adjective: null });
+});
+
 test("a time left as it was keeps its milliseconds, however long the clock ran", () => {
-  const kept = fc.property(fc.nat(100_000_000), (ms) => readTime(formatClock(ms), ms) === ms);
+  const read = (time: typeof draft.time, ms: number) => readTime({ time, period: 2 }, ms, USUAL_FORMAT);
+  const kept = fc.property(fc.nat(100_000_000), (ms) => read(typedTimeOf(ms), ms) === ms);
   fc.assert(kept, { seed: 4 });
-  expect(readTime(" 7.05", 425_678)).toBe(425_678);
-  expect(readTime("7:06", 425_678)).toBe(426_000);
+  expect(read(typed(" 7.05"), 425_678)).toBe(425_678);
+  expect(read(typed("7:06"), 425_678)).toBe(426_000);
 });
 
 test("each field that is wrong gets its own error", () => {
-  const schema = draftSchema(originOf(goal), ({ key }) => key);
-  const { error } = schema.safeParse({ ...draft, time: "12:75", actionTypeId: null });
+  const { error } = schemaOf(goal).safeParse({ ...draft, time: typed("12:75"), actionTypeId: null });
   expect(error?.issues).toMatchObject([
     { path: ["time"], message: "refusal.timeSeconds" },
     { path: ["actionTypeId"], message: "log.needsAction" },
@@ -44,7 +58,7 @@ test("an adjective follows the event only to an action that offers it", () => {
 
 test("a substitution given to the other team forgets who entered", () => {
   const substitution = tables.substitutions[0]!;
-  const edited = entryDraftOf(originOf(substitution), substitution, squads);
+  const edited = entryDraftOf(substitution, squads);
   const modric = member(tables, "away", 10);
   expect(withPlayer(edited, member(tables, "home", 10))).not.toHaveProperty("inPlayerId");
   expect(withPlayer(edited, modric)).toEqual({
