@@ -25,7 +25,13 @@ export function startCorrection(entryId: number | undefined): Correction | null 
   if (entryId === undefined) {
     const createdAt = Date.now();
     const time = { period: match.currentPeriod, clockMs: readingAt(match, createdAt) };
-    const origin: Origin = { id: nextEntryId(), matchId: match.id, ...time, createdAt, timedBy: "hand" };
+    const origin: Origin = {
+      id: nextEntryId(),
+      matchId: match.id,
+      ...time,
+      createdAt,
+      timedBy: "hand",
+    };
     return { origin, standsForRed: false };
   }
   const asked = findEntry(tables, entryId);

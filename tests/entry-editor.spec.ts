@@ -1,4 +1,5 @@
 import type { Analyst } from "./support/analyst";
+import { fillStorage, freeStorage } from "./support/faults";
 import { loggedMatch } from "./support/loggedMatch";
 import { openLog, row, timesShown } from "./support/logView";
 import { emptyMatch, longMatch, member } from "./support/matches";
@@ -31,6 +32,7 @@ test("every field of an event can be changed, and the change undone", async ({ a
     ...shot,
     period: 2,
     clockMs: 1_215_000,
+    timedBy: "hand",
     actionTypeId: "tackle",
     adjective: "won",
     teamId,
@@ -146,7 +148,9 @@ test("an automatic red is edited through its second yellow", async ({ analyst })
   ]);
 });
 
-test("a hidden action and adjective stay on the entry that uses them", async ({ analyst }) => {
+test("a new period keeps the mark where it was tapped, and a hidden action", async ({
+  analyst,
+}) => {
   const actionTypes = tables.actionTypes.map((action) => ({
     ...action,
     hidden: action.id === "shot" || action.id === "cross",
@@ -159,7 +163,9 @@ test("a hidden action and adjective stay on the entry that uses them", async ({ 
   await expect(analyst.find("action-Cross")).toBeHidden();
   await expect(analyst.find("adjective-blocked")).toBeHidden();
   await analyst.tap("period-2");
-  expect((await save(analyst)).events[2]).toEqual({ ...shot, period: 2 });
+  // The teams have changed ends, so the mark that stays where it was tapped is stored turned.
+  const moved = { period: 2, x: 0.1, y: 0.6, timedBy: "hand" };
+  expect((await save(analyst)).events[2]).toEqual({ ...shot, ...moved });
 });
 
 test("a missed event is added once, at the chosen time", async ({ analyst, page }) => {
@@ -213,4 +219,70 @@ test("leaving asks about unsaved changes, and Delete offers Restore", async ({ a
   await expect(analyst.find("log-count")).toHaveText("4");
   await analyst.tap("toast-action");
   await expect(row(analyst, "05:00")).toContainText("Shot · goal");
+});
+
+test("television's time is offered both ways, and a red follows the yellow of its second", async ({
+  analyst,
+  page,
+}) => {
+  const bookings = [{ ...tables.bookings[0]!, clockMs: 1_200_600 }];
+  await edit(analyst, "05:00", { ...tables, bookings, substitutions: [] });
+  await analyst.tap("period-2");
+  await analyst.type("entry-time", "64:15");
+  await analyst.tap("confirm");
+  await expect(page.getByRole("alert")).toContainText("64:15");
+  await expect(analyst.find("time-as-period")).toContainText("90+20′");
+  await analyst.tap("time-as-match");
+  await expect(page.getByRole("alert")).toBeHidden();
+  expect((await save(analyst)).events[2]).toMatchObject({ period: 2, clockMs: 1_155_000 });
+
+  await analyst.tap("log-add", "entry-kind-bookings", "card-red", "player-home-13");
+  await analyst.type("entry-time", "20:00");
+  expect((await save(analyst)).bookings[1]).toMatchObject({
+    card: "red",
+    clockMs: 1_200_600,
+    timedBy: "hand",
+  });
+});
+
+test("two crossed substitutions are put right in one edit, which Undo takes back", async ({
+  analyst,
+}) => {
+  const shirt = (number: number) => member(tables, "home", number).id;
+  const [first, second] = [
+    tables.substitutions[0]!,
+    { ...tables.substitutions[1]!, outPlayerId: shirt(14) },
+  ];
+  await edit(analyst, "75′", { ...tables, substitutions: [first, second] });
+  await analyst.tap("entry-enters", "player-home-15");
+  await expect(analyst.find("entry-trade")).toContainText(/54′ substitution, to FRA 12 .* for 13/);
+  expect((await save(analyst)).substitutions).toEqual([
+    { ...first, inPlayerId: shirt(12) },
+    { ...second, inPlayerId: shirt(15) },
+  ]);
+  await expect(analyst.find("toast")).toContainText("Saved both substitutions");
+  await analyst.tap("toast-action");
+  expect((await analyst.stored()).substitutions).toEqual([first, second]);
+});
+
+test("an open editor follows an Undo, and keeps its own edits, through a failed save too", async ({
+  analyst,
+}) => {
+  await edit(analyst, "05:00");
+  await analyst.type("entry-time", "3:00");
+  await save(analyst);
+  await analyst.press(row(analyst, "03:00"));
+  await analyst.tap("adjective-blocked", "toast-action");
+  await expect(analyst.find("entry-time")).toHaveValue("05:00");
+  await fillStorage(analyst);
+  await analyst.tap("confirm");
+  await expect(analyst.text(/Could not save/).first()).toBeVisible();
+  await expect(analyst.find("adjective-blocked")).toBeChecked();
+  await freeStorage(analyst);
+  expect((await save(analyst)).events[2]).toEqual({ ...shot, adjective: "blocked" });
+
+  await analyst.tap("log-add", "action-Foul", "confirm");
+  await analyst.press(row(analyst, "Foul"));
+  await analyst.tap("toast-action");
+  await expect(analyst.text("This entry is gone")).toBeVisible();
 });

@@ -15,7 +15,9 @@ test("a first-half event at 46:30 sorts before a second-half one at 00:10", asyn
   await expect.poll(() => timesShown(analyst)).toEqual([...ALL].reverse());
 });
 
-test("filters by team, player, category and unfinished", async ({ analyst }) => {
+test("filters by team, player, category, action, outcome, time and unfinished", async ({
+  analyst,
+}) => {
   await openLog(analyst, loggedMatch());
   const steps: [taps: string[], count: number, times: string[]][] = [
     [["filter-home"], 2, ["05:00", "20:00", "09:00", "15:00", "30:00"]],
@@ -26,7 +28,12 @@ test("filters by team, player, category and unfinished", async ({ analyst }) => 
     [["filter-clear", "filter-player", "player-home-15"], 1, ["09:00", "15:00", "30:00"]],
     [["filter-player", "player-home-13"], 0, ["20:00", "09:00"]],
     [["filter-player", "filter-player-all"], 5, ALL],
-    [["filter-unfinished"], 1, ["10:00"]],
+    [["filter-time", "span-2"], 2, ALL.slice(5)],
+    [["filter-action", "action-Pass"], 1, ["15:00"]],
+    [["filter-time", "span-match"], 2, ["46:30", "15:00"]],
+    [["filter-action", "action-Shot", "filter-outcome", "adjective-blocked"], 0, []],
+    [["filter-action", "filter-action-all", "filter-outcome", "filter-success"], 1, ["05:00"]],
+    [["filter-outcome", "cancel", "filter-clear", "filter-unfinished"], 1, ["10:00"]],
   ];
   for (const [taps, count, times] of steps) {
     await analyst.tap(...taps);
@@ -96,7 +103,7 @@ test("both ends of a 10,000-event match are a tap away", async ({ analyst }) => 
   await expect(row(analyst, /^44:5990′/).first()).toBeInViewport();
 });
 
-test("scrolling reaches the end, an edit stays there, and a filter starts anew", async ({
+test("the log keeps its place through an edit and another tab, and a filter starts anew", async ({
   analyst,
 }) => {
   await openLog(analyst, longMatch(900));
@@ -110,6 +117,34 @@ test("scrolling reaches the end, an edit stays there, and a filter starts anew",
   await analyst.type("entry-time", "44:55");
   await analyst.tap("confirm");
   await expect(row(analyst, /^44:5590′/)).toBeInViewport();
+  await analyst.tap("tab-home", "tab-log");
+  await expect(row(analyst, /^44:5590′/)).toBeInViewport();
   await analyst.tap("filter-home");
   await expect(analyst.text("First half")).toBeInViewport();
+});
+
+test("a long note shows whole, and filters may be toggled at any pace", async ({
+  analyst,
+  page,
+}) => {
+  const tables = { ...longMatch(400) };
+  tables.events = tables.events.map((event, at) =>
+    at < 2 ? { ...event, teamId: null, playerId: null } : event,
+  );
+  const note = { ...loggedMatch().notes[0]!, id: 401, matchId: tables.matches[0]!.id, clockMs: 1 };
+  await openLog(analyst, { ...tables, notes: [{ ...note, text: "They press high. ".repeat(20) }] });
+  const text = analyst.text("They press high.");
+  expect(await text.evaluate((lines) => lines.scrollWidth - lines.clientWidth)).toBe(0);
+  expect((await text.boundingBox())!.height).toBeGreaterThan(80);
+
+  // Two rows are left while FlashList is still being told the layouts of the others.
+  await page.evaluate(async () => {
+    const press = (id: string) =>
+      document.querySelector<HTMLElement>(`[data-testid=${id}]`)?.click();
+    for (let toggle = 0; toggle < 30; toggle += 1) {
+      press("filter-unfinished");
+      await new Promise((done) => (toggle % 3 ? requestAnimationFrame(done) : setTimeout(done)));
+    }
+  });
+  await expect(analyst.find("log-count")).toHaveText("400");
 });

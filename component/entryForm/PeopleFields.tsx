@@ -17,7 +17,9 @@ export function squadsInOrder({ squads, draft }: EntryForm): Squad[] {
 }
 
 /** Any player of either squad, with those who were playing first. */
-export function AnyPlayerField(props: Props & { optional: boolean; startsOpen: boolean }): ReactElement {
+export function AnyPlayerField(
+  props: Props & { optional: boolean; startsOpen: boolean },
+): ReactElement {
   const { form, optional, startsOpen } = props;
   const { t } = useTranslation();
   const { draft, squads, lineup } = form;

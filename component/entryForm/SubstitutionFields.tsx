@@ -23,8 +23,15 @@ function TradeNotice({ form }: { form: EntryForm }): ReactElement | null {
   const other = uncrossed(tables, stored, { ...stored, ...time, outPlayerId, inPlayerId });
   if (!other) return null;
   return (
-    <Text aria-live="polite" testID="entry-trade" className="rounded-lg bg-mint p-3 text-body text-ink">
-      {t("log.trade", { minute: formatMinute(other, match), players: entryDetail(t, other, squads) })}
+    <Text
+      aria-live="polite"
+      testID="entry-trade"
+      className="rounded-lg bg-mint p-3 text-body text-ink"
+    >
+      {t("log.trade", {
+        minute: formatMinute(other, match),
+        players: entryDetail(t, other, squads),
+      })}
     </Text>
   );
 }

@@ -32,7 +32,7 @@ export function LogToolbar({ count, listed }: { count: number; listed: number })
               {count}
             </Text>
             {` ${t("log.events", { count })}`}
-{count === 0 && listed > 0 && ` · ${t("log.entries", { count: listed })}`}
+            {count === 0 && listed > 0 && ` · ${t("log.entries", { count: listed })}`}
           </Text>
           <Text maxFontSizeMultiplier={1.3} className="text-caption font-medium text-blue">
             <Icon name="swap-vertical" size={14} color={colors.blue} />

@@ -48,7 +48,7 @@ export const log = {
   watchThese: "Watch these in the video",
   addPlayer: "Add player",
   mark: { goal: "Goal", success: "Success", failure: "Failure" },
-  kind: {"event": "Event", "substitution": "Substitution", "booking": "Booking", "note": "Note"},
+  kind: { event: "Event", substitution: "Substitution", booking: "Booking", note: "Note" },
   period: "Period",
   tradeWith: "Swap with another substitution",
   trade: "Saving also changes the {{minute}} substitution, to {{players}}.",

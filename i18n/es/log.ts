@@ -49,7 +49,7 @@ export const log = {
   watchThese: "Ver estos en el vídeo",
   addPlayer: "Añadir jugador",
   mark: { goal: "Gol", success: "Acierto", failure: "Fallo" },
-  kind: {"event": "Evento", "substitution": "Cambio", "booking": "Tarjeta", "note": "Nota"},
+  kind: { event: "Evento", substitution: "Cambio", booking: "Tarjeta", note: "Nota" },
   period: "Periodo",
   tradeWith: "Intercambiar con otro cambio",
   trade: "Al guardar, el cambio del {{minute}} pasa a ser {{players}}.",

@@ -50,7 +50,7 @@ export const log = {
   watchThese: "Guarda questi nel video",
   addPlayer: "Aggiungi giocatore",
   mark: { goal: "Gol", success: "Riuscito", failure: "Non riuscito" },
-  kind: {"event": "Evento", "substitution": "Sostituzione", "booking": "Cartellino", "note": "Nota"},
+  kind: { event: "Evento", substitution: "Sostituzione", booking: "Cartellino", note: "Nota" },
   period: "Tempo",
   tradeWith: "Scambia con un’altra sostituzione",
   trade: "Salvando, la sostituzione del {{minute}} diventa {{players}}.",

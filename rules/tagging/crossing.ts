@@ -6,7 +6,10 @@ export type SubstitutionEnd = "outPlayerId" | "inPlayerId";
 const ENDS: readonly SubstitutionEnd[] = ["outPlayerId", "inPlayerId"];
 
 /** The same team's other substitutions. */
-export function othersLike({ substitutions }: Tables, { id, teamId }: Substitution): Substitution[] {
+export function othersLike(
+  { substitutions }: Tables,
+  { id, teamId }: Substitution,
+): Substitution[] {
   return substitutions.filter((other) => other.id !== id && other.teamId === teamId);
 }
 
@@ -15,7 +18,11 @@ export function othersLike({ substitutions }: Tables, { id, teamId }: Substituti
  * edit would use a player twice. So an edit that takes another's player hands its own over. This
  * gives that other substitution as it then is, if the edit needs it and the two fit together.
  */
-export function uncrossed(tables: Tables, original: Entry, edited: Entry): Substitution | undefined {
+export function uncrossed(
+  tables: Tables,
+  original: Entry,
+  edited: Entry,
+): Substitution | undefined {
   if (original.kind !== "substitution" || edited.kind !== "substitution") return undefined;
   const fit = (...entries: Entry[]): boolean =>
     !(outcomeOf(() => putEntries(tables, entries)) instanceof Refusal);

@@ -31,11 +31,15 @@ test("only a change of time or period makes an entry timed by hand", () => {
 
 test("an edited adjective counts as an edit of its action too", () => {
   expect(editsIn({ ...draft, time: { ...draft.time } }, draft)).toEqual({});
-  expect(editsIn({ ...draft, adjective: null }, draft)).toEqual({ actionTypeId: goal.actionTypeId, adjective: null });
+  expect(editsIn({ ...draft, adjective: null }, draft)).toEqual({
+    actionTypeId: goal.actionTypeId,
+    adjective: null,
+  });
 });
 
 test("a time left as it was keeps its milliseconds, however long the clock ran", () => {
-  const read = (time: typeof draft.time, ms: number) => readTime({ time, period: 2 }, ms, USUAL_FORMAT);
+  const read = (time: typeof draft.time, ms: number) =>
+    readTime({ time, period: 2 }, ms, USUAL_FORMAT);
   const kept = fc.property(fc.nat(100_000_000), (ms) => read(typedTimeOf(ms), ms) === ms);
   fc.assert(kept, { seed: 4 });
   expect(read(typed(" 7.05"), 425_678)).toBe(425_678);
@@ -43,7 +47,11 @@ test("a time left as it was keeps its milliseconds, however long the clock ran",
 });
 
 test("each field that is wrong gets its own error", () => {
-  const { error } = schemaOf(goal).safeParse({ ...draft, time: typed("12:75"), actionTypeId: null });
+  const { error } = schemaOf(goal).safeParse({
+    ...draft,
+    time: typed("12:75"),
+    actionTypeId: null,
+  });
   expect(error?.issues).toMatchObject([
     { path: ["time"], message: "refusal.timeSeconds" },
     { path: ["actionTypeId"], message: "log.needsAction" },

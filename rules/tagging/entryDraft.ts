@@ -2,7 +2,13 @@ import { z } from "zod";
 import { formatClock, SECOND, type MatchFormat, type MatchTime } from "@/rules/clock/time";
 import { readTypedTime, typedTime, typedTimeOf } from "@/rules/clock/typedTime";
 import type { MessageKey } from "@/rules/core/messages";
-import { PERIODS, type ActionType, type Entry, type MatchEvent, type Tables } from "@/rules/core/model";
+import {
+  PERIODS,
+  type ActionType,
+  type Entry,
+  type MatchEvent,
+  type Tables,
+} from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { UNBOUND } from "@/rules/library/cellEdits";
 import { offeredAdjectives } from "@/rules/library/library";
@@ -15,7 +21,8 @@ import { cleanNote } from "./recording";
 export const ENTRY_KINDS = ["event", "substitution", "booking", "note"] as const;
 
 /** What the editor starts from: the entry being edited, or the stamp of one that was missed. */
-export type Origin = Entry | Pick<MatchEvent, "id" | "matchId" | "period" | "clockMs" | "createdAt" | "timedBy">;
+export type Origin =
+  Entry | Pick<MatchEvent, "id" | "matchId" | "period" | "clockMs" | "createdAt" | "timedBy">;
 
 const choice = z.string().nullable();
 const fields = z.object({
@@ -87,7 +94,12 @@ export function readTime(
 }
 
 /** A missed note is about the default player of its time, unless a player was chosen already. */
-export function withKind(draft: Draft, kind: Draft["kind"], tables: Tables, time: MatchTime): Partial<Draft> {
+export function withKind(
+  draft: Draft,
+  kind: Draft["kind"],
+  tables: Tables,
+  time: MatchTime,
+): Partial<Draft> {
   const credit = kind === "note" && !draft.playerId ? attribute(tables, UNBOUND, time) : null;
   return credit?.playerId ? { kind, ...credit } : { kind };
 }
