@@ -1,103 +1,106 @@
 import { create } from "zustand";
 import type { Point } from "@/rules/core/pitch";
+import { editToken, markNear, type Token } from "@/rules/patterns/drawing";
+import { stepsTaken, takeStep, undoStep, type History } from "@/rules/patterns/history";
+import { changeDraft, selectSketch, type Sketch } from "@/rules/patterns/patterns";
 import {
-  dropToken,
-  extendTrace,
-  newToken,
-  startTrace,
-  strokeOf,
-  tokenNear,
-  withoutLast,
-  type Drawing,
-  type Stroke,
-  type Token,
-  type Trace,
-} from "@/rules/patterns/drawing";
-import { changeDraft, selectSketch } from "@/rules/patterns/patterns";
+  beginTouch,
+  endTouch,
+  moveTouch,
+  type Finger,
+  type Tool,
+  type Touch,
+} from "@/rules/patterns/touch";
+import type { BoardView } from "@/rules/patterns/views";
 import { swatches } from "@/theme/tokens";
 import { perform, useTables } from "./tables";
 
-export type Tool = Stroke["tool"] | "player";
-/** A token under the finger. It moves by as much as the finger has since `from`. */
-type Held = { token: Token; isNew: boolean; from: Point; at: Point };
+/** The player whose label is open. All that is done to him after step `since` is one step. */
+type Labelling = { index: number; since: number };
 
 type Board = {
   tool: Tool;
   color: string;
-  /** What the finger is doing. It reaches the draft, and the disk, only when the finger lifts. */
-  trace: Trace | null;
-  held: Held | null;
-  /** The drawing before each step taken since the board was opened. */
-  history: Drawing[];
+  /** It reaches the draft, and the disk, only when the finger lifts. */
+  touch: Touch | null;
+  labelling: Labelling | null;
 };
 
 export const useBoard = create<Board>(() => ({
   tool: "line",
   color: swatches.yellow,
-  trace: null,
-  held: null,
-  history: [],
+  touch: null,
+  labelling: null,
 }));
+
+function sketchOf(id: string): Sketch {
+  return selectSketch(useTables.getState(), id);
+}
+
+function redraw(id: string, edit: (history: History) => History): void {
+  perform((tables) => changeDraft(tables, id, edit(selectSketch(tables, id))));
+}
 
 export function resetBoard(): void {
   useBoard.setState(useBoard.getInitialState());
 }
 
+export function closeLabel(): void {
+  useBoard.setState({ labelling: null });
+}
+
+/** Changes the player whose label is open, if there is one. */
+export function editPlayer(id: string, fields: Partial<Pick<Token, "label" | "color">>): void {
+  const { labelling } = useBoard.getState();
+  const player = labelling && sketchOf(id).tokens[labelling.index];
+  if (!player) return;
+  redraw(id, (history) =>
+    takeStep(stepsTaken(history) > labelling.since ? undoStep(history) : history, (drawing) =>
+      editToken(drawing, labelling.index, { ...player, ...fields }),
+    ),
+  );
+}
+
 export function chooseTool(tool: Tool): void {
-  useBoard.setState({ tool });
+  useBoard.setState({ tool, labelling: null });
 }
 
-export function chooseColor(color: string): void {
+export function chooseColor(id: string, color: string): void {
   useBoard.setState({ color });
+  editPlayer(id, { color });
 }
 
-function drawingOf(id: string): Drawing {
-  const { strokes, tokens } = selectSketch(useTables.getState(), id);
-  return { strokes, tokens };
+export function chooseView(id: string, view: BoardView): void {
+  closeLabel();
+  redraw(id, (history) => takeStep(history, (drawing) => ({ ...drawing, view })));
 }
 
-function redraw(id: string, edit: (drawing: Drawing) => Drawing): void {
-  perform((tables) => changeDraft(tables, id, edit(selectSketch(tables, id))));
+export function undoLastStep(id: string): void {
+  closeLabel();
+  redraw(id, undoStep);
 }
 
-function takeStep(id: string, edit: (drawing: Drawing) => Drawing): void {
-  useBoard.setState(({ history }) => ({ history: [...history, drawingOf(id)] }));
-  redraw(id, edit);
-}
-
-/** `reach` is how many metres from a token the finger may land and still pick it up. */
-export function landFinger(id: string, at: Point, reach: number): void {
+export function landFinger(id: string, at: Point, finger: Finger): void {
   const { tool, color } = useBoard.getState();
-  if (tool !== "player") return useBoard.setState({ trace: startTrace(tool, color, at) });
-  const { tokens } = drawingOf(id);
-  const found = tokenNear(tokens, at, reach);
-  const token = found ?? newToken(tokens, color, at);
-  useBoard.setState({ held: { token, isNew: !found, from: at, at: { x: token.x, y: token.y } } });
+  const sketch = sketchOf(id);
+  if (tool !== "label") {
+    return useBoard.setState({ touch: beginTouch(sketch, { tool, color }, at, finger) });
+  }
+  const players = sketch.tokens.filter(({ isBall }) => !isBall);
+  const player = markNear(players, at, finger.reach);
+  if (!player) return closeLabel();
+  const labelling = { index: sketch.tokens.indexOf(player), since: stepsTaken(sketch) };
+  useBoard.setState({ labelling, color: player.color });
 }
 
-export function moveFinger({ x, y }: Point): void {
-  const { trace, held } = useBoard.getState();
-  if (trace) useBoard.setState({ trace: extendTrace(trace, { x, y }) });
-  if (held) {
-    const { token, from } = held;
-    useBoard.setState({
-      held: { ...held, at: { x: token.x + (x - from.x), y: token.y + (y - from.y) } },
-    });
-  }
+export function moveFinger(id: string, to: Point): void {
+  const { touch } = useBoard.getState();
+  if (touch) useBoard.setState({ touch: moveTouch(sketchOf(id), touch, to) });
 }
 
 export function liftFinger(id: string): void {
-  const { trace, held } = useBoard.getState();
-  const stroke = trace && strokeOf(trace);
-  if (stroke) takeStep(id, ({ strokes, tokens }) => ({ strokes: [...strokes, stroke], tokens }));
-  if (held && (held.isNew || held.at.x !== held.token.x || held.at.y !== held.token.y)) {
-    takeStep(id, (drawing) => dropToken(drawing, held.token, held.at));
-  }
-  useBoard.setState({ trace: null, held: null });
-}
-
-export function undoStep(id: string): void {
-  const { history } = useBoard.getState();
-  useBoard.setState({ history: history.slice(0, -1) });
-  redraw(id, (drawing) => history.at(-1) ?? withoutLast(drawing));
+  const { touch } = useBoard.getState();
+  if (!touch) return;
+  redraw(id, (history) => takeStep(history, (drawing) => endTouch(drawing, touch)));
+  useBoard.setState({ touch: null });
 }

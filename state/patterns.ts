@@ -5,6 +5,8 @@ import type { Pattern } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import {
   changeDraft,
+  copyPattern,
+  copyTitle,
   discardDraft,
   removePattern,
   renamePattern,
@@ -14,6 +16,7 @@ import {
 import { confirm } from "./confirm";
 import { offerRestore } from "./restore";
 import { perform, submit, useTables } from "./tables";
+import { performWithUndo } from "./undo";
 
 /** The id under which to draw a new pattern. One that was left unsaved carries on. */
 export function newPatternId(): string {
@@ -31,6 +34,15 @@ export function saveBoard(id: string, title: string): Promise<Refusal | null> {
 
 export function saveTitle(id: string, title: string): Promise<Refusal | null> {
   return submit((tables) => renamePattern(tables, id, title));
+}
+
+export function duplicatePattern(pattern: Pattern): void {
+  const title = copyTitle(useTables.getState(), pattern.title);
+  const copy = { id: randomId(), title, updatedAt: Date.now() };
+  performWithUndo(
+    (tables) => copyPattern(tables, pattern.id, copy),
+    i18n.t("patterns.duplicated", { title }),
+  );
 }
 
 /** Asks first, and resolves to whether the unsaved work is gone. */

@@ -1,7 +1,9 @@
+import version1 from "./fixtures/format-1.json";
 import type { Analyst } from "./support/analyst";
 import { emptyMatch } from "./support/matches";
 import { expect, test } from "./support/test";
 
+type Kind = "stroke" | "token" | "ball";
 type Spot = [x: number, y: number];
 
 const CURVE: Spot[] = Array.from({ length: 12 }, (_, at) => [
@@ -17,13 +19,18 @@ async function stopFling(analyst: Analyst) {
 /** One finger through these fractions of the board. */
 async function draw(analyst: Analyst, ...spots: Spot[]) {
   const box = (await analyst.find("board").boundingBox())!;
-  await analyst.drag(
-    spots.map(([x, y]) => ({ x: box.x + x * box.width, y: box.y + y * box.height })),
-  );
+  const points = spots.map(([x, y]) => ({ x: box.x + x * box.width, y: box.y + y * box.height }));
+  // The spare tap hides the last touch on the board from the analyst, but not from the app.
+  await analyst.outwaitBounce(points[0]!);
+  await analyst.drag(points);
   await stopFling(analyst);
 }
 
-function marks(analyst: Analyst, kind: "stroke" | "token") {
+async function tapBoard(analyst: Analyst, ...spots: Spot[]) {
+  for (const spot of spots) await analyst.tapAt(await analyst.pointOn("board", ...spot));
+}
+
+function marks(analyst: Analyst, kind: Kind) {
   return analyst.find("board").getByTestId(kind);
 }
 
@@ -31,12 +38,12 @@ async function picture(analyst: Analyst) {
   await analyst.find("board").waitFor();
   return analyst
     .find("board")
-    .getByTestId(/^(stroke|token)$/)
+    .getByTestId(/^(stroke|token|ball)$/)
     .evaluateAll((found) => found.map((mark) => mark.outerHTML));
 }
 
 /** A mark's centre as fractions of the board. */
-async function centreOf(analyst: Analyst, kind: "stroke" | "token") {
+async function centreOf(analyst: Analyst, kind: Kind) {
   const board = (await analyst.find("board").boundingBox())!;
   const { x, y, width, height } = (await marks(analyst, kind).first().boundingBox())!;
   return [(x + width / 2 - board.x) / board.width, (y + height / 2 - board.y) / board.height];
@@ -175,4 +182,88 @@ test("a pattern is renamed, deleted and restored, and outlives the match", async
 
   await analyst.tap("open-patterns", "delete-pattern");
   await expect.poll(async () => (await analyst.stored()).patterns).toEqual([]);
+});
+
+test("a corner routine: every token placed, labelled, erased, saved and duplicated", async ({
+  analyst,
+  page,
+}) => {
+  await analyst.open();
+  await analyst.tap("open-patterns", "new-pattern", "board-view-box", "tool-player");
+  await analyst.bounce(analyst.find("board"));
+  await expect(marks(analyst, "token")).toHaveText(["1"]);
+
+  // Markers stand 2 m from their men, well within a finger's reach.
+  const runners: Spot[] = [
+    [0.85, 0.42],
+    [0.85, 0.5],
+    [0.85, 0.58],
+    [0.72, 0.44],
+    [0.72, 0.52],
+    [0.72, 0.6],
+  ];
+  await tapBoard(analyst, ...runners);
+  await analyst.tap("color-red");
+  await tapBoard(analyst, ...runners.map(([x, y]): Spot => [x + 0.03, y + 0.02]));
+  await expect(marks(analyst, "token")).toHaveText([..."1234567123456"]);
+  await analyst.tap("tool-ball");
+  await tapBoard(analyst, [0.5, 0.9], [0.97, 0.01]);
+  await expect(marks(analyst, "ball")).toHaveCount(1);
+
+  await analyst.tap("tool-label");
+  await tapBoard(analyst, [0.5, 0.5]);
+  await expect(analyst.find("token-label")).toBeFocused();
+  await expect(analyst.find("token-label")).toHaveJSProperty("selectionStart", 0);
+  await expect(analyst.find("token-label")).toHaveJSProperty("selectionEnd", 1);
+  await page.keyboard.type("CB10");
+  await expect(marks(analyst, "token").first()).toHaveText("CB1");
+  await analyst.tap("board-undo");
+  await expect(marks(analyst, "token").first()).toHaveText("1");
+  await tapBoard(analyst, [0.5, 0.5]);
+  await analyst.type("token-label", "10");
+  await analyst.tap("color-white", "label-done", "tool-eraser");
+  await tapBoard(analyst, runners[1]!);
+  await expect(marks(analyst, "token")).toHaveText(["10", ..."24567123456"]);
+  const drawn = await picture(analyst);
+  await saveAs(analyst, "Corner");
+
+  await analyst.bounce(analyst.find("duplicate-pattern"));
+  await expect(analyst.find("toast")).toContainText("Copied as Corner (2)");
+  await analyst.restart();
+  await analyst.tap("open-patterns");
+  await expect(analyst.find("pattern-row")).toHaveCount(2);
+  await analyst.press(analyst.find("pattern-row").filter({ hasText: "Corner (2)" }));
+  expect(await picture(analyst)).toEqual(drawn);
+  const { view, tokens } = (await analyst.stored()).patterns[1]!;
+  expect(view).toBe("box");
+  expect(tokens[0]).toMatchObject({ label: "10", color: "#FFFFFF" });
+  expect(tokens.at(-1)).toMatchObject({ isBall: true, x: 1, y: 0 });
+});
+
+test("on a first-release pattern, Undo takes back the last step after leaving, saving or a restart", async ({
+  analyst,
+  page,
+}) => {
+  await page.goto("/metadata.json");
+  await page.evaluate((stored) => Object.assign(localStorage, stored), version1.stored);
+  await analyst.open();
+  await analyst.tap("open-patterns", "pattern-row");
+  const original = await picture(analyst);
+  expect(original).toHaveLength(2);
+  await expect(marks(analyst, "token")).toHaveText(["10"]);
+  expect(await centreOf(analyst, "token")).toEqual(near(0.159, 0.265));
+  await expect(analyst.find("board-undo")).toBeDisabled();
+
+  await analyst.tap("tool-player");
+  await tapBoard(analyst, [0.5, 0.5]);
+  await analyst.tap("back", "pattern-row", "board-undo");
+  await expect.poll(() => picture(analyst)).toEqual(original);
+
+  await analyst.tap("tool-eraser");
+  await tapBoard(analyst, [0.159, 0.265]);
+  await expect(marks(analyst, "token")).toHaveCount(0);
+  await saveAs(analyst, "Near post");
+  await analyst.restart();
+  await analyst.tap("open-patterns", "pattern-row", "board-undo");
+  await expect.poll(() => picture(analyst)).toEqual(original);
 });

@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Board } from "@/component/board/Board";
 import { BoardTools } from "@/component/board/BoardTools";
-import { submitTitle, useTitleForm } from "@/component/board/useTitleForm";
+import { LabelField } from "@/component/board/LabelField";
+import { useTitleForm } from "@/component/board/useTitleForm";
 import { FormText } from "@/component/form/FormText";
-import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { selectSketch } from "@/rules/patterns/patterns";
-import { resetBoard } from "@/state/board";
+import { closeLabel, resetBoard } from "@/state/board";
 import { discardChanges, saveBoard, typeTitle } from "@/state/patterns";
 import { useTables } from "@/state/tables";
 
@@ -23,8 +24,10 @@ export function PatternBoardScreen({ route }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const storedTitle = (): string => selectSketch(useTables.getState(), id).title;
   const form = useTitleForm(storedTitle());
-  // Leaving needs no question: the draft keeps everything.
-  const leave = useLeaveGuard(false);
+  const { save } = useSave(form, ({ title }) => saveBoard(id, title), {
+    keepsDraft: true,
+    onInvalid: closeLabel,
+  });
 
   useEffect(() => resetBoard, [id]);
 
@@ -45,33 +48,27 @@ export function PatternBoardScreen({ route }: Props): ReactElement {
       testID="pattern-title"
     />
   );
+  const field = <LabelField id={id} otherwise={title} />;
   const tools = <BoardTools id={id} onDiscard={discard} />;
   return (
     <PushedScreen
       title={t("patterns.boardHeading")}
       scrolls={false}
-      action={
-        <Button
-          compact
-          label={t("common.save")}
-          onPress={() => submitTitle(form, (typed) => saveBoard(id, typed), leave)}
-          testID="confirm"
-        />
-      }
+      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
     >
       {width > height ? (
         <View className="flex-1 flex-row gap-4 px-4 pb-2">
           <Board id={id} />
           <View className="w-[328px]">
             <ScrollView contentContainerClassName="gap-3" keyboardShouldPersistTaps="handled">
-              {title}
+              {field}
               {tools}
             </ScrollView>
           </View>
         </View>
       ) : (
         <View className="flex-1 gap-2 px-4 pb-2">
-          {title}
+          {field}
           <Board id={id} />
           {tools}
         </View>

@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { submitTitle, useTitleForm } from "@/component/board/useTitleForm";
+import { useTitleForm } from "@/component/board/useTitleForm";
 import { FormText } from "@/component/form/FormText";
-import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { findRow } from "@/rules/core/change";
@@ -16,9 +16,7 @@ export function PatternTitleScreen({ route }: Props): ReactElement {
   const { patternId } = route.params;
   const { t } = useTranslation();
   const form = useTitleForm(useTables(({ patterns }) => findRow(patterns, patternId)?.title ?? ""));
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const save = (): Promise<void> =>
-    submitTitle(form, (title) => saveTitle(patternId, title), leave);
+  const { save } = useSave(form, ({ title }) => saveTitle(patternId, title));
   return (
     <PushedScreen title={t("patterns.rename")}>
       <FormText

@@ -13,8 +13,8 @@ import { SwipeToDelete } from "@/component/ui/SwipeToDelete";
 import { formatDay } from "@/i18n/dates";
 import type { Pattern, Row } from "@/rules/core/model";
 import { tidy } from "@/rules/core/text";
-import { hasDraft, selectNewDraft, selectPatterns } from "@/rules/patterns/patterns";
-import { deletePattern, discardChanges, newPatternId } from "@/state/patterns";
+import { hasChanges, selectNewDraft, selectPatterns } from "@/rules/patterns/patterns";
+import { deletePattern, discardChanges, duplicatePattern, newPatternId } from "@/state/patterns";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
 
@@ -22,7 +22,7 @@ function SavedPattern({ pattern }: { pattern: Pattern }): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { id: patternId, title, updatedAt } = pattern;
-  const unsaved = useTables((tables) => hasDraft(tables, patternId));
+  const unsaved = useTables((tables) => hasChanges(tables, patternId));
   const day = formatDay(lightFormat(updatedAt, "yyyy-MM-dd"), i18n.language);
   return (
     <SwipeToDelete id={patternId} onDelete={() => deletePattern(pattern)}>
@@ -39,6 +39,13 @@ function SavedPattern({ pattern }: { pattern: Pattern }): ReactElement {
           label={t("patterns.renameNamed", { title })}
           onPress={() => navigation.navigate("PatternTitle", { patternId })}
           testID="rename-pattern"
+        />
+        <IconButton
+          icon="copy-outline"
+          color={colors.blue}
+          label={t("patterns.duplicateNamed", { title })}
+          onPress={() => duplicatePattern(pattern)}
+          testID="duplicate-pattern"
         />
         <IconButton
           icon="trash-outline"
@@ -78,7 +85,10 @@ export function PatternsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const patterns = useTables(selectPatterns);
-  const draft = useTables(selectNewDraft);
+  const draft = useTables((tables) => {
+    const unsaved = selectNewDraft(tables);
+    return unsaved && hasChanges(tables, unsaved.id) ? unsaved : undefined;
+  });
   const draw = (): void => navigation.navigate("PatternBoard", { patternId: newPatternId() });
   const label = draft ? t("patterns.resume") : t("patterns.add");
   return (

@@ -1,54 +1,45 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement, type SyntheticEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import type { Size } from "@/component/pitch/PitchLines";
 import { useSize } from "@/component/pitch/useSize";
-import { isSameToken } from "@/rules/patterns/drawing";
+import { withoutMarks } from "@/rules/patterns/drawing";
 import { selectSketch } from "@/rules/patterns/patterns";
-import { landFinger, liftFinger, moveFinger, useBoard } from "@/state/board";
+import { NOTHING_LIFTED } from "@/rules/patterns/touch";
+import { viewOf } from "@/rules/patterns/views";
+import { useBoard } from "@/state/board";
 import { useTables } from "@/state/tables";
-import { TOUCH } from "@/theme/tokens";
-import { fitBoard, touchedPoint, type BoardFrame } from "./boardFrame";
-import { TOKEN_RADIUS } from "./marks";
+import { fitBoard } from "./boardFrame";
 import { PatternPicture } from "./PatternPicture";
 import { UnderFinger } from "./UnderFinger";
+import { useBoardGesture } from "./useBoardGesture";
 
-function Surface({ id, frame }: { id: string; frame: BoardFrame }): ReactElement {
+/** A browser would otherwise take the focus from the label that the same touch has just opened. */
+const KEEP_FOCUS = { onMouseDown: (event: SyntheticEvent) => event.preventDefault() };
+
+function Surface({ id, room }: { id: string; room: Size }): ReactElement {
   const { t } = useTranslation();
   const strokes = useTables((tables) => selectSketch(tables, id).strokes);
   const tokens = useTables((tables) => selectSketch(tables, id).tokens);
-  const held = useBoard((board) => board.held?.token);
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .withTestId("board")
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((touch) => {
-      Keyboard.dismiss();
-      landFinger(id, touchedPoint(frame, touch), Math.max(TOKEN_RADIUS, TOUCH / 2 / frame.scale));
-    })
-    .onStart((touch) => moveFinger(touchedPoint(frame, touch)))
-    .onUpdate((touch) => moveFinger(touchedPoint(frame, touch)))
-    .onEnd((touch, lifted) => {
-      if (lifted) moveFinger(touchedPoint(frame, touch));
-    })
-    // Also when the system or a second finger interrupts: what was drawn so far is kept.
-    .onFinalize(() => liftFinger(id));
+  const view = useTables((tables) => viewOf(selectSketch(tables, id)));
+  const lifted = useBoard(({ touch }) => touch?.lifted ?? NOTHING_LIFTED);
+  const frame = useMemo(() => fitBoard(room, view), [room, view]);
+  const [surface, gesture] = useBoardGesture(id, frame);
+  const players = tokens.filter(({ isBall }) => !isBall).length;
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={gesture}>
       <View
+        ref={surface}
         testID="board"
         accessible
         role="img"
-        aria-label={t("patterns.board", { strokes: strokes.length, players: tokens.length })}
+        aria-label={t(`patterns.board.${view}`, { strokes: strokes.length, players })}
         collapsable={false}
+        {...KEEP_FOCUS}
       >
-        <PatternPicture
-          frame={frame}
-          strokes={strokes}
-          tokens={held ? tokens.filter((token) => !isSameToken(token, held)) : tokens}
-        />
-        <UnderFinger frame={frame} />
+        <PatternPicture frame={frame} {...withoutMarks({ strokes, tokens }, lifted)} />
+        <UnderFinger frame={frame} tokens={tokens} />
       </View>
     </GestureDetector>
   );
@@ -60,7 +51,7 @@ export function Board({ id }: { id: string }): ReactElement {
   return (
     <View testID="board-room" className="flex-1" onLayout={onLayout}>
       <View className="items-center justify-center" style={StyleSheet.absoluteFill}>
-        {room && <Surface id={id} frame={fitBoard(room)} />}
+        {room && <Surface id={id} room={room} />}
       </View>
     </View>
   );

@@ -5,18 +5,14 @@ import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
-import { isBlank } from "@/rules/patterns/drawing";
-import { hasDraft, selectSketch } from "@/rules/patterns/patterns";
-import { chooseColor, chooseTool, undoStep, useBoard } from "@/state/board";
+import { stepsTaken } from "@/rules/patterns/history";
+import { hasChanges, selectSketch } from "@/rules/patterns/patterns";
+import { viewOf } from "@/rules/patterns/views";
+import { chooseColor, chooseView, undoLastStep, useBoard } from "@/state/board";
 import { useTables } from "@/state/tables";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { colors, swatches } from "@/theme/tokens";
-
-const TOOLS = [
-  ["line", "pencil"],
-  ["arrow", "arrow-forward"],
-  ["player", "shirt"],
-] as const;
+import { ToolRow } from "./ToolRow";
 
 /** Those that show on grass. */
 const INKS = [
@@ -27,7 +23,7 @@ const INKS = [
   ["black", swatches.black],
 ] as const;
 
-function Inks(): ReactElement {
+function Inks({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const chosen = useBoard((board) => board.color);
   return (
@@ -39,7 +35,7 @@ function Inks(): ReactElement {
           aria-checked={color === chosen}
           aria-label={t(`common.color.${name}`)}
           testID={`color-${name}`}
-          onPress={() => chooseColor(color)}
+          onPress={() => chooseColor(id, color)}
           className="h-11 w-11 items-center justify-center rounded-full border active:opacity-60"
           style={{ backgroundColor: color, borderColor: edgeOn(color) }}
         >
@@ -53,39 +49,32 @@ function Inks(): ReactElement {
 export function BoardTools({ id, onDiscard }: { id: string; onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
   const chosen = useBoard((board) => board.tool);
-  const hasHistory = useBoard(({ history }) => history.length > 0);
-  const blank = useTables((tables) => isBlank(selectSketch(tables, id)));
-  const unsaved = useTables((tables) => hasDraft(tables, id));
+  const canUndo = useTables((tables) => stepsTaken(selectSketch(tables, id)) > 0);
+  const inBox = useTables((tables) => viewOf(selectSketch(tables, id)) === "box");
+  const unsaved = useTables((tables) => hasChanges(tables, id));
   return (
     <View className="gap-2">
-      <Text
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        className="text-center text-fine text-muted"
-      >
-        {t(`patterns.hint.${chosen}`)}
-      </Text>
-      <View className="flex-row flex-wrap gap-2">
-        {TOOLS.map(([tool, icon]) => (
-          <Pill
-            key={tool}
-            icon={icon}
-            label={t(`patterns.tool.${tool}`)}
-            selected={tool === chosen}
-            onPress={() => chooseTool(tool)}
-            className="grow"
-            testID={`tool-${tool}`}
-          />
-        ))}
+      <View className="flex-row items-center gap-2">
+        <Text numberOfLines={2} maxFontSizeMultiplier={1.2} className="flex-1 text-fine text-muted">
+          {t(`patterns.hint.${chosen}`)}
+        </Text>
+        <Pill
+          icon={inBox ? "checkmark" : "search"}
+          label={t("patterns.penaltyArea")}
+          selected={inBox}
+          onPress={() => chooseView(id, inBox ? "pitch" : "box")}
+          testID="board-view-box"
+        />
       </View>
+      <ToolRow />
       <View className="flex-row flex-wrap justify-between">
-        <Inks />
+        <Inks id={id} />
         <View className="flex-row">
           <IconButton
             icon="arrow-undo"
             label={t("common.undo")}
-            disabled={blank && !hasHistory}
-            onPress={() => undoStep(id)}
+            disabled={!canUndo}
+            onPress={() => undoLastStep(id)}
             testID="board-undo"
           />
           <IconButton

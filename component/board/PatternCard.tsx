@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { ListCard } from "@/component/ui/ListCard";
 import type { Drawing } from "@/rules/patterns/drawing";
+import { viewOf } from "@/rules/patterns/views";
 import { fitBoard } from "./boardFrame";
 import { PatternPicture } from "./PatternPicture";
 
@@ -11,20 +12,25 @@ type Props = {
   drawing: Drawing;
   onPress: () => void;
   testID: string;
+  /** Icon buttons. They stand in a column, which leaves the title its room. */
   children: ReactNode;
 };
 
-const THUMBNAIL = fitBoard({ width: 64, height: 96 });
+const ROOM = { width: 76, height: 124 };
+const THUMBNAILS = { pitch: fitBoard(ROOM, "pitch"), box: fitBoard(ROOM, "box") };
 
-export function PatternCard({ drawing: { strokes, tokens }, ...card }: Props): ReactElement {
+export function PatternCard({ drawing, children, ...card }: Props): ReactElement {
+  const { strokes, tokens } = drawing;
   return (
     <ListCard
       leading={
         <View aria-hidden>
-          <PatternPicture frame={THUMBNAIL} strokes={strokes} tokens={tokens} />
+          <PatternPicture frame={THUMBNAILS[viewOf(drawing)]} strokes={strokes} tokens={tokens} />
         </View>
       }
       {...card}
-    />
+    >
+      <View>{children}</View>
+    </ListCard>
   );
 }

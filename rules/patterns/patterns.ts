@@ -4,13 +4,16 @@ import { findRow, type Change } from "@/rules/core/change";
 import type { MessageKey } from "@/rules/core/messages";
 import type { Pattern, Row, Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
-import { tidy } from "@/rules/core/text";
-import type { Drawing } from "./drawing";
+import { sameName, tidy } from "@/rules/core/text";
+import { stepsTaken } from "./history";
+import { viewOf } from "./views";
 
-/** What is on the board: a title as typed, and a drawing. */
+/** What is on the board: a title as typed, a drawing, and the steps that made it. */
 export type Sketch = Omit<Row<"patternDrafts">, "id">;
 
 const TITLE_LENGTH = 60;
+/** How many steps Undo can still take back once a pattern is saved. */
+const STEPS_SAVED = 50;
 const BLANK: Sketch = { title: "", strokes: [], tokens: [] };
 
 export const titleForm = z.object({
@@ -31,24 +34,33 @@ export const selectPatterns: (tables: Tables) => Pattern[] = createSelector(
   (patterns) => [...patterns].sort((a, b) => b.updatedAt - a.updatedAt),
 );
 
+export function selectSketch(tables: Tables, id: string): Sketch {
+  return findRow(tables.patternDrafts, id) ?? savedSketch(tables, id);
+}
+
+function savedSketch(tables: Tables, id: string): Sketch {
+  return findRow(tables.patterns, id) ?? BLANK;
+}
+
+function looksSame(a: Sketch, b: Sketch): boolean {
+  const marks = ({ strokes, tokens }: Sketch): string => JSON.stringify([strokes, tokens]);
+  return (
+    a.title === b.title &&
+    viewOf(a) === viewOf(b) &&
+    a.strokes.length === b.strokes.length &&
+    marks(a) === marks(b)
+  );
+}
+
+/** A draft may have none, and be kept only so that its steps can be undone. */
+export function hasChanges(tables: Tables, id: string): boolean {
+  const draft = findRow(tables.patternDrafts, id);
+  return draft !== undefined && !looksSame(draft, savedSketch(tables, id));
+}
+
 /** The draft of a pattern that has never been saved. */
 export function selectNewDraft(tables: Tables): Row<"patternDrafts"> | undefined {
   return tables.patternDrafts.find(({ id }) => !findRow(tables.patterns, id));
-}
-
-export function hasDraft(tables: Tables, id: string): boolean {
-  return findRow(tables.patternDrafts, id) !== undefined;
-}
-
-export function selectSketch(tables: Tables, id: string): Sketch {
-  return findRow(tables.patternDrafts, id) ?? findRow(tables.patterns, id) ?? BLANK;
-}
-
-function isSameDrawing(a: Drawing, b: Drawing): boolean {
-  return (
-    a.strokes.length === b.strokes.length &&
-    JSON.stringify([a.strokes, a.tokens]) === JSON.stringify([b.strokes, b.tokens])
-  );
 }
 
 export function discardDraft(id: string): Change {
@@ -57,19 +69,42 @@ export function discardDraft(id: string): Change {
 
 /** Keeps work in progress apart from the saved pattern. A draft that changes nothing is dropped. */
 export function changeDraft(tables: Tables, id: string, fields: Partial<Sketch>): Change {
-  const { title, strokes, tokens } = { ...selectSketch(tables, id), ...fields };
-  const saved = findRow(tables.patterns, id) ?? BLANK;
-  return title === saved.title && isSameDrawing({ strokes, tokens }, saved)
+  const { title, strokes, tokens, view, steps } = { ...selectSketch(tables, id), ...fields };
+  const draft = { id, title, strokes, tokens, view, steps };
+  const saved = savedSketch(tables, id);
+  return stepsTaken(draft) === stepsTaken(saved) && looksSame(draft, saved)
     ? discardDraft(id)
-    : { patternDrafts: { put: [{ id, title, strokes, tokens }] } };
+    : { patternDrafts: { put: [draft] } };
 }
 
 export function savePattern(tables: Tables, id: string, title: string, now: number): Change {
-  const { strokes, tokens } = selectSketch(tables, id);
+  const sketch = selectSketch(tables, id);
+  const steps = sketch.steps?.slice(-STEPS_SAVED);
   return {
-    patterns: { put: [{ id, title, strokes, tokens, updatedAt: now }] },
+    patterns: { put: [{ ...sketch, id, title, steps, updatedAt: now }] },
     ...discardDraft(id),
   };
+}
+
+/** "Corner (2)" for a copy of "Corner", and "Corner (3)" for a copy of that. */
+export function copyTitle({ patterns }: Tables, title: string): string {
+  const letters = [...title.replace(/ \(\d+\)$/, "")];
+  for (let number = 2; ; number += 1) {
+    const suffix = ` (${number})`;
+    while (letters.join("").length + suffix.length > TITLE_LENGTH) letters.pop();
+    const copy = tidy(letters.join("") + suffix);
+    if (!patterns.some((pattern) => sameName(pattern.title, copy))) return copy;
+  }
+}
+
+/** Copies a pattern as it was saved. The copy has no steps to undo. */
+export function copyPattern(
+  tables: Tables,
+  id: string,
+  copy: Pick<Pattern, "id" | "title" | "updatedAt">,
+): Change {
+  const { strokes, tokens, view } = required(findRow(tables.patterns, id));
+  return { patterns: { put: [{ ...copy, strokes, tokens, view }] } };
 }
 
 /** Unsaved changes to the drawing stay unsaved, under the new title. */
