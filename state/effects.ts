@@ -5,7 +5,7 @@ import { keepFilterValid } from "./logFilter";
 import { forgetReplacedMatch } from "./match";
 import { resetPlayback } from "./playback";
 import { useTables } from "./tables";
-import { closeOrphanedStep } from "./tagging";
+import { closeOrphanedStep } from "./sheet";
 import { deleteUnlinkedVideo } from "./video";
 import { keepVideoClock } from "./videoClock";
 

@@ -4,17 +4,20 @@ import type { Change, Rule } from "@/rules/core/change";
 import type { Entry, Tables } from "@/rules/core/model";
 import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/core/settings";
 import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
-import { lastEntryId } from "@/rules/tagging/entries";
+import { lastEntryId, playersIn } from "@/rules/tagging/entries";
 import { putEntries, removedBy, removeEntry } from "@/rules/tagging/recording";
 import { offerRestore } from "./restore";
 import { perform, useTables } from "./tables";
 import { showToast } from "./toast";
+import { hasLeft, lineupAt } from "@/rules/match/lineup";
+import { defaultIn } from "@/rules/tagging/attribution";
 
 let issued = 0;
 
 /** Never an id that an undone entry had, since that entry can still be restored. */
 export function nextEntryId(): number {
-  issued = Math.max(issued, lastEntryId(useTables.getState())) + 1;
+  const tables = useTables.getState();
+  issued = Math.max(issued, lastEntryId(tables), tables.halfEntries.at(-1)?.id ?? 0) + 1;
   return issued;
 }
 
@@ -28,26 +31,34 @@ export function setDefault(credit: Credit | null): void {
   perform((tables) => changeSettings(tables, defaultFields(credit)));
 }
 
-/** If saving `entry` cleared the default player, says so and offers his replacement. */
-export function announceClearedDefault(before: Tables, entry: Entry): void {
-  const squads = selectSquads(before);
-  const { defaultPlayerId } = selectSettings(before);
-  const cleared = defaultPlayerId !== selectSettings(useTables.getState()).defaultPlayerId;
-  if (!squads || !cleared) return;
+/** If `entry` takes the default player off, says so, and offers his replacement if he has one. */
+export function offerHeir(before: Tables, entry: Entry): void {
+  const now = useTables.getState();
+  const squads = selectSquads(now);
+  const { boundPlayerId: holder } = defaultIn(selectSettings(before), lineupAt(before, entry));
+  if (!squads || holder === null || !playersIn(entry).includes(holder)) return;
+  const justAfter = { period: entry.period, clockMs: entry.clockMs };
+  if (hasLeft(lineupAt(before, justAfter), holder) || !hasLeft(lineupAt(now, justAfter), holder)) return;
   const heir = entry.kind === "substitution" ? findMember(squads, entry.inPlayerId) : undefined;
+  const inherit = (playerId: string): Rule => (tables) => {
+    const { defaultHeirs = [] } = selectSettings(tables);
+    return changeSettings(tables, { defaultHeirs: [...defaultHeirs, { substitutionId: entry.id, playerId }] });
+  };
   showToast({
-    text: i18n.t("tagging.defaultLeft", { who: creditName(squads, null, defaultPlayerId) }),
+    text: i18n.t("tagging.defaultLeft", { who: creditName(squads, null, holder) }),
     action: heir && {
       label: i18n.t("tagging.useAsDefault", { who: shirtLabel(squads, heir) }),
-      run: () => setDefault({ teamId: heir.teamId, playerId: heir.id }),
+      run: () => perform(inherit(heir.id)),
     },
   });
 }
 
+export const announceClearedDefault = offerHeir;
+
 export function saveEntry(entry: Entry): Change | null {
   const before = useTables.getState();
   const change = perform(ruleToSave(entry));
-  announceClearedDefault(before, entry);
+  offerHeir(before, entry);
   return change;
 }
 
@@ -58,7 +69,8 @@ export function deleteEntry(entry: Entry): Change | null {
   const change = perform((tables) => removeEntry(tables, entry, lastUsedId));
   const removed = change ? removedBy(before, change) : [];
   if (removed.length === 0) return null;
-  const title = timedTitle(i18n.t, entry, before.actionTypes);
-  offerRestore(i18n.t("tagging.removed", { entry: title }), ruleToSave(...removed));
+  const titles = removed.map((each) => timedTitle(i18n.t, each, before.actionTypes)).join(", ");
+  const text = i18n.t(removed.length > 1 ? "tagging.removedSeveral" : "tagging.removed", { entry: titles, number: removed.length });
+  offerRestore(text, ruleToSave(...removed));
   return change;
 }

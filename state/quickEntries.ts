@@ -1,106 +1,70 @@
 import { haptics } from "@/device/haptics";
-import type { MatchTime } from "@/rules/clock/time";
-import { mergeChanges, type Change } from "@/rules/core/change";
-import type { Booking, Entry, Row, Tables } from "@/rules/core/model";
-import { required, type Refusal } from "@/rules/core/refusal";
-import type { Credit } from "@/rules/core/settings";
+import { i18n } from "@/i18n";
+import { findRow, mergeChanges, type Change } from "@/rules/core/change";
+import type { Booking, Entry, HalfEntry, Tables } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
 import { requireMatch } from "@/rules/match/match";
-import { cleanNote } from "@/rules/tagging/recording";
 import { stampTime } from "./clock";
-import { nextEntryId, ruleToSave, saveEntry, setDefault } from "./entries";
-import { closeSheet, currentStep, openStep } from "./sheet";
-import { perform, submit, useTables } from "./tables";
-import { answerCredit } from "./tagging";
+import { nextEntryId, offerHeir, ruleToSave } from "./entries";
+import { askAboutHalfEntry, moveOn } from "./questions";
+import { offerRestore } from "./restore";
+import { currentStep, halfEntryOfStep, isHalfStep } from "./sheet";
+import { perform, useTables } from "./tables";
 
-function newEntry(time: MatchTime): Pick<Entry, "id" | "matchId" | "period" | "clockMs"> {
-  return { id: nextEntryId(), matchId: requireMatch(useTables.getState()).id, ...time };
+function putHalfEntry(tables: Tables, half: HalfEntry): Change {
+  required(findRow(tables.matches, half.matchId));
+  return { halfEntries: { put: [half] } };
 }
 
-function record(entry: Entry): void {
-  if (!saveEntry(entry)) return;
-  haptics.tagged();
-  closeSheet();
+function keep(half: HalfEntry, walking?: boolean): void {
+  if (perform((tables) => putHalfEntry(tables, half))) askAboutHalfEntry(half, walking);
 }
 
-/** Starts a substitution or a booking, timed at this tap. */
-export function startQuickEntry(kind: "leaves" | "booked"): void {
-  const time = stampTime();
-  if (time) openStep({ kind, time });
-}
-
-/** A tap in the picker, whichever question it is showing. */
-export function pick(credit: Credit): void {
+/** The half entry that the sheet is asking about. */
+function asked(): { half: HalfEntry; walking?: boolean } | undefined {
   const step = currentStep();
-  const { teamId, playerId } = credit;
-  if (step.kind === "player") answerCredit(credit);
-  if (step.kind === "default") chooseDefault(credit);
-  if (playerId === null) return;
-  if (step.kind === "leaves") openStep({ kind: "enters", time: step.time, playerId });
-  if (step.kind === "booked") openStep({ kind: "card", time: step.time, playerId });
-  if (step.kind === "enters") {
-    record({
-      kind: "substitution",
-      ...newEntry(step.time),
-      teamId,
-      outPlayerId: step.playerId,
-      inPlayerId: playerId,
-    });
-  }
+  const half = halfEntryOfStep(useTables.getState(), step);
+  return half && isHalfStep(step) ? { half, walking: step.walking } : undefined;
 }
 
-export function chooseDefault(credit: Credit | null): void {
-  setDefault(credit);
-  closeSheet();
+/** Starts a substitution or a booking. It is timed at this tap, and waits if play restarts. */
+export function startQuickEntry(kind: HalfEntry["kind"]): void {
+  const time = stampTime();
+  const matchId = requireMatch(useTables.getState()).id;
+  if (time) keep({ kind, id: nextEntryId(), matchId, ...time, playerId: null });
+}
+
+/** Who leaves, or who is booked. `null` asks that again. */
+export function answerFirstPlayer(playerId: string | null): void {
+  const { half, walking } = asked() ?? {};
+  if (half) keep({ ...half, playerId }, walking);
+}
+
+type Begun = Omit<HalfEntry, "playerId"> & { playerId: string };
+
+function finish(complete: (begun: Begun) => Entry): void {
+  const { half, walking } = asked() ?? {};
+  if (!half?.playerId) return;
+  // A new id puts it at the head of the last five, however long it has waited.
+  const entry = complete({ ...half, id: nextEntryId(), playerId: half.playerId });
+  const [before, save] = [useTables.getState(), ruleToSave(entry)];
+  if (!perform((tables) => mergeChanges(save(tables), { halfEntries: { remove: [half.id] } }))) return;
+  haptics.tagged();
+  offerHeir(before, entry);
+  moveOn(walking, half);
+}
+
+export function answerEntering(teamId: string, inPlayerId: string): void {
+  finish(({ playerId, ...begun }) => ({ ...begun, kind: "substitution", teamId, outPlayerId: playerId, inPlayerId }));
 }
 
 export function showCard(card: Booking["card"]): void {
-  const step = currentStep();
-  if (step.kind !== "card") return;
-  record({
-    kind: "booking",
-    ...newEntry(step.time),
-    playerId: step.playerId,
-    card,
-    automatic: false,
-  });
+  finish((begun) => ({ ...begun, kind: "booking", card, automatic: false }));
 }
 
-export function selectNoteDraft(tables: Tables): Row<"noteDrafts"> | undefined {
-  return tables.noteDrafts[0];
-}
-
-function withoutDraft(tables: Tables): Change {
-  return { noteDrafts: { remove: [requireMatch(tables).id] } };
-}
-
-/** A half-typed note carries on, with the time of its first tap. */
-export function startNote(): void {
-  if (!selectNoteDraft(useTables.getState())?.text.trim()) {
-    const time = stampTime();
-    if (!time) return;
-    perform((tables) => ({
-      noteDrafts: { put: [{ id: requireMatch(tables).id, ...time, text: "" }] },
-    }));
-  }
-  openStep({ kind: "note" });
-}
-
-export function typeNote(text: string): void {
-  perform((tables) => ({ noteDrafts: { put: [{ ...required(selectNoteDraft(tables)), text }] } }));
-}
-
-export function discardNote(): void {
-  perform(withoutDraft);
-  closeSheet();
-}
-
-export async function saveNote(typed: string): Promise<Refusal | null> {
-  const id = nextEntryId();
-  const refusal = await submit((tables) => {
-    const { id: matchId, period, clockMs } = required(selectNoteDraft(tables));
-    const note: Entry = { kind: "note", id, matchId, period, clockMs, text: cleanNote(typed) };
-    return mergeChanges(ruleToSave(note)(tables), withoutDraft(tables));
-  });
-  if (!refusal && currentStep().kind === "note") closeSheet();
-  return refusal;
+export function discardHalfEntry(): void {
+  const { half, walking } = asked() ?? {};
+  if (!half || !perform(() => ({ halfEntries: { remove: [half.id] } }))) return;
+  offerRestore(i18n.t("tagging.removed", { entry: i18n.t(`tagging.${half.kind}`) }), (tables) => putHalfEntry(tables, half));
+  moveOn(walking, half);
 }

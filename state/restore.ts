@@ -3,18 +3,20 @@ import type { Rule } from "@/rules/core/change";
 import { perform } from "./tables";
 import { showToast, useToast, type Toast } from "./toast";
 
-const offers = new WeakSet<Toast>();
+/** How many deletions each offer holds: its own, and those that it covered. */
+const held = new WeakMap<Toast, number>();
 
-/**
- * A toast that takes a deletion back. The next row slides under the finger, so a double tap deletes
- * two: restoring one therefore brings back the offer that it covered.
- */
+/** A toast that takes a deletion back. Of several in a row, each Restore takes back the latest. */
 export function offerRestore(text: string, restore: Rule): void {
   const covered = useToast.getState().toast;
+  const earlier = (covered && held.get(covered)) ?? 0;
   const run = (): void => {
-    if (perform(restore) && covered && offers.has(covered)) showToast(covered);
+    if (perform(restore) && covered && earlier > 0) showToast(covered);
   };
-  const toast = { text, action: { label: i18n.t("common.restore"), run } };
-  offers.add(toast);
+  const toast = {
+    text: earlier > 0 ? i18n.t("common.andEarlier", { text, number: earlier }) : text,
+    action: { label: i18n.t("common.restore"), run },
+  };
+  held.set(toast, earlier + 1);
   showToast(toast);
 }

@@ -1,64 +1,64 @@
 import { haptics } from "@/device/haptics";
 import { findRow } from "@/rules/core/change";
-import type { MatchEvent, Tables } from "@/rules/core/model";
-import { locatedIn, orient, swapEnds, turnLocations, type Point } from "@/rules/core/pitch";
+import type { MatchEvent, Outcome, Tables } from "@/rules/core/model";
+import { orient, type Point } from "@/rules/core/pitch";
 import { required } from "@/rules/core/refusal";
 import type { Credit } from "@/rules/core/settings";
-import type { GridButton } from "@/rules/library/library";
+import { adjectiveFor, type GridButton } from "@/rules/library/library";
 import { requireMatch } from "@/rules/match/match";
-import { isUnfinished } from "@/rules/tagging/entries";
-import { eventFromTap, openQuestions, questionsFor, type Question } from "@/rules/tagging/tagging";
+import { putEntries } from "@/rules/tagging/recording";
+import { eventFromTap, openQuestions, type Question, type Stamp } from "@/rules/tagging/tagging";
 import { stampTime } from "./clock";
-import { deleteEntry, nextEntryId, ruleToSave } from "./entries";
-import { closeSheet, currentStep, openStep, type Step } from "./sheet";
+import { deleteEntry, nextEntryId } from "./entries";
+import { ask, moveOn } from "./questions";
+import { currentStep, eventOfStep, isEventStep, isOpen } from "./sheet";
 import { perform, useTables } from "./tables";
 
-/** The event that a step is about. */
-export function eventOfStep(tables: Tables, step: Step): MatchEvent | undefined {
-  const about = step.kind === "swap" ? step.resume : step;
-  return "eventId" in about ? findRow(tables.events, about.eventId) : undefined;
-}
-
-/** A failed write can take back the very event that the sheet is asking about. */
-export function closeOrphanedStep(tables: Tables): void {
-  const step = currentStep();
-  if ("eventId" in step && !eventOfStep(tables, step)) closeSheet();
-}
-
-function ask(eventId: number, [kind, ...later]: readonly Question[], cellId: string | null): void {
-  if (kind) openStep({ kind, eventId, later, cellId });
-  else closeSheet();
-}
-
-/** The first tap is the event: it takes the time and saves, and the sheet asks for the rest. */
-export function tag(button: GridButton): void {
+/** The first touch is the event: it takes the time and saves. */
+export function recordEvent(make: (tables: Tables, stamp: Stamp) => MatchEvent): MatchEvent | undefined {
   const time = stampTime();
-  if (!time) return;
-  const stamp = { ...time, id: nextEntryId(), createdAt: Date.now() };
-  const change = perform((tables) => ruleToSave(eventFromTap(tables, button, stamp))(tables));
-  const event = change?.events?.put?.[0];
-  if (!event) return;
-  haptics.tagged();
-  const questions = openQuestions(event, button.action).filter(
-    (question) => question !== "location" || !button.cell.skipsLocation,
-  );
-  ask(event.id, questions, button.cell.id);
+  if (!time) return undefined;
+  const stamp = { createdAt: Date.now(), ...time, id: nextEntryId() };
+  const event = perform((tables) => putEntries(tables, [make(tables, stamp)]))?.events?.put?.[0];
+  if (event) haptics.tagged();
+  return event;
 }
 
-export function skipQuestion(): void {
-  const step = currentStep();
-  if ("eventId" in step) ask(step.eventId, step.later, step.cellId);
+/** Returns whether the event was amended. */
+export function amendEvent(id: number, fields: Partial<MatchEvent>): boolean {
+  const change = perform((tables) => putEntries(tables, [{ ...required(findRow(tables.events, id)), ...fields }]));
+  return change !== null;
+}
+
+/** What a flick on the cell says from now on; `null` takes the flick back. */
+export type Flick = (outcome: Outcome | null) => void;
+
+/** Records the button's event, and asks for the rest. Returns what a flick of that finger does. */
+export function tag(button: GridButton): Flick | undefined {
+  const event = recordEvent((tables, stamp) => eventFromTap(tables, button, stamp));
+  if (!event) return undefined;
+  const { action, cell } = button;
+  const about = { id: event.id, cellId: cell.id };
+  const questionsLeft = (now: MatchEvent): Question[] =>
+    openQuestions(now, action).filter((question) => question !== "location" || !cell.skipsLocation);
+  ask(about, questionsLeft(event));
+
+  // It answers as the thumb crosses over, not as it lifts, so the other thumb finds the shirts up.
+  return (outcome) => {
+    const adjective = (outcome && adjectiveFor(action, outcome)?.key) ?? event.adjective;
+    if (!amendEvent(event.id, { adjective })) return;
+    haptics[outcome ?? "answered"]();
+    const { events } = useTables.getState();
+    const latest = events.at(-1);
+    if (latest?.id === event.id) ask(about, questionsLeft(latest));
+  };
 }
 
 function answer(question: Question, fields: Partial<MatchEvent>): void {
   const step = currentStep();
-  if (step.kind !== question) return;
-  const amended = perform((tables) =>
-    ruleToSave({ ...required(eventOfStep(tables, step)), ...fields })(tables),
-  );
-  if (!amended) return;
+  if (!isOpen(step, question) || !amendEvent(step.id, fields)) return;
   haptics.answered();
-  skipQuestion();
+  ask(step, [step.kind, ...step.later].filter((open) => open !== question));
 }
 
 export function answerAdjective(adjective: string): void {
@@ -69,41 +69,22 @@ export function answerCredit(credit: Credit): void {
   answer("player", credit);
 }
 
-/** `seen` is the point on the pitch as the analyst sees it. */
-export function answerLocation(seen: Point): void {
-  const tables = useTables.getState();
-  const event = eventOfStep(tables, currentStep());
+/**
+ * `seen` is the point on the pitch as the analyst sees it. A slide names its event, since the other
+ * thumb may have begun the next one by the time it lifts.
+ */
+export function answerLocation(seen: Point, eventId?: number): void {
+  const [tables, step] = [useTables.getState(), currentStep()];
+  const asked = eventOfStep(tables, step);
+  const event = eventId === undefined ? asked : findRow(tables.events, eventId);
   if (!event) return;
-  answer("location", orient(seen, requireMatch(tables).homeAttacksLeft.includes(event.period)));
+  const place = orient(seen, requireMatch(tables).homeAttacksLeft.includes(event.period));
+  if (event === asked) answer("location", place);
+  else amendEvent(event.id, place);
 }
 
 export function discardEvent(): void {
-  const event = eventOfStep(useTables.getState(), currentStep());
-  if (event) deleteEntry(event);
-}
-
-/** An unfinished event is asked what it lacks; a finished one is asked everything again. */
-export function reopenEvent(event: MatchEvent): void {
-  const action = findRow(useTables.getState().actionTypes, event.actionTypeId);
-  if (!action) return;
-  ask(event.id, isUnfinished(event) ? openQuestions(event, action) : questionsFor(action), null);
-}
-
-/** Turns the pitch, then asks about the period's locations if it has any. */
-export function swapPitchEnds(): void {
   const step = currentStep();
   const event = eventOfStep(useTables.getState(), step);
-  if (step.kind !== "location" || !event) return;
-  const swapped = perform((tables) => swapEnds(tables, event.period));
-  if (swapped && locatedIn(useTables.getState(), event.period).length > 0) {
-    openStep({ kind: "swap", resume: step });
-  }
-}
-
-export function answerSwap(wrongWayRound: boolean): void {
-  const step = currentStep();
-  const event = eventOfStep(useTables.getState(), step);
-  if (step.kind !== "swap" || !event) return;
-  if (wrongWayRound) perform((tables) => turnLocations(tables, event.period));
-  openStep(step.resume);
+  if (event && deleteEntry(event)) moveOn(isEventStep(step) && step.walking, event);
 }

@@ -8,7 +8,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, useWindowDimensions } from "react-native";
 import { Layer } from "@/component/touch/Layer";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
@@ -18,6 +18,9 @@ import { HomeScreen } from "./home";
 import { LogScreen } from "./log";
 import { ScoutingScreen } from "./scouting";
 import { StatisticsScreen } from "./statistics";
+import { isTablet } from "@/component/tagging/taggingLayout";
+import { isFollowing } from "@/rules/tagging/follow";
+import { useTables } from "@/state/tables";
 
 type TabName = "home" | "scouting" | "log" | "statistics";
 
@@ -72,10 +75,13 @@ function tab(
   };
 }
 
-/** The tab bar lies over the foot of the screen, and gives way while the tagging sheet asks something. */
-function YieldingBar({ children }: { children: ReactNode }): ReactElement {
+/** The tab bar lies over the foot of the screen, and on a phone gives way to the sheet's shirts. */
+function YieldingBar({ scouting, children }: { scouting: boolean; children: ReactNode }): ReactElement {
+  const following = useTables((tables) => scouting && isFollowing(tables) && tables.matches.length > 0);
+  const yields = useSheet(({ step, listing }) => step.kind !== "rest" || (following && !listing));
+  const roomy = isTablet(useWindowDimensions());
   return (
-    <Layer shown={useSheet(({ step }) => step.kind === "rest")} style={styles.bar}>
+    <Layer shown={roomy || !yields} box={styles.bar}>
       {children}
     </Layer>
   );
@@ -98,7 +104,7 @@ function WhileChosen({ routeKey, children }: { routeKey: string; children: React
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props: BottomTabBarProps) => (
-    <YieldingBar>
+    <YieldingBar scouting={props.state.routeNames[props.state.index] === "Scouting"}>
       <BottomTabBar {...props} />
     </YieldingBar>
   ),
@@ -118,7 +124,7 @@ export const Tabs = createBottomTabNavigator({
 });
 
 const styles = StyleSheet.create({
-  bar: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  bar: { left: 0, right: 0, bottom: 0 },
   label: { flexShrink: 0, fontSize: textSizes.fine, lineHeight: 14 },
   beside: { marginLeft: 6 },
 });

@@ -1,31 +1,18 @@
-import { useDeferredValue, useEffect, type ReactElement } from "react";
+import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { noteArrival } from "@/component/touch/bounce";
 import { Tappable } from "@/component/touch/Tappable";
 import { IconButton } from "@/component/ui/IconButton";
-import { dismissToast, takeToastAction, useToast } from "@/state/toast";
+import { dismissToast, takeToastAction, useToast, type Toast } from "@/state/toast";
 import { colors } from "@/theme/tokens";
+import { useShownToast } from "./useShownToast";
 
-const SHOWN_MS = 8000;
 const ABOVE_TAB_BAR = 64;
 
-export function ToastBar(): ReactElement | null {
+function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
-  // The change itself is drawn first, and its toast a frame later.
-  const toast = useDeferredValue(useToast((state) => state.toast));
-
-  useEffect(() => {
-    // What a toast reports has often moved a list under the finger.
-    noteArrival();
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(dismissToast, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  if (!toast) return null;
   return (
     <View
       testID="toast"
@@ -61,14 +48,17 @@ export function ToastBar(): ReactElement | null {
 /** Toasts float at the foot of every screen but the tagging ones, which dock them. */
 export function FloatingToast(): ReactElement | null {
   const { bottom } = useSafeAreaInsets();
-  if (useToast((state) => state.docked)) return null;
+  const toast = useShownToast(useToast((state) => !state.docked));
+  // What a toast reports has often moved a list under the finger.
+  useLayoutEffect(() => noteArrival(), [toast]);
+  if (!toast) return null;
   return (
     <View
       pointerEvents="box-none"
       className="absolute inset-x-4"
       style={{ bottom: bottom + ABOVE_TAB_BAR }}
     >
-      <ToastBar />
+      <ToastBar toast={toast} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import type { Side } from "@/rules/core/model";
@@ -26,13 +26,13 @@ export function pointIn({ width, height, margin }: PitchFrame, tap: Point): Poin
 }
 
 /** Who attacks to the left, and who to the right. */
-export function directions(t: TFunction, { squads, turned }: PitchState): [string, string] {
+export function directions(t: TFunction, { squads, turned }: Omit<PitchState, "marker">): [string, string] {
   const attacks = (side: Side): string => t("tagging.attacks", { team: squads[side].team.code });
   return [`← ${attacks(turned ? "home" : "away")}`, `${attacks(turned ? "away" : "home")} →`];
 }
 
 /** The pitch as the analyst sees it, with who attacks which way and an event's location. */
-export function PitchView({ frame, ...scene }: PitchState & { frame: PitchFrame }): ReactElement {
+export function PitchView({ frame, children, ...scene }: PitchState & { frame: PitchFrame; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { width, height, margin } = frame;
   const { marker } = scene;
@@ -47,6 +47,7 @@ export function PitchView({ frame, ...scene }: PitchState & { frame: PitchFrame 
         <Text allowFontScaling={false} style={[styles.direction, styles.rightward]}>
           {rightward}
         </Text>
+        {children}
         {marker && (
           <View style={[styles.marker, { left: marker.x * width, top: marker.y * height }]} />
         )}

@@ -2,111 +2,93 @@ import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { fitLabel } from "@/component/grid/fitLabel";
-import type { Size } from "@/component/pitch/PitchLines";
+import { contains, type Box } from "@/component/tagging/box";
+import { asButton } from "@/component/touch/activation";
+import { onRelease, type Finger } from "@/component/touch/fingers";
 import { Layer } from "@/component/touch/Layer";
-import { TouchDown } from "@/component/touch/TouchDown";
-import { Pill } from "@/component/ui/Pill";
+import { Surface } from "@/component/touch/Surface";
+import { OUTCOME_LOOK, OutcomeMark } from "@/component/ui/OutcomeMark";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
-import type { ActionType } from "@/rules/core/model";
+import type { ActionType, Adjective } from "@/rules/core/model";
+import type { Point } from "@/rules/core/pitch";
 import { offeredAdjectives } from "@/rules/library/library";
-import { useSheet } from "@/state/sheet";
+import { eventOfStep, useSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
-import { answerAdjective, eventOfStep } from "@/state/tagging";
-import { edgeOn } from "@/theme/contrast";
+import { answerAdjective } from "@/state/tagging";
 import { colors, fonts, TOUCH } from "@/theme/tokens";
 
 const GAP = 4;
-const GUTTER = 8;
+const MARK = 22;
+const FILLS = { success: colors.mint, failure: colors.blush };
 
-type Props = Size & { action: ActionType; chosen: string | null };
+type TileProps = Box & { adjective: Adjective; chosen: boolean };
 
-const Adjectives = memo(function Adjectives({
-  action,
-  chosen,
-  width,
-  height,
-}: Props): ReactElement {
+const Tile = memo(function Tile({ adjective, chosen, ...box }: TileProps): ReactElement {
   const { t } = useTranslation();
-  const color = useTables((tables) => findRow(tables.categories, action.categoryId)?.color);
-  const choices = offeredAdjectives(action).map((adjective) => ({
-    key: adjective.key,
-    name: nameOf.adjective(t, adjective),
-  }));
-  const cols = choices.length > 8 ? 3 : 2;
-  const tile = {
-    width: Math.floor((width - 2 * GUTTER) / cols),
-    height: Math.floor(height / Math.ceil(choices.length / cols)),
-  };
-
-  // Too many to fit: a list that scrolls, and so must wait for the finger to lift.
-  if (tile.height < TOUCH) {
-    return (
-      <ScrollView contentContainerClassName="flex-row flex-wrap gap-2 px-3">
-        {choices.map(({ key, name }) => (
-          <Pill
-            key={key}
-            label={name}
-            selected={key === chosen}
-            onPress={() => answerAdjective(key)}
-            testID={`adjective-${name}`}
-          />
-        ))}
-      </ScrollView>
-    );
-  }
-  const edge = { borderColor: edgeOn(color ?? colors.blue) };
+  const { key, outcome } = adjective;
+  const name = nameOf.adjective(t, adjective);
+  const look = outcome && { borderColor: OUTCOME_LOOK[outcome].onLight, backgroundColor: FILLS[outcome] };
+  const fontSize = fitLabel(name, box.width - 4 * GAP - MARK - 12, box.height - 4 * GAP, 30);
   return (
-    <View style={styles.tiles}>
-      {choices.map(({ key, name }, place) => (
-        <TouchDown
-          key={place}
-          label={name}
-          onTouch={() => answerAdjective(key)}
-          style={tile}
-          testID={`adjective-${name}`}
-        >
-          <View style={[styles.face, edge, key === chosen && styles.chosen]}>
-            <Text
-              allowFontScaling={false}
-              style={[
-                styles.name,
-                { fontSize: fitLabel(name, tile.width - 28, tile.height - 20, 30) },
-              ]}
-            >
-              {name}
-            </Text>
-          </View>
-        </TouchDown>
-      ))}
+    <View {...asButton(name, () => answerAdjective(key))} aria-pressed={chosen} style={[styles.tile, box]} testID={`adjective-${name}`}>
+      <View style={[styles.face, look, chosen && styles.chosen]}>
+        {outcome && <OutcomeMark outcome={outcome} size={MARK} />}
+        <Text allowFontScaling={false} style={[styles.name, { fontSize }]}>
+          {name}
+        </Text>
+      </View>
     </View>
   );
 });
 
+type Props = { box: Box; action: ActionType; chosen: string | null };
+
+const Adjectives = memo(function Adjectives({ box, action, chosen }: Props): ReactElement {
+  const adjectives = offeredAdjectives(action);
+  const cols = adjectives.length > 8 ? 3 : 2;
+  const rows = Math.ceil(adjectives.length / cols);
+  const [width, height] = [(box.width - 2 * GAP) / cols, Math.max(TOUCH, (box.height - GAP) / rows)];
+  const tiles = adjectives.map((adjective, at) => ({
+    adjective,
+    box: { left: GAP + (at % cols) * width, top: Math.floor(at / cols) * height, width, height },
+  }));
+  const keyAt = (at: Point): string | undefined => tiles.find((tile) => contains(tile.box, at))?.adjective.key;
+  // Too many to fit make a list that scrolls, and so must wait for the finger to lift.
+  const scrolls = rows * height > box.height;
+
+  function land(at: Point): Finger | void {
+    const key = keyAt(at);
+    if (key) return scrolls ? onRelease(at, () => answerAdjective(key)) : answerAdjective(key);
+  }
+
+  const surface = (
+    <Surface onLand={land} buttonAt={keyAt} scrolls={scrolls} style={{ height: rows * height }} testID="adjectives">
+      {tiles.map(({ adjective, box: place }, at) => (
+        <Tile key={at} adjective={adjective} chosen={adjective.key === chosen} {...place} />
+      ))}
+    </Surface>
+  );
+  return scrolls ? <ScrollView>{surface}</ScrollView> : surface;
+});
+
 /** The last action's tiles stay mounted, so that the next action only relabels them. */
-export function AdjectiveStep(size: Size): ReactElement {
+export function AdjectiveStep({ box }: { box: Box }): ReactElement {
   const step = useSheet((sheet) => (sheet.step.kind === "adjective" ? sheet.step : null));
   const event = useTables((tables) => (step ? eventOfStep(tables, step) : undefined));
   const [actionId, setActionId] = useState<string | null>(null);
   if (event && event.actionTypeId !== actionId) setActionId(event.actionTypeId);
   const action = useTables((tables) => findRow(tables.actionTypes, actionId));
   return (
-    <Layer shown={event !== undefined}>
-      {action && <Adjectives action={action} chosen={event?.adjective ?? null} {...size} />}
+    <Layer shown={event !== undefined} box={box}>
+      {action && <Adjectives box={box} action={action} chosen={event?.adjective ?? null} />}
     </Layer>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: GUTTER },
-  face: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    margin: GAP,
-    borderRadius: 12,
-    borderWidth: 2,
-  },
-  chosen: { borderWidth: 5, backgroundColor: colors.field },
-  name: { fontFamily: fonts.condensed, color: colors.ink, textAlign: "center" },
+  tile: { position: "absolute", padding: GAP },
+  face: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: GAP, borderRadius: 12, borderWidth: 2, borderColor: colors.muted },
+  chosen: { borderWidth: 6, borderColor: colors.ink },
+  name: { flexShrink: 1, fontFamily: fonts.condensed, color: colors.ink, textAlign: "center" },
 });

@@ -1,59 +1,69 @@
-import { useMemo, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { PitchInput } from "@/component/pitch/PitchInput";
 import type { Size } from "@/component/pitch/PitchLines";
+import { PitchView, type PitchState } from "@/component/pitch/PitchView";
+import type { SheetLayout } from "@/component/tagging/taggingLayout";
+import { useTurned } from "@/component/tagging/useShownLineup";
+import { asButton } from "@/component/touch/activation";
 import { Layer } from "@/component/touch/Layer";
-import { Pill } from "@/component/ui/Pill";
+import { Surface } from "@/component/touch/Surface";
 import { locationOf, orient } from "@/rules/core/pitch";
-import { selectMatch } from "@/rules/match/match";
 import type { Squads } from "@/rules/match/squads";
-import { useShownTime } from "@/state/clock";
-import { useSheet } from "@/state/sheet";
+import { eventOfStep, isOpen, useSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
-import { answerLocation, eventOfStep, swapPitchEnds } from "@/state/tagging";
-import { TOUCH } from "@/theme/tokens";
+import { answerLocation } from "@/state/tagging";
+import { colors } from "@/theme/tokens";
+import { Crosshair } from "./Crosshair";
+import { pitchFrameIn, seenAt } from "./slide";
 
-/** Swap ends acts on release and sits apart, so that a throw-in on the touchline cannot hit it. */
-const FOOT = TOUCH + 8;
+const ACROSS = ["left", "middle", "right"] as const;
+const DOWN = ["far", "centre", "near"] as const;
 
-export function LocationStep({ squads, width, height }: Size & { squads: Squads }): ReactElement {
+/** For those who cannot aim at the pitch: nine buttons, each of which gives the middle of its zone. */
+const Zones = memo(function Zones(): ReactElement[] {
   const { t } = useTranslation();
-  const step = useSheet((sheet) => (sheet.step.kind === "location" ? sheet.step : null));
-  const event = useTables((tables) => (step ? eventOfStep(tables, step) : undefined));
-  const current = useShownTime((time) => time.period);
-  const turned = useTables(
-    (tables) => selectMatch(tables)?.homeAttacksLeft.includes(event?.period ?? current) ?? false,
-  );
-  const location = event ? locationOf(event) : null;
-  const foot = useMemo(
-    () => (
-      <View style={styles.foot}>
-        <Pill
-          icon="swap-horizontal"
-          label={t("tagging.swapEnds")}
-          onPress={swapPitchEnds}
-          testID="swap-ends"
-        />
-      </View>
-    ),
-    [t],
-  );
-  return (
-    <Layer shown={step !== null}>
-      <PitchInput
-        squads={squads}
-        turned={turned}
-        marker={location && orient(location, turned)}
-        onPoint={answerLocation}
-        width={width}
-        height={height - FOOT}
+  return DOWN.flatMap((lane, row) =>
+    ACROSS.map((third, col) => (
+      <View
+        key={`${third} ${lane}`}
+        {...asButton(`${t(`tagging.zone.${third}`)}, ${t(`tagging.zone.${lane}`)}`, () => answerLocation({ x: (col + 0.5) / 3, y: (row + 0.5) / 3 }))}
+        style={[styles.zone, { left: `${(col * 100) / 3}%`, top: `${(row * 100) / 3}%` }]}
+        testID={`place-${third}-${lane}`}
       />
-      {foot}
+    )),
+  );
+});
+
+/** Its whole box takes taps, so one just outside the lines still counts. */
+const Pitch = memo(function Pitch({ width, height, ...state }: Size & PitchState): ReactElement {
+  const size = { width, height };
+  return (
+    <Surface onLand={(at) => answerLocation(seenAt(size, at))} style={[styles.area, size]} testID="pitch-area">
+      <PitchView frame={pitchFrameIn(size)} {...state}>
+        <Zones />
+      </PitchView>
+      <Crosshair {...size} />
+    </Surface>
+  );
+});
+
+export function LocationStep({ squads, layout }: { squads: Squads; layout: SheetLayout }): ReactElement {
+  const { pitch, spread } = layout;
+  const step = useSheet(({ step: now }) => (now.kind === "location" || (spread && isOpen(now, "location")) ? now : null));
+  const event = useTables((tables) => (step ? eventOfStep(tables, step) : undefined));
+  const turned = useTurned(event?.period);
+  const location = event ? locationOf(event) : null;
+  return (
+    <Layer shown={spread || step !== null} box={pitch}>
+      <Pitch squads={squads} turned={turned} marker={location && orient(location, turned)} width={pitch.width} height={pitch.height} />
+      {spread && !step && <View style={styles.idle} />}
     </Layer>
   );
 }
 
 const styles = StyleSheet.create({
-  foot: { height: FOOT, alignItems: "center", justifyContent: "flex-end" },
+  area: { alignItems: "center", justifyContent: "center", backgroundColor: colors.grass },
+  zone: { position: "absolute", width: `${100 / 3}%`, height: `${100 / 3}%` },
+  idle: { position: "absolute", inset: 0, backgroundColor: colors.black, opacity: 0.35, pointerEvents: "none" },
 });

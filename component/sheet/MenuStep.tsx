@@ -7,6 +7,8 @@ import { CardMenu } from "./CardMenu";
 import { GridMenu } from "./GridMenu";
 import { NoteForm } from "./NoteForm";
 import { SwapQuestion } from "./SwapQuestion";
+import type { Box } from "@/component/tagging/box";
+import { FollowMenu } from "./FollowMenu";
 
 const MENUS: Partial<Record<Step["kind"], ReactElement>> = {
   card: <CardMenu />,
@@ -14,15 +16,20 @@ const MENUS: Partial<Record<Step["kind"], ReactElement>> = {
   period: <PeriodMenu />,
   clock: <ClockMenu />,
   grids: <GridMenu />,
+  follow: <FollowMenu />,
   swap: <SwapQuestion />,
 };
 
+/** `covered` is how much of its foot lies under the keyboard. */
+type Props = { box: Box; covered: number };
+
 /** The steps that are not part of every event, mounted when they are needed. */
-export function MenuStep(): ReactElement | null {
+export function MenuStep({ box, covered }: Props): ReactElement | null {
   const menu = useSheet(({ step }) => MENUS[step.kind]);
   if (!menu) return null;
   return (
     <ScrollView
+      style={{ position: "absolute", ...box, height: box.height - covered }}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow gap-3 px-4 py-1"
     >

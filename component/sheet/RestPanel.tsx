@@ -1,59 +1,63 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
+import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import { Layer } from "@/component/touch/Layer";
+import { TouchIcon } from "@/component/touch/TouchIcon";
 import { TouchPill } from "@/component/touch/TouchPill";
+import { useWhenShown } from "@/component/touch/useWhenShown";
 import type { Squads } from "@/rules/match/squads";
 import { latestEntries } from "@/rules/tagging/entries";
-import { selectNoteDraft, startNote, startQuickEntry } from "@/state/quickEntries";
-import { useSheet } from "@/state/sheet";
+import { isFollowing } from "@/rules/tagging/follow";
+import { startNote, useNoteDraft } from "@/state/notes";
+import { startQuickEntry } from "@/state/quickEntries";
+import { closeSheet, useSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
+import { colors, TOUCH } from "@/theme/tokens";
 import { LastFive } from "./LastFive";
-import { useWhenShown } from "./useWhenShown";
 
-const QuickButtons = memo(function QuickButtons(): ReactElement {
+const startSubstitution = (): void => startQuickEntry("substitution");
+const startBooking = (): void => startQuickEntry("booking");
+
+const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean }): ReactElement {
   const { t } = useTranslation();
-  const drafting = useTables((tables) => Boolean(selectNoteDraft(tables)?.text.trim()));
+  const drafting = Boolean(useNoteDraft()?.text.trim());
   return (
-    <View className="flex-row gap-1.5 px-2 py-1.5">
-      <TouchPill
-        grow
-        icon="swap-horizontal"
-        label={t("tagging.substitution")}
-        onTouch={() => startQuickEntry("leaves")}
-        testID="quick-substitution"
-      />
-      <TouchPill
-        grow
-        icon="albums-outline"
-        label={t("tagging.booking")}
-        onTouch={() => startQuickEntry("booked")}
-        testID="quick-booking"
-      />
-      <TouchPill
-        grow
-        filled={drafting}
-        icon="create-outline"
-        label={t(drafting ? "tagging.draft" : "tagging.note")}
-        onTouch={startNote}
-        testID="quick-note"
-      />
+    <View style={styles.buttons}>
+      <TouchPill grow icon="swap-horizontal" label={t("tagging.substitution")} onTouch={startSubstitution} testID="quick-substitution" />
+      <TouchPill grow icon="albums-outline" label={t("tagging.booking")} onTouch={startBooking} testID="quick-booking" />
+      <TouchPill grow filled={drafting} icon="create-outline" label={t(drafting ? "tagging.draft" : "tagging.note")} onTouch={startNote} testID="quick-note" />
+      {listing && <TouchIcon icon="shirt-outline" color={colors.night} label={t("tagging.showShirts")} onTouch={closeSheet} style={styles.shirts} testID="follow-shirts" />}
     </View>
   );
 });
 
-/** The sheet between events: the quick buttons, and the last five entries with their undo. */
-export function RestPanel({ squads, footer }: { squads: Squads; footer: number }): ReactElement {
+type Props = { squads: Squads; layout: SheetLayout };
+
+function Panel({ squads, layout, following }: Props & { following: boolean }): ReactElement {
   const shown = useSheet(({ step }) => step.kind === "rest");
   const entries = useTables(useShallow((tables) => latestEntries(tables, 5)));
+  const box = following && layout.spread ? layout.body : layout.list;
   return (
-    <Layer
-      shown={shown}
-      style={{ position: "absolute", top: 0, left: 0, right: 0, bottom: footer }}
-    >
-      <QuickButtons />
-      <LastFive entries={useWhenShown(shown, entries)} squads={squads} />
+    <Layer shown={shown} box={box}>
+      <QuickButtons listing={following && !layout.spread} />
+      <LastFive entries={useWhenShown(shown, entries)} squads={squads} width={box.width} />
     </Layer>
   );
 }
+
+/**
+ * The sheet between events: the quick buttons, and the last five entries with their undo. While a
+ * phone follows, they are not even mounted until they are asked for.
+ */
+export function RestPanel(props: Props): ReactElement | null {
+  const following = useTables(isFollowing);
+  const listing = useSheet((sheet) => sheet.listing);
+  return following && !listing && !props.layout.spread ? null : <Panel {...props} following={following} />;
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", gap: 4, paddingHorizontal: 4, paddingVertical: 3 },
+  shirts: { width: 48, borderRadius: TOUCH / 2, backgroundColor: colors.sky },
+});

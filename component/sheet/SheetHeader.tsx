@@ -1,131 +1,127 @@
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import type { Box } from "@/component/tagging/box";
 import { Layer } from "@/component/touch/Layer";
+import { TouchIcon } from "@/component/touch/TouchIcon";
 import { TouchPill } from "@/component/touch/TouchPill";
-import { IconButton } from "@/component/ui/IconButton";
 import { creditName, entryTitle } from "@/i18n/describe";
 import { formatClock } from "@/rules/clock/time";
 import type { Tables } from "@/rules/core/model";
 import type { Squads } from "@/rules/match/squads";
-import { discardNote, selectNoteDraft } from "@/state/quickEntries";
-import { closeSheet, currentStep, useSheet, type Step } from "@/state/sheet";
+import { discardNote, selectNoteDraft } from "@/state/notes";
+import { skipQuestion } from "@/state/questions";
+import { answerFirstPlayer, discardHalfEntry } from "@/state/quickEntries";
+import { closeSheet, currentStep, eventOfStep, halfEntryOfStep, isEventStep, isHalfStep, useSheet, type Step } from "@/state/sheet";
+import { swapPitchEnds } from "@/state/swapEnds";
 import { useTables } from "@/state/tables";
-import { discardEvent, eventOfStep, skipQuestion } from "@/state/tagging";
-import { colors, textSizes } from "@/theme/tokens";
+import { discardEvent } from "@/state/tagging";
+import { colors, TOUCH } from "@/theme/tokens";
+import { Heading, type HeadingText } from "./Heading";
 
-export const HEADER_HEIGHT = 50;
+const SKIP_WIDTH = 68;
 
-/** The step's subject, and under it the time and who is credited so far. */
-function headingOf(t: TFunction, tables: Tables, step: Step, squads: Squads): [string, string?] {
+function headingOf(t: TFunction, tables: Tables, step: Step, squads: Squads): HeadingText | undefined {
+  const event = eventOfStep(tables, step);
+  if (event) {
+    const who = creditName(squads, event.teamId, event.playerId);
+    const detail = [formatClock(event.clockMs), step.kind === "player" && !who ? t("tagging.who") : who];
+    return { title: entryTitle(t, event, tables.actionTypes), detail: detail.filter(Boolean).join(" · ") };
+  }
+  const half = halfEntryOfStep(tables, step);
+  const [time, who] = half ? [formatClock(half.clockMs), creditName(squads, null, half.playerId)] : [];
   switch (step.kind) {
-    case "adjective":
-    case "player":
-    case "location":
-    case "swap": {
-      const event = eventOfStep(tables, step);
-      if (!event) return [""];
-      const parts = [formatClock(event.clockMs), creditName(squads, event.teamId, event.playerId)];
-      return [entryTitle(t, event, tables.actionTypes), parts.filter(Boolean).join(" · ")];
-    }
     case "leaves":
-      return [t("tagging.whoLeaves"), formatClock(step.time.clockMs)];
+      return { title: t("tagging.whoLeaves"), detail: time };
     case "enters":
-      return [
-        t("tagging.whoEnters"),
-        t("tagging.leaving", { who: creditName(squads, null, step.playerId) }),
-      ];
+      return { title: t("tagging.whoEnters"), detail: `${time} · ${t("tagging.leaving", { who })}` };
     case "booked":
-      return [t("tagging.whoIsBooked"), formatClock(step.time.clockMs)];
+      return { title: t("tagging.whoIsBooked"), detail: time };
     case "card":
-      return [creditName(squads, null, step.playerId), formatClock(step.time.clockMs)];
+      return { title: who ?? "", detail: time };
     case "note": {
       const draft = selectNoteDraft(tables);
-      return [t("tagging.note"), draft && formatClock(draft.clockMs)];
+      return { title: t("tagging.note"), detail: draft && formatClock(draft.clockMs) };
     }
-    case "rest":
-      return [""];
+    case "move":
+      return { title: t("tagging.moveTitle"), detail: t(step.from ? "tagging.moveTo" : "tagging.moveFrom") };
+    case "default":
+    case "period":
+    case "clock":
+    case "grids":
+    case "follow":
+      return { title: t(`tagging.${step.kind}Title`) };
     default:
-      return [t(`tagging.${step.kind}Title`)];
+      return undefined;
   }
 }
 
-function Heading({ squads }: { squads: Squads }): ReactElement {
+function StepHeading({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const step = useSheet((sheet) => sheet.step);
-  const [title, detail] = headingOf(t, useTables(), step, squads);
-  return (
-    <Text numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.title}>
-      {title}
-      <Text style={styles.detail}>{detail ? `\n${detail}` : ""}</Text>
-    </Text>
-  );
+  const heading = useTables(useShallow((tables) => headingOf(t, tables, step, squads)));
+  return <Heading title="" {...heading} />;
 }
 
 function discard(): void {
-  if (currentStep().kind === "note") discardNote();
+  const step = currentStep();
+  if (step.kind === "note") discardNote();
+  else if (isHalfStep(step)) discardHalfEntry();
   else discardEvent();
-  closeSheet();
 }
 
-const Discard = memo(function Discard(): ReactElement {
+const askAgainWho = (): void => answerFirstPlayer(null);
+
+/** Its buttons stay mounted and in place, so that a step only shows or hides them. */
+export const SheetHeader = memo(function SheetHeader({ squads, box }: { squads: Squads; box: Box }): ReactElement {
   const { t } = useTranslation();
-  const label = t("common.discard");
-  return (
-    <IconButton
-      icon="trash-outline"
-      color={colors.danger}
-      label={label}
-      onPress={discard}
-      testID="sheet-discard"
-    />
+  const { open, event, entry, second, placing, asksWho } = useSheet(
+    useShallow(({ step }) => ({
+      open: step.kind !== "rest",
+      event: isEventStep(step),
+      entry: isEventStep(step) || isHalfStep(step) || step.kind === "note",
+      second: step.kind === "enters" || step.kind === "card",
+      placing: step.kind === "location",
+      asksWho: step.kind === "player",
+    })),
   );
-});
-
-const Close = memo(function Close(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <IconButton
-      icon="chevron-down"
-      label={t("common.close")}
-      onPress={closeSheet}
-      testID="sheet-close"
-    />
-  );
-});
-
-function controlsOf({ step }: { step: Step }): "none" | "menu" | "entry" | "event" {
-  if (step.kind === "rest") return "none";
-  if ("eventId" in step) return "event";
-  return "time" in step || step.kind === "note" ? "entry" : "menu";
-}
-
-export function SheetHeader({ squads }: { squads: Squads }): ReactElement {
-  const { t } = useTranslation();
-  const controls = useSheet(controlsOf);
-
-  return (
-    <Layer shown={controls !== "none"} style={styles.header}>
-      {controls === "menu" ? <View style={styles.indent} /> : <Discard />}
-      <Heading squads={squads} />
-      <Close />
-      {(controls === "event" || controls === "none") && (
-        <TouchPill label={t("tagging.skip")} onTouch={skipQuestion} testID="sheet-skip" />
-      )}
+    <Layer shown={open} box={box}>
+      <View style={[styles.header, asksWho && styles.asksWho]}>
+        <Layer shown={open && entry} box={styles.bin}>
+          <TouchIcon waits icon="trash-outline" color={colors.danger} label={t("common.discard")} onTouch={discard} testID="sheet-discard" />
+        </Layer>
+        <View style={[styles.heading, !entry && open && styles.wide]}>
+          <StepHeading squads={squads} />
+        </View>
+        <Layer shown={placing} box={styles.swap}>
+          <TouchIcon waits icon="swap-horizontal" color={colors.blue} label={t("tagging.swapEnds")} onTouch={swapPitchEnds} testID="swap-ends" />
+        </Layer>
+        <TouchIcon icon="chevron-down" label={t("common.close")} onTouch={closeSheet} style={styles.close} testID="sheet-close" />
+        <Layer shown={event} box={styles.skip}>
+          <TouchPill label={t("tagging.skip")} onTouch={skipQuestion} testID="sheet-skip" />
+        </Layer>
+        {second && (
+          <View style={[styles.placed, styles.skip]}>
+            <TouchPill label={t("common.back")} onTouch={askAgainWho} testID="sheet-back" />
+          </View>
+        )}
+      </View>
     </Layer>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  header: {
-    height: HEADER_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 2,
-    paddingHorizontal: 8,
-  },
-  indent: { width: 6 },
-  title: { flex: 1, fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
-  detail: { fontSize: textSizes.caption, fontWeight: "400", color: colors.muted },
+  header: { flex: 1, justifyContent: "center", backgroundColor: colors.white },
+  /** Amber, where the strip of resting shirts is sky. */
+  asksWho: { backgroundColor: colors.amber },
+  placed: { position: "absolute" },
+  bin: { left: 0 },
+  heading: { position: "absolute", top: 0, bottom: 0, left: TOUCH, right: SKIP_WIDTH + 2 * TOUCH },
+  wide: { left: 12, right: TOUCH },
+  swap: { right: SKIP_WIDTH + TOUCH },
+  skip: { right: TOUCH, width: SKIP_WIDTH },
+  close: { position: "absolute", right: 0 },
 });

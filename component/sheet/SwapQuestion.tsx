@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import { Button } from "@/component/ui/Button";
-import { locatedIn } from "@/rules/core/pitch";
-import { useSheet } from "@/state/sheet";
+import { locatedFrom } from "@/rules/core/pitch";
+import { eventOfStep, useSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
-import { answerSwap, eventOfStep } from "@/state/tagging";
+import { answerSwap } from "@/state/swapEnds";
 
 export function SwapQuestion(): ReactElement {
   const { t } = useTranslation();
   const step = useSheet((sheet) => sheet.step);
   const count = useTables(
-    (tables) => locatedIn(tables, eventOfStep(tables, step)?.period ?? 1).length,
+    (tables) => locatedFrom(tables, eventOfStep(tables, step)?.period ?? 1).length,
   );
   return (
     <>

@@ -1,39 +1,55 @@
 import type { ReactElement } from "react";
-import { Text } from "react-native";
-import { Tappable } from "@/component/touch/Tappable";
+import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from "react-native";
+import { TouchDown } from "@/component/touch/TouchDown";
 import { Icon, type IconName } from "@/component/ui/Icon";
-import { colors } from "@/theme/tokens";
+import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
 type Props = {
-  text: string;
+  text?: string;
   spoken: string;
   onPress: () => void;
+  /** After the text. A caret, for a chip that opens a menu in the sheet. */
   icon?: IconName;
-  /** Stands out, because it changes what a tap records. */
-  lit?: boolean;
+  /** Its colour when it stands out, because it changes what a tap records. */
+  fill?: string;
+  /** Given for a chip that is turned on and off. */
+  pressed?: boolean;
+  /** Shares its row's width. */
+  grow?: boolean;
+  faceStyle?: StyleProp<ViewStyle>;
   testID: string;
 };
 
-/** A top-bar control that opens a menu in the sheet. With an icon it shares its row's width. */
-export function Chip({ text, spoken, icon, lit, ...press }: Props): ReactElement {
-  const color = lit ? colors.night : colors.white;
+/** A top-bar control. */
+export function Chip(props: Props): ReactElement {
+  const { text, spoken, onPress, icon = "caret-down", fill, pressed, grow, faceStyle, testID } = props;
+  const color = fill ? colors.night : colors.white;
   return (
-    <Tappable
-      role="button"
-      aria-label={spoken}
-      className={`h-11 flex-row items-center justify-center gap-1 rounded-full px-2.5 active:opacity-60 ${icon ? "flex-1" : ""} ${lit ? "bg-sky" : "bg-dusk"}`}
-      {...press}
-    >
-      {icon && <Icon name={icon} size={16} color={color} />}
-      <Text
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
-        className="shrink text-caption font-medium"
-        style={{ color }}
-      >
-        {text}
-      </Text>
-      <Icon name="caret-down" size={11} color={color} />
-    </Tappable>
+    <TouchDown label={spoken} aria-pressed={pressed} onTouch={onPress} style={[styles.chip, grow && styles.grow]} testID={testID}>
+      <View style={[styles.face, { backgroundColor: fill ?? colors.dusk }, faceStyle]}>
+        {text !== undefined && (
+          <Text numberOfLines={2} allowFontScaling={false} style={[styles.text, { color }]}>
+            {text}
+          </Text>
+        )}
+        <Icon name={icon} size={icon === "caret-down" ? 11 : 16} color={color} />
+      </View>
+    </TouchDown>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { height: TOUCH, minWidth: TOUCH },
+  grow: { flex: 1 },
+  face: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 3,
+    margin: 2,
+    paddingHorizontal: 8,
+    borderRadius: TOUCH / 2,
+  },
+  text: { flexShrink: 1, fontFamily: fonts.condensed, fontSize: textSizes.body, lineHeight: 17, textAlign: "center" },
+});

@@ -1,17 +1,21 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useKeepAwake } from "expo-keep-awake";
-import { useCallback, type ReactElement, type ReactNode } from "react";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
 import { BackHandler, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ToastBar } from "@/component/frame/ToastBar";
 import { ActionGrid } from "@/component/grid/ActionGrid";
+import { FlickLabels } from "@/component/grid/FlickLabels";
 import { TaggingSheet } from "@/component/sheet/TaggingSheet";
 import { Layer } from "@/component/touch/Layer";
+import { selectActiveGrid } from "@/rules/library/library";
 import type { Squads } from "@/rules/match/squads";
-import { closeSheet, currentStep } from "@/state/sheet";
+import { closeSheet, useSheet } from "@/state/sheet";
+import { useTables } from "@/state/tables";
 import { useToast } from "@/state/toast";
+import { colors } from "@/theme/tokens";
 import { ChipBar } from "./ChipBar";
-import { taggingLayout, videoTaggingLayout } from "./taggingLayout";
+import { NoticeRow } from "./NoticeRow";
+import { taggingLayout } from "./taggingLayout";
 
 type Props = {
   squads: Squads;
@@ -27,63 +31,57 @@ type Props = {
 
 /** Android's back button closes the sheet before it leaves the screen. */
 function closeOnBack(): boolean {
-  const open = currentStep().kind !== "rest";
+  const before = useSheet.getState();
   closeSheet();
-  return open;
+  return useSheet.getState() !== before;
 }
 
-function DockedToast(): ReactElement | null {
-  return useToast((state) => state.docked) ? <ToastBar /> : null;
+// A browser may have no wake lock to give, which must not disturb tagging.
+const ignore = (): void => undefined;
+
+function whileTagging(): () => void {
+  useToast.setState({ docked: true });
+  activateKeepAwakeAsync().catch(ignore);
+  const back = BackHandler.addEventListener("hardwareBackPress", closeOnBack);
+  return () => {
+    back.remove();
+    deactivateKeepAwake().catch(ignore);
+    useToast.setState({ docked: false });
+    closeSheet();
+  };
 }
 
 /** Everything that tagging needs on one screen: top bars, grid and sheet. */
 export function TaggingScreen({ squads, clockBar, footer, media, question }: Props): ReactElement {
-  const [screen, insets] = [useWindowDimensions(), useSafeAreaInsets()];
-  const layout = media ? videoTaggingLayout(screen, insets) : taggingLayout(screen, insets, footer);
-  const { clock, chips, grid, sheet } = layout;
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-
-  useFocusEffect(
-    useCallback(() => {
-      useToast.setState({ docked: true });
-      const back = BackHandler.addEventListener("hardwareBackPress", closeOnBack);
-      return () => {
-        back.remove();
-        useToast.setState({ docked: false });
-        closeSheet();
-      };
-    }, []),
+  const [{ width, height }, insets] = [useWindowDimensions(), useSafeAreaInsets()];
+  const gridRows = useTables((tables) => (media ? (selectActiveGrid(tables)?.rows ?? 1) : 0));
+  const layout = useMemo(
+    () => taggingLayout({ screen: { width, height }, insets, footer, video: gridRows ? { gridRows } : undefined }),
+    [width, height, insets, footer, gridRows],
   );
+  const { clock, chips, notice, grid, sheet, inSheet } = layout;
+  useFocusEffect(useCallback(() => whileTagging(), []));
 
   return (
-    <View className="flex-1 overflow-hidden bg-night">
-      {layout.media && (
-        <View className="absolute" style={layout.media}>
-          {media}
-        </View>
-      )}
-      <View className="absolute px-2" style={clock}>
-        {clockBar}
-      </View>
-      <View className="absolute px-2" style={chips}>
+    <View style={styles.screen}>
+      {layout.media && <View style={[styles.placed, layout.media]}>{media}</View>}
+      <View style={[styles.bar, clock]}>{clockBar}</View>
+      <View style={[styles.bar, chips]}>
         <ChipBar squads={squads} />
       </View>
-      <Layer shown={!question} style={[styles.placed, grid]}>
+      <NoticeRow box={notice} squads={squads} overlies={layout.noticeOverlies} live={!media} />
+      <Layer shown={!question} box={grid}>
         <ActionGrid width={grid.width} height={grid.height} />
       </Layer>
       {question && <View style={[styles.placed, grid]}>{question}</View>}
-      <TaggingSheet
-        squads={squads}
-        footer={footer}
-        left={sheet.left}
-        width={sheet.width}
-        height={sheet.height}
-      />
-      <View pointerEvents="box-none" className="absolute px-1" style={layout.toast}>
-        <DockedToast />
-      </View>
+      <TaggingSheet squads={squads} box={sheet} layout={inSheet} />
+      <FlickLabels grid={grid} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ placed: { position: "absolute" } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden", backgroundColor: colors.night },
+  placed: { position: "absolute" },
+  bar: { position: "absolute", paddingHorizontal: 4 },
+});

@@ -1,115 +1,137 @@
 import type { EdgeInsets } from "react-native-safe-area-context";
 import type { Size } from "@/component/pitch/PitchLines";
 import { LIMITS } from "@/rules/core/model";
+import { HALF } from "@/rules/tagging/picker";
 import { TOUCH } from "@/theme/tokens";
+import { cutLeft, cutTop, type Box } from "./box";
 
-export type Box = Size & { left: number; top: number };
+/** In the sheet's own frame. On a phone `body`, `shirts` and `pitch` are one box, and take turns. */
+export type SheetLayout = {
+  header: Box;
+  /** Under the header: the adjectives and the menus. */
+  body: Box;
+  /** The quick buttons and the last five. */
+  list: Box;
+  shirts: Box;
+  pitch: Box;
+  /** Whether the shirts and the pitch are always open, as on a tablet. */
+  spread: boolean;
+};
 
-/** The two rows of controls. The toast lies over the chips, and grows away from the grid. */
-type Bars = { clock: Box; chips: Box; toast: Box & { justifyContent: "flex-start" | "flex-end" } };
+type Bars = {
+  clock: Box;
+  chips: Box;
+  /** For toasts, prompts and hints, so that none of them covers a control. */
+  notice: Box;
+};
 
-/** Where each part of a tagging screen goes. `sheet` runs to the foot of the screen. */
-export type TaggingLayout = Bars & { grid: Box; sheet: Box; media?: Box };
+export type TaggingLayout = Bars & {
+  grid: Box;
+  /** It runs to the foot of the screen. */
+  sheet: Box;
+  inSheet: SheetLayout;
+  media?: Box;
+  /** Whether the notice lies over the video, for want of a row of its own. */
+  noticeOverlies?: boolean;
+};
 
-const MARGIN = 4;
-const ROW_HEIGHT = TOUCH + 2 * MARGIN;
-const BARS_HEIGHT = 2 * TOUCH + 3 * MARGIN;
-const GAP = 3;
-const SMALLEST_GRID = { width: LIMITS.gridCols * TOUCH, height: LIMITS.gridRows * TOUCH };
-/** A header, the team tabs and five rows of shirts. */
-const SHEET_HEIGHT = 7 * (TOUCH + 6);
-/** The same, with no shirt lower than a touch target. */
-const SMALLEST_SHEET = 5 * TOUCH + 106;
-/** The video's own two rows of controls. */
-const SMALLEST_MEDIA = 2 * TOUCH + MARGIN;
+/** `footer` is the height of the tab bar, if there is one. `video` is the rows of the grid beside one. */
+export type Room = { screen: Size; insets: EdgeInsets; footer: number; video?: { gridRows: number } };
+
+const SMALLEST_GRID = LIMITS.gridRows * TOUCH;
+const SMALLEST_SHEET = (1 + HALF.rows) * TOUCH;
+/** Taller shirts would only lengthen the thumb's way to them. */
+const TALLEST_SHEET = 380;
 const PICTURE_SHAPE = 9 / 16;
+/** What a notice over the video leaves free on its right, for the video's controls. */
+const VIDEO_CONTROLS = 2 * TOUCH;
 
-function row(left: number, top: number, width: number): Box {
-  return { left, top: top + MARGIN, width, height: TOUCH };
+export function isTablet({ width, height }: Size): boolean {
+  return Math.min(width, height) >= 640;
 }
 
-function stackedBars(left: number, top: number, width: number): Bars {
-  return {
-    clock: row(left, top, width),
-    chips: row(left, top + TOUCH + MARGIN, width),
-    toast: { left, top, width, height: BARS_HEIGHT - MARGIN, justifyContent: "flex-end" },
-  };
+function stackedBars(box: Box): [Bars, Box] {
+  const [clock, belowClock] = cutTop(box, TOUCH);
+  const [chips, belowChips] = cutTop(belowClock, TOUCH);
+  const [notice, rest] = cutTop(belowChips, TOUCH);
+  return [{ clock, chips, notice }, rest];
 }
 
-/** The width of the grid's column in landscape. */
-function columnOf(width: number): number {
-  return Math.max(SMALLEST_GRID.width + 2 * GAP, Math.round(width * 0.52));
+function noticeOver(media: Box): Pick<TaggingLayout, "media" | "notice" | "noticeOverlies"> {
+  return { media, notice: { ...media, width: media.width - VIDEO_CONTROLS, height: TOUCH }, noticeOverlies: true };
 }
 
-/** From the top inset down: the bars, the grid, the sheet. */
-function upright(screen: Size, { top, left, right, bottom }: EdgeInsets): TaggingLayout {
-  const width = screen.width - left - right;
-  const gridTop = top + BARS_HEIGHT;
-  const room = screen.height - gridTop - GAP - bottom;
-  const sheet = Math.min(
-    room - SMALLEST_GRID.height,
-    Math.max(SHEET_HEIGHT, Math.round(room * 0.58)),
-  );
-  return {
-    ...stackedBars(left, top, width),
-    grid: { left: left + GAP, top: gridTop, width: width - 2 * GAP, height: room - sheet },
-    sheet: { left, top: gridTop + room - sheet + GAP, width, height: sheet + bottom },
-  };
+type Sheet = Pick<TaggingLayout, "sheet" | "inSheet">;
+
+/** The tab bar lies over its foot at rest, and gives way to a question. */
+function phoneSheet(box: Box, { insets, footer }: Room): Sheet {
+  const whole = { ...box, left: 0, top: 0 };
+  const [header, body] = cutTop(whole, Math.min(TOUCH + 6, box.height / (1 + HALF.rows)));
+  const list = { ...whole, height: box.height - Math.max(0, footer - insets.bottom) };
+  const sheet = { ...box, height: box.height + insets.bottom };
+  return { sheet, inSheet: { header, body, list, shirts: body, pitch: body, spread: false } };
 }
 
-/**
- * Depends only on the screen, never on the grid or the step, so that no button moves while tagging.
- * Upright the sheet is below the grid; in landscape it is beside it. `footer` is the tab bar.
- */
-export function taggingLayout(screen: Size, insets: EdgeInsets, footer: number): TaggingLayout {
-  if (screen.width <= screen.height) return upright(screen, insets);
-  const { top, left } = insets;
-  const width = screen.width - left - insets.right;
-  const column = columnOf(width);
-  const gridTop = top + BARS_HEIGHT;
-  const height = screen.height - gridTop - Math.max(footer, insets.bottom) - GAP;
-  return {
-    ...stackedBars(left, top, column),
-    grid: { left: left + GAP, top: gridTop, width: column - 2 * GAP, height },
-    sheet: { left: left + column, top, width: width - column, height: screen.height - top },
-  };
+/** From the top down: the video, the bars, the grid, the sheet. */
+function upright(safe: Box, room: Room): TaggingLayout {
+  const smallestGrid = (room.video?.gridRows ?? LIMITS.gridRows) * TOUCH;
+  const spare = safe.height - 3 * TOUCH - smallestGrid - SMALLEST_SHEET;
+  const picture = Math.round(safe.width * PICTURE_SHAPE);
+  const overlies = room.video !== undefined && spare < picture;
+  const mediaHeight = !room.video ? 0 : overlies ? Math.max(TOUCH, spare + TOUCH) : Math.min(spare, picture + TOUCH);
+  const [media, belowMedia] = cutTop(safe, mediaHeight);
+  const [bars, belowBars] = stackedBars(belowMedia);
+  const free = overlies ? cutTop(belowMedia, 2 * TOUCH)[1] : belowBars;
+  const share = SMALLEST_SHEET / (smallestGrid + SMALLEST_SHEET);
+  const [grid, sheet] = cutTop(free, free.height - Math.min(TALLEST_SHEET, Math.floor(free.height * share)));
+  return { ...bars, grid, ...phoneSheet(sheet, room), ...(overlies ? noticeOver(media) : room.video && { media }) };
 }
 
-/**
- * The desk with a video, which gets the height that the grid and the sheet can spare. Upright it is
- * above the bars. In landscape the bars share one row, and it is between them and the grid.
- */
-export function videoTaggingLayout(screen: Size, insets: EdgeInsets): TaggingLayout {
-  const { top, left } = insets;
-  const width = screen.width - left - insets.right;
-  const spare = screen.height - top - insets.bottom - SMALLEST_GRID.height - GAP;
-  const heightOf = (across: number, room: number): number =>
-    Math.max(SMALLEST_MEDIA, Math.min(Math.round(across * PICTURE_SHAPE), room));
-
-  if (screen.width <= screen.height) {
-    const height = heightOf(width, spare - BARS_HEIGHT - SMALLEST_SHEET);
-    return {
-      ...upright(screen, { ...insets, top: top + height }),
-      media: { left, top, width, height },
-    };
+/** The grid on the left, under the bars or the video; the sheet on the right. */
+function landscape(safe: Box, room: Room): TaggingLayout {
+  const [left, right] = cutLeft(safe, Math.round(safe.width / 2));
+  if (!room.video) {
+    const [bars, below] = stackedBars(left);
+    const grid = { ...below, height: below.height - Math.max(0, room.footer - room.insets.bottom) };
+    return { ...bars, grid, ...phoneSheet(right, room) };
   }
+  const spare = left.height - room.video.gridRows * TOUCH;
+  const [media, grid] = cutTop(left, Math.min(spare, Math.round(left.width * PICTURE_SHAPE) + TOUCH));
+  const [bars] = stackedBars(right);
+  return { ...bars, grid, ...phoneSheet(cutTop(right, 2 * TOUCH)[1], room), ...noticeOver(media) };
+}
 
-  const column = columnOf(width);
-  const below = top + ROW_HEIGHT;
-  const height = heightOf(column, spare - ROW_HEIGHT - GAP);
-  const gridTop = below + height + GAP;
-  const chips = row(left + column, top, width - column);
-  return {
-    clock: row(left, top, column),
-    chips,
-    toast: { ...chips, height: BARS_HEIGHT, justifyContent: "flex-start" },
-    media: { left, top: below, width: column, height },
-    grid: {
-      left: left + GAP,
-      top: gridTop,
-      width: column - 2 * GAP,
-      height: screen.height - gridTop - insets.bottom - GAP,
-    },
-    sheet: { left: chips.left, top: below, width: chips.width, height: screen.height - below },
-  };
+/** The shirts and the pitch side by side, with the questions above them or, if it is wide, beside. */
+function tabletSheet(box: Box, { insets, footer }: Room, wide: boolean): Sheet {
+  const whole = { ...box, left: 0, top: 0, height: box.height - Math.max(0, footer - insets.bottom) };
+  const [list, boards] = wide ? cutLeft(whole, Math.round(whole.width * 0.3)) : cutTop(whole, Math.round(whole.height * 0.48));
+  const [header, body] = cutTop(list, TOUCH + 6);
+  const [shirts, pitch] = cutLeft(boards, Math.round(boards.width / 2));
+  const sheet = { ...box, height: box.height + insets.bottom };
+  return { sheet, inSheet: { header, body, list, shirts, pitch, spread: true } };
+}
+
+function tablet(safe: Box, room: Room): TaggingLayout {
+  const wide = safe.width > safe.height;
+  const [top, sheet] = cutTop(safe, Math.round(safe.height * (wide ? 0.5 : room.video ? 0.45 : 0.38)));
+  const below = tabletSheet(sheet, room, wide);
+  if (!room.video) {
+    const [row, belowRow] = cutTop(top, TOUCH);
+    const [clock, chips] = cutLeft(row, row.width / 2);
+    const [notice, grid] = cutTop(belowRow, TOUCH);
+    return { clock, chips, notice, grid, ...below };
+  }
+  const [beside, gridBelow] = cutTop(top, wide ? top.height : top.height - SMALLEST_GRID - TOUCH / 2);
+  const [media, side] = cutLeft(beside, Math.round(beside.width * 0.55));
+  const [bars, gridBeside] = stackedBars(side);
+  return { ...bars, media, grid: wide ? gridBeside : gridBelow, ...below };
+}
+
+/** It never depends on the step, so that no button moves while tagging. */
+export function taggingLayout(room: Room): TaggingLayout {
+  const { screen, insets } = room;
+  const { left, top } = insets;
+  const safe = { left, top, width: screen.width - left - insets.right, height: screen.height - top - insets.bottom };
+  if (isTablet(screen)) return tablet(safe, room);
+  return screen.width <= screen.height ? upright(safe, room) : landscape(safe, room);
 }

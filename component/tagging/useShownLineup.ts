@@ -1,8 +1,10 @@
 import { useSyncExternalStore } from "react";
-import { SECOND } from "@/rules/clock/time";
+import { shownMoment } from "@/state/picker";
 import { lineupAt, type Lineup } from "@/rules/match/lineup";
 import { useShownTime } from "@/state/clock";
 import { useTables } from "@/state/tables";
+import type { Period } from "@/rules/core/model";
+import { selectMatch } from "@/rules/match/match";
 
 function subscribe(onChange: () => void): () => void {
   const stops = [useTables.subscribe(onChange), useShownTime.subscribe(onChange)];
@@ -10,11 +12,16 @@ function subscribe(onChange: () => void): () => void {
 }
 
 function read(): Lineup {
-  const { period, clockMs } = useShownTime.getState();
-  return lineupAt(useTables.getState(), { period, clockMs: clockMs + SECOND - 1 });
+  return lineupAt(useTables.getState(), shownMoment());
 }
 
 /** The lineup by the end of the second on the clock. It redraws only when that lineup changes. */
 export function useShownLineup(): Lineup {
   return useSyncExternalStore(subscribe, read);
+}
+
+/** Whether the analyst sees home attack to the left in this period, or else in the clock's. */
+export function useTurned(period?: Period): boolean {
+  const shown = useShownTime((time) => time.period);
+  return useTables((tables) => selectMatch(tables)?.homeAttacksLeft.includes(period ?? shown) ?? false);
 }

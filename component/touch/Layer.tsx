@@ -1,10 +1,11 @@
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { LayerArrival, noteArrival, type Arrival } from "./bounce";
 
-type Props = { shown: boolean; style?: StyleProp<ViewStyle>; children: ReactNode };
+type Props = { shown: boolean; box: ViewStyle; children: ReactNode };
 
 const styles = StyleSheet.create({
+  layer: { position: "absolute" },
   // Not `display: none`, which would drop the layout and, on a phone, the native views.
   hidden: Platform.select<ViewStyle>({
     web: { visibility: "hidden" } as ViewStyle,
@@ -13,11 +14,11 @@ const styles = StyleSheet.create({
 });
 
 /** Stays mounted and laid out while hidden, so that showing it costs a tap next to nothing. */
-export function Layer({ shown, style = StyleSheet.absoluteFill, children }: Props): ReactElement {
+export function Layer({ shown, box, children }: Props): ReactElement {
   const [arrival] = useState<Arrival>({ touches: 0 });
   useLayoutEffect(() => noteArrival(arrival), [arrival, shown]);
   return (
-    <View aria-hidden={!shown} collapsable={false} style={[style, !shown && styles.hidden]}>
+    <View aria-hidden={!shown} collapsable={false} style={[styles.layer, box, !shown && styles.hidden]}>
       <LayerArrival value={arrival}>{children}</LayerArrival>
     </View>
   );

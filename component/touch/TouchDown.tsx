@@ -1,46 +1,46 @@
-import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import type { TouchDownProps } from "./touchProps";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { Animated, type StyleProp, type View, type ViewProps, type ViewStyle } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import type { Point } from "@/rules/core/pitch";
+import { asButton } from "./activation";
+import { onRelease, type Finger } from "./fingers";
+import { useFingers } from "./useFingers";
 
-const ACTIVATE = [{ name: "activate" }];
-const PRESSED = { opacity: 0.7 };
+const PRESSED = 0.6;
+
+export type TouchDownProps = Pick<ViewProps, "aria-pressed" | "accessibilityHint"> & {
+  onTouch: () => void;
+  label: string;
+  /** It waits for the finger to lift, as whatever deletes, or lies in a list that scrolls, must. */
+  waits?: boolean;
+  /** Steppers, nudges and video skips count every tap, however quick. */
+  repeats?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children?: ReactNode;
+};
 
 /**
- * A button that acts as the finger lands, so a sliding or lingering tap still counts. It uses
- * Gesture Handler because React Native's responder serves one finger at a time, and would swallow a
- * tap that lands before the last one has lifted.
+ * A button of a tagging screen. It acts as the finger lands, so a sliding or lingering tap still
+ * counts, and it works whatever other fingers are doing.
  */
-export function TouchDown({
-  onTouch,
-  label,
-  style,
-  testID,
-  children,
-}: TouchDownProps): ReactElement {
-  const [pressed, setPressed] = useState(false);
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .withTestId(testID ?? label)
-    .onBegin(({ x, y }) => {
-      onTouch({ x, y });
-      setPressed(true);
-    })
-    .onFinalize(() => setPressed(false));
+export function TouchDown(props: TouchDownProps): ReactElement {
+  const { onTouch, label, waits, repeats, style, ...rest } = props;
+  const view = useRef<View>(null);
+  const [opacity] = useState(() => new Animated.Value(1));
+  const settle = (): void => opacity.setValue(1);
+
+  function onLand(at: Point): Finger {
+    opacity.setValue(PRESSED);
+    if (waits) return onRelease(at, onTouch, settle);
+    onTouch();
+    return { lift: settle };
+  }
+
+  const gesture = useFingers(view, { onLand, repeats }, rest.testID ?? label);
   return (
-    <GestureDetector gesture={tap}>
-      <View
-        accessible
-        role="button"
-        aria-label={label}
-        accessibilityActions={ACTIVATE}
-        onAccessibilityAction={() => onTouch(null)}
-        collapsable={false}
-        style={[style, pressed && PRESSED]}
-        testID={testID}
-      >
-        {children}
-      </View>
+    <GestureDetector gesture={gesture} touchAction={waits ? "pan-y" : "none"}>
+      <Animated.View ref={view} collapsable={false} style={[style, { opacity }]} {...asButton(label, () => onTouch())} {...rest} />
     </GestureDetector>
   );
 }

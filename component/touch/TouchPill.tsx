@@ -20,7 +20,7 @@ export const TouchPill = memo(function TouchPill(props: Props): ReactElement {
   return (
     <TouchDown
       label={label}
-      onTouch={() => onTouch()}
+      onTouch={onTouch}
       style={[styles.pill, filled && styles.filled, grow && styles.grow]}
       testID={testID}
     >

@@ -1,8 +1,8 @@
 import { createContext, useContext, useLayoutEffect, useState, type RefObject } from "react";
 import type { View } from "react-native";
 
-export const BOUNCE_MS = 250;
-export const BOUNCE_POINTS = 32;
+const BOUNCE_MS = 250;
+const BOUNCE_POINTS = 32;
 
 /** In points, from the window's top left corner. */
 export type WindowPoint = { x: number; y: number };
@@ -12,7 +12,7 @@ export type Arrival = { touches: number };
 
 let touches = 0;
 let lastLift: WindowPoint | null = null;
-let lastTouched: Arrival | null = null;
+let lastTouched: { control: Arrival; button: unknown } | null = null;
 let forgetting: ReturnType<typeof setTimeout> | undefined;
 const screen: Arrival = { touches: 0 };
 
@@ -32,30 +32,35 @@ export function noteLift(at: WindowPoint): void {
 }
 
 function covers(view: View | null, { x, y }: WindowPoint): boolean {
-  const box = view?.getBoundingClientRect();
+  const box = view?.getBoundingClientRect?.();
   return !box || (x >= box.left && x <= box.right && y >= box.top && y <= box.bottom);
 }
 
+/** Names the button under a point, for a view that holds many. */
+type ButtonAt = (point: WindowPoint) => unknown;
+
+/** Takes a touch as it lands, and tells whether it counts. */
+export type BounceGuard = (at: WindowPoint, repeats?: boolean, buttonAt?: ButtonAt) => boolean;
+
 /**
- * The one bounce guard. The returned function takes a touch as it lands on `view`, and tells whether
- * it counts. One that lands just where the last lifted does not, unless it is on another control
- * that was there already. A control that `repeats` may be that same one.
+ * The one bounce guard, for touches on `view`. One that lands just where the last lifted does not
+ * count, unless it is on another control that was there already. One that `repeats` may be the same.
  */
-export function useBounceGuard(
-  view: RefObject<View | null>,
-): (at: WindowPoint, repeats?: boolean) => boolean {
+export function useBounceGuard(view: RefObject<View | null>): BounceGuard {
   const layer = useContext(LayerArrival);
   const [own] = useState<Arrival>(() => ({ touches }));
   useLayoutEffect(() => noteArrival(own), [own]);
 
-  return (at, repeats) => {
+  return (at, repeats, buttonAt) => {
+    const button = buttonAt?.(at);
     if (lastLift && Math.hypot(at.x - lastLift.x, at.y - lastLift.y) <= BOUNCE_POINTS) {
-      if (repeats && lastTouched === own) return true;
+      const isSame = lastTouched?.control === own && lastTouched.button === button;
       const isNew = [own, layer, screen].some((arrival) => arrival.touches === touches);
-      if (isNew || lastTouched === own || covers(view.current, lastLift)) return false;
+      const isBeneath = buttonAt ? buttonAt(lastLift) === button : covers(view.current, lastLift);
+      if (isSame ? !repeats : isNew || isBeneath) return false;
     }
     touches += 1;
-    lastTouched = own;
+    lastTouched = { control: own, button };
     return true;
   };
 }

@@ -8,6 +8,7 @@ export const common = {
   save: "Save",
   undo: "Undo",
   restore: "Restore",
+  andEarlier: "{{text}} (and {{number}} more before it)",
   dismiss: "Dismiss",
   goHome: "Go to Home",
   noMatch: "No match yet",

@@ -10,6 +10,7 @@ export const common = {
   save: "Guardar",
   undo: "Deshacer",
   restore: "Restaurar",
+  andEarlier: "{{text}} (y {{number}} más antes)",
   dismiss: "Cerrar el aviso",
   goHome: "Ir a Inicio",
   noMatch: "Aún no hay partido",

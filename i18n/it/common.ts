@@ -10,6 +10,7 @@ export const common = {
   save: "Salva",
   undo: "Annulla",
   restore: "Ripristina",
+  andEarlier: "{{text}} (e altri {{number}} prima)",
   dismiss: "Chiudi l’avviso",
   goHome: "Vai alla Home",
   noMatch: "Ancora nessuna partita",

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { after, longMatch } from "@/tests/support/matches";
-import { clampToPitch, orient, swapEnds, turnLocations } from "./pitch";
+import { clampToPitch, locatedFrom, orient, swapEnds, turnLocations } from "./pitch";
 
 test("a point turned twice is where it was, and always on the pitch", () => {
   const along = fc.double({ min: -0.2, max: 1.2, noNaN: true });
@@ -19,7 +19,7 @@ test("swapping ends in the second half leaves the first half alone", () => {
   const { matches, events } = after(
     before,
     (tables) => swapEnds(tables, 2),
-    (tables) => turnLocations(tables, 2),
+    (tables) => turnLocations(locatedFrom(tables, 2)),
   );
   expect(matches[0].homeAttacksLeft).toEqual([3]);
   expect(events.slice(0, 5)).toEqual(before.events.slice(0, 5));

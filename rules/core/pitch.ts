@@ -41,13 +41,14 @@ export function swapEnds(tables: Tables, from: Period): Change {
   });
 }
 
-export function locatedIn(tables: Tables, period: Period): MatchEvent[] {
-  return tables.events.filter((event) => event.period === period && event.x !== null);
+/** The events with a place that swapping ends in this period concerns: its own, and later ones. */
+export function locatedFrom(tables: Tables, from: Period): MatchEvent[] {
+  return tables.events.filter((event) => event.period >= from && event.x !== null);
 }
 
-/** Turns the locations of a period that was entered the wrong way round. */
-export function turnLocations(tables: Tables, period: Period): Change {
-  const put = locatedIn(tables, period).map((event) => {
+/** Turns places that were entered the wrong way round. */
+export function turnLocations(events: readonly MatchEvent[]): Change {
+  const put = events.map((event) => {
     const location = locationOf(event);
     return { ...event, ...(location && orient(location, true)) };
   });

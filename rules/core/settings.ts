@@ -24,9 +24,10 @@ export function changeSettings(tables: Tables, fields: Partial<Settings>): Chang
 /** The default is a player or a team, never both. */
 export function defaultFields(
   credit: Credit | null,
-): Pick<Settings, "defaultPlayerId" | "defaultTeamId"> {
+): Pick<Settings, "defaultPlayerId" | "defaultTeamId" | "defaultHeirs"> {
   return {
     defaultPlayerId: credit?.playerId ?? null,
     defaultTeamId: credit && credit.playerId === null ? credit.teamId : null,
+    defaultHeirs: undefined,
   };
 }

@@ -2,19 +2,25 @@ import { createSelector } from "reselect";
 import { compareMoments, formatMinute, type Moment } from "@/rules/clock/time";
 import { applyChange, type Change } from "@/rules/core/change";
 import type { Booking, Side, Status, Substitution, Tables } from "@/rules/core/model";
-import { Refusal } from "@/rules/core/refusal";
+import { Refusal, required } from "@/rules/core/refusal";
 import { selectFormat } from "./match";
-import { stationOf, type Station } from "./roles";
-import { findMember, selectSquads, type Member, type Squads } from "./squads";
+import { stationOf } from "./roles";
+import { findMember, selectSquads, type Member, type Squad, type Squads } from "./squads";
+import type { Point } from "@/rules/core/pitch";
+import { LINE_DEPTH, placesOf } from "./places";
 
 /** A starter's place in the formation. A substitute inherits it; a red card leaves it empty. */
-export type Slot = Station & { side: Side; member: Member | null };
+export type Slot = { starterId: string; place: Point; side: Side; member: Member | null };
 
 /** Who is where at one moment of the match. */
 export type Lineup = {
   slots: readonly Slot[];
+  /** The substitutions made so far, in match order. */
+  substitutions: readonly Substitution[];
   /** Players who were substituted off and have not returned. */
   replaced: ReadonlySet<string>;
+  /** Players who come on at some time in the match. */
+  substitutes: ReadonlySet<string>;
   /** Players who have had a yellow card. */
   cautioned: ReadonlySet<string>;
   sentOff: ReadonlySet<string>;
@@ -35,6 +41,15 @@ export function hasLeft(lineup: Lineup, playerId: string): boolean {
   return lineup.replaced.has(playerId) || lineup.sentOff.has(playerId);
 }
 
+/** Whether he has left the pitch by now, or only comes on later. */
+export function isAbsent(lineup: Lineup, playerId: string): boolean {
+  return hasLeft(lineup, playerId) || (lineup.substitutes.has(playerId) && !isOnPitch(lineup, playerId));
+}
+
+export function isGoal({ place }: Pick<Slot, "place">): boolean {
+  return place.x < LINE_DEPTH.DF / 2;
+}
+
 /** The status at that moment: a substitution swaps two, and a player who was sent off is out. */
 export function statusIn(lineup: Lineup, member: Member): Status {
   if (lineup.sentOff.has(member.id)) return "out";
@@ -46,16 +61,32 @@ function fill(lineup: Lineup, playerId: string, member: Member | null): Slot[] {
   return lineup.slots.map((slot) => (slot.member?.id === playerId ? { ...slot, member } : slot));
 }
 
+/** A keeper who comes on while his goal is empty takes that, not the place of the man he replaces. */
+function afterSwap(lineup: Lineup, outPlayerId: string, entering: Member): Slot[] {
+  const goal =
+    stationOf(entering).line === "GK" &&
+    lineup.slots.find((slot) => slot.side === entering.side && isGoal(slot) && !slot.member);
+  if (!goal) return fill(lineup, outPlayerId, entering);
+  return fill(lineup, outPlayerId, null).map((slot) => (slot === goal ? { ...goal, member: entering } : slot));
+}
+
+function kickoffSlots({ side, members }: Squad): Slot[] {
+  const starters = members.filter(({ status }) => status === "starter");
+  const places = placesOf(starters);
+  return starters.map((member) => ({ starterId: member.id, place: required(places.get(member.id)), side, member }));
+}
+
 function nameOf(member: Member | undefined): string {
   return member ? `${member.number} ${member.name}` : "?";
 }
 
 function afterSubstitution(
   lineup: Lineup,
-  { outPlayerId, inPlayerId }: Substitution,
+  substitution: Substitution,
   squads: Squads,
   minute: string,
 ): Lineup | Refusal {
+  const { outPlayerId, inPlayerId } = substitution;
   const leaving = findMember(squads, outPlayerId);
   const entering = findMember(squads, inPlayerId);
   const names = { minute, leaving: nameOf(leaving), entering: nameOf(entering) };
@@ -65,7 +96,8 @@ function afterSubstitution(
   }
   const replaced = new Set(lineup.replaced).add(outPlayerId);
   replaced.delete(inPlayerId);
-  return { ...lineup, slots: fill(lineup, outPlayerId, entering), replaced };
+  const substitutions = [...lineup.substitutions, substitution];
+  return { ...lineup, slots: afterSwap(lineup, outPlayerId, entering), substitutions, replaced };
 }
 
 function afterBooking(
@@ -93,10 +125,14 @@ const selectHistory: (tables: Tables) => History = createSelector(
     selectFormat,
   ],
   (squads, substitutions, bookings, format) => {
-    const slots = [...(squads?.home.members ?? []), ...(squads?.away.members ?? [])]
-      .filter((member) => member.status === "starter")
-      .map((member) => ({ ...stationOf(member), side: member.side, member }));
-    let lineup: Lineup = { slots, replaced: new Set(), cautioned: new Set(), sentOff: new Set() };
+    let lineup: Lineup = {
+      slots: squads ? [squads.home, squads.away].flatMap(kickoffSlots) : [],
+      substitutions: [],
+      replaced: new Set(),
+      substitutes: new Set(substitutions.map(({ inPlayerId }) => inPlayerId)),
+      cautioned: new Set(),
+      sentOff: new Set(),
+    };
     const history: History = { kickoff: lineup, changes: [], fault: null };
     if (!squads) return history;
     // The second yellow itself sends a player off: its red may have been entered much later, and

@@ -1,7 +1,7 @@
 import type { MatchTime } from "@/rules/clock/time";
-import type { GridCell, Tables } from "@/rules/core/model";
+import type { GridCell, Settings, Tables } from "@/rules/core/model";
 import { selectSettings, type Credit } from "@/rules/core/settings";
-import { hasLeft, lineupAt, type Lineup } from "@/rules/match/lineup";
+import { isAbsent, lineupAt, type Lineup } from "@/rules/match/lineup";
 import { findMember, selectSquads, sideOfTeam, type Squads } from "@/rules/match/squads";
 
 export type Binding = Pick<GridCell, "boundPlayerId" | "boundTeamId" | "boundSide">;
@@ -10,23 +10,30 @@ export function isBound({ boundPlayerId, boundTeamId, boundSide }: Binding): boo
   return (boundPlayerId ?? boundTeamId ?? boundSide) !== null;
 }
 
-/** Whom a binding credits; `null` if it is dead: not in this match, or gone from the pitch. */
+/** Whom a binding credits; `null` if it is dead: not in this match, or absent from the pitch. */
 export function creditOf(binding: Binding, squads: Squads, lineup: Lineup): Credit | null {
   if (binding.boundPlayerId !== null) {
     const member = findMember(squads, binding.boundPlayerId);
-    if (!member || hasLeft(lineup, member.id)) return null;
+    if (!member || isAbsent(lineup, member.id)) return null;
     return { teamId: member.teamId, playerId: member.id };
   }
   const side = binding.boundSide ?? sideOfTeam(squads, binding.boundTeamId);
   return side ? { teamId: squads[side].team.id, playerId: null } : null;
 }
 
+/** The default while this lineup plays: the one that was set, or the substitute who took over. */
+export function defaultIn(settings: Settings, lineup: Lineup): Binding {
+  const { defaultPlayerId, defaultTeamId, defaultHeirs = [] } = settings;
+  const boundPlayerId = lineup.substitutions.reduce((holder, { id, outPlayerId, inPlayerId }) => {
+    const inherits = defaultHeirs.some((heir) => heir.substitutionId === id && heir.playerId === inPlayerId);
+    return inherits && outPlayerId === holder ? inPlayerId : holder;
+  }, defaultPlayerId);
+  return { boundPlayerId, boundTeamId: defaultTeamId, boundSide: null };
+}
+
 /** The cell's binding first, then the default; `null` asks the picker, as a dead binding does. */
 export function attribute(tables: Tables, cell: Binding, time: MatchTime): Credit | null {
-  const squads = selectSquads(tables);
-  const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
-  const binding = isBound(cell)
-    ? cell
-    : { boundPlayerId: defaultPlayerId, boundTeamId: defaultTeamId, boundSide: null };
-  return squads && creditOf(binding, squads, lineupAt(tables, time));
+  const [squads, lineup] = [selectSquads(tables), lineupAt(tables, time)];
+  const binding = isBound(cell) ? cell : defaultIn(selectSettings(tables), lineup);
+  return squads && creditOf(binding, squads, lineup);
 }

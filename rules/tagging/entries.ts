@@ -1,5 +1,6 @@
 import { findRow } from "@/rules/core/change";
-import type { Entry, MatchEvent, Tables } from "@/rules/core/model";
+import type { ActionType, Entry, MatchEvent, Tables } from "@/rules/core/model";
+import { weakMapMemoize } from "reselect";
 
 export const ENTRY_COLLECTIONS = ["events", "substitutions", "bookings", "notes"] as const;
 export type EntryCollection = (typeof ENTRY_COLLECTIONS)[number];
@@ -11,6 +12,15 @@ const COLLECTION_OF: Record<Entry["kind"], EntryCollection> = {
   note: "notes",
 };
 
+const shotsAsking = weakMapMemoize(
+  (actions: readonly ActionType[]) =>
+    new Set(
+      actions
+        .filter(({ kind, adjectives }) => kind === "shot" && adjectives.some(({ hidden }) => !hidden))
+        .map(({ id }) => id),
+    ),
+);
+
 export function isEvent(entry: Entry): entry is MatchEvent {
   return entry.kind === "event";
 }
@@ -19,8 +29,10 @@ export function collectionOf(entry: Entry): EntryCollection {
   return COLLECTION_OF[entry.kind];
 }
 
-export function isUnfinished(entry: Entry): boolean {
-  return isEvent(entry) && entry.teamId === null;
+/** An event with no team, or a shot that could have an adjective and has none. */
+export function isUnfinished(entry: Entry, actions: readonly ActionType[] = []): boolean {
+  if (!isEvent(entry)) return false;
+  return entry.teamId === null || (entry.adjective === null && shotsAsking(actions).has(entry.actionTypeId));
 }
 
 export function findEntry(tables: Tables, id: number): Entry | undefined {

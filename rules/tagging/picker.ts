@@ -1,79 +1,97 @@
-import type { Position, Side } from "@/rules/core/model";
-import { isOnPitch, type Lineup, type Slot } from "@/rules/match/lineup";
-import { stationOf } from "@/rules/match/roles";
-import { otherSide, type Member, type Squads } from "@/rules/match/squads";
+import { mergeChanges, type Change } from "@/rules/core/change";
+import type { Player, Side, Tables } from "@/rules/core/model";
+import type { Point } from "@/rules/core/pitch";
+import { required } from "@/rules/core/refusal";
+import { isGoal, lineupAt, type Lineup, type Slot } from "@/rules/match/lineup";
+import { FULL_SIDE, matchPlayerOf } from "@/rules/match/lineupEdits";
+import { selectSquads, type Member, type Squad } from "@/rules/match/squads";
+import { putPlayer } from "@/rules/teams/players";
 
-/** A place in the picker: a shirt, the More button, or the gap that a red card left. */
-export type Place = Member | "more" | null;
-/** `large` rows hold the chosen team, with names; the others hold the other side's numbers. */
-export type PickerRow = { places: Place[]; large: boolean };
+/** A team's half of the picker has a column for each line, from its own goal forwards. */
+export const HALF = { cols: 3, rows: 5 };
 
-/** Seven shirts of 44 points fit across the narrowest phone, and five rows fit the sheet. */
-const ACROSS = 7;
-const ROWS = 5;
-const TEAM_ROWS = 3;
+/** Row 0 is the team's left. `slot` is left out for a team that is listed, not drawn in formation. */
+export type Shirt = { col: number; row: number; member: Member | null; slot?: Slot };
+/** `unshown` is how many are left to the team's tab. */
+export type Half = { rows: number; shirts: Shirt[]; unshown: number };
 
-function inRows<T>(items: readonly T[], count: number): T[][] {
-  const across = Math.ceil(items.length / count);
-  return Array.from({ length: count }, (_, row) => items.slice(row * across, (row + 1) * across));
+const DEPTHS = [0.22, 0.53, 0.84];
+const CELLS = DEPTHS.flatMap((x, col) =>
+  Array.from({ length: HALF.rows }, (_, row) => ({ col, row, place: { x, y: (row + 0.5) / HALF.rows } })),
+);
+const GOAL_CELL = Math.floor(HALF.rows / 2);
+/** Standing in the wrong line misleads more than standing a row too wide. */
+const LINE_WEIGHT = 2;
+
+function misfit(place: Point | undefined, at: number): number {
+  const cell = CELLS[at];
+  if (!place || !cell) return 0;
+  const outOfGoal = isGoal({ place }) && at !== GOAL_CELL ? 10 : 0;
+  return outOfGoal + LINE_WEIGHT * (place.x - cell.place.x) ** 2 + (place.y - cell.place.y) ** 2;
 }
 
-/** A side's formation or, when it has no starters, its whole squad. */
-function slotsOf(squads: Squads, lineup: Lineup, side: Side): Slot[] {
-  const slots = lineup.slots.filter((slot) => slot.side === side);
-  if (slots.length > 0) return slots;
-  return squads[side].members.map((member) => ({
-    ...stationOf(member),
-    side,
-    member: lineup.sentOff.has(member.id) ? null : member,
-  }));
-}
-
-function line(slots: readonly Slot[], position: Position): Place[] {
-  return slots
-    .filter((slot) => slot.line === position)
-    .sort((a, b) => a.flank - b.flank)
-    .map((slot) => slot.member);
-}
-
-/** Forwards at the top, and the keeper in the middle of the defence. */
-function byLine(slots: readonly Slot[]): Place[][] {
-  const back = line(slots, "DF");
-  back.splice(Math.floor(back.length / 2), 0, ...line(slots, "GK"));
-  const lines = [line(slots, "FW"), line(slots, "MF"), back];
-  if (lines.every((places) => places.length <= ACROSS)) return lines;
-  return inRows(membersOf(slots), TEAM_ROWS);
-}
-
-function membersOf(slots: readonly Slot[]): Place[] {
-  return slots.map((slot) => slot.member);
-}
-
-/** The last place goes to More, through which whoever did not fit is reached. */
-function withMore(places: readonly Place[], rows: number): Place[][] {
-  return inRows([...places.slice(0, rows * ACROSS - 1), "more"], rows);
-}
-
-/** The picker for one team tab: that team by line, then the other side, with no scrolling. */
-export function pickerRows(squads: Squads, lineup: Lineup, side: Side): PickerRow[] {
-  const own = slotsOf(squads, lineup, side);
-  if (own.length > TEAM_ROWS * ACROSS) {
-    return withMore(membersOf(own), ROWS).map((places) => ({ places, large: true }));
+/** The slot in each cell. Shirts swap cells for as long as that brings them nearer to their places. */
+function fit(slots: readonly Slot[]): (Slot | undefined)[] {
+  // By place alone, so that two who swap places swap cells, and nobody else moves.
+  const sorted = [...slots].sort((a, b) => a.place.x - b.place.x || a.place.y - b.place.y);
+  const cells = CELLS.map((_, at) => sorted[at]);
+  for (;;) {
+    let best = { gain: 1e-9, a: 0, b: 0 };
+    for (const [a, one] of cells.entries()) {
+      for (const [b, other] of cells.slice(0, a).entries()) {
+        const [p, q] = [one?.place, other?.place];
+        const gain = misfit(p, a) + misfit(q, b) - misfit(p, b) - misfit(q, a);
+        if (gain > best.gain) best = { gain, a, b };
+      }
+    }
+    if (best.a === best.b) return cells;
+    [cells[best.a], cells[best.b]] = [cells[best.b], cells[best.a]];
   }
-  const others = slotsOf(squads, lineup, otherSide(side));
-  const backToFront = (["GK", "DF", "MF", "FW"] as const).flatMap((at) => line(others, at));
-  return [
-    ...byLine(own).map((places) => ({ places, large: true })),
-    ...withMore(backToFront, ROWS - TEAM_ROWS).map((places) => ({ places, large: false })),
-  ];
 }
 
-/** The same places, left empty wherever they hold someone who cannot be substituted. */
-export function onPitchOnly(rows: readonly PickerRow[], lineup: Lineup): PickerRow[] {
-  return rows.map(({ places, large }) => ({
-    large,
-    places: places.map((place) =>
-      place && place !== "more" && isOnPitch(lineup, place.id) ? place : null,
-    ),
-  }));
+function listed(members: readonly (Member | null)[], rows: number): Half {
+  const room = rows * HALF.cols;
+  const shown = members.length > room ? members.slice(0, room - 1) : members;
+  const shirts = shown.map((member, at) => ({ col: at % HALF.cols, row: Math.floor(at / HALF.cols), member }));
+  return { rows, shirts, unshown: members.length - shown.length };
+}
+
+/**
+ * A team's shirts in formation. With no starters its squad is listed in up to `mostRows` rows, in
+ * the order of `players`, so that one who is added later moves nobody.
+ */
+export function halfOf(squad: Squad, lineup: Lineup, players: readonly Player[], mostRows: number): Half {
+  const slots = lineup.slots.filter(({ side }) => side === squad.side);
+  if (slots.length > CELLS.length) return listed(slots.map(({ member }) => member), mostRows);
+  if (slots.length === 0) {
+    const members = new Map(squad.members.map((member) => [member.id, member]));
+    const inOrder = players.flatMap(({ id }) => members.get(id) ?? []);
+    return listed(inOrder.map((member) => (lineup.sentOff.has(member.id) ? null : member)), mostRows);
+  }
+  const fitted = fit(slots);
+  const shirts = CELLS.flatMap(({ col, row }, at) => {
+    const slot = fitted[at];
+    return slot ? [{ col, row, member: slot.member, slot }] : [];
+  });
+  return { rows: HALF.rows, shirts, unshown: 0 };
+}
+
+export type NewShirt = Pick<Player, "id" | "number" | "name"> & { side: Side; comesOn: boolean };
+
+/**
+ * Adds a player whom the squad lacked. In a lineup that is short of starters he takes a free place,
+ * and nobody else moves; otherwise, or if he `comesOn`, he is a reserve.
+ */
+export function addShirt(tables: Tables, { side, comesOn, ...shirt }: NewShirt): Change {
+  const teamId = required(selectSquads(tables))[side].team.id;
+  const added = putPlayer(tables, { ...shirt, teamId, position: "MF", notes: "" });
+  const row = matchPlayerOf({ ...tables, players: added.players?.put ?? [] }, shirt.id);
+  const slots = lineupAt(tables).slots.filter((slot) => slot.side === side);
+  const fitted = fit(slots);
+  const free = CELLS.findLast((_, at) => !fitted[at]);
+  if (comesOn || !free || slots.length === 0 || slots.length >= FULL_SIDE) {
+    return mergeChanges(added, { matchPlayers: { put: [{ ...row, status: "reserve" }] } });
+  }
+  const pinned = slots.map(({ starterId, place }) => ({ ...matchPlayerOf(tables, starterId), place }));
+  return mergeChanges(added, { matchPlayers: { put: [...pinned, { ...row, status: "starter", place: free.place }] } });
 }

@@ -2,9 +2,8 @@ import { compareMoments } from "@/rules/clock/time";
 import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
 import { LIMITS, type Booking, type Entry, type Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
-import { changeSettings, defaultFields, selectSettings } from "@/rules/core/settings";
 import { findAdjective } from "@/rules/library/library";
-import { checkHistory, hasLeft, lineupAt } from "@/rules/match/lineup";
+import { checkHistory } from "@/rules/match/lineup";
 import { selectMatch } from "@/rules/match/match";
 import { findMember, selectSquads, sideOfTeam } from "@/rules/match/squads";
 import { collectionOf, ENTRY_COLLECTIONS, isEvent, lastEntryId, playersIn } from "./entries";
@@ -66,13 +65,7 @@ function automaticReds(tables: Tables, lastUsedId: number): Change {
 function withConsequences(tables: Tables, change: Change, lastUsedId: number): Change {
   if (!change.substitutions && !change.bookings) return change;
   const reds = automaticReds(applyChange(tables, change), lastUsedId);
-  const whole = checkHistory(tables, mergeChanges(change, reds));
-  const { defaultPlayerId } = selectSettings(tables);
-  const defaultLeaves =
-    defaultPlayerId !== null &&
-    !hasLeft(lineupAt(tables), defaultPlayerId) &&
-    hasLeft(lineupAt(applyChange(tables, whole)), defaultPlayerId);
-  return defaultLeaves ? mergeChanges(whole, changeSettings(tables, defaultFields(null))) : whole;
+  return checkHistory(tables, mergeChanges(change, reds));
 }
 
 /**

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { fraction, id, LIMITS, LOCALES, millis, period } from "@/rules/core/fields";
 
+export const GESTURES = ["follow", "flick", "slide"] as const;
+
 /** When something happened in the match, and how that time was come by. */
 const stamp = {
   period,
@@ -50,7 +52,7 @@ export const taggingRows = {
   }),
   /** The note being typed. `id` is the match's id. */
   noteDrafts: z.object({ id, ...stamp, playerId: id.optional(), text: z.string() }),
-  /** A substitution or booking that was begun. `id` is the id that its entry will have. */
+  /** A substitution or booking that was begun. */
   halfEntries: z.object({
     kind: z.enum(["substitution", "booking"]),
     ...entry,
@@ -65,6 +67,14 @@ export const taggingRows = {
     locale: z.enum(LOCALES).nullable(),
     sampleLoaded: z.boolean(),
     activeGridId: id.nullable(),
+    /** The substitutes who take over as the default, each for as long as his substitution stands. */
+    defaultHeirs: z.array(z.object({ substitutionId: z.int(), playerId: id })).optional(),
+    /** Whether the sheet rests on the shirts. */
+    following: z.boolean().optional(),
+    /** What a shirt then records. An accurate pass with its place, if this is left out. */
+    followed: z.object({ actionTypeId: id, adjective: id.nullable(), skipsLocation: z.boolean() }).optional(),
+    /** The gestures that have been used, and need no more hints. */
+    learned: z.array(z.enum(GESTURES)).optional(),
     /** How long before and after its moment a clip runs. */
     clipBeforeMs: millis.optional(),
     clipAfterMs: millis.optional(),

@@ -1,4 +1,4 @@
-import type { MatchTime } from "@/rules/clock/time";
+import type { Credit } from "@/rules/core/settings";
 import type { ActionType, MatchEvent, Tables } from "@/rules/core/model";
 import { offeredAdjectives, type GridButton } from "@/rules/library/library";
 import { requireMatch } from "@/rules/match/match";
@@ -7,28 +7,29 @@ import { attribute } from "./attribution";
 /** What the sheet asks about an event, in this order. */
 export type Question = "adjective" | "player" | "location";
 
-/** The event that a grid tap makes. It is complete as far as the button can tell. */
-export function eventFromTap(
-  tables: Tables,
-  { cell, action, variant }: GridButton,
-  stamp: MatchTime & { id: number; createdAt: number },
-): MatchEvent {
-  const { id, period, clockMs, createdAt } = stamp;
-  const credit = attribute(tables, cell, stamp);
+/** What a grid button, or a shirt while following, records. */
+export type Tag = Pick<MatchEvent, "actionTypeId" | "adjective">;
+export type Stamp = Pick<MatchEvent, "id" | "period" | "clockMs" | "createdAt" | "timedBy">;
+
+/** The event that a first touch makes. With no `credit`, its player is yet to be asked. */
+export function newEvent(tables: Tables, tag: Tag, credit: Credit | null, stamp: Stamp): MatchEvent {
   return {
     kind: "event",
-    id,
+    ...stamp,
     matchId: requireMatch(tables).id,
-    period,
-    clockMs,
-    actionTypeId: action.id,
-    adjective: variant?.key ?? null,
+    actionTypeId: tag.actionTypeId,
+    adjective: tag.adjective,
     teamId: credit?.teamId ?? null,
     playerId: credit?.playerId ?? null,
     x: null,
     y: null,
-    createdAt,
   };
+}
+
+/** The event that a grid tap makes. It is complete as far as the button can tell. */
+export function eventFromTap(tables: Tables, { cell, action, variant }: GridButton, stamp: Stamp): MatchEvent {
+  const tag = { actionTypeId: action.id, adjective: variant?.key ?? null };
+  return newEvent(tables, tag, attribute(tables, cell, stamp), stamp);
 }
 
 /** Every question that applies to an action. */

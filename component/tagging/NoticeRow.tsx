@@ -1,0 +1,76 @@
+import { memo, useDeferredValue, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ClockPrompt, useClockPrompt } from "@/component/clock/ClockPrompt";
+import { useShownToast } from "@/component/frame/useShownToast";
+import type { Squads } from "@/rules/match/squads";
+import { selectUnfinished } from "@/rules/tagging/unfinished";
+import { catchUp } from "@/state/questions";
+import { isEventStep, isHalfStep, useSheet, type Step } from "@/state/sheet";
+import { useTables } from "@/state/tables";
+import { useToast } from "@/state/toast";
+import { colors } from "@/theme/tokens";
+import type { Box } from "./box";
+import { Chip } from "./Chip";
+import { DockedToast } from "./DockedToast";
+import { Hint } from "./Hint";
+
+const CHIP_WIDTH = 96;
+
+/** The entry that is being entered now is not yet unfinished, unless the walk led to it. */
+function beingEntered(step: Step): number | null {
+  return (isEventStep(step) || isHalfStep(step)) && !step.walking ? step.id : null;
+}
+
+function useUnfinishedCount(): number {
+  const entered = useSheet(({ step }) => beingEntered(step));
+  return useTables((tables) => selectUnfinished(tables).filter(({ id }) => id !== entered).length);
+}
+
+type Props = {
+  box: Box;
+  squads: Squads;
+  /** It lies over the video, so it shows no hints. */
+  overlies?: boolean;
+  /** Whether the time is the match clock's. */
+  live: boolean;
+};
+
+function Notice({ box, squads, overlies, live, count }: Props & { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const toast = useShownToast(useToast((state) => state.docked));
+  const prompting = useClockPrompt() && live;
+  const width = box.width - (count > 0 ? CHIP_WIDTH : 0);
+  return (
+    <View style={[styles.row, box]}>
+      <View style={styles.message}>
+        {toast ? <DockedToast toast={toast} width={width} /> : prompting ? <ClockPrompt /> : !overlies && <Hint squads={squads} />}
+      </View>
+      {count > 0 && (
+        <View style={styles.chip}>
+          <Chip
+            text={t("tagging.toFinish", { number: count })}
+            spoken={t("tagging.toFinish", { number: count })}
+            icon="chevron-forward"
+            fill={colors.amber}
+            onPress={catchUp}
+            testID="finish-queue"
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const SteadyNotice = memo(Notice);
+
+/** A toast, or else the clock's prompt, or else a hint; and beside it the count of what is unfinished. */
+export const NoticeRow = memo(function NoticeRow(props: Props): ReactElement {
+  return <SteadyNotice {...props} count={useDeferredValue(useUnfinishedCount())} />;
+});
+
+const styles = StyleSheet.create({
+  row: { position: "absolute", flexDirection: "row", paddingHorizontal: 4, pointerEvents: "box-none" },
+  message: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
+  chip: { width: CHIP_WIDTH },
+});

@@ -1,0 +1,16 @@
+import { useLayoutEffect, useRef, useState, type RefObject } from "react";
+import type { View } from "react-native";
+import type { PanGesture } from "react-native-gesture-handler";
+import { useBounceGuard } from "./bounce";
+import { followFingers, type FingerRules } from "./fingers";
+
+/** The gesture that follows each finger on `view`, behind the bounce guard. It is made once. */
+export function useFingers(view: RefObject<View | null>, rules: Omit<FingerRules, "guard">, testID: string): PanGesture {
+  const guard = useBounceGuard(view);
+  const latest = useRef({ ...rules, guard });
+  useLayoutEffect(() => {
+    latest.current = { ...rules, guard };
+  });
+  // eslint-disable-next-line react-hooks/refs -- it is read at a touch, never while rendering
+  return useState(() => followFingers(() => latest.current, testID))[0];
+}
