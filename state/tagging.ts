@@ -18,7 +18,7 @@ import { perform, useTables } from "./tables";
 export function recordEvent(make: (tables: Tables, stamp: Stamp) => MatchEvent): MatchEvent | undefined {
   const time = stampTime();
   if (!time) return undefined;
-  const stamp = { createdAt: Date.now(), ...time, id: nextEntryId() };
+  const stamp = { ...time, id: nextEntryId() };
   const event = perform((tables) => putEntries(tables, [make(tables, stamp)]))?.events?.put?.[0];
   if (event) haptics.tagged();
   return event;

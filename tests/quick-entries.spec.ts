@@ -50,11 +50,11 @@ test("a player who was sent off cannot be replaced, and a reserve can be booked"
   analyst,
 }) => {
   await analyst.tap("quick-booking", "player-home-9", "card-red");
-  await analyst.tap("quick-booking", "player-more", "player-home-18", "card-yellow");
+  await analyst.tap("quick-booking", "team-tab-home", "player-home-18", "card-yellow");
   await analyst.tap("quick-substitution");
   await expect(analyst.find("player-home-7")).toBeVisible();
   await expect(analyst.find("player-home-9")).toHaveCount(0);
-  await expect(analyst.find("player-more")).toHaveCount(0);
+  await expect(analyst.find("team-tab-home")).toHaveCount(0);
   expect((await analyst.stored()).bookings).toMatchObject([{ card: "red" }, { card: "yellow" }]);
 });
 
@@ -72,7 +72,7 @@ test("undoing a substitution that a later one needs is refused, naming it", asyn
 
 test("when the default player leaves, a toast offers his replacement", async ({ analyst }) => {
   await analyst.tap("default-chip", "player-home-9", ...SUB_18_FOR_9);
-  await expect(analyst.find("default-chip")).toContainText("No default");
+  await expect(analyst.find("default-chip")).toContainText("FRA 9, not on the pitch");
   await analyst.tap("toast-action");
   await expect(analyst.find("default-chip")).toContainText("FRA 18 Fekir");
 });
@@ -88,7 +88,7 @@ test("a half-typed note survives a restart, with the time of its first tap", asy
   await page.clock.setFixedTime(KICKOFF + 90 * SECOND);
   await analyst.restart();
   await analyst.tap("tab-scouting", "quick-note", "confirm");
-  await expect(analyst.find("recent-1")).toHaveText("00:07NotePress <b>high</b>: {{now}} ⚽");
+  await expect(analyst.find("recent-1")).toHaveText("00:07 1H 1′NotePress <b>high</b>: {{now}} ⚽");
 });
 
 test("an empty or overlong note is refused, and nothing typed is lost", async ({ analyst }) => {

@@ -64,14 +64,15 @@ test("any of the 22 players gets a full event in four taps", async ({ analyst })
 
 test("30 grid taps 100 ms apart give 30 events on a slow CPU", async ({ analyst }) => {
   await analyst.scout(emptyMatch());
-  const cells = [await analyst.pointOn(PASS), await analyst.pointOn(CARRY)];
+  // The last two land 10 points apart, on neighbouring cells.
+  const cells = [await analyst.pointOn(CARRY), await analyst.pointOn(PASS, 0.9), await analyst.pointOn("cell-2-2", 0.1)];
   await hurry(
     analyst,
-    Array.from({ length: 30 }, (_, at) => cells[at % 3 === 0 ? 1 : 0]),
+    Array.from({ length: 30 }, (_, at) => cells[at % 3]),
   );
   await expect
     .poll(async () => (await analyst.stored()).events.map((event) => event.actionTypeId))
-    .toEqual(Array.from({ length: 30 }, (_, at) => (at % 3 === 0 ? "carry" : "pass")));
+    .toEqual(Array.from({ length: 30 }, (_, at) => ["carry", "pass", "longBall"][at % 3]));
 });
 
 test("four-tap events 100 ms a tap lose no step on a slow CPU", async ({ analyst }) => {
@@ -113,7 +114,9 @@ test("a restart with the sheet open keeps the event, which can be reopened", asy
   await analyst.restart();
   await analyst.tap("tab-scouting");
   await expect(analyst.find("recent-1")).toContainText("Shot · goalAdd player");
-  await analyst.tap("recent-1", "player-away-17", "sheet-skip");
+  await analyst.tap("recent-1");
+  await expect(analyst.find("adjective-goal")).toHaveAttribute("aria-pressed", "true");
+  await analyst.tap("sheet-skip", "player-away-17", "sheet-skip");
   await expect(analyst.find("recent-1")).toContainText("CRO 17 Mandžukić");
   await expect(analyst.find("score")).toHaveText("FRA 0–1 CRO");
 });
@@ -136,7 +139,7 @@ test("closing the sheet keeps the event; only Discard removes it", async ({ anal
 
 test("acceptance 5: Bound button", async ({ analyst }) => {
   await analyst.scout(withBoundCarry());
-  await analyst.tap("default-chip", "team-tab-away", "team-only", CARRY);
+  await analyst.tap("default-chip", "team-only-away", CARRY);
   await expect(analyst.find("pitch")).toBeVisible();
   await expect(analyst.find("team-tab-home")).toHaveCount(0);
   await analyst.tap(PASS, "adjective-accurate");
@@ -179,10 +182,10 @@ test("the same attacking spot tapped in each half is stored as the same place", 
 }) => {
   await analyst.scout(emptyMatch());
   await analyst.tap(CARRY, "player-home-10");
-  await expect(analyst.text("FRA attacks →")).toBeVisible();
+  await expect(analyst.find("pitch").getByText("FRA attacks →")).toBeVisible();
   await analyst.tapPitch(0.9, 0.2);
   await analyst.tap("period", "period-2", CARRY, "player-home-10");
-  await expect(analyst.text("← FRA attacks")).toBeVisible();
+  await expect(analyst.find("pitch").getByText("← FRA attacks")).toBeVisible();
   await analyst.tapPitch(0.1, 0.8);
   const spot = { x: expect.closeTo(0.9, 2), y: expect.closeTo(0.2, 2) };
   expect((await analyst.stored()).events).toMatchObject([spot, spot]);

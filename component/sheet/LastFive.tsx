@@ -18,7 +18,7 @@ import { deleteEntry } from "@/state/entries";
 import { reopenEvent } from "@/state/questions";
 import { useTables } from "@/state/tables";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
-import { stripeOf } from "@/component/entry/stripeOf";
+import { stripeOf } from "@/component/ui/stripeOf";
 
 const ROW = TOUCH + 6;
 const UNDO = 56;

@@ -8,7 +8,8 @@ import { useFingers } from "./useFingers";
 
 const PRESSED = 0.6;
 
-export type TouchDownProps = Pick<ViewProps, "aria-pressed" | "accessibilityHint"> & {
+export type TouchDownProps = Pick<ViewProps, "accessibilityHint"> & {
+  "aria-pressed"?: boolean;
   onTouch: () => void;
   label: string;
   /** It waits for the finger to lift, as whatever deletes, or lies in a list that scrolls, must. */

@@ -1,9 +1,11 @@
 import type { ViewProps } from "react-native";
 
+type ButtonProps = ViewProps & { onClick(event: { nativeEvent: { detail?: number } }): void };
+
 const ACTIVATE = [{ name: "activate" }];
 
 /** Makes a view a button for those who do not touch it: TalkBack, VoiceOver and keyboards, in turn. */
-export function asButton(label: string | undefined, activate: () => void): ViewProps {
+export function asButton(label: string | undefined, activate: () => void): ButtonProps {
   return {
     accessible: true,
     role: "button",
@@ -12,6 +14,6 @@ export function asButton(label: string | undefined, activate: () => void): ViewP
     onAccessibilityAction: activate,
     onAccessibilityTap: activate,
     // A browser's click has a `detail` of 0 when no pointer made it.
-    onClick: ({ nativeEvent }) => (nativeEvent as { detail?: number }).detail === 0 && activate(),
+    onClick: ({ nativeEvent }) => nativeEvent.detail === 0 && activate(),
   };
 }

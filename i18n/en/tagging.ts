@@ -9,6 +9,7 @@ export const tagging = {
   gridLabel: "Grid: {{name}}",
   deadBinding: "{{who}} cannot be credited, so this asks for the player",
   emptyGrid: "This grid has no buttons yet. Open the grid menu above and choose Edit.",
+  more: "More",
   skip: "Skip",
   teamOnly: "{{team}} only",
   attacks: "{{team}} attacks",

@@ -11,6 +11,7 @@ export const tagging = {
   gridLabel: "Cuadrícula: {{name}}",
   deadBinding: "No se puede asignar a {{who}}, así que pregunta el jugador",
   emptyGrid: "Esta cuadrícula aún no tiene botones. Abre su menú, arriba, y elige Editar.",
+  more: "Más",
   skip: "Omitir",
   teamOnly: "Solo {{team}}",
   attacks: "Ataca {{team}}",

@@ -11,6 +11,7 @@ export const tagging = {
   gridLabel: "Griglia: {{name}}",
   deadBinding: "Non si può assegnare a {{who}}, quindi chiede il giocatore",
   emptyGrid: "Questa griglia non ha ancora pulsanti. Apri il suo menu, in alto, e scegli Modifica.",
+  more: "Altri",
   skip: "Salta",
   teamOnly: "Solo {{team}}",
   attacks: "Attacca {{team}}",

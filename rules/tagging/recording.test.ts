@@ -2,11 +2,13 @@ import * as fc from "fast-check";
 import { applyChange, type Change } from "@/rules/core/change";
 import type { Entry, Period, Side, Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { changeSettings, selectSettings } from "@/rules/core/settings";
+import { changeSettings } from "@/rules/core/settings";
 import { lineupAt } from "@/rules/match/lineup";
 import { after, emptyMatch, member } from "@/tests/support/matches";
 import { lastEntryId } from "./entries";
 import { cleanNote, putEntries, removedBy, removeEntry, sourceOf } from "./recording";
+import { UNBOUND } from "@/rules/library/cellEdits";
+import { attribute } from "./attribution";
 
 const kickoff = emptyMatch();
 const matchId = kickoff.matches[0]!.id;
@@ -157,7 +159,8 @@ function expectAgreement(app: Recorder, model: Entry[]) {
   expect(clampToPitch.sort()).toEqual([...playing].sort());
   expect([...lineup.sentOff].sort()).toEqual([...dismissed].sort());
   expect(clampToPitch.filter((id) => dismissed.has(id))).toEqual([]);
-  expect([...dismissed]).not.toContain(selectSettings(tables).defaultPlayerId);
+  const credit = attribute(tables, UNBOUND, { period: 4, clockMs: 0 });
+  expect([...dismissed]).not.toContain(credit?.playerId);
   expect(dangling(tables, entries)).toEqual([]);
 }
 

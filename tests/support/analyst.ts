@@ -2,8 +2,8 @@ import { setTimeout } from "node:timers/promises";
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { Tables } from "@/rules/core/model";
 import { fromStored, toStored } from "./matches";
+import type { Point } from "./thumb";
 
-type Point = { x: number; y: number };
 
 /** A little more than the app's own 250 ms and 32 points. */
 const BOUNCE_MS = 260;
@@ -28,7 +28,7 @@ function scrollByFinger(control: Element) {
 /** Uses the web build as a person would: by touch, and only on what can be seen. */
 export class Analyst {
   readonly page: Page;
-  private lastTouch: Point | undefined;
+  lastTouch: Point | undefined;
 
   constructor(page: Page) {
     this.page = page;

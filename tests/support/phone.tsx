@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { App } from "@/app/App";
 import type { Tables } from "@/rules/core/model";
 import { useStartup } from "@/state/startup";
@@ -20,17 +20,25 @@ export async function launch(tables?: Tables) {
   await relaunch();
 }
 
-/** Taps each control in turn, through Gesture Handler if it acts on touch. */
+/** Taps each control in turn. One that acts on touch is activated as VoiceOver does it. */
 export async function tap(...testIds: string[]) {
   for (const testId of testIds) {
     const control = await screen.findByTestId(testId);
-    if (control.props.onAccessibilityAction && !control.props.onClick) await touch(testId);
-    else await act(async () => void fireEvent.press(control));
+    await act(async () => void fireEvent(control, control.props.onAccessibilityTap ? "accessibilityTap" : "press"));
   }
 }
 
-export async function touch(testId: string, point = { x: 1, y: 1 }) {
-  await act(async () => fireGestureHandler(getByGestureTestId(testId), [point]));
+let touchesMade = 0;
+
+/** One finger through these points of a control, as Gesture Handler reports it. */
+export async function touch(testId: string, ...points: { x: number; y: number }[]) {
+  const { handlers } = getByGestureTestId(testId);
+  // Far from the touch before, which is then no bounce.
+  const apart = 1000 * ++touchesMade;
+  const at = ({ x, y }) => ({ changedTouches: [{ id: 0, x, y, absoluteX: x + apart, absoluteY: y }] });
+  await act(async () => handlers.onTouchesDown(at(points[0])));
+  for (const point of points.slice(1)) await act(async () => handlers.onTouchesMove(at(point)));
+  await act(async () => handlers.onTouchesUp(at(points.at(-1))));
 }
 
 export async function stored() {
