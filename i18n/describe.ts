@@ -38,7 +38,9 @@ export function creditName(squads: Squads, teamId: string | null, playerId: stri
 /** Whom an entry is about, or a note's text. */
 export function entryDetail(t: TFunction, entry: Entry, squads: Squads): string {
   if (entry.kind === "note") {
-    return [creditName(squads, null, entry.playerId ?? null), entry.text].filter(Boolean).join(": ");
+    return [creditName(squads, null, entry.playerId ?? null), entry.text]
+      .filter(Boolean)
+      .join(": ");
   }
   if (entry.kind === "substitution") {
     const leaving = findMember(squads, entry.outPlayerId);

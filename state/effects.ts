@@ -4,8 +4,8 @@ import { followLanguage } from "./language";
 import { keepFilterValid } from "./logFilter";
 import { forgetReplacedMatch } from "./match";
 import { resetPlayback } from "./playback";
-import { useTables } from "./tables";
 import { closeOrphanedStep } from "./sheet";
+import { useTables } from "./tables";
 import { deleteUnlinkedVideo } from "./video";
 import { keepVideoClock } from "./videoClock";
 

@@ -3,14 +3,14 @@ import { creditName, timedTitle } from "@/i18n/describe";
 import type { Change, Rule } from "@/rules/core/change";
 import type { Entry, Tables } from "@/rules/core/model";
 import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/core/settings";
+import { hasLeft, lineupAt } from "@/rules/match/lineup";
 import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
+import { defaultIn } from "@/rules/tagging/attribution";
 import { lastEntryId, playersIn } from "@/rules/tagging/entries";
 import { putEntries, removedBy, removeEntry } from "@/rules/tagging/recording";
 import { offerRestore } from "./restore";
 import { perform, useTables } from "./tables";
 import { showToast } from "./toast";
-import { hasLeft, lineupAt } from "@/rules/match/lineup";
-import { defaultIn } from "@/rules/tagging/attribution";
 
 let issued = 0;
 
@@ -38,12 +38,17 @@ export function offerHeir(before: Tables, entry: Entry): void {
   const { boundPlayerId: holder } = defaultIn(selectSettings(before), lineupAt(before, entry));
   if (!squads || holder === null || !playersIn(entry).includes(holder)) return;
   const justAfter = { period: entry.period, clockMs: entry.clockMs };
-  if (hasLeft(lineupAt(before, justAfter), holder) || !hasLeft(lineupAt(now, justAfter), holder)) return;
+  if (hasLeft(lineupAt(before, justAfter), holder) || !hasLeft(lineupAt(now, justAfter), holder))
+    return;
   const heir = entry.kind === "substitution" ? findMember(squads, entry.inPlayerId) : undefined;
-  const inherit = (playerId: string): Rule => (tables) => {
-    const { defaultHeirs = [] } = selectSettings(tables);
-    return changeSettings(tables, { defaultHeirs: [...defaultHeirs, { substitutionId: entry.id, playerId }] });
-  };
+  const inherit =
+    (playerId: string): Rule =>
+    (tables) => {
+      const { defaultHeirs = [] } = selectSettings(tables);
+      return changeSettings(tables, {
+        defaultHeirs: [...defaultHeirs, { substitutionId: entry.id, playerId }],
+      });
+    };
   showToast({
     text: i18n.t("tagging.defaultLeft", { who: creditName(squads, null, holder) }),
     action: heir && {
@@ -70,7 +75,10 @@ export function deleteEntry(entry: Entry): Change | null {
   const removed = change ? removedBy(before, change) : [];
   if (removed.length === 0) return null;
   const titles = removed.map((each) => timedTitle(i18n.t, each, before.actionTypes)).join(", ");
-  const text = i18n.t(removed.length > 1 ? "tagging.removedSeveral" : "tagging.removed", { entry: titles, number: removed.length });
+  const text = i18n.t(removed.length > 1 ? "tagging.removedSeveral" : "tagging.removed", {
+    entry: titles,
+    number: removed.length,
+  });
   offerRestore(text, ruleToSave(...removed));
   return change;
 }

@@ -4,7 +4,13 @@ import { timedTitle } from "@/i18n/describe";
 import { changeSettings, type Credit } from "@/rules/core/settings";
 import { selectScore } from "@/rules/match/score";
 import { isEvent, latestEntries } from "@/rules/tagging/entries";
-import { isFollowing, oppositeOf, selectFollowChoice, selectFollowed, type FollowChoice } from "@/rules/tagging/follow";
+import {
+  isFollowing,
+  oppositeOf,
+  selectFollowChoice,
+  selectFollowed,
+  type FollowChoice,
+} from "@/rules/tagging/follow";
 import { newEvent, openQuestions } from "@/rules/tagging/tagging";
 import { deleteEntry, ruleToSave } from "./entries";
 import { learn } from "./hints";
@@ -20,11 +26,18 @@ export function toggleFollow(): void {
   if (!selectFollowed(now)) return toggleMenu("follow");
   const following = !isFollowing(now);
   perform((tables) => changeSettings(tables, { following }));
+  learn("follow");
   if (["rest", "follow"].includes(currentStep().kind)) closeSheet();
 }
 
 export function chooseFollowed(choice: Partial<FollowChoice>): void {
-  perform((tables) => changeSettings(tables, { following: true, followed: { ...selectFollowChoice(tables), ...choice } }));
+  perform((tables) =>
+    changeSettings(tables, {
+      following: true,
+      followed: { ...selectFollowChoice(tables), ...choice },
+    }),
+  );
+  learn("follow");
 }
 
 /** A touch on a resting shirt is a whole event of the followed button. */
@@ -38,7 +51,6 @@ export function follow(credit: Credit): void {
   // The place comes first, since the thumb is already on its way there.
   const adjective = openQuestions(event, action).filter((question) => question === "adjective");
   ask({ id: event.id }, asksPlace ? ["location", ...adjective] : adjective);
-  learn("follow");
 }
 
 /** Turns the last entry into its failure, or back. If that changes the score, it offers Undo. */
@@ -53,7 +65,11 @@ export function failLastEntry(): void {
   if (!change) return;
   haptics[opposite.outcome ?? "answered"]();
   if (selectScore(useTables.getState()) === score) return;
-  offerUndo(i18n.t("tagging.noLongerGoal", { entry: timedTitle(i18n.t, last, before.actionTypes) }), before, change);
+  offerUndo(
+    i18n.t("tagging.noLongerGoal", { entry: timedTitle(i18n.t, last, before.actionTypes) }),
+    before,
+    change,
+  );
 }
 
 export function undoLastEntry(): void {

@@ -1,6 +1,7 @@
 import { haptics } from "@/device/haptics";
 import { randomId } from "@/device/ids";
 import { i18n } from "@/i18n";
+import { SECOND, type MatchTime } from "@/rules/clock/time";
 import type { Side, Tables } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import type { Credit } from "@/rules/core/settings";
@@ -9,14 +10,13 @@ import { swapPlaces } from "@/rules/match/places";
 import { findMember, selectSquads, type Member } from "@/rules/match/squads";
 import { isFollowing } from "@/rules/tagging/follow";
 import { addShirt } from "@/rules/tagging/picker";
+import { useShownTime } from "./clock";
 import { setDefault } from "./entries";
 import { follow } from "./follow";
 import { answerEntering, answerFirstPlayer } from "./quickEntries";
 import { closeSheet, currentStep, isOpen, openStep, useSheet, type Step } from "./sheet";
 import { perform, submit, useTables } from "./tables";
 import { answerCredit } from "./tagging";
-import { SECOND, type MatchTime } from "@/rules/clock/time";
-import { useShownTime } from "./clock";
 
 /** The end of the second on the clock. */
 export function shownMoment(): MatchTime {
@@ -71,7 +71,9 @@ export function pick(credit: Credit): void {
 /** A touch on a shirt of the picker. */
 export function pickShirt({ id, teamId }: Member): void {
   if (currentStep().kind !== "move") return pick({ teamId, playerId: id });
-  const slot = lineupAt(useTables.getState(), shownMoment()).slots.find(({ member }) => member?.id === id);
+  const slot = lineupAt(useTables.getState(), shownMoment()).slots.find(
+    ({ member }) => member?.id === id,
+  );
   if (slot) moveShirt(slot);
 }
 
@@ -98,7 +100,8 @@ export function moveShirt({ starterId, side }: Slot): void {
   if (step.kind !== "move" || !squads) return;
   const { from, resume } = step;
   haptics.answered();
-  if (from === undefined || findMember(squads, from)?.side !== side) return openStep({ ...step, from: starterId });
+  if (from === undefined || findMember(squads, from)?.side !== side)
+    return openStep({ ...step, from: starterId });
   if (from !== starterId) perform((tables) => swapPlaces(tables, from, starterId));
   openStep(from === starterId ? { kind: "move", resume } : resume);
 }

@@ -3,17 +3,29 @@ import { findRow } from "@/rules/core/change";
 import type { HalfEntry, MatchEvent } from "@/rules/core/model";
 import { openQuestions, questionsFor, type Question } from "@/rules/tagging/tagging";
 import { selectUnfinished, type Unfinished } from "@/rules/tagging/unfinished";
-import { closeSheet, currentStep, eventOfStep, halfEntryOfStep, isEventStep, openStep, type EventStep } from "./sheet";
+import {
+  closeSheet,
+  currentStep,
+  eventOfStep,
+  halfEntryOfStep,
+  isEventStep,
+  openStep,
+  type EventStep,
+} from "./sheet";
 import { useTables } from "./tables";
 
 /** Asks the first of these questions about an event. With none left, the sheet moves on. */
-export function ask(about: Omit<EventStep, "kind" | "later">, [kind, ...later]: readonly Question[]): void {
+export function ask(
+  about: Omit<EventStep, "kind" | "later">,
+  [kind, ...later]: readonly Question[],
+): void {
   if (kind) openStep({ ...about, kind, later });
   else moveOn(about.walking, findRow(useTables.getState().events, about.id));
 }
 
 export function askAboutHalfEntry({ id, kind, playerId }: HalfEntry, walking?: boolean): void {
-  const [first, second] = kind === "booking" ? (["booked", "card"] as const) : (["leaves", "enters"] as const);
+  const [first, second] =
+    kind === "booking" ? (["booked", "card"] as const) : (["leaves", "enters"] as const);
   openStep({ kind: playerId === null ? first : second, id, walking });
 }
 
@@ -37,8 +49,14 @@ export function moveOn(walking: boolean | undefined, done: Unfinished | undefine
 export function catchUp(): void {
   const [tables, step] = [useTables.getState(), currentStep()];
   const walking = "walking" in step && step.walking;
-  const current = walking ? (eventOfStep(tables, step) ?? halfEntryOfStep(tables, step)) : undefined;
-  walk(current && selectUnfinished(tables).some((entry) => compareMoments(entry, current) > 0) ? current : undefined);
+  const current = walking
+    ? (eventOfStep(tables, step) ?? halfEntryOfStep(tables, step))
+    : undefined;
+  walk(
+    current && selectUnfinished(tables).some((entry) => compareMoments(entry, current) > 0)
+      ? current
+      : undefined,
+  );
 }
 
 export function skipQuestion(): void {

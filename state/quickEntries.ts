@@ -48,14 +48,21 @@ function finish(complete: (begun: Begun) => Entry): void {
   // A new id puts it at the head of the last five, however long it has waited.
   const entry = complete({ ...half, id: nextEntryId(), playerId: half.playerId });
   const [before, save] = [useTables.getState(), ruleToSave(entry)];
-  if (!perform((tables) => mergeChanges(save(tables), { halfEntries: { remove: [half.id] } }))) return;
+  if (!perform((tables) => mergeChanges(save(tables), { halfEntries: { remove: [half.id] } })))
+    return;
   haptics.tagged();
   offerHeir(before, entry);
   moveOn(walking, half);
 }
 
 export function answerEntering(teamId: string, inPlayerId: string): void {
-  finish(({ playerId, ...begun }) => ({ ...begun, kind: "substitution", teamId, outPlayerId: playerId, inPlayerId }));
+  finish(({ playerId, ...begun }) => ({
+    ...begun,
+    kind: "substitution",
+    teamId,
+    outPlayerId: playerId,
+    inPlayerId,
+  }));
 }
 
 export function showCard(card: Booking["card"]): void {
@@ -65,6 +72,8 @@ export function showCard(card: Booking["card"]): void {
 export function discardHalfEntry(): void {
   const { half, walking } = asked() ?? {};
   if (!half || !perform(() => ({ halfEntries: { remove: [half.id] } }))) return;
-  offerRestore(i18n.t("tagging.removed", { entry: i18n.t(`tagging.${half.kind}`) }), (tables) => putHalfEntry(tables, half));
+  offerRestore(i18n.t("tagging.removed", { entry: i18n.t(`tagging.${half.kind}`) }), (tables) =>
+    putHalfEntry(tables, half),
+  );
   moveOn(walking, half);
 }

@@ -15,7 +15,9 @@ import { currentStep, eventOfStep, isEventStep, isOpen } from "./sheet";
 import { perform, useTables } from "./tables";
 
 /** The first touch is the event: it takes the time and saves. */
-export function recordEvent(make: (tables: Tables, stamp: Stamp) => MatchEvent): MatchEvent | undefined {
+export function recordEvent(
+  make: (tables: Tables, stamp: Stamp) => MatchEvent,
+): MatchEvent | undefined {
   const time = stampTime();
   if (!time) return undefined;
   const stamp = { ...time, id: nextEntryId() };
@@ -26,7 +28,9 @@ export function recordEvent(make: (tables: Tables, stamp: Stamp) => MatchEvent):
 
 /** Returns whether the event was amended. */
 export function amendEvent(id: number, fields: Partial<MatchEvent>): boolean {
-  const change = perform((tables) => putEntries(tables, [{ ...required(findRow(tables.events, id)), ...fields }]));
+  const change = perform((tables) =>
+    putEntries(tables, [{ ...required(findRow(tables.events, id)), ...fields }]),
+  );
   return change !== null;
 }
 
@@ -58,7 +62,10 @@ function answer(question: Question, fields: Partial<MatchEvent>): void {
   const step = currentStep();
   if (!isOpen(step, question) || !amendEvent(step.id, fields)) return;
   haptics.answered();
-  ask(step, [step.kind, ...step.later].filter((open) => open !== question));
+  ask(
+    step,
+    [step.kind, ...step.later].filter((open) => open !== question),
+  );
 }
 
 export function answerAdjective(adjective: string): void {

@@ -65,7 +65,11 @@ test("any of the 22 players gets a full event in four taps", async ({ analyst })
 test("30 grid taps 100 ms apart give 30 events on a slow CPU", async ({ analyst }) => {
   await analyst.scout(emptyMatch());
   // The last two land 10 points apart, on neighbouring cells.
-  const cells = [await analyst.pointOn(CARRY), await analyst.pointOn(PASS, 0.9), await analyst.pointOn("cell-2-2", 0.1)];
+  const cells = [
+    await analyst.pointOn(CARRY),
+    await analyst.pointOn(PASS, 0.9),
+    await analyst.pointOn("cell-2-2", 0.1),
+  ];
   await hurry(
     analyst,
     Array.from({ length: 30 }, (_, at) => cells[at % 3]),

@@ -9,18 +9,18 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, useWindowDimensions } from "react-native";
+import { isTablet } from "@/component/tagging/taggingLayout";
 import { Layer } from "@/component/touch/Layer";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
+import { isFollowing } from "@/rules/tagging/follow";
 import { useSheet } from "@/state/sheet";
+import { useTables } from "@/state/tables";
 import { colors, textSizes } from "@/theme/tokens";
 import { HomeScreen } from "./home";
 import { LogScreen } from "./log";
 import { ScoutingScreen } from "./scouting";
 import { StatisticsScreen } from "./statistics";
-import { isTablet } from "@/component/tagging/taggingLayout";
-import { isFollowing } from "@/rules/tagging/follow";
-import { useTables } from "@/state/tables";
 
 type TabName = "home" | "scouting" | "log" | "statistics";
 
@@ -76,8 +76,16 @@ function tab(
 }
 
 /** The tab bar lies over the foot of the screen, and on a phone gives way to the sheet's shirts. */
-function YieldingBar({ scouting, children }: { scouting: boolean; children: ReactNode }): ReactElement {
-  const following = useTables((tables) => scouting && isFollowing(tables) && tables.matches.length > 0);
+function YieldingBar({
+  scouting,
+  children,
+}: {
+  scouting: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const following = useTables(
+    (tables) => scouting && isFollowing(tables) && tables.matches.length > 0,
+  );
   const yields = useSheet(({ step, listing }) => step.kind !== "rest" || (following && !listing));
   const roomy = isTablet(useWindowDimensions());
   return (

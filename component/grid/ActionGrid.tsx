@@ -35,7 +35,14 @@ function Ring({ cells }: { cells: readonly Placed[] }): ReactElement {
 
 type CellProps = Box & CellText & { button: GridButton };
 
-const Cell = memo(function Cell({ button, left, top, width, height, ...text }: CellProps): ReactElement {
+const Cell = memo(function Cell({
+  button,
+  left,
+  top,
+  width,
+  height,
+  ...text
+}: CellProps): ReactElement {
   const { t } = useTranslation();
   const { row, col } = button.cell;
   const { color } = button.category;
@@ -68,8 +75,15 @@ export const ActionGrid = memo(function ActionGrid(size: Size): ReactElement {
   }
 
   return (
-    <Surface onLand={land} buttonAt={(at) => cellAt(at)?.button.cell.id} style={[styles.grid, size]} testID="action-grid">
-      {cells.length === 0 && <Text className="px-6 text-center text-body text-sky">{t("tagging.emptyGrid")}</Text>}
+    <Surface
+      onLand={land}
+      buttonAt={(at) => cellAt(at)?.button.cell.id}
+      style={[styles.grid, size]}
+      testID="action-grid"
+    >
+      {cells.length === 0 && (
+        <Text className="px-6 text-center text-body text-sky">{t("tagging.emptyGrid")}</Text>
+      )}
       {cells.map(({ button, box }) => (
         <Cell key={button.cell.id} button={button} {...box} {...cellText(t, button, context)} />
       ))}

@@ -22,7 +22,10 @@ export function FlickLabels({ grid }: { grid: Box }): ReactElement | null {
   const { box, button } = held;
   const centred = box.left + (box.width - LABEL.width) / 2;
   const left = grid.left + Math.max(0, Math.min(grid.width - LABEL.width, centred));
-  const tops = { success: grid.top + box.top - LABEL.height - GAP, failure: grid.top + box.top + box.height + GAP };
+  const tops = {
+    success: grid.top + box.top - LABEL.height - GAP,
+    failure: grid.top + box.top + box.height + GAP,
+  };
   return (
     <View aria-hidden style={styles.over}>
       {OUTCOMES.map((outcome) => {
@@ -32,10 +35,15 @@ export function FlickLabels({ grid }: { grid: Box }): ReactElement | null {
         const chosen = outcome === held.outcome;
         const [backgroundColor, color] = chosen ? [onLight, colors.white] : [colors.white, onLight];
         return (
-          <View key={outcome} style={[styles.label, { left, top: tops[outcome], backgroundColor }]} testID={`flick-${outcome}${chosen ? "-chosen" : ""}`}>
+          <View
+            key={outcome}
+            style={[styles.label, { left, top: tops[outcome], backgroundColor }]}
+            testID={`flick-${outcome}${chosen ? "-chosen" : ""}`}
+          >
             <Text numberOfLines={1} allowFontScaling={false} style={[styles.text, { color }]}>
               {outcome === "success" ? "↑ " : "↓ "}
-              <OutcomeMark outcome={outcome} size={18} color={color} /> {nameOf.adjective(t, adjective)}
+              <OutcomeMark outcome={outcome} size={18} color={color} />{" "}
+              {nameOf.adjective(t, adjective)}
             </Text>
           </View>
         );
@@ -46,6 +54,14 @@ export function FlickLabels({ grid }: { grid: Box }): ReactElement | null {
 
 const styles = StyleSheet.create({
   over: { position: "absolute", inset: 0, pointerEvents: "none" },
-  label: { ...LABEL, position: "absolute", justifyContent: "center", paddingHorizontal: 6, borderRadius: 10, borderWidth: 2, borderColor: colors.night },
+  label: {
+    ...LABEL,
+    position: "absolute",
+    justifyContent: "center",
+    paddingHorizontal: 6,
+    borderRadius: 10,
+    borderWidth: 2,
+    borderColor: colors.night,
+  },
   text: { fontFamily: fonts.condensed, fontSize: textSizes.card, textAlign: "center" },
 });

@@ -1,10 +1,10 @@
 import { create } from "zustand";
 import type { Box } from "@/component/tagging/box";
+import type { Finger } from "@/component/touch/fingers";
 import type { Outcome } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { adjectiveFor, type GridButton } from "@/rules/library/library";
 import { readFlick } from "@/rules/tagging/gestures";
-import type { Finger } from "@/component/touch/fingers";
 import { learn } from "@/state/hints";
 import { tag } from "@/state/tagging";
 

@@ -16,10 +16,20 @@ const resolver = zodResolver(playerForm.pick({ number: true }));
 export function NewShirtForm({ side }: { side: Side }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ resolver, defaultValues: { number: "" } });
-  const { saveAndStay } = useSave(form, ({ number }) => addAndPick(side, number), { keepsDraft: true });
+  const { saveAndStay } = useSave(form, ({ number }) => addAndPick(side, number), {
+    keepsDraft: true,
+  });
   return (
     <View className="w-full gap-3 p-2">
-      <FormText autoFocus control={form.control} name="number" label={t("tagging.shirtNumber")} keyboardType="number-pad" onSubmitEditing={() => saveAndStay()} testID="shirt-number" />
+      <FormText
+        autoFocus
+        control={form.control}
+        name="number"
+        label={t("tagging.shirtNumber")}
+        keyboardType="number-pad"
+        onSubmitEditing={() => saveAndStay()}
+        testID="shirt-number"
+      />
       <Button label={t("tagging.addAndPick")} onPress={() => saveAndStay()} testID="confirm" />
     </View>
   );

@@ -15,7 +15,11 @@ export function NoStarters({ team, box }: { team: Team; box: Box }): ReactElemen
       <Text maxFontSizeMultiplier={1.3} className="text-center text-body text-muted">
         {t("tagging.noStarters", { team: team.code })}
       </Text>
-      <TouchPill label={t("tagging.lineup")} onTouch={() => navigation.navigate("Lineup")} testID={`mark-starters-${team.code}`} />
+      <TouchPill
+        label={t("tagging.lineup")}
+        onTouch={() => navigation.navigate("Lineup")}
+        testID={`mark-starters-${team.code}`}
+      />
     </View>
   );
 }

@@ -32,12 +32,22 @@ export function Picker({ squads, layout, covered }: Props): ReactElement {
   const purpose = purposeOf(step, useTables(isFollowing) && !listing, spread);
   const now = useShownLineup();
   // An entry is asked about as things stood at its own time.
-  const { lineup = now, period, chosenId, leaving } = useTables(
+  const {
+    lineup = now,
+    period,
+    chosenId,
+    leaving,
+  } = useTables(
     useShallow((tables) => {
       const half = halfEntryOfStep(tables, step);
       const moment = half ?? (purpose === "player" ? eventOfStep(tables, step) : undefined);
       const at = half ? { period: half.period, clockMs: half.clockMs } : moment;
-      return { lineup: at && lineupAt(tables, at), period: at?.period, chosenId: chosenIn(tables, step), leaving: half?.playerId ?? null };
+      return {
+        lineup: at && lineupAt(tables, at),
+        period: at?.period,
+        chosenId: chosenIn(tables, step),
+        leaving: half?.playerId ?? null,
+      };
     }),
   );
   const turned = useTurned(period);
@@ -54,11 +64,24 @@ export function Picker({ squads, layout, covered }: Props): ReactElement {
           chosenId={chosenId}
           layout={layout}
         />
-        {spread && <View style={[styles.frame, purpose === "follow" ? styles.resting : purpose ? styles.asking : styles.idle]} />}
+        {spread && (
+          <View
+            style={[
+              styles.frame,
+              purpose === "follow" ? styles.resting : purpose ? styles.asking : styles.idle,
+            ]}
+          />
+        )}
       </Layer>
       {listed && (
         <View style={[styles.list, shirts, { height: shirts.height - covered }]}>
-          <SquadTab key={listed} squads={squads} lineup={lineup} side={listed} benchOnly={purpose === "enters"} />
+          <SquadTab
+            key={listed}
+            squads={squads}
+            lineup={lineup}
+            side={listed}
+            benchOnly={purpose === "enters"}
+          />
         </View>
       )}
     </>

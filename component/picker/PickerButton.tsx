@@ -26,10 +26,21 @@ export const PickerButton = memo(function PickerButton(spec: ButtonSpec): ReactE
   return (
     <View {...asButton(label, act)} style={[styles.place, box]} testID={testID}>
       <View style={[styles.face, filled && styles.filled]}>
-        {bar && <View style={[styles.bar, bar.onLeft ? styles.left : styles.right, { backgroundColor: bar.color }]} />}
+        {bar && (
+          <View
+            style={[
+              styles.bar,
+              bar.onLeft ? styles.left : styles.right,
+              { backgroundColor: bar.color },
+            ]}
+          />
+        )}
         {icon && <Icon name={icon} color={color} />}
         {text && (
-          <Text allowFontScaling={false} style={[styles.text, { color, fontSize, lineHeight: fontSize * LINE_HEIGHT }]}>
+          <Text
+            allowFontScaling={false}
+            style={[styles.text, { color, fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
+          >
             {text}
           </Text>
         )}
@@ -40,7 +51,16 @@ export const PickerButton = memo(function PickerButton(spec: ButtonSpec): ReactE
 
 const styles = StyleSheet.create({
   place: { position: "absolute", padding: 1.5 },
-  face: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden", paddingHorizontal: 4, borderRadius: 8, borderWidth: 1, borderColor: colors.line },
+  face: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    paddingHorizontal: 4,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
   filled: { backgroundColor: colors.blue },
   bar: { position: "absolute", top: 0, bottom: 0, width: 4 },
   left: { left: 0 },

@@ -41,40 +41,74 @@ export const ShirtBoard = memo(function ShirtBoard(props: Props): ReactElement {
   const kits = useMemo(() => kitsOf(squads), [squads]);
   const halves = useMemo(() => {
     const mostRows = Math.max(HALF.rows, Math.floor(size.height / TOUCH));
-    return SIDES.map((side) => ({ side, onLeft: side === leftSide(turned), ...halfOf(squads[side], lineup, players, mostRows) }));
+    return SIDES.map((side) => ({
+      side,
+      onLeft: side === leftSide(turned),
+      ...halfOf(squads[side], lineup, players, mostRows),
+    }));
   }, [squads, lineup, players, turned, size]);
   // Only a team in formation has anyone to take off, or places to swap.
   const needsPlaces = purpose === "leaves" || purpose === "move";
-  const placeless = halves.filter(({ side }) => needsPlaces && !lineup.slots.some((slot) => slot.side === side));
+  const placeless = halves.filter(
+    ({ side }) => needsPlaces && !lineup.slots.some((slot) => slot.side === side),
+  );
   const drawn = halves.filter((half) => !placeless.includes(half));
 
-  const shirts = drawn.flatMap((half) => half.shirts.map((shirt) => ({ ...shirt, box: shirtBox(size, half, shirt, half.onLeft) })));
+  const shirts = drawn.flatMap((half) =>
+    half.shirts.map((shirt) => ({ ...shirt, box: shirtBox(size, half, shirt, half.onLeft) })),
+  );
   const gaps = shirts.flatMap(({ member, slot, box }): MiddleButton[] =>
     purpose === "move" && slot && !member
-      ? [{ testID: `gap-${slot.side}-${slot.starterId}`, box, label: t("tagging.emptyPlace"), filled: slot.starterId === chosenId, act: () => moveShirt(slot) }]
+      ? [
+          {
+            testID: `gap-${slot.side}-${slot.starterId}`,
+            box,
+            label: t("tagging.emptyPlace"),
+            filled: slot.starterId === chosenId,
+            act: () => moveShirt(slot),
+          },
+        ]
       : [],
   );
   const rests = drawn.flatMap((half): MiddleButton[] => {
     const box = shirtBox(size, half, { col: HALF.cols - 1, row: half.rows - 1 }, half.onLeft);
     const label = t("tagging.squad", { team: squads[half.side].team.code });
-    return half.unshown > 0 ? [{ testID: `more-${half.side}`, box, label, text: `+${half.unshown}`, act: () => showTeamTab(half.side) }] : [];
+    return half.unshown > 0
+      ? [
+          {
+            testID: `more-${half.side}`,
+            box,
+            label,
+            text: `+${half.unshown}`,
+            act: () => showTeamTab(half.side),
+          },
+        ]
+      : [];
   });
   const buttons = [...middleButtons(t, { squads, kits, turned, purpose, size }), ...gaps, ...rests];
 
-  const shirtAt = (at: Point): (typeof shirts)[number] | undefined => shirts.find(({ member, box }) => member && contains(box, at));
-  const buttonAt = (at: Point): MiddleButton | undefined => buttons.find(({ box }) => contains(box, at));
+  const shirtAt = (at: Point): (typeof shirts)[number] | undefined =>
+    shirts.find(({ member, box }) => member && contains(box, at));
+  const buttonAt = (at: Point): MiddleButton | undefined =>
+    buttons.find(({ box }) => contains(box, at));
 
   function land(at: Point): Finger | void {
     const [shirt, button, before] = [shirtAt(at), buttonAt(at), currentStep()];
     if (shirt?.member) pickShirt(shirt.member);
     else button?.act();
     const picked = currentStep() !== before && (shirt !== undefined || button?.credits);
-    if (picked && purpose !== "move") return slideFrom(at, String(shirt?.member?.number ?? ""), layout);
+    if (picked && purpose !== "move")
+      return slideFrom(at, String(shirt?.member?.number ?? ""), layout);
   }
 
   return (
     <>
-      <Surface onLand={land} buttonAt={(at) => shirtAt(at)?.member?.id ?? buttonAt(at)?.testID} style={styles.board} testID="shirts">
+      <Surface
+        onLand={land}
+        buttonAt={(at) => shirtAt(at)?.member?.id ?? buttonAt(at)?.testID}
+        style={styles.board}
+        testID="shirts"
+      >
         {shirts.map(
           ({ member, slot, box }) =>
             member && (

@@ -26,14 +26,35 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
   const { side, number, shirtName } = member;
   const [backgroundColor, color] = keeper ? [colors.field, colors.ink] : [kit, textOn(kit)];
   const size = Math.min(34, Math.max(22, box.height * 0.46));
-  const label = [`${code} ${number} ${shirtName}`, booked && t("common.card.yellow")].filter(Boolean).join(", ");
+  const label = [`${code} ${number} ${shirtName}`, booked && t("common.card.yellow")]
+    .filter(Boolean)
+    .join(", ");
   return (
-    <View {...asButton(label, () => onActivate(member))} aria-pressed={chosen || undefined} style={[styles.place, box]} testID={`player-${side}-${number}`}>
-      <View style={[styles.face, { backgroundColor, borderColor: edgeOn(kit) }, keeper && styles.keeper, chosen && styles.chosen]}>
-        <Text allowFontScaling={false} style={[styles.text, { color, fontSize: size, lineHeight: size }]}>
+    <View
+      {...asButton(label, () => onActivate(member))}
+      aria-pressed={chosen || undefined}
+      style={[styles.place, box]}
+      testID={`player-${side}-${number}`}
+    >
+      <View
+        style={[
+          styles.face,
+          { backgroundColor, borderColor: edgeOn(kit) },
+          keeper && styles.keeper,
+          chosen && styles.chosen,
+        ]}
+      >
+        <Text
+          allowFontScaling={false}
+          style={[styles.text, { color, fontSize: size, lineHeight: size }]}
+        >
           {number}
         </Text>
-        <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, { color, fontSize: fitLabel(shirtName, box.width - 7, 16, 14) }]}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.text, { color, fontSize: fitLabel(shirtName, box.width - 7, 16, 14) }]}
+        >
           {shirtName}
         </Text>
         {booked && <View style={styles.card} testID={`booked-${side}-${number}`} />}
@@ -44,9 +65,25 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   place: { position: "absolute", padding: 1.5 },
-  face: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 8, borderWidth: 1 },
+  face: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 8,
+    borderWidth: 1,
+  },
   keeper: { borderWidth: 3 },
   chosen: { borderWidth: 4, borderColor: colors.amber },
   text: { maxWidth: "100%", fontFamily: fonts.condensed },
-  card: { position: "absolute", top: 2, right: 2, width: 9, height: 13, borderRadius: 2, borderWidth: 1, borderColor: colors.ink, backgroundColor: colors.amber },
+  card: {
+    position: "absolute",
+    top: 2,
+    right: 2,
+    width: 9,
+    height: 13,
+    borderRadius: 2,
+    borderWidth: 1,
+    borderColor: colors.ink,
+    backgroundColor: colors.amber,
+  },
 });

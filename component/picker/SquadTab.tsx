@@ -19,7 +19,9 @@ import { NewShirtForm } from "./NewShirtForm";
 function stateOf(t: TFunction, lineup: Lineup, member: Member): string {
   if (lineup.sentOff.has(member.id)) return t("tagging.state.sentOff");
   const status = statusIn(lineup, member);
-  const where = lineup.replaced.has(member.id) ? t("tagging.state.off") : t(`tagging.state.${status}`);
+  const where = lineup.replaced.has(member.id)
+    ? t("tagging.state.off")
+    : t(`tagging.state.${status}`);
   return lineup.cautioned.has(member.id) ? `${where} · ${t("tagging.state.booked")}` : where;
 }
 
@@ -36,19 +38,51 @@ export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactEleme
   return (
     <>
       <View style={styles.tabs}>
-        {!benchOnly && <TouchIcon icon="chevron-back" label={t("tagging.showShirts")} onTouch={() => showTeamTab(null)} testID="team-tab-close" />}
+        {!benchOnly && (
+          <TouchIcon
+            icon="chevron-back"
+            label={t("tagging.showShirts")}
+            onTouch={() => showTeamTab(null)}
+            testID="team-tab-close"
+          />
+        )}
         {(benchOnly ? [] : SIDES).map((tab) => (
-          <TouchPill key={tab} grow label={squads[tab].team.code} filled={tab === side} onTouch={() => showTeamTab(tab)} testID={`team-tab-${tab}`} />
+          <TouchPill
+            key={tab}
+            grow
+            label={squads[tab].team.code}
+            filled={tab === side}
+            onTouch={() => showTeamTab(tab)}
+            testID={`team-tab-${tab}`}
+          />
         ))}
-        <TouchPill grow icon="add" filled={adding} label={t("tagging.addShirt")} onTouch={() => setAdding(!adding)} testID="add-shirt" />
+        <TouchPill
+          grow
+          icon="add"
+          filled={adding}
+          label={t("tagging.addShirt")}
+          onTouch={() => setAdding(!adding)}
+          testID="add-shirt"
+        />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {adding && <NewShirtForm side={side} />}
-        {members.length === 0 && !adding && <Text className="w-full p-6 text-center text-body text-muted">{t(benchOnly ? "tagging.noReserves" : "tagging.noPlayers")}</Text>}
+        {members.length === 0 && !adding && (
+          <Text className="w-full p-6 text-center text-body text-muted">
+            {t(benchOnly ? "tagging.noReserves" : "tagging.noPlayers")}
+          </Text>
+        )}
         {(adding ? [] : members).map((member) => {
           const state = stateOf(t, lineup, member);
           return (
-            <TouchDown key={member.id} waits label={`${squad.team.code} ${member.number} ${member.shirtName}, ${state}`} onTouch={() => pickShirt(member)} style={styles.player} testID={`player-${side}-${member.number}`}>
+            <TouchDown
+              key={member.id}
+              waits
+              label={`${squad.team.code} ${member.number} ${member.shirtName}, ${state}`}
+              onTouch={() => pickShirt(member)}
+              style={styles.player}
+              testID={`player-${side}-${member.number}`}
+            >
               <Badge text={member.number} color={kit} />
               <View style={styles.words}>
                 <Text numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.name}>
@@ -69,7 +103,16 @@ export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactEleme
 const styles = StyleSheet.create({
   tabs: { flexDirection: "row", gap: 4, paddingHorizontal: 4, paddingVertical: 2 },
   list: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: 4 },
-  player: { width: "50%", height: TOUCH + 2, flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 4, borderBottomWidth: 1, borderColor: colors.field },
+  player: {
+    width: "50%",
+    height: TOUCH + 2,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 4,
+    borderBottomWidth: 1,
+    borderColor: colors.field,
+  },
   words: { flex: 1 },
   name: { fontSize: textSizes.body, fontWeight: "600", color: colors.ink },
   state: { fontSize: textSizes.fine, color: colors.muted },

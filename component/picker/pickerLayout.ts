@@ -26,7 +26,12 @@ export function halfBox({ width, height }: Size, onLeft: boolean): Box {
 }
 
 /** A formation on the right is turned half round, to face the other. A list reads as lists do. */
-export function shirtBox(size: Size, { rows }: Half, { col, row, slot }: Omit<Shirt, "member">, onLeft: boolean): Box {
+export function shirtBox(
+  size: Size,
+  { rows }: Half,
+  { col, row, slot }: Omit<Shirt, "member">,
+  onLeft: boolean,
+): Box {
   const half = halfBox(size, onLeft);
   const [width, height] = [half.width / HALF.cols, half.height / rows];
   const [across, down] = slot && !onLeft ? [HALF.cols - 1 - col, rows - 1 - row] : [col, row];

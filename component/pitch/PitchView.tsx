@@ -26,13 +26,20 @@ export function pointIn({ width, height, margin }: PitchFrame, tap: Point): Poin
 }
 
 /** Who attacks to the left, and who to the right. */
-export function directions(t: TFunction, { squads, turned }: Omit<PitchState, "marker">): [string, string] {
+export function directions(
+  t: TFunction,
+  { squads, turned }: Omit<PitchState, "marker">,
+): [string, string] {
   const attacks = (side: Side): string => t("tagging.attacks", { team: squads[side].team.code });
   return [`← ${attacks(turned ? "home" : "away")}`, `${attacks(turned ? "away" : "home")} →`];
 }
 
 /** The pitch as the analyst sees it, with who attacks which way and an event's location. */
-export function PitchView({ frame, children, ...scene }: PitchState & { frame: PitchFrame; children?: ReactNode }): ReactElement {
+export function PitchView({
+  frame,
+  children,
+  ...scene
+}: PitchState & { frame: PitchFrame; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { width, height, margin } = frame;
   const { marker } = scene;

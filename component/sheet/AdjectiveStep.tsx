@@ -28,10 +28,18 @@ const Tile = memo(function Tile({ adjective, chosen, ...box }: TileProps): React
   const { t } = useTranslation();
   const { key, outcome } = adjective;
   const name = nameOf.adjective(t, adjective);
-  const look = outcome && { borderColor: OUTCOME_LOOK[outcome].onLight, backgroundColor: FILLS[outcome] };
+  const look = outcome && {
+    borderColor: OUTCOME_LOOK[outcome].onLight,
+    backgroundColor: FILLS[outcome],
+  };
   const fontSize = fitLabel(name, box.width - 4 * GAP - MARK - 12, box.height - 4 * GAP, 30);
   return (
-    <View {...asButton(name, () => answerAdjective(key))} aria-pressed={chosen} style={[styles.tile, box]} testID={`adjective-${name}`}>
+    <View
+      {...asButton(name, () => answerAdjective(key))}
+      aria-pressed={chosen}
+      style={[styles.tile, box]}
+      testID={`adjective-${name}`}
+    >
       <View style={[styles.face, look, chosen && styles.chosen]}>
         {outcome && <OutcomeMark outcome={outcome} size={MARK} />}
         <Text allowFontScaling={false} style={[styles.name, { fontSize }]}>
@@ -48,12 +56,16 @@ const Adjectives = memo(function Adjectives({ box, action, chosen }: Props): Rea
   const adjectives = offeredAdjectives(action);
   const cols = adjectives.length > 8 ? 3 : 2;
   const rows = Math.ceil(adjectives.length / cols);
-  const [width, height] = [(box.width - 2 * GAP) / cols, Math.max(TOUCH, (box.height - GAP) / rows)];
+  const [width, height] = [
+    (box.width - 2 * GAP) / cols,
+    Math.max(TOUCH, (box.height - GAP) / rows),
+  ];
   const tiles = adjectives.map((adjective, at) => ({
     adjective,
     box: { left: GAP + (at % cols) * width, top: Math.floor(at / cols) * height, width, height },
   }));
-  const keyAt = (at: Point): string | undefined => tiles.find((tile) => contains(tile.box, at))?.adjective.key;
+  const keyAt = (at: Point): string | undefined =>
+    tiles.find((tile) => contains(tile.box, at))?.adjective.key;
   // Too many to fit make a list that scrolls, and so must wait for the finger to lift.
   const scrolls = rows * height > box.height;
 
@@ -63,7 +75,13 @@ const Adjectives = memo(function Adjectives({ box, action, chosen }: Props): Rea
   }
 
   const surface = (
-    <Surface onLand={land} buttonAt={keyAt} scrolls={scrolls} style={{ height: rows * height }} testID="adjectives">
+    <Surface
+      onLand={land}
+      buttonAt={keyAt}
+      scrolls={scrolls}
+      style={{ height: rows * height }}
+      testID="adjectives"
+    >
       {tiles.map(({ adjective, box: place }, at) => (
         <Tile key={at} adjective={adjective} chosen={adjective.key === chosen} {...place} />
       ))}
@@ -88,7 +106,16 @@ export function AdjectiveStep({ box }: { box: Box }): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { position: "absolute", padding: GAP },
-  face: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: GAP, borderRadius: 12, borderWidth: 2, borderColor: colors.muted },
+  face: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: GAP,
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: colors.muted,
+  },
   chosen: { borderWidth: 6, borderColor: colors.ink },
   name: { flexShrink: 1, fontFamily: fonts.condensed, color: colors.ink, textAlign: "center" },
 });

@@ -17,9 +17,21 @@ export function Crosshair({ width, height }: Size): ReactElement {
   const { x, y } = slide?.at ?? { x: 0, y: 0 };
   return (
     <View aria-hidden style={styles.area}>
-      <View style={{ width: 1, height: 1, opacity: slide ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] }} testID={slide ? "crosshair" : undefined}>
-        <View style={[styles.line, { left: -width, top: -LINE / 2, width: 2 * width, height: LINE }]} />
-        <View style={[styles.line, { left: -LINE / 2, top: -height, width: LINE, height: 2 * height }]} />
+      <View
+        style={{
+          width: 1,
+          height: 1,
+          opacity: slide ? 1 : 0,
+          transform: [{ translateX: x }, { translateY: y }],
+        }}
+        testID={slide ? "crosshair" : undefined}
+      >
+        <View
+          style={[styles.line, { left: -width, top: -LINE / 2, width: 2 * width, height: LINE }]}
+        />
+        <View
+          style={[styles.line, { left: -LINE / 2, top: -height, width: LINE, height: 2 * height }]}
+        />
         <View style={styles.ring} />
         <Text allowFontScaling={false} style={styles.badge}>
           {slide?.shirt}
@@ -32,6 +44,28 @@ export function Crosshair({ width, height }: Size): ReactElement {
 const styles = StyleSheet.create({
   area: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
   line: { position: "absolute", backgroundColor: colors.amber },
-  ring: { position: "absolute", left: -RING / 2, top: -RING / 2, width: RING, height: RING, borderRadius: RING / 2, borderWidth: LINE, borderColor: colors.amber },
-  badge: { position: "absolute", left: -BADGE / 2, top: -ABOVE, width: BADGE, lineHeight: BADGE, overflow: "hidden", borderRadius: BADGE / 2, backgroundColor: colors.amber, fontFamily: fonts.condensed, fontSize: textSizes.card, color: colors.night, textAlign: "center" },
+  ring: {
+    position: "absolute",
+    left: -RING / 2,
+    top: -RING / 2,
+    width: RING,
+    height: RING,
+    borderRadius: RING / 2,
+    borderWidth: LINE,
+    borderColor: colors.amber,
+  },
+  badge: {
+    position: "absolute",
+    left: -BADGE / 2,
+    top: -ABOVE,
+    width: BADGE,
+    lineHeight: BADGE,
+    overflow: "hidden",
+    borderRadius: BADGE / 2,
+    backgroundColor: colors.amber,
+    fontFamily: fonts.condensed,
+    fontSize: textSizes.card,
+    color: colors.night,
+    textAlign: "center",
+  },
 });

@@ -17,12 +17,15 @@ import { useTables } from "@/state/tables";
 export function FollowMenu(): ReactElement {
   const { t } = useTranslation();
   const followed = useTables(selectFollowed);
-  const actions = useTables(selectActionsByCategory).flatMap((group) => group.actions.filter(({ hidden }) => !hidden));
+  const actions = useTables(selectActionsByCategory).flatMap((group) =>
+    group.actions.filter(({ hidden }) => !hidden),
+  );
   const adjectives = followed ? offeredAdjectives(followed.action) : [];
 
   function chooseAction(actionTypeId: string): void {
     const action = findRow(actions, actionTypeId);
-    if (action) chooseFollowed({ actionTypeId, adjective: adjectiveFor(action, "success")?.key ?? null });
+    if (action)
+      chooseFollowed({ actionTypeId, adjective: adjectiveFor(action, "success")?.key ?? null });
   }
 
   return (

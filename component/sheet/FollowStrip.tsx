@@ -29,7 +29,12 @@ const Strip = memo(function Strip({ squads, last, spread }: Props): ReactElement
   const opposite = oppositeOf(last, actions);
   const look = OUTCOME_LOOK[opposite?.outcome ?? "failure"];
   const heading = last
-    ? { title: entryTitle(t, last, actions), detail: [formatClock(last.clockMs), entryDetail(t, last, squads)].filter(Boolean).join(" · ") }
+    ? {
+        title: entryTitle(t, last, actions),
+        detail: [formatClock(last.clockMs), entryDetail(t, last, squads)]
+          .filter(Boolean)
+          .join(" · "),
+      }
     : { title: t("tagging.followStart", { action: followed ? nameOf.action(t, followed) : "" }) };
   return (
     <View style={styles.strip}>
@@ -42,8 +47,25 @@ const Strip = memo(function Strip({ squads, last, spread }: Props): ReactElement
         style={opposite ? styles.button : styles.idle}
         testID="follow-fail"
       />
-      <TouchIcon waits icon="arrow-undo-outline" color={colors.blue} label={t("common.undo")} onTouch={undoLastEntry} style={last ? styles.button : styles.idle} testID="follow-undo" />
-      {!spread && <TouchIcon icon="list" color={colors.blue} label={t("tagging.showList")} onTouch={showLastFive} style={styles.button} testID="follow-list" />}
+      <TouchIcon
+        waits
+        icon="arrow-undo-outline"
+        color={colors.blue}
+        label={t("common.undo")}
+        onTouch={undoLastEntry}
+        style={last ? styles.button : styles.idle}
+        testID="follow-undo"
+      />
+      {!spread && (
+        <TouchIcon
+          icon="list"
+          color={colors.blue}
+          label={t("tagging.showList")}
+          onTouch={showLastFive}
+          style={styles.button}
+          testID="follow-list"
+        />
+      )}
     </View>
   );
 });
@@ -63,10 +85,23 @@ export function FollowStrip(props: { squads: Squads; layout: SheetLayout }): Rea
   return useTables(isFollowing) ? <Following {...props} /> : null;
 }
 
-const button = { width: 48, borderRadius: 22, borderWidth: 2, borderColor: colors.sky, backgroundColor: colors.white };
+const button = {
+  width: 48,
+  borderRadius: 22,
+  borderWidth: 2,
+  borderColor: colors.sky,
+  backgroundColor: colors.white,
+};
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, flexDirection: "row", alignItems: "center", paddingLeft: 12, paddingRight: 4, backgroundColor: colors.sky },
+  strip: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 12,
+    paddingRight: 4,
+    backgroundColor: colors.sky,
+  },
   button,
   idle: { ...button, backgroundColor: colors.sky },
 });

@@ -5,7 +5,11 @@ import { colors, textSizes } from "@/theme/tokens";
 export type HeadingText = { title: string; detail?: string };
 
 /** Two lines: what an entry or a question is, and under it when and who. */
-export const Heading = memo(function Heading({ title, detail, testID }: HeadingText & { testID?: string }): ReactElement {
+export const Heading = memo(function Heading({
+  title,
+  detail,
+  testID,
+}: HeadingText & { testID?: string }): ReactElement {
   return (
     <View style={styles.heading} testID={testID}>
       <Text numberOfLines={detail ? 1 : 2} maxFontSizeMultiplier={1.1} style={styles.title}>

@@ -27,7 +27,9 @@ const Zones = memo(function Zones(): ReactElement[] {
     ACROSS.map((third, col) => (
       <View
         key={`${third} ${lane}`}
-        {...asButton(`${t(`tagging.zone.${third}`)}, ${t(`tagging.zone.${lane}`)}`, () => answerLocation({ x: (col + 0.5) / 3, y: (row + 0.5) / 3 }))}
+        {...asButton(`${t(`tagging.zone.${third}`)}, ${t(`tagging.zone.${lane}`)}`, () =>
+          answerLocation({ x: (col + 0.5) / 3, y: (row + 0.5) / 3 }),
+        )}
         style={[styles.zone, { left: `${(col * 100) / 3}%`, top: `${(row * 100) / 3}%` }]}
         testID={`place-${third}-${lane}`}
       />
@@ -39,7 +41,11 @@ const Zones = memo(function Zones(): ReactElement[] {
 const Pitch = memo(function Pitch({ width, height, ...state }: Size & PitchState): ReactElement {
   const size = { width, height };
   return (
-    <Surface onLand={(at) => answerLocation(seenAt(size, at))} style={[styles.area, size]} testID="pitch-area">
+    <Surface
+      onLand={(at) => answerLocation(seenAt(size, at))}
+      style={[styles.area, size]}
+      testID="pitch-area"
+    >
       <PitchView frame={pitchFrameIn(size)} {...state}>
         <Zones />
       </PitchView>
@@ -48,15 +54,29 @@ const Pitch = memo(function Pitch({ width, height, ...state }: Size & PitchState
   );
 });
 
-export function LocationStep({ squads, layout }: { squads: Squads; layout: SheetLayout }): ReactElement {
+export function LocationStep({
+  squads,
+  layout,
+}: {
+  squads: Squads;
+  layout: SheetLayout;
+}): ReactElement {
   const { pitch, spread } = layout;
-  const step = useSheet(({ step: now }) => (now.kind === "location" || (spread && isOpen(now, "location")) ? now : null));
+  const step = useSheet(({ step: now }) =>
+    now.kind === "location" || (spread && isOpen(now, "location")) ? now : null,
+  );
   const event = useTables((tables) => (step ? eventOfStep(tables, step) : undefined));
   const turned = useTurned(event?.period);
   const location = event ? locationOf(event) : null;
   return (
     <Layer shown={spread || step !== null} box={pitch}>
-      <Pitch squads={squads} turned={turned} marker={location && orient(location, turned)} width={pitch.width} height={pitch.height} />
+      <Pitch
+        squads={squads}
+        turned={turned}
+        marker={location && orient(location, turned)}
+        width={pitch.width}
+        height={pitch.height}
+      />
       {spread && !step && <View style={styles.idle} />}
     </Layer>
   );
@@ -65,5 +85,11 @@ export function LocationStep({ squads, layout }: { squads: Squads; layout: Sheet
 const styles = StyleSheet.create({
   area: { alignItems: "center", justifyContent: "center", backgroundColor: colors.grass },
   zone: { position: "absolute", width: `${100 / 3}%`, height: `${100 / 3}%` },
-  idle: { position: "absolute", inset: 0, backgroundColor: colors.black, opacity: 0.35, pointerEvents: "none" },
+  idle: {
+    position: "absolute",
+    inset: 0,
+    backgroundColor: colors.black,
+    opacity: 0.35,
+    pointerEvents: "none",
+  },
 });

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 import { ClockMenu } from "@/component/clock/ClockMenu";
 import { PeriodMenu } from "@/component/clock/PeriodMenu";
+import type { Box } from "@/component/tagging/box";
 import { useSheet, type Step } from "@/state/sheet";
 import { CardMenu } from "./CardMenu";
+import { FollowMenu } from "./FollowMenu";
 import { GridMenu } from "./GridMenu";
 import { NoteForm } from "./NoteForm";
 import { SwapQuestion } from "./SwapQuestion";
-import type { Box } from "@/component/tagging/box";
-import { FollowMenu } from "./FollowMenu";
 
 const MENUS: Partial<Record<Step["kind"], ReactElement>> = {
   card: <CardMenu />,

@@ -25,10 +25,38 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
   const drafting = Boolean(useNoteDraft()?.text.trim());
   return (
     <View style={styles.buttons}>
-      <TouchPill grow icon="swap-horizontal" label={t("tagging.substitution")} onTouch={startSubstitution} testID="quick-substitution" />
-      <TouchPill grow icon="albums-outline" label={t("tagging.booking")} onTouch={startBooking} testID="quick-booking" />
-      <TouchPill grow filled={drafting} icon="create-outline" label={t(drafting ? "tagging.draft" : "tagging.note")} onTouch={startNote} testID="quick-note" />
-      {listing && <TouchIcon icon="shirt-outline" color={colors.night} label={t("tagging.showShirts")} onTouch={closeSheet} style={styles.shirts} testID="follow-shirts" />}
+      <TouchPill
+        grow
+        icon="swap-horizontal"
+        label={t("tagging.substitution")}
+        onTouch={startSubstitution}
+        testID="quick-substitution"
+      />
+      <TouchPill
+        grow
+        icon="albums-outline"
+        label={t("tagging.booking")}
+        onTouch={startBooking}
+        testID="quick-booking"
+      />
+      <TouchPill
+        grow
+        filled={drafting}
+        icon="create-outline"
+        label={t(drafting ? "tagging.draft" : "tagging.note")}
+        onTouch={startNote}
+        testID="quick-note"
+      />
+      {listing && (
+        <TouchIcon
+          icon="shirt-outline"
+          color={colors.night}
+          label={t("tagging.showShirts")}
+          onTouch={closeSheet}
+          style={styles.shirts}
+          testID="follow-shirts"
+        />
+      )}
     </View>
   );
 });
@@ -54,7 +82,9 @@ function Panel({ squads, layout, following }: Props & { following: boolean }): R
 export function RestPanel(props: Props): ReactElement | null {
   const following = useTables(isFollowing);
   const listing = useSheet((sheet) => sheet.listing);
-  return following && !listing && !props.layout.spread ? null : <Panel {...props} following={following} />;
+  return following && !listing && !props.layout.spread ? null : (
+    <Panel {...props} following={following} />
+  );
 }
 
 const styles = StyleSheet.create({

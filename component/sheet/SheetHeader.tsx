@@ -14,7 +14,16 @@ import type { Squads } from "@/rules/match/squads";
 import { discardNote, selectNoteDraft } from "@/state/notes";
 import { skipQuestion } from "@/state/questions";
 import { answerFirstPlayer, discardHalfEntry } from "@/state/quickEntries";
-import { closeSheet, currentStep, eventOfStep, halfEntryOfStep, isEventStep, isHalfStep, useSheet, type Step } from "@/state/sheet";
+import {
+  closeSheet,
+  currentStep,
+  eventOfStep,
+  halfEntryOfStep,
+  isEventStep,
+  isHalfStep,
+  useSheet,
+  type Step,
+} from "@/state/sheet";
 import { swapPitchEnds } from "@/state/swapEnds";
 import { useTables } from "@/state/tables";
 import { discardEvent } from "@/state/tagging";
@@ -23,20 +32,36 @@ import { Heading, type HeadingText } from "./Heading";
 
 const SKIP_WIDTH = 68;
 
-function headingOf(t: TFunction, tables: Tables, step: Step, squads: Squads): HeadingText | undefined {
+function headingOf(
+  t: TFunction,
+  tables: Tables,
+  step: Step,
+  squads: Squads,
+): HeadingText | undefined {
   const event = eventOfStep(tables, step);
   if (event) {
     const who = creditName(squads, event.teamId, event.playerId);
-    const detail = [formatClock(event.clockMs), step.kind === "player" && !who ? t("tagging.who") : who];
-    return { title: entryTitle(t, event, tables.actionTypes), detail: detail.filter(Boolean).join(" · ") };
+    const detail = [
+      formatClock(event.clockMs),
+      step.kind === "player" && !who ? t("tagging.who") : who,
+    ];
+    return {
+      title: entryTitle(t, event, tables.actionTypes),
+      detail: detail.filter(Boolean).join(" · "),
+    };
   }
   const half = halfEntryOfStep(tables, step);
-  const [time, who] = half ? [formatClock(half.clockMs), creditName(squads, null, half.playerId)] : [];
+  const [time, who] = half
+    ? [formatClock(half.clockMs), creditName(squads, null, half.playerId)]
+    : [];
   switch (step.kind) {
     case "leaves":
       return { title: t("tagging.whoLeaves"), detail: time };
     case "enters":
-      return { title: t("tagging.whoEnters"), detail: `${time} · ${t("tagging.leaving", { who })}` };
+      return {
+        title: t("tagging.whoEnters"),
+        detail: `${time} · ${t("tagging.leaving", { who })}`,
+      };
     case "booked":
       return { title: t("tagging.whoIsBooked"), detail: time };
     case "card":
@@ -46,7 +71,10 @@ function headingOf(t: TFunction, tables: Tables, step: Step, squads: Squads): He
       return { title: t("tagging.note"), detail: draft && formatClock(draft.clockMs) };
     }
     case "move":
-      return { title: t("tagging.moveTitle"), detail: t(step.from ? "tagging.moveTo" : "tagging.moveFrom") };
+      return {
+        title: t("tagging.moveTitle"),
+        detail: t(step.from ? "tagging.moveTo" : "tagging.moveFrom"),
+      };
     case "default":
     case "period":
     case "clock":
@@ -75,7 +103,13 @@ function discard(): void {
 const askAgainWho = (): void => answerFirstPlayer(null);
 
 /** Its buttons stay mounted and in place, so that a step only shows or hides them. */
-export const SheetHeader = memo(function SheetHeader({ squads, box }: { squads: Squads; box: Box }): ReactElement {
+export const SheetHeader = memo(function SheetHeader({
+  squads,
+  box,
+}: {
+  squads: Squads;
+  box: Box;
+}): ReactElement {
   const { t } = useTranslation();
   const { open, event, entry, second, placing, asksWho } = useSheet(
     useShallow(({ step }) => ({
@@ -91,15 +125,35 @@ export const SheetHeader = memo(function SheetHeader({ squads, box }: { squads: 
     <Layer shown={open} box={box}>
       <View style={[styles.header, asksWho && styles.asksWho]}>
         <Layer shown={open && entry} box={styles.bin}>
-          <TouchIcon waits icon="trash-outline" color={colors.danger} label={t("common.discard")} onTouch={discard} testID="sheet-discard" />
+          <TouchIcon
+            waits
+            icon="trash-outline"
+            color={colors.danger}
+            label={t("common.discard")}
+            onTouch={discard}
+            testID="sheet-discard"
+          />
         </Layer>
         <View style={[styles.heading, !entry && open && styles.wide]}>
           <StepHeading squads={squads} />
         </View>
         <Layer shown={placing} box={styles.swap}>
-          <TouchIcon waits icon="swap-horizontal" color={colors.blue} label={t("tagging.swapEnds")} onTouch={swapPitchEnds} testID="swap-ends" />
+          <TouchIcon
+            waits
+            icon="swap-horizontal"
+            color={colors.blue}
+            label={t("tagging.swapEnds")}
+            onTouch={swapPitchEnds}
+            testID="swap-ends"
+          />
         </Layer>
-        <TouchIcon icon="chevron-down" label={t("common.close")} onTouch={closeSheet} style={styles.close} testID="sheet-close" />
+        <TouchIcon
+          icon="chevron-down"
+          label={t("common.close")}
+          onTouch={closeSheet}
+          style={styles.close}
+          testID="sheet-close"
+        />
         <Layer shown={event} box={styles.skip}>
           <TouchPill label={t("tagging.skip")} onTouch={skipQuestion} testID="sheet-skip" />
         </Layer>

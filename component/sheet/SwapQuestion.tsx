@@ -4,8 +4,8 @@ import { Text } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { locatedFrom } from "@/rules/core/pitch";
 import { eventOfStep, useSheet } from "@/state/sheet";
-import { useTables } from "@/state/tables";
 import { answerSwap } from "@/state/swapEnds";
+import { useTables } from "@/state/tables";
 
 export function SwapQuestion(): ReactElement {
   const { t } = useTranslation();

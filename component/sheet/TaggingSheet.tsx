@@ -35,7 +35,12 @@ function Sheet({ box, layout, squads }: Props): ReactElement {
   const lift = Math.min(room, Math.max(0, keyboard - belowBody));
   const covered = Math.max(0, keyboard - belowBody - lift);
   return (
-    <View style={[styles.container, { left, width, top: top - HEADROOM - lift, height: height + HEADROOM }]}>
+    <View
+      style={[
+        styles.container,
+        { left, width, top: top - HEADROOM - lift, height: height + HEADROOM },
+      ]}
+    >
       <BottomSheet
         snapPoints={snapPoints}
         containerLayoutState={container}
@@ -74,5 +79,10 @@ export const TaggingSheet = memo(function TaggingSheet(props: Props): ReactEleme
 
 const styles = StyleSheet.create({
   container: { position: "absolute", pointerEvents: "box-none" },
-  sheet: { overflow: "hidden", borderTopLeftRadius: 16, borderTopRightRadius: 16, backgroundColor: colors.white },
+  sheet: {
+    overflow: "hidden",
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    backgroundColor: colors.white,
+  },
 });

@@ -11,7 +11,9 @@ import { currentStep, isOpen } from "@/state/sheet";
 import { answerLocation } from "@/state/tagging";
 
 /** Where a sliding thumb is on the pitch's box, and the shirt that it came from. */
-export const useSlide = create<{ slide: { at: Point; shirt: string } | null }>(() => ({ slide: null }));
+export const useSlide = create<{ slide: { at: Point; shirt: string } | null }>(() => ({
+  slide: null,
+}));
 
 export function pitchFrameIn(box: Size): PitchFrame {
   return fitPitch(box, TAP_MARGIN);
@@ -20,14 +22,21 @@ export function pitchFrameIn(box: Size): PitchFrame {
 /** The point of the field under a point of the box that it is centred in. */
 export function seenAt(box: Size, { x, y }: Point): Point {
   const frame = pitchFrameIn(box);
-  return pointIn(frame, { x: x - (box.width - frame.width) / 2 + TAP_MARGIN, y: y - (box.height - frame.height) / 2 + TAP_MARGIN });
+  return pointIn(frame, {
+    x: x - (box.width - frame.width) / 2 + TAP_MARGIN,
+    y: y - (box.height - frame.height) / 2 + TAP_MARGIN,
+  });
 }
 
 /**
  * Follows the thumb that has just picked a shirt at `from`, if the event still needs its place. The
  * place is where it lifts; if it never slid, or lifts off the pitch, the pitch stays open for a tap.
  */
-export function slideFrom(from: Point, shirt: string, { shirts, pitch }: SheetLayout): Finger | undefined {
+export function slideFrom(
+  from: Point,
+  shirt: string,
+  { shirts, pitch }: SheetLayout,
+): Finger | undefined {
   const step = currentStep();
   if (!isOpen(step, "location")) return undefined;
   let sliding = false;
@@ -35,7 +44,9 @@ export function slideFrom(from: Point, shirt: string, { shirts, pitch }: SheetLa
   function onPitch(point: Point): Point | null {
     sliding ||= isSlide(from, point);
     const inSheet = { x: point.x + shirts.left, y: point.y + shirts.top };
-    return sliding && contains(pitch, inSheet) ? { x: inSheet.x - pitch.left, y: inSheet.y - pitch.top } : null;
+    return sliding && contains(pitch, inSheet)
+      ? { x: inSheet.x - pitch.left, y: inSheet.y - pitch.top }
+      : null;
   }
 
   return {

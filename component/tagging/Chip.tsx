@@ -22,10 +22,26 @@ type Props = {
 
 /** A top-bar control. */
 export function Chip(props: Props): ReactElement {
-  const { text, spoken, onPress, icon = "caret-down", fill, pressed, grow, faceStyle, testID } = props;
+  const {
+    text,
+    spoken,
+    onPress,
+    icon = "caret-down",
+    fill,
+    pressed,
+    grow,
+    faceStyle,
+    testID,
+  } = props;
   const color = fill ? colors.night : colors.white;
   return (
-    <TouchDown label={spoken} aria-pressed={pressed} onTouch={onPress} style={[styles.chip, grow && styles.grow]} testID={testID}>
+    <TouchDown
+      label={spoken}
+      aria-pressed={pressed}
+      onTouch={onPress}
+      style={[styles.chip, grow && styles.grow]}
+      testID={testID}
+    >
       <View style={[styles.face, { backgroundColor: fill ?? colors.dusk }, faceStyle]}>
         {text !== undefined && (
           <Text numberOfLines={2} allowFontScaling={false} style={[styles.text, { color }]}>
@@ -51,5 +67,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     borderRadius: TOUCH / 2,
   },
-  text: { flexShrink: 1, fontFamily: fonts.condensed, fontSize: textSizes.body, lineHeight: 17, textAlign: "center" },
+  text: {
+    flexShrink: 1,
+    fontFamily: fonts.condensed,
+    fontSize: textSizes.body,
+    lineHeight: 17,
+    textAlign: "center",
+  },
 });

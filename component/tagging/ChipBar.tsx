@@ -45,7 +45,15 @@ function GridChip(): ReactElement {
   const { t } = useTranslation();
   const grid = useTables(selectActiveGrid);
   const name = grid ? `${nameOf.grid(t, grid)} ${grid.rows}×${grid.cols}` : t("tagging.gridsTitle");
-  return <Chip grow text={name} spoken={t("tagging.gridLabel", { name })} onPress={() => toggleMenu("grids")} testID="grid-switcher" />;
+  return (
+    <Chip
+      grow
+      text={name}
+      spoken={t("tagging.gridLabel", { name })}
+      onPress={() => toggleMenu("grids")}
+      testID="grid-switcher"
+    />
+  );
 }
 
 /** One pill in two parts: the first turns Follow on and off, and the caret chooses what is followed. */
@@ -53,12 +61,31 @@ function FollowChip(): ReactElement {
   const { t } = useTranslation();
   const on = useTables(isFollowing);
   const followed = useTables(selectFollowed);
-  const text = on && followed ? t("tagging.following", { action: nameOf.action(t, followed.action) }) : t("tagging.follow");
+  const text =
+    on && followed
+      ? t("tagging.following", { action: nameOf.action(t, followed.action) })
+      : t("tagging.follow");
   const fill = on ? colors.sky : undefined;
   return (
     <>
-      <Chip grow text={text} spoken={text} icon={on ? "checkmark" : "football-outline"} pressed={on} fill={fill} faceStyle={styles.firstPart} onPress={toggleFollow} testID="follow-toggle" />
-      <Chip spoken={t("tagging.followTitle")} fill={fill} faceStyle={styles.secondPart} onPress={() => toggleMenu("follow")} testID="follow-menu" />
+      <Chip
+        grow
+        text={text}
+        spoken={text}
+        icon={on ? "checkmark" : "football-outline"}
+        pressed={on}
+        fill={fill}
+        faceStyle={styles.firstPart}
+        onPress={toggleFollow}
+        testID="follow-toggle"
+      />
+      <Chip
+        spoken={t("tagging.followTitle")}
+        fill={fill}
+        faceStyle={styles.secondPart}
+        onPress={() => toggleMenu("follow")}
+        testID="follow-menu"
+      />
     </>
   );
 }
@@ -75,6 +102,11 @@ export const ChipBar = memo(function ChipBar({ squads }: { squads: Squads }): Re
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row" },
-  firstPart: { marginRight: 1, paddingRight: 2, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  firstPart: {
+    marginRight: 1,
+    paddingRight: 2,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   secondPart: { marginLeft: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
 });

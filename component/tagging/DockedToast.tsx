@@ -18,26 +18,55 @@ export function DockedToast({ toast, width }: { toast: Toast; width: number }): 
   const fontSize = fitLabel(text, room, TOUCH - 2, textSizes.body);
   return (
     <View testID="toast" role="alert" style={[styles.toast, isError && styles.error]}>
-      <Text allowFontScaling={false} style={[styles.text, styles.message, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.text, styles.message, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
+      >
         {text}
       </Text>
       {action && (
-        <TouchDown waits label={action.label} onTouch={takeToastAction} style={styles.action} testID="toast-action">
+        <TouchDown
+          waits
+          label={action.label}
+          onTouch={takeToastAction}
+          style={styles.action}
+          testID="toast-action"
+        >
           <Text allowFontScaling={false} style={[styles.text, styles.actionText]}>
             {action.label}
           </Text>
         </TouchDown>
       )}
-      <TouchIcon waits icon="close" color={colors.white} label={t("common.dismiss")} onTouch={dismissToast} testID="toast-dismiss" />
+      <TouchIcon
+        waits
+        icon="close"
+        color={colors.white}
+        label={t("common.dismiss")}
+        onTouch={dismissToast}
+        testID="toast-dismiss"
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { height: TOUCH, flexDirection: "row", alignItems: "center", overflow: "hidden", paddingLeft: GUTTER, borderRadius: 8, backgroundColor: colors.blue },
+  toast: {
+    height: TOUCH,
+    flexDirection: "row",
+    alignItems: "center",
+    overflow: "hidden",
+    paddingLeft: GUTTER,
+    borderRadius: 8,
+    backgroundColor: colors.blue,
+  },
   error: { backgroundColor: colors.danger },
   text: { fontFamily: fonts.condensed, color: colors.white },
   message: { flex: 1 },
   action: { width: ACTION_WIDTH, height: TOUCH, alignItems: "center", justifyContent: "center" },
-  actionText: { fontSize: 18, lineHeight: 19, textAlign: "center", textDecorationLine: "underline" },
+  actionText: {
+    fontSize: 18,
+    lineHeight: 19,
+    textAlign: "center",
+    textDecorationLine: "underline",
+  },
 });

@@ -22,15 +22,31 @@ const SHORTCUTS: Partial<Record<Step["kind"], Gesture[]>> = {
 export const Hint = memo(function Hint({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const learned = useTables((tables) => selectSettings(tables).learned);
-  const gesture = useDeferredValue(useSheet(({ step }) => SHORTCUTS[step.kind]?.find((each) => !learned?.includes(each))));
+  const gesture = useDeferredValue(
+    useSheet(({ step }) => SHORTCUTS[step.kind]?.find((each) => !learned?.includes(each))),
+  );
   const turned = useTurned();
   return (
-    <Text numberOfLines={2} allowFontScaling={false} style={styles.hint} testID={gesture && `hint-${gesture}`}>
-      {gesture ? t(`tagging.hint.${gesture}`) : directions(t, { squads, turned }).reverse().join("   ·   ")}
+    <Text
+      numberOfLines={2}
+      allowFontScaling={false}
+      style={styles.hint}
+      testID={gesture && `hint-${gesture}`}
+    >
+      {gesture
+        ? t(`tagging.hint.${gesture}`)
+        : directions(t, { squads, turned }).reverse().join("   ·   ")}
     </Text>
   );
 });
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: 8, fontFamily: fonts.condensed, fontSize: textSizes.body, lineHeight: 18, color: colors.sky, textAlign: "center" },
+  hint: {
+    paddingHorizontal: 8,
+    fontFamily: fonts.condensed,
+    fontSize: textSizes.body,
+    lineHeight: 18,
+    color: colors.sky,
+    textAlign: "center",
+  },
 });

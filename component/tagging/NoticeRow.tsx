@@ -44,7 +44,13 @@ function Notice({ box, squads, overlies, live, count }: Props & { count: number 
   return (
     <View style={[styles.row, box]}>
       <View style={styles.message}>
-        {toast ? <DockedToast toast={toast} width={width} /> : prompting ? <ClockPrompt /> : !overlies && <Hint squads={squads} />}
+        {toast ? (
+          <DockedToast toast={toast} width={width} />
+        ) : prompting ? (
+          <ClockPrompt />
+        ) : (
+          !overlies && <Hint squads={squads} />
+        )}
       </View>
       {count > 0 && (
         <View style={styles.chip}>
@@ -70,7 +76,12 @@ export const NoticeRow = memo(function NoticeRow(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  row: { position: "absolute", flexDirection: "row", paddingHorizontal: 4, pointerEvents: "box-none" },
+  row: {
+    position: "absolute",
+    flexDirection: "row",
+    paddingHorizontal: 4,
+    pointerEvents: "box-none",
+  },
   message: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
   chip: { width: CHIP_WIDTH },
 });

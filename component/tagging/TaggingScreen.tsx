@@ -56,7 +56,13 @@ export function TaggingScreen({ squads, clockBar, footer, media, question }: Pro
   const [{ width, height }, insets] = [useWindowDimensions(), useSafeAreaInsets()];
   const gridRows = useTables((tables) => (media ? (selectActiveGrid(tables)?.rows ?? 1) : 0));
   const layout = useMemo(
-    () => taggingLayout({ screen: { width, height }, insets, footer, video: gridRows ? { gridRows } : undefined }),
+    () =>
+      taggingLayout({
+        screen: { width, height },
+        insets,
+        footer,
+        video: gridRows ? { gridRows } : undefined,
+      }),
     [width, height, insets, footer, gridRows],
   );
   const { clock, chips, notice, grid, sheet, inSheet } = layout;

@@ -5,12 +5,18 @@ export type Box = Size & { left: number; top: number };
 
 /** The top `height` of a box, and what is left below. */
 export function cutTop(box: Box, height: number): [Box, Box] {
-  return [{ ...box, height }, { ...box, top: box.top + height, height: box.height - height }];
+  return [
+    { ...box, height },
+    { ...box, top: box.top + height, height: box.height - height },
+  ];
 }
 
 /** The left `width` of a box, and what is left beside it. */
 export function cutLeft(box: Box, width: number): [Box, Box] {
-  return [{ ...box, width }, { ...box, left: box.left + width, width: box.width - width }];
+  return [
+    { ...box, width },
+    { ...box, left: box.left + width, width: box.width - width },
+  ];
 }
 
 export function contains({ left, top, width, height }: Box, { x, y }: Point): boolean {

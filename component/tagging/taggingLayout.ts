@@ -36,7 +36,12 @@ export type TaggingLayout = Bars & {
 };
 
 /** `footer` is the height of the tab bar, if there is one. `video` is the rows of the grid beside one. */
-export type Room = { screen: Size; insets: EdgeInsets; footer: number; video?: { gridRows: number } };
+export type Room = {
+  screen: Size;
+  insets: EdgeInsets;
+  footer: number;
+  video?: { gridRows: number };
+};
 
 const SMALLEST_GRID = LIMITS.gridRows * TOUCH;
 const SMALLEST_SHEET = (1 + HALF.rows) * TOUCH;
@@ -58,7 +63,11 @@ function stackedBars(box: Box): [Bars, Box] {
 }
 
 function noticeOver(media: Box): Pick<TaggingLayout, "media" | "notice" | "noticeOverlies"> {
-  return { media, notice: { ...media, width: media.width - VIDEO_CONTROLS, height: TOUCH }, noticeOverlies: true };
+  return {
+    media,
+    notice: { ...media, width: media.width - VIDEO_CONTROLS, height: TOUCH },
+    noticeOverlies: true,
+  };
 }
 
 type Sheet = Pick<TaggingLayout, "sheet" | "inSheet">;
@@ -78,13 +87,25 @@ function upright(safe: Box, room: Room): TaggingLayout {
   const spare = safe.height - 3 * TOUCH - smallestGrid - SMALLEST_SHEET;
   const picture = Math.round(safe.width * PICTURE_SHAPE);
   const overlies = room.video !== undefined && spare < picture;
-  const mediaHeight = !room.video ? 0 : overlies ? Math.max(TOUCH, spare + TOUCH) : Math.min(spare, picture + TOUCH);
+  const mediaHeight = !room.video
+    ? 0
+    : overlies
+      ? Math.max(TOUCH, spare + TOUCH)
+      : Math.min(spare, picture + TOUCH);
   const [media, belowMedia] = cutTop(safe, mediaHeight);
   const [bars, belowBars] = stackedBars(belowMedia);
   const free = overlies ? cutTop(belowMedia, 2 * TOUCH)[1] : belowBars;
   const share = SMALLEST_SHEET / (smallestGrid + SMALLEST_SHEET);
-  const [grid, sheet] = cutTop(free, free.height - Math.min(TALLEST_SHEET, Math.floor(free.height * share)));
-  return { ...bars, grid, ...phoneSheet(sheet, room), ...(overlies ? noticeOver(media) : room.video && { media }) };
+  const [grid, sheet] = cutTop(
+    free,
+    free.height - Math.min(TALLEST_SHEET, Math.floor(free.height * share)),
+  );
+  return {
+    ...bars,
+    grid,
+    ...phoneSheet(sheet, room),
+    ...(overlies ? noticeOver(media) : room.video && { media }),
+  };
 }
 
 /** The grid on the left, under the bars or the video; the sheet on the right. */
@@ -96,15 +117,25 @@ function landscape(safe: Box, room: Room): TaggingLayout {
     return { ...bars, grid, ...phoneSheet(right, room) };
   }
   const spare = left.height - room.video.gridRows * TOUCH;
-  const [media, grid] = cutTop(left, Math.min(spare, Math.round(left.width * PICTURE_SHAPE) + TOUCH));
+  const [media, grid] = cutTop(
+    left,
+    Math.min(spare, Math.round(left.width * PICTURE_SHAPE) + TOUCH),
+  );
   const [bars] = stackedBars(right);
   return { ...bars, grid, ...phoneSheet(cutTop(right, 2 * TOUCH)[1], room), ...noticeOver(media) };
 }
 
 /** The shirts and the pitch side by side, with the questions above them or, if it is wide, beside. */
 function tabletSheet(box: Box, { insets, footer }: Room, wide: boolean): Sheet {
-  const whole = { ...box, left: 0, top: 0, height: box.height - Math.max(0, footer - insets.bottom) };
-  const [list, boards] = wide ? cutLeft(whole, Math.round(whole.width * 0.3)) : cutTop(whole, Math.round(whole.height * 0.48));
+  const whole = {
+    ...box,
+    left: 0,
+    top: 0,
+    height: box.height - Math.max(0, footer - insets.bottom),
+  };
+  const [list, boards] = wide
+    ? cutLeft(whole, Math.round(whole.width * 0.3))
+    : cutTop(whole, Math.round(whole.height * 0.48));
   const [header, body] = cutTop(list, TOUCH + 6);
   const [shirts, pitch] = cutLeft(boards, Math.round(boards.width / 2));
   const sheet = { ...box, height: box.height + insets.bottom };
@@ -113,7 +144,10 @@ function tabletSheet(box: Box, { insets, footer }: Room, wide: boolean): Sheet {
 
 function tablet(safe: Box, room: Room): TaggingLayout {
   const wide = safe.width > safe.height;
-  const [top, sheet] = cutTop(safe, Math.round(safe.height * (wide ? 0.5 : room.video ? 0.45 : 0.38)));
+  const [top, sheet] = cutTop(
+    safe,
+    Math.round(safe.height * (wide ? 0.5 : room.video ? 0.45 : 0.38)),
+  );
   const below = tabletSheet(sheet, room, wide);
   if (!room.video) {
     const [row, belowRow] = cutTop(top, TOUCH);
@@ -121,7 +155,10 @@ function tablet(safe: Box, room: Room): TaggingLayout {
     const [notice, grid] = cutTop(belowRow, TOUCH);
     return { clock, chips, notice, grid, ...below };
   }
-  const [beside, gridBelow] = cutTop(top, wide ? top.height : top.height - SMALLEST_GRID - TOUCH / 2);
+  const [beside, gridBelow] = cutTop(
+    top,
+    wide ? top.height : top.height - SMALLEST_GRID - TOUCH / 2,
+  );
   const [media, side] = cutLeft(beside, Math.round(beside.width * 0.55));
   const [bars, gridBeside] = stackedBars(side);
   return { ...bars, media, grid: wide ? gridBeside : gridBelow, ...below };
@@ -131,7 +168,12 @@ function tablet(safe: Box, room: Room): TaggingLayout {
 export function taggingLayout(room: Room): TaggingLayout {
   const { screen, insets } = room;
   const { left, top } = insets;
-  const safe = { left, top, width: screen.width - left - insets.right, height: screen.height - top - insets.bottom };
+  const safe = {
+    left,
+    top,
+    width: screen.width - left - insets.right,
+    height: screen.height - top - insets.bottom,
+  };
   if (isTablet(screen)) return tablet(safe, room);
   return screen.width <= screen.height ? upright(safe, room) : landscape(safe, room);
 }

@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from "react";
-import { shownMoment } from "@/state/picker";
-import { lineupAt, type Lineup } from "@/rules/match/lineup";
-import { useShownTime } from "@/state/clock";
-import { useTables } from "@/state/tables";
 import type { Period } from "@/rules/core/model";
+import { lineupAt, type Lineup } from "@/rules/match/lineup";
 import { selectMatch } from "@/rules/match/match";
+import { useShownTime } from "@/state/clock";
+import { shownMoment } from "@/state/picker";
+import { useTables } from "@/state/tables";
 
 function subscribe(onChange: () => void): () => void {
   const stops = [useTables.subscribe(onChange), useShownTime.subscribe(onChange)];
@@ -23,5 +23,7 @@ export function useShownLineup(): Lineup {
 /** Whether the analyst sees home attack to the left in this period, or else in the clock's. */
 export function useTurned(period?: Period): boolean {
   const shown = useShownTime((time) => time.period);
-  return useTables((tables) => selectMatch(tables)?.homeAttacksLeft.includes(period ?? shown) ?? false);
+  return useTables(
+    (tables) => selectMatch(tables)?.homeAttacksLeft.includes(period ?? shown) ?? false,
+  );
 }

@@ -18,7 +18,11 @@ export function Layer({ shown, box, children }: Props): ReactElement {
   const [arrival] = useState<Arrival>({ touches: 0 });
   useLayoutEffect(() => noteArrival(arrival), [arrival, shown]);
   return (
-    <View aria-hidden={!shown} collapsable={false} style={[styles.layer, box, !shown && styles.hidden]}>
+    <View
+      aria-hidden={!shown}
+      collapsable={false}
+      style={[styles.layer, box, !shown && styles.hidden]}
+    >
       <LayerArrival value={arrival}>{children}</LayerArrival>
     </View>
   );

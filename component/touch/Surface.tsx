@@ -16,7 +16,14 @@ type Props = Pick<FingerRules, "onLand" | "buttonAt"> & {
  * Many buttons that share one gesture, which is far cheaper to mount than one each. The buttons are
  * plain views, made `asButton`; the surface works out from its layout which one a finger is on.
  */
-export function Surface({ onLand, buttonAt, scrolls, style, testID, children }: Props): ReactElement {
+export function Surface({
+  onLand,
+  buttonAt,
+  scrolls,
+  style,
+  testID,
+  children,
+}: Props): ReactElement {
   const view = useRef<View>(null);
   const gesture = useFingers(view, { onLand, buttonAt }, testID);
   return (

@@ -41,7 +41,13 @@ export function TouchDown(props: TouchDownProps): ReactElement {
   const gesture = useFingers(view, { onLand, repeats }, rest.testID ?? label);
   return (
     <GestureDetector gesture={gesture} touchAction={waits ? "pan-y" : "none"}>
-      <Animated.View ref={view} collapsable={false} style={[style, { opacity }]} {...asButton(label, () => onTouch())} {...rest} />
+      <Animated.View
+        ref={view}
+        collapsable={false}
+        style={[style, { opacity }]}
+        {...asButton(label, () => onTouch())}
+        {...rest}
+      />
     </GestureDetector>
   );
 }

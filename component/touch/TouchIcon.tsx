@@ -7,7 +7,12 @@ import { TouchDown, type TouchDownProps } from "./TouchDown";
 type Props = Omit<TouchDownProps, "children"> & { icon: IconName; color?: string };
 
 /** An icon button of a tagging screen. */
-export const TouchIcon = memo(function TouchIcon({ icon, color, style, ...touch }: Props): ReactElement {
+export const TouchIcon = memo(function TouchIcon({
+  icon,
+  color,
+  style,
+  ...touch
+}: Props): ReactElement {
   return (
     <TouchDown style={[styles.button, style]} {...touch}>
       <Icon name={icon} color={color} />

@@ -58,7 +58,9 @@ export function followFingers(current: () => FingerRules, testID: string): PanGe
       changedTouches.forEach((touch) => fingers.get(touch.id)?.move?.(touch)),
     )
     .onTouchesUp(({ changedTouches }) => changedTouches.forEach((touch) => end(touch, touch)))
-    .onTouchesCancelled(({ changedTouches }) => changedTouches.forEach((touch) => end(touch, null)));
+    .onTouchesCancelled(({ changedTouches }) =>
+      changedTouches.forEach((touch) => end(touch, null)),
+    );
 }
 
 /** A finger that acts as it lifts, unless it has strayed from where it landed. */

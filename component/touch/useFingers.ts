@@ -5,7 +5,11 @@ import { useBounceGuard } from "./bounce";
 import { followFingers, type FingerRules } from "./fingers";
 
 /** The gesture that follows each finger on `view`, behind the bounce guard. It is made once. */
-export function useFingers(view: RefObject<View | null>, rules: Omit<FingerRules, "guard">, testID: string): PanGesture {
+export function useFingers(
+  view: RefObject<View | null>,
+  rules: Omit<FingerRules, "guard">,
+  testID: string,
+): PanGesture {
   const guard = useBounceGuard(view);
   const latest = useRef({ ...rules, guard });
   useLayoutEffect(() => {

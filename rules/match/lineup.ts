@@ -2,12 +2,12 @@ import { createSelector } from "reselect";
 import { compareMoments, formatMinute, type Moment } from "@/rules/clock/time";
 import { applyChange, type Change } from "@/rules/core/change";
 import type { Booking, Side, Status, Substitution, Tables } from "@/rules/core/model";
+import type { Point } from "@/rules/core/pitch";
 import { Refusal, required } from "@/rules/core/refusal";
 import { selectFormat } from "./match";
+import { LINE_DEPTH, placesOf } from "./places";
 import { stationOf } from "./roles";
 import { findMember, selectSquads, type Member, type Squad, type Squads } from "./squads";
-import type { Point } from "@/rules/core/pitch";
-import { LINE_DEPTH, placesOf } from "./places";
 
 /** A starter's place in the formation. A substitute inherits it; a red card leaves it empty. */
 export type Slot = { starterId: string; place: Point; side: Side; member: Member | null };
@@ -43,7 +43,9 @@ export function hasLeft(lineup: Lineup, playerId: string): boolean {
 
 /** Whether he has left the pitch by now, or only comes on later. */
 export function isAbsent(lineup: Lineup, playerId: string): boolean {
-  return hasLeft(lineup, playerId) || (lineup.substitutes.has(playerId) && !isOnPitch(lineup, playerId));
+  return (
+    hasLeft(lineup, playerId) || (lineup.substitutes.has(playerId) && !isOnPitch(lineup, playerId))
+  );
 }
 
 export function isGoal({ place }: Pick<Slot, "place">): boolean {
@@ -67,13 +69,20 @@ function afterSwap(lineup: Lineup, outPlayerId: string, entering: Member): Slot[
     stationOf(entering).line === "GK" &&
     lineup.slots.find((slot) => slot.side === entering.side && isGoal(slot) && !slot.member);
   if (!goal) return fill(lineup, outPlayerId, entering);
-  return fill(lineup, outPlayerId, null).map((slot) => (slot === goal ? { ...goal, member: entering } : slot));
+  return fill(lineup, outPlayerId, null).map((slot) =>
+    slot === goal ? { ...goal, member: entering } : slot,
+  );
 }
 
 function kickoffSlots({ side, members }: Squad): Slot[] {
   const starters = members.filter(({ status }) => status === "starter");
   const places = placesOf(starters);
-  return starters.map((member) => ({ starterId: member.id, place: required(places.get(member.id)), side, member }));
+  return starters.map((member) => ({
+    starterId: member.id,
+    place: required(places.get(member.id)),
+    side,
+    member,
+  }));
 }
 
 function nameOf(member: Member | undefined): string {

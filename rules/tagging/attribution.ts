@@ -25,7 +25,9 @@ export function creditOf(binding: Binding, squads: Squads, lineup: Lineup): Cred
 export function defaultIn(settings: Settings, lineup: Lineup): Binding {
   const { defaultPlayerId, defaultTeamId, defaultHeirs = [] } = settings;
   const boundPlayerId = lineup.substitutions.reduce((holder, { id, outPlayerId, inPlayerId }) => {
-    const inherits = defaultHeirs.some((heir) => heir.substitutionId === id && heir.playerId === inPlayerId);
+    const inherits = defaultHeirs.some(
+      (heir) => heir.substitutionId === id && heir.playerId === inPlayerId,
+    );
     return inherits && outPlayerId === holder ? inPlayerId : holder;
   }, defaultPlayerId);
   return { boundPlayerId, boundTeamId: defaultTeamId, boundSide: null };

@@ -1,6 +1,6 @@
+import { weakMapMemoize } from "reselect";
 import { findRow } from "@/rules/core/change";
 import type { ActionType, Entry, MatchEvent, Tables } from "@/rules/core/model";
-import { weakMapMemoize } from "reselect";
 
 export const ENTRY_COLLECTIONS = ["events", "substitutions", "bookings", "notes"] as const;
 export type EntryCollection = (typeof ENTRY_COLLECTIONS)[number];
@@ -16,7 +16,9 @@ const shotsAsking = weakMapMemoize(
   (actions: readonly ActionType[]) =>
     new Set(
       actions
-        .filter(({ kind, adjectives }) => kind === "shot" && adjectives.some(({ hidden }) => !hidden))
+        .filter(
+          ({ kind, adjectives }) => kind === "shot" && adjectives.some(({ hidden }) => !hidden),
+        )
         .map(({ id }) => id),
     ),
 );
@@ -32,7 +34,10 @@ export function collectionOf(entry: Entry): EntryCollection {
 /** An event with no team, or a shot that could have an adjective and has none. */
 export function isUnfinished(entry: Entry, actions: readonly ActionType[] = []): boolean {
   if (!isEvent(entry)) return false;
-  return entry.teamId === null || (entry.adjective === null && shotsAsking(actions).has(entry.actionTypeId));
+  return (
+    entry.teamId === null ||
+    (entry.adjective === null && shotsAsking(actions).has(entry.actionTypeId))
+  );
 }
 
 export function findEntry(tables: Tables, id: number): Entry | undefined {

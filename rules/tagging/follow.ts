@@ -9,7 +9,11 @@ export type FollowChoice = NonNullable<Settings["followed"]>;
 /** What a shirt records while following. With no `variant`, the adjective is asked. */
 export type Followed = { action: ActionType; variant: Adjective | undefined; asksPlace: boolean };
 
-const FIRST_CHOICE: FollowChoice = { actionTypeId: "pass", adjective: "accurate", skipsLocation: false };
+const FIRST_CHOICE: FollowChoice = {
+  actionTypeId: "pass",
+  adjective: "accurate",
+  skipsLocation: false,
+};
 
 export function selectFollowChoice(tables: Tables): FollowChoice {
   return selectSettings(tables).followed ?? FIRST_CHOICE;
@@ -31,7 +35,10 @@ export function isFollowing(tables: Tables): boolean {
 }
 
 /** The adjective that turns an entry into its failure or, if it is one, back into its success. */
-export function oppositeOf(entry: Entry | undefined, actions: readonly ActionType[]): Adjective | undefined {
+export function oppositeOf(
+  entry: Entry | undefined,
+  actions: readonly ActionType[],
+): Adjective | undefined {
   if (!entry || !isEvent(entry)) return undefined;
   const action = findRow(actions, entry.actionTypeId);
   if (!action) return undefined;

@@ -12,7 +12,8 @@ export const REACH = 2 * ROLL;
  */
 export function readFlick(from: Point, to: Point, last: Outcome | null): Outcome | null {
   const [across, down] = [to.x - from.x, to.y - from.y];
-  if (Math.abs(down) >= REACH && Math.abs(down) >= Math.abs(across) / 2) return down < 0 ? "success" : "failure";
+  if (Math.abs(down) >= REACH && Math.abs(down) >= Math.abs(across) / 2)
+    return down < 0 ? "success" : "failure";
   return Math.hypot(across, down) <= ROLL ? null : last;
 }
 

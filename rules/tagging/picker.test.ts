@@ -12,7 +12,9 @@ const france = selectSquads(kickoff)!.home.members;
 
 function cells(tables: Tables, side: Side = "home") {
   const { shirts } = halfOf(selectSquads(tables)![side], lineupAt(tables), tables.players, 7);
-  return new Map(shirts.flatMap(({ member: who, col, row }) => (who ? [[who.number, `${col}:${row}`]] : [])));
+  return new Map(
+    shirts.flatMap(({ member: who, col, row }) => (who ? [[who.number, `${col}:${row}`]] : [])),
+  );
 }
 
 /** France with just these starters, at these places or else by their positions. */
@@ -29,12 +31,26 @@ function starting(numbers: number[], places: { x: number; y: number }[] = []) {
   }));
 }
 
-const stamp = (id: number) => ({ id, matchId: kickoff.matches[0].id, period: 1 as const, clockMs: id * 1000 });
-const starters = fc.shuffledSubarray(france.map(({ number }) => number), { minLength: 2, maxLength: 15 });
+const stamp = (id: number) => ({
+  id,
+  matchId: kickoff.matches[0].id,
+  period: 1 as const,
+  clockMs: id * 1000,
+});
+const starters = fc.shuffledSubarray(
+  france.map(({ number }) => number),
+  { minLength: 2, maxLength: 15 },
+);
 
 test("the sample stands by line and flank, with its right back on the right", () => {
   const at = cells(kickoff);
-  expect([21, 5, 1, 4, 2].map((number) => at.get(number))).toEqual(["0:0", "0:1", "0:2", "0:3", "0:4"]);
+  expect([21, 5, 1, 4, 2].map((number) => at.get(number))).toEqual([
+    "0:0",
+    "0:1",
+    "0:2",
+    "0:3",
+    "0:4",
+  ]);
   expect(at.get(9)).toBe("2:2");
 });
 
@@ -45,7 +61,9 @@ test("any starters get a cell each, and two who swap move nobody else", () => {
       const before = cells(tables);
       expect(new Set(before.values()).size).toBe(numbers.length);
       const [a, b] = numbers;
-      const swapped = after(tables, (now) => swapPlaces(now, member(now, "home", a).id, member(now, "home", b).id));
+      const swapped = after(tables, (now) =>
+        swapPlaces(now, member(now, "home", a).id, member(now, "home", b).id),
+      );
       expect(cells(swapped)).toEqual(new Map([...before, [a, before.get(b)], [b, before.get(a)]]));
     }),
     { seed: 4 },
@@ -63,7 +81,13 @@ test("a keeper who replaces a striker after a red card takes the empty goal", ()
   const tables = after(kickoff, (now) =>
     putEntries(now, [
       { kind: "booking", ...stamp(1), playerId: keeper.id, card: "red", automatic: false },
-      { kind: "substitution", ...stamp(2), teamId: keeper.teamId, outPlayerId: striker.id, inPlayerId: reserve.id },
+      {
+        kind: "substitution",
+        ...stamp(2),
+        teamId: keeper.teamId,
+        outPlayerId: striker.id,
+        inPlayerId: reserve.id,
+      },
     ]),
   );
   const expected = cells(kickoff).set(16, "0:2");
@@ -85,7 +109,8 @@ test.each([
 
 test("a team with no starters shows its squad, and says how many more its tab has", () => {
   const tables = starting([]);
-  const half = (rows: number) => halfOf(selectSquads(tables)!.home, lineupAt(tables), tables.players, rows);
+  const half = (rows: number) =>
+    halfOf(selectSquads(tables)!.home, lineupAt(tables), tables.players, rows);
   expect([half(8).shirts.length, half(8).unshown]).toEqual([23, 0]);
   expect([half(5).shirts.length, half(5).unshown]).toEqual([14, 9]);
 });

@@ -17,7 +17,11 @@ export type Half = { rows: number; shirts: Shirt[]; unshown: number };
 
 const DEPTHS = [0.22, 0.53, 0.84];
 const CELLS = DEPTHS.flatMap((x, col) =>
-  Array.from({ length: HALF.rows }, (_, row) => ({ col, row, place: { x, y: (row + 0.5) / HALF.rows } })),
+  Array.from({ length: HALF.rows }, (_, row) => ({
+    col,
+    row,
+    place: { x, y: (row + 0.5) / HALF.rows },
+  })),
 );
 const GOAL_CELL = Math.floor(HALF.rows / 2);
 /** Standing in the wrong line misleads more than standing a row too wide. */
@@ -52,7 +56,11 @@ function fit(slots: readonly Slot[]): (Slot | undefined)[] {
 function listed(members: readonly (Member | null)[], rows: number): Half {
   const room = rows * HALF.cols;
   const shown = members.length > room ? members.slice(0, room - 1) : members;
-  const shirts = shown.map((member, at) => ({ col: at % HALF.cols, row: Math.floor(at / HALF.cols), member }));
+  const shirts = shown.map((member, at) => ({
+    col: at % HALF.cols,
+    row: Math.floor(at / HALF.cols),
+    member,
+  }));
   return { rows, shirts, unshown: members.length - shown.length };
 }
 
@@ -60,13 +68,25 @@ function listed(members: readonly (Member | null)[], rows: number): Half {
  * A team's shirts in formation. With no starters its squad is listed in up to `mostRows` rows, in
  * the order of `players`, so that one who is added later moves nobody.
  */
-export function halfOf(squad: Squad, lineup: Lineup, players: readonly Player[], mostRows: number): Half {
+export function halfOf(
+  squad: Squad,
+  lineup: Lineup,
+  players: readonly Player[],
+  mostRows: number,
+): Half {
   const slots = lineup.slots.filter(({ side }) => side === squad.side);
-  if (slots.length > CELLS.length) return listed(slots.map(({ member }) => member), mostRows);
+  if (slots.length > CELLS.length)
+    return listed(
+      slots.map(({ member }) => member),
+      mostRows,
+    );
   if (slots.length === 0) {
     const members = new Map(squad.members.map((member) => [member.id, member]));
     const inOrder = players.flatMap(({ id }) => members.get(id) ?? []);
-    return listed(inOrder.map((member) => (lineup.sentOff.has(member.id) ? null : member)), mostRows);
+    return listed(
+      inOrder.map((member) => (lineup.sentOff.has(member.id) ? null : member)),
+      mostRows,
+    );
   }
   const fitted = fit(slots);
   const shirts = CELLS.flatMap(({ col, row }, at) => {
@@ -92,6 +112,11 @@ export function addShirt(tables: Tables, { side, comesOn, ...shirt }: NewShirt):
   if (comesOn || !free || slots.length === 0 || slots.length >= FULL_SIDE) {
     return mergeChanges(added, { matchPlayers: { put: [{ ...row, status: "reserve" }] } });
   }
-  const pinned = slots.map(({ starterId, place }) => ({ ...matchPlayerOf(tables, starterId), place }));
-  return mergeChanges(added, { matchPlayers: { put: [...pinned, { ...row, status: "starter", place: free.place }] } });
+  const pinned = slots.map(({ starterId, place }) => ({
+    ...matchPlayerOf(tables, starterId),
+    place,
+  }));
+  return mergeChanges(added, {
+    matchPlayers: { put: [...pinned, { ...row, status: "starter", place: free.place }] },
+  });
 }

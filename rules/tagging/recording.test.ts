@@ -3,12 +3,12 @@ import { applyChange, type Change } from "@/rules/core/change";
 import type { Entry, Period, Side, Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { changeSettings } from "@/rules/core/settings";
+import { UNBOUND } from "@/rules/library/cellEdits";
 import { lineupAt } from "@/rules/match/lineup";
 import { after, emptyMatch, member } from "@/tests/support/matches";
+import { attribute } from "./attribution";
 import { lastEntryId } from "./entries";
 import { cleanNote, putEntries, removedBy, removeEntry, sourceOf } from "./recording";
-import { UNBOUND } from "@/rules/library/cellEdits";
-import { attribute } from "./attribution";
 
 const kickoff = emptyMatch();
 const matchId = kickoff.matches[0]!.id;

@@ -72,7 +72,9 @@ export const taggingRows = {
     /** Whether the sheet rests on the shirts. */
     following: z.boolean().optional(),
     /** What a shirt then records. An accurate pass with its place, if this is left out. */
-    followed: z.object({ actionTypeId: id, adjective: id.nullable(), skipsLocation: z.boolean() }).optional(),
+    followed: z
+      .object({ actionTypeId: id, adjective: id.nullable(), skipsLocation: z.boolean() })
+      .optional(),
     /** The gestures that have been used, and need no more hints. */
     learned: z.array(z.enum(GESTURES)).optional(),
     /** How long before and after its moment a clip runs. */

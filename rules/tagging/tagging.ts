@@ -1,5 +1,5 @@
-import type { Credit } from "@/rules/core/settings";
 import type { ActionType, MatchEvent, Tables } from "@/rules/core/model";
+import type { Credit } from "@/rules/core/settings";
 import { offeredAdjectives, type GridButton } from "@/rules/library/library";
 import { requireMatch } from "@/rules/match/match";
 import { attribute } from "./attribution";
@@ -12,7 +12,12 @@ export type Tag = Pick<MatchEvent, "actionTypeId" | "adjective">;
 export type Stamp = Pick<MatchEvent, "id" | "period" | "clockMs" | "createdAt" | "timedBy">;
 
 /** The event that a first touch makes. With no `credit`, its player is yet to be asked. */
-export function newEvent(tables: Tables, tag: Tag, credit: Credit | null, stamp: Stamp): MatchEvent {
+export function newEvent(
+  tables: Tables,
+  tag: Tag,
+  credit: Credit | null,
+  stamp: Stamp,
+): MatchEvent {
   return {
     kind: "event",
     ...stamp,
@@ -27,7 +32,11 @@ export function newEvent(tables: Tables, tag: Tag, credit: Credit | null, stamp:
 }
 
 /** The event that a grid tap makes. It is complete as far as the button can tell. */
-export function eventFromTap(tables: Tables, { cell, action, variant }: GridButton, stamp: Stamp): MatchEvent {
+export function eventFromTap(
+  tables: Tables,
+  { cell, action, variant }: GridButton,
+  stamp: Stamp,
+): MatchEvent {
   const tag = { actionTypeId: action.id, adjective: variant?.key ?? null };
   return newEvent(tables, tag, attribute(tables, cell, stamp), stamp);
 }

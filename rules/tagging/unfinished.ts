@@ -7,7 +7,13 @@ export type Unfinished = MatchEvent | HalfEntry;
 
 /** What waits to be finished, oldest first. */
 export const selectUnfinished: (tables: Tables) => Unfinished[] = createSelector(
-  [(tables: Tables) => tables.events, (tables: Tables) => tables.halfEntries, (tables: Tables) => tables.actionTypes],
+  [
+    (tables: Tables) => tables.events,
+    (tables: Tables) => tables.halfEntries,
+    (tables: Tables) => tables.actionTypes,
+  ],
   (events, halfEntries, actions) =>
-    [...events.filter((event) => isUnfinished(event, actions)), ...halfEntries].sort(compareMoments),
+    [...events.filter((event) => isUnfinished(event, actions)), ...halfEntries].sort(
+      compareMoments,
+    ),
 );

@@ -4,7 +4,6 @@ import type { Tables } from "@/rules/core/model";
 import { fromStored, toStored } from "./matches";
 import type { Point } from "./thumb";
 
-
 /** A little more than the app's own 250 ms and 32 points. */
 const BOUNCE_MS = 260;
 const NEAR_POINTS = 40;

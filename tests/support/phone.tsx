@@ -24,7 +24,10 @@ export async function launch(tables?: Tables) {
 export async function tap(...testIds: string[]) {
   for (const testId of testIds) {
     const control = await screen.findByTestId(testId);
-    await act(async () => void fireEvent(control, control.props.onAccessibilityTap ? "accessibilityTap" : "press"));
+    await act(
+      async () =>
+        void fireEvent(control, control.props.onAccessibilityTap ? "accessibilityTap" : "press"),
+    );
   }
 }
 
@@ -35,7 +38,9 @@ export async function touch(testId: string, ...points: { x: number; y: number }[
   const { handlers } = getByGestureTestId(testId);
   // Far from the touch before, which is then no bounce.
   const apart = 1000 * ++touchesMade;
-  const at = ({ x, y }) => ({ changedTouches: [{ id: 0, x, y, absoluteX: x + apart, absoluteY: y }] });
+  const at = ({ x, y }) => ({
+    changedTouches: [{ id: 0, x, y, absoluteX: x + apart, absoluteY: y }],
+  });
   await act(async () => handlers.onTouchesDown(at(points[0])));
   for (const point of points.slice(1)) await act(async () => handlers.onTouchesMove(at(point)));
   await act(async () => handlers.onTouchesUp(at(points.at(-1))));

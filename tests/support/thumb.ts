@@ -4,7 +4,10 @@ import type { Analyst } from "./analyst";
 export type Point = { x: number; y: number };
 
 export const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
-export const shifted = ({ x, y }: Point, across: number, down: number) => ({ x: x + across, y: y + down });
+export const shifted = ({ x, y }: Point, across: number, down: number) => ({
+  x: x + across,
+  y: y + down,
+});
 
 /** How far a flick goes. The app reads one from 24 points. */
 const FLICK = 40;
@@ -56,7 +59,11 @@ export class Thumb {
       shifted(from, ((to.x - from.x) * (at + 1)) / steps, ((to.y - from.y) * (at + 1)) / steps),
     );
     this.go(to);
-    await Promise.all(path.map((point) => this.input.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] })));
+    await Promise.all(
+      path.map((point) =>
+        this.input.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] }),
+      ),
+    );
   }
 
   async up() {
@@ -80,7 +87,8 @@ export class Thumb {
   async slide(aim: Point, to: () => Promise<Point>) {
     const from = await this.down(aim);
     const target = await to();
-    if (distance(from, target) < SLIDE) await this.moveTo(shifted(from, from.x > 100 ? -SLIDE : SLIDE, 0));
+    if (distance(from, target) < SLIDE)
+      await this.moveTo(shifted(from, from.x > 100 ? -SLIDE : SLIDE, 0));
     this.aimed += 1;
     await this.moveTo(target);
     await this.up();
