@@ -1,5 +1,12 @@
 import type { TFunction } from "i18next";
-import type { ActionType, Adjective, Category, Grid } from "@/rules/core/model";
+import type {
+  ActionKind,
+  ActionType,
+  Adjective,
+  Category,
+  Grid,
+  Outcome,
+} from "@/rules/core/model";
 
 function preset(t: TFunction, kind: string, id: string): string {
   return t(`presets.${kind}.${id}`, { defaultValue: id });
@@ -13,3 +20,8 @@ export const nameOf = {
     name ?? preset(t, "adjective", key),
   grid: (t: TFunction, { id, name }: Grid): string => name ?? preset(t, "grid", id),
 };
+
+/** "Success" or "Failure", which on a shot read "On target" and "Off target". */
+export function outcomeName(t: TFunction, kind: ActionKind | null, outcome: Outcome): string {
+  return t(`library.outcome.${kind === "shot" ? "shot" : "plain"}.${outcome}`);
+}

@@ -1,9 +1,12 @@
 import { randomId } from "@/device/ids";
 import { i18n } from "@/i18n";
+import type { Rule } from "@/rules/core/change";
 import type { Grid } from "@/rules/core/model";
 import type { Shift } from "@/rules/core/ordering";
 import type { Refusal } from "@/rules/core/refusal";
+import { undoOf } from "@/rules/core/undo";
 import {
+  checkCellsFit,
   clearCell,
   moveCell,
   putCell,
@@ -22,6 +25,8 @@ import {
   type Shape,
 } from "@/rules/library/gridEdits";
 import { confirm } from "./confirm";
+import { confirmConsequences } from "./consequences";
+import { offerRestore } from "./restore";
 import { shownNames } from "./shownNames";
 import { perform, submit, useTables } from "./tables";
 
@@ -33,17 +38,27 @@ export function saveGridName(id: string, { name }: GridNameDraft): Promise<Refus
   return submit((tables) => renameGrid(tables, id, name, shownNames));
 }
 
+/** Deletes something of the library or a grid, with a toast that puts it back with its buttons. */
+export function deleteWithButtons(rule: Rule, text: string): boolean {
+  const before = useTables.getState();
+  const change = perform(rule);
+  if (!change) return false;
+  const undo = undoOf(before, change);
+  offerRestore(text, (tables) => checkCellsFit(tables, undo(tables)));
+  return true;
+}
+
 /** Asks first if the new shape drops any buttons. */
 export async function changeShape(id: string, shape: Shape): Promise<void> {
   const count = cellsOutside(useTables.getState(), id, shape).length;
-  const agreed =
-    count === 0 ||
-    (await confirm({
-      title: i18n.t("grids.shrinkTitle", shape),
-      message: i18n.t("grids.shrinkMessage", { count }),
-      confirmLabel: i18n.t("grids.shrink"),
-    }));
-  if (agreed) perform((tables) => resizeGrid(tables, id, shape));
+  const resize: Rule = (tables) => resizeGrid(tables, id, shape);
+  if (count === 0) return void perform(resize);
+  const agreed = await confirm({
+    title: i18n.t("grids.shrinkTitle", shape),
+    message: i18n.t("grids.shrinkMessage", { count }),
+    confirmLabel: i18n.t("grids.shrink"),
+  });
+  if (agreed) deleteWithButtons(resize, i18n.t("grids.removed", { count }));
 }
 
 export function duplicateGrid(id: string): void {
@@ -56,15 +71,15 @@ export function reorderGrid(id: string, shift: Shift): void {
 }
 
 export async function deleteGrid(grid: Grid): Promise<void> {
-  // For the only grid there is nothing to ask: the rule refuses, and says why.
-  const agreed =
-    useTables.getState().grids.length === 1 ||
-    (await confirm({
-      title: i18n.t("library.deleteTitle", { name: shownNames.grid(grid) }),
-      message: i18n.t("grids.deleteMessage"),
-      confirmLabel: i18n.t("common.delete"),
-    }));
-  if (agreed) perform((tables) => removeGrid(tables, grid.id));
+  const name = shownNames.grid(grid);
+  const remove: Rule = (tables) => removeGrid(tables, grid.id);
+  const agreed = await confirmConsequences(remove, {
+    title: i18n.t("library.deleteTitle", { name }),
+    message: i18n.t("grids.deleteMessage"),
+    confirmLabel: i18n.t("common.delete"),
+    always: true,
+  });
+  if (agreed) deleteWithButtons(remove, i18n.t("library.deleted", { name }));
 }
 
 export function saveButton(gridId: string, place: CellPosition, content: CellContent): void {
@@ -76,5 +91,5 @@ export function moveButton(gridId: string, from: CellPosition, to: CellPosition)
 }
 
 export function removeButton(gridId: string, place: CellPosition): void {
-  perform(() => clearCell(gridId, place));
+  deleteWithButtons(() => clearCell(gridId, place), i18n.t("grids.removed", { count: 1 }));
 }

@@ -1,11 +1,12 @@
 import { i18n } from "@/i18n";
+import type { Rule } from "@/rules/core/change";
 import type { Locale } from "@/rules/core/model";
 import { wipe } from "@/rules/core/reset";
 import { changeSettings } from "@/rules/core/settings";
 import { selectMatch } from "@/rules/match/match";
-import { confirm } from "./confirm";
-import { perform, submit, useTables } from "./tables";
-import { showToast } from "./toast";
+import { submitConfirmed } from "./consequences";
+import { perform, useTables } from "./tables";
+import { showRefusal, showToast } from "./toast";
 
 /** `null` follows the device. */
 export function setLanguage(locale: Locale | null): void {
@@ -14,20 +15,15 @@ export function setLanguage(locale: Locale | null): void {
 
 /** Asks first, naming what will go. */
 export async function resetApp(withTeams: boolean): Promise<void> {
-  const now = useTables.getState();
-  const match = selectMatch(now)
-    ? i18n.t("settings.resetMatch", { count: now.events.length })
-    : i18n.t("settings.resetNoMatch");
-  const teams =
-    withTeams && now.teams.length > 0
-      ? i18n.t("settings.resetTeams", { count: now.teams.length })
-      : i18n.t("settings.resetKeepsTeams");
-  const agreed = await confirm({
+  const reset: Rule = (tables) => wipe(tables, withTeams);
+  const hasMatch = selectMatch(useTables.getState()) !== undefined;
+  const match = i18n.t(hasMatch ? "settings.resetMatch" : "settings.resetNoMatch");
+  const outcome = await submitConfirmed(reset, {
     title: i18n.t("settings.resetTitle"),
-    message: `${match} ${teams}`,
+    message: withTeams ? match : `${match} ${i18n.t("settings.resetKeepsTeams")}`,
     confirmLabel: i18n.t("settings.resetConfirm"),
+    always: true,
   });
-  if (!agreed) return;
-  const refusal = await submit((tables) => wipe(tables, withTeams));
-  if (!refusal) showToast({ text: i18n.t("settings.resetDone") });
+  if (outcome === null) showToast({ text: i18n.t("settings.resetDone") });
+  else if (outcome !== "declined") showRefusal(outcome);
 }

@@ -10,6 +10,7 @@ import {
   setShape,
   slots,
   startGrid,
+  withLongVariants,
 } from "./support/gridBuilding";
 import { withClubs } from "./support/league";
 import { after, emptyMatch, freshInstall } from "./support/matches";
@@ -131,6 +132,8 @@ test("buttons are moved, swapped, changed and cleared by tapping", async ({ anal
   await expect(analyst.find("slot-1-2")).toHaveAccessibleName(/^Empty/);
   const cells = (await analyst.stored()).gridCells.filter(({ gridId }) => gridId === "simple");
   expect(cells).toMatchObject([{ col: 3, actionTypeId: "foul", adjective: null }]);
+  await analyst.tap("toast-action");
+  await expect(analyst.find("slot-1-2")).toHaveAccessibleName(/^Pass/);
 });
 
 test("shrinking asks only when it drops buttons", async ({ analyst, page }) => {
@@ -144,16 +147,62 @@ test("shrinking asks only when it drops buttons", async ({ analyst, page }) => {
   await analyst.tap("rows-fewer");
   await analyst.answer("confirm");
   await expect(slots(analyst)).toHaveCount(8);
+  await analyst.tap("toast-action");
+  await expect(analyst.find("slot-3-1")).toHaveAccessibleName(/^Tackle/);
+  await analyst.tap("rows-fewer");
+  await analyst.answer("confirm");
   await analyst.tap("rows-more");
   await expect(analyst.find("slot-3-1")).toHaveAccessibleName(/^Empty/);
 });
 
-test("a hidden action is not offered, and filling passes over its cell", async ({ analyst }) => {
+test("a hidden action is not offered, filling passes over its cell, and Clear empties it", async ({ analyst }) => {
   await analyst.open(after(freshInstall(), (tables) => setActionHidden(tables, "pass", true)));
   await analyst.tap("open-grids", "open-grid-Simple", "cols-more");
   await expect(analyst.find("slot-1-1")).toHaveAccessibleName(/^Hidden action/);
   await expect(analyst.find("slot-1-3")).toBeChecked();
   await expect(analyst.find("pick-Pass")).toHaveCount(0);
+  await analyst.tap("slot-1-1", "clear-button");
+  await expect(analyst.find("slot-1-1")).toHaveAccessibleName(/^Empty/);
+});
+
+test("a deleted grid is restored from its toast, and a preset comes back beside a rebuilt one", async ({
+  analyst,
+}) => {
+  const tables = emptyMatch();
+  await analyst.open(tables);
+  await analyst.tap("open-grids", "delete-Essentials");
+  await analyst.answer("confirm");
+  await analyst.tap("toast-action");
+  await expect(analyst.find("use-Essentials")).toBeChecked();
+  await expect(analyst.find("open-grid-Essentials")).toContainText("12 buttons");
+
+  await analyst.tap("delete-Full");
+  await analyst.answer("confirm");
+  await analyst.tap("toast-dismiss", "open-grid-Essentials", "slot-1-1", "change-action");
+  await analyst.tap("pick-Offside", "rename-grid");
+  await analyst.type("grid-name", "Derby");
+  await analyst.tap("confirm", "slot-1-2", "back", "restore-preset-Essentials");
+  await analyst.answer("confirm");
+  await expect.poll(() => gridNames(analyst)).toEqual(["Simple", "Essentials", "One tap", "Derby"]);
+  await expect(analyst.find(/^restore-preset-/)).toHaveCount(1);
+  await analyst.tap("toast-dismiss", "back", "tab-scouting");
+  await expect(analyst.find("cell-1-1")).toHaveText("Offside");
+});
+
+test("on a small phone long variants are told apart, and a deleted player is named so", async ({
+  analyst,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await analyst.open(withLongVariants());
+  await analyst.tap("tab-scouting");
+  const cells = [1, 2, 3, 4].map((col) => analyst.find(`cell-1-${col}`));
+  for (const [at, words] of ["own half", "final third", "left", "right"].entries()) {
+    const variant = cells[at]!.getByText(words);
+    expect(await variant.evaluate((text) => text.scrollHeight - text.clientHeight)).toBeLessThan(4);
+  }
+  await expect(analyst.find("cell-1-5")).toContainText("Deleted");
+  await expect(analyst.find("cell-1-5")).toHaveAccessibleName(/player or team was deleted/);
 });
 
 test("grids are duplicated, renamed, reordered and deleted, and one remains", async ({
@@ -169,6 +218,7 @@ test("grids are duplicated, renamed, reordered and deleted, and one remains", as
   for (const name of order.slice(1)) {
     await analyst.tap(`delete-${name}`);
     await analyst.answer("confirm");
+    await analyst.tap("toast-dismiss");
   }
   await analyst.tap("delete-Youth");
   await expect(analyst.find("toast")).toContainText("This is the only grid");

@@ -51,19 +51,95 @@ test("renaming an action or an adjective changes no score", async ({ analyst }) 
   expect((await analyst.stored()).events).toEqual(tables.events);
 });
 
-test("taking a goal mark off changes the score, and Restore presets puts it back", async ({
-  analyst,
-}) => {
-  await analyst.open(sampleMatch());
-  await analyst.tap("open-library", "action-Penalty", "down-goal", "adjective-goal-for-2");
-  await analyst.tap("confirm", "action-Own goal", "goal-never", "confirm");
+test("taking a goal mark off asks first, with the score", async ({ analyst, page }) => {
+  const tables = sampleMatch();
+  await analyst.open(tables);
+  await analyst.tap("open-library", "action-Shot", "adjective-goal-for-1", "confirm");
+  await expect(page.getByRole("dialog")).toContainText("The score will change from 4–2 to 2–0.");
+  await expect(page.getByRole("dialog")).toContainText("4 events already tagged");
+  await analyst.answer("cancel");
+  await expect(analyst.find("adjective-goal-for-1")).not.toBeChecked();
+  expect(await analyst.stored()).toEqual(tables);
+
+  await analyst.tap("confirm");
+  await analyst.answer("confirm");
+  await analyst.tap("edit-preset-Shot", "down-goal", "adjective-goal-for-2", "confirm");
+  await expect(page.getByRole("dialog")).toContainText("from 2–0 to 4–2");
+  await analyst.answer("confirm");
+  await analyst.tap("action-Own goal", "goal-never", "confirm");
+  await analyst.answer("confirm");
   await analyst.find("filter-all").waitFor();
   await analyst.tap("back", "tab-scouting");
-  await expect(analyst.find("score")).toHaveText("FRA 2–2 CRO");
-  await analyst.tap("tab-home", "open-library", "restore-presets");
+  await expect(analyst.find("score")).toHaveText("FRA 3–2 CRO");
+});
+
+test("kinds and outcomes are marked, and the form shows what a flick answers", async ({
+  analyst,
+}) => {
+  const flicks = analyst.find(/^flick-answer-/);
+  await analyst.open();
+  await analyst.tap("open-library", "action-Save");
+  await expect(flicks).toHaveText(["Asks", "Asks"]);
+  await analyst.tap("is-duel", "adjective-success-2", "adjective-failure-1");
+  await expect(flicks).toHaveText(["routine", "reflex"]);
+  await expect(analyst.find("adjective-success-1")).toContainText("Success");
+  await analyst.tap("is-shot", "adjective-success-1");
+  await expect(analyst.find("adjective-success-1")).toContainText("On target");
+  await expect(analyst.find("adjective-failure-1")).toContainText("Off target");
+  await expect(flicks).toHaveText(["reflex", "Asks"]);
+  await analyst.tap("adjective-goal-for-1");
+  await expect(flicks).toHaveText(["routine", "Asks"]);
+  await expect(analyst.text("Unless its adjective has a goal mark")).toBeVisible();
+  await analyst.tap("confirm", "action-Cross", "hide-action", "back");
   await analyst.answer("confirm");
-  await analyst.tap("toast-dismiss", "back", "tab-scouting");
-  await expect(analyst.find("score")).toHaveText("FRA 4–2 CRO");
+
+  await expect(analyst.find("action-Cross")).toContainText("accurate");
+  const { actionTypes } = await analyst.stored();
+  expect(findRow(actionTypes, "cross")?.hidden).toBe(false);
+  expect(findRow(actionTypes, "save")).toMatchObject({
+    kind: "shot",
+    adjectives: [
+      { outcome: "success", goal: "for" },
+      { outcome: "success", goal: null },
+    ],
+  });
+  await analyst.tap("action-Cross", "hide-action", "confirm");
+  await expect(analyst.find("action-Cross")).toContainText("Hidden");
+});
+
+test("a renamed preset keeps its goal when the preset comes back", async ({ analyst, page }) => {
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-library", "action-Dribble", "adjective-goal-for-1");
+  await analyst.type("action-name", "Header");
+  await analyst.type("adjective-name-1", "scored");
+  await analyst.tap("confirm");
+  await analyst.find("action-Header").waitFor();
+  await analyst.tap("back", "tab-scouting", "cell-1-3", "adjective-scored", "player-home-9");
+  await analyst.restart();
+  await analyst.tap("open-library", "restore-presets");
+  await expect(page.getByRole("dialog")).toContainText("as your own: Header.");
+  await analyst.answer("confirm");
+  await expect(analyst.find("action-Dribble")).toContainText("won · lost");
+  await analyst.restart();
+  await analyst.tap("tab-scouting");
+  await expect(analyst.find("score")).toHaveText("FRA 1–0 CRO");
+  await expect(analyst.find("recent-1")).toContainText("Header · scored");
+});
+
+test("goal buttons score again once their removed adjective is added again", async ({
+  analyst,
+  page,
+}) => {
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-library", "action-Shot", "remove-adjective-1", "confirm");
+  await expect(page.getByRole("dialog")).toContainText("2 grid buttons will no longer record");
+  await analyst.answer("confirm");
+  await analyst.tap("action-Shot", "add-adjective");
+  await analyst.type("adjective-name-5", "goal");
+  await analyst.tap("earlier-marks-5", "confirm");
+  await expect(analyst.find("action-Shot")).toContainText("woodwork · goal");
+  await analyst.tap("back", "tab-scouting", "grid-switcher", "grid-One tap", "cell-1-1");
+  await expect(analyst.find("score")).toHaveText("FRA 1–0 CRO");
 });
 
 test("a bad name is explained under its field, and nothing typed is lost", async ({ analyst }) => {
@@ -74,6 +150,8 @@ test("a bad name is explained under its field, and nothing typed is lost", async
   await analyst.tap("confirm");
   await expect(analyst.text("This action already has the adjective “on target”.")).toBeVisible();
   await expect(analyst.find("adjective-name-6")).toHaveValue("On Target ");
+  await analyst.type("adjective-name-2", "saved");
+  await expect(analyst.text("This action already has the adjective")).toBeHidden();
 
   await analyst.type("adjective-name-6", "header");
   await analyst.type("action-name", "x".repeat(41));
@@ -92,6 +170,7 @@ test("a bad name is explained under its field, and nothing typed is lost", async
 test("an adjective in use is hidden with its flag, and comes back", async ({ analyst }) => {
   await analyst.open(sampleMatch());
   await analyst.tap("open-library", "action-Shot", "remove-adjective-1", "confirm");
+  await analyst.answer("confirm");
   await expect(analyst.find("action-Shot")).toHaveText(/^Shoton target/);
   await analyst.restart();
   await analyst.tap("tab-scouting");
@@ -153,6 +232,7 @@ test("Restore presets undoes deleting and reordering, and keeps the user's own",
   await expect(page.getByRole("dialog")).toContainText("Its 9 buttons leave the grids too.");
   await analyst.answer("confirm");
   await expect(attack.first()).toContainText("Dribble");
+  await analyst.tap("toast-dismiss");
   await analyst.tap("add-action");
   await analyst.type("action-name", "Counter");
   await analyst.tap("confirm", "restore-presets");

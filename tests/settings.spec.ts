@@ -1,4 +1,5 @@
-import { emptyMatch, member, sampleMatch } from "./support/matches";
+import { openSpoiled } from "./support/faults";
+import { after, emptyMatch, member, sampleMatch } from "./support/matches";
 import { expect, test } from "./support/test";
 
 test("the default is a team, a player or nobody, and tagging credits it", async ({ analyst }) => {
@@ -40,9 +41,12 @@ test.describe("on an Italian phone", () => {
 });
 
 test("Reset asks, then wipes the match and, if ticked, the teams", async ({ analyst }) => {
-  const tables = sampleMatch();
+  const tables = after(sampleMatch(), ({ matchPlayers: [card] }) => ({
+    matchPlayers: { put: [{ ...card!, rating: 8, judgment: "Calm" }] },
+  }));
   await analyst.open(tables);
   await analyst.tap("open-settings", "reset-app");
+  await expect(analyst.page.getByRole("dialog")).toContainText(/\d+ ratings?, \d+ judgments?/);
   await expect(analyst.page.getByRole("dialog")).toContainText(`${tables.events.length} events`);
   await analyst.tap("cancel");
   expect(await analyst.stored()).toEqual(tables);
@@ -52,10 +56,16 @@ test("Reset asks, then wipes the match and, if ticked, the teams", async ({ anal
   expect(await analyst.stored()).toMatchObject({ matches: [], events: [], teams: tables.teams });
 
   await analyst.tap("toast-dismiss", "reset-teams", "reset-app");
-  await expect(analyst.page.getByRole("dialog")).toContainText("2 teams and their players");
+  await expect(analyst.page.getByRole("dialog")).toContainText(`2 teams, ${tables.players.length} players`);
   await analyst.tap("confirm", "toast-dismiss", "back");
   await expect(analyst.text("No match yet")).toBeVisible();
   expect(await analyst.stored()).toMatchObject({ teams: [], players: [], grids: tables.grids });
+});
+
+test("Reset says why it is refused while data is unreadable", async ({ analyst }) => {
+  await openSpoiled(analyst, sampleMatch(), { events: "{" });
+  await analyst.tap("back", "open-settings", "reset-app", "confirm");
+  await expect(analyst.find("toast")).toContainText("could not be read");
 });
 
 test("Export explains its lock, and the data and the font are credited", async ({ analyst }) => {

@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useEffect, useState, type ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { CheckRow } from "@/component/form/CheckRow";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { ActionTraits } from "@/component/library/ActionTraits";
@@ -13,13 +13,14 @@ import { SaveButton } from "@/component/library/SaveButton";
 import { Button } from "@/component/ui/Button";
 import { randomId } from "@/device/ids";
 import { findRow } from "@/rules/core/change";
+import type { ActionType } from "@/rules/core/model";
 import {
   actionForm,
   blankDraft,
   actionDraftOf,
   selectActionsByCategory,
 } from "@/rules/library/libraryEdits";
-import { deleteAction, saveAction, toggleHidden } from "@/state/library";
+import { deleteAction, saveAction } from "@/state/library";
 import { shownNames } from "@/state/shownNames";
 import { useTables } from "@/state/tables";
 
@@ -41,6 +42,26 @@ export function ActionEditorScreen({ route }: Props): ReactElement {
       : blankDraft(categoryId ?? firstCategoryId),
   });
   const { save, leave } = useSave(form, (draft) => saveAction(id, draft));
+  const hidden = useController({ control: form.control, name: "hidden" }).field;
+
+  // Two adjectives alike can be mended on either line, and only one of them shows the error.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: "adjectives",
+        formState: { values: true },
+        callback: () => {
+          if (form.getFieldState("adjectives").invalid) void form.trigger("adjectives");
+        },
+      }),
+    [form],
+  );
+
+  async function remove(stored: ActionType): Promise<void> {
+    const fate = await deleteAction(stored);
+    if (fate === "deleted") leave();
+    if (fate === "hidden") form.resetField("hidden", { defaultValue: true });
+  }
 
   return (
     <PushedScreen
@@ -49,29 +70,23 @@ export function ActionEditorScreen({ route }: Props): ReactElement {
     >
       <NameField control={form.control} name="name" autoFocus={!actionId} testID="action-name" />
       <ActionTraits control={form.control} />
-      <AdjectiveList control={form.control} saved={action?.adjectives ?? []} />
-      {action?.hidden && <Text className="text-body text-muted">{t("library.hiddenHint")}</Text>}
+      <AdjectiveList control={form.control} saved={action} />
       {action && (
-        <View className="flex-row gap-3">
-          <Button
-            compact
-            grow
-            tone="quiet"
-            label={t(action.hidden ? "library.show" : "library.hide")}
-            onPress={() => toggleHidden(action)}
+        <>
+          <CheckRow
+            label={t("library.hiddenLabel")}
+            value={hidden.value}
+            onChange={hidden.onChange}
             testID="hide-action"
           />
           <Button
             compact
-            grow
             tone="danger"
             label={t("common.delete")}
-            onPress={async () => {
-              if (await deleteAction(action)) leave();
-            }}
+            onPress={() => void remove(action)}
             testID="delete-action"
           />
-        </View>
+        </>
       )}
     </PushedScreen>
   );

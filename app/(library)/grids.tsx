@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { GridCard } from "@/component/gridEditor/GridCard";
-import { RestorePresetsButton } from "@/component/library/RestorePresetsButton";
+import { ChangedPresets } from "@/component/library/ChangedPresets";
 import { Button } from "@/component/ui/Button";
 import { selectGrids } from "@/rules/library/library";
 import { useTables } from "@/state/tables";
@@ -28,7 +28,7 @@ export function GridsScreen(): ReactElement {
           <GridCard key={grid.id} grid={grid} at={at} count={grids.length} />
         ))}
       </View>
-      <RestorePresetsButton />
+      <ChangedPresets among={["grids"]} />
     </PushedScreen>
   );
 }

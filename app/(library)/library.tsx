@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { CategorySection } from "@/component/library/CategorySection";
-import { RestorePresetsButton } from "@/component/library/RestorePresetsButton";
+import { ChangedPresets } from "@/component/library/ChangedPresets";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
@@ -54,7 +54,7 @@ export function LibraryScreen(): ReactElement {
           .map((group) => (
             <CategorySection key={group.category.id} {...group} />
           ))}
-        <RestorePresetsButton />
+        <ChangedPresets among={["categories", "actionTypes"]} />
       </ScrollView>
     </PushedScreen>
   );

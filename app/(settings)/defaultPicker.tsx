@@ -51,7 +51,7 @@ function Choices({ squads }: { squads: Squads }): ReactElement {
             <View role="radiogroup" aria-label={team.name} className="-mx-1">
               <ShirtList
                 squads={squads}
-                members={members.filter(({ id }) => !hasLeft(lineup, id))}
+                members={members.filter(({ id }) => id === defaultPlayerId || !hasLeft(lineup, id))}
                 chosenId={defaultPlayerId}
                 onPick={({ id, teamId }) => choose({ teamId, playerId: id })}
               />

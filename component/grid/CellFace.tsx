@@ -1,54 +1,65 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, Text, type StyleProp, type TextStyle } from "react-native";
 import type { Size } from "@/component/pitch/PitchLines";
+import { OutcomeMark } from "@/component/ui/OutcomeMark";
 import { textOn } from "@/theme/contrast";
 import { colors, fonts } from "@/theme/tokens";
+import { cellLayout, MARK_EMS, type TextBlock } from "./cellLayout";
 import type { CellText } from "./cellText";
-import { fitLabel, LINE_HEIGHT, SMALLEST_LABEL } from "./fitLabel";
+import { LINE_HEIGHT } from "./fitLabel";
 
 type Props = Size & CellText & { color: string };
 
-/** The text of a grid button, sized to fill `width` by `height`: action, variant and binding. */
+/**
+ * The text of a grid button, sized to fill `width` by `height`: action, variant and binding. A success
+ * has a tick and a light variant, and a failure a cross and a dark one.
+ */
 export const CellFace = memo(function CellFace(props: Props): ReactElement {
-  const { action, variant, binding, dead, teamColor, color, width, height } = props;
-  const largest = Math.round(Math.min(32, Math.max(13, Math.min(width / 4.2, height / 3))));
-  const small = Math.max(SMALLEST_LABEL, Math.min(largest * 0.9, height / 4.4));
-  const smallLine = small * LINE_HEIGHT;
-  const room = height - [variant, binding].filter(Boolean).length * smallLine;
+  const { outcome, dead, deleted, teamColor, color, width, height } = props;
+  const { action, variant, binding } = cellLayout(props, width, height);
+  const ink = textOn(color);
   const kit = dead ? colors.night : (teamColor ?? color);
 
-  const line = (
-    text: string,
-    box: number,
-    size: number,
+  const draw = (
+    { text, size, lines }: TextBlock,
     style?: StyleProp<TextStyle>,
-  ): ReactElement => {
-    const fontSize = fitLabel(text, width, box, size);
-    const lineHeight = fontSize * LINE_HEIGHT;
-    return (
-      <Text
-        allowFontScaling={false}
-        numberOfLines={Math.max(1, Math.floor(box / lineHeight))}
-        style={[styles.text, { color: textOn(color), fontSize, lineHeight, width }, style]}
-      >
-        {text}
-      </Text>
-    );
-  };
-  const kitStyle = { color: textOn(kit), backgroundColor: kit, width: Math.min(width, 4 * small) };
+    mark?: ReactNode,
+  ): ReactElement => (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={lines}
+      style={[
+        styles.text,
+        { color: ink, fontSize: size, lineHeight: size * LINE_HEIGHT, width },
+        style,
+      ]}
+    >
+      {mark ? `${text} ` : text}
+      {mark}
+    </Text>
+  );
   return (
     <>
-      {line(action, room, largest)}
-      {variant ? line(variant, smallLine, small) : null}
-      {binding
-        ? line(binding, smallLine, small, [styles.kit, kitStyle, dead && styles.struck])
-        : null}
+      {draw(
+        action,
+        undefined,
+        outcome && <OutcomeMark outcome={outcome} size={action.size * MARK_EMS} color={ink} />,
+      )}
+      {variant && draw(variant, outcome && [styles.strip, styles[outcome]])}
+      {binding &&
+        draw(binding, [
+          styles.strip,
+          { color: textOn(kit), backgroundColor: kit, width: Math.min(width, 4 * binding.size) },
+          dead && !deleted && styles.struck,
+        ])}
     </>
   );
 });
 
 const styles = StyleSheet.create({
   text: { fontFamily: fonts.condensed, textAlign: "center" },
-  kit: { borderRadius: 4, overflow: "hidden" },
+  strip: { borderRadius: 4, overflow: "hidden" },
+  success: { color: colors.ink, backgroundColor: colors.mint },
+  failure: { color: colors.white, backgroundColor: colors.night },
   struck: { textDecorationLine: "line-through" },
 });

@@ -15,27 +15,46 @@ const UNKNOWN = 0.8;
 export const SMALLEST_LABEL = 9;
 export const LINE_HEIGHT = 1.1;
 
-function ems(text: string): number {
-  return [...text].reduce((sum, glyph) => sum + (WIDTHS.get(glyph) ?? UNKNOWN), 0);
+const SPACE = 0.22;
+const STEP = 0.5;
+
+/** The width of each word, in ems. */
+export function wordWidths(text: string): number[] {
+  return text.split(" ").map((word) => {
+    let ems = 0;
+    for (const glyph of word) ems += WIDTHS.get(glyph) ?? UNKNOWN;
+    return ems;
+  });
 }
 
 /** Lines needed at `room` ems a line; infinite if a word would have to be broken. */
-function linesFor(text: string, room: number): number {
+export function linesFor(words: readonly number[], room: number): number {
   let lines = 1;
-  let line = "";
-  for (const word of text.split(" ")) {
-    if (ems(word) > room) return Infinity;
-    const longer = line === "" ? word : `${line} ${word}`;
-    if (ems(longer) > room) lines += 1;
-    line = ems(longer) > room ? word : longer;
+  let used = -SPACE;
+  for (const word of words) {
+    if (word > room) return Infinity;
+    used += SPACE + word;
+    if (used > room) [lines, used] = [lines + 1, word];
   }
   return lines;
 }
 
-/** The largest font size up to `largest` at which `text` fits the box with every word whole. */
-export function fitLabel(text: string, width: number, height: number, largest: number): number {
-  for (let size = largest; size > SMALLEST_LABEL; size -= 0.5) {
-    if (linesFor(text, width / size) * size * LINE_HEIGHT <= height) return size;
+/** The largest font size up to `largest` at which these texts fit the box, one below the other. */
+export function fitWords(
+  texts: readonly (readonly number[])[],
+  width: number,
+  height: number,
+  largest: number,
+): number {
+  for (let size = largest; size > SMALLEST_LABEL; size -= STEP) {
+    let lines = 0;
+    for (const words of texts) lines += linesFor(words, width / size);
+    if (lines * size * LINE_HEIGHT <= height) return size;
   }
   return SMALLEST_LABEL;
+}
+
+/** The largest font size up to `largest` at which `text` fits the box with every word whole. */
+export function fitLabel(text: string, width: number, height: number, largest: number): number {
+  return fitWords([wordWidths(text)], width, height, largest);
 }

@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { CellFace } from "@/component/grid/CellFace";
-import { cellLabel } from "@/component/grid/cellText";
+import { cellLabel, unboundText } from "@/component/grid/cellText";
 import { Tappable } from "@/component/touch/Tappable";
-import { Icon } from "@/component/ui/Icon";
 import { nameOf } from "@/i18n/names";
 import type { ActionType, Adjective, GridCell } from "@/rules/core/model";
 import { offeredAdjectives } from "@/rules/library/library";
@@ -17,7 +16,6 @@ const GAP = 4;
 const INSET = 6;
 /** Room for the adjective to be read, since it is what tells these tiles apart. */
 const VARIANT_HEIGHT = 56;
-const NO_BINDING = { binding: "", dead: false, teamColor: undefined };
 
 export type PaletteChoice = Pick<GridCell, "actionTypeId" | "adjective">;
 
@@ -25,7 +23,7 @@ type Props = {
   width: number;
   /** Offers each adjective as a button of its own, in place of its action. */
   variants: boolean;
-  /** What is on the grid already gets a tick. */
+  /** What is on the grid already gets a dot. */
   placed: readonly PaletteChoice[];
   onPick: (choice: PaletteChoice) => void;
 };
@@ -39,9 +37,8 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
 
   const tile = (color: string, action: ActionType, adjective?: Adjective): ReactElement => {
     const choice = { actionTypeId: action.id, adjective: adjective?.key ?? null };
-    const variant = adjective ? nameOf.adjective(t, adjective) : "";
-    const text = { action: nameOf.action(t, action), variant, ...NO_BINDING };
-    const ticked = placed.some(
+    const text = unboundText(t, action, adjective);
+    const isPlaced = placed.some(
       (cell) => cell.actionTypeId === action.id && cell.adjective === choice.adjective,
     );
     const label = cellLabel(t, text);
@@ -49,9 +46,9 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
       <Tappable
         key={`${action.id}:${choice.adjective}`}
         role="button"
-        aria-label={ticked ? t("grids.onGrid", { label }) : label}
+        aria-label={isPlaced ? t("grids.onGrid", { label }) : label}
         onPress={() => onPick(choice)}
-        testID={`pick-${text.action}${variant && `:${variant}`}`}
+        testID={`pick-${text.action}${text.variant && `:${text.variant}`}`}
         className="items-center justify-center rounded-lg border active:opacity-60"
         style={{ height, backgroundColor: color, borderColor: edgeOn(color) }}
       >
@@ -61,10 +58,11 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
           width={column - INSET}
           height={Math.max(TOUCH, height - INSET)}
         />
-        {ticked && (
-          <View className="absolute right-0.5 top-0.5">
-            <Icon name="checkmark-circle" size={13} color={textOn(color)} />
-          </View>
+        {isPlaced && (
+          <View
+            className="absolute right-1 top-1 h-2 w-2 rounded-full"
+            style={{ backgroundColor: textOn(color) }}
+          />
         )}
       </Tappable>
     );

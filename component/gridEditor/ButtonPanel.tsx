@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { ChoiceField } from "@/component/form/ChoiceField";
-import { cellText } from "@/component/grid/cellText";
+import { cellText, deadReason } from "@/component/grid/cellText";
 import { useCellContext } from "@/component/grid/useCellContext";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
@@ -16,17 +16,17 @@ import { ActionPalette } from "./ActionPalette";
 import { BindingField } from "./BindingField";
 
 /** What a tap on the button will do in Scouting. */
-function Outcome({ button }: { button: GridButton }): ReactElement {
+function TapSummary({ button }: { button: GridButton }): ReactElement {
   const { t } = useTranslation();
-  const { binding, dead } = cellText(t, button, useCellContext());
+  const text = cellText(t, button, useCellContext());
   const left = questionsLeft(button).map((question) => t(`grids.question.${question}`));
   const usual = left.length > 0 ? t("grids.asks", { list: left.join(", ") }) : t("grids.oneTap");
   return (
     <Text
       testID="button-outcome"
-      className={`rounded-lg p-2 text-caption text-ink ${dead ? "bg-blush" : "bg-mint"}`}
+      className={`rounded-lg p-2 text-caption text-ink ${text.dead ? "bg-blush" : "bg-mint"}`}
     >
-      {dead ? t("tagging.deadBinding", { who: binding }) : usual}
+      {text.dead ? deadReason(t, text) : usual}
     </Text>
   );
 }
@@ -44,7 +44,7 @@ export function ButtonPanel({ width, button, cells, onMove }: Props): ReactEleme
 
   const details = (
     <>
-      <Outcome button={button} />
+      <TapSummary button={button} />
       {adjectives.length > 0 && (
         <ChoiceField
           label={t("grids.adjective")}

@@ -5,15 +5,18 @@ import { ScrollView, Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
 import { nameOf } from "@/i18n/names";
-import type { Grid } from "@/rules/core/model";
+import { findRow } from "@/rules/core/change";
+import type { Grid, GridCell } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import { samePlace } from "@/rules/library/cellEdits";
 import { changeShape } from "@/state/grids";
+import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
 import { ButtonPanel } from "./ButtonPanel";
 import { FillPanel, PLAIN_BRUSH } from "./FillPanel";
 import { FinishPanel } from "./FinishPanel";
 import { GridPreview } from "./GridPreview";
+import { HiddenCellPills } from "./HiddenCellPills";
 import { ShapeSteppers } from "./ShapeSteppers";
 import { MARGIN, useEditorLayout } from "./useEditorLayout";
 import { useGridContents } from "./useGridContents";
@@ -31,7 +34,11 @@ export function GridWorkbench({ grid }: { grid: Grid }): ReactElement {
   const { cells, buttons } = contents;
   const { place, moving, setMoving, tap, fill } = useSelection(grid, cells);
   const [brush, setBrush] = useState(PLAIN_BRUSH);
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const actions = useTables((tables) => tables.actionTypes);
+  // A refused step is told until the next edit of the grid.
+  const [refused, setRefused] = useState<{ refusal: Refusal | null; cells: GridCell[] }>();
+  const refusal = refused?.cells === cells ? refused.refusal : null;
+  const setRefusal = (next: Refusal | null): void => setRefused({ refusal: next, cells });
   const shared = { width: panelWidth - 2 * MARGIN, cells };
 
   const choosePanel = (): Panel => {
@@ -40,13 +47,18 @@ export function GridWorkbench({ grid }: { grid: Grid }): ReactElement {
     }
     const button = buttons.find(({ cell }) => samePlace(cell, place));
     if (!button) {
-      const hidden = cells.some((cell) => samePlace(cell, place));
-      const body = <FillPanel {...shared} brush={brush} onBrush={setBrush} onFill={fill} />;
-      return {
-        name: "fill",
-        title: t(hidden ? "grids.hiddenHint" : "grids.fillHint", place),
-        body,
-      };
+      const cell = cells.find((each) => samePlace(each, place));
+      const hidden = cell && findRow(actions, cell.actionTypeId);
+      const title = hidden
+        ? t("grids.hiddenHint", { name: nameOf.action(t, hidden) })
+        : t("grids.fillHint", place);
+      const body = (
+        <>
+          {cell && hidden && <HiddenCellPills cell={cell} action={hidden} />}
+          <FillPanel {...shared} brush={brush} onBrush={setBrush} onFill={fill} />
+        </>
+      );
+      return { name: "fill", title, body };
     }
     const name = nameOf.action(t, button.action);
     if (moving) {

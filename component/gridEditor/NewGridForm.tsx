@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
@@ -10,7 +10,7 @@ import { Button } from "@/component/ui/Button";
 import { randomId } from "@/device/ids";
 import { freeName } from "@/rules/core/naming";
 import type { Refusal } from "@/rules/core/refusal";
-import { FIRST_SHAPE, gridNameForm } from "@/rules/library/gridEdits";
+import { FIRST_SHAPE, newGridForm, type Shape } from "@/rules/library/gridEdits";
 import { createGrid } from "@/state/grids";
 import { shownNames } from "@/state/shownNames";
 import { useTables } from "@/state/tables";
@@ -22,14 +22,23 @@ export function NewGridForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [gridId] = useState(() => randomId());
-  const [shape, setShape] = useState(FIRST_SHAPE);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const grids = useTables((tables) => tables.grids);
   const form = useForm({
-    resolver: zodResolver(gridNameForm),
-    defaultValues: { name: freeName(t("grids.firstName"), grids.map(shownNames.grid)) },
+    resolver: zodResolver(newGridForm),
+    defaultValues: {
+      name: freeName(t("grids.firstName"), grids.map(shownNames.grid)),
+      ...FIRST_SHAPE,
+    },
   });
-  const { save } = useSave(form, (draft) => createGrid(gridId, { ...draft, ...shape }), {
+  const rows = useController({ control: form.control, name: "rows" }).field;
+  const cols = useController({ control: form.control, name: "cols" }).field;
+  const shape = { rows: rows.value, cols: cols.value };
+  const setShape = (next: Shape): void => {
+    rows.onChange(next.rows);
+    cols.onChange(next.cols);
+  };
+  const { save } = useSave(form, (draft) => createGrid(gridId, draft), {
     next: () => navigation.navigate("GridEditor", { gridId }),
   });
   return (

@@ -1,22 +1,23 @@
 import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { nameOf } from "@/i18n/names";
 import { selectActionsByCategory, type ActionDraft } from "@/rules/library/libraryEdits";
+import { ACTION_KINDS } from "@/rules/library/rows";
 import { useTables } from "@/state/tables";
 
 const GOALS = ["never", "for", "against"] as const;
 
-/** The category and the flags. The score and the shot map come from the flags, never the name. */
+/** The category and the marks. The score and the figures come from the marks, never the name. */
 export function ActionTraits({ control }: { control: Control<ActionDraft> }): ReactElement {
   const { t } = useTranslation();
   const groups = useTables(selectActionsByCategory);
   const category = useController({ control, name: "categoryId" }).field;
   const location = useController({ control, name: "asksLocation" }).field;
-  const shot = useController({ control, name: "kind" }).field;
+  const kind = useController({ control, name: "kind" }).field;
   const goal = useController({ control, name: "goal" }).field;
   return (
     <>
@@ -30,29 +31,36 @@ export function ActionTraits({ control }: { control: Control<ActionDraft> }): Re
         value={category.value}
         onChange={category.onChange}
       />
-      <View>
-        <CheckRow
-          label={t("library.asksLocation")}
-          value={location.value}
-          onChange={location.onChange}
-          testID="asks-location"
+      <View className="gap-1.5">
+        <ChoiceField
+          label={t("library.kind.label")}
+          choices={[null, ...ACTION_KINDS].map((value) => ({
+            value,
+            label: t(`library.kind.${value ?? "none"}`),
+            testID: `is-${value ?? "none"}`,
+          }))}
+          value={kind.value}
+          onChange={kind.onChange}
         />
-        <CheckRow
-          label={t("library.isShot")}
-          value={shot.value === "shot"}
-          onChange={(isShot) => shot.onChange(isShot ? "shot" : null)}
-          testID="is-shot"
-        />
+        <Text className="text-caption text-muted">
+          {t(`library.kindHint.${kind.value ?? "none"}`)}
+        </Text>
       </View>
       <ChoiceField
         label={t("library.everyTag")}
-        choices={GOALS.map((kind) => ({
-          value: kind === "never" ? null : kind,
-          label: t(`library.goal.${kind}`),
-          testID: `goal-${kind}`,
+        choices={GOALS.map((mark) => ({
+          value: mark === "never" ? null : mark,
+          label: t(`library.goal.${mark}`),
+          testID: `goal-${mark}`,
         }))}
         value={goal.value}
         onChange={goal.onChange}
+      />
+      <CheckRow
+        label={t("library.asksLocation")}
+        value={location.value}
+        onChange={location.onChange}
+        testID="asks-location"
       />
     </>
   );

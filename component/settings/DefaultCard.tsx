@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
+import { kitsOf } from "@/component/ui/kits";
 import { ListCard } from "@/component/ui/ListCard";
 import { selectSettings } from "@/rules/core/settings";
+import { hasLeft, lineupAt } from "@/rules/match/lineup";
 import { findMember, selectSquads, sideOfTeam } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
@@ -16,6 +18,7 @@ export function DefaultCard(): ReactElement {
   const navigation = useNavigation();
   const squads = useTables(selectSquads);
   const { defaultPlayerId, defaultTeamId } = useTables(selectSettings);
+  const hasGone = useTables((tables) => defaultPlayerId !== null && hasLeft(lineupAt(tables), defaultPlayerId));
   if (!squads) return <Text className="text-body text-muted">{t("settings.needsMatch")}</Text>;
 
   const member = findMember(squads, defaultPlayerId);
@@ -24,10 +27,10 @@ export function DefaultCard(): ReactElement {
   return (
     <ListCard
       title={member?.name ?? team?.name ?? t("settings.noDefault")}
-      detail={t("settings.changeDefault")}
+      detail={t(hasGone ? "settings.defaultLeft" : "settings.changeDefault")}
       leading={
-        team ? (
-          <Badge text={member?.number ?? team.code} color={team.color} />
+        side && team ? (
+          <Badge text={member?.number ?? team.code} color={kitsOf(squads)[side]} />
         ) : (
           <Icon name="person-outline" size={28} color={colors.primary} />
         )

@@ -6,6 +6,7 @@ export const settings = {
     "The default is credited with every action you tag, unless its button is bound to someone else.",
   noDefault: "No default",
   changeDefault: "Tap to change",
+  defaultLeft: "Has left the pitch. Tap to change",
   needsMatch: "Create a match on Home, then choose one of its teams or players here.",
   language: "Language",
   deviceLanguage: "Device",
@@ -19,13 +20,8 @@ export const settings = {
   resetHint: "Deletes the match. Your actions, grids and patterns stay.",
   resetWithTeams: "Also delete all teams and players",
   resetTitle: "Reset the app for good?",
-  resetMatch_one:
-    "The match and its {{count}} event will be deleted, with its notes, substitutions, bookings and video.",
-  resetMatch_other:
-    "The match and its {{count, number}} events will be deleted, with its notes, substitutions, bookings and video.",
+  resetMatch: "The match will be deleted.",
   resetNoMatch: "There is no match to delete.",
-  resetTeams_one: "{{count}} team and its players will be deleted.",
-  resetTeams_other: "{{count}} teams and their players will be deleted.",
   resetKeepsTeams: "No team will be deleted.",
   resetConfirm: "Reset",
   resetDone: "The app has been reset.",

@@ -7,6 +7,7 @@ export const settings = {
   defaultHint: "Se le asigna cada acción que etiquetes, salvo que su botón esté vinculado a otro.",
   noDefault: "Sin predeterminado",
   changeDefault: "Toca para cambiar",
+  defaultLeft: "Ya no está en el campo. Toca para cambiar",
   needsMatch: "Crea un partido en Inicio y elige aquí uno de sus equipos o jugadores.",
   language: "Idioma",
   deviceLanguage: "Dispositivo",
@@ -20,13 +21,8 @@ export const settings = {
   resetHint: "Elimina el partido. Tus acciones, cuadrículas y jugadas se conservan.",
   resetWithTeams: "Eliminar también todos los equipos y jugadores",
   resetTitle: "¿Restablecer la app definitivamente?",
-  resetMatch_one:
-    "Se eliminará el partido y su {{count}} evento, con sus notas, cambios, tarjetas y vídeo.",
-  resetMatch_other:
-    "Se eliminará el partido y sus {{count, number}} eventos, con sus notas, cambios, tarjetas y vídeo.",
+  resetMatch: "Se eliminará el partido.",
   resetNoMatch: "No hay ningún partido que eliminar.",
-  resetTeams_one: "Se eliminará {{count}} equipo con sus jugadores.",
-  resetTeams_other: "Se eliminarán {{count}} equipos con sus jugadores.",
   resetKeepsTeams: "No se eliminará ningún equipo.",
   resetConfirm: "Restablecer",
   resetDone: "La app se ha restablecido.",

@@ -8,6 +8,7 @@ export const settings = {
     "Riceve ogni azione che registri, a meno che il pulsante non sia associato a qualcun altro.",
   noDefault: "Nessun predefinito",
   changeDefault: "Tocca per cambiare",
+  defaultLeft: "Ha lasciato il campo. Tocca per cambiare",
   needsMatch: "Crea una partita dalla Home, poi scegli qui una delle sue squadre o un giocatore.",
   language: "Lingua",
   deviceLanguage: "Dispositivo",
@@ -21,13 +22,8 @@ export const settings = {
   resetHint: "Elimina la partita. Azioni, griglie e schemi restano.",
   resetWithTeams: "Elimina anche tutte le squadre e i giocatori",
   resetTitle: "Azzerare l’app in modo definitivo?",
-  resetMatch_one:
-    "La partita e {{count}} evento saranno eliminati, con note, sostituzioni, cartellini e video.",
-  resetMatch_other:
-    "La partita e i suoi {{count, number}} eventi saranno eliminati, con note, sostituzioni, cartellini e video.",
+  resetMatch: "La partita sarà eliminata.",
   resetNoMatch: "Non c’è nessuna partita da eliminare.",
-  resetTeams_one: "Sarà eliminata {{count}} squadra con i suoi giocatori.",
-  resetTeams_other: "Saranno eliminate {{count}} squadre con i loro giocatori.",
   resetKeepsTeams: "Nessuna squadra sarà eliminata.",
   resetConfirm: "Azzera",
   resetDone: "L’app è stata azzerata.",

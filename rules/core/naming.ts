@@ -46,9 +46,18 @@ export function checkNameFree(
   if (rival !== undefined) throw new FieldRefusal(field, key, { name: rival });
 }
 
+function unnumbered(name: string): string {
+  return name.replace(/ \(\d+\)$/, "");
+}
+
+/** Whether a preset has been given a name of the user's own, beyond its case or a number. */
+export function hasOwnName<R extends Named>(preset: R, shown: Shown<R>): boolean {
+  return !sameName(unnumbered(shown(preset)), shown({ ...preset, name: null }));
+}
+
 /** `wanted` or, if that is taken, the first free one of `wanted (2)`, `wanted (3)` and so on. */
 export function freeName(wanted: string, taken: readonly string[]): string {
-  const stem = wanted.replace(/ \(\d+\)$/, "");
+  const stem = unnumbered(wanted);
   let name = wanted;
   for (let number = 2; taken.some((other) => sameName(other, name)); number += 1) {
     const suffix = ` (${number})`;
@@ -57,4 +66,9 @@ export function freeName(wanted: string, taken: readonly string[]): string {
     name = tidy(letters.join("") + suffix);
   }
   return name;
+}
+
+/** The row under its name or, if one of `others` has that, under a numbered one. */
+export function freelyNamed<R extends Named>(row: R, others: readonly R[], shown: Shown<R>): R {
+  return renamed(row, freeName(shown(row), others.map(shown)), shown);
 }

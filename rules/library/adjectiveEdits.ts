@@ -1,42 +1,57 @@
 import { findRow } from "@/rules/core/change";
-import type { ActionType, Adjective, Tables } from "@/rules/core/model";
+import type { ActionType, Adjective, GridCell, Tables } from "@/rules/core/model";
 import { checkNameFree, renamed, type Names } from "@/rules/core/naming";
 import { sameName } from "@/rules/core/text";
 import { findAdjective } from "./library";
 import { PRESET_ACTIONS } from "./presets";
 
 /** A line of the action's form. A new line comes with a fresh key. */
-export type AdjectiveDraft = Pick<Adjective, "key" | "goal"> & { name: string };
+export type AdjectiveDraft = Pick<Adjective, "key" | "outcome" | "goal"> & { name: string };
+
+function removedPresets(action: ActionType): Adjective[] {
+  const presets = findRow(PRESET_ACTIONS, action.id)?.adjectives ?? [];
+  return presets.filter(({ key }) => !findAdjective(action, key));
+}
 
 /** The adjectives that a new line brings back by name: left out, hidden, or removed presets. */
-function dormant(action: ActionType, drafts: readonly AdjectiveDraft[]): Adjective[] {
-  const presets = findRow(PRESET_ACTIONS, action.id)?.adjectives ?? [];
-  const removed = presets.filter(({ key }) => !findAdjective(action, key));
-  return [...action.adjectives, ...removed].filter(
+export function dormantAdjectives(
+  action: ActionType,
+  drafts: readonly Pick<Adjective, "key">[],
+): Adjective[] {
+  return [...action.adjectives, ...removedPresets(action)].filter(
     ({ key }) => !drafts.some((draft) => draft.key === key),
   );
 }
 
-/** The action's adjectives after its form is saved. One that events use is hidden, not removed. */
+/** The adjective keys that these events or cells hold for an action, with `null` for none. */
+export function keysUsed(
+  uses: readonly Pick<GridCell, "actionTypeId" | "adjective">[],
+  actionId: string,
+): Set<string | null> {
+  return new Set(uses.filter((use) => use.actionTypeId === actionId).map((use) => use.adjective));
+}
+
+/**
+ * The action's adjectives after its form is saved, each with the form's marks. One that events or
+ * buttons use is hidden, not removed, so that adding it again gives it back to them.
+ */
 export function editedAdjectives(
   tables: Tables,
   action: ActionType,
   drafts: readonly AdjectiveDraft[],
   { adjective: shown }: Names,
 ): Adjective[] {
-  const sleepers = dormant(action, drafts);
-  const listed = drafts.map(({ key, name, goal }): Adjective => {
-    const known = findAdjective(action, key);
-    if (known) return { ...renamed(known, name, shown), goal, hidden: false };
-    const woken = sleepers.find((sleeper) => sameName(shown(sleeper), name));
-    return woken
-      ? { ...woken, goal: goal ?? woken.goal, hidden: false }
-      : { key, name, outcome: null, goal, hidden: false };
+  const dormant = dormantAdjectives(action, drafts);
+  const listed = drafts.map(({ key, name, outcome, goal }): Adjective => {
+    const known =
+      findAdjective(action, key) ?? removedPresets(action).find((each) => each.key === key);
+    const named = known
+      ? renamed(known, name, shown)
+      : (dormant.find((each) => sameName(shown(each), name)) ?? { key, name });
+    return { ...named, outcome, goal, hidden: false };
   });
 
-  const used = new Set(
-    tables.events.flatMap((event) => (event.actionTypeId === action.id ? [event.adjective] : [])),
-  );
+  const used = keysUsed([...tables.events, ...tables.gridCells], action.id);
   const hidden = action.adjectives
     .filter(({ key }) => used.has(key) && !listed.some((adjective) => adjective.key === key))
     .map((adjective) => ({ ...adjective, hidden: true }));

@@ -1,4 +1,4 @@
-import { findRow, type Change } from "@/rules/core/change";
+import { applyChange, findRow, type Change } from "@/rules/core/change";
 import type { GridCell, Tables, Team } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
 import { selectSquads } from "@/rules/match/squads";
@@ -77,6 +77,13 @@ export function moveCell(
   return other
     ? { gridCells: { put: [moved, placed(tables, gridId, from, other)] } }
     : { gridCells: { remove: [moving.id], put: [moved] } };
+}
+
+/** Refuses to put deleted buttons back once their place or their action has gone too. */
+export function checkCellsFit(tables: Tables, change: Change): Change {
+  const after = applyChange(tables, change);
+  for (const cell of change.gridCells?.put ?? []) putCell(after, cell.gridId, cell, cell);
+  return change;
 }
 
 /** What a tap on this button leaves to be asked, when there is no default player or team. */

@@ -4,8 +4,9 @@ import { schemas, type Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { selectScore } from "@/rules/match/score";
 import { shownNames as names } from "@/state/shownNames";
-import { after, freshInstall, madeUpId, sampleMatch } from "@/tests/support/matches";
+import { after, creation, freshInstall, madeUpId, sampleMatch } from "@/tests/support/matches";
 import { moveCell, nextEmptyPlace, putCell, UNBOUND } from "./cellEdits";
+import { changedPresets } from "./changedPresets";
 import {
   addGrid,
   cellsOf,
@@ -18,7 +19,7 @@ import {
 } from "./gridEdits";
 import { cellId, findAdjective, selectActiveGrid } from "./library";
 import { blankDraft, actionDraftOf, putAction, removeAction, shiftAction } from "./libraryEdits";
-import { restorePresets } from "./presetRestoring";
+import { restorePreset, restorePresets } from "./presetRestoring";
 
 test("exactly 27 shapes are allowed, and a refusal names its cause", () => {
   const sizes = [0, 1, 2, 3, 4, 5, 6, 7, 8];
@@ -66,7 +67,7 @@ describe("any series of edits to the library and the grids", () => {
     if (a % 4 === 0) draft.name = pick(NAMES, b);
     else if (a % 4 === 1) draft.adjectives.splice(b % 5, 1);
     else if (a % 4 === 2 && line) line.name = pick(NAMES, b);
-    else draft.adjectives.push({ key: madeUpId(), name: pick(NAMES, b), goal: null });
+    else draft.adjectives.push({ key: madeUpId(), name: pick(NAMES, b), outcome: null, goal: null });
     return putAction(now, action.id, draft, names);
   }
 
@@ -92,7 +93,11 @@ describe("any series of edits to the library and the grids", () => {
     (now, a, b) => shiftGrid(now, pick(now.grids, a).id, b % 2 ? 1 : -1),
     (now, a) => removeGrid(now, pick(now.grids, a).id),
     (now, a, b) => moveCell(now, pick(now.grids, a).id, place(a), place(b)),
-    (now) => restorePresets(now, names),
+    (now) => restorePresets(now, names, creation()),
+    (now, a) => {
+      const changed = changedPresets(now, names);
+      return changed.length > 0 ? restorePreset(now, pick(changed, a), names, creation()) : {};
+    },
   ];
   const start = sampleMatch();
   const reachable = fc
@@ -142,21 +147,29 @@ describe("any series of edits to the library and the grids", () => {
     });
   });
 
-  test("can be followed by Restore presets, which leaves the user's own untouched", () => {
-    const own = (tables: Tables) => ({
-      actions: tables.actionTypes.filter(({ preset }) => !preset),
-      grids: tables.grids
+  test("can be followed by Restore presets, which loses nothing of the user's", () => {
+    const told = (tables: Tables, use: { actionTypeId: string; adjective: string | null }) => {
+      const action = findRow(tables.actionTypes, use.actionTypeId)!;
+      const { hidden, ...adjective } = findAdjective(action, use.adjective) ?? { hidden: false };
+      return [names.action(action), action.kind, action.goal, adjective];
+    };
+    const ownGrids = (tables: Tables) =>
+      tables.grids
         .filter(({ id }) => !findRow(start.grids, id))
-        .map((grid) => [grid, cellsOf(tables, grid.id)]),
-      adjectives: tables.actionTypes
-        .flatMap(({ adjectives }) => adjectives)
-        .filter(({ key }) => key.startsWith("0")),
-    });
+        .map((grid) => [grid, cellsOf(tables, grid.id).map(({ id, adjective }) => [id, adjective])]);
+    const own = (tables: Tables) => [
+      ...tables.actionTypes.filter(({ preset }) => !preset),
+      ...tables.actionTypes.flatMap(({ adjectives }) => adjectives).filter(({ key }) => key.startsWith("0")),
+      ...ownGrids(tables),
+    ];
+    const events = (tables: Tables) => tables.events.map((event) => told(tables, event));
     always((tables) => {
-      const restored = after(tables, (now) => restorePresets(now, names));
-      expect(own(restored)).toEqual(own(tables));
+      const restored = after(tables, (now) => restorePresets(now, names, creation()));
+      expect(own(restored)).toEqual(expect.arrayContaining(own(tables)));
+      expect(events(restored)).toEqual(events(tables));
       expect(restored.actionTypes.filter(({ preset }) => preset)).toHaveLength(28);
       expect(restored.gridCells).toEqual(expect.arrayContaining([...start.gridCells]));
+      expect(changedPresets(restored, names).filter(({ state }) => state !== "held")).toEqual([]);
     });
   });
 });

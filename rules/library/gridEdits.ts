@@ -9,6 +9,8 @@ import { cellId, selectGrids } from "./library";
 
 export const gridNameForm = z.object({ name: typedName });
 
+export const newGridForm = gridNameForm.extend({ rows: z.int(), cols: z.int() });
+
 export type GridNameDraft = z.infer<typeof gridNameForm>;
 export type Shape = Pick<Grid, "rows" | "cols">;
 
@@ -71,6 +73,15 @@ export function resizeGrid(tables: Tables, id: string, shape: Shape): Change {
   };
 }
 
+/** A grid's cells, made over to the grid `copyId`. */
+export function copiedCells(tables: Tables, id: string, copyId: string): GridCell[] {
+  return cellsOf(tables, id).map((cell) => ({
+    ...cell,
+    id: cellId(copyId, cell.row, cell.col),
+    gridId: copyId,
+  }));
+}
+
 /** The copy comes right after its original. */
 export function copyGrid(tables: Tables, id: string, copyId: string, names: Names): Change {
   const original = required(findRow(tables.grids, id));
@@ -78,12 +89,7 @@ export function copyGrid(tables: Tables, id: string, copyId: string, names: Name
   const grids = selectGrids(tables)
     .flatMap((grid) => (grid === original ? [grid, { ...grid, id: copyId, name }] : [grid]))
     .map((grid, sortIndex) => ({ ...grid, sortIndex }));
-  const cells = cellsOf(tables, id).map((cell) => ({
-    ...cell,
-    id: cellId(copyId, cell.row, cell.col),
-    gridId: copyId,
-  }));
-  return { grids: { put: grids }, gridCells: { put: cells } };
+  return { grids: { put: grids }, gridCells: { put: copiedCells(tables, id, copyId) } };
 }
 
 export function shiftGrid(tables: Tables, id: string, shift: Shift): Change {

@@ -24,7 +24,7 @@ export function bySortIndex(a: { sortIndex: number }, b: { sortIndex: number }):
   return a.sortIndex - b.sortIndex;
 }
 
-export function offeredAdjectives(action: ActionType): Adjective[] {
+export function offeredAdjectives(action: Pick<ActionType, "adjectives">): Adjective[] {
   return action.adjectives.filter((adjective) => !adjective.hidden);
 }
 
@@ -95,6 +95,10 @@ export const selectActiveButtons: (tables: Tables) => GridButton[] = createSelec
 );
 
 /** The adjective that a flick answers with: the first with this outcome that is no goal. */
-export function adjectiveFor(action: ActionType, outcome: Outcome): Adjective | undefined {
+export function adjectiveFor(
+  action: Pick<ActionType, "adjectives" | "goal">,
+  outcome: Outcome,
+): Adjective | undefined {
+  if (action.goal !== null) return undefined;
   return offeredAdjectives(action).find((each) => each.outcome === outcome && each.goal === null);
 }

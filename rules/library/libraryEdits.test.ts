@@ -1,10 +1,11 @@
 import { i18n } from "@/i18n";
 import { findRow } from "@/rules/core/change";
-import type { Tables } from "@/rules/core/model";
+import type { Adjective, Tables } from "@/rules/core/model";
 import { freeName } from "@/rules/core/naming";
 import { selectScore } from "@/rules/match/score";
 import { shownNames as names } from "@/state/shownNames";
 import { after, freshInstall, sampleMatch } from "@/tests/support/matches";
+import { adjectiveFor, buttonsOf } from "./library";
 import {
   actionForm,
   blankDraft,
@@ -17,7 +18,6 @@ import {
   shiftAction,
   type ActionDraft,
 } from "./libraryEdits";
-import { restorePresets } from "./presetRestoring";
 
 const action = (tables: Tables, id: string) => findRow(tables.actionTypes, id)!;
 
@@ -30,11 +30,13 @@ function edit(tables: Tables, id: string, change: (draft: ActionDraft) => unknow
 }
 const rename = (tables: Tables, id: string, name: string) =>
   edit(tables, id, (draft) => (draft.name = name));
-const addAdjective = (tables: Tables, id: string, name: string) =>
-  edit(tables, id, (draft) => draft.adjectives.push({ key: "own", name, goal: null }));
+type Marks = Pick<Adjective, "outcome" | "goal">;
+const NO_MARKS: Marks = { outcome: null, goal: null };
+const SCORES: Marks = { outcome: "success", goal: "for" };
+const addAdjective = (tables: Tables, id: string, name: string, marks = NO_MARKS) =>
+  edit(tables, id, (draft) => draft.adjectives.push({ key: "own", name, ...marks }));
 const dropFirstAdjective = (tables: Tables, id: string) =>
   edit(tables, id, (draft) => draft.adjectives.shift());
-const restore = (tables: Tables) => after(tables, (now) => restorePresets(now, names));
 
 afterEach(() => i18n.changeLanguage("en"));
 
@@ -81,24 +83,47 @@ describe("names", () => {
 });
 
 describe("adjectives", () => {
-  test("removing one that no event uses frees the buttons that fixed it", () => {
-    const tables = dropFirstAdjective(freshInstall(), "shot");
-    expect(action(tables, "shot").adjectives).toHaveLength(4);
-    expect(findRow(tables.gridCells, "oneTap:1:1")).toMatchObject({ adjective: null });
+  test("one that nothing uses is removed", () => {
+    expect(action(dropFirstAdjective(freshInstall(), "cross"), "cross").adjectives).toHaveLength(1);
   });
 
-  test("one in use is hidden, still scores, and returns with its flag when added again", () => {
+  test("buttons ask for a removed one, and fix it again once it is added again", () => {
+    const variant = (tables: Tables) =>
+      buttonsOf([findRow(tables.gridCells, "oneTap:1:1")!], tables)[0]!.variant;
+    const removed = dropFirstAdjective(freshInstall(), "shot");
+    expect(variant(removed)).toBeUndefined();
+    expect(variant(addAdjective(removed, "shot", "goal", SCORES))).toMatchObject(SCORES);
+  });
+
+  test.each<Marks>([NO_MARKS, { outcome: "failure", goal: "against" }])(
+    "one that is added again has the form's marks: %j",
+    (marks) => {
+      const tables = addAdjective(dropFirstAdjective(freshInstall(), "shot"), "shot", "goal", marks);
+      expect(action(tables, "shot").adjectives.at(-1)).toMatchObject({ key: "goal", ...marks });
+    },
+  );
+
+  test("a flick answers with the first that has its mark, and never scores", () => {
+    const shot = action(freshInstall(), "shot");
+    expect(adjectiveFor(shot, "success")?.key).toBe("onTarget");
+    expect(adjectiveFor(shot, "failure")?.key).toBe("offTarget");
+    expect(adjectiveFor({ ...shot, goal: "for" }, "success")).toBeUndefined();
+  });
+
+  test("one in use is hidden, still scores, and returns when added again", () => {
     const hidden = dropFirstAdjective(sampleMatch(), "shot");
     const goal = { key: "goal", name: null, outcome: "success", goal: "for" };
     expect(action(hidden, "shot").adjectives.at(-1)).toEqual({ ...goal, hidden: true });
     expect(selectScore(hidden)).toEqual({ home: 4, away: 2 });
-    const back = action(addAdjective(hidden, "shot", " GOAL"), "shot").adjectives;
+    const back = action(addAdjective(hidden, "shot", " GOAL", SCORES), "shot").adjectives;
     expect(back.slice(4)).toEqual([{ ...goal, hidden: false }]);
   });
 
   test("a removed preset that is added again is the preset", () => {
-    const tables = addAdjective(dropFirstAdjective(freshInstall(), "shot"), "shot", "goal");
-    expect(action(tables, "shot").adjectives.at(-1)).toMatchObject({ key: "goal", goal: "for" });
+    const removed = dropFirstAdjective(freshInstall(), "penalty");
+    expect(action(addAdjective(removed, "penalty", "goal", SCORES), "penalty").adjectives).toContainEqual(
+      action(freshInstall(), "penalty").adjectives[0],
+    );
   });
 
   test("another cannot be renamed to a hidden one, which would merge two counts", () => {
@@ -131,24 +156,5 @@ describe("actions", () => {
     expect(ids(moved).at(-1)).toBe("shot");
     const raised = after(moved, (now) => shiftAction(now, "shot", -1));
     expect(ids(raised).slice(-2)).toEqual(["shot", "looseBall"]);
-  });
-});
-
-describe("restoring the presets", () => {
-  test("changes nothing on a fresh install", () => {
-    expect(restore(freshInstall())).toEqual(freshInstall());
-  });
-
-  test("numbers a preset whose name one of the user's own has taken", () => {
-    let tables = rename(rename(sampleMatch(), "shot", "Attempt"), "own", "shot");
-    tables = edit(tables, "shot", (draft) => (draft.adjectives[0]!.name = "scored"));
-    const restored = restore(addAdjective(tables, "shot", "Goal"));
-    expect(action(restored, "own")).toEqual(action(tables, "own"));
-    expect(action(restored, "shot").name).toBe("Shot (2)");
-    expect(action(restored, "shot").adjectives.map(names.adjective)).toEqual([
-      ...["goal (2)", "on target", "off target", "blocked", "woodwork"],
-      "Goal",
-    ]);
-    expect(selectScore(restored)).toEqual({ home: 4, away: 2 });
   });
 });

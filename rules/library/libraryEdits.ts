@@ -12,16 +12,20 @@ import { checkNameFree, renamed, typedName, type Names } from "@/rules/core/nami
 import { nextSortIndex, shifted, type Shift } from "@/rules/core/ordering";
 import { Refusal, required } from "@/rules/core/refusal";
 import { editedAdjectives } from "./adjectiveEdits";
-import { bySortIndex, findAdjective, offeredAdjectives } from "./library";
+import { bySortIndex, offeredAdjectives } from "./library";
 
 const stored = schemas.actionTypes;
 
 export const categoryForm = schemas.categories.pick({ color: true }).extend({ name: typedName });
 export const actionForm = stored
-  .pick({ categoryId: true, asksLocation: true, kind: true, goal: true })
+  .pick({ categoryId: true, asksLocation: true, kind: true, goal: true, hidden: true })
   .extend({
     name: typedName,
-    adjectives: z.array(z.object({ key: z.string(), name: typedName, goal: stored.shape.goal })),
+    adjectives: z.array(
+      stored.shape.adjectives.element
+        .pick({ key: true, outcome: true, goal: true })
+        .extend({ name: typedName }),
+    ),
   });
 
 export type CategoryDraft = z.infer<typeof categoryForm>;
@@ -55,18 +59,27 @@ export function putCategory(
 
 /** What the form of a new action starts with. */
 export function blankDraft(categoryId: string): ActionDraft {
-  return { name: "", categoryId, asksLocation: true, kind: null, goal: null, adjectives: [] };
+  return {
+    name: "",
+    categoryId,
+    asksLocation: true,
+    kind: null,
+    goal: null,
+    hidden: false,
+    adjectives: [],
+  };
 }
 
 /** What the form of an existing action starts with. */
 export function actionDraftOf(action: ActionType, names: Names): ActionDraft {
-  const { categoryId, asksLocation, kind, goal } = action;
+  const { categoryId, asksLocation, kind, goal, hidden } = action;
   const adjectives = offeredAdjectives(action).map((adjective) => ({
     key: adjective.key,
     name: names.adjective(adjective),
+    outcome: adjective.outcome,
     goal: adjective.goal,
   }));
-  return { name: names.action(action), categoryId, asksLocation, kind, goal, adjectives };
+  return { name: names.action(action), categoryId, asksLocation, kind, goal, hidden, adjectives };
 }
 
 export function cellsUsing(tables: Tables, actionId: string): GridCell[] {
@@ -77,7 +90,7 @@ export function countEventsUsing(tables: Tables, actionId: string): number {
   return tables.events.filter((event) => event.actionTypeId === actionId).length;
 }
 
-/** Adds the action with this id, or edits it. A button whose variant is gone asks for one again. */
+/** Adds the action with this id, or edits it. */
 export function putAction(tables: Tables, id: string, draft: ActionDraft, names: Names): Change {
   const { name, adjectives, ...traits } = draft;
   const known = findRow(tables.actionTypes, id);
@@ -91,13 +104,10 @@ export function putAction(tables: Tables, id: string, draft: ActionDraft, names:
     known?.categoryId === traits.categoryId ? known.sortIndex : nextSortIndex(others);
   const base = known
     ? renamed(known, name, names.action)
-    : { id, name, adjectives: [], hidden: false, preset: false };
+    : { id, name, adjectives: [], preset: false };
   const edited: ActionType = { ...base, ...traits, sortIndex };
   const action = { ...edited, adjectives: editedAdjectives(tables, edited, adjectives, names) };
-  const loosened = cellsUsing(tables, id)
-    .filter((cell) => cell.adjective !== null && !findAdjective(action, cell.adjective))
-    .map((cell) => ({ ...cell, adjective: null }));
-  return { actionTypes: { put: [action] }, gridCells: { put: loosened } };
+  return { actionTypes: { put: [action] } };
 }
 
 /** A hidden action keeps its cells, so that showing it again puts its buttons back. */

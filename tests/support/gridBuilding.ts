@@ -1,6 +1,10 @@
 import { expect } from "@playwright/test";
 import type { Side } from "@/rules/core/model";
+import { changeSettings } from "@/rules/core/settings";
+import { plainCell } from "@/rules/library/library";
+import { PRESET_ACTIONS } from "@/rules/library/presets";
 import type { Analyst } from "./analyst";
+import { after, emptyMatch } from "./matches";
 
 /** A side, a team by its name, or that team's player by his number. */
 export type Who = Side | { team: string; number?: number };
@@ -55,4 +59,32 @@ export async function finishGrid(analyst: Analyst, name: string) {
   await analyst.tap(`use-${name}`, "back");
   await analyst.find("add-grid").waitFor();
   await analyst.tap("back");
+}
+
+/** The Full grid in use, starting with four long variants for the home side and a deleted player's button. */
+export function withLongVariants() {
+  const adjectives = [
+    "successful in own half",
+    "successful in final third",
+    "intercepted in the final third on left",
+    "intercepted in the final third on right",
+  ].map((name, at) => ({
+    key: `long-${at}`,
+    name,
+    outcome: at < 2 ? ("success" as const) : ("failure" as const),
+    goal: null,
+    hidden: false,
+  }));
+  const action = { ...PRESET_ACTIONS.find(({ id }) => id === "longBall")!, adjectives };
+  const cell = (col: number) => plainCell("full", 1, col, action.id);
+  const variants = adjectives.map(({ key }, at) => ({
+    ...cell(at + 1),
+    adjective: key,
+    boundSide: "home" as const,
+  }));
+  return after(emptyMatch(), (tables) => ({
+    ...changeSettings(tables, { activeGridId: "full" }),
+    actionTypes: { put: [action] },
+    gridCells: { put: [...variants, { ...cell(5), boundPlayerId: "deleted" }] },
+  }));
 }

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { Button } from "@/component/ui/Button";
+import { Pill } from "@/component/ui/Pill";
+import { Section } from "@/component/ui/Section";
+import { changedPresets, type ChangedPreset } from "@/rules/library/changedPresets";
+import { offerRestoringPresets } from "@/state/library";
+import { shownNames } from "@/state/shownNames";
+import { useTables } from "@/state/tables";
+
+function PresetRow({ preset }: { preset: ChangedPreset }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, name, state, keptAs } = preset;
+  return (
+    <View className="flex-row items-center gap-2 rounded-lg border border-edge py-2 pl-3 pr-2">
+      <View className="flex-1">
+        <Text maxFontSizeMultiplier={1.3} className="text-card font-semibold text-ink">
+          {name}
+        </Text>
+        <Text className="text-caption text-muted">
+          {t(`library.presetState.${state}`, { name: keptAs })}
+        </Text>
+      </View>
+      {state === "held" ? (
+        <Pill
+          label={t("common.edit")}
+          spoken={`${t("common.edit")}: ${name}`}
+          onPress={() => navigation.navigate("ActionEditor", { actionId: id })}
+          testID={`edit-preset-${name}`}
+        />
+      ) : (
+        <Pill
+          label={t("common.restore")}
+          spoken={t("library.restoreNamed", { name })}
+          onPress={() => void offerRestoringPresets(preset)}
+          testID={`restore-preset-${name}`}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The presets of these collections that differ from a fresh install, to restore one or all. */
+export function ChangedPresets({ among }: { among: ChangedPreset["of"][] }): ReactElement {
+  const { t } = useTranslation();
+  const changed = changedPresets(useTables(), shownNames).filter(({ of }) => among.includes(of));
+  return (
+    <View className="gap-3">
+      {changed.length > 0 && (
+        <Section title={t("library.changedPresets")}>
+          {changed.map((preset) => (
+            <PresetRow key={`${preset.of} ${preset.id}`} preset={preset} />
+          ))}
+        </Section>
+      )}
+      <Button
+        compact
+        tone="outline"
+        label={t("library.restore")}
+        onPress={() => void offerRestoringPresets()}
+        testID="restore-presets"
+      />
+    </View>
+  );
+}

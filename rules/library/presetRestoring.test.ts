@@ -1,0 +1,111 @@
+import { findRow, type Rule } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { selectScore } from "@/rules/match/score";
+import { shownNames as names } from "@/state/shownNames";
+import { after, creation, freshInstall, sampleMatch } from "@/tests/support/matches";
+import { clearCell, moveCell } from "./cellEdits";
+import { changedPresets } from "./changedPresets";
+import { cellsOf, removeGrid, renameGrid } from "./gridEdits";
+import { selectActiveGrid } from "./library";
+import {
+  actionDraftOf,
+  blankDraft,
+  putAction,
+  putCategory,
+  removeAction,
+  type ActionDraft,
+} from "./libraryEdits";
+import { restorePreset, restorePresets, type PresetId } from "./presetRestoring";
+
+const action = (tables: Tables, id: string) => findRow(tables.actionTypes, id)!;
+const edit =
+  (id: string, change: (draft: ActionDraft) => unknown): Rule =>
+  (now) => {
+    const draft = actionDraftOf(action(now, id), names);
+    change(draft);
+    return putAction(now, id, draft, names);
+  };
+const all: Rule = (now) => restorePresets(now, names, creation());
+const only =
+  (of: PresetId["of"], id: string): Rule =>
+  (now) =>
+    restorePreset(now, { of, id }, names, creation());
+const changed = (tables: Tables) =>
+  changedPresets(tables, names).map(({ name, state }) => `${name}: ${state}`);
+const layout = (tables: Tables, gridId: string) =>
+  cellsOf(tables, gridId).map(({ row, col, actionTypeId }) => [row, col, actionTypeId]);
+
+test("a fresh install has nothing to restore", () => {
+  expect(changed(freshInstall())).toEqual([]);
+  expect(after(freshInstall(), all)).toEqual(freshInstall());
+});
+
+test.each([
+  ["alone", only("actionTypes", "shot")],
+  ["with the others", all],
+])("a renamed action stays with its events when its preset is restored %s", (_, restore) => {
+  const renamed = after(sampleMatch(), edit("shot", (draft) => (draft.name = "Header")));
+  const tables = after(renamed, restore);
+  const titles = (now: Tables) => now.events.map((event) => names.action(action(now, event.actionTypeId)));
+  expect(titles(tables)).toEqual(titles(renamed));
+  expect(selectScore(tables)).toEqual({ home: 4, away: 2 });
+  expect(action(tables, "shot")).toEqual(action(freshInstall(), "shot"));
+});
+
+test("marks that events use stay, and the others go back", () => {
+  const unmark = edit("shot", (draft) => {
+    draft.asksLocation = false;
+    for (const adjective of draft.adjectives) adjective.goal = null;
+  });
+  const tables = after(sampleMatch(), unmark, all);
+  expect(selectScore(tables)).toEqual({ home: 2, away: 0 });
+  expect(action(tables, "shot").asksLocation).toBe(true);
+  expect(changed(tables)).toEqual(["Shot: held"]);
+  expect(after(freshInstall(), unmark, all)).toEqual(freshInstall());
+});
+
+test.each([
+  ["Derby", (now: Tables) => renameGrid(now, "essentials", "Derby", names)],
+  ["Essentials (2)", () => ({})],
+])("a rebuilt grid stays in use as %s", (name, rename) => {
+  const swap: Rule = (now) => moveCell(now, "essentials", { row: 1, col: 1 }, { row: 3, col: 4 });
+  const rebuilt = after(freshInstall(), swap, rename);
+  const tables = after(rebuilt, all);
+  const own = selectActiveGrid(tables)!;
+  expect(own.name).toBe(name);
+  expect(layout(tables, own.id)).toEqual(layout(rebuilt, "essentials"));
+  expect(layout(tables, "essentials")).toEqual(layout(freshInstall(), "essentials"));
+});
+
+test("each preset comes back alone, with what it needs", () => {
+  let tables = after(
+    freshInstall(),
+    (now) => putCategory(now, "attack", { name: "Front", color: "#000000" }, names),
+    (now) => removeAction(now, "pass"),
+    (now) => removeAction(now, "carry"),
+    (now) => removeGrid(now, "simple"),
+    () => clearCell("essentials", { row: 1, col: 1 }),
+  );
+  tables = after(tables, only("actionTypes", "carry"), only("categories", "attack"));
+  expect(findRow(tables.gridCells, "full:2:3")?.actionTypeId).toBe("carry");
+  expect(changed(tables).slice(0, 2)).toEqual(["Pass: deleted", "Simple: deleted"]);
+  tables = after(tables, only("grids", "simple"));
+  expect(changed(tables)).toEqual(["Essentials: edited", "Full: edited", "One tap: edited"]);
+  expect(after(tables, all).grids).toHaveLength(4);
+});
+
+test("a preset whose name one of the user's own has taken is numbered, once", () => {
+  const tables = after(
+    freshInstall(),
+    (now) => removeAction(now, "shot"),
+    (now) => putAction(now, "own", { ...blankDraft("attack"), name: "shot" }, names),
+    edit("penalty", ({ adjectives }) => {
+      adjectives[0]!.name = "scored";
+      adjectives.push({ key: "own", name: "Goal", outcome: null, goal: null });
+    }),
+    all,
+  );
+  expect(["own", "shot"].map((id) => action(tables, id).name)).toEqual(["shot", "Shot (2)"]);
+  expect(action(tables, "penalty").adjectives.map(names.adjective)).toEqual(["goal (2)", "saved", "missed", "Goal"]);
+  expect(after(tables, all)).toEqual(tables);
+});

@@ -1,0 +1,77 @@
+import { findRow, type Rule } from "@/rules/core/change";
+import type { ActionType, Tables } from "@/rules/core/model";
+import { wipe } from "@/rules/core/reset";
+import { plainCell } from "@/rules/library/library";
+import { removePlayer } from "@/rules/teams/players";
+import { removeTeam } from "@/rules/teams/teams";
+import { after, creation, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
+import { consequencesOf, isHarmless } from "./consequences";
+import { restartMatch } from "./match";
+
+const of = (tables: Tables, rule: Rule) => consequencesOf(tables, rule(tables));
+const lost = (tables: Tables, rule: Rule) =>
+  Object.fromEntries(of(tables, rule).lost.map(({ what, count }) => [what, count]));
+const editShot =
+  (change: (shot: ActionType) => Partial<ActionType>): Rule =>
+  ({ actionTypes }) => {
+    const shot = findRow(actionTypes, "shot")!;
+    return { actionTypes: { put: [{ ...shot, ...change(shot) }] } };
+  };
+const rateGiroud: Rule = (now) => {
+  const card = findRow(now.matchPlayers, member(now, "home", 9).id)!;
+  return { matchPlayers: { put: [{ ...card, rating: 7, judgment: "Held the ball up" }] } };
+};
+
+test("a goal mark taken off changes the score, and a new name changes nothing", () => {
+  const unmark = editShot(({ adjectives }) => ({
+    adjectives: adjectives.map((adjective) => ({ ...adjective, goal: null })),
+  }));
+  expect(of(sampleMatch(), unmark)).toMatchObject({
+    score: { from: { home: 4, away: 2 }, to: { home: 2, away: 0 } },
+    recounted: 4,
+  });
+  expect(isHarmless(of(emptyMatch(), unmark))).toBe(true);
+  expect(isHarmless(of(sampleMatch(), editShot(() => ({ name: "Attempt" }))))).toBe(true);
+});
+
+test("another kind recounts each of the action's events", () => {
+  const tables = sampleMatch();
+  expect(of(tables, editShot(() => ({ kind: "pass" })))).toMatchObject({
+    score: null,
+    recounted: tables.events.filter(({ actionTypeId }) => actionTypeId === "shot").length,
+  });
+});
+
+test("a rated starter takes his card, his place and his button's binding with him", () => {
+  const tables = after(emptyMatch(), rateGiroud, (now) => ({
+    gridCells: {
+      put: [{ ...plainCell("simple", 1, 1, "pass"), boundPlayerId: member(now, "home", 9).id }],
+    },
+  }));
+  const remove: Rule = (now) => removePlayer(now, member(now, "home", 9).id);
+  expect(lost(tables, remove)).toMatchObject({ ratings: 1, judgments: 1, places: 1 });
+  expect(of(tables, remove).orphanedButtons).toBe(1);
+  expect(isHarmless(of(tables, (now) => removePlayer(now, member(now, "home", 23).id)))).toBe(true);
+});
+
+test("a new match loses the entries and the cards, though its lineup is the same", () => {
+  const tables = after(sampleMatch(), rateGiroud);
+  const restart: Rule = (now) => restartMatch(now, creation());
+  expect(lost(tables, restart)).toMatchObject({
+    events: tables.events.length,
+    substitutions: tables.substitutions.length,
+    bookings: tables.bookings.length,
+    ratings: tables.matchPlayers.filter(({ rating }) => rating).length,
+  });
+  expect(of(tables, restart).score).toBeNull();
+});
+
+test("a club takes its squad, and one with no players is no loss", () => {
+  const tables = after(sampleMatch(), (now) => wipe(now, false));
+  const { id } = tables.teams[0]!;
+  const remove: Rule = (now) => removeTeam(now, id);
+  const players = tables.players.filter(({ teamId }) => teamId === id).length;
+  expect(lost(tables, remove)).toMatchObject({ teams: 1, players });
+  const bare = { ...tables, players: [], teams: [{ ...tables.teams[0]!, savedLineup: [] }] };
+  expect(isHarmless(of(bare, remove))).toBe(true);
+});
