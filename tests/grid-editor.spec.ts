@@ -155,7 +155,9 @@ test("shrinking asks only when it drops buttons", async ({ analyst, page }) => {
   await expect(analyst.find("slot-3-1")).toHaveAccessibleName(/^Empty/);
 });
 
-test("a hidden action is not offered, filling passes over its cell, and Clear empties it", async ({ analyst }) => {
+test("a hidden action is not offered, filling passes over its cell, and Clear empties it", async ({
+  analyst,
+}) => {
   await analyst.open(after(freshInstall(), (tables) => setActionHidden(tables, "pass", true)));
   await analyst.tap("open-grids", "open-grid-Simple", "cols-more");
   await expect(analyst.find("slot-1-1")).toHaveAccessibleName(/^Hidden action/);

@@ -56,7 +56,9 @@ test("Reset asks, then wipes the match and, if ticked, the teams", async ({ anal
   expect(await analyst.stored()).toMatchObject({ matches: [], events: [], teams: tables.teams });
 
   await analyst.tap("toast-dismiss", "reset-teams", "reset-app");
-  await expect(analyst.page.getByRole("dialog")).toContainText(`2 teams, ${tables.players.length} players`);
+  await expect(analyst.page.getByRole("dialog")).toContainText(
+    `2 teams, ${tables.players.length} players`,
+  );
   await analyst.tap("confirm", "toast-dismiss", "back");
   await expect(analyst.text("No match yet")).toBeVisible();
   expect(await analyst.stored()).toMatchObject({ teams: [], players: [], grids: tables.grids });
@@ -64,8 +66,8 @@ test("Reset asks, then wipes the match and, if ticked, the teams", async ({ anal
 
 test("Reset says why it is refused while data is unreadable", async ({ analyst }) => {
   await openSpoiled(analyst, sampleMatch(), { events: "{" });
-  await analyst.tap("back", "open-settings", "reset-app", "confirm");
-  await expect(analyst.find("toast")).toContainText("could not be read");
+  await analyst.tap("continue-with-rest", "open-settings", "reset-app", "confirm");
+  await expect(analyst.find("toast")).toContainText("needs data that cannot be read");
 });
 
 test("Export explains its lock, and the data and the font are credited", async ({ analyst }) => {

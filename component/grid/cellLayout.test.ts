@@ -6,11 +6,20 @@ import { fitsSmallestCell, shortLabel } from "./shortLabel";
 const CELL = { action: "Long ball", binding: "FRA 10", dead: false, teamColor: undefined };
 const shortened = (names: string[]) =>
   names.map((name) =>
-    fitsSmallestCell(name) ? name : shortLabel(name, names.filter((other) => other !== name)),
+    fitsSmallestCell(name)
+      ? name
+      : shortLabel(
+          name,
+          names.filter((other) => other !== name),
+        ),
   );
 
 test("a long variant is whole in the smallest cell, over two lines", () => {
-  const layout = cellLayout({ ...CELL, variant: "successful in final third", outcome: "success" }, 46, 40);
+  const layout = cellLayout(
+    { ...CELL, variant: "successful in final third", outcome: "success" },
+    46,
+    40,
+  );
   expect(layout.variant).toMatchObject({ text: "successful in final third", lines: 2 });
 });
 

@@ -18,7 +18,9 @@ export function DefaultCard(): ReactElement {
   const navigation = useNavigation();
   const squads = useTables(selectSquads);
   const { defaultPlayerId, defaultTeamId } = useTables(selectSettings);
-  const hasGone = useTables((tables) => defaultPlayerId !== null && hasLeft(lineupAt(tables), defaultPlayerId));
+  const hasGone = useTables(
+    (tables) => defaultPlayerId !== null && hasLeft(lineupAt(tables), defaultPlayerId),
+  );
   if (!squads) return <Text className="text-body text-muted">{t("settings.needsMatch")}</Text>;
 
   const member = findMember(squads, defaultPlayerId);

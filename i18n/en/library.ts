@@ -83,8 +83,7 @@ export const library = {
   restoreNamed: "Restore {{name}}",
   restoreOneTitle: "Restore “{{name}}”?",
   restoreOneMessage: "It comes back as it was installed. No event changes.",
-  restoreKeeps:
-    "These stay beside the presets as your own: {{list}}.",
+  restoreKeeps: "These stay beside the presets as your own: {{list}}.",
   restoreHolds: "These keep the marks and adjectives that events of this match use: {{list}}.",
   restoredOne: "“{{name}}” is restored.",
   refusal: {

@@ -84,8 +84,7 @@ export const library = {
   restoreNamed: "Restaurar {{name}}",
   restoreOneTitle: "¿Restaurar «{{name}}»?",
   restoreOneMessage: "Vuelve a su estado inicial. No cambia ningún evento.",
-  restoreKeeps:
-    "Se conservan como tuyas, junto a las de serie: {{list}}.",
+  restoreKeeps: "Se conservan como tuyas, junto a las de serie: {{list}}.",
   restoreHolds:
     "Conservan las marcas y los adjetivos que usan los eventos de este partido: {{list}}.",
   restoredOne: "Se restauró «{{name}}».",

@@ -67,7 +67,8 @@ describe("any series of edits to the library and the grids", () => {
     if (a % 4 === 0) draft.name = pick(NAMES, b);
     else if (a % 4 === 1) draft.adjectives.splice(b % 5, 1);
     else if (a % 4 === 2 && line) line.name = pick(NAMES, b);
-    else draft.adjectives.push({ key: madeUpId(), name: pick(NAMES, b), outcome: null, goal: null });
+    else
+      draft.adjectives.push({ key: madeUpId(), name: pick(NAMES, b), outcome: null, goal: null });
     return putAction(now, action.id, draft, names);
   }
 
@@ -156,10 +157,15 @@ describe("any series of edits to the library and the grids", () => {
     const ownGrids = (tables: Tables) =>
       tables.grids
         .filter(({ id }) => !findRow(start.grids, id))
-        .map((grid) => [grid, cellsOf(tables, grid.id).map(({ id, adjective }) => [id, adjective])]);
+        .map((grid) => [
+          grid,
+          cellsOf(tables, grid.id).map(({ id, adjective }) => [id, adjective]),
+        ]);
     const own = (tables: Tables) => [
       ...tables.actionTypes.filter(({ preset }) => !preset),
-      ...tables.actionTypes.flatMap(({ adjectives }) => adjectives).filter(({ key }) => key.startsWith("0")),
+      ...tables.actionTypes
+        .flatMap(({ adjectives }) => adjectives)
+        .filter(({ key }) => key.startsWith("0")),
       ...ownGrids(tables),
     ];
     const events = (tables: Tables) => tables.events.map((event) => told(tables, event));

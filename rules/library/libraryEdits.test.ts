@@ -98,7 +98,12 @@ describe("adjectives", () => {
   test.each<Marks>([NO_MARKS, { outcome: "failure", goal: "against" }])(
     "one that is added again has the form's marks: %j",
     (marks) => {
-      const tables = addAdjective(dropFirstAdjective(freshInstall(), "shot"), "shot", "goal", marks);
+      const tables = addAdjective(
+        dropFirstAdjective(freshInstall(), "shot"),
+        "shot",
+        "goal",
+        marks,
+      );
       expect(action(tables, "shot").adjectives.at(-1)).toMatchObject({ key: "goal", ...marks });
     },
   );
@@ -121,9 +126,9 @@ describe("adjectives", () => {
 
   test("a removed preset that is added again is the preset", () => {
     const removed = dropFirstAdjective(freshInstall(), "penalty");
-    expect(action(addAdjective(removed, "penalty", "goal", SCORES), "penalty").adjectives).toContainEqual(
-      action(freshInstall(), "penalty").adjectives[0],
-    );
+    expect(
+      action(addAdjective(removed, "penalty", "goal", SCORES), "penalty").adjectives,
+    ).toContainEqual(action(freshInstall(), "penalty").adjectives[0]);
   });
 
   test("another cannot be renamed to a hidden one, which would merge two counts", () => {

@@ -44,9 +44,13 @@ test.each([
   ["alone", only("actionTypes", "shot")],
   ["with the others", all],
 ])("a renamed action stays with its events when its preset is restored %s", (_, restore) => {
-  const renamed = after(sampleMatch(), edit("shot", (draft) => (draft.name = "Header")));
+  const renamed = after(
+    sampleMatch(),
+    edit("shot", (draft) => (draft.name = "Header")),
+  );
   const tables = after(renamed, restore);
-  const titles = (now: Tables) => now.events.map((event) => names.action(action(now, event.actionTypeId)));
+  const titles = (now: Tables) =>
+    now.events.map((event) => names.action(action(now, event.actionTypeId)));
   expect(titles(tables)).toEqual(titles(renamed));
   expect(selectScore(tables)).toEqual({ home: 4, away: 2 });
   expect(action(tables, "shot")).toEqual(action(freshInstall(), "shot"));
@@ -106,6 +110,11 @@ test("a preset whose name one of the user's own has taken is numbered, once", ()
     all,
   );
   expect(["own", "shot"].map((id) => action(tables, id).name)).toEqual(["shot", "Shot (2)"]);
-  expect(action(tables, "penalty").adjectives.map(names.adjective)).toEqual(["goal (2)", "saved", "missed", "Goal"]);
+  expect(action(tables, "penalty").adjectives.map(names.adjective)).toEqual([
+    "goal (2)",
+    "saved",
+    "missed",
+    "Goal",
+  ]);
   expect(after(tables, all)).toEqual(tables);
 });

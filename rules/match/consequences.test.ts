@@ -31,12 +31,24 @@ test("a goal mark taken off changes the score, and a new name changes nothing", 
     recounted: 4,
   });
   expect(isHarmless(of(emptyMatch(), unmark))).toBe(true);
-  expect(isHarmless(of(sampleMatch(), editShot(() => ({ name: "Attempt" }))))).toBe(true);
+  expect(
+    isHarmless(
+      of(
+        sampleMatch(),
+        editShot(() => ({ name: "Attempt" })),
+      ),
+    ),
+  ).toBe(true);
 });
 
 test("another kind recounts each of the action's events", () => {
   const tables = sampleMatch();
-  expect(of(tables, editShot(() => ({ kind: "pass" })))).toMatchObject({
+  expect(
+    of(
+      tables,
+      editShot(() => ({ kind: "pass" })),
+    ),
+  ).toMatchObject({
     score: null,
     recounted: tables.events.filter(({ actionTypeId }) => actionTypeId === "shot").length,
   });
