@@ -1,17 +1,21 @@
+import type { Fields } from "@/rules/core/change";
+import { COLLECTIONS, type Collection } from "@/rules/core/model";
+import { countSetAside } from "@/rules/recovery/unreadable";
 import { createRepository } from "@/storage/repository";
-import { Disk } from "@/tests/support/disk";
+import { Disk, type Platform } from "@/tests/support/disk";
 import { fromStored, toStored } from "@/tests/support/matches";
-import { dangling, wholePhone } from "@/tests/support/wholePhone";
+import { spoil } from "@/tests/support/spoil";
+import { adding, dangling, wholePhone } from "@/tests/support/wholePhone";
 import { answerConfirm, useConfirm } from "./confirm";
-import { readAgain, startOver } from "./recovery";
+import { deleteSetAside, readAgain, startOver } from "./recovery";
 import { openApp, useStartup } from "./startup";
-import { useTables } from "./tables";
+import { perform, useTables } from "./tables";
 import { useToast } from "./toast";
 
 const phone = wholePhone();
 
-async function start(damaged: string[], failing: string[] = []) {
-  const disk = new Disk("ios", await toStored(phone));
+async function start(damaged: string[], failing: string[] = [], platform: Platform = "android") {
+  const disk = new Disk(platform, await toStored(phone));
   for (const key of damaged) disk.set(key, "{");
   disk.unreadable = new Set(failing);
   await openApp(createRepository(disk.run()));
@@ -38,11 +42,11 @@ test("unreadable categories are not taken for a first install", async () => {
   expect(disk.values()).toEqual(await toStored(phone));
 });
 
-test("starting over says what else goes, and does nothing without the user's word", async () => {
+test("starting over says what goes, and does nothing without the user's word", async () => {
   const disk = await start(["players", "journal"]);
   const values = disk.values();
   const outcome = startOver();
-  expect(useConfirm.getState().asked?.message).toContain("2 entries of the match depend on it");
+  expect(useConfirm.getState().asked?.message).toContain("Players: the match keeps its players");
   answerConfirm(false);
   expect(await outcome).toBe(false);
   expect(disk.values()).toEqual(values);
@@ -50,6 +54,7 @@ test("starting over says what else goes, and does nothing without the user's wor
   const left = await fromStored(disk.values());
   expect(left).toEqual(useTables.getState());
   expect(left.events).toHaveLength(phone.events.length);
+  expect(left.substitutions).toEqual(phone.substitutions);
   expect(dangling(left)).toEqual([]);
 });
 
@@ -73,10 +78,80 @@ test("data that became unreadable since the question is asked about anew", async
   expect(disk.values()).toEqual(values);
 });
 
-test("starting over on a full disk changes nothing, and says so", async () => {
+test("starting over works on a full disk", async () => {
+  const disk = await start(["actionTypes"]);
+  disk.fill();
+  expect(await answered(true)).toBe(true);
+  expect(useTables.getState().events).toEqual(phone.events);
+});
+
+test("on iOS, a tag after a failed read and Try again overwrites no event", async () => {
+  const disk = await start([], ["events"], "ios");
+  disk.unreadable.clear();
+  expect(await readAgain()).toBe(false);
+  expect(perform(adding({ ...phone.events[2]!, id: 99 }))).toBeNull();
+  await openApp(createRepository(disk.run()));
+  expect(useTables.getState()).toEqual(phone);
+});
+
+describe("one bad row", () => {
+  async function startSpoiled(collection: Collection, at: number, fields: object) {
+    const values = await toStored(phone);
+    const disk = new Disk("ios", { ...values, ...spoil(values, collection, at, fields) });
+    await openApp(createRepository(disk.run()));
+    expect(useStartup.getState().unreadable).toEqual({});
+    expect(countSetAside(useStartup.getState().setAside)).toBe(1);
+    expect(await fromStored(disk.values())).toEqual(useTables.getState());
+    return disk;
+  }
+
+  test.each(COLLECTIONS)("of %s costs no other, even if others refer to it", async (name) => {
+    await startSpoiled(name, 0, name === "events" ? { 0: null } : { id: null });
+    const left = useTables.getState();
+    expect(dangling(left)).toEqual([]);
+    for (const other of COLLECTIONS) {
+      const ids = phone[other].slice(other === name ? 1 : 0).map(({ id }) => id);
+      expect(left[other].map(({ id }) => id)).toEqual(expect.arrayContaining(ids));
+    }
+  });
+
+  test.each<[Collection, number, object]>([
+    ["matches", 0, { date: "15 July" }],
+    ["teams", 1, { code: "CROATIA" }],
+    [
+      "players",
+      phone.players.findIndex(({ id }) => id === phone.bookings[0]!.playerId),
+      { number: 100 },
+    ],
+    ["actionTypes", phone.actionTypes.length - 1, { sortIndex: "last" }],
+    ["grids", phone.grids.length - 1, { rows: 5 }],
+  ])("of %s is rebuilt from its sound fields, once", async (name, at, fields) => {
+    const disk = await startSpoiled(name, at, fields);
+    const { [Object.keys(fields)[0]!]: lost, ...sound }: Fields = phone[name][at]!;
+    const left = useTables.getState();
+    expect(left[name]).toContainEqual(expect.objectContaining(sound));
+    expect({ ...left, [name]: [] }).toEqual({ ...phone, [name]: [] });
+    const values = disk.values();
+    await openApp(createRepository(disk.run()));
+    expect(disk.values()).toEqual(values);
+  });
+
+  test("is deleted only on the user's word", async () => {
+    const disk = await startSpoiled("notes", 0, { period: 9 });
+    for (const confirmed of [false, true]) {
+      const outcome = deleteSetAside();
+      answerConfirm(confirmed);
+      expect(await outcome).toBe(confirmed);
+      await openApp(createRepository(disk.run()));
+      expect(countSetAside(useStartup.getState().setAside)).toBe(confirmed ? 0 : 1);
+    }
+  });
+});
+
+test("starting over that cannot be written changes nothing, and says so", async () => {
   const disk = await start(["actionTypes"]);
   const values = disk.values();
-  disk.capacity = disk.used();
+  disk.beforeWrite = () => Promise.reject(new Error("I/O error"));
   expect(await answered(true)).toBe(false);
   expect(useToast.getState().toast?.text).toContain("Could not start over");
   expect(disk.values()).toEqual(values);

@@ -1,12 +1,8 @@
 import { i18n } from "@/i18n";
-import type { Change } from "@/rules/core/change";
-import type { Tables } from "@/rules/core/model";
 import { Refusal } from "@/rules/core/refusal";
-import { repair } from "@/rules/recovery/repair";
-import { partsOf, type Part } from "@/rules/recovery/unreadable";
-import { removedBy } from "@/rules/tagging/recording";
+import { countSetAside, partsOf, type Part } from "@/rules/recovery/unreadable";
 import { confirm } from "./confirm";
-import { openApp, useStartup } from "./startup";
+import { openApp, repairOf, useStartup } from "./startup";
 import { useTables, whenWritten } from "./tables";
 import { dismissToast, showRefusal } from "./toast";
 
@@ -28,17 +24,10 @@ export async function readAgain(): Promise<boolean> {
   return false;
 }
 
-function repairing(tables: Tables): Change {
-  return repair(tables, Date.now(), (kind, number) => i18n.t(`safety.standIn.${kind}`, { number }));
-}
-
 function confirmLosing(lost: readonly Part[]): Promise<boolean> {
-  const tables = useTables.getState();
-  const count = removedBy(tables, repairing(tables)).length;
   const lines = [
     i18n.t("safety.startOverMessage"),
     ...lost.map((part) => `${i18n.t(`safety.part.${part}`)}: ${i18n.t(`safety.loss.${part}`)}`),
-    ...(count > 0 ? [i18n.t("safety.entriesGo", { count })] : []),
   ];
   return confirm({
     title: i18n.t("safety.startOverTitle"),
@@ -56,11 +45,36 @@ export async function startOver(): Promise<boolean> {
   const lost = unreadableParts();
   if (lost.length === 0) return true;
   if (lost.join() !== agreed.join()) return startOver();
+  const { repository, setAside } = useStartup.getState();
   try {
-    await useStartup.getState().repository.startOver(lost, repairing(useTables.getState()));
+    await repository.startOver(lost, repairOf(useTables.getState(), setAside));
   } catch {
     showRefusal(new Refusal("safety.startOverFailed"));
     return false;
   }
   return readAgain();
+}
+
+/** Keeps the rows that are set aside, and says no more of them until the next start. */
+export function keepSetAside(): void {
+  useStartup.setState({ setAsideKept: true });
+}
+
+/** On the user's word, deletes the rows that are set aside. Resolves to whether they are gone. */
+export async function deleteSetAside(): Promise<boolean> {
+  const { repository, setAside } = useStartup.getState();
+  const agreed = await confirm({
+    title: i18n.t("safety.setAside.deleteTitle", { count: countSetAside(setAside) }),
+    message: i18n.t("safety.startOverMessage"),
+    confirmLabel: i18n.t("common.delete"),
+  });
+  if (!agreed) return false;
+  try {
+    await repository.deleteSetAside();
+  } catch {
+    showRefusal(new Refusal("refusal.writeFailed"));
+    return false;
+  }
+  useStartup.setState({ setAside: {} });
+  return true;
 }

@@ -1,7 +1,15 @@
 import { create } from "zustand";
-import { applyChange, type Change } from "@/rules/core/change";
+import { i18n } from "@/i18n";
+import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { repair } from "@/rules/recovery/repair";
 import { startupChange } from "@/rules/recovery/startup";
-import { partsOf, type Unreadable } from "@/rules/recovery/unreadable";
+import {
+  countSetAside,
+  partsOf,
+  type SetAside,
+  type Unreadable,
+} from "@/rules/recovery/unreadable";
 import { createDeviceRepository } from "@/storage/deviceRepository";
 import type { Repository } from "@/storage/repository";
 import { resumeClock } from "./clock";
@@ -10,27 +18,51 @@ import { applyLanguage } from "./language";
 import { closeSheet } from "./sheet";
 import { connect } from "./tables";
 
-type Startup = { ready: boolean; unreadable: Unreadable; repository: Repository };
+type Startup = {
+  ready: boolean;
+  unreadable: Unreadable;
+  setAside: SetAside;
+  /** Whether the user has chosen, since this start, to keep the rows that are set aside. */
+  setAsideKept: boolean;
+  repository: Repository;
+};
 
 export const useStartup = create<Startup>(() => ({
   ready: false,
   unreadable: {},
+  setAside: {},
+  setAsideKept: false,
   repository: createDeviceRepository(),
 }));
 
+/** The change that makes `tables` whole without the rows that were lost. */
+export function repairOf(tables: Tables, setAside: SetAside): Change {
+  return repair(tables, {
+    now: Date.now(),
+    setAside,
+    name: (kind, number) => i18n.t(`safety.placeholder.${kind}`, { number }),
+  });
+}
+
+function changeBeforeUse(tables: Tables, setAside: SetAside): Change {
+  const repairs = countSetAside(setAside) > 0 ? repairOf(tables, setAside) : {};
+  return mergeChanges(repairs, startupChange(applyChange(tables, repairs)));
+}
+
 /** Reads every collection. One that cannot be read is reported, and stays on disk untouched. */
 export async function openApp(repository = useStartup.getState().repository): Promise<void> {
-  const { tables, unreadable } = await repository.open();
+  const { tables, unreadable, setAside } = await repository.open();
+  applyLanguage(tables);
   const parts = partsOf(unreadable);
-  const change = parts.length === 0 ? startupChange(tables) : {};
+  const change = parts.length === 0 ? changeBeforeUse(tables, setAside) : {};
   // On a full disk the presets of a first install are shown all the same, and written later.
   const owed = await repository.commit(change).then(
     (): Change => ({}),
     () => change,
   );
+  if (parts.length === 0) await repository.reserveRoom();
   closeSheet();
   connect(repository, applyChange(tables, change), { unreadable: parts, owed });
-  applyLanguage(tables);
   resumeClock();
-  useStartup.setState({ ready: true, unreadable, repository });
+  useStartup.setState({ ready: true, unreadable, setAside, setAsideKept: false, repository });
 }

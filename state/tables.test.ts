@@ -1,3 +1,4 @@
+import type { Rule } from "@/rules/core/change";
 import { LIMITS, type Tables } from "@/rules/core/model";
 import { changeSettings } from "@/rules/core/settings";
 import { selectActiveButtons } from "@/rules/library/library";
@@ -47,6 +48,17 @@ async function expectSavedAsShown(disk: Disk) {
   expect(await fromStored(disk.values())).toEqual(shown());
 }
 
+async function retry(disk: Disk) {
+  failNext(disk, 0);
+  takeToastAction();
+  await expectSavedAsShown(disk);
+}
+
+function restarting(): Rule {
+  const made = creation();
+  return (tables) => restartMatch(tables, made);
+}
+
 beforeEach(() => jest.useFakeTimers({ now: KICKOFF }));
 afterEach(() => jest.useRealTimers());
 
@@ -87,7 +99,7 @@ test("a failed write takes back its tag alone, and Retry brings it back as it wa
 test.each(PLATFORMS)("a full disk on %s holds the tags until saving resumes", async (platform) => {
   const disk = await start(longMatch(40), platform);
   const good = shown();
-  disk.capacity = disk.used();
+  disk.fill();
   for (const cell of [0, 1, 2]) {
     tap(cell);
     await expectSavedAsShown(disk);
@@ -131,12 +143,26 @@ test("whichever writes fail, the screen ends as the disk, and Retry recovers eve
 test("a match that cannot be saved leaves the old one whole, and the error in view", async () => {
   const disk = await start(longMatch(5));
   const good = shown();
-  failNext(disk);
-  perform((tables) => restartMatch(tables, creation()));
+  failNext(disk, Infinity);
+  perform(restarting());
   tap();
   await expectSavedAsShown(disk);
   expect(shown()).toEqual(good);
-  expect(toast()).toEqual({ isError: true, text: expect.stringContaining("Could not save") });
+  expect(toast()).toMatchObject({ isError: true, text: expect.stringContaining("Could not save") });
+  await retry(disk);
+  expect(actions()).toEqual(["shot"]);
+});
+
+test.each([0, Infinity])("a match tagged on since is not replaced by Retry (%#)", async (fails) => {
+  const disk = await start(longMatch(5));
+  failNext(disk, Infinity);
+  perform(restarting());
+  await whenWritten();
+  failNext(disk, fails);
+  tap();
+  await whenWritten();
+  await retry(disk);
+  expect(shown().events).toHaveLength(6);
 });
 
 test("the tags of a replaced match are not offered again", async () => {
@@ -195,5 +221,9 @@ test("a value that Android could not read back is refused, and the rest still op
     key: "refusal.tooLarge",
   });
   expect(shown()).toEqual(good);
-  expect(await createRepository(disk.run()).open()).toEqual({ tables: good, unreadable: {} });
+  expect(await createRepository(disk.run()).open()).toEqual({
+    tables: good,
+    unreadable: {},
+    setAside: {},
+  });
 });

@@ -2,29 +2,27 @@ import { create } from "zustand";
 import {
   applyChange,
   EMPTY_TABLES,
-  findRow,
   mergeChanges,
-  patchesOf,
   type Change,
   type Rule,
 } from "@/rules/core/change";
-import type { MatchEvent, Tables } from "@/rules/core/model";
+import type { Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { MATCH_COLLECTIONS, selectMatch } from "@/rules/match/match";
+import { lacksGround, rerun, type Attempt } from "@/rules/recovery/retry";
 import { checkReadable, type Part } from "@/rules/recovery/unreadable";
 import type { Repository } from "@/storage/repository";
-import { createTakenBack, type TakenBack } from "./failedChanges";
+import { createFailedChanges, type FailedChanges } from "./failedChanges";
 import { showRefusal } from "./toast";
 
 /** What the screens show: everything saved, plus the changes still being written. */
 export const useTables = create<Tables>(() => EMPTY_TABLES);
 
-type Pending = {
-  rule: Rule;
-  change: Change;
+type Pending = Attempt & {
   after: Tables;
   /** Tells a form the outcome. */
   settle?: (refusal: Refusal | null) => void;
+  /** Set once it has failed together with others, any of which may have been the cause. */
+  goesAlone?: boolean;
 };
 
 type Connection = {
@@ -38,10 +36,11 @@ type Writer = Connection & {
   saved: Tables;
   pending: Pending[];
   draining: Promise<void> | null;
-  takenBack: TakenBack;
+  failed: FailedChanges;
 };
 
 let writer: Writer | undefined;
+let made = 0;
 
 /** Shows `tables`, and from now on writes every change to `repository`. */
 export function connect(
@@ -49,8 +48,8 @@ export function connect(
   tables: Tables,
   connection: Connection = { unreadable: [], owed: {} },
 ): void {
-  const takenBack = createTakenBack(perform);
-  writer = { ...connection, repository, saved: tables, pending: [], draining: null, takenBack };
+  const failed = createFailedChanges(useTables.getState, perform);
+  writer = { ...connection, repository, saved: tables, pending: [], draining: null, failed };
   useTables.setState(tables, true);
 }
 
@@ -64,74 +63,56 @@ function refusalOf(error: unknown): Refusal {
   return error instanceof Refusal ? error : new Refusal("refusal.writeFailed");
 }
 
-function onlyEvents({ change }: Pending): boolean {
-  return Object.keys(change).every((collection) => collection === "events");
+function guarded({ unreadable }: Writer, rule: Rule): Rule {
+  return (tables) => checkReadable(tables, rule(tables), unreadable);
 }
 
-/** Taps that piled up behind a slow write go out together; any other change goes alone. */
-function batchSize(pending: readonly Pending[]): number {
-  const other = pending.findIndex((item) => !onlyEvents(item));
-  return other < 0 ? pending.length : Math.max(1, other);
-}
-
-function concernsMatch({ change }: Pending): boolean {
-  return patchesOf(change).some(([collection]) => MATCH_COLLECTIONS.includes(collection));
-}
-
-/** Works out the waiting changes again on the last saved data, and returns the outcome. */
-function redo(from: Writer, failed: readonly Pending[], refusal: Refusal): Tables {
-  let tables = from.saved;
-  // What was tagged in a new match that could not be saved must not land in the old one.
-  const matchLost = failed.some(({ after }) => selectMatch(after)?.id !== selectMatch(tables)?.id);
+/** Takes back a change and those that rest on it, and works out the others again without them. */
+function takeBack(from: Writer, failed: Pending, refusal: Refusal): void {
+  const lost = [failed];
+  let before = from.saved;
   from.pending = from.pending.flatMap((item) => {
-    try {
-      if (matchLost && concernsMatch(item)) throw refusal;
-      const change = checkReadable(tables, item.rule(tables), from.unreadable);
-      tables = applyChange(tables, change);
-      return [{ ...item, change, after: tables }];
-    } catch (error) {
-      item.settle?.(refusalOf(error));
+    const change = lacksGround(item, before) ? refusal : rerun(guarded(from, item.rule), before);
+    if (change instanceof Refusal) {
+      lost.push(item);
       return [];
     }
+    const redone = { ...item, before, change, after: applyChange(before, change) };
+    before = redone.after;
+    return redone;
   });
-  return tables;
-}
-
-/** The events that these taps added and that are now gone, as far as each had been entered. */
-function tagsLost(failed: readonly Pending[], shown: Tables, left: Tables): MatchEvent[] {
-  const puts = failed.flatMap(({ change, settle }) => (settle ? [] : (change.events?.put ?? [])));
-  return [...new Set(puts.map(({ id }) => id))]
-    .filter((id) => !findRow(left.events, id))
-    .flatMap((id) => findRow(shown.events, id) ?? [])
-    .filter(({ matchId }) => matchId === selectMatch(left)?.id);
-}
-
-function takeBack(from: Writer, failed: readonly Pending[], refusal: Refusal): void {
-  const tables = redo(from, failed, refusal);
-  const tags = tagsLost(failed, useTables.getState(), tables);
-  useTables.setState(tables, true);
+  useTables.setState(before, true);
+  // A form keeps what was typed, and shows the refusal itself.
+  for (const { settle } of lost) settle?.(refusal);
+  const unattended = lost.filter(({ settle }) => !settle);
+  if (unattended.length === 0) return;
   // The toast comes last, since those who watch the tables dismiss toasts when the match changes.
-  if (tags.length > 0 && refusal.key === "refusal.writeFailed") from.takenBack.add(tags, tables);
-  else showRefusal(refusal);
+  const offered = refusal.key === "refusal.writeFailed" && from.failed.hold(unattended);
+  if (!offered) showRefusal(refusal);
+}
+
+/** Changes that piled up behind a slow write go out as one. */
+async function writeNext(from: Writer, first: Pending): Promise<void> {
+  const batch = first.goesAlone ? [first] : [...from.pending];
+  const merged = mergeChanges(from.owed, ...batch.map(({ change }) => change));
+  const refusal = await from.repository.commit(merged).then(() => null, refusalOf);
+  if (refusal && batch.length > 1) {
+    for (const item of batch) item.goesAlone = true;
+    return;
+  }
+  from.pending.splice(0, batch.length);
+  if (refusal) return takeBack(from, first, refusal);
+  from.owed = {};
+  for (const item of batch) {
+    from.saved = item.after;
+    item.settle?.(null);
+  }
+  from.failed.noteSaved(merged);
 }
 
 async function drain(from: Writer): Promise<void> {
   try {
-    while (from.pending.length > 0) {
-      const batch = from.pending.slice(0, batchSize(from.pending));
-      const merged = mergeChanges(from.owed, ...batch.map(({ change }) => change));
-      const refusal = await from.repository.commit(merged).then(() => null, refusalOf);
-      from.pending.splice(0, batch.length);
-      for (const item of batch) {
-        if (!refusal) from.saved = item.after;
-        item.settle?.(refusal);
-      }
-      if (refusal) takeBack(from, batch, refusal);
-      else {
-        from.owed = {};
-        if (merged.events?.put?.length) from.takenBack.remind(useTables.getState());
-      }
-    }
+    while (from.pending[0]) await writeNext(from, from.pending[0]);
   } finally {
     from.draining = null;
   }
@@ -139,18 +120,23 @@ async function drain(from: Writer): Promise<void> {
 
 function enqueue(rule: Rule, settle?: Pending["settle"]): Change | Refusal {
   if (!writer) throw new Error("The stored data has not been opened.");
-  const { unreadable } = writer;
-  const tables = useTables.getState();
-  const change = outcomeOf(() => checkReadable(tables, rule(tables), unreadable));
-  if (change instanceof Refusal) return change;
-  const after = applyChange(tables, change);
-  writer.pending.push({ rule, change, after, settle });
+  const before = useTables.getState();
+  const workOut = guarded(writer, rule);
+  const change = outcomeOf(() => workOut(before));
+  if (change instanceof Refusal) {
+    return writer.failed.retryFor(rule) ? enqueue(rule, settle) : change;
+  }
+  const after = applyChange(before, change);
+  writer.pending.push({ rule, before, change, after, settle, order: (made += 1) });
   writer.draining ??= drain(writer);
   useTables.setState(after, true);
   return change;
 }
 
-/** Shows a change at once and writes it behind. A refusal is a toast, and gives `null`. */
+/**
+ * Shows a change at once and writes it behind. A refusal is a toast, and gives `null`. If the write
+ * fails, the change is taken back and a toast offers Retry, which runs `rule` again.
+ */
 export function perform(rule: Rule): Change | null {
   const change = enqueue(rule);
   if (!(change instanceof Refusal)) return change;
@@ -158,7 +144,7 @@ export function perform(rule: Rule): Change | null {
   return null;
 }
 
-/** For forms: resolves to `null` once the change is on disk, or to the refusal to show. */
+/** For forms: resolves to `null` once the change is on disk, or to the refusal for the caller to show. */
 export function submit(rule: Rule): Promise<Refusal | null> {
   return new Promise((settle) => {
     const change = enqueue(rule, settle);

@@ -4,13 +4,10 @@ import type { Unreadability } from "@/rules/recovery/unreadable";
 
 export const FORMAT_VERSION = 2;
 
-/**
- * iOS keeps a value of over 1,024 characters in a file of its own, and a kill can lose the key
- * while a value shrinks below that. No value is ever that short.
- */
-const MIN_LENGTH = 1025;
 /** Android writes a value of over 2 MB, and then cannot read it back. */
-const MAX_BYTES = 1_900_000;
+const READABLE_BYTES = 2_050_000;
+/** The gap lets a user delete from a full key whose rows a migration has lengthened. */
+const FULL_BYTES = 1_900_000;
 
 export class UnreadableError extends Error {
   readonly reason: Unreadability;
@@ -23,9 +20,14 @@ export class UnreadableError extends Error {
 
 /** A stored value from the JSON text of its members, such as `"rows":[]`. */
 export function seal(members: string): string {
-  const value = `{"version":${FORMAT_VERSION},${members}}`.padEnd(MIN_LENGTH);
+  return `{"version":${FORMAT_VERSION},${members}}`;
+}
+
+/** Passes a value through, or refuses it as more than a key can hold. */
+export function checkSize(value: string, deleting: boolean): string {
+  const limit = deleting ? READABLE_BYTES : FULL_BYTES;
   // A UTF-16 unit takes at most 3 bytes, so a short value need not be measured.
-  if (value.length * 3 > MAX_BYTES && new TextEncoder().encode(value).length > MAX_BYTES) {
+  if (value.length * 3 > limit && new TextEncoder().encode(value).length > limit) {
     throw new Refusal("refusal.tooLarge");
   }
   return value;

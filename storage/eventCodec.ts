@@ -1,159 +1,91 @@
 import { z } from "zod";
-import { schemas, type MatchEvent } from "@/rules/core/model";
+import type { MatchEvent } from "@/rules/core/model";
 
-const { id, period, x, y } = schemas.events.shape;
-const step = z.int();
-const ref = z.int().min(0);
-const optionalRef = ref.nullable();
-const others = schemas.events
-  .omit({
-    kind: true,
-    id: true,
-    matchId: true,
-    period: true,
-    clockMs: true,
-    actionTypeId: true,
-    adjective: true,
-    teamId: true,
-    playerId: true,
-    x: true,
-    y: true,
-    createdAt: true,
-  })
-  .optional();
+/** A `name` is stored as its position in `names`, and a `time` as its distance from `since`. */
+type Packing = "plain" | "name" | "time";
 
 /**
- * Every tap writes all events, so rows are kept short: each is a tuple, its ids and keys are
- * positions in `names`, and its long numbers are steps from the row before.
+ * Every tap writes all events, so each is a short tuple of these fields, in this order. Any other
+ * field of the schema follows in an object. No row depends on another, so a bad one harms no other.
  */
-const storedEvents = z.object({
-  names: z.array(z.string().min(1)),
-  rows: z.array(
-    z.tuple([
-      id,
-      ref,
-      period,
-      step,
-      ref,
-      optionalRef,
-      optionalRef,
-      optionalRef,
-      x,
-      y,
-      step,
-      others,
-    ]),
-  ),
-});
+const COLUMNS = {
+  id: "plain",
+  matchId: "name",
+  period: "plain",
+  clockMs: "plain",
+  actionTypeId: "name",
+  adjective: "name",
+  teamId: "name",
+  playerId: "name",
+  x: "plain",
+  y: "plain",
+  createdAt: "time",
+} satisfies Partial<Record<keyof MatchEvent, Packing>>;
 
-type Numbers = Pick<MatchEvent, "id" | "clockMs" | "createdAt">;
-
-const BEFORE_FIRST: Numbers = { id: 0, clockMs: 0, createdAt: 0 };
+const FIELDS = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
 const BLOCK = 128;
 
-export type EventCodec = {
-  encode(events: readonly MatchEvent[]): string;
-  decode(members: unknown): MatchEvent[];
-};
+const storedEvents = z.object({
+  since: z.int(),
+  names: z.array(z.unknown()),
+  rows: z.array(z.unknown()),
+});
+
+/** The events of a stored value, not yet checked. What makes no sense is left for that check. */
+export function unpackEvents(members: unknown): unknown[] {
+  const { since, names, rows } = storedEvents.parse(members);
+  function unpack(packing: Packing, value: unknown): unknown {
+    if (packing === "plain" || value === null) return value;
+    if (typeof value !== "number") return { stored: value };
+    return packing === "time" ? since + value : (names[value] ?? { stored: value });
+  }
+  return rows.map((row) => {
+    if (!Array.isArray(row)) return row;
+    const event: Record<string, unknown> = { kind: "event", ...row[FIELDS.length] };
+    FIELDS.forEach((field, at) => (event[field] = unpack(COLUMNS[field], row[at])));
+    return event;
+  });
+}
+
+/** Gives the JSON text of the members that hold these events. */
+export type EventPacker = (events: readonly MatchEvent[]) => string;
 
 /** Keeps the text of each block of rows, so that a tap serialises only the block that it changed. */
-export function createEventCodec(): EventCodec {
-  let names = new Map<string, number>();
-  let blocks: string[] = [];
+export function createEventPacker(): EventPacker {
+  const names = new Map<string, number>();
+  const blocks: string[] = [];
+  let since = 0;
   let previous: readonly MatchEvent[] = [];
 
-  function refTo(name: string | null): number | null {
-    if (name === null) return null;
-    if (!names.has(name)) names.set(name, names.size);
-    return names.get(name) ?? null;
+  function pack(packing: Packing, value: string | number | null): unknown {
+    if (packing === "time") return Number(value) - since;
+    if (packing === "plain" || typeof value !== "string") return value;
+    if (!names.has(value)) names.set(value, names.size);
+    return names.get(value);
   }
 
-  function tupleOf(event: MatchEvent, before: Numbers = BEFORE_FIRST): unknown[] {
-    const {
-      kind,
-      id,
-      matchId,
-      period,
-      clockMs,
-      actionTypeId,
-      adjective,
-      teamId,
-      playerId,
-      x,
-      y,
-      createdAt,
-      ...rest
-    } = event;
-    const elapsed = event.clockMs - before.clockMs;
-    return [
-      event.id - before.id,
-      refTo(event.matchId),
-      event.period,
-      elapsed,
-      refTo(event.actionTypeId),
-      refTo(event.adjective),
-      refTo(event.teamId),
-      refTo(event.playerId),
-      event.x,
-      event.y,
-      event.createdAt - before.createdAt - elapsed,
-      ...(Object.keys(rest).length > 0 ? [rest] : []),
-    ];
+  function tupleOf(event: MatchEvent): unknown[] {
+    const tuple = FIELDS.map((field) => pack(COLUMNS[field], event[field]));
+    let others: Record<string, unknown> | undefined;
+    for (const field in event) {
+      if (field === "kind" || field in COLUMNS) continue;
+      (others ??= {})[field] = event[field as keyof MatchEvent];
+    }
+    return others ? [...tuple, others] : tuple;
   }
 
-  const blockText = (tuples: unknown[]): string => JSON.stringify(tuples).slice(1, -1);
-
-  return {
-    encode(events) {
-      let same = 0;
-      while (same < events.length && events[same] === previous[same]) same += 1;
-      if (same === 0) names = new Map();
-      blocks.length = Math.floor(same / BLOCK);
-      for (let start = blocks.length * BLOCK; start < events.length; start += BLOCK) {
-        const block = events.slice(start, start + BLOCK);
-        blocks.push(blockText(block.map((event, at) => tupleOf(event, events[start + at - 1]))));
-      }
-      previous = events;
-      return `"names":${JSON.stringify([...names.keys()])},"rows":[${blocks.join(",")}]`;
-    },
-
-    decode(members) {
-      const stored = storedEvents.parse(members);
-      const name = (at: number): string => {
-        const found = stored.names[at];
-        if (found === undefined) throw new RangeError(`No name at ${at}`);
-        return found;
-      };
-      const optionalName = (at: number | null): string | null => (at === null ? null : name(at));
-      let before = BEFORE_FIRST;
-      const events = stored.rows.map((row) => {
-        const event: MatchEvent = {
-          kind: "event",
-          id: before.id + row[0],
-          matchId: name(row[1]),
-          period: row[2],
-          clockMs: before.clockMs + row[3],
-          actionTypeId: name(row[4]),
-          adjective: optionalName(row[5]),
-          teamId: optionalName(row[6]),
-          playerId: optionalName(row[7]),
-          x: row[8],
-          y: row[9],
-          createdAt: before.createdAt + row[3] + row[10],
-          ...row[11],
-        };
-        if (event.clockMs < 0) throw new RangeError(`Event ${event.id} is before kickoff`);
-        before = event;
-        return event;
-      });
-      // The first tap after a restart should cost no more than any other.
-      names = new Map(stored.names.map((text, at) => [text, at]));
-      blocks = [];
-      for (let start = 0; start < events.length; start += BLOCK) {
-        blocks.push(blockText(stored.rows.slice(start, start + BLOCK)));
-      }
-      previous = events;
-      return events;
-    },
+  return (events) => {
+    let same = 0;
+    while (same < events.length && events[same] === previous[same]) same += 1;
+    if (same === 0) {
+      names.clear();
+      since = events[0]?.createdAt ?? 0;
+    }
+    blocks.length = Math.floor(same / BLOCK);
+    for (let start = blocks.length * BLOCK; start < events.length; start += BLOCK) {
+      blocks.push(JSON.stringify(events.slice(start, start + BLOCK).map(tupleOf)).slice(1, -1));
+    }
+    previous = events;
+    return `"since":${since},"names":${JSON.stringify([...names.keys()])},"rows":[${blocks.join(",")}]`;
   };
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import sample from "@/assets/data/sample.json";
 import { applyChange, type Rule } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
+import { wipe } from "@/rules/core/reset";
 import { restartMatch } from "@/rules/match/match";
 import { loadSample, sampleSchema } from "@/rules/match/sample";
 import { startupChange } from "@/rules/recovery/startup";
@@ -58,6 +59,7 @@ async function survives(from: Disk, rule: Rule): Promise<number> {
   const commit = (disk: Disk, at: number) => createRepository(disk.run(at)).commit(change);
   const recover = (disk: Disk, at: number) => createRepository(disk.run(at)).open();
   for await (const first of kills(from, commit)) {
+    expect(first.saved || first.killed).toBe(true);
     for await (const second of kills(first.disk, recover)) {
       const found = await createRepository(second.disk.run()).open();
       expect(found.unreadable).toEqual({});
@@ -80,6 +82,17 @@ test("over 1,000 kills each reopen as wholly before or wholly after", async () =
   }
   expect(points).toBeGreaterThanOrEqual(1000);
 });
+
+test.each(PLATFORMS)(
+  "deleting on a full disk on %s works, and is all or nothing",
+  async (platform) => {
+    const disk = new Disk(platform, await toStored(wholePhone()));
+    disk.fill();
+    const reset: Rule = (tables) => wipe(tables, true);
+    for (const rule of [CHANGES.undo!, CHANGES["replace match"]!, reset])
+      await survives(disk, rule);
+  },
+);
 
 test("the model of iOS loses a key that is killed while it shrinks, as the phone does", async () => {
   const disk = new Disk("ios", { events: "x".repeat(2000) });

@@ -35,7 +35,7 @@ describe.each(BACK_ENDS)("the contract, on %s", (_, create) => {
   });
 
   test("a new store is empty and readable", async () => {
-    expect(await repository.open()).toEqual({ tables: EMPTY_TABLES, unreadable: {} });
+    expect(await repository.open()).toEqual({ tables: EMPTY_TABLES, unreadable: {}, setAside: {} });
     expect(await repository.get("teams", "none")).toBeUndefined();
   });
 
@@ -122,7 +122,7 @@ describe("what cannot be read", () => {
   test.each([
     ["damaged", ""],
     ["damaged", '{"version":1,"names":["a"],"rows":[[1,0,1'],
-    ["damaged", '{"version":1,"names":[],"rows":[[1,0,1,0,0,null,null,null,null,null,0]]}'],
+    ["damaged", '{"version":2,"names":[],"rows":[]}'],
     ["damaged", '{"version":1,"names":[],"rows":{}}'],
     ["damaged", "[]"],
     ["newer", '{"version":99,"pages":[]}'],
@@ -133,6 +133,7 @@ describe("what cannot be read", () => {
     expect(await repository.open()).toEqual({
       tables: { ...phone, events: [] },
       unreadable: { events: reason },
+      setAside: {},
     });
     await expect(repository.list("events")).rejects.toMatchObject({ reason });
     await expect(repository.put("events", event(1))).rejects.toMatchObject({ reason });
@@ -143,16 +144,71 @@ describe("what cannot be read", () => {
   test.each([
     ["cut short", '{"version":1,"values":{"ev'],
     ["holding a damaged value", journalOf({ events: "{" })],
+    ["holding a damaged patch", '{"version":2,"values":{},"patches":{"notes":{"put":[{}]}}}'],
     ["holding an unknown key", journalOf({ other: '{"version":1,"rows":[]}' })],
   ])("a journal %s leaves all readable and nothing writable", async (_, journal) => {
     const values = { ...(await toStored(phone)), journal };
     const disk = new Disk("ios", values);
     const repository = createRepository(disk.run());
-    expect(await repository.open()).toEqual({ tables: phone, unreadable: { journal: "damaged" } });
+    expect(await repository.open()).toEqual({
+      tables: phone,
+      unreadable: { journal: "damaged" },
+      setAside: {},
+    });
     await expect(repository.remove("patterns", "corner")).rejects.toThrow();
     expect(disk.values()).toEqual(values);
     await repository.startOver(["journal"], {});
-    expect(await repository.open()).toEqual({ tables: phone, unreadable: {} });
+    expect(await repository.open()).toEqual({ tables: phone, unreadable: {}, setAside: {} });
+  });
+});
+
+describe("a key that iOS drops after a failed read", () => {
+  async function openFailingOnce(key: string) {
+    const { notes, ...values } = await toStored(phone);
+    const disk = new Disk("ios", values);
+    disk.unreadable.add(key);
+    const repository = createRepository(disk.run());
+    expect((await repository.open()).unreadable).toEqual({ [key]: "dropped" });
+    disk.unreadable.clear();
+    return { disk, repository };
+  }
+
+  test("reads as null in the model, and is lost for good with the next new key", async () => {
+    const disk = new Disk("ios", { events: "x".repeat(2000) });
+    const store = disk.run();
+    disk.unreadable.add("events");
+    await expect(store.getItem("events")).rejects.toThrow();
+    disk.unreadable.clear();
+    expect(await store.getItem("events")).toBeNull();
+    expect(await disk.run().getItem("events")).not.toBeNull();
+    await store.setItem("notes", "x".repeat(2000));
+    expect(await disk.run().getItem("events")).toBeNull();
+  });
+
+  test.each(["events", "journal"])("is not taken as empty on a second try: %s", async (key) => {
+    const { disk, repository } = await openFailingOnce(key);
+    expect((await repository.open()).unreadable).toEqual({ [key]: "dropped" });
+    await expect(repository.put("events", event(99))).rejects.toMatchObject({ reason: "dropped" });
+    expect((await createRepository(disk.run()).open()).tables.events).toEqual(phone.events);
+  });
+
+  test("is back after a restart, whatever else was written or deleted meanwhile", async () => {
+    const { disk, repository } = await openFailingOnce("events");
+    await expect(repository.put("notes", phone.notes[0]!)).rejects.toThrow("safety.restartFirst");
+    await repository.commit({ notes: { put: phone.notes }, patterns: { put: [pattern("a")] } });
+    disk.fill();
+    await expect(repository.remove("patterns", "a")).rejects.toThrow();
+    disk.capacity = Infinity;
+    expect(await createRepository(disk.run()).open()).toMatchObject({
+      tables: { ...phone, patterns: [...phone.patterns, pattern("a")] },
+    });
+  });
+
+  test("can be started over", async () => {
+    const { disk, repository } = await openFailingOnce("events");
+    await repository.startOver(["events"], { notes: { put: phone.notes } });
+    expect(await repository.open()).toEqual(await createRepository(disk.run()).open());
+    expect((await repository.open()).tables).toEqual({ ...phone, events: [] });
   });
 });
 

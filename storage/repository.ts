@@ -1,16 +1,16 @@
-import { z } from "zod";
 import { EMPTY_TABLES, findRow, patchesOf, patchRows, type Change } from "@/rules/core/change";
 import { COLLECTIONS, schemas, type Collection, type Row, type Tables } from "@/rules/core/model";
-import type { Part, Unreadable } from "@/rules/recovery/unreadable";
-import { UnreadableError } from "./envelope";
-import { createFormat } from "./format";
-import { createJournaledStore, type JournaledStore } from "./journal";
+import type { Part, SetAside, Unreadable } from "@/rules/recovery/unreadable";
+import { guardDroppedKeys } from "./droppedKeys";
+import { checkSize, UnreadableError } from "./envelope";
+import { createFormat, NOTHING_STORED, type Stored } from "./format";
+import { createJournaledStore } from "./journal";
+import type { Steps } from "./journalFormat";
 import { createMemoryStore, type KeyValueStore } from "./keyValue";
-
-type Rows = readonly Row<Collection>[];
+import { createReserve, RESERVE } from "./reserve";
 
 /** A collection that is `unreadable` has no rows in `tables`. */
-export type Contents = { tables: Tables; unreadable: Unreadable };
+export type Contents = { tables: Tables; unreadable: Unreadable; setAside: SetAside };
 
 /** Calls take effect in the order made. Only `startOver` writes over what cannot be read. */
 export interface Repository {
@@ -23,18 +23,21 @@ export interface Repository {
   commit(change: Change): Promise<void>;
   /** Reads everything afresh from the store. */
   open(): Promise<Contents>;
+  /** Takes the room that deleting needs on a full disk, if it is not held yet. Never fails. */
+  reserveRoom(): Promise<void>;
   /** Empties the `lost` parts, readable or not, and makes `change`, all or nothing. */
   startOver(lost: readonly Part[], change: Change): Promise<void>;
+  /** Deletes the rows that were set aside. */
+  deleteSetAside(): Promise<void>;
 }
 
-export function createRepository(store: KeyValueStore): Repository {
+export function createRepository(device: KeyValueStore): Repository {
+  const store = guardDroppedKeys(device);
+  // Measured past the guard: if iOS drops this key, nothing is lost.
+  const reserve = createReserve(store, async () => (await device.getItem(RESERVE))?.length ?? 0);
   const format = createFormat();
-  const openJournal = (): JournaledStore =>
-    createJournaledStore(store, (key, value) =>
-      format.decode(z.enum(COLLECTIONS).parse(key), value),
-    );
-  const saved = new Map<Collection, Rows>();
-  let journaled = openJournal();
+  const saved = new Map<Collection, Stored>();
+  let journaled = createJournaledStore(store, reserve);
   let queue: Promise<unknown> = Promise.resolve();
 
   function inTurn<T>(task: () => Promise<T>): Promise<T> {
@@ -43,45 +46,72 @@ export function createRepository(store: KeyValueStore): Repository {
     return result;
   }
 
-  async function load(collection: Collection): Promise<Rows> {
-    const known = saved.get(collection);
-    if (known) return known;
-    const value = await journaled.read(collection);
-    const rows = value === null ? [] : format.decode(collection, value);
-    saved.set(collection, rows);
-    return rows;
+  async function load(collection: Collection): Promise<Stored> {
+    const stored =
+      saved.get(collection) ?? format.decode(collection, await journaled.read(collection));
+    saved.set(collection, stored);
+    return stored;
   }
 
   async function open(): Promise<Contents> {
-    journaled = openJournal();
+    journaled = createJournaledStore(store, reserve);
     saved.clear();
-    const unreadable: Unreadable = {};
+    const contents: Contents = { tables: { ...EMPTY_TABLES }, unreadable: {}, setAside: {} };
     const noting = (part: Part) => (error: unknown) => {
-      unreadable[part] = error instanceof UnreadableError ? error.reason : "failed";
+      contents.unreadable[part] = error instanceof UnreadableError ? error.reason : "failed";
     };
     await journaled.recover().catch(noting("journal"));
     await Promise.all(COLLECTIONS.map((collection) => load(collection).catch(noting(collection))));
-    return { tables: { ...EMPTY_TABLES, ...Object.fromEntries(saved) }, unreadable };
-  }
-
-  async function write(change: Change, lost: readonly Part[]): Promise<void> {
-    const next = new Map<Collection, Rows>();
-    for (const part of lost) if (part !== "journal") next.set(part, []);
-    for (const [collection, patch] of patchesOf(change)) {
-      // A row that would not pass when read must never reach the disk.
-      for (const row of patch.put ?? []) schemas[collection].parse(row);
-      const rows = next.get(collection) ?? (await load(collection));
-      next.set(collection, patchRows(rows, patch) as Rows);
+    for (const [collection, { rows, setAside }] of saved) {
+      Object.assign(contents.tables, { [collection]: rows });
+      if (setAside.length > 0) contents.setAside[collection] = setAside;
     }
-    const values: Record<string, string> = {};
-    for (const [collection, rows] of next) values[collection] = format.encode(collection, rows);
-    await (lost.includes("journal") ? journaled.overwrite(values) : journaled.write(values));
-    for (const [collection, rows] of next) saved.set(collection, rows);
+    return contents;
   }
 
-  const list = <C extends Collection>(collection: C): Promise<readonly Row<C>[]> =>
-    inTurn(() => load(collection)) as Promise<readonly Row<C>[]>;
-  const commit = (change: Change): Promise<void> => inTurn(() => write(change, []));
+  /** `afresh` holds what some keys are to start from, in place of what they have. */
+  async function write(change: Change, afresh = new Map<Part, Stored>()): Promise<void> {
+    const next = new Map<Collection, Stored>();
+    for (const [part, stored] of afresh) if (part !== "journal") next.set(part, stored);
+    let [adds, removes] = [false, afresh.size > 0];
+    for (const [collection, patch] of patchesOf(change)) {
+      const { put = [], remove = [] } = patch;
+      // A row that would not pass when read must never reach the disk.
+      for (const row of put) schemas[collection].parse(row);
+      const { rows, setAside } = next.get(collection) ?? (await load(collection));
+      const removing = remove.some((id) => findRow(rows, id));
+      if (!removing && put.length === 0) continue;
+      adds ||= put.some(({ id }) => !findRow(rows, id));
+      removes ||= removing;
+      next.set(collection, { rows: patchRows(rows, patch), setAside });
+    }
+    const deleting = removes && (!adds || Boolean(change.matches?.remove?.length));
+    const steps: Steps = new Map();
+    for (const [collection, { rows, setAside }] of next) {
+      const value = checkSize(format.encode(collection, rows, setAside), deleting);
+      steps.set(collection, {
+        value,
+        ...(!afresh.has(collection) && { patch: change[collection] }),
+      });
+    }
+    await (afresh.size > 0 ? journaled.overwrite(steps) : journaled.write(steps, deleting));
+    for (const [collection, stored] of next) saved.set(collection, stored);
+  }
+
+  async function deleteSetAside(): Promise<void> {
+    for (const [collection, { rows, setAside }] of saved) {
+      if (setAside.length === 0) continue;
+      await journaled.write(
+        new Map([[collection, { value: format.encode(collection, rows) }]]),
+        true,
+      );
+      saved.set(collection, { rows, setAside: [] });
+    }
+  }
+
+  const list = async <C extends Collection>(collection: C): Promise<readonly Row<C>[]> =>
+    (await inTurn(() => load(collection))).rows as readonly Row<C>[];
+  const commit = (change: Change): Promise<void> => inTurn(() => write(change));
 
   return {
     list,
@@ -90,7 +120,10 @@ export function createRepository(store: KeyValueStore): Repository {
     put: (collection, row) => commit({ [collection]: { put: [row] } }),
     remove: (collection, id) => commit({ [collection]: { remove: [id] } }),
     open: () => inTurn(open),
-    startOver: (lost, change) => inTurn(() => write(change, lost)),
+    reserveRoom: () => inTurn(reserve.fill),
+    startOver: (lost, change) =>
+      inTurn(() => write(change, new Map(lost.map((part) => [part, NOTHING_STORED])))),
+    deleteSetAside: () => inTurn(deleteSetAside),
   };
 }
 

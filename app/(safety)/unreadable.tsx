@@ -3,15 +3,18 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { SetAsideList } from "@/component/safety/SetAsideList";
 import { UnreadableList } from "@/component/safety/UnreadableList";
 import { Button } from "@/component/ui/Button";
-import { readAgain, startOver } from "@/state/recovery";
+import { countSetAside, partsOf } from "@/rules/recovery/unreadable";
+import { deleteSetAside, keepSetAside, readAgain, startOver } from "@/state/recovery";
 import { useStartup } from "@/state/startup";
 
 export function UnreadableScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unreadable = useStartup((startup) => startup.unreadable);
+  const setAside = useStartup((startup) => startup.setAside);
   const [busy, setBusy] = useState(false);
   const leave = (): void => navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
 
@@ -19,6 +22,34 @@ export function UnreadableScreen(): ReactElement {
     setBusy(true);
     if (await remedy()) leave();
     else setBusy(false);
+  }
+
+  function keep(): void {
+    keepSetAside();
+    leave();
+  }
+
+  if (partsOf(unreadable).length === 0 && countSetAside(setAside) > 0) {
+    return (
+      <PushedScreen title={t("safety.setAside.title")}>
+        <SetAsideList setAside={setAside} />
+        <Text className="text-body text-ink">{t("safety.setAside.hint")}</Text>
+        <Button
+          label={t("safety.setAside.keep")}
+          disabled={busy}
+          onPress={keep}
+          testID="keep-set-aside"
+        />
+        <Button
+          compact
+          tone="danger"
+          label={t("safety.setAside.delete")}
+          disabled={busy}
+          onPress={() => attempt(deleteSetAside)}
+          testID="delete-set-aside"
+        />
+      </PushedScreen>
+    );
   }
 
   return (

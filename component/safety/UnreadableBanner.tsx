@@ -5,21 +5,25 @@ import { Text, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
-import { partsOf } from "@/rules/recovery/unreadable";
+import { countSetAside, partsOf } from "@/rules/recovery/unreadable";
 import { useStartup } from "@/state/startup";
 import { useToast } from "@/state/toast";
 import { colors } from "@/theme/tokens";
 
 /**
- * Stands above the tabs while any data is unreadable, so that it is never mistaken for empty. It
- * gives way to a tagging screen, which needs the whole window.
+ * Stands above the tabs while any data is unreadable or set aside, so that it is never mistaken for
+ * empty. It gives way to a tagging screen, which needs the whole window.
  */
 export function UnreadableBanner({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const parts = partsOf(useStartup((startup) => startup.unreadable));
-  const shown = useToast(({ docked }) => parts.length > 0 && !docked);
+  const count = useStartup(({ setAside, setAsideKept }) =>
+    setAsideKept ? 0 : countSetAside(setAside),
+  );
+  const shown = useToast(({ docked }) => parts.length + count > 0 && !docked);
+  const names = parts.map((part) => t(`safety.part.${part}`)).join(" · ");
   const below = useMemo(() => (shown ? { ...insets, top: 0 } : insets), [shown, insets]);
   const { top, left, right } = insets;
   return (
@@ -37,9 +41,9 @@ export function UnreadableBanner({ children }: { children: ReactNode }): ReactEl
           >
             <Icon name="warning-outline" color={colors.white} />
             <Text numberOfLines={2} className="flex-1 text-caption font-semibold text-white">
-              {t("safety.banner", {
-                parts: parts.map((part) => t(`safety.part.${part}`)).join(" · "),
-              })}
+              {parts.length > 0
+                ? t("safety.banner", { parts: names })
+                : t("safety.setAside.banner", { count })}
             </Text>
             <Icon name="chevron-forward" color={colors.white} />
           </Tappable>

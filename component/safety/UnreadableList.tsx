@@ -2,17 +2,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Icon } from "@/component/ui/Icon";
-import { partsOf, type Unreadable } from "@/rules/recovery/unreadable";
+import { partsOf, UNREADABILITIES, type Unreadable } from "@/rules/recovery/unreadable";
 import { colors } from "@/theme/tokens";
-
-const REASONS = ["failed", "damaged", "newer"] as const;
 
 /** One card for each reason, naming the data that it affects. */
 export function UnreadableList({ unreadable }: { unreadable: Unreadable }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      {REASONS.map((reason) => {
+      {UNREADABILITIES.map((reason) => {
         const parts = partsOf(unreadable).filter((part) => unreadable[part] === reason);
         return parts.length === 0 ? null : (
           <View

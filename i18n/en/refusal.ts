@@ -1,5 +1,8 @@
 export const refusal = {
   gone: "That is no longer in the match, so nothing was changed.",
+  usedSince: "That cannot be undone, as it has been used since. See: $t(safety.part.{{part}}).",
+  deletedSince:
+    "That cannot come back, as something that it needs has been deleted since. See: $t(safety.part.{{part}}).",
   sameTeam: "The home and away teams must differ.",
   eventLimit: "A match holds up to {{limit, number}} events. Delete one to tag another.",
   tooLarge: "That is more than the phone can store and read back. Nothing was changed.",

@@ -3,6 +3,8 @@ export const safety = {
   intro: "The app could not read some of what it has stored. It has changed none of it.",
   reason: {
     failed: "The phone did not hand this data over. Try again, or restart the phone.",
+    dropped:
+      "The phone did not hand this data over, and will not try again until the app restarts. Close the app fully, then open it.",
     damaged: "This data is damaged.",
     newer: "A newer version of the app saved this data. Update the app to open it.",
   },
@@ -16,12 +18,11 @@ export const safety = {
   banner: "Cannot be read: {{parts}}",
   locked:
     "Nothing was changed, as this needs data that cannot be read: $t(safety.part.{{part}}). See the red banner on Home.",
+  restartFirst: "That cannot be saved until the app restarts. Close the app fully, then open it.",
   startOver: "Start this data over",
   startOverTitle: "Delete the unreadable data?",
   startOverMessage: "This cannot be undone.",
   startOverFailed: "Could not start over, so nothing was changed. Is the storage full?",
-  entriesGo_one: "{{count, number}} entry of the match depends on it and will be deleted too.",
-  entriesGo_other: "{{count, number}} entries of the match depend on it and will be deleted too.",
   part: {
     halfEntries: "Half-entered substitutions and bookings",
     kicks: "Shoot-out",
@@ -45,18 +46,19 @@ export const safety = {
     settings: "Settings",
   },
   loss: {
-    halfEntries: "They are deleted.",
-    kicks: "They are deleted.",
+    halfEntries: "all are deleted.",
+    kicks: "its kicks are deleted.",
     journal: "whatever of it was not yet saved is dropped.",
     teams: "the squads and the match stay, under team names for you to correct.",
-    players: "every squad is emptied. Events keep their team but lose their player.",
+    players:
+      "the match keeps its players, under names and numbers for you to correct. All other squads are emptied.",
     matches:
       "the match is rebuilt from its entries where possible. Check its details and which team is at home.",
     matchPlayers: "starters, roles, player notes and ratings are cleared.",
     categories: "their first names and colours come back.",
     actionTypes:
-      "the presets come back. Your own actions stay only where events use them, under names for you to correct.",
-    grids: "the preset grids come back, and your own are deleted.",
+      "the presets come back. Your own actions stay where events or buttons use them, under names for you to correct.",
+    grids: "the grids are rebuilt from their buttons, under names for you to correct.",
     gridCells: "the preset grids are filled again, and your own are emptied.",
     events: "every event of the match is deleted.",
     substitutions: "all are deleted.",
@@ -68,16 +70,36 @@ export const safety = {
     patternDrafts: "all are deleted.",
     settings: "the language and the default player or team are reset.",
   },
-  standIn: {
-    team: "Recovered team {{number}}",
-    action: "Recovered action {{number}}",
-    adjective: "recovered {{number}}",
+  placeholder: {
+    teams: "Recovered team {{number}}",
+    players: "Recovered player {{number}}",
+    actionTypes: "Recovered action {{number}}",
+    adjectives: "recovered {{number}}",
+    grids: "Recovered grid {{number}}",
   },
-  takenBack_one: "Could not save, so the tag was taken back. Is the storage full?",
-  takenBack_other:
-    "Could not save, so {{count, number}} tags were taken back. Is the storage full?",
-  savingAgain_one: "Saving works again. {{count, number}} earlier tag is still missing.",
-  savingAgain_other: "Saving works again. {{count, number}} earlier tags are still missing.",
+  setAside: {
+    title: "Damaged records",
+    banner_one: "{{count, number}} damaged record was set aside",
+    banner_other: "{{count, number}} damaged records were set aside",
+    hint: "They are kept on the phone, but count in no list or figure. Where others needed a damaged team, player, action, grid or match, it was rebuilt from what could be read: check its details.",
+    keep: "Keep them and continue",
+    delete: "Delete the damaged records",
+    deleteTitle_one: "Delete the damaged record?",
+    deleteTitle_other: "Delete the {{count, number}} damaged records?",
+  },
+  failed: {
+    tags_one: "Could not save, so the tag was taken back. Is the storage full?",
+    tags_other: "Could not save, so {{count, number}} tags were taken back. Is the storage full?",
+    changes_one: "Could not save, so the last change was taken back. Is the storage full?",
+    changes_other:
+      "Could not save, so {{count, number}} changes were taken back. Is the storage full?",
+  },
+  missing: {
+    tags_one: "Saving works again. {{count, number}} earlier tag is still missing.",
+    tags_other: "Saving works again. {{count, number}} earlier tags are still missing.",
+    changes_one: "Saving works again. {{count, number}} earlier change is still missing.",
+    changes_other: "Saving works again. {{count, number}} earlier changes are still missing.",
+  },
   retry: "Retry",
   faultTitle: "This screen could not be shown",
   faultHint: "Everything that you saved is safe, and a running clock keeps running.",

@@ -2,6 +2,9 @@ import type { refusal as english } from "@/i18n/en/refusal";
 
 export const refusal = {
   gone: "Eso ya no está en el partido, así que no se ha cambiado nada.",
+  usedSince: "No se puede deshacer, porque ya se ha usado. Mira: $t(safety.part.{{part}}).",
+  deletedSince:
+    "No se puede recuperar, porque se ha eliminado algo que necesita. Mira: $t(safety.part.{{part}}).",
   sameTeam: "El equipo local y el visitante deben ser distintos.",
   eventLimit: "Un partido admite hasta {{limit, number}} eventos. Elimina uno para añadir otro.",
   tooLarge: "Es más de lo que el teléfono puede guardar y volver a leer. No se ha cambiado nada.",

@@ -5,6 +5,8 @@ export const safety = {
   intro: "La app no ha podido leer parte de lo que tiene guardado. No ha cambiado nada de ello.",
   reason: {
     failed: "El teléfono no ha entregado estos datos. Vuelve a intentarlo o reinicia el teléfono.",
+    dropped:
+      "El teléfono no ha entregado estos datos y no volverá a intentarlo hasta que se reinicie la app. Ciérrala del todo y vuelve a abrirla.",
     damaged: "Estos datos están dañados.",
     newer: "Estos datos los guardó una versión más reciente de la app. Actualízala para abrirlos.",
   },
@@ -18,14 +20,13 @@ export const safety = {
   banner: "No se puede leer: {{parts}}",
   locked:
     "No se ha cambiado nada: hacen falta datos que no se pueden leer ($t(safety.part.{{part}})). Mira el aviso rojo de Inicio.",
+  restartFirst:
+    "No se puede guardar hasta que se reinicie la app. Ciérrala del todo y vuelve a abrirla.",
   startOver: "Empezar estos datos de cero",
   startOverTitle: "¿Eliminar los datos ilegibles?",
   startOverMessage: "No se puede deshacer.",
   startOverFailed:
     "No se ha podido empezar de cero y no se ha cambiado nada. ¿Está lleno el almacenamiento?",
-  entriesGo_one: "{{count, number}} registro del partido depende de ellos y también se eliminará.",
-  entriesGo_other:
-    "{{count, number}} registros del partido dependen de ellos y también se eliminarán.",
   part: {
     halfEntries: "Cambios y tarjetas a medias",
     kicks: "Tanda de penaltis",
@@ -49,20 +50,21 @@ export const safety = {
     settings: "Ajustes",
   },
   loss: {
-    halfEntries: "Se eliminan.",
-    kicks: "Se eliminan.",
+    halfEntries: "se eliminan todos.",
+    kicks: "se eliminan sus lanzamientos.",
     journal: "se descarta lo que faltaba por guardar.",
     teams:
       "las plantillas y el partido se conservan, con nombres de equipo que tendrás que corregir.",
     players:
-      "se vacían todas las plantillas. Los eventos conservan el equipo, pero pierden el jugador.",
+      "el partido conserva sus jugadores, con nombres y dorsales que tendrás que corregir. Las demás plantillas se vacían.",
     matches:
       "si es posible, el partido se reconstruye a partir de sus registros. Revisa sus datos y qué equipo es el local.",
     matchPlayers: "se borran los titulares, los roles y las notas y valoraciones de los jugadores.",
     categories: "vuelven sus nombres y colores iniciales.",
     actionTypes:
-      "vuelven las predefinidas. Las tuyas solo se conservan si algún evento las usa, con nombres que tendrás que corregir.",
-    grids: "vuelven las predefinidas y se eliminan las tuyas.",
+      "vuelven las predefinidas. Las tuyas se conservan si algún evento o botón las usa, con nombres que tendrás que corregir.",
+    grids:
+      "las cuadrículas se reconstruyen a partir de sus botones, con nombres que tendrás que corregir.",
     gridCells: "las cuadrículas predefinidas se rellenan de nuevo y las tuyas se vacían.",
     events: "se eliminan todos los eventos del partido.",
     substitutions: "se eliminan todas.",
@@ -74,15 +76,35 @@ export const safety = {
     patternDrafts: "se eliminan todos.",
     settings: "se restablecen el idioma y el jugador o equipo por defecto.",
   },
-  standIn: {
-    team: "Equipo recuperado {{number}}",
-    action: "Acción recuperada {{number}}",
-    adjective: "recuperado {{number}}",
+  placeholder: {
+    teams: "Equipo recuperado {{number}}",
+    players: "Jugador recuperado {{number}}",
+    actionTypes: "Acción recuperada {{number}}",
+    adjectives: "recuperado {{number}}",
+    grids: "Cuadrícula recuperada {{number}}",
   },
-  takenBack_one: "Evento sin guardar. ¿Falta espacio?",
-  takenBack_other: "{{count, number}} eventos sin guardar. ¿Falta espacio?",
-  savingAgain_one: "Ya se puede guardar. Aún falta {{count, number}} evento anterior.",
-  savingAgain_other: "Ya se puede guardar. Aún faltan {{count, number}} eventos anteriores.",
+  setAside: {
+    title: "Registros dañados",
+    banner_one: "Se ha apartado {{count, number}} registro dañado",
+    banner_other: "Se han apartado {{count, number}} registros dañados",
+    hint: "Se conservan en el teléfono, pero no cuentan en ninguna lista ni cifra. Si otros datos necesitaban un equipo, jugador, acción, cuadrícula o partido dañado, se ha reconstruido con lo que se pudo leer: revisa sus datos.",
+    keep: "Conservarlos y continuar",
+    delete: "Eliminar los registros dañados",
+    deleteTitle_one: "¿Eliminar el registro dañado?",
+    deleteTitle_other: "¿Eliminar los {{count, number}} registros dañados?",
+  },
+  failed: {
+    tags_one: "Evento sin guardar. ¿Falta espacio?",
+    tags_other: "{{count, number}} eventos sin guardar. ¿Falta espacio?",
+    changes_one: "Último cambio sin guardar. ¿Falta espacio?",
+    changes_other: "{{count, number}} cambios sin guardar. ¿Falta espacio?",
+  },
+  missing: {
+    tags_one: "Ya se puede guardar. Aún falta {{count, number}} evento anterior.",
+    tags_other: "Ya se puede guardar. Aún faltan {{count, number}} eventos anteriores.",
+    changes_one: "Ya se puede guardar. Aún falta {{count, number}} cambio anterior.",
+    changes_other: "Ya se puede guardar. Aún faltan {{count, number}} cambios anteriores.",
+  },
   retry: "Reintentar",
   faultTitle: "No se ha podido mostrar esta pantalla",
   faultHint: "Todo lo guardado está a salvo y, si el reloj estaba en marcha, sigue corriendo.",

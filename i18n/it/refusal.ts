@@ -2,6 +2,10 @@ import type { refusal as english } from "@/i18n/en/refusal";
 
 export const refusal = {
   gone: "Non è più nella partita, quindi non è cambiato nulla.",
+  usedSince:
+    "Impossibile annullare, perché nel frattempo è stato usato. Vedi: $t(safety.part.{{part}}).",
+  deletedSince:
+    "Impossibile ripristinare, perché qualcosa che serve è stato eliminato. Vedi: $t(safety.part.{{part}}).",
   sameTeam: "La squadra di casa e quella ospite devono essere diverse.",
   eventLimit:
     "Una partita contiene fino a {{limit, number}} eventi. Eliminane uno per aggiungerne un altro.",

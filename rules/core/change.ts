@@ -1,6 +1,7 @@
 import { COLLECTIONS, type Collection, type Row, type Tables } from "./model";
 
 export type Keyed = { readonly id: string | number };
+export type Fields = Readonly<Record<string, unknown>>;
 export type Patch<R extends Keyed> = { put?: readonly R[]; remove?: readonly R["id"][] };
 /** Rows to remove, then rows to add or replace, in any number of collections. */
 export type Change = { [C in Collection]?: Patch<Row<C>> };
@@ -63,17 +64,20 @@ export function applyChange(tables: Tables, change: Change): Tables {
   return next as Tables;
 }
 
+/** One patch with the effect of making these two in turn. */
+export function mergePatches(earlier: Patch<Keyed>, later: Patch<Keyed>): Patch<Keyed> {
+  return {
+    put: patchRows(patchRows([], earlier), later),
+    remove: [...(earlier.remove ?? []), ...(later.remove ?? [])],
+  };
+}
+
 /** One change with the effect of making these in turn. */
 export function mergeChanges(...changes: Change[]): Change {
   const merged: Partial<Record<Collection, Patch<Keyed>>> = {};
   for (const [collection, patch] of changes.flatMap(patchesOf)) {
     const earlier = merged[collection];
-    merged[collection] = earlier
-      ? {
-          put: patchRows(patchRows([], earlier), patch),
-          remove: [...(earlier.remove ?? []), ...(patch.remove ?? [])],
-        }
-      : patch;
+    merged[collection] = earlier ? mergePatches(earlier, patch) : patch;
   }
   return merged as Change;
 }
@@ -89,6 +93,14 @@ export function difference(before: Tables, after: Tables): Change {
       const remove = before[collection].map(({ id }) => id).filter((id) => !kept.has(id));
       return [collection, { put, remove }];
     }),
+  );
+}
+
+/** The fields in which two states of a row differ. A row that is not there has none of its fields. */
+export function fieldsChanged(was: Fields = {}, became: Fields = {}): string[] {
+  return Object.keys({ ...was, ...became }).filter(
+    (field) =>
+      was[field] !== became[field] && JSON.stringify(was[field]) !== JSON.stringify(became[field]),
   );
 }
 

@@ -1,17 +1,22 @@
 import { MATCH_COLLECTIONS, selectMatch } from "@/rules/match/match";
-import { findRow, patchesOf, type Change, type Keyed, type Patch, type Rule } from "./change";
+import {
+  fieldsChanged,
+  findRow,
+  patchesOf,
+  type Change,
+  type Fields,
+  type Keyed,
+  type Patch,
+  type Rule,
+} from "./change";
 import type { Tables } from "./model";
+import { checkReferences } from "./references";
 import { Refusal } from "./refusal";
 
 /** `now`, with each field that differs between `was` and `became` as it was. */
-function reverted(
-  now: Keyed,
-  was: Record<string, unknown>,
-  became: Record<string, unknown>,
-): Keyed {
+function reverted(now: Keyed, was: Fields, became: Fields): Keyed {
   const row: Record<string, unknown> = { ...now };
-  for (const field of Object.keys({ ...was, ...became })) {
-    if (was[field] === became[field]) continue;
+  for (const field of fieldsChanged(was, became)) {
     if (field in was) row[field] = was[field];
     else delete row[field];
   }
@@ -36,21 +41,24 @@ function undoPatch(
   };
 }
 
+/** Whether a change touches anything that goes with the match. */
+export function concernsMatch(change: Change): boolean {
+  return patchesOf(change).some(([collection]) => MATCH_COLLECTIONS.includes(collection));
+}
+
 /**
  * The rule that takes back `change`, which was made to `before`. It goes field by field, so it keeps
- * whatever else has been done to the same rows since.
+ * whatever else has been done to the same rows since, and is refused if that would be left dangling.
  */
 export function undoOf(before: Tables, change: Change): Rule {
-  const patches = patchesOf(change);
-  const inMatch = patches.some(([collection]) => MATCH_COLLECTIONS.includes(collection));
   return (tables): Change => {
-    if (inMatch && selectMatch(tables)?.id !== selectMatch(before)?.id)
+    if (concernsMatch(change) && selectMatch(tables)?.id !== selectMatch(before)?.id) {
       throw new Refusal("refusal.gone");
-    return Object.fromEntries(
-      patches.map(([collection, patch]) => [
-        collection,
-        undoPatch(tables[collection], before[collection], patch),
-      ]),
-    );
+    }
+    const patches = patchesOf(change).map(([collection, patch]) => [
+      collection,
+      undoPatch(tables[collection], before[collection], patch),
+    ]);
+    return checkReferences(tables, Object.fromEntries(patches), before);
   };
 }

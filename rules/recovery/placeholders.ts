@@ -1,31 +1,33 @@
-import { format } from "date-fns";
-import { compareMoments, USUAL_FORMAT } from "@/rules/clock/time";
-import { applyChange, findRow } from "@/rules/core/change";
-import type { ActionType, Entry, Match, MatchPlayer, Tables, Team } from "@/rules/core/model";
-import { findAdjective } from "@/rules/library/library";
-import { PRESET_CATEGORIES } from "@/rules/library/presets";
-import { blankMatchPlayer, selectMatch } from "@/rules/match/match";
-import { ENTRY_COLLECTIONS } from "@/rules/tagging/entries";
+import { format } from "date-fns/format";
+import { compareMoments, USUAL_FORMAT, type Moment } from "@/rules/clock/time";
+import { findRow, type Fields } from "@/rules/core/change";
+import { LIMITS, type Tables } from "@/rules/core/model";
+import type { Dangling, Target } from "@/rules/core/references";
+import { PRESET_ACTIONS, PRESET_CATEGORIES, PRESET_GRIDS } from "@/rules/library/presets";
 
-/** Names the nth row that stands in for a lost one, until the user renames it. */
-export type Namer = (kind: "team" | "action" | "adjective", number: number) => string;
+type Need = {
+  tables: Tables;
+  /** The lost row's id, and the rows that refer to it. */
+  id: string;
+  users: Dangling["row"][];
+  /** Counts the placeholders of this kind, from 1. */
+  number: number;
+  name: string;
+  now: number;
+};
 
-function distinct(ids: readonly (string | null)[]): string[] {
-  return [...new Set(ids)].filter((id) => id !== null);
-}
+const teamsOf = (rows: readonly Fields[]): unknown[] => [
+  ...new Set(rows.flatMap(({ teamId }) => teamId ?? [])),
+];
 
-/** Rebuilds a lost match around its entries, if they tell which two teams played. */
-export function withStandInMatch(tables: Tables, now: number): Tables {
-  const rows = [...tables.matchPlayers, ...tables.events, ...tables.substitutions];
-  const [homeTeamId, awayTeamId] = distinct(rows.map(({ teamId }) => teamId));
-  if (selectMatch(tables) || !rows[0] || !homeTeamId || !awayTeamId) return tables;
-  const entries = ENTRY_COLLECTIONS.flatMap((collection): readonly Entry[] => tables[collection]);
-  const latest = entries.sort(compareMoments).at(-1);
-  const match: Match = {
-    id: rows[0].matchId,
+function match({ id, users, now }: Need): Fields {
+  const [homeTeamId = `${id}-home`, awayTeamId = `${id}-away`] = teamsOf(users);
+  const timed = users.filter((row): row is Dangling["row"] & Moment => "period" in row);
+  const latest = timed.sort(compareMoments).at(-1);
+  return {
     homeTeamId,
     awayTeamId,
-    date: format(tables.events[0]?.createdAt ?? now, "yyyy-MM-dd"),
+    date: format(Number(timed[0]?.createdAt ?? now), "yyyy-MM-dd"),
     competition: "",
     ...USUAL_FORMAT,
     status: latest ? "paused" : "setup",
@@ -35,80 +37,52 @@ export function withStandInMatch(tables: Tables, now: number): Tables {
     homeAttacksLeft: [2, 4],
     isSample: false,
   };
-  return { ...tables, matches: [match] };
 }
 
-/** Gives the players and the match of a lost team a team to belong to. */
-export function withStandInTeams(tables: Tables, now: number, name: Namer): Tables {
-  const lost = distinct([
-    ...tables.matches.flatMap((match) => [match.homeTeamId, match.awayTeamId]),
-    ...tables.players.map(({ teamId }) => teamId),
-  ]).filter((id) => !findRow(tables.teams, id));
-  const teams = lost.map((id, at): Team => {
-    const letters = [Math.floor(at / 26) % 26, at % 26].map((place) => 65 + place);
-    return {
-      id,
-      name: name("team", at + 1),
-      code: `T${String.fromCharCode(...letters)}`,
-      color: PRESET_CATEGORIES[at % PRESET_CATEGORIES.length]?.color ?? "",
-      source: "user",
-      bundledId: null,
-      createdAt: now,
-      formation: "",
-      savedLineup: [],
-    };
-  });
-  // They are no longer the copy of a bundled team, which can be imported anew.
-  const players = tables.players
-    .filter(({ teamId }) => lost.includes(teamId))
-    .map((player) => ({ ...player, bundledId: null }));
-  return applyChange(tables, { teams: { put: teams }, players: { put: players } });
+function player({ tables, users, name }: Need): Fields {
+  const [teamId = tables.matches[0]?.homeTeamId] = teamsOf(users);
+  const worn = tables.players.filter((mate) => mate.teamId === teamId).map(({ number }) => number);
+  let number = LIMITS.shirtNumber as number;
+  while (number > 1 && worn.includes(number)) number -= 1;
+  return { teamId, number, name, position: "MF", notes: "", bundledId: null };
 }
 
-/** Gives every event its action and adjective, so that none is lost with the library. */
-export function withStandInActions(tables: Tables, name: Namer): Tables {
-  const actions = new Map(tables.actionTypes.map((action) => [action.id, action]));
-  for (const { actionTypeId: id, adjective: key } of tables.events) {
-    const action: ActionType = actions.get(id) ?? {
-      id,
-      categoryId: tables.categories[0]?.id ?? "",
-      name: name("action", actions.size - tables.actionTypes.length + 1),
-      adjectives: [],
-      asksLocation: true,
-      kind: null,
-      goal: null,
-      hidden: false,
-      preset: false,
-      sortIndex: actions.size,
-    };
-    if (key === null || findAdjective(action, key)) {
-      actions.set(id, action);
-      continue;
-    }
-    const number = action.adjectives.length + 1;
-    const adjective = {
-      key,
-      name: name("adjective", number),
-      outcome: null,
-      goal: null,
-      hidden: false,
-    };
-    actions.set(id, { ...action, adjectives: [...action.adjectives, adjective] });
-  }
-  return { ...tables, actionTypes: [...actions.values()] };
-}
+const team = ({ number, name, now }: Need): Fields => ({
+  name,
+  code: `T${String.fromCharCode(65 + (Math.floor(number / 26) % 26), 65 + (number % 26))}`,
+  color: PRESET_CATEGORIES[number % PRESET_CATEGORIES.length]?.color,
+  source: "user",
+  bundledId: null,
+  createdAt: now,
+  formation: "",
+  savedLineup: [],
+});
 
-/** Without a lineup no substitution is possible: who first left had started, who entered had not. */
-export function withStandInLineup(tables: Tables): Tables {
-  const rows = new Map(tables.matchPlayers.map((row) => [row.id, row]));
-  function add(matchId: string, playerId: string, status: MatchPlayer["status"]): void {
-    const player = findRow(tables.players, playerId);
-    if (!player || rows.has(playerId)) return;
-    rows.set(playerId, { ...blankMatchPlayer(matchId, player), status });
-  }
-  for (const swap of [...tables.substitutions].sort(compareMoments)) {
-    add(swap.matchId, swap.outPlayerId, "starter");
-    add(swap.matchId, swap.inPlayerId, "reserve");
-  }
-  return { ...tables, matchPlayers: [...rows.values()] };
-}
+const action = ({ tables, id, name }: Need): Fields =>
+  findRow(PRESET_ACTIONS, id) ?? {
+    categoryId: tables.categories[0]?.id,
+    name,
+    adjectives: [],
+    asksLocation: true,
+    kind: null,
+    goal: null,
+    hidden: false,
+    preset: false,
+    sortIndex: tables.actionTypes.length,
+  };
+
+const grid = ({ tables, id, users, name }: Need): Fields => ({
+  name: findRow(PRESET_GRIDS, id) ? null : name,
+  rows: Math.max(1, ...users.map(({ row }) => Number(row))),
+  cols: Math.max(LIMITS.gridMinCells, ...users.map(({ col }) => Number(col))),
+  sortIndex: tables.grids.length,
+});
+
+/** The fields of a row that stands in for a lost one. Each kind may need those after it. */
+export const PLACEHOLDERS = {
+  matches: match,
+  players: player,
+  teams: team,
+  actionTypes: action,
+  grids: grid,
+} satisfies Partial<Record<Target, (need: Need) => Fields>>;

@@ -1,98 +1,114 @@
-import { difference, findRow, type Change } from "@/rules/core/change";
-import type { Entry, Tables } from "@/rules/core/model";
-import { findAdjective } from "@/rules/library/library";
-import { selectMatch } from "@/rules/match/match";
-import { playersIn } from "@/rules/tagging/entries";
+import { compareMoments } from "@/rules/clock/time";
 import {
-  withStandInActions,
-  withStandInLineup,
-  withStandInMatch,
-  withStandInTeams,
-  type Namer,
-} from "./placeholders";
+  applyChange,
+  difference,
+  findRow,
+  type Change,
+  type Fields,
+  type Keyed,
+} from "@/rules/core/change";
+import { schemas, type Collection, type Tables } from "@/rules/core/model";
+import { danglingIn, type Dangling } from "@/rules/core/references";
+import { blankMatchPlayer, selectMatch } from "@/rules/match/match";
+import { PLACEHOLDERS } from "./placeholders";
 import { withPresets } from "./startup";
+import type { SetAside } from "./unreadable";
 
-/** The row with these fields, or the same row if it has them already. */
-function updated<R extends object>(row: R, fields: Partial<R>): R {
-  const same = Object.entries(fields).every(([name, value]) => row[name as keyof R] === value);
-  return same ? row : { ...row, ...fields };
+type Kind = keyof typeof PLACEHOLDERS;
+
+export type Loss = {
+  now: number;
+  setAside: SetAside;
+  /** Names the nth placeholder of a kind, until the user renames it. */
+  name: (kind: Exclude<Kind, "matches"> | "adjectives", number: number) => string;
+};
+
+const put = (tables: Tables, collection: Collection, row: Fields): Tables =>
+  applyChange(tables, { [collection]: { put: [row] } });
+
+/** A default, a binding or a saved lineup is a mere choice, and is not worth a placeholder. */
+const isChoice = ({ from, field }: Dangling): boolean =>
+  from === "settings" || from === "teams" || field.startsWith("bound");
+
+/** `row`, with every field that is sound in the row of the same id that was set aside. */
+function salvaged(kind: Kind, row: Fields, setAside: SetAside): Keyed {
+  const damaged = setAside[kind]?.findLast((one) => Object(one).id === row.id) ?? {};
+  return Object.entries(damaged).reduce<Keyed>(
+    (sound, [field, value]) => schemas[kind].safeParse({ ...sound, [field]: value }).data ?? sound,
+    schemas[kind].parse(row),
+  );
 }
 
-function existing(rows: readonly { id: string }[], id: string | null): string | null {
-  return findRow(rows, id)?.id ?? null;
+function withPlaceholders(tables: Tables, kind: Kind, { now, name, setAside }: Loss): Tables {
+  const needed = danglingIn(tables).filter((one) => one.to === kind && !isChoice(one));
+  // There is one match at most. The rows of any other are left over from replacing it.
+  const room = kind === "matches" ? 1 - tables.matches.length : Infinity;
+  return [...new Set(needed.map(({ id }) => id))].slice(0, room).reduce((left, id, at) => {
+    const users = needed.filter((one) => one.id === id).map(({ row }) => row);
+    const title = kind === "matches" ? "" : name(kind, at + 1);
+    const need = { tables: left, id, users, number: at + 1, name: title, now };
+    return put(left, kind, salvaged(kind, { id, ...PLACEHOLDERS[kind](need) }, setAside));
+  }, tables);
 }
 
-/** Drops the rows of another match, and those about nothing but a lost player. */
-function withSoundMatch(tables: Tables): Tables {
-  const matchId = selectMatch(tables)?.id;
-  const players = new Set(tables.players.map(({ id }) => id));
-  const stands = (entry: Entry): boolean =>
-    entry.matchId === matchId && playersIn(entry).every((id) => players.has(id));
-  return {
-    ...tables,
-    matchPlayers: tables.matchPlayers.filter(
-      (row) => row.matchId === matchId && players.has(row.id),
-    ),
-    events: tables.events
-      .map((event) => updated(event, { playerId: existing(tables.players, event.playerId) }))
-      .filter(stands),
-    substitutions: tables.substitutions.filter(stands),
-    bookings: tables.bookings.filter(stands),
-    notes: tables.notes.filter(stands),
-    noteDrafts: tables.noteDrafts.filter(({ id }) => id === matchId),
-    videos: tables.videos.filter(({ id }) => id === matchId),
-  };
+function withoutOtherMatches(tables: Tables): Tables {
+  const change: Record<string, { remove: Keyed["id"][] }> = {};
+  for (const { from, to, row } of danglingIn(tables)) {
+    if (to === "matches") (change[from] ??= { remove: [] }).remove.push(row.id);
+  }
+  return applyChange(tables, change);
 }
 
-/** Clears what teams, cells and settings say about rows that are gone. */
-function withSoundLinks(tables: Tables): Tables {
-  const { teams, players, grids } = tables;
-  return {
-    ...tables,
-    teams: teams.map((team) => {
-      const lineup = team.savedLineup.filter(({ playerId }) => findRow(players, playerId));
-      return updated(team, {
-        savedLineup: lineup.length === team.savedLineup.length ? team.savedLineup : lineup,
-        // An import reuses its earlier copy, which is of no use without a squad.
-        bundledId: players.some(({ teamId }) => teamId === team.id) ? team.bundledId : null,
-      });
-    }),
-    gridCells: tables.gridCells.flatMap((cell) => {
-      const grid = findRow(grids, cell.gridId);
-      const action = findRow(tables.actionTypes, cell.actionTypeId);
-      if (!grid || !action || cell.row > grid.rows || cell.col > grid.cols) return [];
-      return updated(cell, {
-        adjective: findAdjective(action, cell.adjective)?.key ?? null,
-        boundPlayerId: existing(players, cell.boundPlayerId),
-        boundTeamId: existing(teams, cell.boundTeamId),
-      });
-    }),
-    settings: tables.settings.map((settings) =>
-      updated(settings, {
-        defaultPlayerId: existing(players, settings.defaultPlayerId),
-        defaultTeamId: existing(teams, settings.defaultTeamId),
-        activeGridId: existing(grids, settings.activeGridId),
-      }),
-    ),
-  };
+/** Gives an action back the adjectives that are in use, and clears the choices that lead nowhere. */
+function withSoundReferences(tables: Tables, { name }: Loss): Tables {
+  return danglingIn(tables).reduce((left, { from, field, to, row, id }) => {
+    if (to !== "adjectives") {
+      const user: Fields = findRow<Keyed>(left[from], row.id) ?? row;
+      const held = user[field];
+      const rest = Array.isArray(held) ? held.filter(({ playerId }) => playerId !== id) : null;
+      return put(left, from, { ...user, [field]: rest });
+    }
+    const action = findRow(left.actionTypes, String(row.actionTypeId));
+    if (!action || action.adjectives.some(({ key }) => key === row.adjective)) return left;
+    const blank = { name: name(to, action.adjectives.length + 1), outcome: null, goal: null };
+    const adjectives = [...action.adjectives, { key: row.adjective, ...blank, hidden: false }];
+    return put(left, "actionTypes", { ...action, adjectives });
+  }, tables);
+}
+
+/** A substitution needs a lineup: who first left had started, and who first entered had not. */
+function withLineup(tables: Tables): Tables {
+  const match = selectMatch(tables);
+  const statuses = [...tables.substitutions].sort(compareMoments).flatMap((swap) => [
+    { id: swap.outPlayerId, status: "starter" },
+    { id: swap.inPlayerId, status: "reserve" },
+  ]);
+  return statuses.reduce((left, { id, status }) => {
+    const player = findRow(left.players, id);
+    if (!match || !player || findRow(left.matchPlayers, id)) return left;
+    return put(left, "matchPlayers", { ...blankMatchPlayer(match.id, player), status });
+  }, tables);
+}
+
+/** An import reuses its earlier copy, which is of no use once the team or its squad is lost. */
+function withImportsFreed(tables: Tables): Tables {
+  const squads = new Set(tables.players.flatMap((row) => (row.bundledId ? row.teamId : [])));
+  const teams = tables.teams.map((team) =>
+    team.bundledId && !squads.has(team.id) ? { ...team, bundledId: null } : team,
+  );
+  const copies = new Set(teams.flatMap((team) => (team.bundledId ? team.id : [])));
+  const players = tables.players.map((row) =>
+    row.bundledId && !copies.has(row.teamId) ? { ...row, bundledId: null } : row,
+  );
+  return { ...tables, teams, players };
 }
 
 /**
- * Makes what is left after a loss whole again, and keeps as much of it as can be kept: presets come
- * back, stand-ins replace what others depend on, and no reference is left dangling.
+ * Makes what is left after a loss whole again, at the cost of no further row of the match: presets
+ * come back, and a placeholder stands in for each lost row that others need.
  */
-export function repair(tables: Tables, now: number, name: Namer): Change {
-  const steps: ((left: Tables) => Tables)[] = [
-    withPresets,
-    (left) => withStandInMatch(left, now),
-    (left) => withStandInTeams(left, now, name),
-    withSoundMatch,
-    (left) => withStandInActions(left, name),
-    withStandInLineup,
-    withSoundLinks,
-  ];
-  return difference(
-    tables,
-    steps.reduce((left, step) => step(left), tables),
-  );
+export function repair(tables: Tables, loss: Loss): Change {
+  let left = withoutOtherMatches(withPlaceholders(withPresets(tables), "matches", loss));
+  for (const kind of Object.keys(PLACEHOLDERS) as Kind[]) left = withPlaceholders(left, kind, loss);
+  return difference(tables, withImportsFreed(withLineup(withSoundReferences(left, loss))));
 }

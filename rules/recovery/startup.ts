@@ -1,20 +1,33 @@
 import { applyChange, difference, findRow, type Change } from "@/rules/core/change";
 import type { Entry, Tables } from "@/rules/core/model";
-import { FIRST_INSTALL, PRESET_CELLS } from "@/rules/library/presets";
+import {
+  FIRST_INSTALL,
+  PRESET_CATEGORIES,
+  PRESET_CELLS,
+  PRESET_GRIDS,
+} from "@/rules/library/presets";
 import { lastEntryId } from "@/rules/tagging/entries";
 
 /** Fills whichever of the library, the grids and the settings is empty with what a new install has. */
 export function withPresets(tables: Tables): Tables {
-  const { categories, actionTypes, grids, settings } = FIRST_INSTALL;
-  const blank = tables.grids.length === 0 || tables.gridCells.length === 0;
-  const cells = PRESET_CELLS.filter(
-    ({ gridId }) => blank && !tables.gridCells.some((cell) => cell.gridId === gridId),
+  const { actionTypes, settings } = FIRST_INSTALL;
+  const categories = PRESET_CATEGORIES.map((one) => findRow(tables.categories, one.id) ?? one);
+  // A preset grid whose buttons are left may have another shape by now, which they will tell.
+  const unused = PRESET_GRIDS.filter(
+    ({ id }) => !tables.gridCells.some(({ gridId }) => gridId === id),
+  );
+  const grids = tables.grids.length === 0 ? unused : [];
+  const blank = tables.gridCells.length === 0 ? [...tables.grids, ...grids] : grids;
+  const cells = PRESET_CELLS.filter(({ gridId, row, col }) =>
+    blank.some((grid) => grid.id === gridId && row <= grid.rows && col <= grid.cols),
   );
   return applyChange(tables, {
-    ...(tables.categories.length === 0 && { categories }),
+    ...(tables.categories.length < categories.length && {
+      categories: { remove: tables.categories.map(({ id }) => id), put: categories },
+    }),
     ...(tables.actionTypes.length === 0 && { actionTypes }),
-    ...(tables.grids.length === 0 && { grids }),
     ...(tables.settings.length === 0 && { settings }),
+    grids: { put: grids },
     gridCells: { put: cells },
   });
 }

@@ -1,25 +1,21 @@
-import { applyChange, findRow, patchesOf, type Change } from "@/rules/core/change";
+import { applyChange, patchesOf, type Change } from "@/rules/core/change";
 import { COLLECTIONS, type Collection, type Tables } from "@/rules/core/model";
+import { REFERENCES, targetsIn, type Target } from "@/rules/core/references";
 import { Refusal } from "@/rules/core/refusal";
 import { MATCH_COLLECTIONS } from "@/rules/match/match";
 
 /** What is stored under one key: a collection, or the journal of a change to several. */
 export type Part = Collection | "journal";
-export type Unreadability = "failed" | "damaged" | "newer";
+/** `dropped` is a failed read that the phone will not try again until the app is restarted. */
+export const UNREADABILITIES = ["failed", "dropped", "damaged", "newer"] as const;
+export type Unreadability = (typeof UNREADABILITIES)[number];
 export type Unreadable = Partial<Record<Part, Unreadability>>;
 
-type Links = Partial<Record<Collection, readonly Collection[]>>;
-
-const REFERRED_TO_BY: Links = {
-  teams: ["players", "matches", "gridCells", "settings"],
-  players: ["matchPlayers", "events", "substitutions", "bookings", "gridCells", "settings"],
-  matches: MATCH_COLLECTIONS,
-  actionTypes: ["events", "gridCells"],
-  grids: ["gridCells", "settings"],
-};
+/** The stored rows that failed their check, as they were found. */
+export type SetAside = Partial<Record<Collection, readonly unknown[]>>;
 
 /** What must be known to judge any change to a collection. */
-const JUDGED_BY: Links = {
+const JUDGED_BY: Partial<Record<Collection, readonly Collection[]>> = {
   players: ["teams"],
   actionTypes: ["categories"],
   grids: ["gridCells"],
@@ -30,6 +26,8 @@ const JUDGED_BY: Links = {
   bookings: ["matches", "players", "substitutions"],
   notes: ["matches"],
   noteDrafts: ["matches"],
+  halfEntries: ["matches"],
+  kicks: ["matches"],
   videos: ["matches"],
 };
 
@@ -37,38 +35,36 @@ export function partsOf(unreadable: Unreadable): Part[] {
   return ["journal" as const, ...COLLECTIONS].filter((part) => unreadable[part]);
 }
 
-/** Everything in a collection that a row elsewhere can refer to. */
-function targetsIn(tables: Tables, collection: Collection): (string | number)[] {
-  const ids = tables[collection].map(({ id }) => id);
-  if (collection === "matches") {
-    return [...ids, ...tables.matches.flatMap((match) => [match.homeTeamId, match.awayTeamId])];
-  }
-  if (collection !== "actionTypes") return ids;
-  const adjectives = tables.actionTypes.flatMap((action) =>
-    action.adjectives.map(({ key }) => `${action.id}:${key}`),
-  );
-  return [...ids, ...adjectives];
+export function countSetAside(setAside: SetAside): number {
+  return Object.values(setAside).reduce((count, rows) => count + rows.length, 0);
 }
 
-function withdrawsFrom(tables: Tables, change: Change, collection: Collection): boolean {
-  const left = new Set(targetsIn(applyChange(tables, change), collection));
-  return targetsIn(tables, collection).some((target) => !left.has(target));
+/** The collections that may refer to something that a change takes away. */
+function referrersTo(tables: Tables, change: Change): Collection[] {
+  const after = applyChange(tables, change);
+  const withdraws = (target: Target): boolean => {
+    const left = targetsIn(after, target);
+    return [...targetsIn(tables, target)].some((id) => !left.has(id));
+  };
+  const sides = (now: Tables): string =>
+    now.matches.map((match) => `${match.id} ${match.homeTeamId} ${match.awayTeamId}`).join();
+  return [
+    ...(sides(tables) === sides(after)
+      ? []
+      : (["teams", "players", ...MATCH_COLLECTIONS] as const)),
+    ...REFERENCES.filter(({ to }) => withdraws(to)).map(({ from }) => from),
+  ];
 }
 
 /** The parts that a change writes, relies on or could leave dangling. */
 function partsAffected(tables: Tables, change: Change): Part[] {
-  const parts = patchesOf(change).flatMap(([collection]): Part[] => {
-    const referrers = REFERRED_TO_BY[collection];
-    return [
-      // An unreadable journal may hold a later value of any collection.
-      "journal",
-      collection,
-      ...(JUDGED_BY[collection] ?? []),
-      ...(referrers && withdrawsFrom(tables, change, collection) ? referrers : []),
-    ];
-  });
-  const addsMatch = change.matches?.put?.some(({ id }) => !findRow(tables.matches, id));
-  return addsMatch ? [...parts, "teams", "players", ...MATCH_COLLECTIONS] : parts;
+  const written = patchesOf(change).flatMap(([collection]): Part[] => [
+    // An unreadable journal may hold a later value of any collection.
+    "journal",
+    collection,
+    ...(JUDGED_BY[collection] ?? []),
+  ]);
+  return [...written, ...referrersTo(tables, change)];
 }
 
 /** Passes a change through, or refuses it by naming the unreadable data that it concerns. */

@@ -6,8 +6,16 @@ import { toFormat2 } from "./toFormat2";
 /** The step from each released version to the next. */
 const MIGRATIONS: Record<number, Migration> = { 1: toFormat2 };
 
-/** A row that was stored in `version`, in today's format. It is checked afterwards. */
-export function migrate(collection: Collection, row: OldRow, version: number): OldRow {
-  if (version >= FORMAT_VERSION) return row;
-  return migrate(collection, MIGRATIONS[version]?.[collection]?.(row) ?? row, version + 1);
+/**
+ * A row that was stored in `version`, in today's format. It is checked afterwards, so one that a
+ * step cannot make sense of is handed on as it is.
+ */
+export function migrate(collection: Collection, row: unknown, version: number): unknown {
+  if (version >= FORMAT_VERSION || typeof row !== "object" || row === null) return row;
+  try {
+    const next = MIGRATIONS[version]?.[collection]?.(row as OldRow) ?? row;
+    return migrate(collection, next, version + 1);
+  } catch {
+    return row;
+  }
 }

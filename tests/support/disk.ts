@@ -8,6 +8,9 @@ const IOS_INLINE = 1024;
 const ANDROID_READ_BYTES = 2 * 1024 * 1024;
 const CAPACITY = { ios: Infinity, android: 6 * 1024 * 1024, browser: 5_200_000 };
 
+/** A step is atomic, and a kill can fall between any two. */
+type Step = (dropped: Set<string>) => unknown;
+
 /**
  * What AsyncStorage does to the disk on each platform, one step at a time. It is a model built from
  * the library's source and its bug reports, not the library itself.
@@ -18,7 +21,7 @@ export class Disk {
   capacity: number;
   /** Keys whose reads fail. */
   unreadable = new Set<string>();
-  /** Runs before each write, to hold it up or to make it fail. */
+  /** Runs before each write or removal, to hold it up or to make it fail. */
   beforeWrite: (key: string) => unknown = () => undefined;
   /** Runs after each write, to make it report a failure although it reached the disk. */
   afterWrite: (key: string) => unknown = () => undefined;
@@ -36,13 +39,14 @@ export class Disk {
 
   copy() {
     const copy = new Disk(this.platform);
+    copy.capacity = this.capacity;
     copy.manifest = new Map(this.manifest);
     copy.files = new Map(this.files);
     return copy;
   }
 
   set(key: string, value: string) {
-    for (const step of this.stepsOf(key, value)) step();
+    for (const step of this.stepsOf(key, value)) step(new Set());
   }
 
   get(key: string) {
@@ -59,30 +63,52 @@ export class Disk {
     return Object.values(values).reduce((sum, value) => sum + this.sizeOf(value), 0);
   }
 
+  /** Leaves no room at all. */
+  fill() {
+    this.capacity = this.used();
+  }
+
   /** The store of one run of the app, which is killed just before it takes step `killAt`. */
   run(killAt = Infinity): KeyValueStore {
     let taken = 0;
+    /** iOS forgets a key whose file it failed to read, and saves that with its next manifest. */
+    const dropped = new Set<string>();
+    const take = async (key: string, steps: Step[]) => {
+      for (const step of steps) {
+        this.killed ||= taken === killAt;
+        if (this.killed) throw new Error("Killed");
+        taken += 1;
+        step(dropped);
+      }
+      await this.afterWrite(key);
+    };
     this.killed = false;
     return {
+      getAllKeys: async () => [...this.manifest.keys()].filter((key) => !dropped.has(key)),
       getItem: async (key) => {
-        const value = this.get(key);
+        const value = dropped.has(key) ? null : this.get(key);
         const tooBig = this.platform === "android" && this.sizeOf(value ?? "") > ANDROID_READ_BYTES;
         if (tooBig) throw new Error("Row too big to fit into CursorWindow");
-        if (this.unreadable.has(key)) throw new Error("Failed to read storage file");
-        return value;
+        if (value === null || !this.unreadable.has(key)) return value;
+        if (this.platform === "ios") dropped.add(key);
+        throw new Error("Failed to read storage file");
       },
       setItem: async (key, value) => {
         await this.beforeWrite(key);
-        if (this.used({ ...this.values(), [key]: value }) > this.capacity) {
+        // iOS writes the new file beside the old one, and then swaps them.
+        const freed = this.platform === "ios" ? 0 : this.sizeOf(this.get(key) ?? "");
+        if (this.capacity < Infinity && this.used() - freed + this.sizeOf(value) > this.capacity) {
           throw new Error("Database or disk is full");
         }
-        for (const step of this.stepsOf(key, value)) {
-          this.killed ||= taken === killAt;
-          if (this.killed) throw new Error("Killed");
-          taken += 1;
-          step();
-        }
-        await this.afterWrite(key);
+        await take(key, this.stepsOf(key, value, dropped.has(key)));
+      },
+      removeItem: async (key) => {
+        await this.beforeWrite(key);
+        const unlist = this.savingManifest(key, undefined);
+        await take(
+          key,
+          this.platform === "ios" ? [() => this.files.delete(key), unlist] : [unlist],
+        );
       },
     };
   }
@@ -91,14 +117,22 @@ export class Disk {
     return this.platform === "browser" ? value.length : Buffer.byteLength(value);
   }
 
-  /** Each step is atomic, and a kill can fall between any two. */
-  private stepsOf(key: string, value: string): (() => unknown)[] {
-    const inline = () => this.manifest.set(key, value);
+  private savingManifest(key: string, entry: string | null | undefined): Step {
+    return (dropped) => {
+      dropped.delete(key);
+      for (const lost of dropped) this.manifest.delete(lost);
+      if (entry === undefined) this.manifest.delete(key);
+      else this.manifest.set(key, entry);
+    };
+  }
+
+  private stepsOf(key: string, value: string, isDropped = false): Step[] {
+    const inline = this.savingManifest(key, value);
     if (this.platform !== "ios") return [inline];
-    const filed = this.manifest.get(key) === null;
+    const filed = !isDropped && this.manifest.get(key) === null;
     if (value.length <= IOS_INLINE)
       return filed ? [() => this.files.delete(key), inline] : [inline];
     const file = () => this.files.set(key, value);
-    return filed ? [file] : [file, () => this.manifest.set(key, null)];
+    return filed ? [file] : [file, this.savingManifest(key, null)];
   }
 }

@@ -44,6 +44,8 @@ export function wholePhone(events = 12, seed = 7): Tables {
       grids: { put: [{ id: "own-grid", name: "Pressing", rows: 1, cols: 2, sortIndex: 4 }] },
       gridCells: { put: [{ ...plainCell("own-grid", 1, 1, press.id), ...cell }] },
       noteDrafts: { put: [{ id: matchId, period: 2, clockMs: 900_000, text: "Back three " }] },
+      kicks: { put: [{ id: 1, matchId, side: "home", playerId: mbappe!.id, scored: true }] },
+      halfEntries: { put: [{ kind: "booking", ...at(4), clockMs: 800_000, playerId: kante!.id }] },
       videos: { put: [syncedVideo(matchId)] },
       patterns: { put: [{ id: "corner", title: "Near post", ...drawing, updatedAt: KICKOFF }] },
       patternDrafts: { put: [{ id: "new", title: "", ...drawing }] },
@@ -72,7 +74,7 @@ export function wholePhone(events = 12, seed = 7): Tables {
   );
 }
 
-/** Describes every reference that leads nowhere. */
+/** Describes every reference that leads nowhere. It shares no code with the app's own check. */
 export function dangling(tables: Tables): string[] {
   const found: string[] = [];
   const check = (what: string, rows: readonly { id: string }[], ...ids: (string | null)[]) => {
@@ -94,6 +96,10 @@ export function dangling(tables: Tables): string[] {
     check("entry", players, ...playersIn(entry));
     if (entry.kind === "event" || entry.kind === "substitution")
       check("entry", teams, entry.teamId);
+  }
+  for (const row of [...tables.kicks, ...tables.halfEntries]) {
+    check("entry", matches, row.matchId);
+    check("entry", players, row.playerId);
   }
   for (const { actionTypeId, adjective } of [...tables.events, ...tables.gridCells]) {
     const action = findRow(actionTypes, actionTypeId);
