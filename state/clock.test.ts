@@ -1,9 +1,11 @@
 import { AppState } from "react-native";
 import { MINUTE } from "@/rules/clock/time";
 import { createMemoryRepository } from "@/storage/repository";
-import { emptyMatch, KICKOFF } from "@/tests/support/matches";
-import { resumeClock, stampTime, toggleClock } from "./clock";
-import { connect, useTables, whenWritten } from "./tables";
+import { emptyMatch, KICKOFF, longMatch } from "@/tests/support/matches";
+import { resumeClock, stampTime, switchPeriod, toggleClock } from "./clock";
+import { giveTrueTimes, changeClock, settingTo } from "./clockChanges";
+import { connect, perform, useTables, whenWritten } from "./tables";
+import { takeToastAction } from "./toast";
 import "./effects";
 
 function at(wall: number, uptime: number) {
@@ -15,6 +17,7 @@ function start(repository = createMemoryRepository()) {
   at(0, 0);
   connect(repository, emptyMatch());
   resumeClock();
+  onAppState("active");
   toggleClock();
 }
 
@@ -45,4 +48,100 @@ test("a pause that follows a start which could not be saved leaves the clock sto
   toggleClock();
   await whenWritten();
   expect(useTables.getState().matches[0].runningSince).toBeNull();
+});
+
+const HOUR = 60 * MINUTE;
+const minutesShown = () => stampTime()!.clockMs / MINUTE;
+const pass = (minutes: number) => at(minutes * MINUTE, minutes * MINUTE);
+const [EVENT] = longMatch(1).events;
+
+function tagAt(minutes: number) {
+  pass(minutes);
+  const stamp = stampTime()!;
+  perform(({ events, matches }) => ({
+    events: { put: [{ ...EVENT, ...stamp, id: events.length + 1, matchId: matches[0].id }] },
+  }));
+}
+
+const times = () =>
+  useTables.getState().events.map(({ period, clockMs }) => [period, clockMs / MINUTE]);
+
+test.each([HOUR, -HOUR, MINUTE / 2, -MINUTE / 2])(
+  "a jump of %d ms and back moves nothing",
+  (by) => {
+    start();
+    at(10 * MINUTE + by, 10 * MINUTE);
+    expect(minutesShown()).toBe(10);
+    pass(11);
+    expect(minutesShown()).toBe(11);
+  },
+);
+
+test("an hour put on in the phone's settings comes off again when it is taken off there", () => {
+  start();
+  onAppState("background");
+  at(HOUR + MINUTE, MINUTE);
+  onAppState("active");
+  onAppState("background");
+  pass(2);
+  onAppState("active");
+  expect(minutesShown()).toBe(2);
+});
+
+test("Undo is right across a jump", () => {
+  start();
+  pass(20);
+  switchPeriod(2);
+  at(21 * MINUTE - HOUR, 21 * MINUTE);
+  takeToastAction();
+  expect(stampTime()).toMatchObject({ period: 1, clockMs: 21 * MINUTE });
+});
+
+test("tags made after a forgotten second kickoff are offered to that half", () => {
+  start();
+  tagAt(46);
+  pass(47);
+  toggleClock();
+  [47.5, 62, 63].forEach(tagAt);
+  pass(64);
+  toggleClock();
+  tagAt(65);
+  giveTrueTimes();
+  expect(times()).toEqual([
+    [1, 46],
+    [1, 47],
+    [2, 0],
+    [2, 1],
+    [2, 3],
+  ]);
+  expect(minutesShown()).toBe(3);
+});
+
+test("going back to a period that was left by mistake offers its tags and its time", () => {
+  start();
+  pass(20);
+  switchPeriod(2);
+  tagAt(21);
+  pass(22);
+  switchPeriod(1);
+  expect(minutesShown()).toBe(20);
+  giveTrueTimes();
+  pass(23);
+  expect([times(), minutesShown()]).toEqual([[[1, 21]], 23]);
+});
+
+test("moving the entries with a clock that was never started gives them their true times", () => {
+  start();
+  toggleClock();
+  [1, 2].forEach(tagAt);
+  pass(3);
+  changeClock(
+    settingTo(() => 3 * MINUTE, true),
+    "set",
+  );
+  expect(times()).toEqual([
+    [1, 1],
+    [1, 2],
+  ]);
+  expect(useTables.getState().matches[0].trueTimes).toBeUndefined();
 });

@@ -1,1 +1,3 @@
-export const clockScreens = {};
+import { ShootoutScreen } from "./shootout";
+
+export const clockScreens = { Shootout: ShootoutScreen };

@@ -1,40 +1,73 @@
-import type { ReactElement } from "react";
-import { Text, View } from "react-native";
-import { formatClock, formatMinute } from "@/rules/clock/time";
-import type { MatchFormat } from "@/rules/clock/time";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { TouchDown } from "@/component/touch/TouchDown";
+import { formatClock, formatMinute, type MatchFormat } from "@/rules/clock/time";
 import { useShownTime } from "@/state/clock";
-import { STEADY_DIGITS } from "@/theme/tokens";
+import { colors, fonts, STEADY_DIGITS, textSizes, TOUCH } from "@/theme/tokens";
 
-/** `halted` is the word for a clock that is not running, which also turns it amber. */
-type Props = { format: MatchFormat; halted: string | null };
+type Props = {
+  format: MatchFormat;
+  /** The word for a clock that is not running, which also turns it amber. */
+  halted: string | null;
+  /** Makes the digits a button that sets the clock. */
+  onTouch?: () => void;
+  /** The score, which goes under the minute and takes the rest of the row. */
+  children?: ReactNode;
+};
 
 /** The period's own time with the match minute. It is all that a tick redraws. */
-export function ClockFace({ format, halted }: Props): ReactElement {
+export function ClockFace({ format, halted, onTouch, children }: Props): ReactElement {
+  const { t } = useTranslation();
   const time = useShownTime();
+  const reading = formatClock(time.clockMs);
+  const digits = (
+    <Text testID="clock" allowFontScaling={false} style={[styles.digits, !!halted && styles.amber]}>
+      {reading}
+    </Text>
+  );
   return (
-    <View className="flex-row items-center gap-1.5">
-      <Text
-        testID="clock"
-        allowFontScaling={false}
-        className={`font-condensed text-[36px] leading-[44px] ${halted ? "text-amber" : "text-sky"}`}
-        style={STEADY_DIGITS}
-      >
-        {formatClock(time.clockMs)}
-      </Text>
-      <View>
-        {halted && (
-          <Text allowFontScaling={false} className="font-condensed text-caption text-amber">
-            {halted}
+    <View style={[styles.face, !!children && styles.wide]}>
+      {onTouch ? (
+        <TouchDown label={t("clock.setFrom", { time: reading })} onTouch={() => onTouch()}>
+          {digits}
+        </TouchDown>
+      ) : (
+        digits
+      )}
+      <View style={!!children && styles.wide}>
+        <View style={!!children && styles.line}>
+          <Text testID="minute" allowFontScaling={false} style={styles.minute}>
+            {formatMinute(time, format)}
           </Text>
-        )}
-        <Text
-          testID="minute"
-          allowFontScaling={false}
-          className="font-condensed text-body text-white"
-        >
-          {formatMinute(time, format)}
-        </Text>
+          {halted && (
+            <Text allowFontScaling={false} numberOfLines={1} style={[styles.minute, styles.amber]}>
+              {halted}
+            </Text>
+          )}
+        </View>
+        {children}
       </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  face: { flexDirection: "row", alignItems: "center", gap: 6 },
+  wide: { flex: 1 },
+  line: { flexDirection: "row", gap: 6 },
+  digits: {
+    ...STEADY_DIGITS,
+    fontFamily: fonts.condensed,
+    fontSize: 34,
+    lineHeight: TOUCH,
+    color: colors.sky,
+  },
+  minute: {
+    fontFamily: fonts.condensed,
+    fontSize: textSizes.body,
+    lineHeight: 19,
+    color: colors.sky,
+  },
+  amber: { color: colors.amber },
+});

@@ -2,28 +2,33 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
-import { TIME_KEYBOARD } from "@/component/form/keyboards";
-import { SheetField } from "@/component/sheet/SheetField";
+
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
-import { explain } from "@/i18n";
-import { parseClock, SECOND } from "@/rules/clock/time";
-import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { setClock } from "@/state/clock";
-import { closeSheet } from "@/state/sheet";
+import { SECOND } from "@/rules/clock/time";
+import { NO_TIME } from "@/rules/clock/typedTime";
+import { useShownTime } from "@/state/clock";
+import { changeClock, settingTo } from "@/state/clockChanges";
+import { TimeField } from "./TimeField";
+import { useTypedChange } from "./useTypedChange";
 
 const NUDGES = [-10, -1, 1, 10];
 
 export function ClockMenu(): ReactElement {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState("");
+  const period = useShownTime((time) => time.period);
   const [shift, setShift] = useState(false);
-  const [error, setError] = useState<string>();
+  const { typed, setTyped, preview, error, save } = useTypedChange(
+    () => NO_TIME,
+    period,
+    (typedMs) => settingTo(() => typedMs, shift),
+  );
 
-  function set(): void {
-    const clockMs = outcomeOf(() => parseClock(typed));
-    if (clockMs instanceof Refusal) setError(explain(clockMs));
-    else if (setClock(() => clockMs, shift)) closeSheet();
+  function nudge(seconds: number): void {
+    changeClock(
+      settingTo((reading) => reading + seconds * SECOND, shift),
+      "set",
+    );
   }
 
   return (
@@ -32,31 +37,35 @@ export function ClockMenu(): ReactElement {
         {NUDGES.map((seconds) => (
           <Pill
             key={seconds}
-            label={t("tagging.nudge", { amount: seconds > 0 ? `+${seconds}` : `−${-seconds}` })}
+            label={t("clock.nudge", { amount: seconds > 0 ? `+${seconds}` : `−${-seconds}` })}
             repeats
-            onPress={() => setClock((reading) => reading + seconds * SECOND, shift)}
+            onPress={() => nudge(seconds)}
             className="grow"
             testID={`nudge-${seconds > 0 ? "plus" : "minus"}-${Math.abs(seconds)}`}
           />
         ))}
       </View>
-      <SheetField
-        label={t("tagging.clockField")}
-        placeholder="12:30"
-        keyboardType={TIME_KEYBOARD}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={set}
-        error={error}
-        testID="clock-text"
-      />
       <CheckRow
-        label={t("tagging.shiftEntries")}
+        label={
+          preview?.count ? t("clock.shiftCount", { count: preview.count }) : t("clock.shiftEntries")
+        }
         value={shift}
         onChange={setShift}
         testID="shift-entries"
       />
-      <Button label={t("tagging.clockSet")} onPress={set} testID="confirm" />
+      <TimeField
+        period={period}
+        value={typed}
+        onChange={(time) => {
+          setTyped(time);
+          // Choosing a reading says all there is to say.
+          if (time.reading) save(time);
+        }}
+        onSubmitEditing={() => save()}
+        error={error}
+        testID="clock-text"
+      />
+      <Button compact label={t("clock.set")} onPress={() => save()} testID="confirm" />
     </>
   );
 }

@@ -1,26 +1,58 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
-import { periodName } from "@/i18n/periods";
-import { PERIODS } from "@/rules/core/model";
-import { selectMatch, selectFormat } from "@/rules/match/match";
-import { finishMatch, reopenMatch, switchPeriod, useShownTime } from "@/state/clock";
+import { periodCode, periodName } from "@/i18n/periods";
+import { periodToStart } from "@/rules/clock/clock";
+import { hasLateEvents } from "@/rules/clock/missedKickoff";
+import { MINUTE, nextPeriod, periodSpan } from "@/rules/clock/time";
+import { PERIODS, type Period } from "@/rules/core/model";
+import { selectFormat, selectMatch } from "@/rules/match/match";
+import {
+  finishMatch,
+  reopenMatch,
+  startClock,
+  switchPeriod,
+  useIsLive,
+  useShownTime,
+} from "@/state/clock";
+import { askForMissedKickoff, stopAskingForKickoff, useKickoffAsked } from "@/state/clockPrompt";
 import { closeSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
+import { MissedKickoffForm } from "./MissedKickoffForm";
 
-export function PeriodMenu(): ReactElement {
-  const { t } = useTranslation();
-  const format = useTables(selectFormat);
-  const navigation = useNavigation();
-  const current = useShownTime((time) => time.period);
-  const finished = useTables((tables) => selectMatch(tables)?.status === "finished");
-  const closing = (command: () => void) => (): void => {
+function closing(command: () => unknown): () => void {
+  return () => {
     command();
     closeSheet();
   };
+}
+
+export function PeriodMenu(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const live = useIsLive();
+  const match = useTables(selectMatch);
+  const format = useTables(selectFormat);
+  const current = useShownTime((time) => time.period);
+  const pastEnd = useShownTime(
+    ({ clockMs }) => clockMs > periodSpan(current, format).length * MINUTE,
+  );
+  const asked = useKickoffAsked((kickoff) => kickoff.asked);
+  useEffect(() => stopAskingForKickoff, []);
+  if (!match) return null;
+
+  const finished = match.status === "finished";
+  const missable = live && pastEnd && !finished ? nextPeriod(current) : undefined;
+  if (asked && missable) return <MissedKickoffForm next={missable} />;
+
+  function choose(period: Period): void {
+    if (period === missable && hasLateEvents(useTables.getState())) askForMissedKickoff();
+    else closing(() => switchPeriod(period))();
+  }
+
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -29,20 +61,46 @@ export function PeriodMenu(): ReactElement {
             key={period}
             label={periodName(t, period, format)}
             selected={period === current}
-            onPress={closing(() => switchPeriod(period))}
-            className="min-h-14 grow basis-2/5"
+            onPress={() => choose(period)}
+            className="grow basis-2/5"
             testID={`period-${period}`}
           />
         ))}
+        <Pill
+          label={t("clock.shootout.title")}
+          icon="football-outline"
+          onPress={() => navigation.navigate("Shootout")}
+          className="grow basis-2/5"
+          testID="period-shootout"
+        />
+        <Pill
+          label={t("clock.lineup")}
+          icon="people-outline"
+          onPress={() => navigation.navigate("Lineup")}
+          className="grow basis-2/5"
+          testID="open-lineup"
+        />
+        {missable && (
+          <Pill
+            label={t("clock.kickoff.open", { next: periodCode(t, missable, format) })}
+            onPress={askForMissedKickoff}
+            className="grow basis-2/5"
+            testID="missed-kickoff"
+          />
+        )}
+        {live && periodToStart(match) && (
+          <Pill
+            label={t("clock.answer.break")}
+            icon="play"
+            onPress={closing(startClock)}
+            className="grow basis-2/5"
+            testID="play-on"
+          />
+        )}
       </View>
       <Button
-        tone="outline"
-        label={t("tagging.lineup")}
-        onPress={() => navigation.navigate("Lineup")}
-        testID="open-lineup"
-      />
-      <Button
-        label={t(finished ? "tagging.reopen" : "tagging.finish")}
+        compact
+        label={t(finished ? "clock.reopen" : "clock.finish")}
         onPress={closing(finished ? reopenMatch : finishMatch)}
         testID={finished ? "reopen-match" : "finish-match"}
       />

@@ -1,19 +1,34 @@
-import type { ReactElement } from "react";
-import { Text } from "react-native";
-import { selectScore } from "@/rules/match/score";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { scoreText } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
+import { colors, fonts, textSizes } from "@/theme/tokens";
 
+/** The width of a character of a score in the condensed font, as a share of its size. */
+const CHARACTER_WIDTH = 0.42;
+
+/** The score on one line, in type as large as fits. */
 export function ScoreLine({ squads }: { squads: Squads }): ReactElement {
-  const { home, away } = useTables(selectScore);
+  const [width, setWidth] = useState(Infinity);
+  const text = `${squads.home.team.code} ${useTables(scoreText)} ${squads.away.team.code}`;
+  const fits = Math.floor(width / (text.length * CHARACTER_WIDTH));
+  const fontSize = Math.max(textSizes.fine, Math.min(textSizes.card, fits));
   return (
-    <Text
-      testID="score"
-      numberOfLines={2}
-      allowFontScaling={false}
-      className="flex-1 text-right font-condensed text-card leading-5 text-white"
-    >
-      {`${squads.home.team.code} ${home}–${away} ${squads.away.team.code}`}
-    </Text>
+    <View style={styles.room} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Text
+        testID="score"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[styles.score, { fontSize }]}
+      >
+        {text}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, flexShrink: 1 },
+  score: { fontFamily: fonts.condensed, lineHeight: 22, color: colors.white },
+});

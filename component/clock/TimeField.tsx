@@ -21,13 +21,16 @@ type Props = Omit<TextFieldProps, "value" | "onChange" | "onChangeText" | "label
   label?: string;
   /** `SheetField` inside the tagging sheet. */
   Input?: ComponentType<TextFieldProps>;
-  /** The id of the line that gives the period and minute of what is typed. */
+  /** Shown under a time that can be read, in place of its period and minute. */
+  caption?: string | null;
+  /** The id of that line. */
   minuteTestID?: string;
 };
 
 /** A typed match time. One that could be television's or the period's own is offered both ways. */
 export function TimeField(props: Props): ReactElement {
-  const { period, value, onChange, label, Input = TextField, minuteTestID, ...input } = props;
+  const { period, value, onChange, Input = TextField, caption, minuteTestID, ...rest } = props;
+  const { label, ...input } = rest;
   const { t } = useTranslation();
   const format = useTables(selectFormat);
   const outcome = outcomeOf(() => readingsOf(value.text, period, format));
@@ -65,7 +68,7 @@ export function TimeField(props: Props): ReactElement {
       )}
       {clockMs !== null && !input.error && (
         <Text testID={minuteTestID} className="text-caption text-muted">
-          {`${periodName(t, period, format)} · ${minuteAt(clockMs)}`}
+          {caption ?? `${periodName(t, period, format)} · ${minuteAt(clockMs)}`}
         </Text>
       )}
     </View>

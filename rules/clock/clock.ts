@@ -1,29 +1,45 @@
-import { mergeChanges, type Change } from "@/rules/core/change";
+import type { Change } from "@/rules/core/change";
 import type { Match, Period, Tables } from "@/rules/core/model";
-import { checkHistory } from "@/rules/match/lineup";
 import { changeMatch, requireMatch } from "@/rules/match/match";
-import { ENTRY_COLLECTIONS } from "@/rules/tagging/entries";
-import { SECOND } from "./time";
+import { clockOf, leftAt, readingAt, withLeft } from "./reading";
+import { MINUTE, nextPeriod, periodSpan, SECOND } from "./time";
+import { offerOnReturn, offerOnStart } from "./trueTimes";
 
-/** The fields of a match that make up its clock. */
-export type Clock = Pick<Match, "status" | "currentPeriod" | "clockMs" | "runningSince">;
-
-export function clockOf({ status, currentPeriod, clockMs, runningSince }: Clock): Clock {
-  return { status, currentPeriod, clockMs, runningSince };
-}
-
-export function readingAt({ clockMs, runningSince }: Clock, now: number): number {
-  return runningSince === null ? clockMs : clockMs + Math.max(0, now - runningSince);
-}
+export { readingAt } from "./reading";
 
 function stop(tables: Tables, status: Match["status"], now: number): Change {
   const clockMs = readingAt(requireMatch(tables), now);
-  return changeMatch(tables, { status, clockMs, runningSince: null });
+  return changeMatch(tables, { status, clockMs, runningSince: null, trueTimes: undefined });
+}
+
+function started(tables: Tables, match: Match, now: number): Change {
+  return changeMatch(tables, {
+    ...clockOf(match),
+    status: "live",
+    clockMs: readingAt(match, now),
+    runningSince: now,
+    trueTimes: match.trueTimes ?? offerOnStart(tables, match, now),
+  });
+}
+
+/** The match in another period, stopped where that period was left, or at 00:00. */
+function switched(tables: Tables, period: Period, now: number): Match {
+  const match = requireMatch(tables);
+  const clockMs = readingAt(match, now);
+  const runningAt = match.runningSince === null ? undefined : now;
+  return {
+    ...match,
+    status: "paused",
+    currentPeriod: period,
+    clockMs: leftAt(match, period)?.clockMs ?? 0,
+    runningSince: null,
+    periodsLeft: withLeft(match, { period: match.currentPeriod, clockMs, runningAt }),
+    trueTimes: offerOnReturn(tables, period),
+  };
 }
 
 export function startClock(tables: Tables, now: number): Change {
-  const clockMs = readingAt(requireMatch(tables), now);
-  return changeMatch(tables, { status: "live", clockMs, runningSince: now });
+  return started(tables, requireMatch(tables), now);
 }
 
 export function pauseClock(tables: Tables, now: number): Change {
@@ -34,35 +50,29 @@ export function finishMatch(tables: Tables, now: number): Change {
   return stop(tables, "finished", now);
 }
 
-export function switchPeriod(tables: Tables, currentPeriod: Period): Change {
-  return changeMatch(tables, { status: "paused", currentPeriod, clockMs: 0, runningSince: null });
+export function switchPeriod(tables: Tables, period: Period, now: number): Change {
+  return changeMatch(tables, switched(tables, period, now));
 }
 
-/** Makes the clock read `clockMs` at `now`, running or stopped as it was. */
-export function setClock(tables: Tables, clockMs: number, now: number): Change {
-  const running = requireMatch(tables).runningSince !== null;
-  return changeMatch(tables, { clockMs: Math.max(0, clockMs), runningSince: running ? now : null });
+export function startPeriod(tables: Tables, period: Period, now: number): Change {
+  return started(tables, switched(tables, period, now), now);
 }
 
-/** Sets the clock, and moves this period's entries by as much as the clock moves. */
-export function setClockAndShift(tables: Tables, clockMs: number, now: number): Change {
-  const match = requireMatch(tables);
-  const by = Math.max(0, clockMs) - readingAt(match, now);
-  const shifted: Change = Object.fromEntries(
-    ENTRY_COLLECTIONS.map((collection) => {
-      const put = tables[collection]
-        .filter((entry) => entry.period === match.currentPeriod)
-        .map((entry) => ({ ...entry, clockMs: Math.max(0, entry.clockMs + by) }));
-      return [collection, { put }];
-    }),
-  );
-  return checkHistory(tables, mergeChanges(setClock(tables, clockMs, now), shifted));
+/** Whether the clock is paused at or past its period's length. */
+export function isAtBreak(match: Match): boolean {
+  const lengthMs = periodSpan(match.currentPeriod, match).length * MINUTE;
+  return match.status !== "finished" && match.runningSince === null && match.clockMs >= lengthMs;
+}
+
+/** The period that the main button starts, if it does not start or pause this one. */
+export function periodToStart(match: Match): Period | undefined {
+  return isAtBreak(match) ? nextPeriod(match.currentPeriod) : undefined;
 }
 
 /** The latest wall-clock time that the stored data proves the running clock to have reached. */
 export function lastWitnessed({ matches: [match], events }: Tables): number {
   if (!match || match.runningSince === null) return 0;
-  // An event's two times are read a moment apart, and one that was edited since proves nothing.
+  // An event that was edited since proves nothing.
   const witness = events.findLast(
     ({ period, clockMs, createdAt }) =>
       period === match.currentPeriod && Math.abs(clockMs - readingAt(match, createdAt)) < SECOND,

@@ -19,6 +19,18 @@ export const matchRows = {
     clockMs: millis,
     /** Wall-clock time from which the clock runs on; `null` while it is stopped. */
     runningSince: z.int().nullable(),
+    /** Where the clock stood when each period was left, the latest last. */
+    periodsLeft: z
+      // `runningAt` is the phone's time then, if the clock was running.
+      .array(z.object({ period, clockMs: millis, runningAt: z.int().optional() }))
+      .optional(),
+    /**
+     * An open offer to time the entries made `since` from a kickoff at `kickoffAt`, both by the
+     * phone's time. It `restarts` a clock that was stopped by mistake.
+     */
+    trueTimes: z
+      .object({ since: z.int(), kickoffAt: z.int(), restarts: z.boolean().optional() })
+      .optional(),
     /** The periods in which the analyst sees the home team attack to the left. */
     homeAttacksLeft: z.array(period),
     isSample: z.boolean(),

@@ -1,0 +1,27 @@
+import type { Match, Tables } from "@/rules/core/model";
+import { selectMatch } from "@/rules/match/match";
+import { isAtBreak } from "./clock";
+import { hasLateEvents } from "./missedKickoff";
+
+/** What the clock has to ask, with no tap held up. */
+export type Prompt = "missedKickoff" | "missedEnd" | "trueTimes" | "break" | "fullTime";
+
+/** Whether a match often ends with this period. */
+function mayEndMatch({ currentPeriod, playedIn }: Match): boolean {
+  return currentPeriod === 4 || (currentPeriod === 2 && playedIn === "halves");
+}
+
+/** The prompts that apply, the most pressing first. `overrun`: the clock is well past the end. */
+export function promptsFor(tables: Tables, overrun: boolean): Prompt[] {
+  const match = selectMatch(tables);
+  if (!match || match.status === "finished") return [];
+  const running = match.runningSince !== null;
+  const prompts: Prompt[] = match.trueTimes ? ["trueTimes"] : [];
+  if (overrun) {
+    const playedOn = match.currentPeriod < 4 && hasLateEvents(tables);
+    if (playedOn || (running && !mayEndMatch(match))) prompts.unshift("missedKickoff");
+    else if (running) prompts.unshift("missedEnd");
+  }
+  if (isAtBreak(match)) prompts.push(mayEndMatch(match) ? "fullTime" : "break");
+  return prompts;
+}

@@ -1,0 +1,34 @@
+import type { Match, Period } from "@/rules/core/model";
+
+/** The fields of a match that make up its clock. */
+export type Clock = Pick<
+  Match,
+  "status" | "currentPeriod" | "clockMs" | "runningSince" | "periodsLeft" | "trueTimes"
+>;
+type PeriodLeft = NonNullable<Match["periodsLeft"]>[number];
+
+export function clockOf(match: Clock): Clock {
+  const { status, currentPeriod, clockMs, runningSince, periodsLeft, trueTimes } = match;
+  return { status, currentPeriod, clockMs, runningSince, periodsLeft, trueTimes };
+}
+
+export function readingAt({ clockMs, runningSince }: Clock, now: number): number {
+  return runningSince === null ? clockMs : clockMs + Math.max(0, now - runningSince);
+}
+
+/** The fields that make a clock read `clockMs` at `now`, running or stopped as it was. */
+export function reading(
+  { runningSince }: Clock,
+  clockMs: number,
+  now: number,
+): Pick<Clock, "clockMs" | "runningSince"> {
+  return { clockMs: Math.max(0, clockMs), runningSince: runningSince === null ? null : now };
+}
+
+export function leftAt({ periodsLeft }: Clock, period: Period): PeriodLeft | undefined {
+  return periodsLeft?.find((left) => left.period === period);
+}
+
+export function withLeft({ periodsLeft = [] }: Clock, left: PeriodLeft): PeriodLeft[] {
+  return [...periodsLeft.filter(({ period }) => period !== left.period), left];
+}

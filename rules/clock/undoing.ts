@@ -1,0 +1,43 @@
+import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { undoOf } from "@/rules/core/undo";
+import { changeMatch, requireMatch } from "@/rules/match/match";
+import { findEntry } from "@/rules/tagging/entries";
+import { clockOf, reading, readingAt } from "./reading";
+import { retime, type Timed } from "./retiming";
+
+/** A change to the clock, the data that it was made to, and the phone's time then. */
+export type ClockChange = { before: Tables; change: Change; at: number };
+
+/** The half entry or note draft that an entry was, before the change. */
+function begunAs(before: Tables, timed: Timed): Timed | undefined {
+  if ("kind" in timed && timed.kind !== "note") return findRow(before.halfEntries, timed.id);
+  return before.noteDrafts.find(({ createdAt }) => createdAt === timed.createdAt);
+}
+
+/**
+ * Takes a change to the clock back: the clock reads what it would have, what was moved returns, and
+ * what was entered since takes the time that it would have had. `elapsedMs` have passed by `now`.
+ */
+export function undoClockChange(
+  tables: Tables,
+  { before, change, at }: ClockChange,
+  { now, elapsedMs }: { now: number; elapsedMs: number },
+): Change {
+  const was = requireMatch(before);
+  const returned = undoOf(before, change)(tables);
+  const reverted = applyChange(tables, returned);
+  const entered = retime(reverted, (timed) => {
+    if ("kind" in timed && findEntry(before, timed.id)) return null;
+    const begun = begunAs(before, timed);
+    if (begun) return begun;
+    if (timed.timedBy !== undefined || timed.createdAt === undefined) return null;
+    // One from before the change was deleted then, and has been restored.
+    if (timed.createdAt < Math.min(at, now - elapsedMs)) return null;
+    const madeAt = Math.min(Math.max(timed.createdAt, at), at + elapsedMs);
+    return { period: was.currentPeriod, clockMs: readingAt(was, madeAt) };
+  });
+  const jumped = now !== at + elapsedMs;
+  const anchor = jumped && reading(was, readingAt(was, at + elapsedMs), now);
+  return mergeChanges(returned, entered, changeMatch(tables, { ...clockOf(was), ...anchor }));
+}

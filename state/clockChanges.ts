@@ -1,0 +1,69 @@
+import { i18n } from "@/i18n";
+import { periodName } from "@/i18n/periods";
+import { giveMissedKickoff } from "@/rules/clock/missedKickoff";
+import { readingAt } from "@/rules/clock/reading";
+import { entriesMovedBy } from "@/rules/clock/retiming";
+import * as setting from "@/rules/clock/setting";
+import { formatClock } from "@/rules/clock/time";
+import { acceptTrueTimes } from "@/rules/clock/trueTimes";
+import { undoClockChange } from "@/rules/clock/undoing";
+import type { Change } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { requireMatch } from "@/rules/match/match";
+import { phoneTime, timeOfChange } from "./phoneTime";
+import { perform, useTables } from "./tables";
+import { showToast } from "./toast";
+
+/** A change to the clock, made at the phone's time `now`. */
+export type ClockRule = (tables: Tables, now: number) => Change;
+type Outcome = "paused" | "started" | "switched" | "set" | "finished" | "reopened";
+
+/** Makes a change to the clock, with a toast that says what came of it and takes it all back. */
+export function changeClock(rule: ClockRule, outcome: Outcome): boolean {
+  const { at, since } = timeOfChange();
+  const before = useTables.getState();
+  const change = perform((tables) => rule(tables, at));
+  if (!change) return false;
+  const match = requireMatch(useTables.getState());
+  const count = entriesMovedBy(change);
+  const said = i18n.t(`clock.done.${outcome}`, {
+    period: periodName(i18n.t, match.currentPeriod, match),
+    time: formatClock(readingAt(match, at)),
+  });
+  const run = (): void => {
+    const passed = since();
+    perform((tables) => undoClockChange(tables, { before, change, at }, passed));
+  };
+  showToast({
+    text: count > 0 ? `${said} ${i18n.t("clock.done.moved", { count })}` : said,
+    action: { label: i18n.t("common.undo"), run },
+  });
+  return true;
+}
+
+/** What `rule` would do if it were made now: the entries moved and the clock, or its refusal. */
+export function previewClock(rule: ClockRule): { count: number; clockMs: number } | Refusal {
+  const now = phoneTime();
+  return outcomeOf(() => {
+    const change = rule(useTables.getState(), now);
+    const match = change.matches?.put?.[0] ?? requireMatch(useTables.getState());
+    return { count: entriesMovedBy(change), clockMs: readingAt(match, now) };
+  });
+}
+
+/** Sets the clock to `target(its reading)`, moving this period's entries with it if asked to. */
+export function settingTo(target: (reading: number) => number, shift: boolean): ClockRule {
+  return (tables, now) =>
+    setting.setClock(tables, target(readingAt(requireMatch(tables), now)), shift, now);
+}
+
+/** The next period kicked off when the clock read `kickoff(its reading now)`. */
+export function kickoffAt(kickoff: (reading: number) => number): ClockRule {
+  return (tables, now) =>
+    giveMissedKickoff(tables, kickoff(readingAt(requireMatch(tables), now)), now);
+}
+
+export function giveTrueTimes(): void {
+  changeClock(acceptTrueTimes, "set");
+}
