@@ -29,6 +29,8 @@ const project = (displayName, platform, testMatch) => ({
     "^react-native-gesture-handler/ReanimatedSwipeable$":
       "react-native-gesture-handler/src/components/ReanimatedSwipeable/index",
   },
+  // d3 ships `.mjs` files, which the preset leaves as they are.
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join("|")})/)`],
 });
 
