@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from "@/rules/clock/time";
 import { LIMITS } from "@/rules/core/model";
-import { fillStorage, freeStorage } from "./support/faults";
+import { failWrites, fillStorage, freeStorage } from "./support/faults";
 import { emptyMatch, KICKOFF, longMatch } from "./support/matches";
 import { expect, test } from "./support/test";
 
@@ -28,6 +28,26 @@ test("a full disk takes tags back, and Retry saves them at their times", async (
   await analyst.tap("toast-action", CARRY);
   const times = (await analyst.stored()).events.slice(30).map(({ clockMs }) => clockMs);
   expect(times).toEqual([10_000, 20_000, 30_000]);
+});
+
+test("a goal whose write failed gets Retry, and a full disk still replaces the match", async ({
+  analyst,
+}) => {
+  await analyst.scout(longMatch(30));
+  await analyst.tap("cell-1-1");
+  const mendWrites = await failWrites(analyst);
+  await analyst.tap("adjective-goal");
+  await expect(analyst.find("toast")).toContainText("Could not save");
+  expect((await analyst.stored()).events.at(-1)).toMatchObject({ adjective: null });
+  await mendWrites();
+  await analyst.tap("toast-action");
+  expect((await analyst.stored()).events.at(-1)).toMatchObject({ adjective: "goal" });
+
+  await fillStorage(analyst);
+  await analyst.tap("tab-home", "load-sample", "confirm");
+  await expect(analyst.text("France 4–2 Croatia")).toBeVisible();
+  await analyst.restart();
+  expect((await analyst.stored()).matches).toMatchObject([{ isSample: true }]);
 });
 
 test("a first install on a full disk shows its errors, and then works", async ({

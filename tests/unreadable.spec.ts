@@ -1,5 +1,7 @@
 import { COLLECTIONS } from "@/rules/core/model";
 import { openSpoiled, rawValues } from "./support/faults";
+import { longMatch, toStored } from "./support/matches";
+import { spoil } from "./support/spoil";
 import { expect, test } from "./support/test";
 import { dangling, wholePhone } from "./support/wholePhone";
 
@@ -19,6 +21,28 @@ test("damaged events are named and kept, and the rest stays usable", async ({ an
   await analyst.tap("tab-home", "open-unreadable", "read-again");
   await expect(analyst.find("toast")).toContainText("Some data still cannot be read.");
   expect((await rawValues(analyst)).events).toBe(CUT_SHORT);
+});
+
+test("one bad event among 1,500 is set aside, counted, and kept until deleted", async ({
+  analyst,
+}) => {
+  const tables = longMatch(1500);
+  const spoiled = spoil(await toStored(tables), "events", 700, { 8: 1.2 });
+  await openSpoiled(analyst, tables, spoiled, "open-unreadable");
+  await expect(analyst.find("open-unreadable")).toContainText("1 damaged record was set aside");
+  await analyst.tap("open-unreadable");
+  await expect(analyst.find("set-aside")).toContainText("Events: 1");
+  await analyst.tap("keep-set-aside");
+  await expect(analyst.find("open-unreadable")).toBeHidden();
+  await analyst.tap("tab-scouting", "cell-1-1");
+  expect((await analyst.stored()).events.slice(0, -1)).toEqual(tables.events.toSpliced(700, 1));
+  await analyst.restart();
+  expect((await rawValues(analyst)).events).toContain('"x":1.2');
+  await analyst.tap("open-unreadable", "delete-set-aside", "confirm");
+  await expect(analyst.find("match-card")).toBeVisible();
+  await expect(analyst.find("open-unreadable")).toBeHidden();
+  expect((await rawValues(analyst)).events).not.toContain('"x":1.2');
+  expect((await analyst.stored()).events).toHaveLength(1500);
 });
 
 test("data of a newer version is started over only on the user's word", async ({ analyst }) => {
@@ -66,7 +90,16 @@ test("a damaged journal allows no change until it is given up", async ({ analyst
 
 const TILES = ["teams", "library", "grids", "video", "patterns", "settings"];
 /** Nothing refers to these, so their screens are as they are when empty. */
-const LEAVES = ["bookings", "notes", "noteDrafts", "videos", "patterns", "patternDrafts"];
+const LEAVES = [
+  "bookings",
+  "notes",
+  "noteDrafts",
+  "halfEntries",
+  "kicks",
+  "videos",
+  "patterns",
+  "patternDrafts",
+];
 
 for (const collection of COLLECTIONS.filter((name) => !LEAVES.includes(name))) {
   test(`every tab and tile opens while ${collection} cannot be read`, async ({ analyst }) => {

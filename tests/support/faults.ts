@@ -3,12 +3,17 @@ import type { Analyst } from "./analyst";
 import { toStored } from "./matches";
 
 /** Opens the app on a phone that holds `tables`, but with these values under some of its keys. */
-export async function openSpoiled(analyst: Analyst, tables: Tables, spoiled: object) {
+export async function openSpoiled(
+  analyst: Analyst,
+  tables: Tables,
+  spoiled: object,
+  shows = "read-again",
+) {
   await analyst.page.goto("/metadata.json");
   const values = { ...(await toStored(tables)), ...spoiled };
   await analyst.page.evaluate((all) => void Object.assign(localStorage, all), values);
   await analyst.page.goto("/");
-  await analyst.find("read-again").waitFor();
+  await analyst.find(shows).waitFor();
   return values;
 }
 
@@ -33,4 +38,16 @@ export function fillStorage({ page }: Analyst) {
 
 export function freeStorage({ page }: Analyst) {
   return page.evaluate(() => localStorage.removeItem("ballast"));
+}
+
+/** Makes every write fail, even one that needs no room, and gives the function that ends that. */
+export async function failWrites({ page }: Analyst) {
+  const mend = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = () => {
+      throw new Error("I/O error");
+    };
+    return () => void (Storage.prototype.setItem = setItem);
+  });
+  return () => mend.evaluate((run) => run());
 }
