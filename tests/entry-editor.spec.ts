@@ -1,7 +1,6 @@
 import type { Analyst } from "./support/analyst";
-import { fillStorage, freeStorage } from "./support/faults";
 import { loggedMatch } from "./support/loggedMatch";
-import { openLog, row, timesShown } from "./support/logView";
+import { failWrites, openLog, row, timesShown } from "./support/logView";
 import { emptyMatch, longMatch, member } from "./support/matches";
 import { expect, test } from "./support/test";
 
@@ -274,11 +273,11 @@ test("an open editor follows an Undo, and keeps its own edits, through a failed 
   await analyst.press(row(analyst, "03:00"));
   await analyst.tap("adjective-blocked", "toast-action");
   await expect(analyst.find("entry-time")).toHaveValue("05:00");
-  await fillStorage(analyst);
+  await failWrites(analyst, true);
   await analyst.tap("confirm");
   await expect(analyst.text(/Could not save/).first()).toBeVisible();
   await expect(analyst.find("adjective-blocked")).toBeChecked();
-  await freeStorage(analyst);
+  await failWrites(analyst, false);
   expect((await save(analyst)).events[2]).toEqual({ ...shot, adjective: "blocked" });
 
   await analyst.tap("log-add", "action-Foul", "confirm");

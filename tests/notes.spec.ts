@@ -1,6 +1,5 @@
 import { changeSettings, defaultFields } from "@/rules/core/settings";
-import { fillStorage, freeStorage } from "./support/faults";
-import { row } from "./support/logView";
+import { failWrites, row } from "./support/logView";
 import { after, emptyMatch, member } from "./support/matches";
 import { expect, test } from "./support/test";
 
@@ -33,10 +32,10 @@ test("a note whose draft could not be written is saved, and a binned one restore
 }) => {
   await analyst.open(emptyMatch());
   await analyst.tap("tab-scouting");
-  await fillStorage(analyst);
+  await failWrites(analyst, true);
   await analyst.tap("quick-note");
   await analyst.type("note-text", "Rain");
-  await freeStorage(analyst);
+  await failWrites(analyst, false);
   await analyst.tap("confirm");
   await expect(analyst.find("recent-1")).toContainText("Rain");
 

@@ -30,7 +30,8 @@ test("a rating of 11 is explained, and the rest is kept until it is mended", asy
   await analyst.find("player-heading").scrollIntoViewIfNeeded();
   await analyst.tap("confirm");
   const message = "A rating is a whole number from 1 to 10.";
-  await expect(analyst.text(message)).toBeInViewport();
+  await expect(analyst.find("toast")).toContainText(message);
+  await expect(analyst.text(message)).toHaveCount(2);
   await analyst.tap("back");
   await analyst.answer("cancel");
   await analyst.type("player-rating", " 09 ");

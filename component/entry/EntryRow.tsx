@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
+import { OutcomeMark } from "@/component/ui/OutcomeMark";
 import { creditName, entryDetail, entryTitle } from "@/i18n/describe";
 import { formatClock, formatMinute } from "@/rules/clock/time";
 import { findRow } from "@/rules/core/change";
@@ -16,8 +17,8 @@ import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
 const MARKS = {
   goal: <Icon name="football" size={18} />,
-  success: <Icon name="checkmark-sharp" size={18} color={colors.green} />,
-  failure: <Icon name="close-sharp" size={18} color={colors.danger} />,
+  success: <OutcomeMark outcome="success" size={18} />,
+  failure: <OutcomeMark outcome="failure" size={18} />,
 };
 
 function stripeOf({ actionTypes, categories }: Tables, entry: Entry): string {

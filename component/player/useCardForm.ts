@@ -14,7 +14,7 @@ import {
 } from "@/rules/match/playerCard";
 import { savePlayerCard } from "@/state/playerCard";
 import { useTables } from "@/state/tables";
-import { showRefusal } from "@/state/toast";
+import { dismissToast, showRefusal, showToast } from "@/state/toast";
 
 export type CardControl = Control<TypedCard, unknown, Card>;
 
@@ -59,6 +59,14 @@ export function useCardForm(playerId: string): CardForm {
     [subscribe, store, opened],
   );
 
-  const keepsDraft = !failed && Object.keys(formState.errors).length === 0;
-  return { control, finish: useSave(form, store, { keepsDraft }).save };
+  const fault = Object.values(formState.errors)[0]?.message;
+  // The card is longer than the screen, so the field at fault may be out of view.
+  function onInvalid(): void {
+    if (fault) showToast({ text: t(fault, { defaultValue: fault }), isError: true });
+  }
+
+  useEffect(() => (fault ? dismissToast : undefined), [fault]);
+
+  const keepsDraft = !failed && !fault;
+  return { control, finish: useSave(form, store, { keepsDraft, onInvalid }).save };
 }

@@ -4,6 +4,8 @@ import { ScrollView, View } from "react-native";
 import { selectionParts } from "@/component/chart/selectionWords";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
+import { periodCode } from "@/i18n/periods";
+import { selectFormat } from "@/rules/match/match";
 import { SIDES } from "@/rules/core/model";
 import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
 import type { Selection } from "@/rules/stats/selection";
@@ -46,6 +48,7 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
   if (!squads) return null;
   const parts = selectionParts(t, tables, selection);
   const player = findMember(squads, selection.playerId);
+  const { span } = selection;
   const Choices = open && MENUS[open].Choices;
 
   function menu(name: Menu, short?: string): ReactElement {
@@ -99,7 +102,7 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
               />
             ))}
             {menu("player", player && shirtLabel(squads, player))}
-            {menu("time")}
+            {menu("time", span?.kind === "period" ? periodCode(t, span.period, selectFormat(tables)) : undefined)}
             <Pill
               label={t("selection.unfinished")}
               color={colors.danger}

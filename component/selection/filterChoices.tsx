@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { outcomeName, spanName, variantName } from "@/component/chart/selectionWords";
+import { OUTCOME_LOOK } from "@/component/ui/OutcomeMark";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import { periodName } from "@/i18n/periods";
@@ -64,6 +65,7 @@ export function OutcomeFilter(): ReactElement {
   const choice = (label: string, id: string, outcome: Outcome | null, adjective: string | null) => (
     <Pill
       key={adjective ?? id}
+      icon={outcome ? OUTCOME_LOOK[outcome].icon : undefined}
       label={label}
       selected={chosen.outcome === outcome && chosen.adjective === adjective}
       onPress={() => changeSelection({ outcome, adjective, rated: false })}
@@ -84,7 +86,7 @@ export function OutcomeFilter(): ReactElement {
         )}
       </PillGroup>
       {action && action.adjectives.length > 0 && (
-        <PillGroup title={nameOf.action(t, action)}>
+        <PillGroup title={t("selection.adjectivesOf", { action: nameOf.action(t, action) })}>
           {action.adjectives.map((adjective) => {
             const name = nameOf.adjective(t, adjective);
             return choice(name, `adjective-${name}`, null, adjective.key);

@@ -9,4 +9,5 @@ export const selection = {
   allActions: "All actions",
   outcome: "Outcome",
   anyOutcome: "Any outcome",
+  adjectivesOf: "Adjectives of {{action}}",
 };

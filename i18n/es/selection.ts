@@ -11,4 +11,5 @@ export const selection = {
   allActions: "Todas las acciones",
   outcome: "Resultado",
   anyOutcome: "Cualquier resultado",
+  adjectivesOf: "Adjetivos de {{action}}",
 } satisfies typeof english;

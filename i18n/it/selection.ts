@@ -11,4 +11,5 @@ export const selection = {
   allActions: "Tutte le azioni",
   outcome: "Esito",
   anyOutcome: "Qualsiasi esito",
+  adjectivesOf: "Aggettivi di {{action}}",
 } satisfies typeof english;

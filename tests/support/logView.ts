@@ -20,3 +20,16 @@ export function timesShown(analyst: Analyst) {
         .map((shown) => shown.textContent?.slice(0, 5)),
     );
 }
+
+/** Makes every write fail, until it is called again with `false`. A full disk lets small edits through. */
+export function failWrites({ page }: Analyst, failing: boolean) {
+  return page.evaluate((fails) => {
+    const storage: Storage & { working?: Storage["setItem"] } = Storage.prototype;
+    storage.working ??= storage.setItem;
+    storage.setItem = fails
+      ? () => {
+          throw new Error("The disk is full.");
+        }
+      : storage.working;
+  }, failing);
+}
