@@ -10,7 +10,7 @@ import { uncrossed } from "@/rules/tagging/crossing";
 import { findEntry } from "@/rules/tagging/entries";
 import type { Origin } from "@/rules/tagging/entryDraft";
 import { sourceOf } from "@/rules/tagging/recording";
-import { announceClearedDefault, nextEntryId, ruleToSave } from "./entries";
+import { nextEntryId, offerHeir, ruleToSave } from "./entries";
 import { submit, useTables } from "./tables";
 import { offerUndo } from "./undo";
 
@@ -62,6 +62,6 @@ export async function saveCorrection(entry: Entry, isNew: boolean): Promise<Refu
   const title = timedTitle(i18n.t, entry, before.actionTypes);
   const message = traded ? "log.savedBoth" : isNew ? "log.added" : "log.saved";
   offerUndo(i18n.t(message, { entry: title }), before, change);
-  announceClearedDefault(before, entry);
+  offerHeir(before, entry);
   return null;
 }

@@ -55,17 +55,17 @@ test("a rating of 11 is explained, and the rest is kept until it is mended", asy
 
 test("a listed role, tapped or typed, places the shirt in the picker", async ({ analyst }) => {
   await analyst.open(emptyMatch());
-  await analyst.tap("open-lineup", "card-home-2", "role-RB");
-  await expect(analyst.find("player-role")).toHaveValue("Right back");
+  await analyst.tap("open-lineup", "card-home-2", "role-LB");
+  await expect(analyst.find("player-role")).toHaveValue("Left back");
   await analyst.tap("confirm", "card-home-21");
-  await analyst.type("player-role", " LEFT-back");
-  await expect(analyst.find("role-LB")).toBeChecked();
+  await analyst.type("player-role", " RIGHT-back");
+  await expect(analyst.find("role-RB")).toBeChecked();
   await analyst.tap("confirm", "to-scouting", "cell-1-1", "sheet-skip");
-  const left = await analyst.pointOn("player-home-21");
+  const left = await analyst.pointOn("player-home-2");
   const centre = await analyst.pointOn("player-home-4");
-  const right = await analyst.pointOn("player-home-2");
-  expect(left.x).toBeLessThan(centre.x);
-  expect(centre.x).toBeLessThan(right.x);
+  const right = await analyst.pointOn("player-home-21");
+  expect(left.y).toBeLessThan(centre.y);
+  expect(centre.y).toBeLessThan(right.y);
 });
 
 test("what is typed on the card survives a kill, and leaving asks only if it is not stored", async ({

@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { OutcomeMark } from "@/component/ui/OutcomeMark";
+import { stripeOf } from "@/component/ui/stripeOf";
 import { creditName, entryDetail, entryTitle } from "@/i18n/describe";
 import { formatClock, formatMinute } from "@/rules/clock/time";
 import { findRow } from "@/rules/core/change";
@@ -11,7 +12,7 @@ import type { Entry, Tables } from "@/rules/core/model";
 import { findAdjective } from "@/rules/library/library";
 import { selectFormat } from "@/rules/match/match";
 import type { Squads } from "@/rules/match/squads";
-import { isEvent } from "@/rules/tagging/entries";
+import { isEvent, isUnfinished } from "@/rules/tagging/entries";
 import { useTables } from "@/state/tables";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
@@ -20,12 +21,6 @@ const MARKS = {
   success: <OutcomeMark outcome="success" size={18} />,
   failure: <OutcomeMark outcome="failure" size={18} />,
 };
-
-function stripeOf({ actionTypes, categories }: Tables, entry: Entry): string {
-  if (entry.kind === "booking") return entry.card === "yellow" ? colors.amber : colors.danger;
-  const action = isEvent(entry) ? findRow(actionTypes, entry.actionTypeId) : undefined;
-  return findRow(categories, action?.categoryId ?? null)?.color ?? colors.muted;
-}
 
 function markOf(actions: Tables["actionTypes"], entry: Entry): keyof typeof MARKS | null {
   const action = isEvent(entry) && findRow(actions, entry.actionTypeId);
@@ -56,9 +51,10 @@ export function EntryRow(props: Props): ReactElement {
   const format = useTables(selectFormat);
   const mark = markOf(actions, entry);
   const lines = whole ? undefined : 1;
-  const teamless = isEvent(entry) && entry.teamId === null;
   const about = entry.kind === "note" && creditName(squads, null, entry.playerId ?? null);
   const detail = entry.kind === "note" ? entry.text : entryDetail(t, entry, squads);
+  const missing =
+    isUnfinished(entry, actions) && t(detail ? "tagging.addOutcome" : "tagging.addPlayer");
   return (
     <View style={styles.card}>
       <Tappable
@@ -84,8 +80,8 @@ export function EntryRow(props: Props): ReactElement {
             </Text>
             {mark && MARKS[mark]}
           </View>
-          <Text numberOfLines={lines} style={teamless ? styles.missing : styles.detail}>
-            {[caption, teamless ? t("log.addPlayer") : detail].filter(Boolean).join(" · ")}
+          <Text numberOfLines={lines} style={missing ? styles.missing : styles.detail}>
+            {[caption, detail, missing].filter(Boolean).join(" · ")}
           </Text>
         </View>
       </Tappable>

@@ -5,8 +5,8 @@ import { selectionParts } from "@/component/chart/selectionWords";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import { periodCode } from "@/i18n/periods";
-import { selectFormat } from "@/rules/match/match";
 import { SIDES } from "@/rules/core/model";
+import { selectFormat } from "@/rules/match/match";
 import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
 import type { Selection } from "@/rules/stats/selection";
 import { toggleCategory, toggleSide, toggleUnfinished } from "@/state/filters";
@@ -102,7 +102,12 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
               />
             ))}
             {menu("player", player && shirtLabel(squads, player))}
-            {menu("time", span?.kind === "period" ? periodCode(t, span.period, selectFormat(tables)) : undefined)}
+            {menu(
+              "time",
+              span?.kind === "period"
+                ? periodCode(t, span.period, selectFormat(tables))
+                : undefined,
+            )}
             <Pill
               label={t("selection.unfinished")}
               color={colors.danger}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TextField } from "@/component/form/TextField";
 import { useSave } from "@/component/form/useSave";
 import { PlayerChoices } from "@/component/selection/PlayerChoices";
 import { Button } from "@/component/ui/Button";
@@ -10,7 +11,6 @@ import { creditName } from "@/i18n/describe";
 import { selectSquads } from "@/rules/match/squads";
 import { changeNote, closeNote, saveNote, useNoteDraft } from "@/state/notes";
 import { useTables } from "@/state/tables";
-import { SheetField } from "./SheetField";
 
 export function NoteForm(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function NoteForm(): ReactElement {
   }
   return (
     <>
-      <SheetField
+      <TextField
         autoFocus
         multiline
         label={t("tagging.noteField")}

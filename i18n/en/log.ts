@@ -14,7 +14,6 @@ export const log = {
   noneFound: "Nothing matches",
   noneFoundHint: "No entry passes all of these filters.",
   allFinished: "Nothing unfinished",
-  allFinishedHint: "Every event has a player or a team.",
   showAll: "Show all entries",
   addTitle: "Add entry",
   whatWasMissed: "What was missed?",
@@ -46,7 +45,6 @@ export const log = {
   noteAbout: "Note about {{who}}",
   watch: "Watch",
   watchThese: "Watch these in the video",
-  addPlayer: "Add player",
   mark: { goal: "Goal", success: "Success", failure: "Failure" },
   kind: { event: "Event", substitution: "Substitution", booking: "Booking", note: "Note" },
   period: "Period",
@@ -55,4 +53,5 @@ export const log = {
   savedBoth: "Saved both substitutions",
   entries_one: "{{count}} entry",
   entries_other: "{{count}} entries",
+  allFinishedHint: "Every event has a player or a team, and every shot its outcome.",
 };

@@ -15,7 +15,6 @@ export const log = {
   noneFound: "Sin resultados",
   noneFoundHint: "Ninguna entrada cumple todos estos filtros.",
   allFinished: "Nada sin terminar",
-  allFinishedHint: "Todos los eventos tienen jugador o equipo.",
   showAll: "Ver todas las entradas",
   addTitle: "Añadir",
   whatWasMissed: "¿Qué falta?",
@@ -47,7 +46,6 @@ export const log = {
   noteAbout: "Nota sobre {{who}}",
   watch: "Ver",
   watchThese: "Ver estos en el vídeo",
-  addPlayer: "Añadir jugador",
   mark: { goal: "Gol", success: "Acierto", failure: "Fallo" },
   kind: { event: "Evento", substitution: "Cambio", booking: "Tarjeta", note: "Nota" },
   period: "Periodo",
@@ -56,4 +54,5 @@ export const log = {
   savedBoth: "Guardados los dos cambios",
   entries_one: "{{count}} entrada",
   entries_other: "{{count}} entradas",
+  allFinishedHint: "Todos los eventos tienen jugador o equipo, y todos los tiros su resultado.",
 } satisfies typeof english;

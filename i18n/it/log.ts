@@ -16,7 +16,6 @@ export const log = {
   noneFound: "Nessun risultato",
   noneFoundHint: "Nessuna voce soddisfa tutti questi filtri.",
   allFinished: "Niente di incompleto",
-  allFinishedHint: "Ogni evento ha un giocatore o una squadra.",
   showAll: "Mostra tutte le voci",
   addTitle: "Aggiungi",
   whatWasMissed: "Che cosa manca?",
@@ -48,7 +47,6 @@ export const log = {
   noteAbout: "Nota su {{who}}",
   watch: "Guarda",
   watchThese: "Guarda questi nel video",
-  addPlayer: "Aggiungi giocatore",
   mark: { goal: "Gol", success: "Riuscito", failure: "Non riuscito" },
   kind: { event: "Evento", substitution: "Sostituzione", booking: "Cartellino", note: "Nota" },
   period: "Tempo",
@@ -57,4 +55,5 @@ export const log = {
   savedBoth: "Salvate entrambe le sostituzioni",
   entries_one: "{{count}} voce",
   entries_other: "{{count}} voci",
+  allFinishedHint: "Ogni evento ha un giocatore o una squadra, e ogni tiro il suo esito.",
 } satisfies typeof english;

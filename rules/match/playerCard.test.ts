@@ -39,6 +39,16 @@ test("a card with mistakes keeps its text up to the limit, and the earlier ratin
   expect(cardSoFar({ ...typed, rating: "" }, 6).rating).toBeNull();
 });
 
+test("a shirt leaves its place only for another listed role", () => {
+  const match = emptyMatch();
+  const { id } = member(match, "home", 2);
+  const place = { x: 0.3, y: 0.9 };
+  const placed = { ...match, matchPlayers: [{ ...matchPlayerOf(match, id), role: "RB", place }] };
+  const placeAs = (role: string) =>
+    changePlayerCard(placed, id, { role }).matchPlayers?.put?.[0]?.place;
+  expect(["RB", "Inverted full back", "LB"].map(placeAs)).toEqual([place, place, undefined]);
+});
+
 test("a player who is out gets a card, and stays out", () => {
   const blank = { ...emptyMatch(), matchPlayers: [] };
   const { id } = member(blank, "away", 10);

@@ -4,6 +4,7 @@ import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, type MatchPlayer, type Tables } from "@/rules/core/model";
 import { tidy } from "@/rules/core/text";
 import { matchPlayerOf } from "./lineupEdits";
+import { roleCodeOf } from "./roles";
 
 export const LONGEST_ROLE = 40;
 /** A whole mark, as in `7`, `7.0` or `7/10`. */
@@ -59,6 +60,10 @@ export function cardSoFar(typed: TypedCard, earlier: number | null): Card {
   };
 }
 
+/** A player who is given another listed role leaves his place, to stand where that role does. */
 export function changePlayerCard(tables: Tables, playerId: string, card: Partial<Card>): Change {
-  return { matchPlayers: { put: [{ ...matchPlayerOf(tables, playerId), ...card }] } };
+  const row = matchPlayerOf(tables, playerId);
+  const role = roleCodeOf(card.role ?? row.role);
+  const moves = role && role !== roleCodeOf(row.role);
+  return { matchPlayers: { put: [{ ...row, ...card, ...(moves && { place: undefined }) }] } };
 }
