@@ -1,9 +1,11 @@
 import { create } from "zustand";
 import { readingAt } from "@/rules/clock/clock";
+import type { MatchTime } from "@/rules/clock/time";
 import type { Tables } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
 import { EVERYTHING, selectionOf, stillValid, type Selection } from "@/rules/stats/selection";
 import type { Span } from "@/rules/stats/span";
+import { resetStatisticsView } from "./statistics";
 import { useTables } from "./tables";
 
 /** What the log lists and the video plays. It outlives the screens that show it. */
@@ -23,14 +25,23 @@ export function clearSelection(): void {
   useSelection.setState(EVERYTHING, true);
 }
 
-/** The last 15 minutes, as of now. */
-export function lastMinutes(): Span {
+/** The match clock's reading. */
+export function matchTimeNow(): MatchTime {
   const match = selectMatch(useTables.getState());
   const clockMs = match ? readingAt(match, Date.now()) : 0;
-  return { kind: "last", now: { period: match?.currentPeriod ?? 1, clockMs } };
+  return { period: match?.currentPeriod ?? 1, clockMs };
+}
+
+/** The last 15 minutes, as of now. */
+export function lastMinutes(): Span {
+  return { kind: "last", now: matchTimeNow() };
 }
 
 export function keepFilterValid(tables: Tables, before: Tables): void {
-  if (selectMatch(tables)?.id !== selectMatch(before)?.id) return clearSelection();
-  useSelection.setState((selection) => stillValid(tables, selection), true);
+  if (selectMatch(tables)?.id !== selectMatch(before)?.id) {
+    clearSelection();
+    resetStatisticsView();
+  } else {
+    useSelection.setState((selection) => stillValid(tables, selection), true);
+  }
 }

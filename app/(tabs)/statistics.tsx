@@ -1,24 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
-import { ActionCounts } from "@/component/chart/ActionCounts";
-import { PlayerTable } from "@/component/chart/PlayerTable";
-import { ShotMap } from "@/component/chart/ShotMap";
-import { Summary } from "@/component/chart/Summary";
-import { Timeline } from "@/component/chart/Timeline";
+import { ScrollView } from "react-native";
+import { Report } from "@/component/chart/Report";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
-import { useSize } from "@/component/pitch/useSize";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
-import { kitsOf } from "@/component/ui/kits";
-import { Section } from "@/component/ui/Section";
 import { selectSquads } from "@/rules/match/squads";
-import { selectStatistics } from "@/rules/stats/statistics";
+import { selectEntries } from "@/rules/stats/entries";
 import { useTables } from "@/state/tables";
-
-const GUTTER = 16;
 
 function NothingTagged(): ReactElement {
   const { t } = useTranslation();
@@ -37,42 +28,22 @@ function NothingTagged(): ReactElement {
   );
 }
 
-const Report = memo(function Report({ width }: { width: number }): ReactElement {
-  const { t } = useTranslation();
-  const squads = useTables(selectSquads);
-  const statistics = useTables(selectStatistics);
-  if (!squads || !statistics) return <NoMatch />;
-  if (statistics.all.total === 0) return <NothingTagged />;
-  const match = { squads, statistics };
-  const kits = kitsOf(squads);
-  return (
-    <View className="gap-6" style={{ padding: GUTTER }}>
-      <Summary {...match} kits={kits} />
-      <Section title={t("statistics.section.shots")}>
-        <ShotMap {...match} kits={kits} width={width - 2 * GUTTER} />
-      </Section>
-      <Section title={t("statistics.section.timeline")}>
-        <Timeline {...match} kits={kits} width={width - 2 * GUTTER} />
-      </Section>
-      <Section title={t("statistics.section.actions")}>
-        <ActionCounts {...match} />
-      </Section>
-      <Section title={t("statistics.section.players")}>
-        <PlayerTable {...match} kits={kits} />
-      </Section>
-    </View>
-  );
-});
-
 export function StatisticsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [size, onLayout] = useSize();
-  const window = useWindowDimensions();
+  const isFocused = useIsFocused();
+  // Under the Player card or the video it stands still, or every key and tag there would redraw it.
+  const tables = useTables((live) => (isFocused ? live : null)) ?? useTables.getState();
+  const squads = selectSquads(tables);
+  const hasEntries = selectEntries(tables).length + tables.kicks.length > 0;
   return (
     <BandScreen title={t("common.tab.statistics")}>
-      <ScrollView contentContainerClassName="grow" onLayout={onLayout}>
-        <Report width={(size ?? window).width} />
-      </ScrollView>
+      {squads && hasEntries ? (
+        <Report tables={tables} squads={squads} />
+      ) : (
+        <ScrollView contentContainerClassName="grow">
+          {squads ? <NothingTagged /> : <NoMatch />}
+        </ScrollView>
+      )}
     </BandScreen>
   );
 }

@@ -1,74 +1,75 @@
-import { useMemo, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { nameOf } from "@/i18n/names";
-import type { ActionType } from "@/rules/core/model";
-import { playerTally } from "@/rules/stats/statistics";
-import {
-  countAction,
-  countedActions,
-  countVariant,
-  variantsOf,
-  type Tally,
-} from "@/rules/stats/tally";
-import { useTables } from "@/state/tables";
-import { useLibrary } from "./useLibrary";
-import { variantId, variantName } from "./variantName";
+import { selectSquads } from "@/rules/match/squads";
+import { playerTally, selectStatistics } from "@/rules/stats/statistics";
+import type { Subject } from "@/rules/stats/subject";
+import { countedActions, countOf, variantsOf, variantSubject } from "@/rules/stats/tally";
+import { PickedBar } from "./PickedBar";
+import { Pickable, PickingScope, usePicking } from "./picking";
+import { usePlayTables } from "./review";
+import { variantId, variantName } from "./selectionWords";
+import type { Tables } from "@/rules/core/model";
 
-type LineProps = { label: string; count: number; minor?: boolean; testID: string };
+function Lines({ tables, playerId }: { tables: Tables; playerId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { picked } = usePicking();
+  const tally = playerTally(selectStatistics(tables, null), playerId);
+  if (tally.actions.size === 0) {
+    return <Text className="text-body text-muted">{t("statistics.noPlayerEvents")}</Text>;
+  }
 
-function Line({ label, count, minor, testID }: LineProps): ReactElement {
-  const type = minor ? "text-caption text-muted" : "text-body font-semibold text-ink";
-  return (
-    <View accessible className={`flex-row items-center gap-3 ${minor ? "pl-4" : ""}`}>
-      <Text className={`flex-1 ${type}`}>{label}</Text>
-      <Text testID={testID} className={type}>
-        {count}
-      </Text>
+  function count(label: string, subject: Partial<Subject>, testID: string): ReactElement {
+    const reading = countOf(tally, subject);
+    const type = subject.adjective ? "text-caption text-muted" : "text-body font-semibold text-ink";
+    return (
+      <Pickable key={testID} selection={reading.selection} label={`${label} ${reading.count}`}>
+        <Text className={`my-auto px-1 ${type}`}>
+          {`${label}\u00a0`}
+          <Text testID={testID}>{reading.count}</Text>
+        </Text>
+      </Pickable>
+    );
+  }
+
+  const line = (actionId: string | undefined, counts: ReactElement[]): ReactElement => (
+    <View key={actionId ?? ""} className="border-b border-line">
+      <View className="flex-row flex-wrap gap-x-1">{counts}</View>
+      {picked?.actionId === actionId && <PickedBar tables={tables} />}
     </View>
   );
-}
 
-function ActionLines({ tally, action }: { tally: Tally; action: ActionType }): ReactElement {
-  const { t } = useTranslation();
-  const name = nameOf.action(t, action);
   return (
-    <View className="gap-1 border-b border-line py-2">
-      <Line label={name} count={countAction(tally, action)} testID={`player-count-${name}`} />
-      {variantsOf(tally, action)
-        .filter((variant) => countVariant(tally, action, variant) > 0)
-        .map((variant) => (
-          <Line
-            key={variant?.key ?? ""}
-            minor
-            label={variantName(t, variant)}
-            count={countVariant(tally, action, variant)}
-            testID={`player-count-${variantId(t, name, variant)}`}
-          />
-        ))}
+    <View>
+      {countedActions(tally, tables.categories).map((action) => {
+        const name = nameOf.action(t, action);
+        return line(action.id, [
+          count(name, { actionId: action.id }, `player-count-${name}`),
+          ...variantsOf(tally, action).map((variant) =>
+            count(
+              variantName(t, variant),
+              variantSubject(action, variant),
+              `player-count-${variantId(t, name, variant)}`,
+            ),
+          ),
+        ]);
+      })}
+      {line(undefined, [count(t("statistics.figure.events"), { figure: "events" }, "player-count")])}
     </View>
   );
 }
 
 /** One player's events by action and adjective, kept up to date. */
-export function PlayerCounts({ playerId }: { playerId: string }): ReactElement {
-  const { t } = useTranslation();
-  const library = useLibrary();
-  const events = useTables((tables) => tables.events);
-  const tally = useMemo(() => playerTally(events, playerId), [events, playerId]);
-  if (tally.total === 0) {
-    return <Text className="text-body text-muted">{t("statistics.noPlayerEvents")}</Text>;
-  }
+export const PlayerCounts = memo(function PlayerCounts(props: {
+  playerId: string;
+}): ReactElement | null {
+  const tables = usePlayTables();
   return (
-    <View>
-      {countedActions(tally, library)
-        .flatMap(({ actions }) => actions)
-        .map((action) => (
-          <ActionLines key={action.id} tally={tally} action={action} />
-        ))}
-      <View className="pt-2">
-        <Line label={t("statistics.allEvents")} count={tally.total} testID="player-count" />
-      </View>
-    </View>
+    selectSquads(tables) && (
+      <PickingScope scope={props.playerId}>
+        <Lines tables={tables} playerId={props.playerId} />
+      </PickingScope>
+    )
   );
-}
+});

@@ -89,3 +89,8 @@ export function selectionName(t: TFunction, tables: Tables, selection: Partial<S
     .map(({ label }) => label)
     .join(" · ");
 }
+
+/** The end of a count's testID: `Shot:on target`, or `Shot:none`. */
+export function variantId(t: TFunction, action: string, variant: Adjective | undefined): string {
+  return `${action}:${variant ? nameOf.adjective(t, variant) : "none"}`;
+}

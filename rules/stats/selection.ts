@@ -39,7 +39,8 @@ export const EVERYTHING: Selection = {
 };
 
 export function selectionOf(parts: Partial<Selection>): Selection {
-  return { ...EVERYTHING, ...parts };
+  const given = Object.entries(parts).filter(([, part]) => part !== undefined);
+  return { ...EVERYTHING, ...Object.fromEntries(given) };
 }
 
 function hasSubject(subject: Subject): boolean {

@@ -1,4 +1,4 @@
-import { compareMoments, MINUTE, periodSpan, type MatchTime } from "@/rules/clock/time";
+import { MINUTE, periodSpan, type MatchTime } from "@/rules/clock/time";
 import { PERIODS, type Period, type Tables } from "@/rules/core/model";
 import { selectFormat } from "@/rules/match/match";
 import { selectEntries } from "./entries";
@@ -13,9 +13,10 @@ export type Span =
   | { kind: "last"; now: MatchTime }
   | ({ kind: "range" } & Range);
 
+export const KICKOFF: MatchTime = { period: 1, clockMs: 0 };
 export const PERIOD_END = Number.MAX_SAFE_INTEGER;
 
-function compareTimes(a: MatchTime, b: MatchTime): number {
+export function compareTimes(a: MatchTime, b: MatchTime): number {
   return a.period - b.period || a.clockMs - b.clockMs;
 }
 
@@ -45,17 +46,23 @@ function minutesUntil(tables: Tables, to: MatchTime): Range {
   return { from: rewind(tables, to, LAST_MINUTES * MINUTE), to };
 }
 
+/** How far the play has got: the clock or the latest entry. A period not yet begun adds nothing. */
+export function reachedTime(tables: Tables, now: MatchTime): MatchTime {
+  const latest = selectEntries(tables).at(-1);
+  if (latest && compareTimes(latest, now) >= 0) {
+    return { period: latest.period, clockMs: latest.clockMs };
+  }
+  const earlier = now.clockMs === 0 && periodBefore(now.period);
+  return earlier ? endOf(tables, earlier) : now;
+}
+
 export function rangeOf(tables: Tables, span: Span): Range {
   if (span.kind === "range") return span;
   if (span.kind === "period") {
     const { period } = span;
     return { from: { period, clockMs: 0 }, to: { period, clockMs: PERIOD_END } };
   }
-  const latest = selectEntries(tables).at(-1);
-  const { period, clockMs } = latest && compareMoments(latest, span.now) > 0 ? latest : span.now;
-  const earlier = periodBefore(period);
-  const isBreak = clockMs === 0 && earlier && latest?.period !== period;
-  return minutesUntil(tables, isBreak ? endOf(tables, earlier) : { period, clockMs });
+  return minutesUntil(tables, reachedTime(tables, span.now));
 }
 
 /** The minutes before the last ones, to compare them with; `null` if the match is too young. */

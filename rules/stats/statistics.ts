@@ -1,86 +1,77 @@
 import { createSelector } from "reselect";
-import type { MatchEvent, Side, Tables } from "@/rules/core/model";
-import { locationOf, type Point } from "@/rules/core/pitch";
-import { selectFormat } from "@/rules/match/match";
-import { goalOf } from "@/rules/match/score";
+import type { Tables } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
+import { findAdjective } from "@/rules/library/library";
 import { selectSquads, type Squad } from "@/rules/match/squads";
+import { ownerOf, type Owner } from "./entries";
+import { isWithin, rangeOf, type Span } from "./span";
+import { NONE } from "./subject";
 import { addToTally, emptyTally, type Tally } from "./tally";
-import {
-  addToTimeline,
-  emptyTimeline,
-  trimTimeline,
-  type Owner,
-  type PeriodBins,
-} from "./timeline";
+import { attackingPlace, thirdOf, type Third } from "./zones";
 
-/** `total` and `goals` include the shots that have no location, and so no mark. */
-export type Shots = { total: number; goals: number; goalMarks: Point[]; otherMarks: Point[] };
-/** `players` has every member of the squad; with `noPlayer` they add up to `tally`. */
-export type Figures = { tally: Tally; players: Map<string, Tally>; noPlayer: Tally; shots: Shots };
-export type Statistics = Record<Owner, Figures> & { all: Tally; timeline: PeriodBins[] };
+/** `players` has every member of the squad; with `noPlayer` they add up to `team`. */
+export type TeamTallies = {
+  team: Tally;
+  thirds: Record<Third, Tally>;
+  players: Map<string, Tally>;
+  noPlayer: Tally;
+};
+export type Statistics = Record<Owner, TeamTallies> & { all: Tally };
 
-export const OWNERS: readonly Owner[] = ["home", "away", "none"];
-
-function emptyFigures(members: Squad["members"]): Figures {
+function emptyTeam(span: Span | null, side: Owner, members: Squad["members"]): TeamTallies {
+  const third = (at: Third): Tally => emptyTally({ span, side, zone: { third: at, lane: null } });
   return {
-    tally: emptyTally(),
-    players: new Map(members.map(({ id }) => [id, emptyTally()])),
-    noPlayer: emptyTally(),
-    shots: { total: 0, goals: 0, goalMarks: [], otherMarks: [] },
+    team: emptyTally({ span, side }),
+    thirds: { 1: third(1), 2: third(2), 3: third(3) },
+    players: new Map(members.map(({ id }) => [id, emptyTally({ span, playerId: id })])),
+    noPlayer: emptyTally({ span, side, playerId: NONE }),
   };
 }
 
-function addShot(shots: Shots, location: Point | null, isGoal: boolean): void {
-  shots.total += 1;
-  if (isGoal) shots.goals += 1;
-  if (location) (isGoal ? shots.goalMarks : shots.otherMarks).push(location);
-}
-
-export function unlocatedShots({ total, goalMarks, otherMarks }: Shots): number {
-  return total - goalMarks.length - otherMarks.length;
-}
-
-/** Every figure of the match, from one pass over its events; `null` when there is no match. */
-export const selectStatistics: (tables: Tables) => Statistics | null = createSelector(
+const selectCounter = createSelector(
   [
     (tables: Tables) => tables.events,
     (tables: Tables) => tables.actionTypes,
-    selectSquads,
-    selectFormat,
+    (tables: Tables) => required(selectSquads(tables)),
   ],
-  (events, actions, squads, format) => {
-    if (!squads) return null;
-    const shotActions = new Map(
-      actions.filter(({ kind }) => kind === "shot").map((a) => [a.id, a]),
-    );
-    const sides = new Map<string | null, Side>([
-      [squads.home.team.id, "home"],
-      [squads.away.team.id, "away"],
-    ]);
-    const figures = {
-      home: emptyFigures(squads.home.members),
-      away: emptyFigures(squads.away.members),
-      none: emptyFigures([]),
-    };
-    const all = emptyTally();
-    const timeline = emptyTimeline(format);
-    for (const event of events) {
-      const owner = sides.get(event.teamId) ?? "none";
-      const { tally, players, noPlayer, shots } = figures[owner];
-      addToTally(all, event);
-      addToTally(tally, event);
-      addToTally(players.get(event.playerId ?? "") ?? noPlayer, event);
-      addToTimeline(timeline, event, owner);
-      const shot = shotActions.get(event.actionTypeId);
-      if (shot) addShot(shots, locationOf(event), goalOf(event, shot) === "for");
-    }
-    return { ...figures, all, timeline: trimTimeline(timeline) };
+  (events, actionTypes, squads) => {
+    const actions = new Map(actionTypes.map((action) => [action.id, action]));
+    const counted = new Map<string, Statistics>();
+    return { events, actions, squads, counted };
   },
 );
 
-/** One player's events by action and adjective. */
-export function playerTally(events: readonly MatchEvent[], playerId: string): Tally {
-  const tally = emptyTally();
-  for (const event of events) if (event.playerId === playerId) addToTally(tally, event);
-  return tally;
+/** The tallies behind every figure of a span, from one pass over the events. There must be a match. */
+export function selectStatistics(tables: Tables, span: Span | null): Statistics {
+  const { events, actions, squads, counted } = selectCounter(tables);
+  const range = span && rangeOf(tables, span);
+  const key = JSON.stringify([span, range]);
+  const known = counted.get(key);
+  if (known) return known;
+
+  const statistics: Statistics = {
+    all: emptyTally({ span }),
+    home: emptyTeam(span, "home", squads.home.members),
+    away: emptyTeam(span, "away", squads.away.members),
+    none: emptyTeam(span, "none", []),
+  };
+  for (const event of events) {
+    const action = actions.get(event.actionTypeId);
+    if (!action || (range && !isWithin(event, range))) continue;
+    const variant = findAdjective(action, event.adjective);
+    const owner = ownerOf(event, squads);
+    const { team, thirds, players, noPlayer } = statistics[owner];
+    const place = attackingPlace(event, owner);
+    addToTally(statistics.all, action, variant);
+    addToTally(team, action, variant);
+    addToTally(players.get(event.playerId ?? NONE) ?? noPlayer, action, variant);
+    if (place) addToTally(thirds[thirdOf(place.x)], action, variant);
+  }
+  counted.set(key, statistics);
+  return statistics;
+}
+
+/** One player's events. */
+export function playerTally({ home, away }: Statistics, playerId: string): Tally {
+  return home.players.get(playerId) ?? away.players.get(playerId) ?? emptyTally({ playerId });
 }

@@ -1,63 +1,96 @@
-import type { ActionType, Adjective, Category, MatchEvent, Tables } from "@/rules/core/model";
+import type { ActionType, Adjective, Category, Tables } from "@/rules/core/model";
 import { bySortIndex } from "@/rules/library/library";
+import type { Selection } from "./selection";
+import { covers, NONE, type Subject } from "./subject";
 
-/** Counts of events, by action id and then by adjective key. Names play no part. */
-export type Tally = {
-  total: number;
-  actions: Map<string, { total: number; adjectives: Map<string, number> }>;
-};
-export type Library = Pick<Tables, "categories" | "actionTypes">;
+type ActionCount = { action: ActionType; variants: Map<Adjective | undefined, number> };
 
-export function emptyTally(): Tally {
-  return { total: 0, actions: new Map() };
+/** The events of `parts` (a span, a team, a player), counted by action id and then by adjective. */
+export type Tally = { parts: Partial<Selection>; actions: Map<string, ActionCount> };
+
+/** A number on screen, and the selection that lists exactly that many. A rate also has `successes`. */
+export type Reading = { count: number; successes?: number; selection: Partial<Selection> };
+
+export function emptyTally(parts: Partial<Selection>): Tally {
+  return { parts, actions: new Map() };
 }
 
-export function addToTally(tally: Tally, { actionTypeId, adjective }: MatchEvent): void {
-  let action = tally.actions.get(actionTypeId);
-  if (!action) {
-    action = { total: 0, adjectives: new Map() };
-    tally.actions.set(actionTypeId, action);
+export function addToTally(
+  { actions }: Tally,
+  action: ActionType,
+  variant: Adjective | undefined,
+): void {
+  let counted = actions.get(action.id);
+  if (!counted) actions.set(action.id, (counted = { action, variants: new Map() }));
+  counted.variants.set(variant, (counted.variants.get(variant) ?? 0) + 1);
+}
+
+export function countOf({ parts, actions }: Tally, subject: Partial<Subject>): Reading {
+  let count = 0;
+  for (const counted of subject.actionId ? [actions.get(subject.actionId)] : actions.values()) {
+    counted?.variants.forEach((events, variant) => {
+      if (covers(subject, counted.action, variant)) count += events;
+    });
   }
-  tally.total += 1;
-  action.total += 1;
-  if (adjective !== null) {
-    action.adjectives.set(adjective, (action.adjectives.get(adjective) ?? 0) + 1);
-  }
+  return { count, selection: { ...parts, ...subject } };
 }
 
-/** An action's total, which includes its events with no adjective. */
-export function countAction(tally: Tally, action: ActionType): number {
-  return tally.actions.get(action.id)?.total ?? 0;
+/** Successes over successes plus failures. */
+export function rateOf(tally: Tally, subject: Partial<Subject>): Reading {
+  const successes = countOf(tally, { ...subject, outcome: "success" }).count;
+  return { ...countOf(tally, { ...subject, rated: true }), successes };
 }
 
-/** The events of an action with this adjective or, for `null`, with none of its adjectives. */
-export function countVariant(tally: Tally, action: ActionType, variant: Adjective | null): number {
-  if (variant) return tally.actions.get(action.id)?.adjectives.get(variant.key) ?? 0;
-  return action.adjectives.reduce(
-    (rest, adjective) => rest - countVariant(tally, action, adjective),
-    countAction(tally, action),
-  );
+/** The rate or, if no outcome was tagged, the plain count. */
+export function rateOrCount(tally: Tally, subject: Partial<Subject>): Reading {
+  const rate = rateOf(tally, subject);
+  return rate.count > 0 ? rate : countOf(tally, subject);
 }
 
-/** The lines into which an action's total splits. A hidden adjective stays while it has events. */
-export function variantsOf(tally: Tally, action: ActionType): (Adjective | null)[] {
-  const listed = action.adjectives.filter(
-    (adjective) => !adjective.hidden || countVariant(tally, action, adjective) > 0,
-  );
-  return listed.length > 0 ? [...listed, null] : [];
+/** A rate in whole per cent; `null` for a count, or a rate of nothing. */
+export function percentOf({ count, successes }: Reading): number | null {
+  return successes === undefined || count === 0 ? null : Math.round((100 * successes) / count);
+}
+
+/** What a reading is compared and sorted by. */
+export function sizeOf(reading: Reading): number {
+  return percentOf(reading) ?? reading.count;
+}
+
+export function variantSubject(action: ActionType, variant: Adjective | undefined): Partial<Subject> {
+  return { actionId: action.id, adjective: variant?.key ?? NONE };
+}
+
+/** The lines into which an action's total splits, in the library's order: only those with events. */
+export function variantsOf({ actions }: Tally, action: ActionType): (Adjective | undefined)[] {
+  const variants = actions.get(action.id)?.variants;
+  if (!variants || action.adjectives.length === 0) return [];
+  return [...action.adjectives, undefined].filter((variant) => variants.has(variant));
 }
 
 /** The actions that have events, hidden ones too, under their categories in the library's order. */
-export function countedActions(
-  tally: Tally,
-  { categories, actionTypes }: Library,
+export function countedGroups(
+  { actions }: Tally,
+  categories: Tables["categories"],
 ): { category: Category; actions: ActionType[] }[] {
-  const counted = actionTypes.filter(({ id }) => tally.actions.has(id)).sort(bySortIndex);
+  const counted = [...actions.values()].map(({ action }) => action).sort(bySortIndex);
   return [...categories]
     .sort((a, b) => a.index - b.index)
     .map((category) => ({
       category,
       actions: counted.filter(({ categoryId }) => categoryId === category.id),
     }))
-    .filter(({ actions }) => actions.length > 0);
+    .filter((group) => group.actions.length > 0);
+}
+
+export function countedActions(tally: Tally, categories: Tables["categories"]): ActionType[] {
+  return countedGroups(tally, categories).flatMap(({ actions }) => actions);
+}
+
+/** The actions that have events, the most frequent first. */
+export function frequentActions(tally: Tally): ActionType[] {
+  return [...tally.actions.values()]
+    .map(({ action }) => ({ action, count: countOf(tally, { actionId: action.id }).count }))
+    .sort((a, b) => b.count - a.count || bySortIndex(a.action, b.action))
+    .map(({ action }) => action);
 }

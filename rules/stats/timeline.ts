@@ -1,12 +1,18 @@
-import { periodSpan, SECOND, type MatchTime, MatchFormat } from "@/rules/clock/time";
-import { PERIODS, type Period, type Side } from "@/rules/core/model";
+import { createSelector } from "reselect";
+import { MINUTE, periodSpan, SECOND, type MatchFormat, type MatchTime } from "@/rules/clock/time";
+import { PERIODS, type Period, type Tables } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
+import { selectFormat } from "@/rules/match/match";
+import { selectSquads } from "@/rules/match/squads";
+import { ownerOf, type Owner } from "./entries";
+import { PERIOD_END, type Span } from "./span";
 
 const BIN_MINUTES = 5;
 /** The last of these is open-ended, so a clock that was left running adds no more. */
 const ADDED_BINS = 3;
 
-/** Whose an event is: a side's, or `none` while it has no team. */
-export type Owner = Side | "none";
+export type { Owner };
+
 /** `from` and `to` are match minutes or, if `added`, minutes of added time; both are included. */
 export type Bin = {
   from: number;
@@ -65,3 +71,28 @@ export function trimTimeline(timeline: PeriodBins[]): PeriodBins[] {
       bins: bins.filter(({ added }, at) => !added || bins.slice(at).some(isUsed)),
     }));
 }
+
+/** The stretch of the match that holds exactly a bin's events. */
+export function spanOfBin({ period, length, end }: PeriodBins, { from, to, added }: Bin): Span {
+  const offset = added ? length : length - end;
+  const first = offset + from - 1;
+  return {
+    kind: "range",
+    from: { period, clockMs: first === 0 ? 0 : first * MINUTE + SECOND },
+    to: { period, clockMs: to === null ? PERIOD_END : (offset + to) * MINUTE + SECOND - 1 },
+  };
+}
+
+/** Events per 5 minutes, period by period. */
+export const selectTimeline: (tables: Tables) => PeriodBins[] = createSelector(
+  [
+    (tables: Tables) => tables.events,
+    (tables: Tables) => required(selectSquads(tables)),
+    selectFormat,
+  ],
+  (events, squads, format) => {
+    const timeline = emptyTimeline(format);
+    for (const event of events) addToTimeline(timeline, event, ownerOf(event, squads));
+    return trimTimeline(timeline);
+  },
+);

@@ -1,0 +1,48 @@
+import { useMemo, type ComponentType, type ReactElement } from "react";
+import { kitsOf } from "@/component/ui/kits";
+import type { Tables } from "@/rules/core/model";
+import type { Squads } from "@/rules/match/squads";
+import { playedPeriods, type Span } from "@/rules/stats/span";
+import { useStatisticsView, type Page } from "@/state/statistics";
+import { CountsPage } from "./counts/CountsPage";
+import { PitchPage } from "./map/PitchPage";
+import { PageTabs } from "./PageTabs";
+import { PickedBar } from "./PickedBar";
+import { PickingScope } from "./picking";
+import { PlayersPage } from "./players/PlayersPage";
+import { useMatchTime, type Review } from "./review";
+import { SpanPills } from "./SpanPills";
+import { SummaryPage } from "./summary/SummaryPage";
+
+const PAGE_VIEWS: Record<Page, ComponentType<{ review: Review }>> = {
+  summary: SummaryPage,
+  pitch: PitchPage,
+  players: PlayersPage,
+  counts: CountsPage,
+};
+
+/** The four pages of Statistics, over one span. */
+export function Report({ tables, squads }: { tables: Tables; squads: Squads }): ReactElement {
+  const view = useStatisticsView();
+  const now = useMatchTime();
+  const isGone = typeof view.span === "number" && !playedPeriods(tables).includes(view.span);
+  const chosen = isGone ? "match" : view.span;
+  const review = useMemo((): Review => {
+    const span: Span | null =
+      typeof chosen === "number"
+        ? { kind: "period", period: chosen }
+        : chosen === "last"
+          ? { kind: "last", now }
+          : null;
+    return { tables, squads, kits: kitsOf(squads), span, now };
+  }, [tables, squads, chosen, now]);
+  const PageView = PAGE_VIEWS[view.page];
+  return (
+    <PickingScope scope={view}>
+      <PageTabs chosen={view.page} />
+      <SpanPills tables={tables} chosen={chosen} />
+      <PageView review={review} />
+      <PickedBar tables={tables} offersMap={view.page !== "pitch"} />
+    </PickingScope>
+  );
+}

@@ -1,0 +1,113 @@
+import { FlashList } from "@shopify/flash-list";
+import { memo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, Text, View } from "react-native";
+import { ListCell } from "@/component/ui/ListCell";
+import { Pill } from "@/component/ui/Pill";
+import { SIDES } from "@/rules/core/model";
+import { sortPlayers, squadFigures, weakestOf, type PlayerLine } from "@/rules/stats/players";
+import { showTeam, useStatisticsView } from "@/state/statistics";
+import { PageListAndWatch } from "../ListAndWatch";
+import { PillRow } from "../PillRow";
+import { readingText } from "../readingWords";
+import type { Review } from "../review";
+import { useShownSide } from "../useShownSide";
+import { PlayerRow, RatingRow, TotalRow } from "./PlayerRow";
+import { TableHead } from "./TableHead";
+
+/** Lets the last marks scroll clear of a toast. */
+const FOOT = { paddingBottom: 72 };
+
+function Weakest({ players }: { players: PlayerLine[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="px-4 py-1.5">
+      {weakestOf(players).map(({ figure, line }) => (
+        <Text key={figure} testID={`weakest-${figure}`} className="text-caption text-muted">
+          {`${t(`statistics.weakest.${figure}`)}: `}
+          <Text className="font-semibold text-ink">
+            {`${line.member.shirtName} ${readingText(line[figure])}`}
+          </Text>
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** One team's players: a table to sort, or all their marks to give. */
+export const PlayersPage = memo(function PlayersPage({ review }: { review: Review }): ReactElement {
+  const { t } = useTranslation();
+  const { tables, squads, kits, span, now } = review;
+  const side = useShownSide(review);
+  const order = useStatisticsView((view) => view.order);
+  // The place in the list of the player to rate first; `null` while the table shows.
+  const [ratesFrom, setRatesFrom] = useState<number | null>(null);
+  const { figures, players, noPlayer, team } = squadFigures(tables, side, span, now);
+  const rateFrom = (line: PlayerLine): void => setRatesFrom(players.indexOf(line));
+  return (
+    <View className="flex-1">
+      <PillRow>
+        {SIDES.map((each) => (
+          <Pill
+            key={each}
+            label={squads[each].team.code}
+            spoken={squads[each].team.name}
+            selected={each === side}
+            onPress={() => showTeam(each)}
+            testID={`players-team-${each}`}
+          />
+        ))}
+        <Pill
+          label={t("statistics.rate")}
+          icon={ratesFrom === null ? "star-outline" : "checkmark"}
+          selected={ratesFrom !== null}
+          onPress={() => setRatesFrom(ratesFrom === null ? 0 : null)}
+          testID="players-rate"
+        />
+      </PillRow>
+      {players.length === 0 && !noPlayer ? (
+        <Text className="p-6 text-center text-body text-muted">{t("statistics.nobodyPlayed")}</Text>
+      ) : ratesFrom === null ? (
+        <ScrollView testID="player-figures" className="mt-1.5" stickyHeaderIndices={[1]}>
+          <Weakest players={players} />
+          <TableHead figures={figures} order={order} />
+          {sortPlayers(players, order).map((line) => (
+            <PlayerRow
+              key={line.member.id}
+              line={line}
+              kit={kits[side]}
+              figures={figures}
+              onRate={() => rateFrom(line)}
+            />
+          ))}
+          {noPlayer && (
+            <TotalRow
+              figures={figures}
+              readings={noPlayer}
+              name={t("statistics.noPlayer")}
+              id={`${side}-none`}
+            />
+          )}
+          <TotalRow figures={figures} readings={team} name={t("statistics.team")} id={side} />
+          <View className="p-4">
+            <PageListAndWatch selection={{ span, side }} />
+          </View>
+        </ScrollView>
+      ) : (
+        <View className="mt-1.5 flex-1">
+          {/* In shirt order whatever the table's is, so that no row moves when it is rated. */}
+          <FlashList
+            key={side}
+            data={players}
+            keyExtractor={({ member }) => member.id}
+            CellRendererComponent={ListCell}
+            renderItem={({ item }) => <RatingRow line={item} kit={kits[side]} />}
+            initialScrollIndex={ratesFrom > 0 && ratesFrom < players.length ? ratesFrom : undefined}
+            contentContainerStyle={FOOT}
+            testID="rating-list"
+          />
+        </View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,123 @@
+import { groups } from "d3-array";
+import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { Badge } from "@/component/ui/Badge";
+import { Icon } from "@/component/ui/Icon";
+import { formatMinute, type MatchTime } from "@/rules/clock/time";
+import { SIDES, type Booking, type Side } from "@/rules/core/model";
+import { selectFormat } from "@/rules/match/match";
+import { scoreText } from "@/rules/match/score";
+import { findMember, otherSide } from "@/rules/match/squads";
+import { selectIncidents } from "@/rules/stats/incidents";
+import { colors, textSizes } from "@/theme/tokens";
+import { CardIcon } from "../CardIcon";
+import { Pickable } from "../picking";
+import type { Review } from "../review";
+
+type Line = { kind: "goal" | Booking["card"]; text: string };
+type Timed = MatchTime & { playerId: string | null };
+
+/** A line for each scorer, one for all who were booked, and one for each who was sent off. */
+function linesOf(t: TFunction, { tables, squads }: Review, side: Side): Line[] {
+  const { goals, bookings } = selectIncidents(tables)[side];
+  const format = selectFormat(tables);
+  const told = (entries: Timed[], team = side): string => {
+    const name = findMember(squads, entries[0]?.playerId ?? null)?.shirtName;
+    const minutes = entries.map((entry) => formatMinute(entry, format)).join(", ");
+    return `${name ?? squads[team].team.code}\u00a0${minutes}`;
+  };
+  const yellows = groups(
+    bookings.filter(({ card }) => card === "yellow"),
+    ({ playerId }) => playerId,
+  ).map(([, cards]) => told(cards));
+  return [
+    ...groups(goals, ({ playerId, isOwnGoal }) => `${playerId} ${isOwnGoal}`).map(
+      ([, scored]): Line => ({
+        kind: "goal",
+        text: scored[0]?.isOwnGoal
+          ? `${told(scored, otherSide(side))} (${t("statistics.ownGoal")})`
+          : told(scored),
+      }),
+    ),
+    ...(yellows.length > 0 ? [{ kind: "yellow" as const, text: yellows.join(", ") }] : []),
+    ...bookings
+      .filter(({ card }) => card === "red")
+      .map((red): Line => ({ kind: "red", text: `${told([red])} (${t("statistics.sentOff")})` })),
+  ];
+}
+
+function Incidents({ review, side }: { review: Review; side: Side }): ReactElement {
+  const { t } = useTranslation();
+  const lines = linesOf(t, review, side);
+  if (lines.length === 0) return <View style={styles.empty} />;
+  const { goals, bookings } = selectIncidents(review.tables)[side];
+  const spoken = lines.map(
+    ({ kind, text }) => `${t(kind === "goal" ? "statistics.goal" : `common.card.${kind}`)} ${text}`,
+  );
+  return (
+    <Pickable
+      selection={{ ids: [...goals, ...bookings].map(({ id }) => id) }}
+      label={[review.squads[side].team.name, ...spoken].join(". ")}
+      style={styles.column}
+      testID={`incidents-${side}`}
+    >
+      {lines.map(({ kind, text }, at) => (
+        <View key={at} style={[styles.line, side === "away" && styles.mirrored]}>
+          <View style={styles.icon}>
+            {kind === "goal" ? <Icon name="football" size={14} /> : <CardIcon card={kind} />}
+          </View>
+          <Text testID={`${kind}-${side}`} style={[styles.text, side === "away" && styles.right]}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </Pickable>
+  );
+}
+
+/** The score, scorers and cards are the whole match's in every span: they stand. */
+export function ScoreCard({ review }: { review: Review }): ReactElement {
+  const { tables, squads, kits } = review;
+  const score = scoreText(tables);
+  const { home, away } = selectIncidents(tables);
+  const hasIncidents = [home, away].some(({ goals, bookings }) => goals.length + bookings.length);
+  return (
+    <View className="rounded-lg border border-edge p-1">
+      <View className="flex-row items-center justify-between px-1.5">
+        <Badge text={squads.home.team.code} color={kits.home} />
+        <Pickable
+          selection={{ ids: [...home.goals, ...away.goals].map(({ id }) => id) }}
+          label={`${squads.home.team.name} ${score} ${squads.away.team.name}`}
+        >
+          <Text
+            testID="statistics-score"
+            allowFontScaling={false}
+            className="px-2 font-condensed text-[40px] leading-[44px] text-ink"
+          >
+            {score}
+          </Text>
+        </Pickable>
+        <Badge text={squads.away.team.code} color={kits.away} />
+      </View>
+      {hasIncidents && (
+        <View className="flex-row">
+          {SIDES.map((side) => (
+            <Incidents key={side} review={review} side={side} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: "50%", padding: 2 },
+  empty: { flexGrow: 1, flexBasis: "20%" },
+  line: { flexDirection: "row", gap: 4 },
+  mirrored: { flexDirection: "row-reverse" },
+  icon: { width: 14, height: 19, alignItems: "center", justifyContent: "center" },
+  text: { flexShrink: 1, fontSize: textSizes.caption, lineHeight: 19, color: colors.ink },
+  right: { textAlign: "right" },
+});

@@ -1,0 +1,147 @@
+import { scaleLinear } from "d3-scale";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import Svg, { Path, Rect } from "react-native-svg";
+import { SIDES, type Side } from "@/rules/core/model";
+import { OWNERS, type Owner } from "@/rules/stats/entries";
+import type { Selection } from "@/rules/stats/selection";
+import { spanOfBin, type Bin, type PeriodBins } from "@/rules/stats/timeline";
+import { edgeOn } from "@/theme/contrast";
+import { colors, fonts, textSizes } from "@/theme/tokens";
+import { usePicking } from "../picking";
+import type { Review } from "../review";
+import { TapSurface } from "../TapSurface";
+
+type Props = {
+  review: Review;
+  period: PeriodBins;
+  bins: Bin[];
+  /** The count that makes a full bar, the same for the whole match. */
+  peak: number;
+  binWidth: number;
+};
+
+const BAR = 32;
+const LINE = 18;
+const HALF = BAR + LINE;
+const GAP = 3;
+
+function axisLabel({ from, to, added }: Bin): string {
+  if (to === null) return `+${from}…`;
+  return added ? `+${to}′` : `${to}′`;
+}
+
+/** A run of bins: home's bars rise from the line of minutes, and away's hang below it. */
+export function TimelineStrip({ review, period, bins, peak, binWidth }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isPicked, pick } = usePicking();
+  const { squads, kits } = review;
+  const scale = scaleLinear([0, peak], [0, BAR]);
+  const heightOf = (count: number): number => Math.ceil(scale(count));
+  const height = 2 * HALF + LINE + (bins.some(({ counts }) => counts.none > 0) ? LINE : 0);
+  const selectionOf = (bin: Bin): Partial<Selection> => ({
+    span: spanOfBin(period, bin),
+    figure: "events",
+  });
+  const pickedAt = bins.findIndex((bin) => isPicked(selectionOf(bin)));
+
+  function bars(side: Side): string {
+    return bins
+      .map(({ counts }, at) => {
+        if (counts[side] === 0) return "";
+        const [base, direction] = side === "home" ? [HALF, -1] : [HALF + LINE, 1];
+        const rise = direction * heightOf(counts[side]);
+        return `M${at * binWidth + GAP} ${base}v${rise}h${binWidth - 2 * GAP}v${-rise}z`;
+      })
+      .join("");
+  }
+
+  function topOf({ counts }: Bin, owner: Owner): number {
+    if (owner === "home") return BAR - heightOf(counts.home);
+    return owner === "away" ? HALF + LINE + heightOf(counts.away) : 2 * HALF + LINE;
+  }
+
+  function spoken({ from, to, added, counts }: Bin): string {
+    const start = added ? `${period.end}+` : "";
+    return [
+      to === null
+        ? t("statistics.minutesFrom", { from: start + from })
+        : t("statistics.minutes", { from: start + from, to: start + to }),
+      ...SIDES.map((side) => `${squads[side].team.name} ${counts[side]}`),
+      ...(counts.none > 0 ? [`${t("statistics.noTeam")} ${counts.none}`] : []),
+    ].join(", ");
+  }
+
+  function pickAt({ x }: { x: number }): void {
+    const bin = bins[Math.floor(x / binWidth)];
+    if (bin) pick(selectionOf(bin));
+  }
+
+  return (
+    <TapSurface onTap={pickAt}>
+      <Svg width={bins.length * binWidth} height={height} aria-hidden>
+        {SIDES.map((side) => (
+          <Path key={side} d={bars(side)} fill={kits[side]} stroke={edgeOn(kits[side])} />
+        ))}
+        {pickedAt >= 0 && (
+          <Rect
+            x={pickedAt * binWidth + 1}
+            y={1}
+            width={binWidth - 2}
+            height={height - 2}
+            rx={6}
+            fill="none"
+            stroke={colors.blue}
+            strokeWidth={2}
+          />
+        )}
+      </Svg>
+      {bins.map((bin, at) => (
+        <View
+          key={axisLabel(bin)}
+          accessible
+          role="img"
+          aria-label={spoken(bin)}
+          style={[styles.bin, { left: at * binWidth, width: binWidth }]}
+        >
+          <Text allowFontScaling={false} style={[styles.minute, bin.added && styles.added]}>
+            {axisLabel(bin)}
+          </Text>
+          {OWNERS.filter((owner) => bin.counts[owner] > 0).map((owner) => (
+            <Text
+              key={owner}
+              testID={`bin-${owner}`}
+              allowFontScaling={false}
+              style={[styles.count, { top: topOf(bin, owner) }]}
+            >
+              {owner === "none" ? `(${bin.counts.none})` : bin.counts[owner]}
+            </Text>
+          ))}
+        </View>
+      ))}
+    </TapSurface>
+  );
+}
+
+const figure = {
+  position: "absolute",
+  left: 0,
+  right: 0,
+  fontFamily: fonts.condensed,
+  lineHeight: LINE,
+  textAlign: "center",
+} as const;
+
+const styles = StyleSheet.create({
+  bin: { position: "absolute", top: 0, bottom: 0 },
+  count: { ...figure, fontSize: textSizes.caption, color: colors.ink },
+  minute: {
+    ...figure,
+    top: HALF,
+    fontSize: textSizes.fine,
+    color: colors.muted,
+    backgroundColor: colors.field,
+  },
+  added: { color: colors.ink, backgroundColor: colors.line },
+});
