@@ -113,8 +113,8 @@ export function ScoreCard({ review }: { review: Review }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: "50%", padding: 2 },
-  empty: { flexGrow: 1, flexBasis: "20%" },
+  column: { flexGrow: 1, flexShrink: 1, minWidth: "35%", padding: 2 },
+  empty: { flexGrow: 1, minWidth: "20%" },
   line: { flexDirection: "row", gap: 4 },
   mirrored: { flexDirection: "row-reverse" },
   icon: { width: 14, height: 19, alignItems: "center", justifyContent: "center" },

@@ -2,8 +2,11 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { Pill } from "@/component/ui/Pill";
+import { entryDetail } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
-import { rangeOf } from "@/rules/stats/span";
+import { compareMoments, formatMinute } from "@/rules/clock/time";
+import { selectFormat } from "@/rules/match/match";
+import { isWithin, rangeOf } from "@/rules/stats/span";
 import { summarise, type Summary } from "@/rules/stats/summary";
 import { showInStatistics } from "@/state/statistics";
 import { PageListAndWatch } from "../ListAndWatch";
@@ -42,6 +45,22 @@ function Caption({ review, summary }: { review: Review; summary: Summary }): Rea
   ) : null;
 }
 
+/** In the last minutes, who came on is part of what changed. */
+function Substitutions({ review: { tables, squads, span } }: { review: Review }): ReactElement | null {
+  const { t } = useTranslation();
+  if (span?.kind !== "last") return null;
+  const range = rangeOf(tables, span);
+  const told = tables.substitutions
+    .filter((made) => isWithin(made, range))
+    .sort(compareMoments)
+    .map((made) => `${formatMinute(made, selectFormat(tables))} ${entryDetail(t, made, squads)}`);
+  return told.length > 0 ? (
+    <Text testID="summary-substitutions" className="text-center text-caption text-muted">
+      {told.join("\n")}
+    </Text>
+  ) : null;
+}
+
 export const SummaryPage = memo(function SummaryPage({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation();
   const summary = summarise(review.tables, review.span);
@@ -56,6 +75,7 @@ export const SummaryPage = memo(function SummaryPage({ review }: { review: Revie
     <ScrollView className="mt-1.5" contentContainerClassName="gap-1 px-4 pb-4">
       <ScoreCard review={review} />
       <Caption review={review} summary={summary} />
+      <Substitutions review={review} />
       <View>
         {figures.map((line) => (
           <PairedBar
