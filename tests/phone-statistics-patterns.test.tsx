@@ -11,13 +11,25 @@ async function saveAs(title: string) {
   await waitFor(async () => expect((await stored()).patterns).toMatchObject([{ title }]));
 }
 
-test("Statistics counts a player's shots by adjective", async () => {
+test("every page of Statistics draws a player's shots, and a tap rates him", async () => {
   const shot = { side: "home", number: 10, adjective: "onTarget", x: 0.9, y: 0.5 } as const;
   await launch(tagged(emptyMatch(), shot, shot, { ...shot, adjective: "goal" }));
-  await tap("tab-statistics", "players-by-Shot");
-  expect(screen.getByTestId("count-home-Shot:on target")).toHaveTextContent("2");
-  expect(screen.getByTestId("player-detail-home-10")).toHaveTextContent("goal 1 · on target 2");
+  await tap("tab-statistics", "summary-home-onTarget");
+  expect(screen.getByTestId("picked-count")).toHaveTextContent("3");
   expect(screen.getByLabelText("Minutes 1 to 5, France 3, Croatia 0")).toBeTruthy();
+  await tap("map-these");
+  expect(screen.getByTestId("zone-3-2")).toHaveTextContent("3");
+  await tap("map-marks");
+  expect(screen.getByTestId("mark-key-home")).toHaveTextContent("GoalOn target");
+  await tap("view-counts");
+  expect(await screen.findByTestId("count-home-Shot:on target")).toHaveTextContent("2");
+  await tap("players-by-Shot");
+  expect(await screen.findByTestId("player-detail-home-10")).toHaveTextContent(
+    "goal 1 · on target 2",
+  );
+  await tap("view-players", "players-rate", "rate-home-1-7", "players-rate");
+  expect(screen.getByTestId("rating-home-1")).toHaveTextContent("7");
+  expect(screen.getByTestId("shots-home-10")).toHaveTextContent("3");
 });
 
 test("a stroke that the system interrupts is kept, saved and renamed", async () => {

@@ -35,7 +35,13 @@ export function ListAndWatch({ selection, children }: Props): ReactElement {
         onPress={list}
         testID="list-these"
       />
-      <Button compact grow label={t("statistics.watchThese")} onPress={watch} testID="watch-these" />
+      <Button
+        compact
+        grow
+        label={t("statistics.watchThese")}
+        onPress={watch}
+        testID="watch-these"
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { nameOf } from "@/i18n/names";
+import type { Tables } from "@/rules/core/model";
 import { selectSquads } from "@/rules/match/squads";
 import { playerTally, selectStatistics } from "@/rules/stats/statistics";
 import type { Subject } from "@/rules/stats/subject";
@@ -10,7 +11,6 @@ import { PickedBar } from "./PickedBar";
 import { Pickable, PickingScope, usePicking } from "./picking";
 import { usePlayTables } from "./review";
 import { variantId, variantName } from "./selectionWords";
-import type { Tables } from "@/rules/core/model";
 
 function Lines({ tables, playerId }: { tables: Tables; playerId: string }): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +55,9 @@ function Lines({ tables, playerId }: { tables: Tables; playerId: string }): Reac
           ),
         ]);
       })}
-      {line(undefined, [count(t("statistics.figure.events"), { figure: "events" }, "player-count")])}
+      {line(undefined, [
+        count(t("statistics.figure.events"), { figure: "events" }, "player-count"),
+      ])}
     </View>
   );
 }

@@ -59,7 +59,11 @@ function Report({ review, member }: { review: Review; member: Member }): ReactEl
             onPress={() => setFigure(each)}
             className={`${TILE} active:opacity-60 ${each === figure ? "border-blue bg-field" : "border-line"}`}
           >
-            <Face id={each} label={t(`statistics.figure.${each}`)} {...readingWords(readings[each])} />
+            <Face
+              id={each}
+              label={t(`statistics.figure.${each}`)}
+              {...readingWords(readings[each])}
+            />
           </Tappable>
         ))}
       </View>

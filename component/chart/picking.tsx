@@ -40,7 +40,8 @@ export function PickingScope(props: { scope: unknown; children: ReactNode }): Re
   const picked = last && last.scope === scope ? last.picked : null;
   const picking = useMemo((): Picking => {
     const key = picked && selectionKey(picked);
-    const isPicked = (selection: Picked): boolean => key !== null && key === selectionKey(selection);
+    const isPicked = (selection: Picked): boolean =>
+      key !== null && key === selectionKey(selection);
     const pick = (next: Picked | null): void =>
       setLast(next && !isPicked(next) ? { scope, picked: next } : null);
     return { picked, isPicked, pick };

@@ -37,16 +37,17 @@ export function useMatchTime(): MatchTime {
 /** The data, renewed only when the play changes: not at each key typed on a Player card. */
 export function usePlayTables(): Tables {
   const play = useTables(
-    useShallow(({ events, substitutions, bookings, actionTypes, categories, matches, players }) => ({
-      events,
-      substitutions,
-      bookings,
-      actionTypes,
-      categories,
-      matches,
-      players,
-    })),
+    useShallow(
+      ({ events, substitutions, bookings, actionTypes, categories, matches, players }) => ({
+        events,
+        substitutions,
+        bookings,
+        actionTypes,
+        categories,
+        matches,
+        players,
+      }),
+    ),
   );
   return useMemo(() => ({ ...useTables.getState(), ...play }), [play]);
 }
-

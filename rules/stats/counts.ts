@@ -1,4 +1,10 @@
-import { SIDES, type ActionType, type Adjective, type Category, type Tables } from "@/rules/core/model";
+import {
+  SIDES,
+  type ActionType,
+  type Adjective,
+  type Category,
+  type Tables,
+} from "@/rules/core/model";
 import type { Member, Squads } from "@/rules/match/squads";
 import type { Owner } from "./entries";
 import { playerTally, type Statistics } from "./statistics";
@@ -37,8 +43,7 @@ export function teamLines({ all }: Statistics, categories: Tables["categories"])
 
 /** A line of the table by player: a team's total, a player, or a team's events with no player. */
 export type PlayerCountLine = { key: string; owner: Owner; tally: Tally } & (
-  | { kind: "team" | "noPlayer" }
-  | { kind: "player"; member: Member }
+  { kind: "team" | "noPlayer" } | { kind: "player"; member: Member }
 );
 
 /** Whoever has events of this subject, under his team. */

@@ -85,7 +85,9 @@ export function networkOf(tables: Tables, { selection, events }: EventMap): Netw
         return from && to ? [{ from, to, count, selection: listed }] : [];
       }),
     )
-    .sort((a, b) => b.count - a.count || a.from.number - b.from.number || a.to.number - b.to.number);
+    .sort(
+      (a, b) => b.count - a.count || a.from.number - b.from.number || a.to.number - b.to.number,
+    );
 
   const stations = rollups(
     pairs.flatMap(({ pass, reception }) => [pass, reception]),

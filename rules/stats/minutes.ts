@@ -37,7 +37,8 @@ export function minutesPlayed(
     // A spell of no length counts only for the players who are on the pitch now.
     if (order > 0 || (order === 0 && next)) continue;
     for (const { member } of lineupAt(tables, next).slots) {
-      if (member) played.set(member.id, (played.get(member.id) ?? 0) + regularMs(to) - regularMs(from));
+      if (member)
+        played.set(member.id, (played.get(member.id) ?? 0) + regularMs(to) - regularMs(from));
     }
   }
   return new Map([...played].map(([id, ms]) => [id, Math.max(1, Math.round(ms / MINUTE))]));

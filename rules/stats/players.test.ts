@@ -26,7 +26,15 @@ const played: Tables = {
     ...time,
   })),
   bookings: [
-    { kind: "booking", id: 99, matchId, playerId: idOf(2), card: "red", automatic: false, ...at(1, 30) },
+    {
+      kind: "booking",
+      id: 99,
+      matchId,
+      playerId: idOf(2),
+      card: "red",
+      automatic: false,
+      ...at(1, 30),
+    },
   ],
 };
 

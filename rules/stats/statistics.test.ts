@@ -84,9 +84,13 @@ function readingsOn(tables: Tables, span: Span | null): Reading[] {
       const { players, noPlayer, team } = squadFigures(tables, side, span, KICKOFF);
       const passes = mapOf(tables, { span, side, figure: "passes" });
       return [
-        ...[...players, noPlayer ?? team, team].flatMap((line) => PLAYER_FIGURES.map((it) => line[it])),
+        ...[...players, noPlayer ?? team, team].flatMap((line) =>
+          PLAYER_FIGURES.map((it) => line[it]),
+        ),
         ...zonesOf(passes),
-        ...zonesOf(mapOf(tables, { span, playerId: players[0]?.member.id, side, figure: "losses" })),
+        ...zonesOf(
+          mapOf(tables, { span, playerId: players[0]?.member.id, side, figure: "losses" }),
+        ),
         ...networkOf(tables, passes).links,
       ];
     }),
@@ -128,12 +132,20 @@ test("actions, adjectives, players and the timeline each add up to the team's ev
         const total = select(tables, selectionOf({ side })).length;
         const { team, players, noPlayer } = statistics[side];
         const totalOf = (counts: (line: (typeof lines)[number]) => boolean) =>
-          sum(lines.filter(counts).map((it) => ("subject" in it ? countOf(team, it.subject).count : 0)));
+          sum(
+            lines
+              .filter(counts)
+              .map((it) => ("subject" in it ? countOf(team, it.subject).count : 0)),
+          );
         expect(totalOf(({ kind }) => kind === "action")).toBe(total);
         expect(
-          totalOf((it) => it.kind === "variant" || (it.kind === "action" && !it.action.adjectives[0])),
+          totalOf(
+            (it) => it.kind === "variant" || (it.kind === "action" && !it.action.adjectives[0]),
+          ),
         ).toBe(total);
-        expect(sum([...players.values(), noPlayer].map((own) => countOf(own, {}).count))).toBe(total);
+        expect(sum([...players.values(), noPlayer].map((own) => countOf(own, {}).count))).toBe(
+          total,
+        );
         expect(sum(bins.map(({ counts }) => counts[side]))).toBe(total);
       }
     }),

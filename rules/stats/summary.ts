@@ -11,12 +11,20 @@ type Plan = { read: Read; needs: Read };
 /** `before` holds the readings of the minutes before, when the span is the last minutes. */
 export type Line = Record<Side, Reading | null> & { before?: Record<Side, Reading | null> };
 
-const total = (figure: Figure): Read => ({ team }) => countOf(team, { figure });
-const rate = (figure: Figure): Read => ({ team }) => rateOf(team, { figure });
-const placed = (figure: Figure): Read => ({ thirds }) => ({
-  count: Object.values(thirds).reduce((sum, third) => sum + countOf(third, { figure }).count, 0),
-  selection: {},
-});
+const total =
+  (figure: Figure): Read =>
+  ({ team }) =>
+    countOf(team, { figure });
+const rate =
+  (figure: Figure): Read =>
+  ({ team }) =>
+    rateOf(team, { figure });
+const placed =
+  (figure: Figure): Read =>
+  ({ thirds }) => ({
+    count: Object.values(thirds).reduce((sum, third) => sum + countOf(third, { figure }).count, 0),
+    selection: {},
+  });
 const plain = (read: Read): Plan => ({ read, needs: read });
 
 const PLANS = {
@@ -72,7 +80,10 @@ function isOwn({ preset, name }: ActionType): boolean {
 export function summarise(tables: Tables, span: Span | null): Summary {
   const whole = selectStatistics(tables, null);
   const before = span?.kind === "last" ? spanBefore(tables, span) : null;
-  const [now, earlier] = [selectStatistics(tables, span), before && selectStatistics(tables, before)];
+  const [now, earlier] = [
+    selectStatistics(tables, span),
+    before && selectStatistics(tables, before),
+  ];
   const sides = SIDES.filter((side) => whole[side].team.actions.size > 0);
 
   function lineOf(read: Read, shown: readonly Side[]): Line {

@@ -57,7 +57,10 @@ export function sizeOf(reading: Reading): number {
   return percentOf(reading) ?? reading.count;
 }
 
-export function variantSubject(action: ActionType, variant: Adjective | undefined): Partial<Subject> {
+export function variantSubject(
+  action: ActionType,
+  variant: Adjective | undefined,
+): Partial<Subject> {
   return { actionId: action.id, adjective: variant?.key ?? NONE };
 }
 

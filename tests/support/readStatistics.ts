@@ -3,9 +3,14 @@ import { SIDES, type Side } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
 import { expect } from "./test";
 
-export async function expectTexts(analyst: Analyst, texts: Record<string, string | number>) {
+export async function expectTexts(
+  analyst: Analyst,
+  texts: Record<string, string | number | RegExp>,
+) {
   for (const [testId, text] of Object.entries(texts)) {
-    await expect(analyst.find(testId), testId).toHaveText(String(text));
+    await expect(analyst.find(testId), testId).toHaveText(
+      typeof text === "number" ? String(text) : text,
+    );
   }
 }
 

@@ -11,11 +11,11 @@ import { playerCountLines, teamLines } from "@/rules/stats/counts";
 import { selectStatistics } from "@/rules/stats/statistics";
 import { countedActions } from "@/rules/stats/tally";
 import { showInStatistics, useStatisticsView } from "@/state/statistics";
+import { PlayerCountRow } from "./PlayerCountRow";
+import { TeamCountRow } from "./TeamCountRow";
 import { PageListAndWatch } from "../ListAndWatch";
 import { pillRow } from "../PillRow";
 import type { Review } from "../review";
-import { PlayerCountRow } from "./PlayerCountRow";
-import { TeamCountRow } from "./TeamCountRow";
 
 const keyOf = ({ key }: { key: string }): string => key;
 const kindOf = ({ kind }: { kind: string }): string => kind;

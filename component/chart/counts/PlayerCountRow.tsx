@@ -46,7 +46,10 @@ export function PlayerCountRow({ review: { squads, kits }, line, action }: Props
   const team = owner === "none" ? t("statistics.noTeam") : squads[owner].team.name;
   const name = member?.name ?? (line.kind === "team" ? team : t("statistics.noPlayer"));
   const id = line.kind === "team" ? owner : `${owner}-${member?.number ?? "none"}`;
-  const { count, selection } = countOf(tally, action ? { actionId: action.id } : { figure: "events" });
+  const { count, selection } = countOf(
+    tally,
+    action ? { actionId: action.id } : { figure: "events" },
+  );
   const detail = detailOf(t, tally, action);
   return (
     <Pickable

@@ -35,7 +35,8 @@ function CategoryBand({ squads, category }: { squads: Squads; category: Category
 export function TeamCountRow({ squads, statistics, line }: Props): ReactElement {
   const { t } = useTranslation();
   if (line.kind === "category") return <CategoryBand squads={squads} category={line.category} />;
-  const name = line.kind === "total" ? t("statistics.figure.events") : nameOf.action(t, line.action);
+  const name =
+    line.kind === "total" ? t("statistics.figure.events") : nameOf.action(t, line.action);
   const label = line.kind === "variant" ? variantName(t, line.variant) : name;
   const type = line.kind === "variant" ? styles.minor : styles.major;
 

@@ -12,11 +12,11 @@ import type { EventMap, Mark, MarkKind } from "@/rules/stats/map";
 import { gather, spread } from "@/rules/stats/spread";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { colors, TOUCH } from "@/theme/tokens";
+import { disc, shapeOf } from "./markShapes";
 import { usePicking } from "../picking";
 import type { Review } from "../review";
 import { outcomeName } from "../selectionWords";
 import { TapSurface } from "../TapSurface";
-import { disc, shapeOf } from "./markShapes";
 
 /** More marks than this are gathered into dots, as they could not stay near their places. */
 const MOST_MARKS = 80;
@@ -78,7 +78,8 @@ type Props = { map: EventMap; frame: PitchFrame; kits: Kits };
 export function MarkLayer({ map, frame, kits }: Props): ReactElement {
   const { isPicked, pick } = usePicking();
   const { spots, strokes, tethers } = useMemo(
-    () => (map.marks.length > MOST_MARKS ? marksGathered(map, frame) : marksApart(map, frame, kits)),
+    () =>
+      map.marks.length > MOST_MARKS ? marksGathered(map, frame) : marksApart(map, frame, kits),
     [map, frame, kits],
   );
   const { margin } = frame;
@@ -140,20 +141,20 @@ export function MarkKey({ map, review }: { map: EventMap; review: Review }): Rea
               {owner === "none" ? t("statistics.noTeam") : squads[owner].team.code}
             </Text>
           )}
-          {KINDS.filter((kind) => map.marks.some((it) => it.owner === owner && it.kind === kind)).map(
-            (kind) => (
-              <View key={kind} className="flex-row items-center gap-1">
-                <Svg width={KEY} height={KEY} aria-hidden>
-                  <Path
-                    d={penAt({ x: KEY / 2, y: KEY / 2 }) + shapeOf(kind, owner, isShared(map))}
-                    fill={kits[owner]}
-                    stroke={edgeOn(kits[owner])}
-                  />
-                </Svg>
-                <Text className="text-caption text-ink">{nameOf(kind)}</Text>
-              </View>
-            ),
-          )}
+          {KINDS.filter((kind) =>
+            map.marks.some((it) => it.owner === owner && it.kind === kind),
+          ).map((kind) => (
+            <View key={kind} className="flex-row items-center gap-1">
+              <Svg width={KEY} height={KEY} aria-hidden>
+                <Path
+                  d={penAt({ x: KEY / 2, y: KEY / 2 }) + shapeOf(kind, owner, isShared(map))}
+                  fill={kits[owner]}
+                  stroke={edgeOn(kits[owner])}
+                />
+              </Svg>
+              <Text className="text-caption text-ink">{nameOf(kind)}</Text>
+            </View>
+          ))}
         </View>
       ))}
     </>

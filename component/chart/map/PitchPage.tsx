@@ -15,14 +15,14 @@ import {
   useStatisticsView,
   type Drawing,
 } from "@/state/statistics";
+import { SelectionMap } from "./SelectionMap";
+import { SubjectChooser } from "./SubjectChooser";
 import { PageListAndWatch } from "../ListAndWatch";
 import { selectionKey } from "../picking";
 import { PillRow } from "../PillRow";
 import type { Review } from "../review";
 import { selectionName } from "../selectionWords";
 import { useShownSide } from "../useShownSide";
-import { SelectionMap } from "./SelectionMap";
-import { SubjectChooser } from "./SubjectChooser";
 
 const USUAL = ["passes", "losses", "shots"] as const;
 
@@ -34,7 +34,8 @@ function shownSubject(tables: Tables, chosen: Partial<Subject> | null): Partial<
 }
 
 function hasLinks(tables: Tables, { figure, actionId, outcome }: Partial<Subject>): boolean {
-  const isPass = figure === "passes" || findRow(tables.actionTypes, actionId ?? null)?.kind === "pass";
+  const isPass =
+    figure === "passes" || findRow(tables.actionTypes, actionId ?? null)?.kind === "pass";
   return isPass && outcome !== "failure";
 }
 

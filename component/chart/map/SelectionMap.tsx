@@ -10,12 +10,12 @@ import { mapOf, networkOf, zonesOf, type EventMap, type ZoneReading } from "@/ru
 import type { Selection } from "@/rules/stats/selection";
 import { THIRDS } from "@/rules/stats/zones";
 import type { Drawing } from "@/state/statistics";
-import type { Review } from "../review";
-import { selectionName } from "../selectionWords";
-import { useWidth } from "../useWidth";
 import { LinkLayer, LinkList } from "./LinkLayer";
 import { MarkKey, MarkLayer } from "./MarkLayer";
 import { shareOf, ZoneLayer } from "./ZoneLayer";
+import type { Review } from "../review";
+import { selectionName } from "../selectionWords";
+import { useWidth } from "../useWidth";
 
 const MARGIN = 10;
 /** On a phone held sideways the pitch leaves room for the controls, but stays large enough to tap. */
@@ -77,7 +77,10 @@ export function SelectionMap(props: Props): ReactElement {
   const frame = useMemo(() => fitPitch({ width, height }, MARGIN), [width, height]);
   const map = useMemo(() => mapOf(tables, selection), [tables, selection]);
   const zones = drawing === "zones" && zonesOf(map);
-  const network = useMemo(() => drawing === "links" && networkOf(tables, map), [drawing, tables, map]);
+  const network = useMemo(
+    () => drawing === "links" && networkOf(tables, map),
+    [drawing, tables, map],
+  );
   const direction = side
     ? t("statistics.attacks", { team: squads[side].team.code })
     : t("statistics.directions", { home: squads.home.team.code, away: squads.away.team.code });

@@ -1,5 +1,5 @@
-import { scaleLinear } from "d3-scale";
 import { colord } from "colord";
+import { scaleLinear } from "d3-scale";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";

@@ -8,10 +8,10 @@ import type { PlayerFigure, PlayerLine, Readings } from "@/rules/stats/players";
 import { rate } from "@/state/statistics";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { colors, fonts, TOUCH } from "@/theme/tokens";
+import { table, TIGHT } from "./table";
 import { CardIcon } from "../CardIcon";
 import { Pickable } from "../picking";
 import { NOTHING, readingText, readingWords } from "../readingWords";
-import { table, TIGHT } from "./table";
 
 type CellsProps = {
   figures: readonly PlayerFigure[];
@@ -29,13 +29,25 @@ function Cells({ figures, readings, name, id }: CellsProps): ReactElement[] {
     const label = `${name}, ${t(`statistics.figure.${figure}`)} ${readingText(reading)}`;
     const testID = `${figure}-${id}`;
     return reading.count === 0 ? (
-      <View key={figure} accessible role="img" aria-label={label} testID={testID} style={table.cell}>
+      <View
+        key={figure}
+        accessible
+        role="img"
+        aria-label={label}
+        testID={testID}
+        style={table.cell}
+      >
         <Text {...TIGHT} style={[table.main, table.nil]}>
           {main}
         </Text>
       </View>
     ) : (
-      <Pickable key={figure} selection={reading.selection} {...{ label, testID }} style={table.cell}>
+      <Pickable
+        key={figure}
+        selection={reading.selection}
+        {...{ label, testID }}
+        style={table.cell}
+      >
         <Text {...TIGHT} style={table.main}>
           {main}
         </Text>
@@ -85,7 +97,10 @@ function Who({ line, kit }: { line: PlayerLine; kit: string }): ReactElement {
     >
       <Text
         allowFontScaling={false}
-        style={[styles.shirt, { backgroundColor: kit, borderColor: edgeOn(kit), color: textOn(kit) }]}
+        style={[
+          styles.shirt,
+          { backgroundColor: kit, borderColor: edgeOn(kit), color: textOn(kit) },
+        ]}
       >
         {member.number}
       </Text>

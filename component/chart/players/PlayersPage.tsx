@@ -7,13 +7,13 @@ import { Pill } from "@/component/ui/Pill";
 import { SIDES } from "@/rules/core/model";
 import { sortPlayers, squadFigures, weakestOf, type PlayerLine } from "@/rules/stats/players";
 import { showTeam, useStatisticsView } from "@/state/statistics";
+import { PlayerRow, RatingRow, TotalRow } from "./PlayerRow";
+import { TableHead } from "./TableHead";
 import { PageListAndWatch } from "../ListAndWatch";
 import { PillRow } from "../PillRow";
 import { readingText } from "../readingWords";
 import type { Review } from "../review";
 import { useShownSide } from "../useShownSide";
-import { PlayerRow, RatingRow, TotalRow } from "./PlayerRow";
-import { TableHead } from "./TableHead";
 
 /** Lets the last marks scroll clear of a toast. */
 const FOOT = { paddingBottom: 72 };

@@ -32,7 +32,12 @@ function Value({ review, sides, label, line, id, side }: Props & { side: Side })
   const place = [styles.value, (side === "away" || sides.length === 1) && styles.right];
   if (!reading) {
     return (
-      <View accessible role="img" aria-label={`${name}: ${t("statistics.notTagged")}`} style={place}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${name}: ${t("statistics.notTagged")}`}
+        style={place}
+      >
         <Text style={styles.detail}>{NOTHING}</Text>
       </View>
     );

@@ -9,13 +9,13 @@ import { selectFormat } from "@/rules/match/match";
 import { isWithin, rangeOf } from "@/rules/stats/span";
 import { summarise, type Summary } from "@/rules/stats/summary";
 import { showInStatistics } from "@/state/statistics";
+import { PairedBar } from "./PairedBar";
+import { ScoreCard } from "./ScoreCard";
+import { Timeline } from "./Timeline";
 import { PageListAndWatch } from "../ListAndWatch";
 import { Pickable } from "../picking";
 import type { Review } from "../review";
 import { rangeName } from "../selectionWords";
-import { PairedBar } from "./PairedBar";
-import { ScoreCard } from "./ScoreCard";
-import { Timeline } from "./Timeline";
 
 function Heading({ title }: { title: string }): ReactElement {
   return (
@@ -46,7 +46,11 @@ function Caption({ review, summary }: { review: Review; summary: Summary }): Rea
 }
 
 /** In the last minutes, who came on is part of what changed. */
-function Substitutions({ review: { tables, squads, span } }: { review: Review }): ReactElement | null {
+function Substitutions({
+  review: { tables, squads, span },
+}: {
+  review: Review;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (span?.kind !== "last") return null;
   const range = rangeOf(tables, span);

@@ -4,9 +4,9 @@ import { Text, View } from "react-native";
 import { periodName } from "@/i18n/periods";
 import { selectFormat } from "@/rules/match/match";
 import { selectTimeline, type Bin } from "@/rules/stats/timeline";
+import { TimelineStrip } from "./TimelineStrip";
 import type { Review } from "../review";
 import { useWidth } from "../useWidth";
-import { TimelineStrip } from "./TimelineStrip";
 
 /** A half of 45 minutes with all its added time. A longer period wraps. */
 const MOST_BINS = 12;
