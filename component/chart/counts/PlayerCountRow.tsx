@@ -2,6 +2,9 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { Pickable } from "@/component/chart/picking";
+import { GUTTER, type Review } from "@/component/chart/review";
+import { variantName } from "@/component/chart/selectionWords";
 import { Badge } from "@/component/ui/Badge";
 import { nameOf } from "@/i18n/names";
 import type { ActionType } from "@/rules/core/model";
@@ -14,9 +17,6 @@ import {
   type Tally,
 } from "@/rules/stats/tally";
 import { colors, textSizes } from "@/theme/tokens";
-import { Pickable } from "../picking";
-import { GUTTER, type Review } from "../review";
-import { variantName } from "../selectionWords";
 
 type Props = { review: Review; line: PlayerCountLine; action: ActionType | undefined };
 

@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { Pickable } from "@/component/chart/picking";
+import { GUTTER } from "@/component/chart/review";
+import { variantId, variantName } from "@/component/chart/selectionWords";
 import { nameOf } from "@/i18n/names";
 import type { Category } from "@/rules/core/model";
 import type { Squads } from "@/rules/match/squads";
@@ -10,9 +13,6 @@ import type { Statistics } from "@/rules/stats/statistics";
 import { countOf } from "@/rules/stats/tally";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { colors, fonts, textSizes } from "@/theme/tokens";
-import { Pickable } from "../picking";
-import { GUTTER } from "../review";
-import { variantId, variantName } from "../selectionWords";
 
 type Props = { squads: Squads; statistics: Statistics; line: TeamLine };
 

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
+import { Pickable, usePicking } from "@/component/chart/picking";
 import type { PitchFrame } from "@/component/pitch/PitchLines";
 import { Pill } from "@/component/ui/Pill";
 import type { Member } from "@/rules/match/squads";
@@ -11,7 +12,6 @@ import type { Link, Network } from "@/rules/stats/map";
 import { spread } from "@/rules/stats/spread";
 import { textOn } from "@/theme/contrast";
 import { colors, fonts, textSizes } from "@/theme/tokens";
-import { Pickable, usePicking } from "../picking";
 
 const SHIRT = 24;
 /** All the pairs of a whole match would be a net with no shape. */

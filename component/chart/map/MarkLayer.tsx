@@ -4,6 +4,10 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
+import { usePicking } from "@/component/chart/picking";
+import type { Review } from "@/component/chart/review";
+import { outcomeName } from "@/component/chart/selectionWords";
+import { TapSurface } from "@/component/chart/TapSurface";
 import type { PitchFrame } from "@/component/pitch/PitchLines";
 import type { Kits } from "@/component/ui/kits";
 import type { Point } from "@/rules/core/pitch";
@@ -13,10 +17,6 @@ import { gather, spread } from "@/rules/stats/spread";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { colors, TOUCH } from "@/theme/tokens";
 import { disc, shapeOf } from "./markShapes";
-import { usePicking } from "../picking";
-import type { Review } from "../review";
-import { outcomeName } from "../selectionWords";
-import { TapSurface } from "../TapSurface";
 
 /** More marks than this are gathered into dots, as they could not stay near their places. */
 const MOST_MARKS = 80;

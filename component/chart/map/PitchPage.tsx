@@ -1,6 +1,12 @@
 import { memo, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { PageListAndWatch } from "@/component/chart/ListAndWatch";
+import { selectionKey } from "@/component/chart/picking";
+import { PillRow } from "@/component/chart/PillRow";
+import type { Review } from "@/component/chart/review";
+import { selectionName } from "@/component/chart/selectionWords";
+import { useShownSide } from "@/component/chart/useShownSide";
 import { Pill } from "@/component/ui/Pill";
 import { ShirtList } from "@/component/ui/ShirtList";
 import { findRow } from "@/rules/core/change";
@@ -17,12 +23,6 @@ import {
 } from "@/state/statistics";
 import { SelectionMap } from "./SelectionMap";
 import { SubjectChooser } from "./SubjectChooser";
-import { PageListAndWatch } from "../ListAndWatch";
-import { selectionKey } from "../picking";
-import { PillRow } from "../PillRow";
-import type { Review } from "../review";
-import { selectionName } from "../selectionWords";
-import { useShownSide } from "../useShownSide";
 
 const USUAL = ["passes", "losses", "shots"] as const;
 

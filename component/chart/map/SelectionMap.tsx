@@ -3,6 +3,9 @@ import type { TFunction } from "i18next";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, useWindowDimensions, View } from "react-native";
+import type { Review } from "@/component/chart/review";
+import { selectionName } from "@/component/chart/selectionWords";
+import { useWidth } from "@/component/chart/useWidth";
 import { fitPitch, PitchLines } from "@/component/pitch/PitchLines";
 import { Pill } from "@/component/ui/Pill";
 import type { Side } from "@/rules/core/model";
@@ -13,9 +16,6 @@ import type { Drawing } from "@/state/statistics";
 import { LinkLayer, LinkList } from "./LinkLayer";
 import { MarkKey, MarkLayer } from "./MarkLayer";
 import { shareOf, ZoneLayer } from "./ZoneLayer";
-import type { Review } from "../review";
-import { selectionName } from "../selectionWords";
-import { useWidth } from "../useWidth";
 
 const MARGIN = 10;
 /** On a phone held sideways the pitch leaves room for the controls, but stays large enough to tap. */

@@ -2,6 +2,9 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { selectionKey } from "@/component/chart/picking";
+import { GUTTER } from "@/component/chart/review";
+import { outcomeName, variantName } from "@/component/chart/selectionWords";
 import { ListCell } from "@/component/ui/ListCell";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
@@ -16,9 +19,6 @@ import {
   type Tally,
 } from "@/rules/stats/tally";
 import { colors } from "@/theme/tokens";
-import { selectionKey } from "../picking";
-import { GUTTER } from "../review";
-import { outcomeName, variantName } from "../selectionWords";
 
 type Props = {
   tables: Tables;

@@ -3,11 +3,11 @@ import { scaleLinear } from "d3-scale";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { Pickable } from "@/component/chart/picking";
+import { zoneName } from "@/component/chart/selectionWords";
 import type { PitchFrame } from "@/component/pitch/PitchLines";
 import type { ZoneReading } from "@/rules/stats/map";
 import { colors, fonts, textSizes } from "@/theme/tokens";
-import { Pickable } from "../picking";
-import { zoneName } from "../selectionWords";
 
 type Props = { zones: ZoneReading[]; placed: number; frame: PitchFrame };
 

@@ -2,6 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { CardIcon } from "@/component/chart/CardIcon";
+import { Pickable } from "@/component/chart/picking";
+import { NOTHING, readingText, readingWords } from "@/component/chart/readingWords";
 import { Tappable } from "@/component/touch/Tappable";
 import { LIMITS } from "@/rules/core/model";
 import type { PlayerFigure, PlayerLine, Readings } from "@/rules/stats/players";
@@ -9,9 +12,6 @@ import { rate } from "@/state/statistics";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { colors, fonts, TOUCH } from "@/theme/tokens";
 import { table, TIGHT } from "./table";
-import { CardIcon } from "../CardIcon";
-import { Pickable } from "../picking";
-import { NOTHING, readingText, readingWords } from "../readingWords";
 
 type CellsProps = {
   figures: readonly PlayerFigure[];

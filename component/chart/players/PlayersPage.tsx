@@ -2,6 +2,11 @@ import { FlashList } from "@shopify/flash-list";
 import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
+import { PageListAndWatch } from "@/component/chart/ListAndWatch";
+import { PillRow } from "@/component/chart/PillRow";
+import { readingText } from "@/component/chart/readingWords";
+import type { Review } from "@/component/chart/review";
+import { useShownSide } from "@/component/chart/useShownSide";
 import { ListCell } from "@/component/ui/ListCell";
 import { Pill } from "@/component/ui/Pill";
 import { SIDES } from "@/rules/core/model";
@@ -9,11 +14,6 @@ import { sortPlayers, squadFigures, weakestOf, type PlayerLine } from "@/rules/s
 import { showTeam, useStatisticsView } from "@/state/statistics";
 import { PlayerRow, RatingRow, TotalRow } from "./PlayerRow";
 import { TableHead } from "./TableHead";
-import { PageListAndWatch } from "../ListAndWatch";
-import { PillRow } from "../PillRow";
-import { readingText } from "../readingWords";
-import type { Review } from "../review";
-import { useShownSide } from "../useShownSide";
 
 /** Lets the last marks scroll clear of a toast. */
 const FOOT = { paddingBottom: 72 };

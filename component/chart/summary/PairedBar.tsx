@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { Pickable } from "@/component/chart/picking";
+import { NOTHING, readingText, readingWords } from "@/component/chart/readingWords";
+import type { Review } from "@/component/chart/review";
 import { SIDES, type Side } from "@/rules/core/model";
 import type { Line } from "@/rules/stats/summary";
 import { percentOf, sizeOf, type Reading } from "@/rules/stats/tally";
 import { edgeOn } from "@/theme/contrast";
 import { colors, textSizes } from "@/theme/tokens";
-import { Pickable } from "../picking";
-import { NOTHING, readingText, readingWords } from "../readingWords";
-import type { Review } from "../review";
 
 type Props = {
   review: Review;

@@ -1,6 +1,10 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
+import { PageListAndWatch } from "@/component/chart/ListAndWatch";
+import { Pickable } from "@/component/chart/picking";
+import type { Review } from "@/component/chart/review";
+import { rangeName } from "@/component/chart/selectionWords";
 import { Pill } from "@/component/ui/Pill";
 import { entryDetail } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
@@ -12,10 +16,6 @@ import { showInStatistics } from "@/state/statistics";
 import { PairedBar } from "./PairedBar";
 import { ScoreCard } from "./ScoreCard";
 import { Timeline } from "./Timeline";
-import { PageListAndWatch } from "../ListAndWatch";
-import { Pickable } from "../picking";
-import type { Review } from "../review";
-import { rangeName } from "../selectionWords";
 
 function Heading({ title }: { title: string }): ReactElement {
   return (

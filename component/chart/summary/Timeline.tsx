@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
+import type { Review } from "@/component/chart/review";
+import { useWidth } from "@/component/chart/useWidth";
 import { periodName } from "@/i18n/periods";
 import { selectFormat } from "@/rules/match/match";
 import { selectTimeline, type Bin } from "@/rules/stats/timeline";
 import { TimelineStrip } from "./TimelineStrip";
-import type { Review } from "../review";
-import { useWidth } from "../useWidth";
 
 /** A half of 45 minutes with all its added time. A longer period wraps. */
 const MOST_BINS = 12;

@@ -3,15 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
+import { usePicking } from "@/component/chart/picking";
+import type { Review } from "@/component/chart/review";
+import { TapSurface } from "@/component/chart/TapSurface";
 import { SIDES, type Side } from "@/rules/core/model";
 import { OWNERS, type Owner } from "@/rules/stats/entries";
 import type { Selection } from "@/rules/stats/selection";
 import { spanOfBin, type Bin, type PeriodBins } from "@/rules/stats/timeline";
 import { edgeOn } from "@/theme/contrast";
 import { colors, fonts, textSizes } from "@/theme/tokens";
-import { usePicking } from "../picking";
-import type { Review } from "../review";
-import { TapSurface } from "../TapSurface";
 
 type Props = {
   review: Review;
