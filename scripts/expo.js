@@ -5,6 +5,13 @@ const { networkFor } = require("./expoNetwork");
 
 const args = process.argv.slice(2);
 
+// The Hermes compiler for Linux is built for x64 only.
+const lacksHermes = process.platform === "linux" && process.arch !== "x64";
+if (lacksHermes && args[0] === "export" && !args.includes("web")) {
+  console.warn("Hermes cannot run on this machine, so the bundles are not compiled to bytecode.");
+  args.push("--no-bytecode");
+}
+
 networkFor(args[0], process.env, homedir()).then(({ offline, notice }) => {
   if (notice) console.log(`${notice}\n`);
   const { status } = spawnSync(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
