@@ -7,7 +7,7 @@ import { readingAt } from "@/rules/clock/reading";
 import { SECOND, type MatchTime, type Stamp } from "@/rules/clock/time";
 import type { Period, Tables } from "@/rules/core/model";
 import { changeMatch, requireMatch, selectMatch } from "@/rules/match/match";
-import { changeClock } from "./clockChanges";
+import { changeClock, showNewOffer } from "./clockChanges";
 import { noteAppState, phoneTime, timeOfChange, watchPhoneTime } from "./phoneTime";
 import { perform, useTables } from "./tables";
 
@@ -82,7 +82,10 @@ AppState.addEventListener("change", (state) => {
 /** Starts this period's clock. It needs no toast: nothing is lost by it. */
 export function startClock(): boolean {
   const { at } = timeOfChange();
-  return perform((tables) => rules.startClock(tables, at)) !== null;
+  const before = useTables.getState();
+  const started = perform((tables) => rules.startClock(tables, at)) !== null;
+  showNewOffer(before);
+  return started;
 }
 
 function pressMainButton(): boolean {

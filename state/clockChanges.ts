@@ -5,7 +5,7 @@ import { readingAt } from "@/rules/clock/reading";
 import { entriesMovedBy } from "@/rules/clock/retiming";
 import * as setting from "@/rules/clock/setting";
 import { formatClock } from "@/rules/clock/time";
-import { acceptTrueTimes } from "@/rules/clock/trueTimes";
+import { acceptTrueTimes, declineTrueTimes } from "@/rules/clock/trueTimes";
 import { undoClockChange } from "@/rules/clock/undoing";
 import type { Change } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
@@ -13,11 +13,22 @@ import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { requireMatch } from "@/rules/match/match";
 import { phoneTime, timeOfChange } from "./phoneTime";
 import { perform, useTables } from "./tables";
-import { showToast } from "./toast";
+import { dismissToast, showToast, type Toast } from "./toast";
 
 /** A change to the clock, made at the phone's time `now`. */
 export type ClockRule = (tables: Tables, now: number) => Change;
 type Outcome = "paused" | "started" | "switched" | "set" | "finished" | "reopened";
+
+/** The toast of the change that made the open offer of true times, whose place that offer has. */
+let waiting: { toast: Toast; after: Tables } | undefined;
+
+/** Clears the way for an offer of true times that the data did not hold `before`. */
+export function showNewOffer(before: Tables): boolean {
+  const { trueTimes } = requireMatch(useTables.getState());
+  const isNew = trueTimes !== undefined && trueTimes.since !== requireMatch(before).trueTimes?.since;
+  if (isNew) dismissToast();
+  return isNew;
+}
 
 /** Makes a change to the clock, with a toast that says what came of it and takes it all back. */
 export function changeClock(rule: ClockRule, outcome: Outcome): boolean {
@@ -35,10 +46,12 @@ export function changeClock(rule: ClockRule, outcome: Outcome): boolean {
     const passed = since();
     perform((tables) => undoClockChange(tables, { before, change, at }, passed));
   };
-  showToast({
+  const toast = {
     text: count > 0 ? `${said} ${i18n.t("clock.done.moved", { count })}` : said,
     action: { label: i18n.t("common.undo"), run },
-  });
+  };
+  if (showNewOffer(before)) waiting = { toast, after: useTables.getState() };
+  else showToast(toast);
   return true;
 }
 
@@ -66,4 +79,10 @@ export function kickoffAt(kickoff: (reading: number) => number): ClockRule {
 
 export function giveTrueTimes(): void {
   changeClock(acceptTrueTimes, "set");
+}
+
+export function keepStoppedTimes(): void {
+  const toast = waiting?.after === useTables.getState() && waiting.toast;
+  waiting = undefined;
+  if (perform(declineTrueTimes) && toast) showToast(toast);
 }

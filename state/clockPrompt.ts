@@ -1,10 +1,10 @@
 import { create } from "zustand";
 import type { Prompt } from "@/rules/clock/prompts";
-import { declineTrueTimes } from "@/rules/clock/trueTimes";
 import type { Match } from "@/rules/core/model";
 import { requireMatch } from "@/rules/match/match";
+import { keepStoppedTimes } from "./clockChanges";
 import { currentStep, toggleMenu } from "./sheet";
-import { perform, useTables } from "./tables";
+import { useTables } from "./tables";
 
 /** The prompts that the analyst has waved away, by `promptKey`. */
 export const useDismissed = create<{ keys: readonly string[] }>(() => ({ keys: [] }));
@@ -17,7 +17,7 @@ export function promptKey({ id, currentPeriod }: Match, prompt: Prompt): string 
 }
 
 export function dismissPrompt(prompt: Prompt): void {
-  if (prompt === "trueTimes") return void perform(declineTrueTimes);
+  if (prompt === "trueTimes") return keepStoppedTimes();
   const key = promptKey(requireMatch(useTables.getState()), prompt);
   useDismissed.setState(({ keys }) => ({ keys: [...keys, key] }));
 }

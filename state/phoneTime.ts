@@ -11,9 +11,12 @@ let passedMs = 0;
 
 /** Stores the running clock's reading at `readAt`, plus `elapsedMs`, as its reading at `now`. */
 function anchor(readAt: number, elapsedMs: number, now: number): void {
-  if ((selectMatch(useTables.getState())?.runningSince ?? null) === null) return;
+  const runningSince = selectMatch(useTables.getState())?.runningSince ?? null;
+  if (runningSince === null) return;
   perform((tables) => {
     const match = requireMatch(tables);
+    // Run again after a failed write, it may meet a clock that has been changed since.
+    if (match.runningSince !== runningSince) return {};
     // True times go by the phone's time at each entry, which a jump has spoilt.
     const trueTimes = readAt === now ? match.trueTimes : undefined;
     const clock = reading(match, readingAt(match, readAt) + elapsedMs, now);

@@ -1,8 +1,7 @@
 import { MINUTE, SECOND } from "@/rules/clock/time";
+import { CARRY } from "./support/clock";
 import { emptyMatch, KICKOFF } from "./support/matches";
 import { expect, test } from "./support/test";
-
-const CARRY = "cell-2-3";
 
 test.beforeEach(async ({ analyst, page }) => {
   await page.clock.setFixedTime(KICKOFF);
@@ -84,4 +83,12 @@ test("Finish match can be undone, from its toast or later", async ({ analyst }) 
   expect(await status()).toBe("live");
   await analyst.tap("period", "finish-match", "toast-dismiss", "period", "reopen-match");
   expect(await status()).toBe("paused");
+});
+
+test("Play on a finished match says that it reopens it, and can be undone", async ({ analyst }) => {
+  await analyst.tap("period", "finish-match", "toast-dismiss", "clock-toggle");
+  await expect(analyst.find("toast")).toContainText("The match is reopened.");
+  await analyst.tap("toast-action");
+  await expect(analyst.text("Finished")).toBeVisible();
+  expect((await analyst.stored()).matches).toMatchObject([{ runningSince: null }]);
 });

@@ -52,8 +52,8 @@ export const clock = {
     moved_other: "{{count, number}} entries moved.",
   },
   prompt: {
-    missedKickoff: "{{period}} is well past its end.",
-    missedEnd: "{{period}} is well past its end.",
+    missedKickoff: "{{period}} still going on?",
+    missedEnd: "{{period}} still going on?",
     trueTimes_one: "Clock started late? {{count}} entry.",
     trueTimes_other: "Clock started late? {{count, number}} entries.",
     break: "{{period}} not over yet?",

@@ -53,8 +53,8 @@ export const clock = {
     moved_other: "{{count, number}} entradas movidas.",
   },
   prompt: {
-    missedKickoff: "{{period}}: tiempo muy excedido.",
-    missedEnd: "{{period}}: tiempo muy excedido.",
+    missedKickoff: "{{period}}: ¿sigue aún?",
+    missedEnd: "{{period}}: ¿sigue aún?",
     trueTimes_one: "¿Reloj tardío? {{count}} entrada.",
     trueTimes_other: "¿Reloj tardío? {{count, number}} entradas.",
     break: "{{period}}: ¿aún no ha acabado?",
@@ -63,7 +63,7 @@ export const clock = {
   answer: {
     missedKickoff: "{{next}} empezó…",
     missedEnd: "Finalizar",
-    trueTimes: "Tiempos reales",
+    trueTimes: "Corregir",
     break: "Seguir",
     fullTime: "Finalizar",
   },

@@ -54,8 +54,8 @@ export const clock = {
     moved_other: "{{count, number}} voci spostate.",
   },
   prompt: {
-    missedKickoff: "{{period}}: ben oltre la fine.",
-    missedEnd: "{{period}}: ben oltre la fine.",
+    missedKickoff: "{{period}} ancora in corso?",
+    missedEnd: "{{period}} ancora in corso?",
     trueTimes_one: "Avviato in ritardo? {{count}} voce.",
     trueTimes_other: "Avviato in ritardo? {{count, number}} voci.",
     break: "{{period}} non ancora finito?",
@@ -64,7 +64,7 @@ export const clock = {
   answer: {
     missedKickoff: "{{next}} iniziato…",
     missedEnd: "Termina",
-    trueTimes: "Tempi reali",
+    trueTimes: "Correggi",
     break: "Continua",
     fullTime: "Termina",
   },
