@@ -1,6 +1,7 @@
 import { AppState } from "react-native";
 import { MINUTE } from "@/rules/clock/time";
 import { createMemoryRepository } from "@/storage/repository";
+import { running } from "@/tests/support/clock";
 import { emptyMatch, KICKOFF, longMatch } from "@/tests/support/matches";
 import { resumeClock, stampTime, switchPeriod, toggleClock } from "./clock";
 import { giveTrueTimes, changeClock, settingTo } from "./clockChanges";
@@ -24,6 +25,14 @@ function start(repository = createMemoryRepository()) {
 function onAppState(state: string) {
   for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
 }
+
+// First, since it needs the phone's time never to have been read.
+test("a running clock that is opened from storage has run on", () => {
+  at(5 * MINUTE, 2000);
+  connect(createMemoryRepository(), running(emptyMatch()));
+  resumeClock();
+  expect(stampTime()?.clockMs).toBe(5 * MINUTE);
+});
 
 test("time set back by less than the time away costs the clock nothing", () => {
   start();

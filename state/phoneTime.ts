@@ -4,7 +4,8 @@ import { reading, readingAt } from "@/rules/clock/reading";
 import { changeMatch, requireMatch, selectMatch } from "@/rules/match/match";
 import { perform, useTables } from "./tables";
 
-let watch: Watch = { wall: 0, uptime: 0, leapMs: 0, held: false };
+/** Unset until the stored data is open. */
+let watch: Watch | undefined;
 let away = false;
 /** All the time that has really passed between looks. Only its differences mean anything. */
 let passedMs = 0;
@@ -28,6 +29,7 @@ function anchor(readAt: number, elapsedMs: number, now: number): void {
 export function phoneTime(mayHaveSlept = away): number {
   const before = watch;
   const now = { wall: Date.now(), uptime: performance.now() };
+  if (!before) return now.wall;
   const passed = timePassed(before, now, mayHaveSlept);
   watch = passed.watch;
   passedMs += Math.max(0, passed.elapsedMs);
@@ -41,7 +43,7 @@ export function timeOfChange(): { at: number; since: () => { now: number; elapse
   const at = phoneTime();
   const start = passedMs;
   // The analyst has seen the clock and acted on it, so no earlier leap is taken off it any more.
-  watch.leapMs = 0;
+  if (watch) watch.leapMs = 0;
   return { at, since: () => ({ now: phoneTime(), elapsedMs: passedMs - start }) };
 }
 
