@@ -1,12 +1,12 @@
 import type { ImagePickerAsset } from "expo-image-picker";
 import { SECOND } from "@/rules/clock/time";
-import type { VideoFile } from "@/rules/video/video";
+import type { Copy } from "@/rules/video/files";
 
 /** A browser's picker gives a `blob:` address, which lives only as long as the page. */
 const alive = new Set<string>();
 
 /** Here the picker counts in seconds. */
-export async function keepCopy({ uri, duration }: ImagePickerAsset): Promise<VideoFile> {
+export async function keepCopy({ uri, duration }: ImagePickerAsset): Promise<Copy> {
   alive.add(uri);
   return { localUri: uri, durationMs: (duration ?? 0) * SECOND };
 }
@@ -19,3 +19,10 @@ export function deleteCopy(localUri: string): void {
   alive.delete(localUri);
   URL.revokeObjectURL(localUri);
 }
+
+/** A browser plays the file where it is, and copies nothing. */
+export function bytesCopied(): number {
+  return 0;
+}
+
+export function deletePartialCopies(): void {}

@@ -1,6 +1,6 @@
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
-import type { VideoFile } from "@/rules/video/video";
-import { keepCopy } from "./videoFiles";
+import type { Copy } from "@/rules/video/files";
+import { deletePartialCopies, keepCopy } from "./videoFiles";
 
 export { openSettings } from "expo-linking";
 
@@ -8,8 +8,12 @@ export { openSettings } from "expo-linking";
  * Has the user choose a video, which the picker copies as it is, with no transcoding. It rejects if
  * the file is no video, is only in iCloud, or does not fit on the phone.
  */
-export async function pickVideo(): Promise<VideoFile | "denied" | "cancelled"> {
+export async function pickVideo(): Promise<Copy | "denied" | "cancelled"> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return "denied";
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: ["videos"] });
-  return assets?.[0] ? keepCopy(assets[0]) : "cancelled";
+  try {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: ["videos"] });
+    return assets?.[0] ? await keepCopy(assets[0]) : "cancelled";
+  } finally {
+    deletePartialCopies();
+  }
 }

@@ -7,7 +7,7 @@ import { connect, perform, useTables } from "./tables";
 import "./video";
 import "./effects";
 
-const copy = new File(Paths.cache, "match-first.mp4");
+const copy = new File(Paths.cache, "match-1.mp4");
 const settled = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Replaces the match on a disk whose write ends when the test says. */

@@ -1,70 +1,99 @@
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 import { i18n } from "@/i18n";
 import type { MatchTime } from "@/rules/clock/time";
 import type { Period, Tables } from "@/rules/core/model";
+import { changeSettings, selectSettings } from "@/rules/core/settings";
 import { selectMatch } from "@/rules/match/match";
-import { kickoffOf, overdueKickoff, selectVideo, timeAt } from "@/rules/video/video";
+import {
+  likelyPeriod,
+  missingSync,
+  selectFootage,
+  stretchesIn,
+  stretchOf,
+  timeAt,
+} from "@/rules/video/footage";
+import type { MissingSync, Spot } from "@/rules/video/footage";
+import { keepClipShown } from "./clips";
 import { followTime, tick, type TimeSource } from "./clock";
 import { confirm } from "./confirm";
-import { askForKickoff, pause, readPosition, seekTo, usePlayback } from "./playback";
-import { useTables } from "./tables";
-import { showRefusal } from "./toast";
-import { saveKickoff } from "./video";
+import { holdPlayback, pause, readSpot, seekTo, showFile, usePlayback } from "./playback";
+import { useSheet } from "./sheet";
+import { perform, useTables } from "./tables";
+import { askForKickoff } from "./videoSync";
 
-/** The period whose kickoff must be found before tagging goes on, and the one that ran into it. */
-type Question = { period: Period | null; overrun: Period | null };
+/** The kickoff that must be found before tagging goes on. `chosen` if the selector led to it. */
+export type Question = MissingSync & { chosen: boolean };
 
-const NO_QUESTION: Question = { period: null, overrun: null };
-
-export const useKickoffQuestion = create<Question>(() => NO_QUESTION);
+export const useKickoffQuestion = create<{ question: Question | null }>(() => ({ question: null }));
 
 let following = false;
 /** A period chosen in the selector that has no kickoff yet. */
 let chosen: Period | null = null;
 /** The periods that the analyst says really ran that long. */
-const ranLong = new Set<Period>();
+const ranLong = new Set<Period | null>();
 
-function readingAt(positionMs: number): { time: MatchTime; question: Question } {
-  const tables = useTables.getState();
-  const [match, video] = [selectMatch(tables), selectVideo(tables)];
-  if (!match || !video) return { time: { period: 1, clockMs: 0 }, question: NO_QUESTION };
-  if (chosen && kickoffOf(video, chosen) === null) {
-    return { time: { period: chosen, clockMs: 0 }, question: { period: chosen, overrun: null } };
-  }
-  const time = timeAt(video, positionMs, match);
-  const period = !ranLong.has(time.period) && overdueKickoff(video, time, match);
-  return { time, question: period ? { period, overrun: time.period } : NO_QUESTION };
+function questionAt(spot: Spot): Question | null {
+  const footage = selectFootage(useTables.getState());
+  if (chosen && !stretchOf(footage, chosen)) return { period: chosen, overrun: null, chosen: true };
+  const missing = missingSync(footage, spot);
+  return missing && !ranLong.has(missing.overrun) ? { ...missing, chosen: false } : null;
+}
+
+function timeShownAt(spot: Spot): MatchTime {
+  const question = questionAt(spot);
+  if (question && !question.overrun) return { period: question.period, clockMs: 0 };
+  return timeAt(selectFootage(useTables.getState()), spot) ?? { period: 1, clockMs: 0 };
 }
 
 function refresh(): void {
-  useKickoffQuestion.setState(readingAt(usePlayback.getState().positionMs).question);
+  const question = questionAt(usePlayback.getState());
+  if (!shallow(question, useKickoffQuestion.getState().question)) {
+    useKickoffQuestion.setState({ question });
+    if (question) pause();
+  }
   tick();
 }
 
 const VIDEO: TimeSource = {
-  show: () => readingAt(usePlayback.getState().positionMs).time,
+  show: () => timeShownAt(usePlayback.getState()),
 
   stamp() {
-    const { time, question } = readingAt(readPosition());
-    if (question.period === null) return time;
+    const spot = readSpot();
+    const question = questionAt(spot);
+    if (!question) return timeShownAt(spot);
     askForKickoff(question.period);
     return null;
   },
 
   switchPeriod(period) {
-    const video = selectVideo(useTables.getState());
-    if (!video || period === VIDEO.show().period) return;
-    const kickoff = kickoffOf(video, period);
-    chosen = kickoff === null ? period : null;
+    if (period === VIDEO.show().period) return;
+    const footage = selectFootage(useTables.getState());
+    const stretch = stretchOf(footage, period);
+    const itsFile = footage.files.find(
+      ({ id }) => stretchesIn(footage, id).length === 0 && likelyPeriod(footage, id) === period,
+    );
+    chosen = stretch ? null : period;
     pause();
-    if (kickoff !== null) seekTo(kickoff);
+    if (stretch) seekTo({ fileId: stretch.file.id, atMs: stretch.fromMs });
+    else if (itsFile) showFile(itsFile.id);
     refresh();
   },
 };
 
 export function keepVideoClock(tables: Tables, before: Tables): void {
-  if (selectVideo(tables)?.localUri !== selectVideo(before)?.localUri) ranLong.clear();
-  if (following && tables.videos !== before.videos) refresh();
+  keepClipShown(tables, before);
+  const [footage, old] = [selectFootage(tables), selectFootage(before)];
+  if (footage.files !== old.files) ranLong.clear();
+  if (following && footage !== old) refresh();
+}
+
+export function selectPausesToAsk(tables: Tables): boolean {
+  return selectSettings(tables).pausesToAsk ?? false;
+}
+
+export function setPausesToAsk(pausesToAsk: boolean): void {
+  perform((tables) => changeSettings(tables, { pausesToAsk }));
 }
 
 /** Resolves to whether tags may take the video's time: while the match clock runs, it asks. */
@@ -80,25 +109,28 @@ export async function confirmFollowingVideo(): Promise<boolean> {
 /** Tags take the video's time until the returned function is called. The match clock is left alone. */
 export function followVideo(): () => void {
   following = true;
-  const stops = [usePlayback.subscribe(refresh), followTime(VIDEO)];
+  const stops = [
+    usePlayback.subscribe(refresh),
+    useSheet.subscribe(({ step }, before) => {
+      const asks = step.kind !== "rest";
+      if (asks === (before.step.kind !== "rest")) return;
+      holdPlayback(asks && selectPausesToAsk(useTables.getState()));
+    }),
+    followTime(VIDEO),
+  ];
   refresh();
   return () => {
     stops.forEach((stop) => stop());
+    pause();
     following = false;
     chosen = null;
-    useKickoffQuestion.setState(NO_QUESTION);
+    useKickoffQuestion.setState({ question: null });
   };
-}
-
-export async function answerKickoffHere(): Promise<void> {
-  const { period } = useKickoffQuestion.getState();
-  const refusal = period && (await saveKickoff(period, readPosition()));
-  if (refusal) showRefusal(refusal);
 }
 
 /** Takes back the chosen period, or lets the one that overran go on. */
 export function dismissKickoffQuestion(): void {
-  const { overrun } = useKickoffQuestion.getState();
+  const overrun = useKickoffQuestion.getState().question?.overrun;
   if (overrun) ranLong.add(overrun);
   chosen = null;
   refresh();

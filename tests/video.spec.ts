@@ -1,58 +1,20 @@
 import { startClock } from "@/rules/clock/clock";
 import { formatClock } from "@/rules/clock/time";
-import type { Tables } from "@/rules/core/model";
 import { changeMatch } from "@/rules/match/match";
-import type { Analyst } from "./support/analyst";
 import { makeClip, pickClip } from "./support/clip";
 import { after, emptyMatch, longMatch } from "./support/matches";
 import { expect, test } from "./support/test";
-
-const picture = (analyst: Analyst) => analyst.find("video-picture").locator("video");
-
-const position = (analyst: Analyst) =>
-  picture(analyst).evaluate((video: HTMLVideoElement) => video.currentTime);
-
-async function loaded(analyst: Analyst) {
-  await expect(picture(analyst)).toHaveJSProperty("readyState", 4);
-}
-
-/** Puts the real player at an exact position, which a finger on the scrubber cannot. */
-async function moveTo(analyst: Analyst, seconds: number) {
-  await loaded(analyst);
-  await picture(analyst).evaluate(
-    (video: HTMLVideoElement, to) => (video.currentTime = to),
-    seconds,
-  );
-  await expect(analyst.page.getByRole("slider")).toHaveAttribute(
-    "aria-valuenow",
-    String(Math.floor(seconds)),
-  );
-}
-
-async function typeKickoff(analyst: Analyst, period: number, typed: string) {
-  await analyst.tap(`kickoff-${period}`);
-  await analyst.type("kickoff-text", typed);
-  await analyst.tap("confirm");
-}
-
-/** Attaches a clip whose first half kicks off at 60 s. */
-async function attach(analyst: Analyst, seconds = 240, tables: Tables = emptyMatch()) {
-  await analyst.open(tables);
-  const clip = await makeClip(analyst.page, { seconds, width: 160, height: 90 });
-  await analyst.tap("open-video");
-  await pickClip(analyst, clip);
-  await typeKickoff(analyst, 1, "60");
-  await analyst.tap("toast-dismiss");
-  return clip;
-}
-
-async function tagAt(analyst: Analyst, seconds: number) {
-  await moveTo(analyst, seconds);
-  await analyst.tap("cell-1-1", "sheet-close");
-}
-
-const times = async (analyst: Analyst) =>
-  (await analyst.stored()).events.map(({ period, clockMs }) => [period, clockMs]);
+import { kickoff } from "./support/video";
+import {
+  attach,
+  loaded,
+  moveTo,
+  picture,
+  position,
+  tagAt,
+  times,
+  typeKickoff,
+} from "./support/videoScreen";
 
 test("acceptance 9: Video sync", async ({ analyst }) => {
   await attach(analyst);
@@ -71,6 +33,41 @@ test("acceptance 9: Video sync", async ({ analyst }) => {
   const marker = await analyst.pointOn("video-scrubber", 93 / 240);
   await analyst.page.touchscreen.tap(marker.x, marker.y);
   await expect.poll(() => position(analyst)).toBe(90);
+});
+
+test("a typed kickoff is saved on the way to Scout, and correcting it keeps each tag's frame", async ({
+  analyst,
+}) => {
+  await analyst.open(longMatch(1));
+  const clip = await makeClip(analyst.page, { seconds: 120, width: 160, height: 90 });
+  await analyst.tap("open-video");
+  await pickClip(analyst, clip);
+  await analyst.tap("video-scout");
+  await expect(analyst.find("kickoff-question")).toContainText("First half");
+  await analyst.tap("kickoff-other");
+  await analyst.type("kickoff-text", "60");
+  await analyst.tap("video-scout");
+  await expect(analyst.find("cell-1-1")).toBeVisible();
+  await tagAt(analyst, 90);
+  const tagged = [
+    [1, 0],
+    [1, 30_000],
+  ];
+  expect(await times(analyst)).toEqual(tagged);
+
+  await analyst.tap("back", "video-tab-kickoffs");
+  await typeKickoff(analyst, 1, "70");
+  await expect(analyst.text("Move 1 entry with the kickoff?")).toBeVisible();
+  await analyst.answer("confirm");
+  await expect
+    .poll(() => times(analyst))
+    .toEqual([
+      [1, 0],
+      [1, 20_000],
+    ]);
+  await analyst.tap("toast-action");
+  await expect.poll(() => times(analyst)).toEqual(tagged);
+  await expect(analyst.find("kickoff-text")).toHaveValue("01:00");
 });
 
 test("each half's markers seek by its own kickoff, and the match clock never moves", async ({
@@ -114,12 +111,22 @@ test("the clock follows playback, and asks for a kickoff well past the period's 
   await analyst.tap("video-toggle");
   await expect(analyst.find("kickoff-question")).toContainText("Second half");
   await expect(analyst.find("cell-1-1")).toHaveCount(0);
-  await analyst.tap("video-toggle", "kickoff-dismiss");
+  await expect(picture(analyst)).toHaveJSProperty("paused", true);
+  await analyst.tap("kickoff-dismiss");
   await tagAt(analyst, 150);
   expect(await times(analyst)).toEqual([[1, 90_000]]);
+
+  // The break had been cut out, so that tag belongs to the second half.
+  await analyst.tap("back", "video-tab-kickoffs");
+  await typeKickoff(analyst, 2, "2:20");
+  await expect(analyst.text("Second half: move 1 entry here?")).toBeVisible();
+  await analyst.answer("confirm");
+  await expect.poll(() => times(analyst)).toEqual([[2, 10_000]]);
 });
 
-test("playback changes nothing in the grid", async ({ analyst }) => {
+test("playback changes nothing in the grid, and a tap low on the picture pauses it", async ({
+  analyst,
+}) => {
   await attach(analyst, 120);
   await analyst.tap("video-scout");
   await moveTo(analyst, 60);
@@ -139,6 +146,10 @@ test("playback changes nothing in the grid", async ({ analyst }) => {
   await analyst.tap("video-toggle");
   await expect(analyst.find("clock")).not.toHaveText(/00:0[01]/);
   expect(await changes.jsonValue()).toEqual([]);
+
+  await analyst.tapAt(await analyst.pointOn("video-picture", 0.9, 0.95));
+  await expect(picture(analyst)).toHaveJSProperty("paused", true);
+  expect(await position(analyst)).toBeLessThan(100);
 });
 
 test("while the match clock runs it asks first, and leaves it running", async ({ analyst }) => {
@@ -173,9 +184,11 @@ test("a marker asks for its period's kickoff, or says that it is past the end", 
 }) => {
   await attach(analyst, 120, longMatch(4));
   await analyst.tap("video-tab-markers");
-  await analyst.press(analyst.find("video-marker").filter({ hasText: "22:301H" }));
-  await expect(analyst.find("toast")).toContainText("the video ends at 02:00");
-  await analyst.press(analyst.find("video-marker").filter({ hasText: "00:002H" }));
+  await expect(analyst.find("clips-absent")).toHaveText("3 entries are not in the video.");
+  await analyst.press(analyst.find("video-marker").filter({ hasText: "Not in the video" }));
+  await expect(analyst.find("toast")).toContainText("it shows this period up to 01:00");
+  await analyst.tap("toast-dismiss");
+  await analyst.press(analyst.find("video-marker").filter({ hasText: "Not synced" }).first());
   await expect(analyst.find("kickoff-2")).toBeChecked();
   expect(await position(analyst)).toBe(0);
 });
@@ -191,15 +204,18 @@ test("a bad kickoff is explained, and nothing is lost", async ({ analyst }) => {
     await expect(analyst.text(message)).toBeVisible();
     await expect(analyst.find("kickoff-text")).toHaveValue(typed);
   }
-  expect((await analyst.stored()).videos[0]?.laterOffsetsMs).toEqual([null, null, null]);
+  expect((await analyst.stored()).videos[0]?.syncs).toEqual([kickoff(1, 60_000)]);
 });
 
-test("a missing video is reattached with its kickoffs, and a bad file changes nothing", async ({
+test("a missing video is reattached with its kickoffs and position, and a bad file changes nothing", async ({
   analyst,
 }) => {
   const clip = await attach(analyst, 120);
   await typeKickoff(analyst, 2, "1:40");
   await expect(analyst.find("toast")).toContainText("01:40");
+  await moveTo(analyst, 77);
+  await analyst.tap("back");
+  await expect.poll(async () => (await analyst.stored()).videos[0]?.leftAt?.atMs).toBe(77_000);
   await analyst.restart();
   await analyst.tap("open-video");
   await expect(analyst.text("Video unavailable – reattach")).toBeVisible();
@@ -215,8 +231,9 @@ test("a missing video is reattached with its kickoffs, and a bad file changes no
   }
   await pickClip(analyst, clip, "video-reattach");
   await loaded(analyst);
+  await expect.poll(() => position(analyst)).toBe(77);
   expect((await analyst.stored()).videos).toMatchObject([
-    { kickoffOffsetMs: 60_000, laterOffsetsMs: [100_000, null, null] },
+    { syncs: [kickoff(1, 60_000), kickoff(2, 100_000)] },
   ]);
 });
 
@@ -225,14 +242,16 @@ test("the full grid keeps its touch targets beside the video, either way up", as
 }) => {
   await attach(analyst, 120);
   await analyst.tap("video-scout", "grid-switcher", "grid-Full");
-  for (const [width, height] of [
-    [360, 740],
-    [740, 360],
+  for (const [width, height, least] of [
+    [360, 740, 280],
+    [740, 360, 170],
   ] as const) {
     await analyst.page.setViewportSize({ width, height });
     await expect(analyst.find("cell-4-7")).toBeInViewport({ ratio: 1 });
     const cell = (await analyst.find("cell-4-7").boundingBox())!;
     expect(Math.min(cell.width, cell.height)).toBeGreaterThanOrEqual(44);
+    await expect(analyst.find("video-options")).toBeInViewport({ ratio: 1 });
+    expect((await analyst.find("video-picture").boundingBox())!.width).toBeGreaterThan(least);
   }
 });
 

@@ -3,6 +3,7 @@ import { PatternsScreen } from "./patterns";
 import { PatternTitleScreen } from "./patternTitle";
 import { PlayerCardScreen } from "./playerCard";
 import { VideoScreen } from "./video";
+import { VideoFullScreen } from "./videoFullScreen";
 import { VideoScoutingScreen } from "./videoScouting";
 
 export const analysisScreens = {
@@ -12,5 +13,9 @@ export const analysisScreens = {
   PatternTitle: PatternTitleScreen,
   PlayerCard: PlayerCardScreen,
   Video: VideoScreen,
+  VideoFullScreen: {
+    screen: VideoFullScreen,
+    options: { orientation: "landscape", animation: "none" } as const,
+  },
   VideoScouting: VideoScoutingScreen,
 };

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { useFootage } from "@/component/video/useFootage";
+import { usePlayable } from "@/component/video/usePlayable";
 import { VideoFrame } from "@/component/video/VideoFrame";
 import { VideoTagging } from "@/component/video/VideoTagging";
 
 export function VideoScoutingScreen(): ReactElement {
-  const footage = useFootage();
-  return typeof footage === "string" ? (
-    <VideoFrame problem={footage} />
+  const playable = usePlayable();
+  return typeof playable === "string" ? (
+    <VideoFrame problem={playable} />
   ) : (
-    <VideoTagging footage={footage} />
+    <VideoTagging {...playable} />
   );
 }

@@ -1,14 +1,21 @@
-import type { ReactElement } from "react";
+import { useKeepAwake } from "expo-keep-awake";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Text, View } from "react-native";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { bytesCopied } from "@/device/videoFiles";
 import { openSettings } from "@/device/videoLibrary";
 import { explain } from "@/i18n";
-import { attachVideo, reattachVideo, useAttaching } from "@/state/video";
-import { colors } from "@/theme/tokens";
-import type { VideoProblem } from "./useFootage";
+import { formatClock, SECOND } from "@/rules/clock/time";
+import { readSpot } from "@/state/playback";
+import { attachVideo, reattachFile, useAttaching } from "@/state/video";
+import { colors, STEADY_DIGITS } from "@/theme/tokens";
+import { FilePills } from "./FilePills";
+import type { VideoProblem } from "./usePlayable";
+
+const MEGABYTE = 1_000_000;
 
 /** Why the last video was not attached, with the way to Settings if it was the permission. */
 export function AttachProblem(): ReactElement | null {
@@ -32,8 +39,19 @@ export function AttachProblem(): ReactElement | null {
   );
 }
 
+/** The picker reports no progress, so this shows the time taken and the size of its copy so far. */
 export function AttachBusy(): ReactElement {
   const { t } = useTranslation();
+  const [{ takenMs, megabytes }, setProgress] = useState({ takenMs: 0, megabytes: 0 });
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => {
+    const since = performance.now();
+    const timer = setInterval(() => {
+      const megabytes = Math.round(bytesCopied() / MEGABYTE);
+      setProgress({ takenMs: performance.now() - since, megabytes });
+    }, SECOND);
+    return () => clearInterval(timer);
+  }, []);
   return (
     <EmptyState icon="videocam-outline" title={t("video.busy")} hint={t("video.busyHint")}>
       <ActivityIndicator
@@ -42,6 +60,13 @@ export function AttachBusy(): ReactElement {
         aria-label={t("video.busy")}
         testID="video-busy"
       />
+      <Text
+        className="text-body font-semibold text-ink"
+        style={STEADY_DIGITS}
+        testID="video-copied"
+      >
+        {formatClock(takenMs) + (megabytes > 0 ? ` · ${t("video.copied", { megabytes })}` : "")}
+      </Text>
     </EmptyState>
   );
 }
@@ -59,9 +84,14 @@ export function AttachCard({ problem }: { problem: VideoProblem }): ReactElement
     >
       <Button
         label={t(first ? "video.attach" : "video.reattach")}
-        onPress={() => void (first ? attachVideo() : reattachVideo())}
+        onPress={() => void (first ? attachVideo() : reattachFile(readSpot().fileId))}
         testID={first ? "video-attach" : "video-reattach"}
       />
+      {!first && (
+        <View className="flex-row flex-wrap justify-center gap-2">
+          <FilePills />
+        </View>
+      )}
     </EmptyState>
   );
 }

@@ -1,44 +1,78 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
+import { IconButton } from "@/component/ui/IconButton";
 import { periodName } from "@/i18n/periods";
-import type { Period } from "@/rules/core/model";
+import { SECOND } from "@/rules/clock/time";
 import { selectFormat } from "@/rules/match/match";
 import { useTables } from "@/state/tables";
-import { answerKickoffHere, dismissKickoffQuestion, useKickoffQuestion } from "@/state/videoClock";
+import { dismissKickoffQuestion, type Question } from "@/state/videoClock";
+import { markKickoff } from "@/state/videoSync";
+import { colors } from "@/theme/tokens";
 
-/** It leaves the video's controls free, since the answer is found with them. */
-export function KickoffQuestion({ period }: { period: Period }): ReactElement {
+/** The question takes the grid's place, so a thumb may be on its way to a button that has gone. */
+const DEAF_MS = SECOND;
+
+/** `children` is the controls that the answer is found with. */
+type Props = Question & { children: ReactNode };
+
+export function KickoffQuestion({ period, overrun, chosen, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useTables(selectFormat);
-  const overrun = useKickoffQuestion((question) => question.overrun);
+  const [deaf, setDeaf] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setDeaf(false), DEAF_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <View className="flex-1 gap-2 rounded-lg bg-white p-3" testID="kickoff-question">
-      <ScrollView contentContainerClassName="grow justify-center gap-1">
-        <Text role="alert" className="text-center text-card font-semibold text-ink">
-          {t("video.question", { period: periodName(t, period, format) })}
-        </Text>
-        <Text className="text-center text-caption text-muted">
-          {t(overrun ? "video.overrunHint" : "video.kickoffHint")}
-        </Text>
-      </ScrollView>
-      <View className="flex-row gap-2">
-        <Button
-          compact
-          grow
-          tone="quiet"
-          label={t(overrun ? "video.stillAddedTime" : "common.cancel")}
-          onPress={dismissKickoffQuestion}
-          testID="kickoff-dismiss"
-        />
-        <Button
-          compact
-          grow
-          label={t("video.kickoffHere")}
-          onPress={() => void answerKickoffHere()}
-          testID="kickoff-here"
-        />
+    <View
+      pointerEvents={deaf ? "box-only" : "auto"}
+      className="flex-1 gap-0.5"
+      testID="kickoff-question"
+    >
+      {children}
+      <View className="flex-1 gap-1 rounded-lg bg-white p-2">
+        <ScrollView contentContainerClassName="grow justify-center">
+          <Text role="alert" className="text-center text-body font-bold text-ink">
+            {t("video.question", { period: periodName(t, period, format) })}
+          </Text>
+          <Text className="text-center text-caption text-muted">
+            {t(overrun ? "video.overrunHint" : "video.kickoffHint")}
+          </Text>
+        </ScrollView>
+        <View className="flex-row gap-1.5">
+          <IconButton
+            icon="ellipsis-horizontal"
+            color={colors.primary}
+            label={t("video.otherWays")}
+            disabled={deaf}
+            onPress={() => navigation.navigate("Video", { sync: period }, { pop: true })}
+            className="rounded-lg border-2 border-primary"
+            testID="kickoff-other"
+          />
+          {(chosen || overrun !== null) && (
+            <Button
+              compact
+              grow
+              tone="quiet"
+              label={t(overrun ? "video.stillAddedTime" : "common.cancel")}
+              disabled={deaf}
+              onPress={dismissKickoffQuestion}
+              testID="kickoff-dismiss"
+            />
+          )}
+          <Button
+            compact
+            grow
+            label={t("video.kickoffHere")}
+            disabled={deaf}
+            onPress={() => void markKickoff(period)}
+            testID="kickoff-here"
+          />
+        </View>
       </View>
     </View>
   );

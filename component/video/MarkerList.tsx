@@ -1,52 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
+import { memo, useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { EntryRow } from "@/component/entry/EntryRow";
 import { Icon } from "@/component/ui/Icon";
-import { periodCode } from "@/i18n/periods";
+import { IconButton } from "@/component/ui/IconButton";
+import { ListCell } from "@/component/ui/ListCell";
 import { SECOND } from "@/rules/clock/time";
-import type { Entry, Period, VideoAttachment } from "@/rules/core/model";
-import { selectFormat } from "@/rules/match/match";
-import type { Squads } from "@/rules/match/squads";
-import { selectEntries } from "@/rules/stats/log";
+import type { Entry, Period } from "@/rules/core/model";
+import { isNarrowed, select } from "@/rules/stats/selection";
+import { spotOf } from "@/rules/video/footage";
 import { nearestMarker } from "@/rules/video/markers";
-import { positionOf } from "@/rules/video/video";
-import { seekToMoment, usePlayback } from "@/state/playback";
+import { showEntry, useWatching } from "@/state/clips";
+import { readSpot, usePlayback } from "@/state/playback";
+import { useSelection } from "@/state/selection";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
+import type { Playable } from "./usePlayable";
 
 /** For how long after its moment a marker shows as the one that is playing. */
 const CURRENT_MS = 3 * SECOND;
 
-type Shared = { video: VideoAttachment; squads: Squads; onNoKickoff: (period: Period) => void };
+type Shared = Pick<Playable, "footage" | "squads"> & { onUnsynced: (period: Period) => void };
 
 const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElement {
-  const { entry, video, squads, onNoKickoff } = props;
+  const { entry, footage, squads, onUnsynced } = props;
   const { t } = useTranslation();
-  const format = useTables(selectFormat);
-  const atMs = positionOf(video, entry);
+  const navigation = useNavigation();
+  const spot = spotOf(footage, entry);
   const current = usePlayback(
-    ({ positionMs }) => atMs !== null && positionMs >= atMs && positionMs < atMs + CURRENT_MS,
+    ({ fileId, atMs }) =>
+      typeof spot !== "string" &&
+      fileId === spot.fileId &&
+      atMs >= spot.atMs &&
+      atMs < spot.atMs + CURRENT_MS,
   );
-  function seek(): void {
-    seekToMoment(entry);
-    if (atMs === null) onNoKickoff(entry.period);
+  function show(): void {
+    showEntry(entry);
+    if (spot === "unsynced") onUnsynced(entry.period);
   }
   return (
-    <View className="pb-1">
+    <View style={styles.row}>
       <EntryRow
         entry={entry}
         squads={squads}
-        caption={periodCode(t, entry.period, format)}
-        onPress={seek}
+        caption={
+          typeof spot === "string"
+            ? t(spot === "unsynced" ? "video.notSynced" : "video.notInVideo")
+            : undefined
+        }
+        onPress={show}
         testID="video-marker"
       >
-        {current && (
-          <View pointerEvents="none" className="absolute inset-y-0 right-2 justify-center">
-            <Icon name="play-circle" size={28} color={colors.primary} />
-          </View>
-        )}
+        <View style={styles.end}>
+          {current && <Icon name="play-circle" size={28} color={colors.primary} />}
+          <IconButton
+            icon="pencil"
+            color={colors.blue}
+            label={t("video.correct")}
+            onPress={() => navigation.navigate("EntryEditor", { entryId: entry.id })}
+            testID="video-marker-edit"
+          />
+        </View>
       </EntryRow>
     </View>
   );
@@ -54,23 +70,33 @@ const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElem
 
 export type MarkerListHandle = { showPlayhead(): void };
 
-/** Every entry in match order. However close they lie on the scrubber, each has its own row. */
+/** The selected entries in match order. However close they lie, each has its own row. */
 export function MarkerList({
   ref,
   ...shared
 }: Shared & { ref: Ref<MarkerListHandle> }): ReactElement {
   const { t } = useTranslation();
-  const entries = useTables(selectEntries);
+  const selection = useSelection();
+  const entries = useTables((tables) => select(tables, selection));
+  const watched = useWatching(({ clip }) => clip?.entries[0]);
   const list = useRef<FlashListRef<Entry>>(null);
 
   function showPlayhead(): void {
-    const nearest = nearestMarker(shared.video, entries, usePlayback.getState().positionMs);
+    const nearest = nearestMarker(shared.footage, entries, readSpot());
     if (nearest) void list.current?.scrollToIndex({ index: nearest.index, viewPosition: 0.3 });
   }
   useImperativeHandle(ref, () => ({ showPlayhead }));
 
+  useEffect(() => {
+    if (watched) list.current?.scrollToItem({ item: watched });
+  }, [watched]);
+
   if (entries.length === 0) {
-    return <Text className="p-6 text-center text-body text-muted">{t("video.noMarkers")}</Text>;
+    return (
+      <Text className="p-4 text-center text-body text-muted">
+        {t(isNarrowed(selection) ? "video.noneSelected" : "video.noMarkers")}
+      </Text>
+    );
   }
   return (
     <FlashList
@@ -78,7 +104,14 @@ export function MarkerList({
       data={entries}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <Marker entry={item} {...shared} />}
-      onLoad={() => usePlayback.getState().positionMs > 0 && showPlayhead()}
+      CellRendererComponent={ListCell}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onLoad={() => readSpot().atMs > 0 && showPlayhead()}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: 4 },
+  end: { flexDirection: "row", alignItems: "center" },
+});

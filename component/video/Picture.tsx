@@ -3,26 +3,31 @@ import { useVideoPlayer, VideoView } from "expo-video";
 import { memo, useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { TouchDown } from "@/component/touch/TouchDown";
 import { drivePlayer } from "@/device/videoPlayer";
-import { connectPlayer, reportProgress, usePlayback } from "@/state/playback";
+import { togglePlaying } from "@/state/clips";
+import { connectPlayer, readSpot, reportPlaying, reportProgress } from "@/state/playback";
+import { colors } from "@/theme/tokens";
+import type { Playable } from "./usePlayable";
 
-export type PictureProps = { uri: string; onFailure: (uri: string) => void };
+type Props = Pick<Playable, "file" | "uri" | "onFailure">;
 
-function Surface({ uri, onFailure }: PictureProps): ReactElement {
+const Surface = memo(function Surface({ file: { id }, uri, onFailure }: Props): ReactElement {
   const native = useVideoPlayer(uri);
 
   // A layout effect, because it must end before the hook above releases the player.
   useLayoutEffect(() => {
-    const player = drivePlayer(native, usePlayback.getState().positionMs, {
-      onProgress: reportProgress,
+    const player = drivePlayer(native, readSpot().atMs, {
+      onProgress: (atMs) => reportProgress(id, atMs),
+      onPlaying: (playing) => reportPlaying(id, playing),
       onFailure: () => onFailure(uri),
     });
-    const disconnect = connectPlayer(player);
+    const disconnect = connectPlayer(id, player);
     return () => {
       disconnect();
       player.stop();
     };
-  }, [native, uri, onFailure]);
+  }, [native, id, uri, onFailure]);
 
   return (
     <VideoView
@@ -34,23 +39,30 @@ function Surface({ uri, onFailure }: PictureProps): ReactElement {
       style={styles.fill}
     />
   );
-}
+});
 
-/** The video, in the room that it is given. Only the screen in front holds a player. */
-export const Picture = memo(function Picture(props: PictureProps): ReactElement {
+/**
+ * The video, in the room that it is given. A tap anywhere on it plays or pauses. Only the screen in
+ * front holds a player.
+ */
+export function Picture({ file, uri, onFailure }: Props): ReactElement {
   const { t } = useTranslation();
   const focused = useIsFocused();
   return (
-    <View
-      role="img"
-      aria-label={t("video.picture")}
-      pointerEvents="none"
-      className="absolute inset-0 bg-band"
+    <TouchDown
+      label={t("video.picture")}
+      onTouch={togglePlaying}
+      style={styles.picture}
       testID="video-picture"
     >
-      {focused && <Surface key={props.uri} {...props} />}
-    </View>
+      <View pointerEvents="none" style={styles.fill}>
+        {focused && <Surface key={uri} file={file} uri={uri} onFailure={onFailure} />}
+      </View>
+    </TouchDown>
   );
-});
+}
 
-const styles = StyleSheet.create({ fill: { width: "100%", height: "100%" } });
+const styles = StyleSheet.create({
+  picture: { position: "absolute", inset: 0, backgroundColor: colors.band },
+  fill: { width: "100%", height: "100%" },
+});

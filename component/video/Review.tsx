@@ -1,61 +1,120 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { FilterBar } from "@/component/selection/FilterBar";
 import { Pill } from "@/component/ui/Pill";
 import type { Period } from "@/rules/core/model";
+import { likelyPeriod, stretchAt, stretchOf } from "@/rules/video/footage";
+import { stopWatching, watchClips } from "@/state/clips";
+import { readSpot, showFile } from "@/state/playback";
+import { addFile } from "@/state/video";
 import { confirmFollowingVideo } from "@/state/videoClock";
 import { colors } from "@/theme/tokens";
 import { KickoffForm } from "./KickoffForm";
 import { MarkerList, type MarkerListHandle } from "./MarkerList";
 import { ReviewPlayer } from "./ReviewPlayer";
-import type { Footage } from "./useFootage";
+import type { SyncFieldsHandle } from "./SyncFields";
+import type { Playable } from "./usePlayable";
+import { WatchRow } from "./WatchRow";
+
+/** `watch` plays the clips of the selection at once; `sync` opens on a period's kickoff. */
+export type Purpose = { watch?: boolean; sync?: Period };
 
 /** The markers, or the kickoff of a period. */
-export type Panel = "markers" | Period;
+type Panel = "markers" | Period;
 
-type Props = { footage: Footage; firstPanel: Panel };
+/** A file with no kickoff needs one before anything else. */
+function firstPanel({ footage, file }: Playable, purpose?: Purpose): Panel {
+  const canWatch = purpose?.watch && footage.stretches.length > 0;
+  const isSynced = stretchAt(footage, readSpot()) !== undefined;
+  return purpose?.sync ?? (canWatch || isSynced ? "markers" : likelyPeriod(footage, file.id));
+}
+
+/** Does what the screen was opened for, once, and holds the panel that shows. */
+function usePanel(playable: Playable, purpose?: Purpose): [Panel, (panel: Panel) => void] {
+  const navigation = useNavigation();
+  const [panel, setPanel] = useState(() => firstPanel(playable, purpose));
+  const [seen, setSeen] = useState(purpose);
+  const isNew = Boolean(purpose?.watch ?? purpose?.sync);
+  if (purpose !== seen) {
+    setSeen(purpose);
+    if (isNew) setPanel(firstPanel(playable, purpose));
+  }
+  useEffect(() => {
+    if (purpose?.watch) watchClips();
+    if (isNew) navigation.replaceParams(undefined);
+  }, [navigation, purpose, isNew]);
+  return [panel, setPanel];
+}
 
 /** The player, and under it (or beside it, in landscape) the markers or the kickoffs. */
-export function Review({ footage: { squads, ...player }, firstPanel }: Props): ReactElement | null {
+export function Review({
+  playable,
+  purpose,
+}: {
+  playable: Playable;
+  purpose?: Purpose;
+}): ReactElement {
+  const { footage, file, squads } = playable;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Hidden behind the tagging screen, the markers would still be sorted and redrawn at every tag.
   const focused = useIsFocused();
   const { width, height } = useWindowDimensions();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
-  const [panel, setPanel] = useState(firstPanel);
+  const [panel, setPanel] = usePanel(playable, purpose);
   const list = useRef<MarkerListHandle>(null);
-  const showPlayhead = useCallback(() => list.current?.showPlayhead(), []);
+  const fields = useRef<SyncFieldsHandle>(null);
   const wide = width > height;
   const upright = typing ? "h-0 overflow-hidden" : "max-h-[55%]";
 
+  /** A kickoff that has been typed is saved before its field goes. */
+  function afterSaving(next: () => void): void {
+    if (fields.current) fields.current.saveThen(next);
+    else next();
+  }
+
+  function showKickoff(period: Period): void {
+    if (period === panel) return;
+    const synced = stretchOf(footage, period);
+    afterSaving(() => {
+      stopWatching();
+      if (synced) showFile(synced.file.id);
+      setPanel(period);
+    });
+  }
+
   async function scout(): Promise<void> {
     if (!(await confirmFollowingVideo())) return;
-    navigation.navigate("VideoScouting");
+    stopWatching();
+    navigation.navigate("VideoScouting", undefined, { pop: true });
     setPanel("markers");
   }
 
-  // Hidden behind the tagging desk, the list would still be sorted and redrawn at every tag.
-  if (!focused) return null;
   return (
-    <View className={`flex-1 gap-2 px-4 ${wide ? "flex-row" : ""}`}>
-      <View className={wide ? "flex-1 pb-2" : upright}>
-        <ReviewPlayer {...player} onScrubbed={showPlayhead} />
+    <View className={`flex-1 gap-2 ${wide ? "flex-row pl-4" : ""}`}>
+      <View className={wide ? "min-w-[316px] flex-1 pb-2" : upright}>
+        {focused && <ReviewPlayer {...playable} onScrubbed={() => list.current?.showPlayhead()} />}
       </View>
-      <View className="flex-1 gap-2">
+      <View className={`flex-1 gap-1.5 ${wide ? "pr-4" : "px-4"}`}>
         <View className="flex-row gap-1.5">
           <Pill
             label={t("video.markers")}
             selected={panel === "markers"}
-            onPress={() => setPanel("markers")}
+            onPress={() => afterSaving(() => setPanel("markers"))}
             className="shrink grow"
             testID="video-tab-markers"
           />
           <Pill
             label={t("video.kickoffs")}
             selected={panel !== "markers"}
-            onPress={() => setPanel(1)}
+            onPress={() =>
+              showKickoff(
+                stretchAt(footage, readSpot())?.sync.period ?? likelyPeriod(footage, file.id),
+              )
+            }
             className="shrink grow"
             testID="video-tab-kickoffs"
           />
@@ -64,15 +123,26 @@ export function Review({ footage: { squads, ...player }, firstPanel }: Props): R
             color={colors.green}
             label={t("video.scout")}
             spoken={t("video.scoutSpoken")}
-            onPress={() => void scout()}
+            onPress={() => afterSaving(() => void scout())}
             className="shrink grow"
             testID="video-scout"
           />
         </View>
-        {panel === "markers" ? (
-          <MarkerList ref={list} video={player.video} squads={squads} onNoKickoff={setPanel} />
-        ) : (
-          <KickoffForm video={player.video} period={panel} onPeriod={setPanel} />
+        {panel !== "markers" && (
+          <KickoffForm
+            ref={fields}
+            footage={footage}
+            period={panel}
+            onPeriod={showKickoff}
+            onAddFile={() => afterSaving(() => void addFile())}
+          />
+        )}
+        {panel === "markers" && focused && (
+          <>
+            <FilterBar compact />
+            <WatchRow />
+            <MarkerList ref={list} footage={footage} squads={squads} onUnsynced={setPanel} />
+          </>
         )}
       </View>
     </View>

@@ -1,64 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
-import { periodCode } from "@/i18n/periods";
-import { formatClock } from "@/rules/clock/time";
-import type { Match, VideoAttachment } from "@/rules/core/model";
-import { selectFormat } from "@/rules/match/match";
-import { timeAt } from "@/rules/video/video";
-import { usePlayback } from "@/state/playback";
-import { useTables } from "@/state/tables";
-import { STEADY_DIGITS } from "@/theme/tokens";
-import { Picture, type PictureProps } from "./Picture";
-import { Scrubber } from "./Scrubber";
-import { PlayButton, SkipButton } from "./Transport";
+import { View } from "react-native";
+import { select } from "@/rules/stats/selection";
+import { useWatching } from "@/state/clips";
+import { keepPlaying } from "@/state/playback";
+import { useSelection } from "@/state/selection";
+import { ClipBar } from "./ClipBar";
+import { Picture } from "./Picture";
+import { PlayerButton } from "./PlayerButton";
+import { SeekBar } from "./SeekBar";
+import { Transport } from "./Transport";
+import type { Playable } from "./usePlayable";
 
-type Timed = { video: VideoAttachment; match: Match };
+type Props = Playable & { full?: boolean; onScrubbed?: () => void };
 
-function Times({ video, match }: Timed): ReactElement {
+/** The picture with its controls under it, in one row or two. It gives up height before they do. */
+export function ReviewPlayer({ full, onScrubbed, ...playable }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useTables(selectFormat);
-  const positionMs = usePlayback((playback) => playback.positionMs);
-  const { period, clockMs } = timeAt(video, positionMs, match);
-  return (
-    <View className="flex-1 items-end">
-      <Text
-        allowFontScaling={false}
-        className="font-condensed text-section leading-6 text-sky"
-        style={STEADY_DIGITS}
-        testID="video-match-time"
-      >
-        {`${periodCode(t, period, format)} ${formatClock(clockMs)}`}
-      </Text>
-      <Text
-        allowFontScaling={false}
-        className="font-condensed text-body leading-5 text-white"
-        style={STEADY_DIGITS}
-        testID="video-time"
-      >
-        {`${formatClock(positionMs)} / ${formatClock(video.durationMs)}`}
-      </Text>
-    </View>
-  );
-}
+  const navigation = useNavigation();
+  const selection = useSelection();
+  const clip = useWatching((watching) => watching.clip);
 
-type Props = Timed & PictureProps & { onScrubbed: () => void };
+  function resize(): void {
+    if (full) return navigation.goBack();
+    keepPlaying();
+    navigation.navigate("VideoFullScreen");
+  }
 
-/** The picture with its controls under it. It gives up height before they do. */
-export function ReviewPlayer({ video, match, onScrubbed, ...picture }: Props): ReactElement {
   return (
-    <View className="shrink overflow-hidden rounded-lg bg-night">
-      <View className="aspect-video w-full shrink">
-        <Picture {...picture} />
+    <View className={`bg-night ${full ? "flex-1" : "shrink"}`}>
+      <View className={full ? "flex-1" : "aspect-video w-full shrink"}>
+        <Picture {...playable} />
       </View>
-      <View className="flex-row px-2">
-        <Scrubber video={video} onScrubbed={onScrubbed} />
-      </View>
-      <View className="flex-row items-center gap-2 px-3 pb-2">
-        <SkipButton way="back" />
-        <PlayButton />
-        <SkipButton way="forward" />
-        <Times video={video} match={match} />
+      <View className="flex-row flex-wrap px-1">
+        <View className="grow-[4] basis-[308px] flex-row items-center">
+          {clip ? (
+            <ClipBar {...playable} clip={clip} />
+          ) : (
+            <SeekBar
+              {...playable}
+              marks={(tables) => select(tables, selection)}
+              onScrubbed={onScrubbed}
+            />
+          )}
+        </View>
+        <Transport>
+          <PlayerButton
+            icon={full ? "contract" : "expand"}
+            label={t(full ? "video.leaveFullScreen" : "video.fullScreen")}
+            onTouch={resize}
+            testID={full ? "back" : "video-full"}
+          />
+        </Transport>
       </View>
     </View>
   );

@@ -1,34 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from "react";
+import { memo, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
 import { formatClock, MINUTE, SECOND } from "@/rules/clock/time";
-import type { VideoAttachment } from "@/rules/core/model";
-import { markedSlices } from "@/rules/video/markers";
-import { seekNear, seekTo, skipBy, usePlayback } from "@/state/playback";
+import type { Tables } from "@/rules/core/model";
+import type { Marked } from "@/rules/video/footage";
+import { markedSlices, nearestMarker } from "@/rules/video/markers";
+import { seekInFile, skipBy, usePlayback } from "@/state/playback";
 import { useTables } from "@/state/tables";
 import { colors, TOUCH } from "@/theme/tokens";
 import { SKIP_MS } from "./Transport";
+import type { Playable } from "./usePlayable";
 
 const SLICES = 360;
+const LULL_MS = 800;
 const KNOB = { width: 12, height: 20 };
 /** How far from a marker a tap still means it. */
 const REACH = 12;
 const STEPS = [{ name: "increment" }, { name: "decrement" }];
 
+type Shown = Pick<Playable, "footage" | "file">;
+
 /** All the markers as one path, which is no longer for 10,000 of them than for 360. */
-const Markers = memo(function Markers({ video }: { video: VideoAttachment }): ReactElement {
-  // Deferred, so that a tag shows its next step before its marker is drawn.
-  const events = useDeferredValue(useTables((tables) => tables.events));
-  const path = useMemo(
-    () =>
-      markedSlices(video, events, SLICES)
-        .map((slice) => `M${slice + 0.5} 0v1`)
-        .join(""),
-    [video, events],
-  );
+const Markers = memo(function Markers(props: Shown & { moments: readonly Marked[] }): ReactElement {
+  const path = markedSlices(props.footage, props.file, props.moments, SLICES)
+    .map((slice) => `M${slice + 0.5} 0v1`)
+    .join("");
   return (
     <Svg width="100%" height={12} viewBox={`0 0 ${SLICES} 1`} preserveAspectRatio="none">
       <Path d={path} stroke={colors.amber} strokeWidth={2} testID="video-markers" />
@@ -36,10 +35,22 @@ const Markers = memo(function Markers({ video }: { video: VideoAttachment }): Re
   );
 });
 
-/** It carries the slider's role, so that playback redraws nothing but this. */
+/** The markers wait for a lull, so that no tag's next step waits for them. */
+function SettledMarkers({ marks, ...shown }: Shown & Pick<Props, "marks">): ReactElement {
+  const latest = useTables(marks);
+  const [moments, setMoments] = useState(latest);
+  useEffect(() => {
+    if (latest === moments) return;
+    const timer = setTimeout(() => setMoments(latest), LULL_MS);
+    return () => clearTimeout(timer);
+  }, [latest, moments]);
+  return <Markers {...shown} moments={moments} />;
+}
+
+/** It carries the slider's role, so that playback redraws nothing but this, once a second. */
 function Playhead({ durationMs, width }: { durationMs: number; width: number }): ReactElement {
   const { t } = useTranslation();
-  const positionMs = usePlayback((playback) => playback.positionMs);
+  const positionMs = usePlayback(({ atMs }) => atMs - (atMs % SECOND));
   const left = Math.min(1, positionMs / durationMs) * width;
   return (
     <View
@@ -61,32 +72,37 @@ function Playhead({ durationMs, width }: { durationMs: number; width: number }):
   );
 }
 
-type Props = {
-  video: VideoAttachment;
-  /** Draws the track at the foot of its touch area, to cover less of a picture behind it. */
-  low?: boolean;
+type Props = Shown & {
+  /** Picks the moments to mark. */
+  marks: (tables: Tables) => readonly Marked[];
   onScrubbed?: () => void;
 };
 
-/** The whole video with its markers. A drag goes anywhere; a tap goes to the marker that it is near. */
-export const Scrubber = memo(function Scrubber({ video, low, onScrubbed }: Props): ReactElement {
+const allEvents: Props["marks"] = (tables) => tables.events;
+
+/** One file with its markers. A drag goes anywhere; a tap goes to the marker that it is near. */
+export function Scrubber(props: Shown & Partial<Props>): ReactElement {
+  const { footage, file, marks = allEvents, onScrubbed } = props;
   const navigation = useNavigation();
   const [width, setWidth] = useState(1);
-  const timeAcross = (points: number): number => (points / width) * video.durationMs;
+  const timeAcross = (points: number): number => (points / width) * file.durationMs;
 
   // On iOS a drag to the right would otherwise swipe the screen away.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .onUpdate(({ x }) => seekTo(timeAcross(x)))
+    .onUpdate(({ x }) => seekInFile(timeAcross(x)))
     .onEnd(() => onScrubbed?.());
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId("video-scrubber")
     .maxDuration(MINUTE)
     .onStart(({ x }) => {
-      seekNear(timeAcross(x), timeAcross(REACH));
+      const spot = { fileId: file.id, atMs: timeAcross(x) };
+      const marker = nearestMarker(footage, marks(useTables.getState()), spot);
+      const isNear = marker && Math.abs(marker.atMs - spot.atMs) <= timeAcross(REACH);
+      seekInFile(isNear ? marker.atMs : spot.atMs);
       onScrubbed?.();
     });
 
@@ -96,23 +112,22 @@ export const Scrubber = memo(function Scrubber({ video, low, onScrubbed }: Props
         collapsable={false}
         pointerEvents="box-only"
         onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
-        style={[styles.scrubber, low && styles.low]}
+        style={styles.scrubber}
         testID="video-scrubber"
       >
         <View style={styles.line}>
           <View aria-hidden style={styles.track}>
-            <Markers video={video} />
+            <SettledMarkers footage={footage} file={file} marks={marks} />
           </View>
-          <Playhead durationMs={video.durationMs} width={width} />
+          <Playhead durationMs={file.durationMs} width={width} />
         </View>
       </View>
     </GestureDetector>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scrubber: { flex: 1, height: TOUCH, justifyContent: "center", marginHorizontal: KNOB.width / 2 },
-  low: { justifyContent: "flex-end" },
   line: { height: KNOB.height, justifyContent: "center" },
   track: { borderRadius: 3, overflow: "hidden", backgroundColor: colors.dusk },
   knob: {

@@ -1,39 +1,102 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "@/component/ui/IconButton";
+import { View } from "react-native";
 import { SECOND } from "@/rules/clock/time";
-import { skipBy, togglePlayback, usePlayback } from "@/state/playback";
-import { colors } from "@/theme/tokens";
+import { togglePlaying } from "@/state/clips";
+import { setSpeed, skipBy, SPEEDS, stepBy, usePlayback } from "@/state/playback";
+import { PlayerButton } from "./PlayerButton";
 
 const SKIP_S = 5;
 export const SKIP_MS = SKIP_S * SECOND;
+const STEP_MS = 100;
+
+type Way = { way: "back" | "forward" };
 
 export function PlayButton(): ReactElement {
   const { t } = useTranslation();
   const playing = usePlayback((playback) => playback.playing);
   return (
-    <IconButton
+    <PlayerButton
       icon={playing ? "pause" : "play"}
-      color={playing ? colors.white : colors.night}
+      tone={playing ? "running" : "stopped"}
       label={t(playing ? "video.pause" : "video.play")}
-      onPress={togglePlayback}
-      className={`min-w-14 rounded-full ${playing ? "bg-primary" : "bg-amber"}`}
+      onTouch={togglePlaying}
       testID="video-toggle"
     />
   );
 }
 
-export function SkipButton({ way }: { way: "back" | "forward" }): ReactElement {
+export function SkipButton({ way }: Way): ReactElement {
   const { t } = useTranslation();
   return (
-    <IconButton
-      icon={`play-${way}`}
-      color={colors.white}
+    <PlayerButton
+      text={t(`video.skipShort.${way}`, { seconds: SKIP_S })}
       label={t(`video.skip.${way}`, { seconds: SKIP_S })}
       repeats
-      onPress={() => skipBy(way === "back" ? -SKIP_MS : SKIP_MS)}
-      className="rounded-full bg-dusk"
+      onTouch={() => skipBy(way === "back" ? -SKIP_MS : SKIP_MS)}
       testID={`video-${way}`}
     />
+  );
+}
+
+export function StepButton({ way }: Way): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PlayerButton
+      text={t(`video.stepShort.${way}`)}
+      label={t(`video.step.${way}`)}
+      repeats
+      onTouch={() => stepBy(way === "back" ? -STEP_MS : STEP_MS)}
+      testID={`video-step-${way}`}
+    />
+  );
+}
+
+/** A button for each speed, to go in a row. */
+export function SpeedButtons({ onChosen }: { onChosen?: () => void }): ReactElement[] {
+  const { t } = useTranslation();
+  const chosen = usePlayback((playback) => playback.speed);
+  return SPEEDS.map((speed) => (
+    <PlayerButton
+      key={speed}
+      text={t("video.speedShort", { speed })}
+      label={t(speed === chosen ? "video.speedNow" : "video.speed", { speed })}
+      tone={speed === chosen ? "lit" : "plain"}
+      onTouch={() => {
+        setSpeed(speed);
+        onChosen?.();
+      }}
+      testID={`video-speed-${speed}`}
+    />
+  ));
+}
+
+/** Seven buttons, of which `children` is the last. The speeds take their place while one is chosen. */
+export function Transport({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const speed = usePlayback((playback) => playback.speed);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <View className="min-w-[308px] grow flex-row justify-evenly">
+      {choosing ? (
+        <SpeedButtons onChosen={() => setChoosing(false)} />
+      ) : (
+        <>
+          <PlayerButton
+            text={t("video.speedShort", { speed })}
+            label={t("video.speedNow", { speed })}
+            tone={speed === 1 ? "plain" : "lit"}
+            onTouch={() => setChoosing(true)}
+            testID="video-speed"
+          />
+          <SkipButton way="back" />
+          <StepButton way="back" />
+          <PlayButton />
+          <StepButton way="forward" />
+          <SkipButton way="forward" />
+          {children}
+        </>
+      )}
+    </View>
   );
 }

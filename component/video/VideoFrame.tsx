@@ -5,7 +5,7 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { attachVideo, forgetAttachProblem, useAttaching } from "@/state/video";
 import { AttachBusy, AttachCard, AttachProblem } from "./AttachCard";
-import type { VideoProblem } from "./useFootage";
+import type { VideoProblem } from "./usePlayable";
 
 /** `children` is shown while nothing is lacking and no video is being attached. */
 type Props = { problem: VideoProblem | null; children?: ReactNode };

@@ -1,7 +1,7 @@
 import type { Tables } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
 import { latestEntries } from "@/rules/tagging/entries";
-import { selectVideo } from "./video";
+import { selectVideo } from "./footage";
 
 /** Entries typed in by hand say nothing of how the match is tagged, so a few are looked past. */
 const LOOK_BACK = 20;

@@ -1,35 +1,35 @@
-import type { MatchTime } from "@/rules/clock/time";
-import type { VideoAttachment } from "@/rules/core/model";
-import { positionOf } from "./video";
+import { spotOf, type Footage, type Marked, type Spot, type VideoFile } from "./footage";
 
-/** Which of `count` equal slices of the video hold a marker, in order. */
+/** Which of `count` equal slices of a file hold a marker, in order. */
 export function markedSlices(
-  video: VideoAttachment,
-  moments: readonly MatchTime[],
+  footage: Footage,
+  file: VideoFile,
+  moments: readonly Marked[],
   count: number,
 ): number[] {
   const marked = new Uint8Array(count);
   for (const moment of moments) {
-    const position = positionOf(video, moment);
-    if (position === null || position > video.durationMs) continue;
-    marked[Math.min(count - 1, Math.floor((position / video.durationMs) * count))] = 1;
+    const spot = spotOf(footage, moment);
+    if (typeof spot === "string" || spot.fileId !== file.id) continue;
+    marked[Math.min(count - 1, Math.floor((spot.atMs / file.durationMs) * count))] = 1;
   }
   return [...marked.keys()].filter((slice) => marked[slice]);
 }
 
-/** The marker closest to a position: its place among `moments`, and where it is in the video. */
+/** The marker closest to a frame in its file: its place among `moments`, and where it is. */
 export function nearestMarker(
-  video: VideoAttachment,
-  moments: readonly MatchTime[],
-  positionMs: number,
+  footage: Footage,
+  moments: readonly Marked[],
+  { fileId, atMs }: Spot,
 ): { index: number; atMs: number } | null {
   let nearest = null;
   let least = Infinity;
   for (const [index, moment] of moments.entries()) {
-    const atMs = positionOf(video, moment);
-    if (atMs === null || atMs > video.durationMs || Math.abs(atMs - positionMs) >= least) continue;
-    nearest = { index, atMs };
-    least = Math.abs(atMs - positionMs);
+    const spot = spotOf(footage, moment);
+    if (typeof spot === "string" || spot.fileId !== fileId) continue;
+    if (Math.abs(spot.atMs - atMs) >= least) continue;
+    nearest = { index, atMs: spot.atMs };
+    least = Math.abs(spot.atMs - atMs);
   }
   return nearest;
 }

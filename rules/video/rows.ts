@@ -1,13 +1,28 @@
 import { z } from "zod";
-import { id, millis } from "@/rules/core/fields";
+import { id, millis, period } from "@/rules/core/fields";
+
+const fileId = z.int().min(1);
+/** A frame of one of the files. */
+const spot = { fileId, atMs: millis };
 
 export const videoRows = {
-  /** `id` is the match's id. Offsets are the video's time at each period's kickoff. */
+  /** `id` is the match's id. */
   videos: z.object({
     id,
-    localUri: z.string().min(1),
-    durationMs: millis,
-    kickoffOffsetMs: millis,
-    laterOffsetsMs: z.tuple([millis.nullable(), millis.nullable(), millis.nullable()]),
+    files: z
+      .array(
+        z.object({
+          id: fileId,
+          localUri: z.string().min(1),
+          durationMs: millis,
+          /** The phone's time. Entries made before it were not tagged from this file. */
+          attachedAt: z.int(),
+        }),
+      )
+      .min(1),
+    /** For each period that is synced, one frame and the period's time in it. */
+    syncs: z.array(z.object({ period, ...spot, clockMs: millis })),
+    /** Where the player was left. */
+    leftAt: z.object(spot).optional(),
   }),
 };

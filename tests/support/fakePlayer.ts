@@ -14,6 +14,10 @@ export class FakePlayer implements Playback {
   playing = false;
   status = "loading";
   timeUpdateEventInterval = 0;
+  /** Set it to have a seek take effect only at `finishSeeking`, as on a phone. */
+  slowToSeek = false;
+  private soughtMs = 0;
+  private rate = 1;
   private readonly events = new EventEmitter();
 
   constructor() {
@@ -42,7 +46,22 @@ export class FakePlayer implements Playback {
 
   /** Android's player truncates to a millisecond; the one on iOS is finer than that. */
   set currentTime(seconds: number) {
-    this.seekTo((Platform.OS === "android" ? Math.trunc : Math.round)(seconds * 1000));
+    this.soughtMs = (Platform.OS === "android" ? Math.trunc : Math.round)(seconds * 1000);
+    if (!this.slowToSeek) this.finishSeeking();
+  }
+
+  finishSeeking() {
+    this.seekTo(this.soughtMs);
+  }
+
+  get playbackRate() {
+    return this.rate;
+  }
+
+  /** On iOS, setting the rate starts the player. */
+  set playbackRate(rate: number) {
+    this.rate = rate;
+    if (Platform.OS === "ios") this.play();
   }
 
   addListener(name: string, listener: (payload: unknown) => void) {

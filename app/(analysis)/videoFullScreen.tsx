@@ -1,0 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactElement } from "react";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { ReviewPlayer } from "@/component/video/ReviewPlayer";
+import { usePlayable } from "@/component/video/usePlayable";
+import { VideoFrame } from "@/component/video/VideoFrame";
+import { keepPlaying } from "@/state/playback";
+
+/** Not the system's full screen, whose controls know nothing of clips and steps. */
+export function VideoFullScreen(): ReactElement {
+  const navigation = useNavigation();
+  const playable = usePlayable();
+  useEffect(() => navigation.addListener("beforeRemove", keepPlaying), [navigation]);
+  if (typeof playable === "string") return <VideoFrame problem={playable} />;
+  return (
+    <SafeAreaView className="flex-1 bg-night">
+      <StatusBar hidden />
+      <ReviewPlayer full {...playable} />
+    </SafeAreaView>
+  );
+}

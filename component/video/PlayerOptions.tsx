@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CheckRow } from "@/component/form/CheckRow";
+import { Button } from "@/component/ui/Button";
+import { useTables } from "@/state/tables";
+import { selectPausesToAsk, setPausesToAsk } from "@/state/videoClock";
+import { Scrubber } from "./Scrubber";
+import { FileButton } from "./SeekBar";
+import { SpeedButtons, StepButton } from "./Transport";
+import type { Playable } from "./usePlayable";
+
+/** `scrubber` is for a screen with no room for one beside the picture. */
+type FinderProps = Playable & { scrubber: boolean };
+
+/** The controls for finding one frame. */
+export function FrameFinder({ scrubber, ...playable }: FinderProps): ReactElement {
+  return (
+    <View className="flex-row justify-center gap-1 bg-night">
+      <FileButton {...playable} />
+      <StepButton way="back" />
+      {scrubber && <Scrubber {...playable} />}
+      <StepButton way="forward" />
+    </View>
+  );
+}
+
+/** The player's lesser controls, which stand in the grid's place while they are open. */
+export function PlayerOptions({
+  onClose,
+  ...finder
+}: FinderProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const pausesToAsk = useTables(selectPausesToAsk);
+  return (
+    <View className="flex-1 justify-evenly px-1">
+      <FrameFinder {...finder} />
+      <View className="flex-row justify-evenly">
+        <SpeedButtons />
+      </View>
+      <View className="flex-row items-center gap-2 rounded-lg bg-white px-2 py-1">
+        <View className="flex-1">
+          <CheckRow
+            label={t("video.pausesToAsk")}
+            value={pausesToAsk}
+            onChange={setPausesToAsk}
+            testID="video-pauses"
+          />
+        </View>
+        <Button compact label={t("common.close")} onPress={onClose} testID="video-options-close" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,140 @@
+import { useImperativeHandle, useState, type ReactElement, type Ref } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { TimeField } from "@/component/clock/TimeField";
+import { FormText } from "@/component/form/FormText";
+import { TIME_KEYBOARD } from "@/component/form/keyboards";
+import { useSave } from "@/component/form/useSave";
+import { Button } from "@/component/ui/Button";
+import { Pill } from "@/component/ui/Pill";
+import { periodName } from "@/i18n/periods";
+import { formatClock } from "@/rules/clock/time";
+import { NO_TIME, readTypedTime, type TypedTime } from "@/rules/clock/typedTime";
+import type { Period } from "@/rules/core/model";
+import { FieldRefusal, outcomeOf, Refusal } from "@/rules/core/refusal";
+import { stretchOf, type Footage, type Sync } from "@/rules/video/footage";
+import { parseOffset } from "@/rules/video/syncing";
+import { readSpot } from "@/state/playback";
+import { clearKickoff, markKickoff, saveSync } from "@/state/videoSync";
+
+const LONGEST_OFFSET = 12;
+
+/** Saves what has been typed, if anything, and goes on only if that worked. */
+export type SyncFieldsHandle = { saveThen(next: () => void): void };
+
+type Typed = { offset: string; frame: TypedTime };
+type Props = { footage: Footage; period: Period; ref: Ref<SyncFieldsHandle> };
+
+/** Syncs one period: by its kickoff, or by any later frame if the recording began late. */
+export function SyncFields({ footage, period, ref }: Props): ReactElement {
+  const { t } = useTranslation();
+  const stretch = stretchOf(footage, period);
+  const [late, setLate] = useState(stretch !== undefined && stretch.sync.clockMs > 0);
+  const offset = stretch && stretch.kickoffMs >= 0 ? formatClock(stretch.kickoffMs) : "";
+  const form = useForm<Typed>({ values: { offset, frame: NO_TIME } });
+  // Only the field that shows is saved. The other keeps its text, in case the way is changed back.
+  const isDirty = Boolean(form.formState.dirtyFields[late ? "frame" : "offset"]);
+
+  function syncOf(typed: Typed): Sync {
+    const spot = { period, ...readSpot() };
+    if (late) return { ...spot, clockMs: readTypedTime(typed.frame, period, footage.format) };
+    // The field shows whole seconds, so saving it untouched must not round a kickoff set by eye.
+    const untouched = !isDirty && offset !== "" && stretch;
+    return { ...spot, atMs: untouched ? stretch.kickoffMs : parseOffset(typed.offset), clockMs: 0 };
+  }
+
+  const { saveAndStay } = useSave(form, async (typed) => {
+    const sync = outcomeOf(() => syncOf(typed));
+    const outcome = sync instanceof Refusal ? sync : await saveSync(sync);
+    if (!(outcome instanceof Refusal)) return outcome;
+    return new FieldRefusal(late ? "frame" : "offset", outcome.key, outcome.values);
+  });
+  const saveThen = (next: () => void): void => (isDirty ? saveAndStay(next) : next());
+  useImperativeHandle(ref, () => ({ saveThen }));
+
+  async function markHere(): Promise<void> {
+    if (await markKickoff(period)) form.reset();
+  }
+
+  function chooseWay(isLate: boolean): void {
+    form.clearErrors();
+    setLate(isLate);
+  }
+
+  return (
+    <>
+      <View className="flex-row gap-1.5">
+        {[false, true].map((isLate) => (
+          <Pill
+            key={String(isLate)}
+            label={t(isLate ? "video.beganLate" : "video.showsKickoff")}
+            selected={late === isLate}
+            onPress={() => chooseWay(isLate)}
+            className="flex-1"
+            testID={isLate ? "kickoff-late" : "kickoff-shown"}
+          />
+        ))}
+      </View>
+      <Text className="text-caption text-muted">
+        {t(late ? "video.lateHint" : "video.kickoffHint")}
+      </Text>
+      {late ? (
+        <Controller
+          control={form.control}
+          name="frame"
+          render={({ field, fieldState }) => (
+            <TimeField
+              period={period}
+              label={t("video.frameField")}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+              onSubmitEditing={() => saveAndStay()}
+              testID="frame-text"
+            />
+          )}
+        />
+      ) : (
+        <>
+          <Button
+            compact
+            label={t("video.kickoffHere")}
+            onPress={() => void markHere()}
+            testID="kickoff-here"
+          />
+          <FormText
+            control={form.control}
+            name="offset"
+            label={t("video.offsetField", { period: periodName(t, period, footage.format) })}
+            placeholder={t("video.offsetExample")}
+            keyboardType={TIME_KEYBOARD}
+            maxLength={LONGEST_OFFSET}
+            onSubmitEditing={() => saveAndStay()}
+            testID="kickoff-text"
+          />
+        </>
+      )}
+      <View className="flex-row gap-2">
+        {stretch && (
+          <Button
+            compact
+            grow
+            tone="quiet"
+            label={t("video.clear")}
+            onPress={() => clearKickoff(period)}
+            testID="kickoff-clear"
+          />
+        )}
+        <Button
+          compact
+          grow
+          tone="outline"
+          label={t("common.save")}
+          onPress={() => saveAndStay()}
+          testID="confirm"
+        />
+      </View>
+    </>
+  );
+}

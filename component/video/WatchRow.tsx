@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { IconButton } from "@/component/ui/IconButton";
+import { Pill } from "@/component/ui/Pill";
+import { SECOND } from "@/rules/clock/time";
+import { select } from "@/rules/stats/selection";
+import { CLIP_SIDE_MS, type ClipLength } from "@/rules/video/clips";
+import {
+  selectClipLength,
+  selectClips,
+  setClipLength,
+  useWatching,
+  watchClips,
+} from "@/state/clips";
+import { useSelection } from "@/state/selection";
+import { useTables } from "@/state/tables";
+import { colors } from "@/theme/tokens";
+
+function LengthStepper({ side }: { side: keyof ClipLength }): ReactElement {
+  const { t } = useTranslation();
+  const length = useTables(selectClipLength);
+  const label = t(`video.${side}`);
+  const step = (by: -1 | 1): ReactElement => (
+    <IconButton
+      icon={by < 0 ? "remove" : "add"}
+      color={colors.blue}
+      label={`${label}: ${t(by < 0 ? "video.shorter" : "video.longer")}`}
+      repeats
+      disabled={by < 0 ? length[side] <= CLIP_SIDE_MS.least : length[side] >= CLIP_SIDE_MS.most}
+      onPress={() => setClipLength({ ...length, [side]: length[side] + by * SECOND })}
+      className="rounded-full border-2 border-blue"
+      testID={`clip-${side}-${by < 0 ? "less" : "more"}`}
+    />
+  );
+  return (
+    <View className="flex-1 flex-row items-center">
+      {step(-1)}
+      <Text maxFontSizeMultiplier={1.1} className="flex-1 text-center text-caption text-ink">
+        {`${t("video.seconds", { seconds: length[side] / SECOND })}\n${label}`}
+      </Text>
+      {step(1)}
+    </View>
+  );
+}
+
+/** Starts the selection's clips, sets their length, and says how many entries have none. */
+export function WatchRow(): ReactElement {
+  const { t } = useTranslation();
+  const selection = useSelection();
+  const selected = useTables((tables) => select(tables, selection).length);
+  const clips = useTables((tables) => selectClips(tables, selection));
+  const { beforeMs, afterMs } = useTables(selectClipLength);
+  const watching = useWatching(({ clip }) => clip !== null);
+  const [adjusting, setAdjusting] = useState(false);
+  const absent = clips.reduce((count, { entries }) => count - entries.length, selected);
+  const seconds = { before: beforeMs / SECOND, after: afterMs / SECOND };
+  return (
+    <>
+      {selected > 0 && (
+        <View className="flex-row gap-1.5">
+          <Pill
+            icon={watching ? "refresh" : "play"}
+            color={colors.primary}
+            label={watching ? t("video.watchAgain") : t("video.watch", { count: clips.length })}
+            disabled={clips.length === 0}
+            onPress={watchClips}
+            className="shrink grow"
+            testID="video-watch"
+          />
+          <Pill
+            icon="cut-outline"
+            label={t("video.lengthShort", seconds)}
+            spoken={t("video.length", seconds)}
+            selected={adjusting}
+            onPress={() => setAdjusting(!adjusting)}
+            testID="clip-length"
+          />
+        </View>
+      )}
+      {selected > 0 && adjusting && (
+        <View className="flex-row gap-3">
+          <LengthStepper side="beforeMs" />
+          <LengthStepper side="afterMs" />
+        </View>
+      )}
+      {absent > 0 && (
+        <Text maxFontSizeMultiplier={1.2} className="text-caption text-muted" testID="clips-absent">
+          {t("video.absent", { count: absent })}
+        </Text>
+      )}
+    </>
+  );
+}

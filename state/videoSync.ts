@@ -1,0 +1,88 @@
+import { i18n } from "@/i18n";
+import { periodName } from "@/i18n/periods";
+import { formatClock, SECOND } from "@/rules/clock/time";
+import type { Change, Rule } from "@/rules/core/change";
+import type { Period, Tables } from "@/rules/core/model";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { selectFormat } from "@/rules/match/match";
+import { selectFootage, stretchOf, type Sync } from "@/rules/video/footage";
+import { clearSync, movedByResync, resync, setSync } from "@/rules/video/syncing";
+import { confirm } from "./confirm";
+import { pause, readSpot } from "./playback";
+import { submit, useTables } from "./tables";
+import { showRefusal } from "./toast";
+import { offerUndo, performWithUndo } from "./undo";
+
+function nameOf(period: Period): string {
+  return periodName(i18n.t, period, selectFormat(useTables.getState()));
+}
+
+export function askForKickoff(period: Period): void {
+  pause();
+  showRefusal(new Refusal("video.needsKickoff", { period: nameOf(period) }));
+}
+
+async function store(
+  rule: Rule,
+  { period, atMs, clockMs }: Sync,
+  count = 0,
+): Promise<Refusal | null> {
+  let [before, change]: [Tables, Change] = [useTables.getState(), {}];
+  const refusal = await submit((tables) => (change = rule((before = tables))));
+  if (refusal) return refusal;
+  const values = { period: nameOf(period), time: formatClock(atMs), clock: formatClock(clockMs) };
+  const saved = i18n.t(clockMs === 0 ? "video.kickoffSaved" : "video.frameSaved", values);
+  offerUndo(count > 0 ? `${saved} ${i18n.t("video.moved", { count })}` : saved, before, change);
+  return null;
+}
+
+/** Syncs a period, and first asks if that moves entries. The toast takes it all back. */
+export async function saveSync(sync: Sync): Promise<Refusal | "declined" | null> {
+  const tables = useTables.getState();
+  const old = stretchOf(selectFootage(tables), sync.period);
+  const count = outcomeOf(() => movedByResync(tables, sync));
+  const alone = (): Promise<Refusal | null> => store((now) => setSync(now, sync), sync);
+  const moving = (moved: number): Promise<Refusal | null> =>
+    store((now) => resync(now, sync), sync, moved);
+  if (count === 0) return alone();
+  if (count instanceof Refusal) {
+    // A first sync needs no entry to move, so it is saved, and the toast says why none did.
+    const refusal = old ? count : await alone();
+    if (!refusal) showRefusal(count);
+    return refusal;
+  }
+  pause();
+  const period = nameOf(sync.period);
+  const confirmLabel = i18n.t("video.move");
+  if (old?.file.id !== sync.fileId) {
+    const agreed = await confirm({
+      title: i18n.t("video.crossTitle", { count, period }),
+      message: i18n.t("video.crossMessage"),
+      confirmLabel,
+      cancelLabel: i18n.t("video.leave"),
+    });
+    return agreed ? moving(count) : alone();
+  }
+  const byMs = sync.atMs - sync.clockMs - old.kickoffMs;
+  const way = i18n.t(byMs > 0 ? "video.later" : "video.earlier", {
+    seconds: Math.abs(byMs) / SECOND,
+  });
+  const agreed = await confirm({
+    title: i18n.t("video.shiftTitle", { count }),
+    message: `${way} ${i18n.t("video.shiftMessage")}`,
+    confirmLabel,
+  });
+  return agreed ? moving(count) : "declined";
+}
+
+/** Takes the frame that is showing as the period's kickoff. Resolves to whether it was saved. */
+export async function markKickoff(period: Period): Promise<boolean> {
+  const outcome = await saveSync({ period, ...readSpot(), clockMs: 0 });
+  if (outcome instanceof Refusal) showRefusal(outcome);
+  return outcome === null;
+}
+
+export function clearKickoff(period: Period): void {
+  const text = i18n.t("video.kickoffCleared", { period: nameOf(period) });
+  performWithUndo((tables) => clearSync(tables, period), text);
+}

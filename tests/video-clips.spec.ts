@@ -1,0 +1,105 @@
+import type { Analyst } from "./support/analyst";
+import { makeClip, pickClip } from "./support/clip";
+import { emptyMatch } from "./support/matches";
+import { tagged } from "./support/tagged";
+import { expect, test } from "./support/test";
+import { attach, loaded, moveTo, picture, position } from "./support/videoScreen";
+
+const mbappe = { side: "home", number: 10 } as const;
+const match = () =>
+  tagged(
+    emptyMatch(),
+    { ...mbappe, clockMs: 10_000 },
+    { side: "away", number: 10, clockMs: 25_000 },
+    { ...mbappe, clockMs: 40_000 },
+    { ...mbappe, period: 2, clockMs: 60_000 },
+    { ...mbappe, period: 2, clockMs: 200_000 },
+  );
+
+/** Notes where each seek from now on lands, in a file known by its length in seconds. */
+function recordSeeks(analyst: Analyst) {
+  return analyst.page.evaluateHandle(() => {
+    const seeks: [number, number][] = [];
+    const note = ({ target }: Event) => {
+      const { duration, currentTime } = target as HTMLVideoElement;
+      seeks.push([duration, currentTime]);
+    };
+    document.addEventListener("seeking", note, true);
+    return seeks;
+  });
+}
+
+test("a player's clips play in order across two files, the second of which began late", async ({
+  analyst,
+  page,
+}) => {
+  await attach(analyst, 120, match());
+  await pickClip(
+    analyst,
+    await makeClip(page, { seconds: 50, width: 160, height: 90 }),
+    "video-add-file",
+  );
+  await expect(analyst.find("kickoff-2")).toBeChecked();
+  await moveTo(analyst, 10);
+  await analyst.tap("kickoff-late");
+  await analyst.type("frame-text", "48:00");
+  await analyst.tap("time-as-match", "confirm");
+  await expect(analyst.find("video-match-time")).toHaveText("2H 03:00");
+  await analyst.tap(
+    "toast-dismiss",
+    "video-speed",
+    "video-speed-2",
+    "video-tab-markers",
+    "clip-length",
+  );
+  await analyst.tap(
+    "clip-afterMs-less",
+    "clip-afterMs-less",
+    "clip-beforeMs-less",
+    "clip-beforeMs-less",
+    "back",
+  );
+
+  await analyst.tap("tab-scouting");
+  const seeks = await recordSeeks(analyst);
+  await analyst.tap("tab-statistics", "view-players");
+  await analyst.press(analyst.text("Mbappé").first());
+  await analyst.tap("watch-these");
+  await expect(analyst.find("clips-absent")).toHaveText("1 entry is not in the video.");
+  await expect(analyst.find("clip-number")).toHaveText("3/3", { timeout: 20_000 });
+  await expect.poll(() => position(analyst), { timeout: 20_000 }).toBeGreaterThanOrEqual(31);
+  await expect(picture(analyst)).toHaveJSProperty("paused", true);
+  const starts = (await seeks.jsonValue()).map(([file, at]) => [file, Math.round(at)]);
+  expect(starts).toEqual([
+    [120, 67],
+    [120, 97],
+    [50, 27],
+  ]);
+});
+
+test("clips are stepped through, corrected on the spot and watched full screen", async ({
+  analyst,
+}) => {
+  await attach(analyst, 120, match());
+  await analyst.tap("video-tab-markers", "video-speed", "video-speed-0.25", "filter-home");
+  await expect(analyst.find("video-watch")).toHaveText(/Watch 2 clips/);
+  await analyst.tap("video-watch", "clip-next", "video-full");
+  await expect(analyst.find("clip-number")).toHaveText("2/2");
+  await loaded(analyst);
+  await expect(picture(analyst)).toHaveJSProperty("paused", false);
+  await expect(picture(analyst)).toHaveJSProperty("playbackRate", 0.25);
+
+  await analyst.tap("clip-previous", "video-step-forward");
+  await expect(picture(analyst)).toHaveJSProperty("paused", true);
+  const from = await position(analyst);
+  await analyst.tap("video-step-forward", "video-step-forward", "video-step-back");
+  await expect.poll(() => position(analyst)).toBeCloseTo(from + 0.1, 2);
+
+  await analyst.tap("clip-edit");
+  await analyst.type("clock-text", "0:20");
+  await analyst.tap("confirm", "clip-previous");
+  await expect.poll(() => position(analyst)).toBeGreaterThanOrEqual(75);
+  await expect(analyst.find("clip-number")).toHaveText("1/2");
+  await analyst.tap("back", "clip-stop");
+  await expect(analyst.find("video-scrubber")).toBeVisible();
+});
