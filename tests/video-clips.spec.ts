@@ -96,7 +96,7 @@ test("clips are stepped through, corrected on the spot and watched full screen",
   await expect.poll(() => position(analyst)).toBeCloseTo(from + 0.1, 2);
 
   await analyst.tap("clip-edit");
-  await analyst.type("clock-text", "0:20");
+  await analyst.type("entry-time", "0:20");
   await analyst.tap("confirm", "clip-previous");
   await expect.poll(() => position(analyst)).toBeGreaterThanOrEqual(75);
   await expect(analyst.find("clip-number")).toHaveText("1/2");

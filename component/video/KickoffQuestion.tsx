@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
@@ -11,14 +11,15 @@ import { useTables } from "@/state/tables";
 import { dismissKickoffQuestion, type Question } from "@/state/videoClock";
 import { markKickoff } from "@/state/videoSync";
 import { colors } from "@/theme/tokens";
+import { FrameFinder, type FinderProps } from "./PlayerOptions";
 
 /** The question takes the grid's place, so a thumb may be on its way to a button that has gone. */
 const DEAF_MS = SECOND;
 
-/** `children` is the controls that the answer is found with. */
-type Props = Question & { children: ReactNode };
+type Props = Question & { finder: FinderProps };
 
-export function KickoffQuestion({ period, overrun, chosen, children }: Props): ReactElement {
+/** It has the controls that the answer is found with, and needs the height of three buttons. */
+export function KickoffQuestion({ period, overrun, chosen, finder }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useTables(selectFormat);
@@ -27,52 +28,53 @@ export function KickoffQuestion({ period, overrun, chosen, children }: Props): R
     const timer = setTimeout(() => setDeaf(false), DEAF_MS);
     return () => clearTimeout(timer);
   }, []);
+  const text = (
+    <ScrollView className="flex-1" contentContainerClassName="grow justify-center">
+      <Text role="alert" className="text-center text-body font-bold text-amber">
+        {t("video.question", { period: periodName(t, period, format) })}
+      </Text>
+      <Text className="text-center text-caption text-white">
+        {t(overrun ? "video.overrunHint" : "video.kickoffHint")}
+      </Text>
+    </ScrollView>
+  );
   return (
     <View
       pointerEvents={deaf ? "box-only" : "auto"}
-      className="flex-1 gap-0.5"
+      className="flex-1 justify-evenly px-1"
       testID="kickoff-question"
     >
-      {children}
-      <View className="flex-1 gap-1 rounded-lg bg-white p-2">
-        <ScrollView contentContainerClassName="grow justify-center">
-          <Text role="alert" className="text-center text-body font-bold text-ink">
-            {t("video.question", { period: periodName(t, period, format) })}
-          </Text>
-          <Text className="text-center text-caption text-muted">
-            {t(overrun ? "video.overrunHint" : "video.kickoffHint")}
-          </Text>
-        </ScrollView>
-        <View className="flex-row gap-1.5">
-          <IconButton
-            icon="ellipsis-horizontal"
-            color={colors.primary}
-            label={t("video.otherWays")}
-            disabled={deaf}
-            onPress={() => navigation.navigate("Video", { sync: period }, { pop: true })}
-            className="rounded-lg border-2 border-primary"
-            testID="kickoff-other"
-          />
-          {(chosen || overrun !== null) && (
-            <Button
-              compact
-              grow
-              tone="quiet"
-              label={t(overrun ? "video.stillAddedTime" : "common.cancel")}
-              disabled={deaf}
-              onPress={dismissKickoffQuestion}
-              testID="kickoff-dismiss"
-            />
-          )}
+      {finder.scrubber && text}
+      <FrameFinder {...finder}>{!finder.scrubber && text}</FrameFinder>
+      <View className="flex-row gap-1.5">
+        <IconButton
+          icon="ellipsis-horizontal"
+          color={colors.white}
+          label={t("video.otherWays")}
+          disabled={deaf}
+          onPress={() => navigation.navigate("Video", { sync: period }, { pop: true })}
+          className="rounded-lg bg-dusk"
+          testID="kickoff-other"
+        />
+        {(chosen || overrun !== null) && (
           <Button
             compact
             grow
-            label={t("video.kickoffHere")}
+            tone="quiet"
+            label={t(overrun ? "video.stillAddedTime" : "common.cancel")}
             disabled={deaf}
-            onPress={() => void markKickoff(period)}
-            testID="kickoff-here"
+            onPress={dismissKickoffQuestion}
+            testID="kickoff-dismiss"
           />
-        </View>
+        )}
+        <Button
+          compact
+          grow
+          label={t("video.kickoffHere")}
+          disabled={deaf}
+          onPress={() => void markKickoff(period)}
+          testID="kickoff-here"
+        />
       </View>
     </View>
   );

@@ -17,21 +17,16 @@ type Props = {
   icon?: IconName;
   text?: string;
   tone?: keyof typeof TONES;
+  waits?: boolean;
   repeats?: boolean;
   testID: string;
 };
 
 /** A control on the player's dark ground. It works while another finger rests on the screen. */
-export function PlayerButton({
-  icon,
-  text,
-  tone = "plain",
-  onTouch,
-  ...touch
-}: Props): ReactElement {
+export function PlayerButton({ icon, text, tone = "plain", ...touch }: Props): ReactElement {
   const { fill, ink } = TONES[tone];
   return (
-    <TouchDown {...touch} onTouch={() => onTouch()} style={styles.target}>
+    <TouchDown {...touch} style={styles.target}>
       <View style={[styles.face, { backgroundColor: fill }]}>
         {icon && <Icon name={icon} size={text ? 14 : 22} color={ink} />}
         {text && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
@@ -11,15 +11,20 @@ import { SpeedButtons, StepButton } from "./Transport";
 import type { Playable } from "./usePlayable";
 
 /** `scrubber` is for a screen with no room for one beside the picture. */
-type FinderProps = Playable & { scrubber: boolean };
+export type FinderProps = Playable & { scrubber: boolean };
 
-/** The controls for finding one frame. */
-export function FrameFinder({ scrubber, ...playable }: FinderProps): ReactElement {
+/** The controls for finding one frame. `children` lies between the steps. */
+export function FrameFinder({
+  scrubber,
+  children,
+  ...playable
+}: PropsWithChildren<FinderProps>): ReactElement {
   return (
-    <View className="flex-row justify-center gap-1 bg-night">
+    <View className="shrink flex-row items-center justify-center gap-1">
       <FileButton {...playable} />
       <StepButton way="back" />
       {scrubber && <Scrubber {...playable} />}
+      {children}
       <StepButton way="forward" />
     </View>
   );
@@ -38,7 +43,7 @@ export function PlayerOptions({
       <View className="flex-row justify-evenly">
         <SpeedButtons />
       </View>
-      <View className="flex-row items-center gap-2 rounded-lg bg-white px-2 py-1">
+      <View className="flex-row items-center gap-2 rounded-lg bg-white pl-2">
         <View className="flex-1">
           <CheckRow
             label={t("video.pausesToAsk")}

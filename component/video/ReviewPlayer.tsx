@@ -49,6 +49,7 @@ export function ReviewPlayer({ full, onScrubbed, ...playable }: Props): ReactEle
           <PlayerButton
             icon={full ? "contract" : "expand"}
             label={t(full ? "video.leaveFullScreen" : "video.fullScreen")}
+            waits
             onTouch={resize}
             testID={full ? "back" : "video-full"}
           />

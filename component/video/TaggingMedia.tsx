@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { usePlayback } from "@/state/playback";
+import { TOUCH } from "@/theme/tokens";
 import type { MediaLayout } from "./mediaLayout";
 import { Picture } from "./Picture";
 import { PlayerButton } from "./PlayerButton";
@@ -22,31 +23,38 @@ export function TaggingMedia({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const speed = usePlayback((playback) => playback.speed);
-  const { picture, below, scrubber } = layout;
+  const { picture, columns, scrubber } = layout;
+  const below = columns === null;
+  const back = (
+    <PlayerButton
+      icon="arrow-back"
+      label={t("common.back")}
+      waits
+      onTouch={() => navigation.goBack()}
+      testID="back"
+    />
+  );
   return (
-    <View className={`flex-1 items-center ${below ? "justify-evenly" : "flex-row-reverse"}`}>
+    <View className={`flex-1 items-center ${below ? "justify-evenly" : "flex-row"}`}>
       <View style={picture}>
         <Picture {...playable} />
       </View>
-      <View
-        className={`flex-row self-stretch ${below ? "px-1" : "flex-1 flex-wrap content-around justify-evenly"}`}
-      >
-        <PlayerButton
-          icon="chevron-back"
-          label={t("common.back")}
-          onTouch={() => navigation.goBack()}
-          testID="back"
-        />
-        <SkipButton way="back" />
-        {below && <Scrubber {...playable} />}
-        <SkipButton way="forward" />
-        <PlayerButton
-          {...(speed === 1 ? { icon: "options" } : { text: t("video.speedShort", { speed }) })}
-          tone={optionsShown ? "lit" : "plain"}
-          label={t("video.options")}
-          onTouch={onOptions}
-          testID="video-options"
-        />
+      <View className={`self-stretch ${below ? "px-1" : "flex-1 items-end justify-evenly"}`}>
+        {/* At the right edge, which a toast over the picture leaves free. */}
+        <View className="flex-row flex-wrap" style={!below && { width: columns * TOUCH }}>
+          {below && back}
+          <SkipButton way="back" />
+          {below && <Scrubber {...playable} />}
+          <SkipButton way="forward" />
+          <PlayerButton
+            {...(speed === 1 ? { icon: "options" } : { text: t("video.speedShort", { speed }) })}
+            tone={optionsShown ? "lit" : "plain"}
+            label={t("video.options")}
+            onTouch={onOptions}
+            testID="video-options"
+          />
+          {!below && back}
+        </View>
         {!below && scrubber && (
           <View className="w-full flex-row px-1">
             <Scrubber {...playable} />

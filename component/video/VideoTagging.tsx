@@ -12,7 +12,7 @@ import { usePlayback } from "@/state/playback";
 import { followVideo, useKickoffQuestion } from "@/state/videoClock";
 import { KickoffQuestion } from "./KickoffQuestion";
 import { mediaLayout } from "./mediaLayout";
-import { FrameFinder, PlayerOptions } from "./PlayerOptions";
+import { PlayerOptions } from "./PlayerOptions";
 import { TaggingMedia } from "./TaggingMedia";
 import { PlayButton } from "./Transport";
 import type { Playable } from "./usePlayable";
@@ -65,11 +65,7 @@ export function VideoTagging(playable: Playable): ReactElement {
         optionsShown ? (
           <PlayerOptions {...finder} onClose={() => showOptions(false)} />
         ) : (
-          asked && (
-            <KickoffQuestion key={asked.period} {...asked}>
-              <FrameFinder {...finder} />
-            </KickoffQuestion>
-          )
+          asked && <KickoffQuestion key={asked.period} {...asked} finder={finder} />
         )
       }
     />

@@ -4,8 +4,8 @@ type Size = { width: number; height: number };
 
 export type MediaLayout = {
   picture: Size;
-  /** Whether the controls are in a row under the picture, rather than beside it. */
-  below: boolean;
+  /** How many columns of buttons are beside the picture; `null` for a row under it. */
+  columns: number | null;
   /** Whether the scrubber fits among them. */
   scrubber: boolean;
 };
@@ -23,14 +23,10 @@ function fit({ width, height }: Size): Size {
 /** The largest picture that leaves room in `box` for the controls, which never cover it. */
 export function mediaLayout(box: Size): MediaLayout {
   const rows = Math.max(1, Math.floor(box.height / TOUCH));
-  const beside = fit({ ...box, width: box.width - Math.ceil(BUTTONS / rows) * TOUCH });
+  const columns = Math.ceil(BUTTONS / rows);
+  const beside = fit({ ...box, width: box.width - columns * TOUCH });
   const above = fit({ ...box, height: box.height - TOUCH });
-  if (above.width >= beside.width) return { picture: above, below: true, scrubber: true };
-  const side = box.width - beside.width;
-  const buttonRows = Math.ceil(BUTTONS / Math.floor(side / TOUCH));
-  return {
-    picture: beside,
-    below: false,
-    scrubber: side >= SHORTEST_SCRUBBER && buttonRows < rows,
-  };
+  if (above.width >= beside.width) return { picture: above, columns: null, scrubber: true };
+  const roomy = box.width - beside.width >= SHORTEST_SCRUBBER && rows > BUTTONS / 2;
+  return { picture: beside, columns: roomy ? 2 : columns, scrubber: roomy };
 }

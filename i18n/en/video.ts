@@ -48,7 +48,7 @@ export const video = {
     "This kickoff must be after the previous one, at {{time}}. If it is in another file, add that first.",
   kickoffTooLate: "This kickoff must be before the next one, at {{time}}.",
   question: "{{period}}: where is the kickoff?",
-  overrunHint: "The video is well past the end of this period. Move it to the next kickoff.",
+  overrunHint: "The last period should be over. Find the next kickoff.",
   stillAddedTime: "Still added time",
   liveTitle: "The match clock is running",
   liveMessage: "Beside the video, events take the video’s time instead. The match clock runs on.",

@@ -52,7 +52,7 @@ export const video = {
     "Este inicio debe ir después del anterior, en {{time}}. Si está en otro archivo, añádelo primero.",
   kickoffTooLate: "Este inicio debe ir antes del siguiente, en {{time}}.",
   question: "{{period}}: ¿dónde empieza?",
-  overrunHint: "El vídeo va mucho más allá del final de este periodo. Llévalo al siguiente inicio.",
+  overrunHint: "El periodo ya debería haber acabado. Busca el inicio.",
   stillAddedTime: "Aún es descuento",
   liveTitle: "El reloj del partido está en marcha",
   liveMessage:

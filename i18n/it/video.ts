@@ -52,7 +52,7 @@ export const video = {
     "Questo calcio d’inizio deve seguire il precedente, a {{time}}. Se è in un altro file, aggiungilo prima.",
   kickoffTooLate: "Questo calcio d’inizio deve precedere il successivo, a {{time}}.",
   question: "{{period}}: dov’è l’inizio?",
-  overrunHint: "Il video è ben oltre la fine di questo tempo. Portalo al prossimo calcio d’inizio.",
+  overrunHint: "Il tempo dovrebbe essere finito. Cerca il prossimo inizio.",
   stillAddedTime: "È ancora recupero",
   liveTitle: "Il cronometro della partita è in funzione",
   liveMessage:
