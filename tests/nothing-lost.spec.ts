@@ -43,8 +43,9 @@ test("a goal whose write failed gets Retry, and a full disk still replaces the m
   await analyst.tap("toast-action");
   expect((await analyst.stored()).events.at(-1)).toMatchObject({ adjective: "goal" });
 
+  await analyst.restart();
   await fillStorage(analyst);
-  await analyst.tap("tab-home", "load-sample", "confirm");
+  await analyst.tap("load-sample", "confirm");
   await expect(analyst.text("France 4–2 Croatia")).toBeVisible();
   await analyst.restart();
   expect((await analyst.stored()).matches).toMatchObject([{ isSample: true }]);
