@@ -1,7 +1,14 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import * as Haptics from "expo-haptics";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler, StyleSheet } from "react-native";
 import { emptyMatch, member } from "./support/matches";
 import { launch, stored, tap, touch } from "./support/phone";
+
+jest.mock("expo-haptics", () => {
+  const buzz = () => jest.fn(async () => undefined);
+  return { ...jest.requireActual("expo-haptics"), impactAsync: buzz(), notificationAsync: buzz(), selectionAsync: buzz(), performAndroidHapticsAsync: buzz() };
+});
 
 test("a fresh install loads the sample", async () => {
   await launch();
@@ -50,4 +57,44 @@ test("neither a tag nor a tick of the clock redraws the grid", async () => {
   });
   const redrawn = drawn().filter((children, at) => children !== before[at]);
   expect(redrawn).toHaveLength(0);
+});
+
+const centreOf = (testId: string) => {
+  const { left, top, width, height } = StyleSheet.flatten(screen.getByTestId(testId).props.style);
+  return { x: left + width / 2, y: top + height / 2 };
+};
+
+test("a flick and a slide are a whole event, and each of their answers feels different", async () => {
+  await launch(emptyMatch());
+  await tap("tab-scouting");
+  jest.clearAllMocks();
+  const cell = centreOf("cell-3-1");
+  await touch("action-grid", cell, { ...cell, y: cell.y - 40 }, { ...cell, y: cell.y + 40 });
+  const shirt = centreOf("player-home-1");
+  await touch("shirts", shirt, { ...shirt, x: shirt.x + 100 });
+  expect((await stored()).events).toMatchObject([{ actionTypeId: "tackle", adjective: "lost", x: expect.any(Number), y: 0.5 }]);
+  const buzzes = [Haptics.impactAsync, Haptics.notificationAsync, Haptics.selectionAsync, Haptics.performAndroidHapticsAsync];
+  const felt = buzzes.flatMap((buzz, at) => jest.mocked(buzz).mock.calls.map(([kind]) => `${at} ${kind}`));
+  // The tag, the success, the failure, and the two answers.
+  expect([felt.length, new Set(felt).size]).toEqual([5, 4]);
+});
+
+test("a screen reader gives the place by zone, never the centre spot unasked", async () => {
+  await launch(emptyMatch());
+  await tap("tab-scouting", "cell-1-1", "adjective-goal", "player-home-10");
+  expect(screen.getByTestId("pitch-area").props.accessible).toBeUndefined();
+  await act(async () => fireEvent(screen.getByLabelText("Right third, near side"), "accessibilityAction"));
+  expect((await stored()).events).toMatchObject([{ x: 0.833, y: 0.833 }]);
+});
+
+test("the sheet rises above the keyboard", async () => {
+  const top = () => StyleSheet.flatten(screen.getByTestId("sheet-container").props.style).top;
+  await launch(emptyMatch());
+  await tap("tab-scouting");
+  const atRest = top();
+  screen.unmount();
+  jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible: true, height: 400 }));
+  await launch(emptyMatch());
+  await tap("tab-scouting");
+  expect(top()).toBeLessThan(atRest);
 });

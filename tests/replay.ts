@@ -8,6 +8,9 @@ import type { Analyst } from "./support/analyst";
 import { KICKOFF } from "./support/matches";
 import { expectTotalsToAddUp } from "./support/readStatistics";
 import { expect, test } from "./support/test";
+import { adjectiveFor } from "@/rules/library/library";
+import { OUTCOMES } from "@/rules/library/rows";
+import { Thumb } from "./support/thumb";
 
 type Row = MatchTime & {
   side: Side;
@@ -21,18 +24,51 @@ type Row = MatchTime & {
 const HALF_APART_MS = 70 * 60_000;
 const RESTART_EVERY = 250;
 
-async function tagRow(analyst: Analyst, { side, number, action, adjective, x, y, period }: Row) {
+/** Where each control is. Nothing moves within a period, so each is looked for once. */
+class Aim {
+  private readonly boxes = new Map<string, { x: number; y: number; width: number; height: number }>();
+  private readonly analyst: Analyst;
+
+  constructor(analyst: Analyst) {
+    this.analyst = analyst;
+  }
+
+  async at(testId: string, scene = "", x = 0.5, y = 0.5) {
+    const key = `${scene} ${testId}`;
+    if (!this.boxes.has(key)) {
+      await expect(this.analyst.find(testId)).toBeInViewport();
+      this.boxes.set(key, (await this.analyst.find(testId).boundingBox())!);
+    }
+    const box = this.boxes.get(key)!;
+    return { x: box.x + x * box.width, y: box.y + y * box.height };
+  }
+}
+
+/** With `shortcuts`, by Follow, flicks and slides wherever they apply; otherwise by taps alone. */
+async function tagRow(thumb: Thumb, aim: Aim, row: Row, shortcuts: boolean) {
+  const { side, number, action, adjective, x, y, period } = row;
   const preset = PRESET_ACTIONS.find(({ id }) => presets.action[id] === action)!;
-  const cell = PRESET_CELLS.find((at) => at.gridId === "full" && at.actionTypeId === preset.id)!;
-  await analyst.tap(`cell-${cell.row}-${cell.col}`);
-  if (preset.adjectives.length > 0)
-    await analyst.tap(adjective ? `adjective-${adjective}` : "sheet-skip");
-  await analyst.tap(`player-${side}-${number}`);
-  if (!preset.asksLocation) return;
-  if (x === null || y === null) await analyst.tap("sheet-skip");
+  if (!shortcuts || action !== "Pass" || adjective !== "accurate") {
+    const cell = PRESET_CELLS.find((at) => at.gridId === "full" && at.actionTypeId === preset.id)!;
+    const point = await aim.at(`cell-${cell.row}-${cell.col}`);
+    const outcome = OUTCOMES.find((each) => adjective && presets.adjective[adjectiveFor(preset, each)?.key] === adjective);
+    if (shortcuts && outcome) await thumb.flick(point, outcome === "success" ? "up" : "down");
+    else {
+      await thumb.tap(point);
+      if (preset.adjectives.length > 0) await thumb.tap(await aim.at(adjective ? `adjective-${adjective}` : "sheet-skip", action));
+    }
+  }
+  const shirt = await aim.at(`player-${side}-${number}`, `${period}`);
+  if (!preset.asksLocation) return thumb.tap(shirt);
+  if (x === null || y === null) {
+    await thumb.tap(shirt);
+    return thumb.tap(await aim.at("sheet-skip"));
+  }
   // The teams change ends, so the analyst sees the second half turned round.
-  else if (period === 2) await analyst.tapPitch(1 - x, 1 - y);
-  else await analyst.tapPitch(x, y);
+  const place = () => (period === 2 ? aim.at("pitch", "", 1 - x, 1 - y) : aim.at("pitch", "", x, y));
+  if (shortcuts) return thumb.slide(shirt, place);
+  await thumb.tap(shirt);
+  await thumb.tap(await place());
 }
 
 function storedRows({ events, substitutions, bookings, players, matches: [match] }: Tables) {
@@ -83,10 +119,8 @@ async function expectStatistics(analyst: Analyst, side: Side, counts: Record<str
   }
 }
 
-test("a real match, tapped through the screens, is stored as its feed says", async ({
-  analyst,
-  page,
-}) => {
+async function replay(analyst: Analyst, shortcuts: boolean) {
+  const { page } = analyst;
   const feed = JSON.parse(readFileSync(process.env.FEED!, "utf8"));
   const rows: Row[] = feed.events.map((values) =>
     Object.fromEntries(feed.columns.map((column, at) => [column, values[at]])),
@@ -103,6 +137,8 @@ test("a real match, tapped through the screens, is stored as its feed says", asy
     "grid-Full",
     "clock-toggle",
   );
+  if (shortcuts) await analyst.tap("follow-toggle");
+  const [thumb, aim] = [await Thumb.of(analyst), new Aim(analyst)];
 
   let period = 1;
   for (const [at, moment] of moments.entries()) {
@@ -116,10 +152,15 @@ test("a real match, tapped through the screens, is stored as its feed says", asy
     if (at % RESTART_EVERY === RESTART_EVERY - 1) {
       await analyst.restart();
       await analyst.tap("tab-scouting");
+      await expect(analyst.find(shortcuts ? "follow-list" : "quick-note")).toBeInViewport();
     }
     const shirt = (number: number) => `player-${moment.side}-${number}`;
-    if (moment.action) await tagRow(analyst, moment);
-    else if (moment.card)
+    if (moment.action) {
+      await tagRow(thumb, aim, moment, shortcuts);
+      continue;
+    }
+    if (shortcuts) await analyst.tap("follow-list");
+    if (moment.card)
       await analyst.tap("quick-booking", shirt(moment.number), `card-${moment.card}`);
     else await analyst.tap("quick-substitution", shirt(moment.out), shirt(moment.in));
   }
@@ -136,6 +177,7 @@ test("a real match, tapped through the screens, is stored as its feed says", asy
   await expect(analyst.find("score")).toHaveText(
     `${feed.home.code} ${score.home}–${score.away} ${feed.away.code}`,
   );
+  if (shortcuts) await analyst.tap("follow-list");
   await analyst.tap("tab-log");
   await expect(analyst.find("log-count")).toHaveText(`${rows.length}`);
   await analyst.tap("tab-statistics");
@@ -143,4 +185,19 @@ test("a real match, tapped through the screens, is stored as its feed says", asy
   await expectStatistics(analyst, "away", away);
   const total = (side: Side) => rows.filter((row) => row.side === side).length;
   await expectTotalsToAddUp(analyst, { home: total("home"), away: total("away") });
+
+  const each = (sum: number) => Math.round((100 * sum) / rows.length) / 100;
+  const work = { touches: each(thumb.touches), aimed: each(thumb.aimed), points: Math.round(each(thumb.travel)) };
+  console.log(`By ${shortcuts ? "Follow, flicks and slides" : "taps"}, an event: ${work.touches} touches, ${work.aimed} aimed movements, ${work.points} points of travel`);
+  return work;
+}
+
+test("a real match, tapped through the screens, is stored as its feed says", async ({ analyst }) => {
+  await replay(analyst, false);
+});
+
+test("by Follow, flicks and slides it is stored the same, in half the touches", async ({ analyst }) => {
+  const { touches, points } = await replay(analyst, true);
+  expect(touches).toBeLessThanOrEqual(1.8);
+  expect(points).toBeLessThanOrEqual(750);
 });

@@ -25,7 +25,7 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
   const { t } = useTranslation();
   const { side, number, shirtName } = member;
   const [backgroundColor, color] = keeper ? [colors.field, colors.ink] : [kit, textOn(kit)];
-  const size = Math.min(34, Math.max(22, box.height * 0.46));
+  const size = Math.min(34, box.height * 0.46);
   const label = [`${code} ${number} ${shirtName}`, booked && t("common.card.yellow")]
     .filter(Boolean)
     .join(", ");
@@ -53,7 +53,7 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
         <Text
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.text, { color, fontSize: fitLabel(shirtName, box.width - 7, 16, 14) }]}
+          style={[styles.text, { color, fontSize: fitLabel(shirtName, box.width - 7, 16, Math.min(14, Math.round(box.height / 4))) }]}
         >
           {shirtName}
         </Text>

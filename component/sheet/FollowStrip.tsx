@@ -25,6 +25,7 @@ type Props = { squads: Squads; last: Entry | undefined; spread: boolean };
 const Strip = memo(function Strip({ squads, last, spread }: Props): ReactElement {
   const { t } = useTranslation();
   const actions = useTables((tables) => tables.actionTypes);
+  const following = useTables(isFollowing);
   const followed = useTables(selectFollowed)?.action;
   const opposite = oppositeOf(last, actions);
   const look = OUTCOME_LOOK[opposite?.outcome ?? "failure"];
@@ -35,9 +36,9 @@ const Strip = memo(function Strip({ squads, last, spread }: Props): ReactElement
           .filter(Boolean)
           .join(" · "),
       }
-    : { title: t("tagging.followStart", { action: followed ? nameOf.action(t, followed) : "" }) };
+    : { title: following && followed ? t("tagging.followStart", { action: nameOf.action(t, followed) }) : "" };
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, following && styles.following]}>
       <Heading {...heading} testID="follow-last" />
       <TouchIcon
         icon={look.icon}
@@ -70,7 +71,7 @@ const Strip = memo(function Strip({ squads, last, spread }: Props): ReactElement
   );
 });
 
-function Following({ squads, layout }: { squads: Squads; layout: SheetLayout }): ReactElement {
+function ShownStrip({ squads, layout }: { squads: Squads; layout: SheetLayout }): ReactElement {
   const shown = useSheet(({ step, listing }) => step.kind === "rest" && !listing);
   const [last] = useTables(useShallow((tables) => latestEntries(tables, 1)));
   return (
@@ -80,9 +81,9 @@ function Following({ squads, layout }: { squads: Squads; layout: SheetLayout }):
   );
 }
 
-/** Above the resting shirts, in the colour of the Follow chip: the last entry, and what mends it. */
+/** The last entry, and what mends it. It has the Follow chip's colour while the shirts rest. */
 export function FollowStrip(props: { squads: Squads; layout: SheetLayout }): ReactElement | null {
-  return useTables(isFollowing) ? <Following {...props} /> : null;
+  return useTables(isFollowing) || props.layout.spread ? <ShownStrip {...props} /> : null;
 }
 
 const button = {
@@ -100,8 +101,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingLeft: 12,
     paddingRight: 4,
-    backgroundColor: colors.sky,
   },
+  following: { backgroundColor: colors.sky },
   button,
-  idle: { ...button, backgroundColor: colors.sky },
+  idle: { ...button, backgroundColor: "transparent" },
 });

@@ -12,10 +12,13 @@ import { latestEntries } from "@/rules/tagging/entries";
 import { isFollowing } from "@/rules/tagging/follow";
 import { startNote, useNoteDraft } from "@/state/notes";
 import { startQuickEntry } from "@/state/quickEntries";
-import { closeSheet, useSheet } from "@/state/sheet";
+import { closeSheet, useSheet, type Step } from "@/state/sheet";
 import { useTables } from "@/state/tables";
 import { colors, TOUCH } from "@/theme/tokens";
 import { LastFive } from "./LastFive";
+
+/** The steps that a tablet asks beside the last five, on its shirts and its pitch. */
+const ON_BOARDS: Step["kind"][] = ["player", "location", "default", "leaves", "enters", "booked", "move"];
 
 const startSubstitution = (): void => startQuickEntry("substitution");
 const startBooking = (): void => startQuickEntry("booking");
@@ -64,9 +67,9 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
 type Props = { squads: Squads; layout: SheetLayout };
 
 function Panel({ squads, layout, following }: Props & { following: boolean }): ReactElement {
-  const shown = useSheet(({ step }) => step.kind === "rest");
+  const shown = useSheet(({ step }) => step.kind === "rest" || (layout.spread && ON_BOARDS.includes(step.kind)));
   const entries = useTables(useShallow((tables) => latestEntries(tables, 5)));
-  const box = following && layout.spread ? layout.body : layout.list;
+  const box = layout.list;
   return (
     <Layer shown={shown} box={box}>
       <QuickButtons listing={following && !layout.spread} />

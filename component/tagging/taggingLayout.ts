@@ -133,13 +133,13 @@ function tabletSheet(box: Box, { insets, footer }: Room, wide: boolean): Sheet {
     top: 0,
     height: box.height - Math.max(0, footer - insets.bottom),
   };
-  const [list, boards] = wide
+  const [panel, boards] = wide
     ? cutLeft(whole, Math.round(whole.width * 0.3))
     : cutTop(whole, Math.round(whole.height * 0.48));
-  const [header, body] = cutTop(list, TOUCH + 6);
+  const [header, body] = cutTop(panel, TOUCH + 6);
   const [shirts, pitch] = cutLeft(boards, Math.round(boards.width / 2));
   const sheet = { ...box, height: box.height + insets.bottom };
-  return { sheet, inSheet: { header, body, list, shirts, pitch, spread: true } };
+  return { sheet, inSheet: { header, body, list: body, shirts, pitch, spread: true } };
 }
 
 function tablet(safe: Box, room: Room): TaggingLayout {

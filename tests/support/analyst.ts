@@ -8,7 +8,7 @@ import type { Point } from "./thumb";
 const BOUNCE_MS = 260;
 const NEAR_POINTS = 40;
 
-/** Brings a control into view in the lists that scroll, and gives its centre. Runs in the page. */
+/** Brings a control into view in the lists that scroll. Runs in the page. */
 function scrollByFinger(control: Element) {
   for (let list = control.parentElement; list; list = list.parentElement) {
     const [box, frame] = [control.getBoundingClientRect(), list.getBoundingClientRect()];
@@ -20,8 +20,6 @@ function scrollByFinger(control: Element) {
       list.scrollLeft += (box.left + box.right - frame.left - frame.right) / 2;
     }
   }
-  const { x, y, width, height } = control.getBoundingClientRect();
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Uses the web build as a person would: by touch, and only on what can be seen. */
@@ -45,11 +43,17 @@ export class Analyst {
     for (const testId of testIds) await this.press(this.find(testId));
   }
 
-  /** One deliberate tap. It fails on a control that is out of view and that no finger can scroll to. */
-  async press(control: Locator) {
-    const centre = await control.evaluate(scrollByFinger);
+  /** Scrolls to a control and gives a point on it. It fails if no finger can bring it into view. */
+  async reach(control: Locator, x = 0.5, y = 0.5) {
+    await control.evaluate(scrollByFinger);
     await expect(control).toBeInViewport();
-    await this.outwaitBounce(centre);
+    const box = (await control.boundingBox())!;
+    return { x: box.x + x * box.width, y: box.y + y * box.height };
+  }
+
+  /** One deliberate tap. */
+  async press(control: Locator) {
+    await this.outwaitBounce(await this.reach(control));
     await control.tap();
   }
 
@@ -61,7 +65,10 @@ export class Analyst {
 
   /** Two taps on one spot, as a thumb that bounces makes them. */
   async bounce(control: Locator, gapMs = 40) {
-    const point = await control.evaluate(scrollByFinger);
+    await this.bounceAt(await this.reach(control), gapMs);
+  }
+
+  async bounceAt(point: Point, gapMs: number) {
     await this.outwaitBounce(point);
     const input = await this.page.context().newCDPSession(this.page);
     // Sent without waiting for the page, which may be busy with the first tap.

@@ -1,0 +1,54 @@
+import type { Tables } from "@/rules/core/model";
+import type { Analyst } from "./support/analyst";
+import { emptyMatch, KICKOFF, seeded } from "./support/matches";
+import { expect, test } from "./support/test";
+
+/** A control to touch, or text to type into one. */
+type Move = string | [testId: string, text: string];
+
+/** Plays the moves with each touch once or doubled, at a seeded spot and gap. Gives what is stored. */
+async function play(analyst: Analyst, tables: Tables, moves: Move[], doubled: boolean) {
+  const random = seeded(5);
+  await analyst.open(tables);
+  for (const move of moves) {
+    if (typeof move !== "string") {
+      await analyst.type(...move);
+      continue;
+    }
+    const [x, y, gap] = [0.1 + 0.8 * random(), 0.15 + 0.7 * random(), 40 + 110 * random()];
+    const point = await analyst.reach(analyst.find(move).first(), x, y);
+    await (doubled ? analyst.bounceAt(point, gap) : analyst.tapAt(point));
+  }
+  await analyst.restart();
+  // New rows get other ids each time.
+  const known = JSON.stringify(tables);
+  return JSON.parse(
+    JSON.stringify(await analyst.stored()).replace(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g, (id) => (known.includes(id) ? id : "new")),
+  ) as Tables;
+}
+
+async function expectSameWhenDoubled(analyst: Analyst, tables: Tables, moves: Move[]) {
+  await analyst.page.clock.setFixedTime(KICKOFF);
+  const single = await play(analyst, tables, moves, false);
+  expect(await play(analyst, tables, moves, true)).toEqual(single);
+  return single;
+}
+
+test("a tagging run with every touch doubled stores what single touches store", async ({ analyst }) => {
+  test.slow();
+  const random = seeded(3);
+  const any = <T>(items: T[]) => items[Math.floor(random() * items.length)];
+  const shirt = () => any(["home-1", "home-2", "home-6", "home-21", "away-2", "away-3", "away-17", "away-23"].map((id) => `player-${id}`));
+  const event = () => [...any([["cell-1-1", "adjective-goal"], ["cell-1-1", "adjective-woodwork"], ["cell-2-1", "adjective-inaccurate"], ["cell-2-3"]]), shirt(), "pitch"];
+  const moves = [
+    ...["tab-scouting", "grid-switcher", "grid-Full", "clock-toggle"],
+    ...Array.from({ length: 8 }, event).flat(),
+    ...["quick-booking", "player-away-7", "card-yellow", "quick-booking", "player-home-13", "card-yellow"],
+    ...["quick-substitution", "player-home-9", "player-home-18", ...event(), "undo-1"],
+    ...["cell-1-1", "adjective-off target", shirt(), "sheet-skip", "recent-1", "sheet-close", "undo-2", "toast-action"],
+    ...["cell-2-3", "sheet-discard", "follow-toggle", shirt(), "pitch", "follow-fail", shirt(), "pitch", "follow-undo"],
+    ...["grid-switcher", "grid-One tap", "cell-1-1", "cell-1-4", "clock-toggle"],
+  ];
+  const { events, bookings, substitutions, matches } = await expectSameWhenDoubled(analyst, emptyMatch(), moves);
+  expect([events.length, bookings.length, substitutions.length, matches[0].status]).toEqual([12, 2, 1, "paused"]);
+});
