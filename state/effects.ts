@@ -1,9 +1,9 @@
 import type { Tables } from "@/rules/core/model";
 import { keepTimeShown } from "./clock";
 import { followLanguage } from "./language";
-import { keepFilterValid } from "./logFilter";
 import { forgetReplacedMatch } from "./match";
 import { resetPlayback } from "./playback";
+import { keepFilterValid } from "./selection";
 import { closeOrphanedStep } from "./sheet";
 import { useTables } from "./tables";
 import { deleteUnlinkedVideo } from "./video";

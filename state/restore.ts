@@ -1,5 +1,6 @@
 import { i18n } from "@/i18n";
 import type { Rule } from "@/rules/core/change";
+import { checkReferences } from "@/rules/core/references";
 import { perform } from "./tables";
 import { showToast, useToast, type Toast } from "./toast";
 
@@ -11,7 +12,8 @@ export function offerRestore(text: string, restore: Rule): void {
   const covered = useToast.getState().toast;
   const earlier = (covered && held.get(covered)) ?? 0;
   const run = (): void => {
-    if (perform(restore) && covered && earlier > 0) showToast(covered);
+    const restored = perform((tables) => checkReferences(tables, restore(tables)));
+    if (restored && covered && earlier > 0) showToast(covered);
   };
   const toast = {
     text: earlier > 0 ? i18n.t("common.andEarlier", { text, number: earlier }) : text,

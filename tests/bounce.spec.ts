@@ -23,7 +23,10 @@ async function play(analyst: Analyst, tables: Tables, moves: Move[], doubled: bo
   // New rows get other ids each time.
   const known = JSON.stringify(tables);
   return JSON.parse(
-    JSON.stringify(await analyst.stored()).replace(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g, (id) => (known.includes(id) ? id : "new")),
+    JSON.stringify(await analyst.stored()).replace(
+      /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g,
+      (id) => (known.includes(id) ? id : "new"),
+    ),
   ) as Tables;
 }
 
@@ -34,21 +37,72 @@ async function expectSameWhenDoubled(analyst: Analyst, tables: Tables, moves: Mo
   return single;
 }
 
-test("a tagging run with every touch doubled stores what single touches store", async ({ analyst }) => {
+test("a tagging run with every touch doubled stores what single touches store", async ({
+  analyst,
+}) => {
   test.slow();
   const random = seeded(3);
   const any = <T>(items: T[]) => items[Math.floor(random() * items.length)];
-  const shirt = () => any(["home-1", "home-2", "home-6", "home-21", "away-2", "away-3", "away-17", "away-23"].map((id) => `player-${id}`));
-  const event = () => [...any([["cell-1-1", "adjective-goal"], ["cell-1-1", "adjective-woodwork"], ["cell-2-1", "adjective-inaccurate"], ["cell-2-3"]]), shirt(), "pitch"];
+  const shirt = () =>
+    any(
+      ["home-1", "home-2", "home-6", "home-21", "away-2", "away-3", "away-17", "away-23"].map(
+        (id) => `player-${id}`,
+      ),
+    );
+  const event = () => [
+    ...any([
+      ["cell-1-1", "adjective-goal"],
+      ["cell-1-1", "adjective-woodwork"],
+      ["cell-2-1", "adjective-inaccurate"],
+      ["cell-2-3"],
+    ]),
+    shirt(),
+    "pitch",
+  ];
   const moves = [
     ...["tab-scouting", "grid-switcher", "grid-Full", "clock-toggle"],
     ...Array.from({ length: 8 }, event).flat(),
-    ...["quick-booking", "player-away-7", "card-yellow", "quick-booking", "player-home-13", "card-yellow"],
+    ...[
+      "quick-booking",
+      "player-away-7",
+      "card-yellow",
+      "quick-booking",
+      "player-home-13",
+      "card-yellow",
+    ],
     ...["quick-substitution", "player-home-9", "player-home-18", ...event(), "undo-1"],
-    ...["cell-1-1", "adjective-off target", shirt(), "sheet-skip", "recent-1", "sheet-close", "undo-2", "toast-action"],
-    ...["cell-2-3", "sheet-discard", "follow-toggle", shirt(), "pitch", "follow-fail", shirt(), "pitch", "follow-undo"],
+    ...[
+      "cell-1-1",
+      "adjective-off target",
+      shirt(),
+      "sheet-skip",
+      "recent-1",
+      "sheet-close",
+      "undo-2",
+      "toast-action",
+    ],
+    ...[
+      "cell-2-3",
+      "sheet-discard",
+      "follow-toggle",
+      shirt(),
+      "pitch",
+      "follow-fail",
+      shirt(),
+      "pitch",
+      "follow-undo",
+    ],
     ...["grid-switcher", "grid-One tap", "cell-1-1", "cell-1-4", "clock-toggle"],
   ];
-  const { events, bookings, substitutions, matches } = await expectSameWhenDoubled(analyst, emptyMatch(), moves);
-  expect([events.length, bookings.length, substitutions.length, matches[0].status]).toEqual([12, 2, 1, "paused"]);
+  const { events, bookings, substitutions, matches } = await expectSameWhenDoubled(
+    analyst,
+    emptyMatch(),
+    moves,
+  );
+  expect([events.length, bookings.length, substitutions.length, matches[0].status]).toEqual([
+    12,
+    2,
+    1,
+    "paused",
+  ]);
 });

@@ -7,7 +7,9 @@ import { shifted, Thumb } from "./support/thumb";
 const [SHOT, PASS, CARRY, TACKLE] = ["cell-1-1", "cell-2-1", "cell-2-3", "cell-3-1"];
 const near = (x: number, y: number) => ({ x: expect.closeTo(x, 1.8), y: expect.closeTo(y, 1.8) });
 
-test("a flick answers with a success or a failure, shows it, and never scores", async ({ analyst }) => {
+test("a flick answers with a success or a failure, shows it, and never scores", async ({
+  analyst,
+}) => {
   await analyst.scout(emptyMatch());
   const thumb = await Thumb.of(analyst);
   const from = await thumb.down(await analyst.pointOn(TACKLE));
@@ -28,12 +30,24 @@ test("a flick answers with a success or a failure, shows it, and never scores", 
   await analyst.tap(TACKLE);
   await expect(analyst.find("hint-flick")).toHaveCount(0);
   const { events } = await analyst.stored();
-  expect(events.map(({ adjective }) => adjective)).toEqual([null, "onTarget", "inaccurate", null, null]);
+  expect(events.map(({ adjective }) => adjective)).toEqual([
+    null,
+    "onTarget",
+    "inaccurate",
+    null,
+    null,
+  ]);
   await expect(analyst.find("score")).toHaveText("FRA 0–0 CRO");
 });
 
-for (const [device, width, height] of [["phone", 360, 740], ["tablet", 820, 1180]] as const) {
-  test(`on a ${device}, a shirt and a slide are a whole pass, timed at the touch`, async ({ analyst, page }) => {
+for (const [device, width, height] of [
+  ["phone", 360, 740],
+  ["tablet", 820, 1180],
+] as const) {
+  test(`on a ${device}, a shirt and a slide are a whole pass, timed at the touch`, async ({
+    analyst,
+    page,
+  }) => {
     await page.setViewportSize({ width, height });
     await page.clock.setFixedTime(KICKOFF);
     await analyst.scout(emptyMatch());
@@ -55,7 +69,9 @@ for (const [device, width, height] of [["phone", 360, 740], ["tablet", 820, 1180
     await analyst.tap("follow-fail");
     await thumb.flick(await analyst.pointOn(TACKLE), "up");
     await expect(analyst.text("00:05 · Who?")).toBeVisible();
-    await thumb.slide(await analyst.pointOn("player-home-4"), () => analyst.pointOn("pitch", 0.6, 0.5));
+    await thumb.slide(await analyst.pointOn("player-home-4"), () =>
+      analyst.pointOn("pitch", 0.6, 0.5),
+    );
 
     const stored = await analyst.stored();
     expect(credits(stored)).toEqual(["FRA 6", "CRO 10", "FRA 4"]);
@@ -72,7 +88,9 @@ for (const [device, width, height] of [["phone", 360, 740], ["tablet", 820, 1180
   });
 }
 
-test("any action can be followed, with no place or with its adjective asked", async ({ analyst }) => {
+test("any action can be followed, with no place or with its adjective asked", async ({
+  analyst,
+}) => {
   await analyst.scout(emptyMatch());
   await analyst.tap("follow-menu", "follow-action-Touch", "follow-place", "confirm");
   await analyst.tap("player-home-6", "player-home-7", "team-only-away");
@@ -88,7 +106,12 @@ test("any action can be followed, with no place or with its adjective asked", as
   await expect(analyst.find("recent-1")).toContainText("Shot · goal");
   const stored = await analyst.stored();
   expect(credits(stored)).toEqual(["FRA 6", "FRA 7", "CRO", "FRA 10"]);
-  expect(stored.events.map(({ actionTypeId, x }) => `${actionTypeId} ${x}`)).toEqual(["touch null", "touch null", "touch null", "shot null"]);
+  expect(stored.events.map(({ actionTypeId, x }) => `${actionTypeId} ${x}`)).toEqual([
+    "touch null",
+    "touch null",
+    "touch null",
+    "shot null",
+  ]);
 });
 
 test("touches that are 8 points off and roll 12 are read as taps", async ({ analyst, page }) => {
@@ -110,7 +133,9 @@ test("touches that are 8 points off and roll 12 are read as taps", async ({ anal
   }
   const stored = await analyst.stored();
   expect(stored.events).toMatchObject(Array(20).fill({ adjective: null, x: null }));
-  expect(credits(stored)).toEqual(Array(4).fill(["FRA 1", "FRA 9", "CRO 17", "CRO 3", "FRA 21"]).flat());
+  expect(credits(stored)).toEqual(
+    Array(4).fill(["FRA 1", "FRA 9", "CRO 17", "CRO 3", "FRA 21"]).flat(),
+  );
 });
 
 test("a kill in mid-gesture keeps the event as far as it got", async ({ analyst }) => {
@@ -137,10 +162,21 @@ test("a finger that rests on the screen swallows no tap", async ({ analyst, page
   const input = await page.context().newCDPSession(page);
   const resting = { ...(await analyst.pointOn("score")), id: 9 };
   await input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [resting] });
-  for (const control of ["clock-toggle", CARRY, "player-home-6", "pitch", PASS, "sheet-close", "undo-1"]) {
+  for (const control of [
+    "clock-toggle",
+    CARRY,
+    "player-home-6",
+    "pitch",
+    PASS,
+    "sheet-close",
+    "undo-1",
+  ]) {
     const finger = { ...(await analyst.pointOn(control)), id: 1 };
     await analyst.outwaitBounce(finger);
-    await input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [resting, finger] });
+    await input.send("Input.dispatchTouchEvent", {
+      type: "touchStart",
+      touchPoints: [resting, finger],
+    });
     await input.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [finger] });
   }
   await expect(analyst.find("toast")).toContainText("Removed Pass");
@@ -154,5 +190,7 @@ test("the keyboard reaches a whole event, with its place by zone", async ({ anal
   for (const control of [PASS, "adjective-accurate", "player-home-6", "place-right-far"]) {
     await analyst.find(control).press("Enter");
   }
-  expect((await analyst.stored()).events).toMatchObject([{ adjective: "accurate", x: 0.833, y: 0.167 }]);
+  expect((await analyst.stored()).events).toMatchObject([
+    { adjective: "accurate", x: 0.833, y: 0.167 },
+  ]);
 });

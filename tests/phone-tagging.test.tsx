@@ -1,13 +1,19 @@
-import * as Haptics from "expo-haptics";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
 import { BackHandler, StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { emptyMatch, member } from "./support/matches";
 import { launch, stored, tap, touch } from "./support/phone";
 
 jest.mock("expo-haptics", () => {
   const buzz = () => jest.fn(async () => undefined);
-  return { ...jest.requireActual("expo-haptics"), impactAsync: buzz(), notificationAsync: buzz(), selectionAsync: buzz(), performAndroidHapticsAsync: buzz() };
+  return {
+    ...jest.requireActual("expo-haptics"),
+    impactAsync: buzz(),
+    notificationAsync: buzz(),
+    selectionAsync: buzz(),
+    performAndroidHapticsAsync: buzz(),
+  };
 });
 
 test("a fresh install loads the sample", async () => {
@@ -72,9 +78,18 @@ test("a flick and a slide are a whole event, and each of their answers feels dif
   await touch("action-grid", cell, { ...cell, y: cell.y - 40 }, { ...cell, y: cell.y + 40 });
   const shirt = centreOf("player-home-1");
   await touch("shirts", shirt, { ...shirt, x: shirt.x + 100 });
-  expect((await stored()).events).toMatchObject([{ actionTypeId: "tackle", adjective: "lost", x: expect.any(Number), y: 0.5 }]);
-  const buzzes = [Haptics.impactAsync, Haptics.notificationAsync, Haptics.selectionAsync, Haptics.performAndroidHapticsAsync];
-  const felt = buzzes.flatMap((buzz, at) => jest.mocked(buzz).mock.calls.map(([kind]) => `${at} ${kind}`));
+  expect((await stored()).events).toMatchObject([
+    { actionTypeId: "tackle", adjective: "lost", x: expect.any(Number), y: 0.5 },
+  ]);
+  const buzzes = [
+    Haptics.impactAsync,
+    Haptics.notificationAsync,
+    Haptics.selectionAsync,
+    Haptics.performAndroidHapticsAsync,
+  ];
+  const felt = buzzes.flatMap((buzz, at) =>
+    jest.mocked(buzz).mock.calls.map(([kind]) => `${at} ${kind}`),
+  );
   // The tag, the success, the failure, and the two answers.
   expect([felt.length, new Set(felt).size]).toEqual([5, 4]);
 });
@@ -83,7 +98,9 @@ test("a screen reader gives the place by zone, never the centre spot unasked", a
   await launch(emptyMatch());
   await tap("tab-scouting", "cell-1-1", "adjective-goal", "player-home-10");
   expect(screen.getByTestId("pitch-area").props.accessible).toBeUndefined();
-  await act(async () => fireEvent(screen.getByLabelText("Right third, near side"), "accessibilityAction"));
+  await act(async () =>
+    fireEvent(screen.getByLabelText("Right third, near side"), "accessibilityAction"),
+  );
   expect((await stored()).events).toMatchObject([{ x: 0.833, y: 0.833 }]);
 });
 
@@ -93,7 +110,9 @@ test("the sheet rises above the keyboard", async () => {
   await tap("tab-scouting");
   const atRest = top();
   screen.unmount();
-  jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible: true, height: 400 }));
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation((select) => select({ isVisible: true, height: 400 }));
   await launch(emptyMatch());
   await tap("tab-scouting");
   expect(top()).toBeLessThan(atRest);

@@ -11,30 +11,52 @@ const SUB_18_FOR_9 = ["quick-substitution", "player-home-9", "player-home-18"];
 /** Where each shirt is. */
 async function shirts(analyst: Analyst) {
   await analyst.find("player-home-1").waitFor();
-  const found = await analyst.find(/^player-/).evaluateAll((all) =>
-    all.map((shirt) => [shirt.dataset.testid, [shirt.getBoundingClientRect().x, shirt.getBoundingClientRect().y]]),
-  );
+  const found = await analyst
+    .find(/^player-/)
+    .evaluateAll((all) =>
+      all.map((shirt) => [
+        shirt.dataset.testid,
+        [shirt.getBoundingClientRect().x, shirt.getBoundingClientRect().y],
+      ]),
+    );
   return Object.fromEntries(found);
 }
 
 function withNoLineup(side: Side) {
   return after(emptyMatch(), (tables) => {
     const { teamId } = member(tables, side, 1);
-    return { matchPlayers: { remove: tables.matchPlayers.filter((row) => row.teamId === teamId).map(({ id }) => id) } };
+    return {
+      matchPlayers: {
+        remove: tables.matchPlayers.filter((row) => row.teamId === teamId).map(({ id }) => id),
+      },
+    };
   });
 }
 
-test("shirts stand still until the analyst swaps two, or the teams change ends", async ({ analyst }) => {
+test("shirts stand still until the analyst swaps two, or the teams change ends", async ({
+  analyst,
+}) => {
   await analyst.scout(emptyMatch());
   await analyst.tap(CARRY);
   const first = await shirts(analyst);
   expect(Object.keys(first)).toHaveLength(22);
-  await analyst.tap("player-away-10", "sheet-skip", "quick-booking", "player-home-13", "card-yellow", CARRY);
+  await analyst.tap(
+    "player-away-10",
+    "sheet-skip",
+    "quick-booking",
+    "player-home-13",
+    "card-yellow",
+    CARRY,
+  );
   expect(await shirts(analyst)).toEqual(first);
   await expect(analyst.find("booked-home-13")).toBeVisible();
 
   await analyst.tap("move-shirts", "player-home-10", "player-home-14");
-  const swapped = { ...first, "player-home-10": first["player-home-14"], "player-home-14": first["player-home-10"] };
+  const swapped = {
+    ...first,
+    "player-home-10": first["player-home-14"],
+    "player-home-14": first["player-home-10"],
+  };
   expect(await shirts(analyst)).toEqual(swapped);
   await analyst.tap("player-home-10", "period", "period-2", CARRY);
   expect((await shirts(analyst))["player-home-1"]).toEqual(first["player-away-23"]);
@@ -62,11 +84,18 @@ test("a team's tab says who is off, and adds an unknown shirt", async ({ analyst
   await expect(analyst.find("player-home-7")).toBeVisible();
 });
 
-test("after a scramble, the unfinished chip walks through it, oldest first", async ({ analyst, page }) => {
+test("after a scramble, the unfinished chip walks through it, oldest first", async ({
+  analyst,
+  page,
+}) => {
   await page.clock.setFixedTime(KICKOFF);
   await analyst.scout(emptyMatch());
   await analyst.tap("clock-toggle");
-  const scramble = [[CARRY, "sheet-close"], ["quick-substitution", "player-home-9"], [SHOT, "sheet-skip", "player-away-17", "sheet-skip"]];
+  const scramble = [
+    [CARRY, "sheet-close"],
+    ["quick-substitution", "player-home-9"],
+    [SHOT, "sheet-skip", "player-away-17", "sheet-skip"],
+  ];
   for (const [second, taps] of scramble.entries()) {
     await page.clock.setFixedTime(KICKOFF + 1000 * (second + 1));
     await analyst.tap(...taps);
@@ -76,7 +105,14 @@ test("after a scramble, the unfinished chip walks through it, oldest first", asy
   await analyst.tap("tab-scouting");
   await expect(analyst.find("finish-queue")).toHaveText(/^3 to finish/);
   await expect(analyst.find("recent-1")).toContainText("CRO 17 Mandžukić · Add outcome");
-  await analyst.tap("finish-queue", "player-home-6", "pitch", "player-home-18", "adjective-goal", "sheet-skip");
+  await analyst.tap(
+    "finish-queue",
+    "player-home-6",
+    "pitch",
+    "player-home-18",
+    "adjective-goal",
+    "sheet-skip",
+  );
   await expect(analyst.find("finish-queue")).toHaveCount(0);
   await expect(analyst.find("score")).toHaveText("FRA 0–1 CRO");
   const stored = await analyst.stored();
@@ -84,9 +120,18 @@ test("after a scramble, the unfinished chip walks through it, oldest first", asy
   expect([stored.substitutions, stored.halfEntries]).toMatchObject([[{ clockMs: 2000 }], []]);
 });
 
-test("the default follows its substitution and its red card, and comes back with their undo", async ({ analyst }) => {
+test("the default follows its substitution and its red card, and comes back with their undo", async ({
+  analyst,
+}) => {
   await analyst.scout(emptyMatch());
-  await analyst.tap("default-chip", "player-home-9", ...SUB_18_FOR_9, "toast-action", CARRY, "sheet-skip");
+  await analyst.tap(
+    "default-chip",
+    "player-home-9",
+    ...SUB_18_FOR_9,
+    "toast-action",
+    CARRY,
+    "sheet-skip",
+  );
   await analyst.tap("undo-2", CARRY, "sheet-skip");
   await expect(analyst.find("default-chip")).toContainText("FRA 9 Giroud");
   await analyst.tap("quick-booking", "player-home-9", "card-red", CARRY, "sheet-close");
@@ -96,15 +141,32 @@ test("the default follows its substitution and its red card, and comes back with
 
 test("a default who only comes on later is not credited before", async ({ analyst }) => {
   const tables = emptyMatch();
-  const [{ id: outPlayerId, teamId }, { id: inPlayerId }] = [9, 18].map((number) => member(tables, "home", number));
-  const later = { kind: "substitution", id: 1, matchId: tables.matches[0].id, period: 2, clockMs: 0, teamId, outPlayerId, inPlayerId } as const;
-  await analyst.scout(after({ ...tables, substitutions: [later] }, (now) => changeSettings(now, { defaultPlayerId: inPlayerId })));
+  const [{ id: outPlayerId, teamId }, { id: inPlayerId }] = [9, 18].map((number) =>
+    member(tables, "home", number),
+  );
+  const later = {
+    kind: "substitution",
+    id: 1,
+    matchId: tables.matches[0].id,
+    period: 2,
+    clockMs: 0,
+    teamId,
+    outPlayerId,
+    inPlayerId,
+  } as const;
+  await analyst.scout(
+    after({ ...tables, substitutions: [later] }, (now) =>
+      changeSettings(now, { defaultPlayerId: inPlayerId }),
+    ),
+  );
   await expect(analyst.find("default-chip")).toContainText("FRA 18, not on the pitch");
   await analyst.tap(CARRY, "player-home-9");
   expect(credits(await analyst.stored())).toEqual(["FRA 9"]);
 });
 
-test("Swap ends changes nothing until it is answered, and Undo takes all of it back", async ({ analyst }) => {
+test("Swap ends changes nothing until it is answered, and Undo takes all of it back", async ({
+  analyst,
+}) => {
   await analyst.scout(emptyMatch());
   await analyst.tap(CARRY, "player-home-10");
   await analyst.tapPitch(0.9, 0.5);
@@ -120,7 +182,9 @@ test("Swap ends changes nothing until it is answered, and Undo takes all of it b
   expect(events.map(({ x }) => x)).toEqual([expect.closeTo(0.9, 2), null, expect.closeTo(0.3, 2)]);
 });
 
-test("undoing an automatic red says that its yellow went too, clear of the chips", async ({ analyst }) => {
+test("undoing an automatic red says that its yellow went too, clear of the chips", async ({
+  analyst,
+}) => {
   await analyst.scout(emptyMatch());
   const yellow = ["quick-booking", "player-home-13", "card-yellow"];
   await analyst.tap(...yellow, ...yellow, "undo-1");
@@ -129,8 +193,15 @@ test("undoing an automatic red says that its yellow went too, clear of the chips
   expect((await analyst.stored()).bookings).toHaveLength(3);
 });
 
-for (const [width, height] of [[390, 844], [844, 390], [1180, 820]]) {
-  test(`Scouting opens with its sheet in view 50 times of 50 at ${width}×${height}`, async ({ analyst, page }) => {
+for (const [width, height] of [
+  [390, 844],
+  [844, 390],
+  [1180, 820],
+]) {
+  test(`Scouting opens with its sheet in view 50 times of 50 at ${width}×${height}`, async ({
+    analyst,
+    page,
+  }) => {
     await page.setViewportSize({ width, height });
     await analyst.open(emptyMatch());
     for (let opening = 0; opening < 50; opening++) {

@@ -3,13 +3,13 @@ import { presets } from "@/i18n/en/presets";
 import { compareMoments, type MatchTime } from "@/rules/clock/time";
 import { findRow } from "@/rules/core/change";
 import type { Side, Tables } from "@/rules/core/model";
+import { adjectiveFor } from "@/rules/library/library";
 import { PRESET_ACTIONS, PRESET_CELLS } from "@/rules/library/presets";
+import { OUTCOMES } from "@/rules/library/rows";
 import type { Analyst } from "./support/analyst";
 import { KICKOFF } from "./support/matches";
 import { expectTotalsToAddUp } from "./support/readStatistics";
 import { expect, test } from "./support/test";
-import { adjectiveFor } from "@/rules/library/library";
-import { OUTCOMES } from "@/rules/library/rows";
 import { Thumb } from "./support/thumb";
 
 type Row = MatchTime & {
@@ -26,7 +26,10 @@ const RESTART_EVERY = 250;
 
 /** Where each control is. Nothing moves within a period, so each is looked for once. */
 class Aim {
-  private readonly boxes = new Map<string, { x: number; y: number; width: number; height: number }>();
+  private readonly boxes = new Map<
+    string,
+    { x: number; y: number; width: number; height: number }
+  >();
   private readonly analyst: Analyst;
 
   constructor(analyst: Analyst) {
@@ -51,11 +54,14 @@ async function tagRow(thumb: Thumb, aim: Aim, row: Row, shortcuts: boolean) {
   if (!shortcuts || action !== "Pass" || adjective !== "accurate") {
     const cell = PRESET_CELLS.find((at) => at.gridId === "full" && at.actionTypeId === preset.id)!;
     const point = await aim.at(`cell-${cell.row}-${cell.col}`);
-    const outcome = OUTCOMES.find((each) => adjective && presets.adjective[adjectiveFor(preset, each)?.key] === adjective);
+    const outcome = OUTCOMES.find(
+      (each) => adjective && presets.adjective[adjectiveFor(preset, each)?.key] === adjective,
+    );
     if (shortcuts && outcome) await thumb.flick(point, outcome === "success" ? "up" : "down");
     else {
       await thumb.tap(point);
-      if (preset.adjectives.length > 0) await thumb.tap(await aim.at(adjective ? `adjective-${adjective}` : "sheet-skip", action));
+      if (preset.adjectives.length > 0)
+        await thumb.tap(await aim.at(adjective ? `adjective-${adjective}` : "sheet-skip", action));
     }
   }
   const shirt = await aim.at(`player-${side}-${number}`, `${period}`);
@@ -65,7 +71,8 @@ async function tagRow(thumb: Thumb, aim: Aim, row: Row, shortcuts: boolean) {
     return thumb.tap(await aim.at("sheet-skip"));
   }
   // The teams change ends, so the analyst sees the second half turned round.
-  const place = () => (period === 2 ? aim.at("pitch", "", 1 - x, 1 - y) : aim.at("pitch", "", x, y));
+  const place = () =>
+    period === 2 ? aim.at("pitch", "", 1 - x, 1 - y) : aim.at("pitch", "", x, y);
   if (shortcuts) return thumb.slide(shirt, place);
   await thumb.tap(shirt);
   await thumb.tap(await place());
@@ -187,16 +194,26 @@ async function replay(analyst: Analyst, shortcuts: boolean) {
   await expectTotalsToAddUp(analyst, { home: total("home"), away: total("away") });
 
   const each = (sum: number) => Math.round((100 * sum) / rows.length) / 100;
-  const work = { touches: each(thumb.touches), aimed: each(thumb.aimed), points: Math.round(each(thumb.travel)) };
-  console.log(`By ${shortcuts ? "Follow, flicks and slides" : "taps"}, an event: ${work.touches} touches, ${work.aimed} aimed movements, ${work.points} points of travel`);
+  const work = {
+    touches: each(thumb.touches),
+    aimed: each(thumb.aimed),
+    points: Math.round(each(thumb.travel)),
+  };
+  console.log(
+    `By ${shortcuts ? "Follow, flicks and slides" : "taps"}, an event: ${work.touches} touches, ${work.aimed} aimed movements, ${work.points} points of travel`,
+  );
   return work;
 }
 
-test("a real match, tapped through the screens, is stored as its feed says", async ({ analyst }) => {
+test("a real match, tapped through the screens, is stored as its feed says", async ({
+  analyst,
+}) => {
   await replay(analyst, false);
 });
 
-test("by Follow, flicks and slides it is stored the same, in half the touches", async ({ analyst }) => {
+test("by Follow, flicks and slides it is stored the same, in half the touches", async ({
+  analyst,
+}) => {
   const { touches, points } = await replay(analyst, true);
   expect(touches).toBeLessThanOrEqual(1.8);
   expect(points).toBeLessThanOrEqual(750);

@@ -53,7 +53,18 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
         <Text
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.text, { color, fontSize: fitLabel(shirtName, box.width - 7, 16, Math.min(14, Math.round(box.height / 4))) }]}
+          style={[
+            styles.text,
+            {
+              color,
+              fontSize: fitLabel(
+                shirtName,
+                box.width - 7,
+                16,
+                Math.min(14, Math.round(box.height / 4)),
+              ),
+            },
+          ]}
         >
           {shirtName}
         </Text>

@@ -36,7 +36,12 @@ const Strip = memo(function Strip({ squads, last, spread }: Props): ReactElement
           .filter(Boolean)
           .join(" · "),
       }
-    : { title: following && followed ? t("tagging.followStart", { action: nameOf.action(t, followed) }) : "" };
+    : {
+        title:
+          following && followed
+            ? t("tagging.followStart", { action: nameOf.action(t, followed) })
+            : "",
+      };
   return (
     <View style={[styles.strip, following && styles.following]}>
       <Heading {...heading} testID="follow-last" />

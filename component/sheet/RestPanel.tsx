@@ -18,7 +18,15 @@ import { colors, TOUCH } from "@/theme/tokens";
 import { LastFive } from "./LastFive";
 
 /** The steps that a tablet asks beside the last five, on its shirts and its pitch. */
-const ON_BOARDS: Step["kind"][] = ["player", "location", "default", "leaves", "enters", "booked", "move"];
+const ON_BOARDS: Step["kind"][] = [
+  "player",
+  "location",
+  "default",
+  "leaves",
+  "enters",
+  "booked",
+  "move",
+];
 
 const startSubstitution = (): void => startQuickEntry("substitution");
 const startBooking = (): void => startQuickEntry("booking");
@@ -67,7 +75,9 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
 type Props = { squads: Squads; layout: SheetLayout };
 
 function Panel({ squads, layout, following }: Props & { following: boolean }): ReactElement {
-  const shown = useSheet(({ step }) => step.kind === "rest" || (layout.spread && ON_BOARDS.includes(step.kind)));
+  const shown = useSheet(
+    ({ step }) => step.kind === "rest" || (layout.spread && ON_BOARDS.includes(step.kind)),
+  );
   const entries = useTables(useShallow((tables) => latestEntries(tables, 5)));
   const box = layout.list;
   return (

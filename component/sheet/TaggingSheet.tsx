@@ -35,7 +35,10 @@ function Sheet({ box, layout, squads }: Props): ReactElement {
   const lift = Math.min(room, Math.max(0, keyboard - belowBody));
   const covered = Math.max(0, keyboard - belowBody - lift);
   return (
-    <View testID="sheet-container" style={[styles.container,
+    <View
+      testID="sheet-container"
+      style={[
+        styles.container,
         { left, width, top: top - HEADROOM - lift, height: height + HEADROOM },
       ]}
     >

@@ -29,6 +29,9 @@ type Props = {
   question?: ReactNode;
 };
 
+/** Beside a video the grid keeps room for a question, however few rows it has. */
+const QUESTION_ROWS = 3;
+
 /** Android's back button closes the sheet before it leaves the screen. */
 function closeOnBack(): boolean {
   const before = useSheet.getState();
@@ -54,7 +57,8 @@ function whileTagging(): () => void {
 /** Everything that tagging needs on one screen: top bars, grid and sheet. */
 export function TaggingScreen({ squads, clockBar, footer, media, question }: Props): ReactElement {
   const [{ width, height }, insets] = [useWindowDimensions(), useSafeAreaInsets()];
-  const gridRows = useTables((tables) => (media ? (selectActiveGrid(tables)?.rows ?? 1) : 0));
+  const rows = useTables((tables) => selectActiveGrid(tables)?.rows ?? 1);
+  const gridRows = media ? Math.max(rows, QUESTION_ROWS) : 0;
   const layout = useMemo(
     () =>
       taggingLayout({

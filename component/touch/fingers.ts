@@ -1,4 +1,10 @@
-import { Gesture, type PanGesture, type TouchData } from "react-native-gesture-handler";
+import { Platform } from "react-native";
+import {
+  Gesture,
+  PointerType,
+  type GestureType,
+  type TouchData,
+} from "react-native-gesture-handler";
 import type { Point } from "@/rules/core/pitch";
 import { noteLift, type BounceGuard, type WindowPoint } from "./bounce";
 
@@ -25,11 +31,15 @@ const TAP_REACH = 24;
 const inWindow = (touch: TouchData): WindowPoint => ({ x: touch.absoluteX, y: touch.absoluteY });
 
 /**
- * Follows each finger on a view by itself. React Native's responder serves one finger at a time, and
- * a gesture that activates cancels every other touch, so this is a Gesture Handler pan that never
- * does. Unlike a manual gesture, it ends by itself as the last finger lifts.
+ * A gesture that never activates, since one that does cancels every other touch. A pan ends by itself
+ * as the last finger lifts, which a phone needs; but in a browser it loses a finger that leaves its view.
  */
-export function followFingers(current: () => FingerRules, testID: string): PanGesture {
+function idleGesture(): GestureType {
+  return Platform.OS === "web" ? Gesture.Manual() : Gesture.Pan().minDistance(NEVER);
+}
+
+/** Follows each finger on a view by itself. React Native's responder serves one finger at a time. */
+export function followFingers(current: () => FingerRules, testID: string): GestureType {
   const fingers = new Map<number, Finger>();
 
   function land(touch: TouchData): void {
@@ -49,11 +59,13 @@ export function followFingers(current: () => FingerRules, testID: string): PanGe
     finger?.lift?.(at);
   }
 
-  return Gesture.Pan()
-    .minDistance(NEVER)
+  return idleGesture()
     .runOnJS(true)
     .withTestId(testID)
-    .onTouchesDown(({ changedTouches }) => changedTouches.forEach(land))
+    .onTouchesDown(({ changedTouches, pointerType }) => {
+      // A key presses the button that has the focus, through `asButton`.
+      if (pointerType !== PointerType.KEY) changedTouches.forEach(land);
+    })
     .onTouchesMove(({ changedTouches }) =>
       changedTouches.forEach((touch) => fingers.get(touch.id)?.move?.(touch)),
     )

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState, type RefObject } from "react";
 import type { View } from "react-native";
-import type { PanGesture } from "react-native-gesture-handler";
+import type { GestureType } from "react-native-gesture-handler";
 import { useBounceGuard } from "./bounce";
 import { followFingers, type FingerRules } from "./fingers";
 
@@ -9,7 +9,7 @@ export function useFingers(
   view: RefObject<View | null>,
   rules: Omit<FingerRules, "guard">,
   testID: string,
-): PanGesture {
+): GestureType {
   const guard = useBounceGuard(view);
   const latest = useRef({ ...rules, guard });
   useLayoutEffect(() => {

@@ -29,8 +29,8 @@ export type Lineup = {
 type History = {
   kickoff: Lineup;
   changes: { from: Moment; lineup: Lineup }[];
-  /** The first substitution or card that cannot have happened. */
-  fault: Refusal | null;
+  /** The substitutions and cards that cannot have happened, by id, in match order. */
+  faults: Map<number, Refusal>;
 };
 
 export function isOnPitch(lineup: Lineup, playerId: string): boolean {
@@ -142,7 +142,7 @@ const selectHistory: (tables: Tables) => History = createSelector(
       cautioned: new Set(),
       sentOff: new Set(),
     };
-    const history: History = { kickoff: lineup, changes: [], fault: null };
+    const history: History = { kickoff: lineup, changes: [], faults: new Map() };
     if (!squads) return history;
     // The second yellow itself sends a player off: its red may have been entered much later, and
     // would then sort behind other entries of the same instant.
@@ -153,7 +153,7 @@ const selectHistory: (tables: Tables) => History = createSelector(
         entry.kind === "booking"
           ? afterBooking(lineup, entry, squads, minute)
           : afterSubstitution(lineup, entry, squads, minute);
-      if (next instanceof Refusal) history.fault ??= next;
+      if (next instanceof Refusal) history.faults.set(entry.id, next);
       else history.changes.push({ from: entry, lineup: (lineup = next) });
     }
     return history;
@@ -169,7 +169,10 @@ export function lineupAt(tables: Tables, moment?: Moment): Lineup {
 
 /** Passes a change through, or refuses it by naming the substitution or card that it would break. */
 export function checkHistory(tables: Tables, change: Change): Change {
-  const { fault } = selectHistory(applyChange(tables, change));
-  if (fault) throw fault;
+  // One that was impossible already, since a damaged row was set aside, must hold nothing else up.
+  const known = selectHistory(tables).faults;
+  for (const [id, fault] of selectHistory(applyChange(tables, change)).faults) {
+    if (!known.has(id)) throw fault;
+  }
   return change;
 }
