@@ -6,7 +6,8 @@ import { required } from "@/rules/core/refusal";
 import { restartMatch, selectMatch } from "@/rules/match/match";
 import { loadSample } from "@/rules/match/sample";
 import { readSample } from "@/storage/bundled";
-import { confirm } from "./confirm";
+import type { Confirmation } from "./confirm";
+import { confirmConsequences } from "./consequences";
 import { closeSheet } from "./sheet";
 import { perform, useTables } from "./tables";
 import { dismissToast } from "./toast";
@@ -18,19 +19,18 @@ export function forgetReplacedMatch(tables: Tables, before: Tables): void {
   dismissToast();
 }
 
-/** Resolves to whether the current match, if there is one, may be deleted. */
-export async function confirmReplacingMatch(): Promise<boolean> {
-  const tables = useTables.getState();
-  if (!selectMatch(tables)) return true;
-  return confirm({
+/** Asked whenever there is a match to replace, however little it holds. */
+export function replacingQuestion(): Confirmation & { always: boolean } {
+  return {
     title: i18n.t("home.replaceTitle"),
-    message: i18n.t("home.replaceMessage", { count: tables.events.length }),
+    message: i18n.t("home.replaceMessage"),
     confirmLabel: i18n.t("home.replace"),
-  });
+    always: selectMatch(useTables.getState()) !== undefined,
+  };
 }
 
 async function replaceWith(rule: Rule): Promise<boolean> {
-  return (await confirmReplacingMatch()) && perform(rule) !== null;
+  return (await confirmConsequences(rule, replacingQuestion())) && perform(rule) !== null;
 }
 
 export function isSampleReadable(): boolean {

@@ -3,14 +3,19 @@ import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
 import type { Rule } from "@/rules/core/change";
 import type { Side } from "@/rules/core/model";
+import type { Refusal } from "@/rules/core/refusal";
 import { createMatch, suggestFixture } from "@/rules/match/fixture";
 import { saveFormations, type Formations } from "@/rules/match/formation";
 import { benchRest, cycleStatus, involving } from "@/rules/match/lineupEdits";
 import { changeMatch, selectMatch, type Fixture } from "@/rules/match/match";
 import { changePlayerCard, type Card } from "@/rules/match/playerCard";
-import { confirmReplacingMatch } from "./match";
+import { chooseShape, swapShirts } from "@/rules/match/shaping";
+import type { Member } from "@/rules/match/squads";
+import { submitConfirmed } from "./consequences";
+import { replacingQuestion } from "./match";
 import { perform, submit, useTables } from "./tables";
 import { showRefusal, showToast, useToast } from "./toast";
+import { performWithUndo } from "./undo";
 
 /** Resolves to whether the change is on disk. If it is not, a toast says why. */
 async function saved(rule: Rule): Promise<boolean> {
@@ -26,19 +31,13 @@ export function initialFixture(editing: boolean): Fixture {
   return current ?? suggestFixture(tables, format(Date.now(), "yyyy-MM-dd"));
 }
 
-export async function saveNewMatch(fixture: Fixture): Promise<boolean> {
+export function saveNewMatch(fixture: Fixture): Promise<Refusal | "declined" | null> {
   const creation = newCreation();
-  return (
-    (await confirmReplacingMatch()) && saved((tables) => createMatch(tables, fixture, creation))
-  );
+  return submitConfirmed((tables) => createMatch(tables, fixture, creation), replacingQuestion());
 }
 
-export function saveMatchDetails({
-  date,
-  competition,
-  periodLengthMin,
-}: Fixture): Promise<boolean> {
-  return saved((tables) => changeMatch(tables, { date, competition, periodLengthMin }));
+export function saveMatchDetails({ date, competition, periodLengthMin }: Fixture): Promise<Refusal | null> {
+  return submit((tables) => changeMatch(tables, { date, competition, periodLengthMin }));
 }
 
 /** A player's first substitution fixes his kickoff status, so the refusal offers to open it. */
@@ -54,11 +53,22 @@ export function sendRestToBench(side: Side): void {
   perform((tables) => benchRest(tables, side));
 }
 
-export async function keepFormations(formations: Formations): Promise<boolean> {
-  if (!(await saved((tables) => saveFormations(tables, formations)))) return false;
+/** Returns whether the side now stands in that shape. */
+export function lineUpAs(side: Side, shape: string): boolean {
+  const text = i18n.t("setup.pitch.chosen", { shape });
+  return performWithUndo((tables) => chooseShape(tables, side, shape), text) !== null;
+}
+
+export function exchangeShirts(one: Member, other: Member): void {
+  const text = i18n.t("setup.pitch.swapped", { one: one.shirtName, other: other.shirtName });
+  performWithUndo((tables) => swapShirts(tables, one.side, one.id, other.id), text);
+}
+
+export async function keepFormations(formations: Formations): Promise<Refusal | null> {
+  const refusal = await submit((tables) => saveFormations(tables, formations));
   const count = Object.values(formations).filter(({ keep }) => keep).length;
-  showToast({ text: i18n.t("setup.formation.saved", { count }) });
-  return true;
+  if (!refusal) showToast({ text: i18n.t("setup.formation.saved", { count }) });
+  return refusal;
 }
 
 export function savePlayerCard(playerId: string, card: Card): Promise<boolean> {

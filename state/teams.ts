@@ -1,19 +1,24 @@
 import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
-import type { Change, Rule } from "@/rules/core/change";
+import { findRow, type Change, type Rule } from "@/rules/core/change";
 import type { Player, Tables, Team } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
-import { findCopy, importTeam, type BundledTeam } from "@/rules/teams/bundled";
+import { findCopy, importAgain, importTeam, type BundledTeam } from "@/rules/teams/bundled";
 import {
   fillShirts,
   putPlayer,
   removePlayer,
   restorePlayer,
-  type PlayerFields,
+  swapNumbers,
+  wearerOf,
+  type EditedPlayer,
 } from "@/rules/teams/players";
-import { putTeam, removeTeam, restoreTeam, type TeamFields } from "@/rules/teams/teams";
+import { isPlainCopy, removeTeam, restoreTeam } from "@/rules/teams/teams";
+import { confirm } from "./confirm";
+import { confirmConsequences } from "./consequences";
 import { offerRestore } from "./restore";
 import { perform, submit, useTables } from "./tables";
+import { offerSquadUndo } from "./teamSheet";
 
 export { readLeague } from "@/storage/bundled";
 
@@ -23,45 +28,69 @@ export function importClub(club: BundledTeam): void {
   perform((tables) => importTeam(tables, club, creation));
 }
 
-export function saveTeam(id: string, fields: TeamFields): Promise<Refusal | null> {
-  const now = Date.now();
-  return submit((tables) => putTeam(tables, id, fields, now));
+export function importClubAgain(club: BundledTeam): void {
+  const creation = newCreation();
+  perform((tables) => importAgain(tables, club, creation));
 }
 
-export function savePlayer(
-  player: PlayerFields & Pick<Player, "id" | "teamId">,
-): Promise<Refusal | null> {
-  return submit((tables) => putPlayer(tables, player));
+/** A player of the squad may take a teammate's number, once the analyst agrees that they swap. */
+export async function savePlayer(player: EditedPlayer): Promise<Refusal | "declined" | null> {
+  const now = useTables.getState();
+  const [was, wearer] = [findRow(now.players, player.id), wearerOf(now, player)];
+  if (!was || !wearer) return submit((tables) => putPlayer(tables, player));
+  const agreed = await confirm({
+    title: i18n.t("teams.swapTitle"),
+    message: i18n.t("teams.swapMessage", {
+      name: wearer.name,
+      number: wearer.number,
+      other: was.number,
+    }),
+    confirmLabel: i18n.t("teams.swap"),
+  });
+  return agreed ? submit((tables) => swapNumbers(tables, player)) : "declined";
 }
 
 export function addShirts(teamId: string): void {
   const nameFor = (number: number): string => i18n.t("teams.unnamedPlayer", { number });
   const creation = newCreation();
-  perform((tables) => fillShirts(tables, teamId, nameFor, creation));
+  const before = useTables.getState();
+  const count = perform((tables) => fillShirts(tables, teamId, nameFor, creation))?.players?.put
+    ?.length;
+  if (count) offerSquadUndo(i18n.t("teams.shirtsAdded", { count }), before, useTables.getState());
 }
 
-function deleteRestorably(
-  name: string,
-  remove: Rule,
-  restore: (tables: Tables, before: Tables) => Change,
-): void {
+type Deletion = {
+  name: string;
+  remove: Rule;
+  restore: (tables: Tables, before: Tables) => Change;
+  /** Whether nothing of the analyst's own can go with it. */
+  harmless?: boolean;
+};
+
+async function deleteRestorably({ name, remove, restore, harmless }: Deletion): Promise<void> {
+  const question = {
+    title: i18n.t("teams.deleteTitle", { name }),
+    confirmLabel: i18n.t("common.delete"),
+  };
+  if (!harmless && !(await confirmConsequences(remove, question))) return;
   const before = useTables.getState();
   if (!perform(remove)) return;
   offerRestore(i18n.t("teams.deleted", { name }), (tables) => restore(tables, before));
 }
 
-export function deleteTeam({ id, name }: Team): void {
-  deleteRestorably(
-    name,
-    (tables) => removeTeam(tables, id),
-    (tables, before) => restoreTeam(tables, before, id),
-  );
+export function deleteTeam(team: Team): Promise<void> {
+  return deleteRestorably({
+    name: team.name,
+    remove: (tables) => removeTeam(tables, team.id),
+    restore: (tables, before) => restoreTeam(tables, before, team.id),
+    harmless: isPlainCopy(useTables.getState(), team),
+  });
 }
 
-export function deletePlayer({ id, name }: Player): void {
-  deleteRestorably(
+export function deletePlayer({ id, name }: Player): Promise<void> {
+  return deleteRestorably({
     name,
-    (tables) => removePlayer(tables, id),
-    (tables, before) => restorePlayer(tables, before, id),
-  );
+    remove: (tables) => removePlayer(tables, id),
+    restore: (tables, before) => restorePlayer(tables, before, id),
+  });
 }

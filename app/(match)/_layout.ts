@@ -1,6 +1,8 @@
 import { EntryEditorScreen } from "./entryEditor";
 import { FormationScreen } from "./formation";
 import { LineupScreen } from "./lineup";
+import { LineupPitchScreen } from "./lineupPitch";
+import { LineupSheetScreen } from "./lineupSheet";
 import { MatchSetupScreen } from "./matchSetup";
 import { TeamPickerScreen } from "./teamPicker";
 
@@ -8,6 +10,8 @@ export const matchScreens = {
   EntryEditor: EntryEditorScreen,
   Formation: FormationScreen,
   Lineup: LineupScreen,
+  LineupPitch: LineupPitchScreen,
+  LineupSheet: LineupSheetScreen,
   MatchSetup: MatchSetupScreen,
   TeamPicker: TeamPickerScreen,
 };

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
-import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { useSave } from "@/component/form/useSave";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { FormationFields } from "@/component/lineup/FormationFields";
@@ -16,11 +16,12 @@ import { useTables } from "@/state/tables";
 
 function FormationsForm({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(formationsForm),
     defaultValues: suggestFormations(squads),
   });
-  const leave = useLeaveGuard(formState.isDirty);
+  const { control } = form;
+  const { save } = useSave(form, keepFormations);
   const ticks = useWatch({ control, name: ["home.keep", "away.keep"] });
   return (
     <>
@@ -31,9 +32,7 @@ function FormationsForm({ squads }: { squads: Squads }): ReactElement {
       <Button
         label={t("common.save")}
         disabled={!ticks.includes(true)}
-        onPress={handleSubmit(async (formations) => {
-          if (await keepFormations(formations)) leave();
-        })}
+        onPress={save}
         testID="confirm"
       />
     </>

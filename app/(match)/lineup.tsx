@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
@@ -6,6 +7,7 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { LineupFooter } from "@/component/lineup/LineupFooter";
 import { SquadColumn } from "@/component/lineup/SquadColumn";
 import { SquadHeading } from "@/component/lineup/SquadHeading";
+import { Button } from "@/component/ui/Button";
 import { SIDES } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
 import { selectSquads } from "@/rules/match/squads";
@@ -13,10 +15,12 @@ import { useTables } from "@/state/tables";
 
 export function LineupScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const match = useTables(selectMatch);
   const squads = useTables(selectSquads);
   return (
-    <PushedScreen title={t("setup.lineup.title")} scrolls={false}>
+    <PushedScreen title={t("setup.lineup.title")} scrolls={false}
+      action={squads && <Button compact tone="outline" label={t("setup.pitch.open")} onPress={() => navigation.navigate("LineupPitch")} testID="open-pitch" />}>
       {match && squads ? (
         <>
           <View className="flex-row gap-2 border-b border-line px-4 pb-2">

@@ -3,7 +3,7 @@ import { StackActions, useNavigation, type StaticScreenProps } from "@react-navi
 import { useEffect, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { FixedTeams } from "@/component/setup/FixedTeams";
 import { FixtureDetails } from "@/component/setup/FixtureDetails";
@@ -11,7 +11,6 @@ import { TeamField } from "@/component/setup/TeamField";
 import { Button } from "@/component/ui/Button";
 import { SIDES, type Side } from "@/rules/core/model";
 import { fixtureForm, typedFixture } from "@/rules/match/fixture";
-import type { Fixture } from "@/rules/match/match";
 import { initialFixture, saveMatchDetails, saveNewMatch } from "@/state/matchSetup";
 
 /** `editing` changes the current match. `picked` is how the team picker answers. */
@@ -21,11 +20,14 @@ export function MatchSetupScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { editing = false, picked } = route.params;
-  const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
+  const form = useForm({
     resolver: zodResolver(fixtureForm),
     defaultValues: typedFixture(initialFixture(editing)),
   });
-  const leave = useLeaveGuard(formState.isDirty);
+  const { control, getValues, setValue, trigger } = form;
+  const { save } = useSave(form, editing ? saveMatchDetails : saveNewMatch, {
+    next: editing ? undefined : () => navigation.dispatch(StackActions.replace("Lineup")),
+  });
 
   useEffect(() => {
     if (!picked) return;
@@ -34,14 +36,6 @@ export function MatchSetupScreen({ route }: Props): ReactElement {
     const fields = SIDES.map((side) => `${side}TeamId` as const);
     void trigger(fields.filter((field) => getValues(field) !== ""));
   }, [picked, getValues, setValue, trigger]);
-
-  async function save(fixture: Fixture): Promise<void> {
-    if (editing) {
-      if (await saveMatchDetails(fixture)) leave();
-    } else if (await saveNewMatch(fixture)) {
-      leave(() => navigation.dispatch(StackActions.replace("Lineup")));
-    }
-  }
 
   return (
     <PushedScreen title={t(editing ? "setup.editTitle" : "setup.title")}>
@@ -53,8 +47,7 @@ export function MatchSetupScreen({ route }: Props): ReactElement {
       <FixtureDetails control={control} />
       <Button
         label={t(editing ? "common.save" : "setup.toLineup")}
-        disabled={formState.isSubmitting}
-        onPress={handleSubmit(save)}
+        onPress={save}
         testID="confirm"
       />
     </PushedScreen>

@@ -41,7 +41,7 @@ export function TeamPickerScreen({ route }: StaticScreenProps<{ side: Side }>): 
 
   return (
     <PushedScreen title={t(`setup.team.${side}`)} scrolls={false}>
-      <TeamFinder listings={justAddedFirst} renderTeam={renderTeam} />
+      <TeamFinder listings={justAddedFirst} renderTeam={renderTeam} chosenFor={side} />
     </PushedScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MatchCard } from "@/component/home/MatchCard";
 import { NewMatchButtons } from "@/component/home/NewMatchButtons";
 import { PitchScene } from "@/component/home/PitchScene";
-import { TileStrip } from "@/component/home/TileStrip";
+import { Tiles } from "@/component/home/Tiles";
 import { selectMatch } from "@/rules/match/match";
 import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
       className="flex-1 bg-night"
       style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
-      <ScrollView contentContainerClassName="w-full max-w-4xl grow gap-3 self-center py-4">
+      <ScrollView contentContainerClassName="w-full max-w-4xl grow gap-2 self-center py-3">
         <View className="items-end px-4">
           <Text
             role="heading"
@@ -35,12 +35,8 @@ export function HomeScreen(): ReactElement {
             {t("home.tagline")}
           </Text>
         </View>
-        <View className="min-h-28 grow">
-          <View className="absolute inset-0">
-            <PitchScene />
-          </View>
-        </View>
-        <View className="gap-3 px-4">
+        <PitchScene />
+        <View className="gap-2 px-4">
           {match && squads ? (
             <>
               <MatchCard match={match} squads={squads} />
@@ -56,7 +52,7 @@ export function HomeScreen(): ReactElement {
             </View>
           )}
         </View>
-        <TileStrip />
+        <Tiles />
       </ScrollView>
     </View>
   );

@@ -1,78 +1,86 @@
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef, type ReactElement } from "react";
-import { useWatch } from "react-hook-form";
+import { useRef, useState, type ReactElement } from "react";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text, View, type ScrollViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useShallow } from "zustand/react/shallow";
-import { useLeaveGuard } from "@/component/form/useLeaveGuard";
+import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { SheetFields } from "@/component/teams/SheetFields";
+import { SquadButtons } from "@/component/teams/SquadButtons";
 import { SquadRow } from "@/component/teams/SquadRow";
 import { TeamDetails } from "@/component/teams/TeamDetails";
 import { useTeamForm } from "@/component/teams/useTeamForm";
 import { Button } from "@/component/ui/Button";
 import { Section } from "@/component/ui/Section";
-import type { Player } from "@/rules/core/model";
-import { freeShirts, MATCHDAY_SHIRTS, playersOf } from "@/rules/teams/players";
+import { findRow } from "@/rules/core/change";
+import type { Player, Side } from "@/rules/core/model";
+import { playersOf } from "@/rules/teams/players";
 import { useTables } from "@/state/tables";
-import { addShirts } from "@/state/teams";
+import { saveTeamWithSheet } from "@/state/teamSheet";
 
 function Scroller(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView bottomOffset={48} {...props} />;
 }
 
-/** Adding a player saves the team first, so a squad is on disk as it is typed. */
-export function TeamEditorScreen({ route }: StaticScreenProps<{ teamId?: string }>): ReactElement {
+/** With `chosenFor`, the new team is that side's in Match setup as soon as it is saved. */
+type Props = StaticScreenProps<{ teamId?: string; chosenFor?: Side }>;
+
+export function TeamEditorScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = useRef<FlashListRef<Player>>(null);
-  const { teamId, form, afterSaving } = useTeamForm(route.params.teamId, () =>
-    list.current?.scrollToTop(),
-  );
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const color = useWatch({ control: form.control, name: "color" });
+  const [pasting, setPasting] = useState(false);
+  const [teamId, form] = useTeamForm(params.teamId);
+  const picked = params.chosenFor && { side: params.chosenFor, teamId };
+  const { save, saveAndStay } = useSave(form, (edited) => saveTeamWithSheet(teamId, edited), {
+    next: picked && (() => navigation.dispatch(StackActions.popTo("MatchSetup", { picked }))),
+    onInvalid: () => list.current?.scrollToTop(),
+  });
+  const [color, sheet] = useWatch({ control: form.control, name: ["color", "sheet"] });
   const squad = useTables(useShallow((tables) => playersOf(tables, teamId)));
+  const exists = useTables((tables) => findRow(tables.teams, teamId) !== undefined);
+  const previewing = sheet.trim() !== "";
 
   const header = (
     <View className="gap-4 p-4">
-      <TeamDetails control={form.control} />
+      <TeamDetails control={form.control} isNew={!params.teamId} />
       <Section title={t("teams.playerCount", { count: squad.length })}>
-        <View className="flex-row gap-2">
+        {pasting ? (
+          <FormProvider {...form}>
+            <SheetFields squad={squad} color={color} />
+          </FormProvider>
+        ) : (
           <Button
             compact
-            grow
-            tone="outline"
-            label={t("teams.addPlayer")}
-            disabled={freeShirts(squad).length === 0}
-            onPress={afterSaving(() => navigation.navigate("PlayerEditor", { teamId }))}
-            testID="add-player"
+            label={t("teams.sheet.paste")}
+            onPress={() => setPasting(true)}
+            testID="paste-sheet"
           />
-          <Button
-            compact
-            grow
-            tone="outline"
-            label={t("teams.addShirts", { last: MATCHDAY_SHIRTS })}
-            disabled={freeShirts(squad, MATCHDAY_SHIRTS).length === 0}
-            onPress={afterSaving(() => addShirts(teamId))}
-            testID="add-shirts"
+        )}
+        {!previewing && (
+          // Players need a saved team. One that is saved already keeps its edits for Save or Discard.
+          <SquadButtons
+            teamId={teamId}
+            squad={squad}
+            withTeam={(next) => (exists ? next() : saveAndStay(next))}
           />
-        </View>
+        )}
       </Section>
     </View>
   );
 
   return (
     <PushedScreen
-      title={t(route.params.teamId ? "teams.editTeam" : "teams.newTeam")}
+      title={t(params.teamId ? "teams.editTeam" : "teams.newTeam")}
       scrolls={false}
-      action={
-        <Button compact label={t("common.save")} onPress={afterSaving(leave)} testID="confirm" />
-      }
+      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
     >
       <FlashList
         ref={list}
-        data={squad}
+        data={previewing ? undefined : squad}
         keyExtractor={(player) => player.id}
         renderItem={({ item }) => <SquadRow player={item} color={color} />}
         renderScrollComponent={Scroller}
@@ -80,7 +88,9 @@ export function TeamEditorScreen({ route }: StaticScreenProps<{ teamId?: string 
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <Text className="px-4 pb-4 text-body text-muted">{t("teams.noPlayersHint")}</Text>
+          pasting ? null : (
+            <Text className="px-4 pb-4 text-body text-muted">{t("teams.noPlayersHint")}</Text>
+          )
         }
       />
     </PushedScreen>

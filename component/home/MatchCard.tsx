@@ -12,6 +12,7 @@ import type { Match } from "@/rules/core/model";
 import { selectFormat } from "@/rules/match/match";
 import { selectScore } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
+import { continuesOnVideo } from "@/rules/video/continuing";
 import { useShownTime } from "@/state/clock";
 import { tagSampleAgain } from "@/state/match";
 import { useTables } from "@/state/tables";
@@ -39,7 +40,10 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
   // Tagging from video never starts the clock.
   const tagged = useTables((tables) => tables.events.length > 0);
   const status = match.status === "setup" && tagged ? "paused" : match.status;
-  const scout = (): void => navigation.navigate("Tabs", { screen: "Scouting" });
+  const scout = (): void => {
+    if (continuesOnVideo(useTables.getState())) navigation.navigate("VideoScouting");
+    else navigation.navigate("Tabs", { screen: "Scouting" });
+  };
   const review = (): void => navigation.navigate("Tabs", { screen: "Statistics" });
   const retag = async (): Promise<void> => {
     if (await tagSampleAgain()) scout();
@@ -57,7 +61,7 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
           </Text>
         </View>
       </View>
-      {match.isSample ? (
+      {match.isSample && status === "finished" ? (
         <Button label={t("home.retag")} onPress={retag} testID="retag-sample" />
       ) : status === "finished" ? (
         <Button label={t("home.review")} onPress={review} testID="open-match" />
@@ -83,6 +87,9 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
           className="grow"
           testID="edit-match"
         />
+        {match.isSample && status !== "finished" && (
+          <Pill label={t("home.retag")} onPress={retag} className="grow" testID="retag-sample" />
+        )}
       </View>
     </View>
   );

@@ -1,11 +1,16 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import Svg, { Circle, Ellipse, G, Path } from "react-native-svg";
+import { useSize } from "@/component/pitch/useSize";
 import { colors } from "@/theme/tokens";
 
 const PANEL = "M0 -9 8.6 -2.8 5.3 7.3 -5.3 7.3 -8.6 -2.8Z";
 
-/** A pass on its way: who, what and where. It fills the room that it is given. */
-export function PitchScene(): ReactElement {
+/** Any lower and the picture would be a speck. */
+const LOWEST = 64;
+
+/** A pass on its way: who, what and where. */
+function Picture(): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 390 200" aria-hidden>
       <Path d="M72 56H318L390 200H0Z" fill={colors.grass} />
@@ -39,5 +44,15 @@ export function PitchScene(): ReactElement {
         ))}
       </G>
     </Svg>
+  );
+}
+
+/** Takes the room that the rest of Home leaves, and draws nothing if that is too little. */
+export function PitchScene(): ReactElement {
+  const [size, onLayout] = useSize();
+  return (
+    <View className="grow" onLayout={onLayout}>
+      <View className="absolute inset-0">{size && size.height >= LOWEST && <Picture />}</View>
+    </View>
   );
 }

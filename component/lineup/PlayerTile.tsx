@@ -9,7 +9,6 @@ import { shortRole } from "@/i18n/roles";
 import { formatMinute } from "@/rules/clock/time";
 import type { MatchFormat } from "@/rules/clock/time";
 import type { Status } from "@/rules/core/model";
-import { surname } from "@/rules/core/text";
 import { laterChange } from "@/rules/match/lineupEdits";
 import type { Member } from "@/rules/match/squads";
 import { stepStatus } from "@/state/matchSetup";
@@ -29,9 +28,9 @@ export function PlayerTile({ member, teamCode, format }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const later = useTables(useShallow((tables) => laterChange(tables, member)));
-  const { id, side, number, name, status } = member;
+  const { id, side, number, shirtName, status } = member;
   const { fill, edge, ink } = LOOKS[status];
-  const who = `${teamCode} ${number} ${surname(name)}`;
+  const who = `${teamCode} ${number} ${shirtName}`;
   const role = shortRole(t, member.role) || t(`setup.positionShort.${member.position}`);
   const standing = `${t(`common.status.${status}`)} · ${role}`;
   const since =
@@ -64,7 +63,7 @@ export function PlayerTile({ member, teamCode, format }: Props): ReactElement {
             className="flex-1 text-caption font-bold"
             style={{ color: status === "out" ? colors.ink : ink }}
           >
-            {surname(name)}
+            {shirtName}
           </Text>
         </View>
         <Text

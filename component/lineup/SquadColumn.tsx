@@ -16,6 +16,13 @@ export function SquadColumn({ squad, format }: Props): ReactElement {
   const label = t(members.length === 0 ? "setup.lineup.addPlayers" : "setup.lineup.editSquad");
   return (
     <View className="flex-1 gap-1.5">
+      <Pill
+        icon="clipboard-outline"
+        label={t("setup.lineup.paste")}
+        spoken={`${t("setup.lineup.paste")}: ${team.name}`}
+        onPress={() => navigation.navigate("LineupSheet", { teamId: team.id })}
+        testID={`paste-${side}`}
+      />
       {members.map((member) => (
         <PlayerTile key={member.id} member={member} teamCode={team.code} format={format} />
       ))}

@@ -5,27 +5,37 @@ import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
 import { ListCard } from "@/component/ui/ListCard";
+import { Pill } from "@/component/ui/Pill";
 import { findCopy, type BundledTeam } from "@/rules/teams/bundled";
 import { useTables } from "@/state/tables";
-import { importClub } from "@/state/teams";
+import { importClub, importClubAgain } from "@/state/teams";
 import { colors } from "@/theme/tokens";
 
 /** A bundled club, which one tap copies into the user's teams. */
 export const ClubRow = memo(function ClubRow({ club }: { club: BundledTeam }): ReactElement {
   const { t } = useTranslation();
-  const imported = useTables((tables) => findCopy(tables, club) !== undefined);
+  const copyName = useTables((tables) => findCopy(tables, club)?.name);
+  const renamed = copyName !== undefined && copyName !== club.name;
+  const size = t("teams.playerCount", { count: club.players.length });
+  const held = renamed ? t("teams.importedAs", { name: copyName }) : t("teams.imported");
   return (
     <View className="px-4 pb-2">
       <ListCard
         title={club.name}
-        detail={
-          imported ? t("teams.imported") : t("teams.playerCount", { count: club.players.length })
-        }
+        detail={copyName ? held : size}
         leading={<Badge text={club.code} color={club.color} />}
         onPress={() => importClub(club)}
         testID={`import-${club.name}`}
       >
-        {imported ? (
+        {renamed ? (
+          <Pill
+            label={t("teams.importAgain")}
+            spoken={`${t("teams.importAgain")}: ${club.name}`}
+            onPress={() => importClubAgain(club)}
+            className="max-w-[40%]"
+            testID={`import-again-${club.name}`}
+          />
+        ) : copyName ? (
           <View className="w-11 items-center">
             <Icon name="checkmark-circle" size={30} color={colors.green} />
           </View>

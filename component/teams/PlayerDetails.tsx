@@ -1,15 +1,19 @@
 import type { ReactElement } from "react";
-import { Controller, type Control } from "react-hook-form";
+import { Controller, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { FormText } from "@/component/form/FormText";
 import { POSITIONS } from "@/rules/core/model";
+import { tidy } from "@/rules/core/text";
 import type { PlayerFields, TypedPlayer } from "@/rules/teams/players";
+import { suggestShirtName } from "@/rules/teams/shirtNames";
 
-type Props = { control: Control<TypedPlayer, unknown, PlayerFields> };
+/** `onNext` is given for a new player: the keyboard's Next key then adds him and starts another. */
+type Props = { control: Control<TypedPlayer, unknown, PlayerFields>; onNext?: () => void };
 
-export function PlayerDetails({ control }: Props): ReactElement {
+export function PlayerDetails({ control, onNext }: Props): ReactElement {
   const { t } = useTranslation();
+  const name = useWatch({ control, name: "name" });
   const positions = POSITIONS.map((value) => ({
     value,
     label: t(`common.position.${value}`),
@@ -31,7 +35,17 @@ export function PlayerDetails({ control }: Props): ReactElement {
         label={t("teams.name")}
         autoCapitalize="words"
         autoCorrect={false}
+        {...(onNext && { autoFocus: true, returnKeyType: "next", onSubmitEditing: onNext })}
         testID="player-name"
+      />
+      <FormText
+        control={control}
+        name="shirtName"
+        label={t("teams.shirtName")}
+        placeholder={suggestShirtName(tidy(name))}
+        autoCapitalize="words"
+        autoCorrect={false}
+        testID="player-shirt-name"
       />
       <Controller
         control={control}

@@ -3,9 +3,11 @@ import { Controller, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ColorField } from "@/component/form/ColorField";
 import { FormText } from "@/component/form/FormText";
-import type { TeamFields } from "@/rules/teams/teams";
+import type { EditedTeam } from "@/rules/teams/sheet/form";
 
-export function TeamDetails({ control }: { control: Control<TeamFields> }): ReactElement {
+type Props = { control: Control<EditedTeam>; isNew: boolean };
+
+export function TeamDetails({ control, isNew }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -15,6 +17,7 @@ export function TeamDetails({ control }: { control: Control<TeamFields> }): Reac
         label={t("teams.name")}
         autoCapitalize="words"
         autoCorrect={false}
+        autoFocus={isNew}
         testID="team-name"
       />
       <FormText
@@ -23,6 +26,7 @@ export function TeamDetails({ control }: { control: Control<TeamFields> }): Reac
         label={t("teams.code")}
         autoCapitalize="characters"
         autoCorrect={false}
+        selectTextOnFocus
         testID="team-code"
       />
       <Controller

@@ -7,13 +7,14 @@ import { FieldError } from "@/component/form/Field";
 import { TextField } from "@/component/form/TextField";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import type { Side } from "@/rules/core/model";
 import { searchTeams, type TeamListing } from "@/rules/teams/teams";
 import { readLeague } from "@/state/teams";
 
 /** One row beyond the screen, since rows that swipe are slow to mount. */
 const DRAW_DISTANCE = 70;
 
-function NewTeamButtons(): ReactElement {
+function NewTeamButtons({ chosenFor, onLeave }: { chosenFor?: Side; onLeave: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const readable = readLeague() !== null;
@@ -24,7 +25,7 @@ function NewTeamButtons(): ReactElement {
           compact
           grow
           label={t("teams.add")}
-          onPress={() => navigation.navigate("TeamEditor", {})}
+          onPress={() => { onLeave(); navigation.navigate("TeamEditor", { chosenFor }); }}
           testID="add-team"
         />
         <Button
@@ -33,7 +34,7 @@ function NewTeamButtons(): ReactElement {
           tone="outline"
           label={t("teams.import")}
           disabled={!readable}
-          onPress={() => navigation.navigate("ImportSquad")}
+          onPress={() => { onLeave(); navigation.navigate("ImportSquad"); }}
           testID="import-team"
         />
       </View>
@@ -45,11 +46,14 @@ function NewTeamButtons(): ReactElement {
 type Props = {
   listings: readonly TeamListing[];
   renderTeam: (listing: TeamListing) => ReactElement;
+  /** The side of the match that a team added here will take. */
+  chosenFor?: Side;
 };
 
-function TeamList({ listings, renderTeam }: Props): ReactElement {
+type ListProps = Props & { query: string; onSearch: (query: string) => void };
+
+function TeamList({ listings, renderTeam, query, onSearch }: ListProps): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState("");
   const found = useMemo(() => searchTeams(listings, query), [listings, query]);
   return (
     <>
@@ -57,7 +61,7 @@ function TeamList({ listings, renderTeam }: Props): ReactElement {
         <TextField
           label={t("teams.search")}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={onSearch}
           autoCorrect={false}
           returnKeyType="search"
           clearButtonMode="while-editing"
@@ -83,13 +87,15 @@ function TeamList({ listings, renderTeam }: Props): ReactElement {
 /** The saved teams under a search field, with the two ways to get another. */
 export function TeamFinder(props: Props): ReactElement {
   const { t } = useTranslation();
+  const [query, setQuery] = useState("");
   return (
     <>
-      <NewTeamButtons />
+      {/* An old search would hide the team that is about to be added. */}
+      <NewTeamButtons chosenFor={props.chosenFor} onLeave={() => setQuery("")} />
       {props.listings.length === 0 ? (
         <EmptyState icon="people-outline" title={t("teams.empty")} hint={t("teams.emptyHint")} />
       ) : (
-        <TeamList {...props} />
+        <TeamList {...props} query={query} onSearch={setQuery} />
       )}
     </>
   );

@@ -1,34 +1,38 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
-import { useForm, type UseFormReturn } from "react-hook-form";
+import { useEffect, useRef, useState } from "react";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import { unusedKit } from "@/component/ui/kits";
 import { randomId } from "@/device/ids";
 import { findRow } from "@/rules/core/change";
-import { teamForm, type TeamFields } from "@/rules/teams/teams";
+import { suggestCode } from "@/rules/teams/codes";
+import { teamEditorForm, type EditedTeam } from "@/rules/teams/sheet/form";
 import { useTables } from "@/state/tables";
-import { saveTeam } from "@/state/teams";
-import { swatches } from "@/theme/tokens";
 
-const BLANK: TeamFields = { name: "", code: "", color: swatches.red };
-
-type TeamForm = {
-  teamId: string;
-  form: UseFormReturn<TeamFields>;
-  /** A handler that saves the form, and goes on only if that worked. */
-  afterSaving: (next: () => void) => () => void;
-};
+function startingValues(teamId: string): EditedTeam {
+  const { teams } = useTables.getState();
+  const { name = "", code = "", color = unusedKit(teams) } = findRow(teams, teamId) ?? {};
+  return { name, code, color, sheet: "", firstElevenStart: false };
+}
 
 /** The form of an existing team, or of a new one, which has its id before it is first saved. */
-export function useTeamForm(existingId: string | undefined, onInvalid: () => void): TeamForm {
+export function useTeamForm(existingId?: string): [string, UseFormReturn<EditedTeam>] {
   const [teamId] = useState(() => existingId ?? randomId());
-  const { name, code, color } = findRow(useTables.getState().teams, teamId) ?? BLANK;
-  const form = useForm({ resolver: zodResolver(teamForm), defaultValues: { name, code, color } });
+  const [defaultValues] = useState(() => startingValues(teamId));
+  const form = useForm({ resolver: zodResolver(teamEditorForm), defaultValues });
+  const { control, getValues, getFieldState, setValue } = form;
 
-  const afterSaving = (next: () => void): (() => void) =>
-    form.handleSubmit(async (fields) => {
-      if (await saveTeam(teamId, fields)) return;
-      form.reset(fields);
-      next();
-    }, onInvalid);
+  // A new team's code follows its name, until the analyst types one.
+  const name = useWatch({ control, name: "name" });
+  const suggested = useRef("");
+  useEffect(() => {
+    if (existingId || getValues("code") !== suggested.current) return;
+    const others = useTables.getState().teams.filter(({ id }) => id !== teamId);
+    suggested.current = suggestCode(
+      name,
+      others.map(({ code }) => code),
+    );
+    setValue("code", suggested.current, { shouldValidate: getFieldState("code").invalid });
+  }, [name, existingId, teamId, getValues, getFieldState, setValue]);
 
-  return { teamId, form, afterSaving };
+  return [teamId, form];
 }

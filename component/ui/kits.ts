@@ -3,7 +3,7 @@ import lab from "colord/plugins/lab";
 import type { Squads } from "@/rules/match/squads";
 import type { Owner } from "@/rules/stats/timeline";
 import { textOn } from "@/theme/contrast";
-import { colors } from "@/theme/tokens";
+import { colors, swatches } from "@/theme/tokens";
 
 extend([lab]);
 
@@ -20,4 +20,13 @@ export function kitsOf({ home, away }: Squads): Kits {
     away: clash ? textOn(home.team.color) : away.team.color,
     none: colors.line,
   };
+}
+
+/** For a new team: the swatch that looks least like any of these teams' colours. */
+export function unusedKit(teams: readonly { color: string }[]): string {
+  const used = [...new Set(teams.map(({ color }) => color))];
+  const [best] = Object.values(swatches)
+    .map((color) => ({ color, apart: Math.min(1, ...used.map((it) => colord(color).delta(it))) }))
+    .sort((a, b) => b.apart - a.apart);
+  return best?.color ?? swatches.red;
 }

@@ -21,9 +21,6 @@ export const home = {
     settings: "Settings",
   },
   replaceTitle: "Replace the current match?",
-  replaceMessage_one:
-    "This version keeps one match at a time. Its {{count, number}} event will be deleted, with its notes, substitutions, bookings and video. Teams and patterns stay.",
-  replaceMessage_other:
-    "This version keeps one match at a time. Its {{count, number}} events will be deleted, with its notes, substitutions, bookings and video. Teams and patterns stay.",
+  replaceMessage: "This version keeps one match at a time. Teams and patterns stay.",
   replace: "Replace",
 };

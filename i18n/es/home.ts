@@ -23,9 +23,6 @@ export const home = {
     settings: "Ajustes",
   },
   replaceTitle: "¿Sustituir el partido actual?",
-  replaceMessage_one:
-    "Esta versión guarda un solo partido. Se eliminará {{count, number}} evento, con las notas, los cambios, las tarjetas y el vídeo. Los equipos y las jugadas se conservan.",
-  replaceMessage_other:
-    "Esta versión guarda un solo partido. Se eliminarán {{count, number}} eventos, con las notas, los cambios, las tarjetas y el vídeo. Los equipos y las jugadas se conservan.",
+  replaceMessage: "Esta versión guarda un solo partido. Los equipos y las jugadas se conservan.",
   replace: "Sustituir",
 } satisfies typeof english;

@@ -1,5 +1,7 @@
 import type { teams as english } from "@/i18n/en/teams";
 import { LIMITS } from "@/rules/core/model";
+import { LONGEST_SHIRT_NAME } from "@/rules/teams/players";
+import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
 
 export const teams = {
   title: "Equipos",
@@ -29,7 +31,7 @@ export const teams = {
   addPlayer: "Añadir jugador",
   addShirts: "Añadir dorsales del 1 al {{last}}",
   noPlayersHint:
-    "Añade los jugadores uno a uno. Si no sabes sus nombres, añade dorsales y ponles nombre más tarde.",
+    "Pega la alineación o añade los jugadores uno a uno. Si no sabes sus nombres, añade dorsales y ponles nombre más tarde.",
   unnamedPlayer: "Jugador {{number}}",
   newPlayer: "Nuevo jugador",
   editPlayer: "Editar jugador",
@@ -40,7 +42,48 @@ export const teams = {
   saveAndAdd: "Guardar y añadir otro",
   added: "Añadido: {{number}} {{name}}",
   done: "Listo",
+  deleteTitle: "¿Eliminar {{name}}?",
+  importedAs: "En tus equipos como {{name}}",
+  importAgain: "Importar de nuevo",
+  shirtsAdded_one: "Has añadido {{count}} dorsal",
+  shirtsAdded_other: "Has añadido {{count}} dorsales",
+  shirtName: "Nombre en la camiseta",
+  swapTitle: "¿Intercambiar los dorsales?",
+  swapMessage: "{{name}} lleva el {{number}} y pasará a llevar el {{other}}. Cada jugador conserva sus entradas.",
+  swap: "Intercambiar",
+  sheet: {
+    paste: "Pegar una alineación",
+    label: "Lista de jugadores",
+    example: "1 Hugo Lloris POR\n4 Raphaël Varane DEF\nSuplentes\n12 Corentin Tolisso",
+    firstStart: "Los {{starters}} primeros son titulares",
+    starters_one: "{{count}} titular",
+    starters_other: "{{count}} titulares",
+    leftOut_one: "{{count}} línea omitida",
+    leftOut_other: "{{count}} líneas omitidas",
+    new: "Nuevo",
+    was: "Hasta ahora llevaba el {{number}}",
+    replaces: "Sustituye el nombre {{name}}",
+    displaced: "{{name}} no está en la lista y pasa al dorsal {{number}}.",
+    unclearPost: "La posición no está clara y no se usa",
+    noPositions: "Un jugador nuevo sin posición recibe la habitual de su dorsal o de su puesto en la formación. Puedes moverlo en el campo.",
+    saved_one: "{{count}} jugador guardado de la lista",
+    saved_other: "{{count}} jugadores guardados de la lista",
+    noPlayers: "No se encontró ningún jugador. Pon a cada uno dorsal y nombre, como 7 Saka.",
+    tooLong: `Es demasiado largo para una alineación. Pega como máximo ${LONGEST_SHEET.toLocaleString("es")} caracteres.`,
+    fault: {
+      notPlayer: "Omitida: no es un jugador",
+      noNumber: "Omitida: falta el dorsal",
+      manyNumbers: "Omitida: hay más de un número",
+      badNumber: `Omitida: los dorsales van del 1 al ${LIMITS.shirtNumber}`,
+      usedTwice: "Omitida: el dorsal se repite, y ya lo lleva {{name}}",
+      noName: "Omitida: falta el nombre",
+      nameLong: `Omitida: un nombre tiene como máximo ${LIMITS.playerName} caracteres`,
+      numberLast: "Omitida: parece un título. Si es un jugador, pon el dorsal delante",
+    },
+  },
   error: {
+    shirtNameLong: `El nombre en la camiseta tiene como máximo ${LONGEST_SHIRT_NAME} caracteres.`,
+    notesLong: `Las notas tienen como máximo ${LIMITS.noteLength} caracteres.`,
     nameBlank: "Escribe un nombre.",
     teamNameLong: `El nombre de un equipo tiene como máximo ${LIMITS.teamName} caracteres.`,
     playerNameLong: `El nombre de un jugador tiene como máximo ${LIMITS.playerName} caracteres.`,

@@ -23,9 +23,6 @@ export const home = {
     settings: "Impostazioni",
   },
   replaceTitle: "Sostituire la partita attuale?",
-  replaceMessage_one:
-    "Questa versione conserva una partita alla volta. Verrà eliminato {{count, number}} evento, con note, cambi, cartellini e video. Squadre e schemi restano.",
-  replaceMessage_other:
-    "Questa versione conserva una partita alla volta. Verranno eliminati {{count, number}} eventi, con note, cambi, cartellini e video. Squadre e schemi restano.",
+  replaceMessage: "Questa versione conserva una partita alla volta. Squadre e schemi restano.",
   replace: "Sostituisci",
 } satisfies typeof english;

@@ -1,5 +1,7 @@
 import type { teams as english } from "@/i18n/en/teams";
 import { LIMITS } from "@/rules/core/model";
+import { LONGEST_SHIRT_NAME } from "@/rules/teams/players";
+import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
 
 export const teams = {
   title: "Squadre",
@@ -29,7 +31,7 @@ export const teams = {
   addPlayer: "Aggiungi giocatore",
   addShirts: "Aggiungi maglie da 1 a {{last}}",
   noPlayersHint:
-    "Aggiungi i giocatori uno alla volta. Se non conosci i nomi, aggiungi le maglie numerate e rinominale più tardi.",
+    "Incolla la distinta o aggiungi i giocatori uno alla volta. Se non conosci i nomi, aggiungi le maglie numerate e rinominale più tardi.",
   unnamedPlayer: "Giocatore {{number}}",
   newPlayer: "Nuovo giocatore",
   editPlayer: "Modifica giocatore",
@@ -40,7 +42,48 @@ export const teams = {
   saveAndAdd: "Salva e aggiungi un altro",
   added: "Aggiunto: {{number}} {{name}}",
   done: "Fine",
+  deleteTitle: "Eliminare {{name}}?",
+  importedAs: "Tra le tue squadre come {{name}}",
+  importAgain: "Importa di nuovo",
+  shirtsAdded_one: "Hai aggiunto {{count}} maglia",
+  shirtsAdded_other: "Hai aggiunto {{count}} maglie",
+  shirtName: "Nome sulla maglia",
+  swapTitle: "Scambiare i numeri di maglia?",
+  swapMessage: "{{name}} ha la maglia {{number}} e prenderà la {{other}}. Ogni giocatore conserva le sue voci.",
+  swap: "Scambia",
+  sheet: {
+    paste: "Incolla una distinta",
+    label: "Distinta",
+    example: "1 Hugo Lloris POR\n4 Raphaël Varane DIF\nPanchina\n12 Corentin Tolisso",
+    firstStart: "I primi {{starters}} sono titolari",
+    starters_one: "{{count}} titolare",
+    starters_other: "{{count}} titolari",
+    leftOut_one: "{{count}} riga esclusa",
+    leftOut_other: "{{count}} righe escluse",
+    new: "Nuovo",
+    was: "Finora aveva la maglia {{number}}",
+    replaces: "Sostituisce il nome {{name}}",
+    displaced: "{{name}} non è in distinta e prende la maglia {{number}}.",
+    unclearPost: "Il ruolo non è chiaro e non viene usato",
+    noPositions: "Un nuovo giocatore senza ruolo riceve quello abituale del suo numero o del suo posto nel modulo. Puoi spostarlo in campo.",
+    saved_one: "Salvato {{count}} giocatore dalla distinta",
+    saved_other: "Salvati {{count}} giocatori dalla distinta",
+    noPlayers: "Nessun giocatore trovato. Dai a ognuno numero e nome, come 7 Saka.",
+    tooLong: `È troppo lungo per una distinta. Incolla al massimo ${LONGEST_SHEET.toLocaleString("it")} caratteri.`,
+    fault: {
+      notPlayer: "Esclusa: non è un giocatore",
+      noNumber: "Esclusa: manca il numero di maglia",
+      manyNumbers: "Esclusa: c’è più di un numero",
+      badNumber: `Esclusa: i numeri di maglia vanno da 1 a ${LIMITS.shirtNumber}`,
+      usedTwice: "Esclusa: il numero è ripetuto, ed è già di {{name}}",
+      noName: "Esclusa: manca il nome",
+      nameLong: `Esclusa: un nome ha al massimo ${LIMITS.playerName} caratteri`,
+      numberLast: "Esclusa: sembra un titolo. Se è un giocatore, metti prima il numero",
+    },
+  },
   error: {
+    shirtNameLong: `Il nome sulla maglia ha al massimo ${LONGEST_SHIRT_NAME} caratteri.`,
+    notesLong: `Le note hanno al massimo ${LIMITS.noteLength} caratteri.`,
     nameBlank: "Scrivi un nome.",
     teamNameLong: `Il nome di una squadra ha al massimo ${LIMITS.teamName} caratteri.`,
     playerNameLong: `Il nome di un giocatore ha al massimo ${LIMITS.playerName} caratteri.`,

@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { findRow, type Change } from "@/rules/core/change";
 import type { MessageKey } from "@/rules/core/messages";
-import { POSITIONS, SIDES, type Tables } from "@/rules/core/model";
+import { SIDES, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { tidy } from "@/rules/core/text";
 import { withStatus } from "./lineupEdits";
 import { choiceOf } from "./match";
-import { stationOf } from "./roles";
+import { shapeOf } from "./shaping";
 import { selectSquads, type Squad, type Squads } from "./squads";
 
 export const LONGEST_FORMATION = 30;
@@ -21,23 +21,27 @@ const formation = z
 export const formationsForm = z.object({ home: formation, away: formation });
 export type Formations = z.infer<typeof formationsForm>;
 
-/** The starters counted by line, such as `4-3-3`; empty unless just one of them is a keeper. */
-function shapeOf(squad: Squad): string {
-  const lines = withStatus(squad, "starter").map((member) => stationOf(member).line);
-  const [keepers, ...outfield] = POSITIONS.map((at) => lines.filter((line) => line === at).length);
-  return keepers === 1 ? outfield.filter((count) => count > 0).join("-") : "";
+/** The name that a formation was saved under, while its shape is the same; else the new shape. */
+function nameFor(squad: Squad): string {
+  const { team, members } = squad;
+  const saved = team.savedLineup.flatMap(({ playerId, status, role, place }) => {
+    const member = findRow(members, playerId);
+    return member && status === "starter" ? [{ ...member, role, place }] : [];
+  });
+  const shape = shapeOf(withStatus(squad, "starter"));
+  return (saved.length > 0 && shape === shapeOf(saved) && team.formation) || shape;
 }
 
-/** Ticks each team that has starters, under the name that it had or else its shape. */
+/** Ticks each team that has starters, and names its formation. */
 export function suggestFormations({ home, away }: Squads): Formations {
   const suggest = (squad: Squad): Formations["home"] => ({
     keep: withStatus(squad, "starter").length > 0,
-    name: squad.team.formation || shapeOf(squad),
+    name: nameFor(squad),
   });
   return { home: suggest(home), away: suggest(away) };
 }
 
-/** Keeps the kickoff statuses and roles of the ticked sides with their teams, for their next match. */
+/** Keeps the kickoff statuses, roles and places of the ticked sides with their teams, for their next match. */
 export function saveFormations(tables: Tables, formations: Formations): Change {
   const squads = required(selectSquads(tables));
   const put = SIDES.filter((side) => formations[side].keep).map((side) => ({

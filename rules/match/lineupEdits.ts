@@ -1,11 +1,13 @@
 import { compareMoments, type MatchTime } from "@/rules/clock/time";
-import { findRow, type Change } from "@/rules/core/change";
+import { findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { POSITIONS } from "@/rules/core/model";
 import type { Booking, MatchPlayer, Side, Status, Substitution, Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { playersIn } from "@/rules/tagging/entries";
 import { checkHistory, lineupAt, statusIn } from "./lineup";
-import { blankMatchPlayer, requireMatch } from "./match";
-import { selectSquads, type Member, type Squad } from "./squads";
+import { blankMatchPlayer, requireMatch, type LineupChoice } from "./match";
+import { roleCodeOf, stationOf } from "./roles";
+import { findMember, selectSquads, type Member, type Squad } from "./squads";
 
 export const FULL_SIDE = 11;
 const NEXT_STATUS: Record<Status, Status> = { out: "starter", starter: "reserve", reserve: "out" };
@@ -22,12 +24,58 @@ export function withStatus({ members }: Squad, status: Status): Member[] {
   return members.filter((member) => member.status === status);
 }
 
+/** A starter with no place takes one that an earlier starter left, so the formation keeps its shape. */
+function handOverPlace(tables: Tables, moved: Member): Change {
+  const { members } = required(selectSquads(tables))[moved.side];
+  const squad = members.map((member) => (member.id === moved.id ? moved : member));
+  const starts = moved.status === "starter";
+  if (starts === (moved.place !== undefined)) return {};
+  const distance = (member: Member): number =>
+    Math.abs(POSITIONS.indexOf(stationOf(member).line) - POSITIONS.indexOf(stationOf(moved).line));
+  const [other] = squad
+    .filter(({ status, place }) => (status === "starter") !== starts && !!place === starts)
+    .filter((member) => (stationOf(member).line === "GK") === (stationOf(moved).line === "GK"))
+    .sort((a, b) => distance(a) - distance(b));
+  if (!other) return {};
+  const [taker, giver] = starts ? [moved, other] : [other, moved];
+  const { place, ...left } = matchPlayerOf(tables, giver.id);
+  const role = taker.role || (roleCodeOf(giver.role) ?? "");
+  const taken = { ...matchPlayerOf(tables, taker.id), status: taker.status, role, place };
+  return { matchPlayers: { put: [{ ...left, status: giver.status }, taken] } };
+}
+
 /** Moves a player's kickoff status on by one, unless a substitution depends on it. */
 export function cycleStatus(tables: Tables, playerId: string): Change {
-  const row = matchPlayerOf(tables, playerId);
-  return checkHistory(tables, {
-    matchPlayers: { put: [{ ...row, status: NEXT_STATUS[row.status] }] },
+  const member = required(findMember(required(selectSquads(tables)), playerId));
+  const status = NEXT_STATUS[member.status];
+  const stepped = { matchPlayers: { put: [{ ...matchPlayerOf(tables, playerId), status }] } };
+  return checkHistory(tables, mergeChanges(stepped, handOverPlace(tables, { ...member, status })));
+}
+
+/**
+ * Sets a team's whole kickoff lineup: whoever it leaves out is out. If the same players start and
+ * it gives them no places, they keep those that they have.
+ */
+export function changeLineup(
+  tables: Tables,
+  teamId: string,
+  lineup: readonly LineupChoice[],
+): Change {
+  const rows = tables.players
+    .filter((player) => player.teamId === teamId)
+    .map(({ id }) => ({
+      row: matchPlayerOf(tables, id),
+      choice: lineup.find(({ playerId }) => playerId === id),
+    }));
+  const sameStarters = rows.every(
+    ({ row, choice }) => (row.status === "starter") === (choice?.status === "starter"),
+  );
+  const put = rows.map(({ row: { place: had, ...row }, choice }): MatchPlayer => {
+    const role = choice?.role || row.role;
+    const place = choice?.place ?? (sameStarters && role === row.role ? had : undefined);
+    return { ...row, status: choice?.status ?? "out", role, ...(place && { place }) };
   });
+  return checkHistory(tables, { matchPlayers: { put } });
 }
 
 /** Makes reserves of all who are out. */

@@ -69,7 +69,7 @@ export function blankMatchPlayer(matchId: string, player: Player): MatchPlayer {
   };
 }
 
-/** A new match in place of the old one. It clears a default who does not play in it. */
+/** A new match in place of the old one. It clears a default whom its teams or lineups leave out. */
 export function replaceMatch(
   tables: Tables,
   fixture: Fixture,
@@ -98,13 +98,13 @@ export function replaceMatch(
     return player ? [{ ...blankMatchPlayer(match.id, player), ...choice }] : [];
   });
   const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
-  const defaultTeam = findRow(tables.players, defaultPlayerId)?.teamId ?? defaultTeamId;
+  const keepsDefault = defaultPlayerId
+    ? (findRow(matchPlayers, defaultPlayerId)?.status ?? "out") !== "out"
+    : defaultTeamId === null || teamIds.includes(defaultTeamId);
   return mergeChanges(
     emptying(tables, MATCH_COLLECTIONS),
     { matches: { put: [match] }, matchPlayers: { put: matchPlayers } },
-    defaultTeam === null || teamIds.includes(defaultTeam)
-      ? {}
-      : changeSettings(tables, defaultFields(null)),
+    keepsDefault ? {} : changeSettings(tables, defaultFields(null)),
   );
 }
 

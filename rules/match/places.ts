@@ -9,11 +9,13 @@ import { findMember, selectSquads, type Member } from "./squads";
 /** How far from its own goal each line stands. */
 export const LINE_DEPTH: Record<Position, number> = { GK: 0, DF: 0.25, MF: 0.55, FW: 0.85 };
 
+export type Placeable = Pick<Member, "id" | "role" | "position" | "place">;
+
 /**
  * Where each of these teammates stands, by id: x from their own goal forwards, y from their left.
  * One who was never given a place is spread along the line of his role.
  */
-export function placesOf(members: readonly Member[]): Map<string, Point> {
+export function placesOf(members: readonly Placeable[]): Map<string, Point> {
   return new Map(
     POSITIONS.flatMap((position) =>
       members

@@ -8,13 +8,14 @@ import {
   type Tables,
   type Team,
 } from "@/rules/core/model";
-import { surname } from "@/rules/core/text";
+import { awayCode } from "@/rules/teams/codes";
+import { shirtNamesOf } from "@/rules/teams/shirtNames";
 import { selectMatch } from "./match";
 
 /** A player of the match, with the status and role that he had at kickoff. */
 export type Member = Player &
   Pick<MatchPlayer, "status" | "role" | "place"> & { side: Side; shirtName: string };
-/** `members` is in shirt order. */
+/** For showing, never for storing: equal codes and shirt names are told apart. In shirt order. */
 export type Squad = { side: Side; team: Team; members: readonly Member[] };
 export type Squads = Record<Side, Squad>;
 
@@ -31,26 +32,24 @@ export const selectSquads: (tables: Tables) => Squads | null = createSelector(
     (tables: Tables) => tables.matchPlayers,
   ],
   (home, away, players, matchPlayers) => {
-    const squad = (side: Side, team: Team): Squad => ({
-      side,
-      team,
-      members: players
-        .filter((player) => player.teamId === team.id)
+    const squad = (side: Side, team: Team): Squad => {
+      const own = players.filter((player) => player.teamId === team.id);
+      const shirtNames = shirtNamesOf(own);
+      const members = own
         .sort((a, b) => a.number - b.number)
-        .map((player) => {
-          const row = findRow(matchPlayers, player.id);
-          const shirtName = player.shirtName ?? surname(player.name);
-          return {
-            ...player,
-            shirtName,
-            side,
-            status: row?.status ?? "out",
-            role: row?.role ?? "",
-            place: row?.place,
-          };
-        }),
-    });
-    return home && away ? { home: squad("home", home), away: squad("away", away) } : null;
+        .map((player): Member => {
+          const { status = "out", role = "", place } = findRow(matchPlayers, player.id) ?? {};
+          const shirtName = shirtNames.get(player.id) ?? player.name;
+          return { ...player, shirtName, side, status, role, place };
+        });
+      return { side, team, members };
+    };
+    if (!home || !away) return null;
+    const code = awayCode(home, away);
+    return {
+      home: squad("home", home),
+      away: squad("away", code === away.code ? away : { ...away, code }),
+    };
   },
 );
 

@@ -1,7 +1,8 @@
 import { z } from "zod";
-import type { Change } from "@/rules/core/change";
+import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
 import { schemas, type Tables, type Team } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
 
 const bundledPlayerSchema = schemas.players.pick({
   number: true,
@@ -53,4 +54,15 @@ export function importTeam(tables: Tables, bundled: BundledTeam, creation: Creat
     bundledId: bundledPlayerId(bundled, number),
   }));
   return { teams: { put: [team] }, players: { put: players } };
+}
+
+/** A fresh copy of a club. The earlier one stays, as a team of the user's own. */
+export function importAgain(tables: Tables, bundled: BundledTeam, creation: Creation): Change {
+  const earlier = required(findCopy(tables, bundled));
+  const players = tables.players.filter(({ teamId }) => teamId === earlier.id);
+  const released: Change = {
+    teams: { put: [{ ...earlier, bundledId: null }] },
+    players: { put: players.map((player) => ({ ...player, bundledId: null })) },
+  };
+  return mergeChanges(released, importTeam(applyChange(tables, released), bundled, creation));
 }

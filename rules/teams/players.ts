@@ -1,15 +1,17 @@
 import { z } from "zod";
-import { findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
 import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, POSITIONS, type Player, type Position, type Tables } from "@/rules/core/model";
-import { Refusal, required } from "@/rules/core/refusal";
+import { FieldRefusal, Refusal, required } from "@/rules/core/refusal";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
 import { tidy } from "@/rules/core/text";
 import { selectMatch } from "@/rules/match/match";
 import { ENTRY_COLLECTIONS, playersIn } from "@/rules/tagging/entries";
 
 const NOT_A_SHIRT: MessageKey = "teams.error.shirt";
+
+export const LONGEST_SHIRT_NAME = 20;
 
 export const playerForm = z.object({
   number: z
@@ -23,11 +25,20 @@ export const playerForm = z.object({
     .overwrite(tidy)
     .min(1, "teams.error.nameBlank" satisfies MessageKey)
     .max(LIMITS.playerName, "teams.error.playerNameLong" satisfies MessageKey),
+  /** Empty for the one that his name suggests. */
+  shirtName: z
+    .string()
+    .overwrite(tidy)
+    .max(LONGEST_SHIRT_NAME, "teams.error.shirtNameLong" satisfies MessageKey),
   position: z.enum(POSITIONS),
-  notes: z.string().trim(),
+  notes: z
+    .string()
+    .trim()
+    .max(LIMITS.noteLength, "teams.error.notesLong" satisfies MessageKey),
 });
 export type TypedPlayer = z.input<typeof playerForm>;
 export type PlayerFields = z.output<typeof playerForm>;
+export type EditedPlayer = Omit<Player, "bundledId">;
 
 /** Shirts 1 to 18 by tradition: an eleven in 4-3-3, then a bench that covers every line. */
 const USUAL_POSITIONS: readonly Position[] = [
@@ -36,7 +47,7 @@ const USUAL_POSITIONS: readonly Position[] = [
 ];
 export const MATCHDAY_SHIRTS = USUAL_POSITIONS.length;
 
-function usualPosition(number: number): Position {
+export function usualPosition(number: number): Position {
   return USUAL_POSITIONS[number - 1] ?? "MF";
 }
 
@@ -47,7 +58,7 @@ export function playersOf(tables: Tables, teamId: string): Player[] {
     .sort((a, b) => a.number - b.number);
 }
 
-export function freeShirts(squad: readonly Player[], upTo: number = LIMITS.shirtNumber): number[] {
+export function freeShirts(squad: readonly Pick<Player, "number">[], upTo: number = LIMITS.shirtNumber): number[] {
   const taken = new Set(squad.map(({ number }) => number));
   return Array.from({ length: upTo }, (_, at) => at + 1).filter((number) => !taken.has(number));
 }
@@ -55,21 +66,36 @@ export function freeShirts(squad: readonly Player[], upTo: number = LIMITS.shirt
 /** What the form opens with: the player as he is, or a new one in the lowest free shirt. */
 export function startingValues(tables: Tables, teamId: string, playerId?: string): TypedPlayer {
   const [free = LIMITS.shirtNumber] = freeShirts(playersOf(tables, teamId));
-  const blank = { number: free, name: "", position: usualPosition(free), notes: "" };
-  const { number, name, position, notes } = findRow(tables.players, playerId ?? null) ?? blank;
-  return { number: String(number), name, position, notes };
+  const player = findRow(tables.players, playerId ?? null);
+  const { number = free, name = "", shirtName = "", notes = "" } = player ?? {};
+  const position = player?.position ?? usualPosition(free);
+  return { number: String(number), name, shirtName, position, notes };
+}
+
+/** The teammate who has the number that this player is to wear. */
+export function wearerOf(tables: Tables, { id, teamId, number }: EditedPlayer): Player | undefined {
+  return playersOf(tables, teamId).find((each) => each.number === number && each.id !== id);
 }
 
 /** Edits the player with this id, or creates him, so that saving twice makes one player. */
-export function putPlayer(
-  tables: Tables,
-  player: PlayerFields & Pick<Player, "id" | "teamId">,
-): Change {
-  const { id, teamId, number } = player;
-  required(findRow(tables.teams, teamId));
-  const wearer = playersOf(tables, teamId).find((each) => each.number === number && each.id !== id);
-  if (wearer) throw new Refusal("teams.error.shirtTaken", { number, name: wearer.name });
-  return { players: { put: [{ bundledId: null, ...findRow(tables.players, id), ...player }] } };
+export function putPlayer(tables: Tables, player: EditedPlayer): Change {
+  const { shirtName, ...fields } = player;
+  required(findRow(tables.teams, player.teamId));
+  const wearer = wearerOf(tables, player);
+  if (wearer) {
+    const values = { number: wearer.number, name: wearer.name };
+    throw new FieldRefusal("number", "teams.error.shirtTaken", values);
+  }
+  const bundledId = findRow(tables.players, player.id)?.bundledId ?? null;
+  return { players: { put: [{ bundledId, ...fields, ...(shirtName && { shirtName }) }] } };
+}
+
+/** Edits a player, and gives his old number to the teammate who has his new one. */
+export function swapNumbers(tables: Tables, player: EditedPlayer): Change {
+  const { number } = required(findRow(tables.players, player.id));
+  const wearer = wearerOf(tables, player);
+  const given: Change = { players: { put: wearer ? [{ ...wearer, number }] : [] } };
+  return mergeChanges(given, putPlayer(applyChange(tables, given), player));
 }
 
 /** A player for each free matchday shirt, for a team whose names are unknown. */

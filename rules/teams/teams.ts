@@ -2,12 +2,12 @@ import { createSelector } from "reselect";
 import { z } from "zod";
 import { findRow, mergeChanges, type Change } from "@/rules/core/change";
 import type { MessageKey } from "@/rules/core/messages";
-import { LIMITS, schemas, type Tables, type Team } from "@/rules/core/model";
+import { LIMITS, schemas, type Player, type Tables, type Team } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
 import { changeSettings, defaultFields, selectSettings } from "@/rules/core/settings";
 import { fold, matcher, tidy } from "@/rules/core/text";
 import { selectMatch } from "@/rules/match/match";
-import { findCopy } from "./bundled";
+import { bundledPlayerId, findCopy } from "./bundled";
 
 export const teamForm = z.object({
   name: z
@@ -53,6 +53,17 @@ export function searchTeams(listings: readonly TeamListing[], query: string): Te
 export function isInMatch(tables: Tables, teamId: string): boolean {
   const match = selectMatch(tables);
   return match?.homeTeamId === teamId || match?.awayTeamId === teamId;
+}
+
+/** Whether a team is an imported club with nothing added, which importing it again would replace. */
+export function isPlainCopy(tables: Tables, team: Team): boolean {
+  const isPlain = ({ bundledId, notes, shirtName, number }: Player): boolean =>
+    bundledId === bundledPlayerId(team, number) && notes === "" && !shirtName;
+  return (
+    team.bundledId === team.name &&
+    team.savedLineup.length === 0 &&
+    tables.players.every((player) => player.teamId !== team.id || isPlain(player))
+  );
 }
 
 /** Edits the team with this id, or creates it, so that saving twice makes one team. */

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, Text } from "react-native";
+import { Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
@@ -15,30 +15,29 @@ const TILES = [
   ["settings", "settings-outline", "Settings"],
 ] as const;
 
-export function TileStrip(): ReactElement {
+/** Three across on a phone, and all six on anything wider. */
+export function Tiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="gap-3 px-4"
-    >
+    <View className="flex-row flex-wrap gap-2 px-4">
       {TILES.map(([name, icon, screen]) => (
         <Tappable
           key={name}
           role="button"
           onPress={() => navigation.navigate(screen)}
           testID={`open-${name}`}
-          className="min-h-32 min-w-32 max-w-44 items-center justify-center gap-1 rounded-2xl border-2 border-accent bg-white p-2 active:opacity-70"
+          className="min-h-[72px] grow basis-[30%] items-center justify-center rounded-2xl border-2 border-accent bg-white p-1 active:opacity-70 md:min-h-28 md:basis-[14%]"
         >
-          <Icon name={icon} size={56} color={colors.primary} />
-          <Text className="text-center text-body font-semibold text-night">
+          <Icon name={icon} size={34} color={colors.primary} />
+          <Text
+            maxFontSizeMultiplier={1.3}
+            className="text-center text-caption font-semibold text-night"
+          >
             {t(`home.tile.${name}`)}
           </Text>
         </Tappable>
       ))}
-    </ScrollView>
+    </View>
   );
 }

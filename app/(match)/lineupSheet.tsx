@@ -1,0 +1,39 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { useSave } from "@/component/form/useSave";
+import { PushedScreen } from "@/component/frame/PushedScreen";
+import { SheetFields } from "@/component/teams/SheetFields";
+import { Button } from "@/component/ui/Button";
+import { findRow } from "@/rules/core/change";
+import { playersOf } from "@/rules/teams/players";
+import { sheetForm } from "@/rules/teams/sheet/form";
+import { useTables } from "@/state/tables";
+import { saveLineupSheet } from "@/state/teamSheet";
+
+export function LineupSheetScreen({ route }: StaticScreenProps<{ teamId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { teamId } = route.params;
+  const team = useTables((tables) => findRow(tables.teams, teamId));
+  const squad = useTables(useShallow((tables) => playersOf(tables, teamId)));
+  const form = useForm({
+    resolver: zodResolver(sheetForm),
+    defaultValues: { sheet: "", firstElevenStart: true },
+  });
+  const { save } = useSave(form, (pasted) => saveLineupSheet(teamId, pasted));
+  return (
+    <PushedScreen
+      title={team?.name ?? t("teams.sheet.label")}
+      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
+    >
+      <Text className="text-body text-muted">{t("setup.lineup.sheetHint")}</Text>
+      <FormProvider {...form}>
+        {team && <SheetFields squad={squad} color={team.color} />}
+      </FormProvider>
+    </PushedScreen>
+  );
+}

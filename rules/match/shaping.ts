@@ -1,0 +1,118 @@
+import type { Change } from "@/rules/core/change";
+import { POSITIONS, type MatchPlayer, type Side, type Status, type Tables } from "@/rules/core/model";
+import type { Point } from "@/rules/core/pitch";
+import { Refusal, required } from "@/rules/core/refusal";
+import { checkHistory } from "./lineup";
+import { matchPlayerOf, withStatus } from "./lineupEdits";
+import { placesOf, type Placeable } from "./places";
+import { roleCodeOf, ROLES, stationOf } from "./roles";
+import { linesOf, type Spot } from "./shapes";
+import { selectSquads, type Member, type Squad } from "./squads";
+
+/** Shirts that are less than this apart, from goal to goal, stand in one line. */
+const LINE_BAND = 0.11;
+const FIRST_CALLED: readonly Status[] = ["starter", "reserve", "out"];
+
+/** These teammates as they stand: from the keeper's line forwards, each from left to right. */
+export function standingLines<P extends Placeable>(starters: readonly P[]): P[][] {
+  const places = placesOf(starters);
+  const at = (player: P): Point => required(places.get(player.id));
+  const lines: { x: number; players: P[] }[] = [];
+  for (const player of [...starters].sort((a, b) => at(a).x - at(b).x)) {
+    const line = lines.at(-1);
+    if (line && at(player).x - line.x < LINE_BAND) line.players.push(player);
+    else lines.push({ x: at(player).x, players: [player] });
+  }
+  return lines.map(({ players }) => players.sort((a, b) => at(a).y - at(b).y));
+}
+
+/** The starters counted by line, such as `4-2-3-1`; empty unless just one of them is in goal. */
+export function shapeOf(starters: readonly Placeable[]): string {
+  const [[keeper, second] = [], ...outfield] = standingLines(starters);
+  const inGoal = keeper && !second && placesOf(starters).get(keeper.id)?.x === 0;
+  return inGoal ? outfield.map((line) => line.length).join("-") : "";
+}
+
+/** Gives each starter the spot of `shape` that is most like where he stands now. */
+export function spotsFor(starters: readonly Placeable[], shape: string): Map<string, Spot> {
+  const places = placesOf(starters);
+  const at = ({ id }: Placeable): Point => required(places.get(id));
+  const lean = ({ role }: Placeable): number =>
+    roleCodeOf(role) === "DM" ? -0.05 : roleCodeOf(role) === "AM" ? 0.05 : 0;
+  // When a line has to give a player to the midfield, it gives one from its flanks.
+  const depth = (player: Placeable): number => {
+    const { x, y } = at(player);
+    return x + lean(player) + 0.1 * (0.55 - x) * Math.abs(y - 0.5);
+  };
+  const waiting = [...starters].sort((a, b) => depth(a) - depth(b));
+  return new Map(
+    linesOf(shape).flatMap((line) =>
+      waiting
+        .splice(0, line.length)
+        .sort((a, b) => at(a).y - at(b).y)
+        .map(({ id }, across): [string, Spot] => [id, required(line[across])]),
+    ),
+  );
+}
+
+/** As many players as there are spots. Whoever is called up or dropped suits the lines best. */
+function selectionFor(squad: Squad, spots: readonly Spot[]): Member[] {
+  const starters = withStatus(squad, "starter");
+  const short = starters.length < spots.length;
+  const chosen = short ? [...starters] : [];
+  const pool = short ? FIRST_CALLED.flatMap((status) => withStatus(squad, status)) : starters;
+  const inLine = (line: string) => (member: Member) => stationOf(member).line === line;
+  const call = (members: readonly Member[], count: number): void => {
+    const room = Math.max(0, Math.min(count, spots.length - chosen.length));
+    chosen.push(...members.filter((member) => !chosen.includes(member)).slice(0, room));
+  };
+  for (const line of POSITIONS) {
+    const wanted = spots.filter(({ role }) => ROLES[role].line === line).length;
+    call(pool.filter(inLine(line)), wanted - chosen.filter(inLine(line)).length);
+  }
+  for (const line of ["MF", "FW", "DF", "GK"]) call(pool.filter(inLine(line)), spots.length);
+  return chosen;
+}
+
+/** A role that the analyst wrote himself goes wherever the player does. */
+function inSpot(row: MatchPlayer, { role, place }: Pick<MatchPlayer, "role" | "place">): MatchPlayer {
+  const isOwn = (text: string): boolean => text !== "" && !roleCodeOf(text);
+  const { place: _left, ...rest } = row;
+  return {
+    ...rest,
+    role: isOwn(row.role) ? row.role : isOwn(role) ? "" : role,
+    ...(place && { place }),
+  };
+}
+
+/** Lines a side up in `shape`, calling players up or benching them if it takes more or fewer. */
+export function chooseShape(tables: Tables, side: Side, shape: string): Change {
+  const squad = required(selectSquads(tables))[side];
+  const needed = linesOf(shape).flat();
+  if (squad.members.length < needed.length) {
+    throw new Refusal("setup.error.tooFew", { shape, needed: needed.length });
+  }
+  const spots = spotsFor(selectionFor(squad, needed), shape);
+  const put = squad.members.flatMap(({ id, status, place }): MatchPlayer[] => {
+    const [row, spot] = [matchPlayerOf(tables, id), spots.get(id)];
+    if (spot) return [{ ...inSpot(row, spot), status: "starter" }];
+    if (status === "starter") return [{ ...inSpot(row, { role: "" }), status: "reserve" }];
+    return place ? [inSpot(row, { role: "" })] : [];
+  });
+  return checkHistory(tables, { matchPlayers: { put } });
+}
+
+/** Two teammates exchange their kickoff status, place and listed role. The other shirts stay put. */
+export function swapShirts(tables: Tables, side: Side, oneId: string, otherId: string): Change {
+  const starters = withStatus(required(selectSquads(tables))[side], "starter");
+  const places = placesOf(starters);
+  const moved = (id: string, to: string): MatchPlayer => {
+    const { status, role } = matchPlayerOf(tables, to);
+    return { ...inSpot(matchPlayerOf(tables, id), { role, place: places.get(to) }), status };
+  };
+  const others = starters
+    .filter(({ id, place }) => !place && id !== oneId && id !== otherId)
+    .map(({ id }) => ({ ...matchPlayerOf(tables, id), place: places.get(id) }));
+  const put = [moved(oneId, otherId), moved(otherId, oneId), ...others];
+  return checkHistory(tables, { matchPlayers: { put } });
+}

@@ -1,0 +1,67 @@
+import { parse } from "papaparse";
+import { tidy } from "@/rules/core/text";
+import { numbersIn, readItem, type Item } from "./item";
+import { columnOf, firstPostOf, groupOf, isCaptainMark, postInColumn, type Column } from "./words";
+
+const DELIMITERS = ["\t", ";", "|", ","];
+
+export type Header = { delimiter: string; columns: (Column | undefined)[] };
+
+/** Line by line, so that one stray quotation mark cannot swallow the players below it. */
+function cellsOf(line: string, delimiter: string): string[] {
+  const padded = new RegExp(` *[${delimiter}] *(?=")`, "g");
+  const [cells = []] = parse<string[]>(line.replace(padded, delimiter), { delimiter }).data;
+  return cells.map(tidy);
+}
+
+const isNumber = (cell: string): boolean => /^(#|n[or]?\W*)?-?\d+([.,]\d+)?[.)]?$/i.test(cell);
+
+/** The header of a table, if this line names a column of names and one of numbers or positions. */
+export function readHeader(line: string): Header | undefined {
+  return DELIMITERS.map((delimiter) => ({
+    delimiter,
+    columns: cellsOf(line, delimiter).map(columnOf),
+  })).find(
+    ({ columns }) =>
+      (columns.includes("name") || columns.includes("surname")) &&
+      (columns.includes("number") || columns.includes("post")),
+  );
+}
+
+const textOf = (cells: string[]): string => cells.filter(Boolean).join(" ");
+
+/** A row under a header. A line with no delimiter is not one, and is read as free text. */
+export function readRow(line: string, { delimiter, columns }: Header): Item | undefined {
+  const cells = cellsOf(line, delimiter);
+  if (cells.filter(Boolean).length < 2) return undefined;
+  const cell = (column: Column): string => cells[columns.indexOf(column)] ?? "";
+  const names = readItem(textOf([cell("firstName") || cell("name"), cell("surname")]));
+  const number = cell("number");
+  return {
+    text: textOf(cells),
+    numbers: isNumber(number) && number.startsWith("-") ? [number] : numbersIn(number),
+    name: names.numbers.length > 0 ? cell("name") || names.name : names.name,
+    post: cell("post") === "" ? names.post : postInColumn(cell("post")),
+    group: groupOf(cell("group")),
+  };
+}
+
+/** A row of a table with no header: a number has a cell to itself, and the rest tell what they are. */
+export function readBareRow(line: string): Item | undefined {
+  const cells = DELIMITERS.map((delimiter) => cellsOf(line, delimiter).filter(Boolean)).find(
+    (row) => row.length > 1 && row.some(isNumber),
+  );
+  if (!cells) return undefined;
+  const words = cells.filter((cell) => !isNumber(cell));
+  const post = words.map(firstPostOf).find(Boolean);
+  const names = words.filter((cell) => !firstPostOf(cell) && !groupOf(cell) && !isCaptainMark(cell));
+  // A name may be split over two cells, but a full name is followed by something else.
+  const named = readItem(textOf(names.slice(0, names[0]?.includes(" ") ? 1 : 2)));
+  return {
+    text: textOf(cells),
+    numbers: [...cells.filter(isNumber).flatMap(numbersIn), ...named.numbers],
+    name: named.name,
+    post: post ?? named.post,
+    group: words.map(groupOf).find(Boolean),
+  };
+}

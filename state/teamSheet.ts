@@ -1,0 +1,50 @@
+import { newCreation } from "@/device/ids";
+import { i18n } from "@/i18n";
+import { applyChange, findRow, mergeChanges, type Rule } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
+import type { Refusal } from "@/rules/core/refusal";
+import type { EditedTeam, PastedSheet } from "@/rules/teams/sheet/form";
+import { pasteIntoLineup, pasteIntoTeam } from "@/rules/teams/sheet/importing";
+import { readSheet } from "@/rules/teams/sheet/sheet";
+import { undoSquadEdit } from "@/rules/teams/squadUndo";
+import { putTeam } from "@/rules/teams/teams";
+import { perform, submit, useTables } from "./tables";
+import { showToast } from "./toast";
+
+/** A toast that takes back an edit which added players, unless one has been tagged since. */
+export function offerSquadUndo(text: string, before: Tables, after: Tables): void {
+  const run = (): void => void perform(undoSquadEdit(before, after));
+  showToast({ text, action: { label: i18n.t("common.undo"), run } });
+}
+
+/** A sheet that makes a new team overwrites nothing, so only the others offer Undo. */
+async function submitSheet(teamId: string, count: number, rule: Rule): Promise<Refusal | null> {
+  const before = useTables.getState();
+  const writing = submit(rule);
+  const after = useTables.getState();
+  const refusal = await writing;
+  if (!refusal && findRow(before.teams, teamId)) {
+    offerSquadUndo(i18n.t("teams.sheet.saved", { count }), before, after);
+  }
+  return refusal;
+}
+
+export function saveTeamWithSheet(teamId: string, edited: EditedTeam): Promise<Refusal | null> {
+  const { sheet: text, firstElevenStart, ...fields } = edited;
+  const sheet = readSheet(text, firstElevenStart);
+  const creation = newCreation();
+  const details: Rule = (tables) => putTeam(tables, teamId, fields, creation.now);
+  if (text.trim() === "") return submit(details);
+  return submitSheet(teamId, sheet.players.length, (tables) => {
+    const team = details(tables);
+    return mergeChanges(team, pasteIntoTeam(applyChange(tables, team), teamId, sheet, creation));
+  });
+}
+
+export function saveLineupSheet(teamId: string, pasted: PastedSheet): Promise<Refusal | null> {
+  const sheet = readSheet(pasted.sheet, pasted.firstElevenStart);
+  const creation = newCreation();
+  return submitSheet(teamId, sheet.players.length, (tables) =>
+    pasteIntoLineup(tables, teamId, sheet, creation),
+  );
+}
