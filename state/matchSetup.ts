@@ -1,28 +1,20 @@
 import { format } from "date-fns/format";
 import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
-import type { Rule } from "@/rules/core/change";
+import { minutesChangedBy } from "@/rules/clock/format";
 import type { Side } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
-import { createMatch, suggestFixture } from "@/rules/match/fixture";
+import { changeFixture, createMatch, suggestFixture } from "@/rules/match/fixture";
 import { saveFormations, type Formations } from "@/rules/match/formation";
 import { benchRest, cycleStatus, involving } from "@/rules/match/lineupEdits";
-import { changeMatch, selectMatch, type Fixture } from "@/rules/match/match";
-import { changePlayerCard, type Card } from "@/rules/match/playerCard";
+import { selectMatch, type Fixture } from "@/rules/match/match";
 import { chooseShape, swapShirts } from "@/rules/match/shaping";
 import type { Member } from "@/rules/match/squads";
 import { submitConfirmed } from "./consequences";
 import { replacingQuestion } from "./match";
 import { perform, submit, useTables } from "./tables";
-import { showRefusal, showToast, useToast } from "./toast";
-import { performWithUndo } from "./undo";
-
-/** Resolves to whether the change is on disk. If it is not, a toast says why. */
-async function saved(rule: Rule): Promise<boolean> {
-  const refusal = await submit(rule);
-  if (refusal) showRefusal(refusal);
-  return refusal === null;
-}
+import { showToast, useToast } from "./toast";
+import { offerUndo, performWithUndo } from "./undo";
 
 /** What Match setup opens with: the current match to edit, or a suggestion for the next. */
 export function initialFixture(editing: boolean): Fixture {
@@ -36,8 +28,15 @@ export function saveNewMatch(fixture: Fixture): Promise<Refusal | "declined" | n
   return submitConfirmed((tables) => createMatch(tables, fixture, creation), replacingQuestion());
 }
 
-export function saveMatchDetails({ date, competition, periodLengthMin }: Fixture): Promise<Refusal | null> {
-  return submit((tables) => changeMatch(tables, { date, competition, periodLengthMin }));
+/** Another format may show entries at other minutes: then the toast counts them and offers Undo. */
+export async function saveMatchDetails(fixture: Fixture): Promise<Refusal | null> {
+  const before = useTables.getState();
+  const refusal = await submit((tables) => changeFixture(tables, fixture));
+  const count = refusal ? 0 : minutesChangedBy(before, fixture);
+  if (count > 0) {
+    offerUndo(i18n.t("setup.minutesChanged", { count }), before, changeFixture(before, fixture));
+  }
+  return refusal;
 }
 
 /** A player's first substitution fixes his kickoff status, so the refusal offers to open it. */
@@ -71,6 +70,3 @@ export async function keepFormations(formations: Formations): Promise<Refusal | 
   return refusal;
 }
 
-export function savePlayerCard(playerId: string, card: Card): Promise<boolean> {
-  return saved((tables) => changePlayerCard(tables, playerId, card));
-}

@@ -64,7 +64,7 @@ test("a formation is saved for the ticked team only, and opens its next match", 
 }) => {
   const tables = emptyMatch();
   await analyst.open(tables);
-  await analyst.tap("open-lineup", "card-home-10", "role-RW", "confirm");
+  await analyst.tap("open-lineup", "card-home-10", "role-ST", "confirm");
   await analyst.tap("save-formation", "keep-away");
   await analyst.type("formation-home", "x".repeat(31));
   await analyst.tap("confirm");
@@ -80,7 +80,7 @@ test("a formation is saved for the ticked team only, and opens its next match", 
   await analyst.answer("confirm");
   await expect(analyst.find("starters-home")).toHaveText("11/11");
   await expect(analyst.find("starters-away")).toHaveText("0/11");
-  await expect(analyst.find("lineup-home-10")).toContainText("Starter · RW");
+  await expect(analyst.find("lineup-home-10")).toContainText("Starter · ST");
 });
 
 test("an empty squad leads to the team editor", async ({ analyst }) => {
@@ -97,4 +97,29 @@ test("an empty squad leads to the team editor", async ({ analyst }) => {
   await expect(analyst.text("This team has no players yet.")).toBeVisible();
   await analyst.tap("edit-squad-away", "add-shirts", "confirm", "bench-away");
   await expect(analyst.find("lineup-away-18")).toContainText("Reserve");
+});
+
+test("on the pitch, a formation is chosen, shirts swap, and it is saved by its own name", async ({
+  analyst,
+}) => {
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-lineup", "open-pitch");
+  const left = async (number: number) => (await analyst.pointOn(`spot-home-${number}`)).x;
+  await expect(analyst.find("shape")).toContainText("4-2-3-1");
+  expect(await left(21)).toBeLessThan(await left(2));
+  await analyst.tap("spot-home-21", "spot-home-2");
+  await expect.poll(async () => (await left(2)) < (await left(21))).toBe(true);
+  await analyst.tap("toast-dismiss", "spot-home-9", "spot-home-18");
+  await expect(analyst.find("lineup-pitch").getByTestId("spot-home-18")).toBeVisible();
+  await analyst.tap("toast-dismiss", "shape", "shape-5-2-3", "pitch-team-away");
+  await analyst.tap("shape", "size-7", "shape-2-3-1");
+  await expect(analyst.find("lineup-pitch").getByRole("checkbox")).toHaveCount(7);
+  await analyst.tap("toast-action");
+  await expect(analyst.find("shape")).toContainText("4-1-4-1");
+  await analyst.tap("back", "save-formation", "confirm");
+  await expect(analyst.find("toast")).toContainText("Formations saved");
+  expect((await analyst.stored()).teams).toMatchObject([
+    { formation: "5-2-3" },
+    { formation: "4-1-4-1" },
+  ]);
 });

@@ -70,7 +70,7 @@ test("acceptance 10: Replacing the match", async ({ analyst }) => {
   await analyst.tap("create-match");
   await chooseTeams(analyst, "Arsenal", "Chelsea");
   await analyst.tap("confirm");
-  await expect(analyst.text(`Its ${before.events.length} events will be deleted`)).toBeVisible();
+  await expect(analyst.text(`This deletes ${before.events.length} events`)).toBeVisible();
   await analyst.answer("cancel");
   expect(await analyst.stored()).toEqual(before);
 
@@ -152,7 +152,8 @@ test("date, competition and length change later, and nothing else does", async (
   await analyst.type("period-length", "40");
   await analyst.tap("confirm");
   await expect(analyst.find("match-card")).toContainText("Friendly · 1 June 2019");
-  const changed = { date: "2019-06-01", competition: "Friendly", periodLengthMin: 40 };
+  const changed = { date: "2019-06-01", competition: "Friendly", periodLengthMin: 40, extraLengthMin: 13 };
+  await expect(analyst.find("toast")).toContainText(/\d+ entries now show another minute/);
   expect(await analyst.stored()).toEqual({
     ...before,
     matches: [{ ...before.matches[0], ...changed }],

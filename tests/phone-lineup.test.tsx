@@ -25,10 +25,10 @@ test("the calendar changes the match's date", async () => {
 test("the player card saves a role and a rating", async () => {
   const tables = emptyMatch();
   await launch(tables);
-  await tap("open-lineup", "card-home-10", "role-RW");
+  await tap("open-lineup", "card-home-10", "role-ST");
   fireEvent.changeText(screen.getByTestId("player-rating"), "9");
   await tap("confirm");
   expect((await stored()).matchPlayers).toContainEqual(
-    expect.objectContaining({ id: member(tables, "home", 10).id, role: "RW", rating: 9 }),
+    expect.objectContaining({ id: member(tables, "home", 10).id, role: "ST", rating: 9 }),
   );
 });

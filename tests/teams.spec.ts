@@ -55,6 +55,9 @@ test("a bad team name or code is explained, and stays as typed", async ({ analys
   await analyst.tap("add-shirts");
   await expect(errors(analyst)).toHaveText([/at most 40 characters/, /exactly 3 letters/]);
   await expect(analyst.find("team-code")).toHaveValue("A1S");
+  await analyst.type("team-name", "Arsenal");
+  await analyst.type("team-code", "ARS");
+  await expect(errors(analyst)).toHaveCount(0);
   expect((await analyst.stored()).teams).toEqual([]);
 });
 

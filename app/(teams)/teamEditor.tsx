@@ -14,6 +14,7 @@ import { SquadRow } from "@/component/teams/SquadRow";
 import { TeamDetails } from "@/component/teams/TeamDetails";
 import { useTeamForm } from "@/component/teams/useTeamForm";
 import { Button } from "@/component/ui/Button";
+import { ListCell } from "@/component/ui/ListCell";
 import { Section } from "@/component/ui/Section";
 import { findRow } from "@/rules/core/change";
 import type { Player, Side } from "@/rules/core/model";
@@ -80,6 +81,7 @@ export function TeamEditorScreen({ route: { params } }: Props): ReactElement {
     >
       <FlashList
         ref={list}
+        CellRendererComponent={ListCell}
         data={previewing ? undefined : squad}
         keyExtractor={(player) => player.id}
         renderItem={({ item }) => <SquadRow player={item} color={color} />}

@@ -10,7 +10,7 @@ import { periodCode } from "@/i18n/periods";
 import { formatClock } from "@/rules/clock/time";
 import type { Match } from "@/rules/core/model";
 import { selectFormat } from "@/rules/match/match";
-import { selectScore } from "@/rules/match/score";
+import { scoreText } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
 import { continuesOnVideo } from "@/rules/video/continuing";
 import { useShownTime } from "@/state/clock";
@@ -36,7 +36,7 @@ function Fixture({ match }: { match: Match }): ReactElement {
 export function MatchCard({ match, squads }: { match: Match; squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const score = useTables(selectScore);
+  const score = useTables(scoreText);
   // Tagging from video never starts the clock.
   const tagged = useTables((tables) => tables.events.length > 0);
   const status = match.status === "setup" && tagged ? "paused" : match.status;
@@ -51,7 +51,7 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
   return (
     <View testID="match-card" className="gap-2 rounded-lg border border-edge bg-white p-4">
       <Text role="heading" className="text-card font-bold text-ink">
-        {`${squads.home.team.name} ${score.home}–${score.away} ${squads.away.team.name}`}
+        {`${squads.home.team.name} ${score} ${squads.away.team.name}`}
       </Text>
       <View className="flex-row items-center gap-2">
         <Fixture match={match} />

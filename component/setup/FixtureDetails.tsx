@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { FormatFields } from "@/component/clock/FormatFields";
 import { CalendarCard } from "@/component/form/CalendarCard";
 import { FoldingField } from "@/component/form/FoldingField";
 import { FormText } from "@/component/form/FormText";
@@ -38,14 +39,7 @@ export function FixtureDetails({ control }: { control: FixtureControl }): ReactE
         autoCapitalize="words"
         testID="competition"
       />
-      <FormText
-        control={control}
-        name="periodLengthMin"
-        label={t("setup.periodLength")}
-        keyboardType="number-pad"
-        selectTextOnFocus
-        testID="period-length"
-      />
+      <FormatFields control={control} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { FieldError } from "@/component/form/Field";
 import { TextField } from "@/component/form/TextField";
 import { Button } from "@/component/ui/Button";
+import { ListCell } from "@/component/ui/ListCell";
 import { EmptyState } from "@/component/ui/EmptyState";
 import type { Side } from "@/rules/core/model";
 import { searchTeams, type TeamListing } from "@/rules/teams/teams";
@@ -70,6 +71,7 @@ function TeamList({ listings, renderTeam, query, onSearch }: ListProps): ReactEl
       </View>
       <FlashList
         data={found}
+        CellRendererComponent={ListCell}
         keyExtractor={({ team }) => team.id}
         renderItem={({ item }) => renderTeam(item)}
         drawDistance={DRAW_DISTANCE}

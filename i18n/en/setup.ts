@@ -1,4 +1,4 @@
-import { LONGEST_COMPETITION, LONGEST_PERIOD_MIN } from "@/rules/match/fixture";
+import { LONGEST_COMPETITION } from "@/rules/match/fixture";
 import { LONGEST_FORMATION } from "@/rules/match/formation";
 
 export const setup = {
@@ -10,7 +10,8 @@ export const setup = {
   date: "Date",
   competition: "Competition",
   optional: "Optional",
-  periodLength: "Period length (minutes)",
+  minutesChanged_one: "Saved. {{count, number}} entry now shows another minute.",
+  minutesChanged_other: "Saved. {{count, number}} entries now show another minute.",
   toLineup: "Continue to lineup",
   calendar: {
     previousYear: "Previous year",
@@ -69,7 +70,6 @@ export const setup = {
     tooFew: "A {{shape}} takes {{needed}} players. Add more to the squad first.",
     teamMissing: "Choose a team.",
     competitionLong: `Use at most ${LONGEST_COMPETITION} characters.`,
-    periodLength: `A period lasts a whole number of minutes, from 1 to ${LONGEST_PERIOD_MIN}.`,
     formationLong: `Use at most ${LONGEST_FORMATION} characters.`,
   },
   positionShort: { GK: "GK", DF: "DF", MF: "MF", FW: "FW" },

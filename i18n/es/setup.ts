@@ -1,5 +1,5 @@
 import type { setup as english } from "@/i18n/en/setup";
-import { LONGEST_COMPETITION, LONGEST_PERIOD_MIN } from "@/rules/match/fixture";
+import { LONGEST_COMPETITION } from "@/rules/match/fixture";
 import { LONGEST_FORMATION } from "@/rules/match/formation";
 
 export const setup = {
@@ -11,7 +11,8 @@ export const setup = {
   date: "Fecha",
   competition: "Competición",
   optional: "Opcional",
-  periodLength: "Duración de cada parte (minutos)",
+  minutesChanged_one: "Guardado. {{count, number}} entrada muestra ahora otro minuto.",
+  minutesChanged_other: "Guardado. {{count, number}} entradas muestran ahora otro minuto.",
   toLineup: "Seguir a la alineación",
   calendar: {
     previousYear: "Año anterior",
@@ -70,7 +71,6 @@ export const setup = {
     tooFew: "Un {{shape}} necesita {{needed}} jugadores. Añade antes más a la plantilla.",
     teamMissing: "Elige un equipo.",
     competitionLong: `Usa como máximo ${LONGEST_COMPETITION} caracteres.`,
-    periodLength: `Cada parte dura un número entero de minutos, de 1 a ${LONGEST_PERIOD_MIN}.`,
     formationLong: `Usa como máximo ${LONGEST_FORMATION} caracteres.`,
   },
   positionShort: { GK: "POR", DF: "DEF", MF: "MED", FW: "DEL" },

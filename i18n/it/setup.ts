@@ -1,5 +1,5 @@
 import type { setup as english } from "@/i18n/en/setup";
-import { LONGEST_COMPETITION, LONGEST_PERIOD_MIN } from "@/rules/match/fixture";
+import { LONGEST_COMPETITION } from "@/rules/match/fixture";
 import { LONGEST_FORMATION } from "@/rules/match/formation";
 
 export const setup = {
@@ -11,7 +11,8 @@ export const setup = {
   date: "Data",
   competition: "Competizione",
   optional: "Facoltativo",
-  periodLength: "Durata di un tempo (minuti)",
+  minutesChanged_one: "Salvato. {{count, number}} voce ora mostra un altro minuto.",
+  minutesChanged_other: "Salvato. {{count, number}} voci ora mostrano un altro minuto.",
   toLineup: "Vai alla formazione",
   calendar: {
     previousYear: "Anno precedente",
@@ -70,7 +71,6 @@ export const setup = {
     tooFew: "Un {{shape}} richiede {{needed}} giocatori. Prima aggiungine altri alla rosa.",
     teamMissing: "Scegli una squadra.",
     competitionLong: `Usa al massimo ${LONGEST_COMPETITION} caratteri.`,
-    periodLength: `Un tempo dura un numero intero di minuti, da 1 a ${LONGEST_PERIOD_MIN}.`,
     formationLong: `Usa al massimo ${LONGEST_FORMATION} caratteri.`,
   },
   positionShort: { GK: "POR", DF: "DIF", MF: "CEN", FW: "ATT" },

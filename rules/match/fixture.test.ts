@@ -1,8 +1,10 @@
 import * as fc from "fast-check";
+import type { Rule } from "@/rules/core/change";
+import { changeSettings, selectSettings } from "@/rules/core/settings";
 import { after, emptyMatch, member, creation, sampleMatch } from "@/tests/support/matches";
 import { createMatch, fixtureForm, suggestFixture, typedFixture } from "./fixture";
 import { saveFormations, suggestFormations } from "./formation";
-import { requireMatch } from "./match";
+import { changeMatch, requireMatch } from "./match";
 import { selectSquads } from "./squads";
 
 const typed = typedFixture(requireMatch(emptyMatch()));
@@ -19,7 +21,7 @@ test.each(["40", " 40 ", "040", "40min", "40 Minutes", "40'", "40′", "40:00"])
 test.each(["", "0", "-5", "121", "22.5", "4 5", "1:30", "2x45", "1e1", "9".repeat(400)])(
   "a period of %j is refused",
   (periodLengthMin) => {
-    expect(faults({ periodLengthMin })).toEqual(["setup.error.periodLength"]);
+    expect(faults({ periodLengthMin })).toEqual(["clock.format.wrongLength"]);
   },
 );
 
@@ -36,7 +38,7 @@ test("any typed period is either refused or a whole number in range", () => {
 
 test("the same team twice shows beside other faults", () => {
   expect(faults({ awayTeamId: typed.homeTeamId, periodLengthMin: "x" })).toEqual([
-    "setup.error.periodLength",
+    "clock.format.wrongLength",
     "refusal.sameTeam",
   ]);
 });
@@ -64,4 +66,22 @@ test("a saved formation brings back the kickoff lineup, less anyone deleted sinc
   expect(selectSquads(next)!.home.members).toEqual(
     squads.home.members.filter(({ id }) => id !== gone),
   );
+});
+
+test("a new match keeps the last one's format", () => {
+  const format = { playedIn: "quarters", periodLengthMin: 15, extraLengthMin: 4 } as const;
+  const last = after(emptyMatch(), (tables) => changeMatch(tables, format));
+  const fixture = fixtureForm.parse(typedFixture(suggestFixture(last, "2026-10-10")));
+  const next = after(last, (tables) => createMatch(tables, fixture, creation()));
+  expect(requireMatch(next)).toMatchObject({ ...format, homeAttacksLeft: [3, 4] });
+});
+
+test("a new match keeps the default player only if its lineup has him", () => {
+  const match = emptyMatch();
+  const { id } = member(match, "home", 10);
+  const withDefault = after(match, (tables) => changeSettings(tables, { defaultPlayerId: id }));
+  const next: Rule = (tables) => createMatch(tables, requireMatch(tables), creation());
+  const keep: Rule = (tables) => saveFormations(tables, suggestFormations(selectSquads(tables)!));
+  expect(selectSettings(after(withDefault, next)).defaultPlayerId).toBeNull();
+  expect(selectSettings(after(withDefault, keep, next)).defaultPlayerId).toBe(id);
 });

@@ -1,5 +1,6 @@
 import { createSelector } from "reselect";
-import { halvesOf, USUAL_FORMAT, type MatchFormat } from "@/rules/clock/time";
+import { firstEnds } from "@/rules/clock/ends";
+import { USUAL_FORMAT, type MatchFormat } from "@/rules/clock/time";
 import { emptying, findRow, mergeChanges, type Change } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
 import type { Collection, Match, MatchPlayer, Player, Tables } from "@/rules/core/model";
@@ -20,10 +21,7 @@ export const MATCH_COLLECTIONS: readonly Collection[] = [
   "videos",
 ];
 
-export type Fixture = Pick<
-  Match,
-  "homeTeamId" | "awayTeamId" | "date" | "competition" | "periodLengthMin"
->;
+export type Fixture = Pick<Match, "homeTeamId" | "awayTeamId" | "date" | "competition"> & MatchFormat;
 export type LineupChoice = Pick<MatchPlayer, "status" | "role" | "place"> & { playerId: string };
 
 /** What carries over from a player's lineup row to another match. */
@@ -76,7 +74,8 @@ export function replaceMatch(
   lineup: readonly LineupChoice[],
   creation: Creation,
 ): Change {
-  const { homeTeamId, awayTeamId, date, competition, periodLengthMin } = fixture;
+  const { homeTeamId, awayTeamId, date, competition } = fixture;
+  const { playedIn, periodLengthMin, extraLengthMin } = fixture;
   if (homeTeamId === awayTeamId) throw new Refusal("refusal.sameTeam");
   const teamIds = [homeTeamId, awayTeamId].map((id) => required(findRow(tables.teams, id)).id);
   const match: Match = {
@@ -85,12 +84,14 @@ export function replaceMatch(
     awayTeamId,
     date,
     competition,
-    ...halvesOf(periodLengthMin),
+    playedIn,
+    periodLengthMin,
+    extraLengthMin,
     status: "setup",
     currentPeriod: 1,
     clockMs: 0,
     runningSince: null,
-    homeAttacksLeft: [2, 4],
+    homeAttacksLeft: firstEnds(fixture),
     isSample: false,
   };
   const matchPlayers = lineup.flatMap(({ playerId, ...choice }) => {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { compareMoments } from "@/rules/clock/time";
+import { compareMoments, halvesOf } from "@/rules/clock/time";
 import { applyChange, findRow, mergeChanges, type Change, type Rule } from "@/rules/core/change";
 import { type Creation } from "@/rules/core/creation";
 import { schemas, SIDES, type Entry, type Side, type Tables } from "@/rules/core/model";
@@ -55,7 +55,8 @@ function kickOff(tables: Tables, sample: Sample, creation: Creation): Change {
   );
   const homeTeamId = teamIdOf(tables, sample, "home");
   const awayTeamId = teamIdOf(tables, sample, "away");
-  return replaceMatch(tables, { ...sample, homeTeamId, awayTeamId }, lineup, creation);
+  const fixture = { ...sample, ...halvesOf(sample.periodLengthMin), homeTeamId, awayTeamId };
+  return replaceMatch(tables, fixture, lineup, creation);
 }
 
 /** Presets that the sample uses and the user has deleted come back hidden, so its score holds. */

@@ -33,26 +33,37 @@ export function shapeOf(starters: readonly Placeable[]): string {
   return inGoal ? outfield.map((line) => line.length).join("-") : "";
 }
 
-/** Gives each starter the spot of `shape` that is most like where he stands now. */
+/** Within the midfield, for players whose role is all that is known. */
+const LEAN: Partial<Record<string, number>> = { DM: -0.1, AM: 0.1 };
+
+/** Players change lines less readily than flanks. */
+function moveBetween(from: Point, to: Point): number {
+  return 4 * (from.x - to.x) ** 2 + (from.y - to.y) ** 2;
+}
+
+/** Gives each starter a spot of `shape`, so that together they move as little as they can. */
 export function spotsFor(starters: readonly Placeable[], shape: string): Map<string, Spot> {
   const places = placesOf(starters);
-  const at = ({ id }: Placeable): Point => required(places.get(id));
-  const lean = ({ role }: Placeable): number =>
-    roleCodeOf(role) === "DM" ? -0.05 : roleCodeOf(role) === "AM" ? 0.05 : 0;
-  // When a line has to give a player to the midfield, it gives one from its flanks.
-  const depth = (player: Placeable): number => {
-    const { x, y } = at(player);
-    return x + lean(player) + 0.1 * (0.55 - x) * Math.abs(y - 0.5);
-  };
-  const waiting = [...starters].sort((a, b) => depth(a) - depth(b));
-  return new Map(
-    linesOf(shape).flatMap((line) =>
-      waiting
-        .splice(0, line.length)
-        .sort((a, b) => at(a).y - at(b).y)
-        .map(({ id }, across): [string, Spot] => [id, required(line[across])]),
-    ),
-  );
+  const spots = linesOf(shape).flat();
+  const moves = starters
+    .map(({ id, role, place }) => {
+      const { x, y } = required(places.get(id));
+      return { id, from: place ?? { x: x + (LEAN[roleCodeOf(role) ?? ""] ?? 0), y } };
+    })
+    .sort((a, b) => a.from.x - b.from.x || a.from.y - b.from.y)
+    .map((move, at) => ({ ...move, to: required(spots[at]) }));
+  type Move = (typeof moves)[number];
+  const cost = (mover: Move, { to }: Move): number => moveBetween(mover.from, to.place);
+  const gain = ([a, b]: [Move, Move]): number => cost(a, a) + cost(b, b) - cost(a, b) - cost(b, a);
+  // The keeper stays in goal. The others trade spots for as long as that shortens their moves.
+  const outfield = moves.slice(1);
+  const pairs = outfield.flatMap((a, at) => outfield.slice(at + 1).map((b): [Move, Move] => [a, b]));
+  const nextTrade = (): [Move, Move] | undefined => pairs.find((pair) => gain(pair) > 1e-9);
+  for (let trade = nextTrade(); trade; trade = nextTrade()) {
+    const [a, b] = trade;
+    [a.to, b.to] = [b.to, a.to];
+  }
+  return new Map(moves.map(({ id, to }) => [id, to]));
 }
 
 /** As many players as there are spots. Whoever is called up or dropped suits the lines best. */

@@ -1,4 +1,4 @@
-import { createSelector } from "reselect";
+import { createSelector, lruMemoize } from "reselect";
 import { findRow } from "@/rules/core/change";
 import {
   SIDES,
@@ -23,13 +23,24 @@ export function otherSide(side: Side): Side {
   return side === "home" ? "away" : "home";
 }
 
+function sameLineup(some: readonly MatchPlayer[], others: readonly MatchPlayer[]): boolean {
+  const fields = ["id", "status", "role", "place"] as const;
+  return (
+    some.length === others.length &&
+    some.every((row, at) => fields.every((field) => row[field] === others[at]?.[field]))
+  );
+}
+
+/** The same rows while only cards change, so that typing a judgment works no figure out again. */
+const keepLineup = lruMemoize((rows: readonly MatchPlayer[]) => rows, sameLineup);
+
 /** The two squads of the match; `null` when there is no match. */
 export const selectSquads: (tables: Tables) => Squads | null = createSelector(
   [
     (tables: Tables) => findRow(tables.teams, selectMatch(tables)?.homeTeamId ?? null),
     (tables: Tables) => findRow(tables.teams, selectMatch(tables)?.awayTeamId ?? null),
     (tables: Tables) => tables.players,
-    (tables: Tables) => tables.matchPlayers,
+    (tables: Tables) => keepLineup(tables.matchPlayers),
   ],
   (home, away, players, matchPlayers) => {
     const squad = (side: Side, team: Team): Squad => {

@@ -18,10 +18,11 @@ import {
   putPlayer,
   removePlayer,
   restorePlayer,
+  swapNumbers,
 } from "./players";
 import { putTeam } from "./teams";
 
-const typed = { number: "7", name: "Bukayo Saka", position: "FW", notes: "" } as const;
+const typed = { number: "7", name: "Bukayo Saka", shirtName: "", position: "FW", notes: "" } as const;
 const shirt = (number: string) => playerForm.safeParse({ ...typed, number });
 
 const visitors = (numbers: number[]) =>
@@ -121,4 +122,24 @@ describe("a starter who is the default and in the saved lineup", () => {
     const tables = after(removed, (now) => putPlayer(now, { ...typed, number, id: "new", teamId }));
     expect(() => restorePlayer(tables, before, id)).toThrow("teams.error.shirtTaken");
   });
+});
+
+test("two players swap numbers, and each keeps his entries", () => {
+  const before = sampleMatch();
+  const [seven, ten] = [7, 10].map((it) => findRow(before.players, member(before, "home", it).id)!);
+  const tables = after(before, (now) => swapNumbers(now, { ...seven!, number: 10 }));
+  expect([10, 7].map((it) => member(tables, "home", it).id)).toEqual([seven!.id, ten!.id]);
+  expect(tables.events).toBe(before.events);
+});
+
+test("an emptied shirt name goes back to the suggested one", () => {
+  const named = (shirtName: string) => (now: Tables) =>
+    putPlayer(now, { ...typed, shirtName, number: 7, id: "own", teamId: "team" });
+  expect(after(visitors([]), named("Bukayo")).players[0]?.shirtName).toBe("Bukayo");
+  expect(after(visitors([]), named("Bukayo"), named("")).players[0]).not.toHaveProperty("shirtName");
+});
+
+test("notes have a limit", () => {
+  const { error } = playerForm.safeParse({ ...typed, notes: "x".repeat(1001) });
+  expect(error?.issues).toMatchObject([{ message: "teams.error.notesLong" }]);
 });

@@ -124,7 +124,8 @@ export function removePlayer(tables: Tables, id: string): Change {
   const hasEntries = ENTRY_COLLECTIONS.some((collection) =>
     tables[collection].some((entry) => playersIn(entry).includes(id)),
   );
-  if (hasEntries) throw new Refusal("teams.error.playerInMatch", { name });
+  const tookKick = tables.kicks.some(({ playerId }) => playerId === id);
+  if (hasEntries || tookKick) throw new Refusal("teams.error.playerInMatch", { name });
   const team = required(findRow(tables.teams, teamId));
   const savedLineup = team.savedLineup.filter(({ playerId }) => playerId !== id);
   return mergeChanges(

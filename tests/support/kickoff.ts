@@ -22,14 +22,15 @@ async function importClubs(analyst: Analyst, division: string, home: string, awa
   await analyst.tap(`pick-${home}`, "away-team", `pick-${away}`);
 }
 
-/** On Match setup, adds a team with shirts 1 to 18 and chooses it. */
+/** On Match setup, adds a team with shirts 1 to 18, which chooses it. */
 export async function addTeam(analyst: Analyst, side: Side, name: string, code: string) {
   await analyst.tap(`${side}-team`, "add-team");
   await analyst.type("team-name", name);
   await analyst.type("team-code", code);
   await analyst.tap("add-shirts");
   await analyst.find("shirt-1").waitFor();
-  await analyst.tap("confirm", `pick-${name}`);
+  await analyst.tap("confirm");
+  await analyst.find(`${side}-team`).waitFor();
 }
 
 /** On Lineup, makes starters of these players who are out, and reserves of the rest. */

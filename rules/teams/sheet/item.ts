@@ -41,7 +41,8 @@ function splitPost(words: string[]): { post?: Post; rest: string[] } {
     }
     const first = words.slice(0, length).join(" ");
     const opening = postOf(first);
-    if (opening && !isAlsoName(first)) return { post: opening, rest: words.slice(length) };
+    const standsOut = first === first.toUpperCase() && /\p{Ll}/u.test(words[length] ?? "");
+    if (opening && (standsOut || !isAlsoName(first))) return { post: opening, rest: words.slice(length) };
   }
   return { rest: words };
 }

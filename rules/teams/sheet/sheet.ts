@@ -56,7 +56,7 @@ function faultOf({ numbers, name, group }: Item): Fault | undefined {
 function titleLength(items: readonly Item[]): number {
   const sound = items.filter((item) => !faultOf(item));
   const numberFirst = sound.filter(({ numberLast }) => !numberLast);
-  const first = numberFirst.length * 2 > sound.length ? numberFirst[0] : sound[0];
+  const first = numberFirst.length * 2 >= sound.length ? numberFirst[0] : sound[0];
   return first ? items.indexOf(first) : 0;
 }
 
