@@ -69,4 +69,3 @@ export async function keepFormations(formations: Formations): Promise<Refusal | 
   if (!refusal) showToast({ text: i18n.t("setup.formation.saved", { count }) });
   return refusal;
 }
-

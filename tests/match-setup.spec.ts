@@ -152,7 +152,12 @@ test("date, competition and length change later, and nothing else does", async (
   await analyst.type("period-length", "40");
   await analyst.tap("confirm");
   await expect(analyst.find("match-card")).toContainText("Friendly · 1 June 2019");
-  const changed = { date: "2019-06-01", competition: "Friendly", periodLengthMin: 40, extraLengthMin: 13 };
+  const changed = {
+    date: "2019-06-01",
+    competition: "Friendly",
+    periodLengthMin: 40,
+    extraLengthMin: 13,
+  };
   await expect(analyst.find("toast")).toContainText(/\d+ entries now show another minute/);
   expect(await analyst.stored()).toEqual({
     ...before,

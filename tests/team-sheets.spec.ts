@@ -3,7 +3,9 @@ import { emptyMatch, member } from "./support/matches";
 import { CROATIA, FRANCE } from "./support/sheets";
 import { expect, test } from "./support/test";
 
-test("from a fresh install, two pasted sheets reach kickoff within 18 taps", async ({ analyst }) => {
+test("from a fresh install, two pasted sheets reach kickoff within 18 taps", async ({
+  analyst,
+}) => {
   await analyst.open();
   const taps = await countTaps(analyst);
   await analyst.tap("create-match");
@@ -43,7 +45,7 @@ test("a sheet pasted into a lineup shows its faults, updates the squad, and can 
   await analyst.open(before);
   await analyst.tap("open-lineup", "paste-home", "confirm");
   await expect(analyst.text("No player was found.")).toBeVisible();
-  await analyst.type("sheet-text", "1 Lloris\n".repeat(2300));
+  await analyst.type("sheet-text", "1 Lloris, ".repeat(2001));
   await expect(analyst.text("at most 20,000 characters")).toBeVisible();
   await expect(analyst.find("sheet-preview")).toHaveCount(0);
 

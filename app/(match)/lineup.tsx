@@ -19,8 +19,21 @@ export function LineupScreen(): ReactElement {
   const match = useTables(selectMatch);
   const squads = useTables(selectSquads);
   return (
-    <PushedScreen title={t("setup.lineup.title")} scrolls={false}
-      action={squads && <Button compact tone="outline" label={t("setup.pitch.open")} onPress={() => navigation.navigate("LineupPitch")} testID="open-pitch" />}>
+    <PushedScreen
+      title={t("setup.lineup.title")}
+      scrolls={false}
+      action={
+        squads && (
+          <Button
+            compact
+            tone="outline"
+            label={t("setup.pitch.open")}
+            onPress={() => navigation.navigate("LineupPitch")}
+            testID="open-pitch"
+          />
+        )
+      }
+    >
       {match && squads ? (
         <>
           <View className="flex-row gap-2 border-b border-line px-4 pb-2">

@@ -60,7 +60,12 @@ export function PlayerEditorScreen({ route }: Props): ReactElement {
       {/* Each new player gets new fields, so that the name takes the focus again. */}
       <PlayerDetails key={id} control={form.control} onNext={playerId ? undefined : addAnother} />
       {!playerId && (
-        <Button tone="outline" label={t("teams.saveAndAdd")} onPress={addAnother} testID="add-another" />
+        <Button
+          tone="outline"
+          label={t("teams.saveAndAdd")}
+          onPress={addAnother}
+          testID="add-another"
+        />
       )}
     </PushedScreen>
   );

@@ -6,8 +6,8 @@ import { View } from "react-native";
 import { FieldError } from "@/component/form/Field";
 import { TextField } from "@/component/form/TextField";
 import { Button } from "@/component/ui/Button";
-import { ListCell } from "@/component/ui/ListCell";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { ListCell } from "@/component/ui/ListCell";
 import type { Side } from "@/rules/core/model";
 import { searchTeams, type TeamListing } from "@/rules/teams/teams";
 import { readLeague } from "@/state/teams";
@@ -15,7 +15,13 @@ import { readLeague } from "@/state/teams";
 /** One row beyond the screen, since rows that swipe are slow to mount. */
 const DRAW_DISTANCE = 70;
 
-function NewTeamButtons({ chosenFor, onLeave }: { chosenFor?: Side; onLeave: () => void }): ReactElement {
+function NewTeamButtons({
+  chosenFor,
+  onLeave,
+}: {
+  chosenFor?: Side;
+  onLeave: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const readable = readLeague() !== null;
@@ -26,7 +32,10 @@ function NewTeamButtons({ chosenFor, onLeave }: { chosenFor?: Side; onLeave: () 
           compact
           grow
           label={t("teams.add")}
-          onPress={() => { onLeave(); navigation.navigate("TeamEditor", { chosenFor }); }}
+          onPress={() => {
+            onLeave();
+            navigation.navigate("TeamEditor", { chosenFor });
+          }}
           testID="add-team"
         />
         <Button
@@ -35,7 +44,10 @@ function NewTeamButtons({ chosenFor, onLeave }: { chosenFor?: Side; onLeave: () 
           tone="outline"
           label={t("teams.import")}
           disabled={!readable}
-          onPress={() => { onLeave(); navigation.navigate("ImportSquad"); }}
+          onPress={() => {
+            onLeave();
+            navigation.navigate("ImportSquad");
+          }}
           testID="import-team"
         />
       </View>

@@ -36,7 +36,8 @@ export const setup = {
     addPlayers: "Add players",
     editSquad: "Edit squad",
     paste: "Paste sheet",
-    sheetHint: "The squad is updated from the sheet. If it says who starts, players who are not on it are out.",
+    sheetHint:
+      "The squad is updated from the sheet. If it says who starts, players who are not on it are out.",
     toScouting: "Go to Scouting",
   },
   pitch: {

@@ -47,7 +47,8 @@ export const teams = {
   shirtsAdded_other: "Added {{count}} shirts",
   shirtName: "Name on the shirt",
   swapTitle: "Swap shirt numbers?",
-  swapMessage: "{{name}} wears {{number}}, and will get {{other}} instead. Entries stay with their players.",
+  swapMessage:
+    "{{name}} wears {{number}}, and will get {{other}} instead. Entries stay with their players.",
   swap: "Swap",
   sheet: {
     paste: "Paste a team sheet",
@@ -63,7 +64,8 @@ export const teams = {
     replaces: "Replaces the name {{name}}",
     displaced: "{{name}} is not on the sheet, and gets shirt {{number}}.",
     unclearPost: "The position is unclear, so it is not used",
-    noPositions: "A new player with no position gets the usual one for his number or his place in the formation. You can move him on the pitch.",
+    noPositions:
+      "A new player with no position gets the usual one for his number or his place in the formation. You can move him on the pitch.",
     saved_one: "Saved {{count}} player from the sheet",
     saved_other: "Saved {{count}} players from the sheet",
     noPlayers: "No player was found. Give each a shirt number and a name, such as 7 Saka.",

@@ -37,7 +37,8 @@ export const setup = {
     addPlayers: "Añadir jugadores",
     editSquad: "Editar plantilla",
     paste: "Pegar lista",
-    sheetHint: "La plantilla se actualiza con la lista. Si dice quién es titular, los que no aparecen quedan fuera.",
+    sheetHint:
+      "La plantilla se actualiza con la lista. Si dice quién es titular, los que no aparecen quedan fuera.",
     toScouting: "Ir a Scouting",
   },
   pitch: {

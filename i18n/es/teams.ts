@@ -49,7 +49,8 @@ export const teams = {
   shirtsAdded_other: "Has añadido {{count}} dorsales",
   shirtName: "Nombre en la camiseta",
   swapTitle: "¿Intercambiar los dorsales?",
-  swapMessage: "{{name}} lleva el {{number}} y pasará a llevar el {{other}}. Cada jugador conserva sus entradas.",
+  swapMessage:
+    "{{name}} lleva el {{number}} y pasará a llevar el {{other}}. Cada jugador conserva sus entradas.",
   swap: "Intercambiar",
   sheet: {
     paste: "Pegar una alineación",
@@ -65,7 +66,8 @@ export const teams = {
     replaces: "Sustituye el nombre {{name}}",
     displaced: "{{name}} no está en la lista y pasa al dorsal {{number}}.",
     unclearPost: "La posición no está clara y no se usa",
-    noPositions: "Un jugador nuevo sin posición recibe la habitual de su dorsal o de su puesto en la formación. Puedes moverlo en el campo.",
+    noPositions:
+      "Un jugador nuevo sin posición recibe la habitual de su dorsal o de su puesto en la formación. Puedes moverlo en el campo.",
     saved_one: "{{count}} jugador guardado de la lista",
     saved_other: "{{count}} jugadores guardados de la lista",
     noPlayers: "No se encontró ningún jugador. Pon a cada uno dorsal y nombre, como 7 Saka.",

@@ -37,7 +37,8 @@ export const setup = {
     addPlayers: "Aggiungi giocatori",
     editSquad: "Modifica rosa",
     paste: "Incolla distinta",
-    sheetHint: "La rosa si aggiorna con la distinta. Se indica i titolari, chi non compare resta fuori.",
+    sheetHint:
+      "La rosa si aggiorna con la distinta. Se indica i titolari, chi non compare resta fuori.",
     toScouting: "Vai a Scouting",
   },
   pitch: {

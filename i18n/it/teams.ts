@@ -49,7 +49,8 @@ export const teams = {
   shirtsAdded_other: "Hai aggiunto {{count}} maglie",
   shirtName: "Nome sulla maglia",
   swapTitle: "Scambiare i numeri di maglia?",
-  swapMessage: "{{name}} ha la maglia {{number}} e prenderà la {{other}}. Ogni giocatore conserva le sue voci.",
+  swapMessage:
+    "{{name}} ha la maglia {{number}} e prenderà la {{other}}. Ogni giocatore conserva le sue voci.",
   swap: "Scambia",
   sheet: {
     paste: "Incolla una distinta",
@@ -65,7 +66,8 @@ export const teams = {
     replaces: "Sostituisce il nome {{name}}",
     displaced: "{{name}} non è in distinta e prende la maglia {{number}}.",
     unclearPost: "Il ruolo non è chiaro e non viene usato",
-    noPositions: "Un nuovo giocatore senza ruolo riceve quello abituale del suo numero o del suo posto nel modulo. Puoi spostarlo in campo.",
+    noPositions:
+      "Un nuovo giocatore senza ruolo riceve quello abituale del suo numero o del suo posto nel modulo. Puoi spostarlo in campo.",
     saved_one: "Salvato {{count}} giocatore dalla distinta",
     saved_other: "Salvati {{count}} giocatori dalla distinta",
     noPlayers: "Nessun giocatore trovato. Dai a ognuno numero e nome, come 7 Saka.",

@@ -21,7 +21,8 @@ export const MATCH_COLLECTIONS: readonly Collection[] = [
   "videos",
 ];
 
-export type Fixture = Pick<Match, "homeTeamId" | "awayTeamId" | "date" | "competition"> & MatchFormat;
+export type Fixture = Pick<Match, "homeTeamId" | "awayTeamId" | "date" | "competition"> &
+  MatchFormat;
 export type LineupChoice = Pick<MatchPlayer, "status" | "role" | "place"> & { playerId: string };
 
 /** What carries over from a player's lineup row to another match. */

@@ -59,7 +59,10 @@ test("two shirts swap their places and roles, and a reserve starts in place of t
 
 test("in the columns, a new starter takes the place of the one who is dropped, in either order", () => {
   const [drop, start] = [[cycle(2)], [cycle(19), cycle(19)]];
-  for (const taps of [[...drop, ...start], [...start, ...drop]]) {
+  for (const taps of [
+    [...drop, ...start],
+    [...start, ...drop],
+  ]) {
     const tables = after(emptyMatch(), ...taps);
     expect(lines(tables)).toBe("1; 21 5 4 19; 13 6; 14 7 10; 9");
     expect(member(tables, "home", 19).role).toBe("RB");

@@ -1,5 +1,11 @@
 import type { Change } from "@/rules/core/change";
-import { POSITIONS, type MatchPlayer, type Side, type Status, type Tables } from "@/rules/core/model";
+import {
+  POSITIONS,
+  type MatchPlayer,
+  type Side,
+  type Status,
+  type Tables,
+} from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { Refusal, required } from "@/rules/core/refusal";
 import { checkHistory } from "./lineup";
@@ -33,8 +39,8 @@ export function shapeOf(starters: readonly Placeable[]): string {
   return inGoal ? outfield.map((line) => line.length).join("-") : "";
 }
 
-/** Within the midfield, for players whose role is all that is known. */
-const LEAN: Partial<Record<string, number>> = { DM: -0.1, AM: 0.1 };
+/** How far from the rest of his line a player stands, if his role is all that is known. */
+const LEAN: Partial<Record<string, number>> = { DM: -0.1, AM: 0.1, LW: -0.1, RW: -0.1 };
 
 /** Players change lines less readily than flanks. */
 function moveBetween(from: Point, to: Point): number {
@@ -57,7 +63,9 @@ export function spotsFor(starters: readonly Placeable[], shape: string): Map<str
   const gain = ([a, b]: [Move, Move]): number => cost(a, a) + cost(b, b) - cost(a, b) - cost(b, a);
   // The keeper stays in goal. The others trade spots for as long as that shortens their moves.
   const outfield = moves.slice(1);
-  const pairs = outfield.flatMap((a, at) => outfield.slice(at + 1).map((b): [Move, Move] => [a, b]));
+  const pairs = outfield.flatMap((a, at) =>
+    outfield.slice(at + 1).map((b): [Move, Move] => [a, b]),
+  );
   const nextTrade = (): [Move, Move] | undefined => pairs.find((pair) => gain(pair) > 1e-9);
   for (let trade = nextTrade(); trade; trade = nextTrade()) {
     const [a, b] = trade;
@@ -86,7 +94,10 @@ function selectionFor(squad: Squad, spots: readonly Spot[]): Member[] {
 }
 
 /** A role that the analyst wrote himself goes wherever the player does. */
-function inSpot(row: MatchPlayer, { role, place }: Pick<MatchPlayer, "role" | "place">): MatchPlayer {
+function inSpot(
+  row: MatchPlayer,
+  { role, place }: Pick<MatchPlayer, "role" | "place">,
+): MatchPlayer {
   const isOwn = (text: string): boolean => text !== "" && !roleCodeOf(text);
   const { place: _left, ...rest } = row;
   return {

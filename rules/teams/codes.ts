@@ -7,7 +7,11 @@ const ALPHABET = [..."bcdefghijklmnopqrstuvwxyza"];
 /** Three letters for a team of this name that none of `taken` has; fewer while the name is shorter. */
 export function suggestCode(name: string, taken: readonly string[]): string {
   // A code is three UTF-16 units, so letters that take two are left out.
-  const words: string[] = fold(name).normalize("NFC").replace(/[\u{10000}-\u{10ffff}]/gu, "").match(/\p{L}+/gu) ?? [];
+  const words: string[] =
+    fold(name)
+      .normalize("NFC")
+      .replace(/[\u{10000}-\u{10ffff}]/gu, "")
+      .match(/\p{L}+/gu) ?? [];
   const telling = words.filter((word) => !COMMON.has(word));
   const chosen = telling.join("").length >= 3 ? telling : words;
   const letters = chosen.join("");

@@ -22,7 +22,13 @@ import {
 } from "./players";
 import { putTeam } from "./teams";
 
-const typed = { number: "7", name: "Bukayo Saka", shirtName: "", position: "FW", notes: "" } as const;
+const typed = {
+  number: "7",
+  name: "Bukayo Saka",
+  shirtName: "",
+  position: "FW",
+  notes: "",
+} as const;
 const shirt = (number: string) => playerForm.safeParse({ ...typed, number });
 
 const visitors = (numbers: number[]) =>
@@ -136,7 +142,9 @@ test("an emptied shirt name goes back to the suggested one", () => {
   const named = (shirtName: string) => (now: Tables) =>
     putPlayer(now, { ...typed, shirtName, number: 7, id: "own", teamId: "team" });
   expect(after(visitors([]), named("Bukayo")).players[0]?.shirtName).toBe("Bukayo");
-  expect(after(visitors([]), named("Bukayo"), named("")).players[0]).not.toHaveProperty("shirtName");
+  expect(after(visitors([]), named("Bukayo"), named("")).players[0]).not.toHaveProperty(
+    "shirtName",
+  );
 });
 
 test("notes have a limit", () => {

@@ -58,7 +58,10 @@ export function playersOf(tables: Tables, teamId: string): Player[] {
     .sort((a, b) => a.number - b.number);
 }
 
-export function freeShirts(squad: readonly Pick<Player, "number">[], upTo: number = LIMITS.shirtNumber): number[] {
+export function freeShirts(
+  squad: readonly Pick<Player, "number">[],
+  upTo: number = LIMITS.shirtNumber,
+): number[] {
   const taken = new Set(squad.map(({ number }) => number));
   return Array.from({ length: upTo }, (_, at) => at + 1).filter((number) => !taken.has(number));
 }

@@ -49,7 +49,9 @@ test("a player is followed to his new number, and its wearer takes the old one",
 });
 
 test("a lineup that would undo a substitution is refused", () => {
-  expect(() => after(sampleMatch(), paste("1 Lloris\nSubs\n9 Giroud"))).toThrow("refusal.notOnPitch");
+  expect(() => after(sampleMatch(), paste("1 Lloris\nSubs\n9 Giroud"))).toThrow(
+    "refusal.notOnPitch",
+  );
 });
 
 test("the team editor saves the lineup, and changes only a match that has not begun", () => {
@@ -62,7 +64,10 @@ test("the team editor saves the lineup, and changes only a match that has not be
 
 test("Undo takes a sheet back whole, unless a player that it added has been tagged", () => {
   const before = emptyMatch();
-  const pasted = after(before, paste("1 Lloris\n30 Newcomer\nSubs\n7 Giroud", "home", pasteIntoTeam));
+  const pasted = after(
+    before,
+    paste("1 Lloris\n30 Newcomer\nSubs\n7 Giroud", "home", pasteIntoTeam),
+  );
   const undo = undoSquadEdit(before, pasted);
   expect(after(pasted, undo)).toEqual(before);
   const event = { ...sampleMatch().events[0]!, playerId: member(pasted, "home", 30).id };
@@ -78,7 +83,9 @@ test("whatever is pasted, nobody is lost and shirt numbers stay unique", () => {
     fc.property(fc.array(line, { minLength: 1 }), (listed) => {
       const players = playersOf(after(before, paste(listed.join("\n"))), team.id);
       expect(new Set(players.map(({ number }) => number)).size).toBe(players.length);
-      expect(players.map(({ id }) => id)).toEqual(expect.arrayContaining(members.map(({ id }) => id)));
+      expect(players.map(({ id }) => id)).toEqual(
+        expect.arrayContaining(members.map(({ id }) => id)),
+      );
     }),
     { seed: 5, numRuns: 50 },
   );

@@ -36,13 +36,17 @@ function splitPost(words: string[]): { post?: Post; rest: string[] } {
     const last = trimmed(words.slice(-length).join(" "));
     const closing = firstPostOf(last);
     const setOff = /[,:–—-]$/.test(words.at(-length - 1) ?? "");
-    if (closing && (setOff || !isAlsoName(last) || (last === last.toUpperCase() && last !== "LI"))) {
+    if (
+      closing &&
+      (setOff || !isAlsoName(last) || (last === last.toUpperCase() && last !== "LI"))
+    ) {
       return { post: closing, rest: words.slice(0, -length) };
     }
     const first = words.slice(0, length).join(" ");
     const opening = postOf(first);
     const standsOut = first === first.toUpperCase() && /\p{Ll}/u.test(words[length] ?? "");
-    if (opening && (standsOut || !isAlsoName(first))) return { post: opening, rest: words.slice(length) };
+    if (opening && (standsOut || !isAlsoName(first)))
+      return { post: opening, rest: words.slice(length) };
   }
   return { rest: words };
 }
@@ -53,7 +57,9 @@ export function readItem(text: string): Item {
   let group: Group | undefined;
   const open = text.replace(BRACKETS, (_, inside: string) => {
     const parts = [inside, ...inside.split(/[\s,/]+/)];
-    post ??= parts.map((part) => (/^[gp]$/i.test(part) ? postOf("gk") : postOf(part))).find(Boolean);
+    post ??= parts
+      .map((part) => (/^[gp]$/i.test(part) ? postOf("gk") : postOf(part)))
+      .find(Boolean);
     group ??= groupOf(inside);
     return /^\W*(n[or]?\W*)?\d+\W*$/i.test(inside) ? ` ${inside} ` : " ";
   });

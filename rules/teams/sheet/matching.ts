@@ -10,7 +10,9 @@ function isPartOf(short: readonly string[], full: readonly string[]): boolean {
   const isInitial = (word: string): boolean => /^\D?$/.test(word);
   return (
     !short.every(isInitial) &&
-    short.every((word) => full.some((own) => (isInitial(word) ? own.startsWith(word) : own === word)))
+    short.every((word) =>
+      full.some((own) => (isInitial(word) ? own.startsWith(word) : own === word)),
+    )
   );
 }
 

@@ -78,7 +78,8 @@ function itemsOn(line: string, context: Context): Item[] {
   if (row) return [row];
   const day = endsInDay(line) && (!context.begun || /\d{4}/.test(line));
   const bare = readBareRow(line);
-  if (day || (!bare && isAboutMatch(line) && numbersIn(line).length < MANY)) return [notPlayer(line)];
+  if (day || (!bare && isAboutMatch(line) && numbersIn(line).length < MANY))
+    return [notPlayer(line)];
   return bare ? [bare] : freeItems(line, context);
 }
 

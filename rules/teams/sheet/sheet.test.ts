@@ -96,7 +96,7 @@ test("any text gives only players who can be stored, each with his own number", 
   const piece = fc.oneof(
     fc.string({ unit: "grapheme", maxLength: 5 }),
     fc.nat(120).map(String),
-    fc.constantFrom(..."\n\n\n  \t;,:()\"-", "GK", "Subs", "Name", "No", "4-4-2", "Kanté"),
+    fc.constantFrom(...'\n\n\n  \t;,:()"-', "GK", "Subs", "Name", "No", "4-4-2", "Kanté"),
   );
   const stored = schemas.players.pick({ number: true, name: true });
   fc.assert(

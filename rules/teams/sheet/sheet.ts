@@ -96,7 +96,10 @@ export function readSheet(text: string, firstElevenStart = false): Sheet {
     if (wearer) return { text: written, fault: "usedTwice", wearer };
     wearers.set(number, name);
     const unclearPost = post !== undefined && !post.position;
-    return { text: written, player: { number, name, ...post, status: statusOf(item), unclearPost } };
+    return {
+      text: written,
+      player: { number, name, ...post, status: statusOf(item), unclearPost },
+    };
   });
   return { lines, players: lines.flatMap(({ player }) => player ?? []), namesStarters, shape };
 }

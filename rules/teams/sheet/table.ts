@@ -54,7 +54,9 @@ export function readBareRow(line: string): Item | undefined {
   if (!cells) return undefined;
   const words = cells.filter((cell) => !isNumber(cell));
   const post = words.map(firstPostOf).find(Boolean);
-  const names = words.filter((cell) => !firstPostOf(cell) && !groupOf(cell) && !isCaptainMark(cell));
+  const names = words.filter(
+    (cell) => !firstPostOf(cell) && !groupOf(cell) && !isCaptainMark(cell),
+  );
   // A name may be split over two cells, but a full name is followed by something else.
   const named = readItem(textOf(names.slice(0, names[0]?.includes(" ") ? 1 : 2)));
   return {
