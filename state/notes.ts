@@ -19,7 +19,7 @@ type NoteDraft = Row<"noteDrafts">;
 const LONGEST_STORED_DRAFT = 10 * LIMITS.noteLength;
 
 /** The draft until it is on disk, so that a failed write takes back neither its text nor its time. */
-const useUnwritten = create<{ draft?: NoteDraft }>(() => ({}));
+const useUnwritten = create<{ draft?: NoteDraft; failed?: boolean }>(() => ({}));
 
 function draftOf(tables: Tables, unwritten: NoteDraft | undefined): NoteDraft | undefined {
   return unwritten && unwritten.id === selectMatch(tables)?.id ? unwritten : tables.noteDrafts[0];
@@ -33,6 +33,11 @@ export function selectNoteDraft(tables: Tables): NoteDraft | undefined {
 export function useNoteDraft(): NoteDraft | undefined {
   const unwritten = useUnwritten(({ draft }) => draft);
   return useTables((tables) => draftOf(tables, unwritten));
+}
+
+/** Whether the draft's last write failed, so that a restart would lose it. */
+export function useDraftAtRisk(): boolean {
+  return useUnwritten(({ failed }) => failed === true);
 }
 
 function forget(draft: NoteDraft | undefined): void {
@@ -52,7 +57,9 @@ function withoutDraft({ id }: NoteDraft): Change {
 async function keep(draft: NoteDraft): Promise<void> {
   useUnwritten.setState({ draft });
   if (draft.text.length > LONGEST_STORED_DRAFT) return;
-  if (!(await submit((tables) => putDraft(tables, draft)))) forget(draft);
+  const refusal = await submit((tables) => putDraft(tables, draft));
+  if (!refusal) forget(draft);
+  else if (useUnwritten.getState().draft === draft) useUnwritten.setState({ failed: true });
 }
 
 /** A new note is about the default player. A half-typed one carries on, with its first tap's time. */

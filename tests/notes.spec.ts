@@ -14,7 +14,7 @@ test("a note takes the default player, can name another, and shows on his card",
   await analyst.tap("tab-scouting", "quick-note");
   await expect(analyst.find("note-player")).toContainText("FRA 10");
   await analyst.type("note-text", "Drops deep");
-  await analyst.tap("note-player", "player-away-10");
+  await analyst.tap("note-player", "other-squad", "player-away-10");
   await expect(analyst.find("note-text")).toHaveValue("Drops deep");
   await analyst.tap("confirm", "tab-log", "log-add", "entry-kind-notes");
   await analyst.type("note-text", "Stays wide");
@@ -35,6 +35,7 @@ test("a note whose draft could not be written is saved, and a binned one restore
   await failWrites(analyst, true);
   await analyst.tap("quick-note");
   await analyst.type("note-text", "Rain");
+  await expect(analyst.text("This draft is not stored yet")).toBeVisible();
   await failWrites(analyst, false);
   await analyst.tap("confirm");
   await expect(analyst.find("recent-1")).toContainText("Rain");

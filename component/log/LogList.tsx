@@ -19,6 +19,8 @@ const FREE_POSITION = { disabled: true };
 const FOOT = { paddingBottom: 72 };
 /** How far beyond the screen rows are drawn. A filter redraws them all. */
 const DRAW_DISTANCE = 120;
+/** FlashList first draws two rows at a time, and measures the page after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 16 };
 
 const keyOf = (entry: Entry): string => String(entry.id);
 
@@ -64,6 +66,7 @@ function Rows({ entries, squads }: Props): ReactElement {
       keyExtractor={keyOf}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
+      overrideProps={FIRST_DRAW}
       drawDistance={DRAW_DISTANCE}
       initialScrollIndex={
         view === start.view && start.index > 0 ? Math.min(start.index, rows.length - 1) : undefined

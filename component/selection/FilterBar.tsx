@@ -3,19 +3,17 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { selectionParts } from "@/component/chart/selectionWords";
 import { Pill } from "@/component/ui/Pill";
-import { nameOf } from "@/i18n/names";
 import { periodCode } from "@/i18n/periods";
 import { SIDES } from "@/rules/core/model";
 import { selectFormat } from "@/rules/match/match";
 import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
 import type { Selection } from "@/rules/stats/selection";
-import { toggleCategory, toggleSide, toggleUnfinished } from "@/state/filters";
 import { changeSelection, useSelection } from "@/state/selection";
 import { useTables } from "@/state/tables";
 import { colors } from "@/theme/tokens";
-import { categoryInk } from "./categoryInk";
 import { ChoiceSheet } from "./ChoiceSheet";
 import { ActionFilter, OutcomeFilter, PlayerFilter, TimeFilter } from "./filterChoices";
+import { CategoryPill, MenuPill, SidePill, UnfinishedPill, type Menu } from "./filterPills";
 
 /** The filters that open a sheet of choices, and the parts of the selection that each shows. */
 const MENUS = {
@@ -24,7 +22,6 @@ const MENUS = {
   action: { Choices: ActionFilter, shows: ["actionId"] },
   outcome: { Choices: OutcomeFilter, shows: ["outcome", "adjective"] },
 } as const;
-type Menu = keyof typeof MENUS;
 
 /** Whether a pill shows this part. What Statistics alone can select, such as a zone, gets a chip. */
 function hasPill(part: string, { side }: Selection): boolean {
@@ -52,18 +49,10 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
   const Choices = open && MENUS[open].Choices;
 
   function menu(name: Menu, short?: string): ReactElement {
-    const title = t(`selection.${name}`);
     const shown = parts.filter(({ key }) => MENUS[name].shows.some((part) => part === key));
     const value = shown.map(({ label }) => label).join(" · ");
     return (
-      <Pill
-        icon="chevron-down"
-        label={short ?? (value || title)}
-        spoken={value ? `${title}: ${value}` : title}
-        selected={value !== ""}
-        onPress={() => setOpen(name)}
-        testID={`filter-${name}`}
-      />
+      <MenuPill menu={name} value={value} short={short} onOpen={setOpen} />
     );
   }
 
@@ -75,6 +64,7 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
         selected
         icon="close"
         label={label}
+        spoken={t("selection.remove", { part: label })}
         color={colors.ink}
         onPress={() => changeSelection(cleared)}
         testID={`filter-${key}`}
@@ -92,14 +82,7 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
           <View className="flex-row gap-1.5">
             {compact && chips}
             {SIDES.map((side) => (
-              <Pill
-                key={side}
-                label={squads[side].team.code}
-                spoken={`${squads[side].team.code}, ${squads[side].team.name}`}
-                selected={selection.side === side}
-                onPress={() => toggleSide(side)}
-                testID={`filter-${side}`}
-              />
+              <SidePill key={side} side={side} team={squads[side].team} />
             ))}
             {menu("player", player && shirtLabel(squads, player))}
             {menu(
@@ -108,26 +91,13 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
                 ? periodCode(t, span.period, selectFormat(tables))
                 : undefined,
             )}
-            <Pill
-              label={t("selection.unfinished")}
-              color={colors.danger}
-              selected={selection.unfinished}
-              onPress={toggleUnfinished}
-              testID="filter-unfinished"
-            />
+            <UnfinishedPill />
           </View>
           <View className="flex-row gap-1.5">
             {menu("action")}
             {menu("outcome")}
             {tables.categories.map((category) => (
-              <Pill
-                key={category.id}
-                label={nameOf.category(t, category)}
-                color={categoryInk(category)}
-                selected={selection.categoryIds.includes(category.id)}
-                onPress={() => toggleCategory(category.id)}
-                testID={`filter-category-${category.id}`}
-              />
+              <CategoryPill key={category.id} category={category} />
             ))}
           </View>
         </View>

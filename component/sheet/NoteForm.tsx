@@ -9,7 +9,7 @@ import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { creditName } from "@/i18n/describe";
 import { selectSquads } from "@/rules/match/squads";
-import { changeNote, closeNote, saveNote, useNoteDraft } from "@/state/notes";
+import { changeNote, closeNote, saveNote, useDraftAtRisk, useNoteDraft } from "@/state/notes";
 import { useTables } from "@/state/tables";
 
 export function NoteForm(): ReactElement {
@@ -19,6 +19,7 @@ export function NoteForm(): ReactElement {
   const form = useForm({ values: { text } });
   const { save } = useSave(form, saveNote, { keepsDraft: true, next: closeNote });
   const [naming, setNaming] = useState(false);
+  const warning = useDraftAtRisk() ? t("log.draftAtRisk") : undefined;
   const who = squads && creditName(squads, null, playerId);
 
   if (naming && squads) {
@@ -42,7 +43,7 @@ export function NoteForm(): ReactElement {
         label={t("tagging.noteField")}
         value={text}
         onChangeText={(typed) => changeNote({ text: typed })}
-        error={form.formState.errors.text?.message}
+        error={form.formState.errors.text?.message ?? warning}
         testID="note-text"
       />
       <View className="flex-row gap-2">

@@ -54,4 +54,5 @@ export const log = {
   entries_one: "{{count}} entry",
   entries_other: "{{count}} entries",
   allFinishedHint: "Every event has a player or a team, and every shot its outcome.",
+  draftAtRisk: "This draft is not stored yet. Is the storage full?",
 };

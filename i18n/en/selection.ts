@@ -10,4 +10,5 @@ export const selection = {
   outcome: "Outcome",
   anyOutcome: "Any outcome",
   adjectivesOf: "Adjectives of {{action}}",
+  remove: "{{part}}. Removes this filter",
 };

@@ -55,4 +55,5 @@ export const log = {
   entries_one: "{{count}} entrada",
   entries_other: "{{count}} entradas",
   allFinishedHint: "Todos los eventos tienen jugador o equipo, y todos los tiros su resultado.",
+  draftAtRisk: "Este borrador aún no está guardado. ¿Está lleno el almacenamiento?",
 } satisfies typeof english;

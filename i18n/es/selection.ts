@@ -12,4 +12,5 @@ export const selection = {
   outcome: "Resultado",
   anyOutcome: "Cualquier resultado",
   adjectivesOf: "Adjetivos de {{action}}",
+  remove: "{{part}}. Quita este filtro",
 } satisfies typeof english;

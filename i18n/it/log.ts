@@ -56,4 +56,5 @@ export const log = {
   entries_one: "{{count}} voce",
   entries_other: "{{count}} voci",
   allFinishedHint: "Ogni evento ha un giocatore o una squadra, e ogni tiro il suo esito.",
+  draftAtRisk: "Questa bozza non è ancora salvata. La memoria è piena?",
 } satisfies typeof english;

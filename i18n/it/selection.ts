@@ -12,4 +12,5 @@ export const selection = {
   outcome: "Esito",
   anyOutcome: "Qualsiasi esito",
   adjectivesOf: "Aggettivi di {{action}}",
+  remove: "{{part}}. Toglie questo filtro",
 } satisfies typeof english;
