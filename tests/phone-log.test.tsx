@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { loggedMatch } from "./support/loggedMatch";
 import { member } from "./support/matches";
-import { launch, stored, tap, touch } from "./support/phone";
+import { launch, stored, tap } from "./support/phone";
 
 test("an unfinished event is found in the log and mended", async () => {
   const tables = loggedMatch();
@@ -10,7 +11,7 @@ test("an unfinished event is found in the log and mended", async () => {
   expect(screen.getByTestId("log-count")).toHaveTextContent("1");
   await tap("log-row", "player-away-10");
   fireEvent.changeText(screen.getByTestId("entry-time"), "10.30");
-  await touch("entry-pitch", { x: 0, y: 0 });
+  await act(async () => fireGestureHandler(getByGestureTestId("entry-pitch"), [{ x: 0, y: 0 }]));
   await tap("confirm");
   expect(await screen.findByText("Nothing unfinished")).toBeTruthy();
   expect((await stored()).events[3]).toMatchObject({
@@ -19,4 +20,18 @@ test("an unfinished event is found in the log and mended", async () => {
     x: 0,
     y: 0,
   });
+});
+
+test("a filter's sheet narrows the log, and only a long swipe deletes the row touched", async () => {
+  await launch(loggedMatch());
+  await tap("tab-log", "filter-action", "action-Shot");
+  async function swipe(translationX: number) {
+    fireEvent(screen.getByTestId("log-swipe-row"), "startShouldSetResponderCapture");
+    await act(async () => fireGestureHandler(getByGestureTestId("log-swipe"), [{ translationX }]));
+  }
+  await swipe(-40);
+  expect(screen.getByTestId("log-count")).toHaveTextContent("1");
+  await swipe(-120);
+  expect(await screen.findByText("Nothing matches")).toBeTruthy();
+  expect((await stored()).events.map(({ id }) => id)).toEqual([1, 2, 4, 5]);
 });

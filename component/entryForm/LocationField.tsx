@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Field } from "@/component/form/Field";
 import { fitPitch } from "@/component/pitch/PitchLines";
 import { PitchView, pointIn, TAP_MARGIN } from "@/component/pitch/PitchView";
+import { noteLift, useBounceGuard } from "@/component/touch/bounce";
 import { Pill } from "@/component/ui/Pill";
 import { orient } from "@/rules/core/pitch";
 import type { EntryForm } from "./useEntryForm";
@@ -20,11 +21,19 @@ export function LocationField({ form }: { form: EntryForm }): ReactElement {
   const turned = form.match.homeAttacksLeft.includes(period);
   const marker = x === null || y === null ? null : orient({ x, y }, turned);
   const frame = fitPitch({ width: room, height: TALLEST }, TAP_MARGIN);
+  const pitch = useRef<View>(null);
+  // Picking a player folds his list away, which brings the pitch under a finger that may bounce.
+  const counts = useBounceGuard(pitch);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId("entry-pitch")
     .maxDistance(TAP_SLOP)
-    .onStart((at) => form.change(orient(pointIn(frame, at), turned)));
+    .onStart((at) => {
+      const inWindow = { x: at.absoluteX, y: at.absoluteY };
+      if (!counts(inWindow)) return;
+      noteLift(inWindow);
+      form.change(orient(pointIn(frame, at), turned));
+    });
   return (
     <Field label={t("log.location")}>
       <View
@@ -33,7 +42,7 @@ export function LocationField({ form }: { form: EntryForm }): ReactElement {
         testID="entry-location"
       >
         <GestureDetector gesture={tap} touchAction="pan-y">
-          <View collapsable={false}>
+          <View ref={pitch} collapsable={false}>
             <PitchView frame={frame} squads={form.squads} turned={turned} marker={marker} />
           </View>
         </GestureDetector>

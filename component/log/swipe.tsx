@@ -49,7 +49,7 @@ export function SwipeRow({ entry, children }: { entry: Entry; children: ReactNod
   }
 
   return (
-    <View onStartShouldSetResponderCapture={noteTouch} style={styles.row}>
+    <View onStartShouldSetResponderCapture={noteTouch} style={styles.row} testID="log-swipe-row">
       {pulled > 0 && (
         <View style={[styles.bin, pulled < DELETES_AT && styles.undecided]}>
           <Icon name="trash" color={colors.white} />

@@ -51,9 +51,7 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
   function menu(name: Menu, short?: string): ReactElement {
     const shown = parts.filter(({ key }) => MENUS[name].shows.some((part) => part === key));
     const value = shown.map(({ label }) => label).join(" · ");
-    return (
-      <MenuPill menu={name} value={value} short={short} onOpen={setOpen} />
-    );
+    return <MenuPill menu={name} value={value} short={short} onOpen={setOpen} />;
   }
 
   const chips = parts

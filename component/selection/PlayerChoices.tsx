@@ -19,11 +19,19 @@ type Props = {
 export function PlayerChoices({ squads, chosenId, side, nobody, onPick }: Props): ReactElement {
   const [first, setFirst] = useState(findMember(squads, chosenId)?.side ?? side ?? "home");
   const second = squads[otherSide(first)];
-  const groups = [squads[first], second].map(({ team, members }) => ({ title: team.name, members }));
+  const groups = [squads[first], second].map(({ team, members }) => ({
+    title: team.name,
+    members,
+  }));
   return (
     <>
       <View className="flex-row gap-2">
-        <Pill {...nobody} selected={chosenId === null} onPress={() => onPick(null)} className="flex-1" />
+        <Pill
+          {...nobody}
+          selected={chosenId === null}
+          onPress={() => onPick(null)}
+          className="flex-1"
+        />
         <Pill
           icon="swap-vertical"
           label={second.team.name}

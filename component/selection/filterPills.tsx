@@ -11,7 +11,10 @@ import { categoryInk } from "./categoryInk";
 
 // Each watches its own part of the selection, so that a tap redraws only the pills that it changes.
 
-export const SidePill = memo(function SidePill({ side, team }: Pick<Squad, "side" | "team">): ReactElement {
+export const SidePill = memo(function SidePill({
+  side,
+  team,
+}: Pick<Squad, "side" | "team">): ReactElement {
   return (
     <Pill
       label={team.code}
@@ -36,7 +39,11 @@ export const UnfinishedPill = memo(function UnfinishedPill(): ReactElement {
   );
 });
 
-export const CategoryPill = memo(function CategoryPill({ category }: { category: Category }): ReactElement {
+export const CategoryPill = memo(function CategoryPill({
+  category,
+}: {
+  category: Category;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Pill
@@ -54,7 +61,12 @@ export type Menu = "player" | "time" | "action" | "outcome";
 /** `value` is what is chosen, if anything, and `short` the same in fewer letters. */
 type MenuProps = { menu: Menu; value: string; short?: string; onOpen: (menu: Menu) => void };
 
-export const MenuPill = memo(function MenuPill({ menu, value, short, onOpen }: MenuProps): ReactElement {
+export const MenuPill = memo(function MenuPill({
+  menu,
+  value,
+  short,
+  onOpen,
+}: MenuProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`selection.${menu}`);
   return (
