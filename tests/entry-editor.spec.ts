@@ -199,7 +199,7 @@ test("a missed substitution of the default player offers his replacement", async
   await analyst.tap("tab-scouting", "default-chip", "player-home-10", "tab-log", "log-add");
   await analyst.tap("entry-kind-substitutions", "period-3", "player-home-10", "player-home-18");
   expect((await save(analyst)).substitutions[2]).toMatchObject({ period: 3, clockMs: 0 });
-  await expect(analyst.find("toast")).toContainText("no longer the default");
+  await expect(analyst.find("toast")).toContainText("the default, has left the pitch");
   await expect(analyst.find("toast-action")).toHaveText("Use FRA 18");
 });
 

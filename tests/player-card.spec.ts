@@ -3,17 +3,28 @@ import { fillStorage, freeStorage } from "./support/faults";
 import { emptyMatch, member, sampleMatch } from "./support/matches";
 import { expect, test } from "./support/test";
 
-test("the card shows a player's substitutions, bookings and events", async ({ analyst }) => {
+test("the card opens on a player's report, and lists any part of it", async ({ analyst }) => {
   const tables = sampleMatch();
   await analyst.open(tables);
   await analyst.tap("open-lineup", "card-home-13");
   await expect(analyst.find("player-heading")).toContainText("N'Golo Kanté");
+  await expect(analyst.find("report-minutes")).toBeInViewport();
   await expect(analyst.find("player-substitutions")).toContainText(/Replaced by FRA 15 .*55′/);
   await expect(analyst.find("player-bookings")).toContainText(/Yellow card.*2\d′/);
   await analyst.tap("back", "card-home-10");
   const own = tables.events.filter(({ playerId }) => playerId === member(tables, "home", 10).id);
   await expect(analyst.find("player-count")).toHaveText(String(own.length));
   await expect(analyst.find("player-count-Shot:goal")).toHaveText("1");
+
+  const inZone = await analyst.find("zone-3-2").innerText();
+  await analyst.tap("zone-3-2", "list-these");
+  await expect(analyst.find("log-count")).toHaveText(inZone);
+  await expect(analyst.find("filter-player")).toContainText("FRA 10");
+  await expect(analyst.find("filter-zone")).toContainText("Final third");
+  await analyst.tap("filter-zone");
+  await expect(analyst.find("log-count")).toHaveText(String(own.length));
+  await analyst.tap("watch-these");
+  await expect(analyst.page.getByRole("heading", { name: "Video", exact: true })).toBeVisible();
 });
 
 test("a rating of 11 is explained, and the rest is kept until it is mended", async ({

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PlayerCounts } from "@/component/chart/PlayerCounts";
+import { PlayerReport } from "@/component/chart/PlayerReport";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { RoleFields, VerdictFields } from "@/component/player/CardFields";
@@ -32,7 +33,7 @@ function MemberCard({ squads, member }: { squads: Squads; member: Member }): Rea
       action={<Button compact label={t("playerCard.done")} onPress={finish} testID="confirm" />}
     >
       <PlayerHeading member={member} team={squads[member.side].team} />
-      {!begun && <RoleFields control={control} />}
+      {begun ? <PlayerReport playerId={member.id} /> : <RoleFields control={control} />}
       <PlayerRecord squads={squads} member={member} />
       <PlayerNotes playerId={member.id} />
       <VerdictFields control={control} />

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { NothingFound, NothingTagged } from "@/component/log/EmptyLog";
@@ -11,6 +12,9 @@ import { countEvents, selectEntries } from "@/rules/stats/entries";
 import { select } from "@/rules/stats/selection";
 import { useSelection } from "@/state/selection";
 import { useTables } from "@/state/tables";
+
+/** Below this height, as on a phone on its side, the filters share one line. */
+const SHORT_SCREEN = 600;
 
 function SelectedEntries({ squads }: { squads: Squads }): ReactElement {
   const selection = useSelection();
@@ -29,9 +33,12 @@ function SelectedEntries({ squads }: { squads: Squads }): ReactElement {
 export function LogScreen(): ReactElement {
   const { t } = useTranslation();
   const squads = useTables(selectSquads);
+  const short = useWindowDimensions().height < SHORT_SCREEN;
   return (
     <BandScreen title={t("common.tab.log")}>
-      <FilterBar />
+      <View className={short ? "px-4 pt-2" : ""}>
+        <FilterBar compact={short} />
+      </View>
       {squads ? <SelectedEntries squads={squads} /> : <NoMatch />}
     </BandScreen>
   );

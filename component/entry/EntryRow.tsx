@@ -17,9 +17,9 @@ import { useTables } from "@/state/tables";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
 const MARKS = {
-  goal: <Icon name="football" size={18} />,
-  success: <OutcomeMark outcome="success" size={18} />,
-  failure: <OutcomeMark outcome="failure" size={18} />,
+  goal: <Icon name="football" size={textSizes.body} />,
+  success: <OutcomeMark outcome="success" size={textSizes.body} />,
+  failure: <OutcomeMark outcome="failure" size={textSizes.body} />,
 };
 
 function markOf(actions: Tables["actionTypes"], entry: Entry): keyof typeof MARKS | null {
@@ -34,7 +34,7 @@ type Props = {
   squads: Squads;
   /** Said before whom the entry is about. */
   caption?: string;
-  /** Lets a long variant or note take all the lines that it needs, in place of one. */
+  /** Lets a long note take all the lines that it needs, in place of one. */
   whole?: boolean;
   onPress: () => void;
   testID: string;
@@ -74,12 +74,11 @@ export function EntryRow(props: Props): ReactElement {
           </Text>
         </View>
         <View style={styles.what}>
-          <View style={styles.heading}>
-            <Text numberOfLines={lines} style={styles.title}>
-              {[entryTitle(t, entry, actions), about].filter(Boolean).join(" · ")}
-            </Text>
+          <Text style={styles.title}>
+            {[entryTitle(t, entry, actions), about].filter(Boolean).join(" · ")}
+            {mark && "\u00a0"}
             {mark && MARKS[mark]}
-          </View>
+          </Text>
           <Text numberOfLines={lines} style={missing ? styles.missing : styles.detail}>
             {[caption, detail, missing].filter(Boolean).join(" · ")}
           </Text>
@@ -111,9 +110,8 @@ const styles = StyleSheet.create({
   },
   when: { minWidth: 44, alignSelf: "flex-start" },
   what: { flex: 1 },
-  heading: { flexDirection: "row", alignItems: "center", gap: 4 },
   time: { fontFamily: fonts.condensed, fontSize: textSizes.card, color: colors.ink },
-  title: { flexShrink: 1, fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
+  title: { fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
   detail: { fontSize: textSizes.caption, color: colors.muted },
   missing: { fontSize: textSizes.caption, fontWeight: "700", color: colors.danger },
 });

@@ -3,7 +3,7 @@ import { LIMITS } from "@/rules/core/model";
 import { LONGEST_ROLE } from "@/rules/match/playerCard";
 
 export const playerCard = {
-  title: "Ficha del jugador",
+  title: "Ficha",
   role: "Rol en este partido",
   roleHint: "Escribe uno o elígelo abajo",
   notes: "Notas del partido",

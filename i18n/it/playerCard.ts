@@ -3,7 +3,7 @@ import { LIMITS } from "@/rules/core/model";
 import { LONGEST_ROLE } from "@/rules/match/playerCard";
 
 export const playerCard = {
-  title: "Scheda giocatore",
+  title: "Scheda",
   role: "Ruolo in questa partita",
   roleHint: "Scrivilo o sceglilo qui sotto",
   notes: "Note sulla partita",
