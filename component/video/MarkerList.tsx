@@ -36,6 +36,7 @@ const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElem
       atMs >= spot.atMs &&
       atMs < spot.atMs + CURRENT_MS,
   );
+  const watched = useWatching(({ clip }) => clip?.entries.includes(entry));
   function show(): void {
     showEntry(entry);
     if (spot === "unsynced") onUnsynced(entry.period);
@@ -54,7 +55,7 @@ const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElem
         testID="video-marker"
       >
         <View style={styles.end}>
-          {current && <Icon name="play-circle" size={28} color={colors.primary} />}
+          {(watched ?? current) && <Icon name="play-circle" size={28} color={colors.primary} />}
           <IconButton
             icon="pencil"
             color={colors.blue}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { FilterBar } from "@/component/selection/FilterBar";
+import { isTablet } from "@/component/tagging/taggingLayout";
 import { Pill } from "@/component/ui/Pill";
 import type { Period } from "@/rules/core/model";
 import { likelyPeriod, stretchAt, stretchOf } from "@/rules/video/footage";
@@ -67,7 +68,8 @@ export function Review({
   const [panel, setPanel] = usePanel(playable, purpose);
   const list = useRef<MarkerListHandle>(null);
   const fields = useRef<SyncFieldsHandle>(null);
-  const wide = width > height;
+  // On a tablet the page is too narrow for two columns to give the larger picture.
+  const wide = width > height && !isTablet({ width, height });
   const upright = typing ? "h-0 overflow-hidden" : "max-h-[55%]";
 
   /** A kickoff that has been typed is saved before its field goes. */
