@@ -60,10 +60,12 @@ function moveTo(atMs: number): void {
 
 AppState.addEventListener("change", (state) => state !== "active" && player && remember());
 
-/** New files, or the stored data just opened, put the player where the video says it was left. */
+/** When the files change, or the data opens, a player with no file goes to where the video was left. */
 export function resetPlayback(tables: Tables, before: Tables): void {
   const video = selectVideo(tables);
-  if (video?.files === selectVideo(before)?.files) return;
+  const [files, old] = [video?.files ?? [], selectVideo(before)?.files ?? []];
+  if (tables.videos === before.videos || files === old) return;
+  if (files.some((file) => file.id === player?.fileId && old.includes(file))) return;
   [player, bookmark, startsPlaying] = [null, null, false];
   usePlayback.setState({ ...(video && resumeSpot(video)), playing: false });
 }

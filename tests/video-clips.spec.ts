@@ -29,7 +29,7 @@ function recordSeeks(analyst: Analyst) {
   });
 }
 
-test("a player's clips play in order across two files, the second of which began late", async ({
+test("four taps from Scouting, a player's clips play in order across two files, one begun late", async ({
   analyst,
   page,
 }) => {
@@ -62,13 +62,12 @@ test("a player's clips play in order across two files, the second of which began
 
   await analyst.tap("tab-scouting");
   const seeks = await recordSeeks(analyst);
-  await analyst.tap("tab-statistics", "view-players");
-  await analyst.press(analyst.text("Mbappé").first());
-  await analyst.tap("watch-these");
+  await analyst.tap("tab-log", "filter-player", "player-home-10", "watch-these");
   await expect(analyst.find("clips-absent")).toHaveText("1 entry is not in the video.");
   await expect(analyst.find("clip-number")).toHaveText("3/3", { timeout: 20_000 });
   await expect.poll(() => position(analyst), { timeout: 20_000 }).toBeGreaterThanOrEqual(31);
   await expect(picture(analyst)).toHaveJSProperty("paused", true);
+  // Rounded, so each is within half a second of its clip's start.
   const starts = (await seeks.jsonValue()).map(([file, at]) => [file, Math.round(at)]);
   expect(starts).toEqual([
     [120, 67],

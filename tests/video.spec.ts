@@ -124,27 +124,27 @@ test("the clock follows playback, and asks for a kickoff well past the period's 
   await expect.poll(() => times(analyst)).toEqual([[2, 10_000]]);
 });
 
-test("playback changes nothing in the grid, and a tap low on the picture pauses it", async ({
+test("playback redraws only the clock and the playhead, and a tap low on the picture pauses it", async ({
   analyst,
 }) => {
   await attach(analyst, 120);
   await analyst.tap("video-scout");
   await moveTo(analyst, 60);
-  const changes = await analyst.find("action-grid").evaluateHandle((grid) => {
+  await analyst.tap("video-toggle");
+  await expect(analyst.find("clock")).not.toHaveText("00:00");
+  const changes = await analyst.page.evaluateHandle(() => {
     const seen: string[] = [];
-    const observer = new MutationObserver((records) =>
-      seen.push(...records.map(({ type }) => type)),
-    );
-    observer.observe(grid, {
-      subtree: true,
-      childList: true,
-      attributes: true,
-      characterData: true,
+    const moving = "[data-testid=clock], [data-testid=minute], [role=slider]";
+    const observer = new MutationObserver((records) => {
+      for (const { target } of records) {
+        const element = target instanceof Element ? target : target.parentElement;
+        if (element && !element.closest(moving)) seen.push(element.outerHTML.slice(0, 200));
+      }
     });
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
     return seen;
   });
-  await analyst.tap("video-toggle");
-  await expect(analyst.find("clock")).not.toHaveText(/00:0[01]/);
+  await expect(analyst.find("clock")).not.toHaveText(await analyst.find("clock").innerText());
   expect(await changes.jsonValue()).toEqual([]);
 
   await analyst.tapAt(await analyst.pointOn("video-picture", 0.9, 0.95));
