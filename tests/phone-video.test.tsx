@@ -146,11 +146,14 @@ test("a team's clips play in order across two files, though the player is slow t
   await tap("video-speed", "video-speed-0.5");
   expect(first.playing).toBe(false);
 
+  // A seek is waited for only so long, so time stands still meanwhile.
+  const uptime = jest.spyOn(performance, "now").mockReturnValue(performance.now());
   first.slowToSeek = true;
   await tap("filter-home", "video-watch");
   await playTo(150_200);
   first.finishSeeking();
   first.slowToSeek = false;
+  uptime.mockRestore();
   expect(first).toMatchObject({ ...playing(75_000), playbackRate: 0.5 });
   await playTo(82_900);
   expect(first.positionMs).toBe(82_900);

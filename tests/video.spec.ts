@@ -141,7 +141,12 @@ test("playback redraws only the clock and the playhead, and a tap low on the pic
         if (element && !element.closest(moving)) seen.push(element.outerHTML.slice(0, 200));
       }
     });
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
     return seen;
   });
   await expect(analyst.find("clock")).not.toHaveText(await analyst.find("clock").innerText());
