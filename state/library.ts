@@ -92,7 +92,7 @@ export async function offerRestoringPresets(only?: ChangedPreset): Promise<void>
       : i18n.t("library.restoreTitle"),
     message: [
       i18n.t(only ? "library.restoreOneMessage" : "library.restoreMessage"),
-      own && i18n.t("library.restoreKeeps", { list: own }),
+      own && i18n.t(only ? "library.restoreOneKeeps" : "library.restoreKeeps", { list: own }),
       held && i18n.t("library.restoreHolds", { list: held }),
     ]
       .filter(Boolean)

@@ -36,7 +36,7 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <Section title={t("settings.reset")}>
-        <Text className="text-body text-muted">{t("settings.resetHint")}</Text>
+        <Text className="text-caption text-muted">{t("settings.resetHint")}</Text>
         <CheckRow
           label={t("settings.resetWithTeams")}
           value={withTeams}

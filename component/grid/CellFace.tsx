@@ -50,6 +50,7 @@ export const CellFace = memo(function CellFace(props: Props): ReactElement {
         draw(binding, [
           styles.strip,
           { color: textOn(kit), backgroundColor: kit, width: Math.min(width, 4 * binding.size) },
+          outcome && styles.apart,
           dead && !deleted && styles.struck,
         ])}
     </>
@@ -61,5 +62,6 @@ const styles = StyleSheet.create({
   strip: { borderRadius: 4, overflow: "hidden" },
   success: { color: colors.ink, backgroundColor: colors.mint },
   failure: { color: colors.white, backgroundColor: colors.night },
+  apart: { marginTop: 1 },
   struck: { textDecorationLine: "line-through" },
 });

@@ -9,7 +9,7 @@ import type { ActionType, Adjective, GridCell } from "@/rules/core/model";
 import { offeredAdjectives } from "@/rules/library/library";
 import { selectActionsByCategory } from "@/rules/library/libraryEdits";
 import { useTables } from "@/state/tables";
-import { edgeOn, textOn } from "@/theme/contrast";
+import { edgeOn } from "@/theme/contrast";
 import { TOUCH } from "@/theme/tokens";
 
 const GAP = 4;
@@ -59,10 +59,7 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
           height={Math.max(TOUCH, height - INSET)}
         />
         {isPlaced && (
-          <View
-            className="absolute right-1 top-1 h-2 w-2 rounded-full"
-            style={{ backgroundColor: textOn(color) }}
-          />
+          <View className="absolute -right-1 -top-1 h-3 w-3 rounded-full border-2 border-white bg-ink" />
         )}
       </Tappable>
     );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import { FieldError } from "@/component/form/Field";
+import { Field, FieldError } from "@/component/form/Field";
 import { IconButton } from "@/component/ui/IconButton";
 import { explain } from "@/i18n";
 import type { Refusal } from "@/rules/core/refusal";
@@ -13,29 +13,30 @@ type StepperProps = { axis: keyof Shape; value: number; onChange: (value: number
 function Stepper({ axis, value, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 gap-0.5">
-      <Text className="text-caption font-medium text-ink">{t(`grids.${axis}.label`)}</Text>
-      <View className="flex-row items-center justify-between rounded-lg border border-line bg-field">
-        <IconButton
-          icon="remove"
-          color={colors.blue}
-          label={t(`grids.${axis}.fewer`)}
-          repeats
-          onPress={() => onChange(value - 1)}
-          testID={`${axis}-fewer`}
-        />
-        <Text aria-live="polite" className="text-card font-semibold text-ink" testID={axis}>
-          {value}
-        </Text>
-        <IconButton
-          icon="add"
-          color={colors.blue}
-          label={t(`grids.${axis}.more`)}
-          repeats
-          onPress={() => onChange(value + 1)}
-          testID={`${axis}-more`}
-        />
-      </View>
+    <View className="flex-1">
+      <Field label={t(`grids.${axis}.label`)}>
+        <View className="flex-row items-center justify-between rounded-lg border border-line bg-field">
+          <IconButton
+            icon="remove"
+            color={colors.blue}
+            label={t(`grids.${axis}.fewer`)}
+            repeats
+            onPress={() => onChange(value - 1)}
+            testID={`${axis}-fewer`}
+          />
+          <Text aria-live="polite" className="text-card font-semibold text-ink" testID={axis}>
+            {value}
+          </Text>
+          <IconButton
+            icon="add"
+            color={colors.blue}
+            label={t(`grids.${axis}.more`)}
+            repeats
+            onPress={() => onChange(value + 1)}
+            testID={`${axis}-more`}
+          />
+        </View>
+      </Field>
     </View>
   );
 }

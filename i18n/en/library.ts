@@ -83,8 +83,10 @@ export const library = {
   restoreNamed: "Restore {{name}}",
   restoreOneTitle: "Restore “{{name}}”?",
   restoreOneMessage: "It comes back as it was installed. No event changes.",
-  restoreKeeps: "These stay beside the presets as your own: {{list}}.",
-  restoreHolds: "These keep the marks and adjectives that events of this match use: {{list}}.",
+  restoreOneKeeps: "Your version stays beside it, as “{{list}}”.",
+  restoreKeeps: "Kept beside the presets as your own: {{list}}.",
+  restoreHolds:
+    "In {{list}}, the marks and adjectives that this match’s events use stay as they are.",
   restoredOne: "“{{name}}” is restored.",
   refusal: {
     nameEmpty: "The name is empty.",

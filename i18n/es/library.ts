@@ -84,9 +84,10 @@ export const library = {
   restoreNamed: "Restaurar {{name}}",
   restoreOneTitle: "¿Restaurar «{{name}}»?",
   restoreOneMessage: "Vuelve a su estado inicial. No cambia ningún evento.",
+  restoreOneKeeps: "Tu versión se conserva al lado, como «{{list}}».",
   restoreKeeps: "Se conservan como tuyas, junto a las de serie: {{list}}.",
   restoreHolds:
-    "Conservan las marcas y los adjetivos que usan los eventos de este partido: {{list}}.",
+    "En {{list}} se conservan las marcas y los adjetivos que usan los eventos de este partido.",
   restoredOne: "Se restauró «{{name}}».",
   refusal: {
     nameEmpty: "El nombre está vacío.",

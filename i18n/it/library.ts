@@ -84,9 +84,10 @@ export const library = {
   restoreNamed: "Ripristina {{name}}",
   restoreOneTitle: "Ripristinare «{{name}}»?",
   restoreOneMessage: "Torna allo stato iniziale. Nessun evento cambia.",
+  restoreOneKeeps: "La tua versione resta accanto, come «{{list}}».",
   restoreKeeps: "Restano tue, accanto alle predefinite: {{list}}.",
   restoreHolds:
-    "Mantengono i contrassegni e gli aggettivi usati dagli eventi di questa partita: {{list}}.",
+    "In {{list}} restano i contrassegni e gli aggettivi usati dagli eventi di questa partita.",
   restoredOne: "«{{name}}» ripristinata.",
   refusal: {
     nameEmpty: "Il nome è vuoto.",

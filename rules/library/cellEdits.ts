@@ -79,7 +79,7 @@ export function moveCell(
     : { gridCells: { remove: [moving.id], put: [moved] } };
 }
 
-/** Refuses to put deleted buttons back once their place or their action has gone too. */
+/** Refuses to put deleted buttons back once their grid has no room for them. */
 export function checkCellsFit(tables: Tables, change: Change): Change {
   const after = applyChange(tables, change);
   for (const cell of change.gridCells?.put ?? []) putCell(after, cell.gridId, cell, cell);
