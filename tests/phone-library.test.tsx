@@ -13,8 +13,11 @@ test("the library edits a category and an action", async () => {
   await type("category-name", "Final third");
   await tap("confirm", "action-Cross", "add-adjective");
   await type("adjective-name-3", "cut back");
+  await tap("remove-adjective-1", "adjective-success-2");
+  expect(screen.getByTestId("flick-answer-success")).toHaveTextContent("cut back");
+  await tap("show-adjective-accurate");
   await tap("confirm");
-  expect(await screen.findByText("accurate · inaccurate · cut back")).toBeTruthy();
+  expect(await screen.findByText("inaccurate · cut back · accurate")).toBeTruthy();
   expect(findRow((await stored()).categories, "attack")?.name).toBe("Final third");
 });
 

@@ -1,9 +1,9 @@
 import type { CellText } from "./cellText";
 import { fitLabel, fitWords, LINE_HEIGHT, linesFor, SMALLEST_LABEL, wordWidths } from "./fitLabel";
+import { SHORT_LINES } from "./shortLabel";
 
 /** The outcome's mark follows the action's name as one more word, this many ems wide. */
 export const MARK_EMS = 0.9;
-const SMALLEST_LINE = SMALLEST_LABEL * LINE_HEIGHT;
 
 export type TextBlock = { text: string; size: number; lines: number };
 export type CellLayout = { action: TextBlock; variant?: TextBlock; binding?: TextBlock };
@@ -16,7 +16,7 @@ function heightOf(block: TextBlock | undefined): number {
   return block ? block.lines * block.size * LINE_HEIGHT : 0;
 }
 
-/** The variant takes the lines that it needs. Where they are short, the action is cut before it. */
+/** The variant takes the lines that it needs. Where they are few it is shortened, then the action is cut. */
 function variantBlock(
   { variant, shortVariant = variant }: CellText,
   action: readonly number[],
@@ -24,7 +24,9 @@ function variantBlock(
   room: number,
   largest: number,
 ): TextBlock {
-  const most = linesIn(room - SMALLEST_LINE, SMALLEST_LABEL);
+  const all = linesIn(room, SMALLEST_LABEL);
+  const spare = all - linesFor(action, width / SMALLEST_LABEL);
+  const most = Math.max(1, spare, Math.min(SHORT_LINES, all - 1));
   const whole = linesFor(wordWidths(variant), width / SMALLEST_LABEL) <= most;
   const text = whole ? variant : shortVariant;
   const words = wordWidths(text);

@@ -1,12 +1,12 @@
 import { linesFor, wordWidths } from "./fitLabel";
 
 /** What even the smallest cell has for its variant: two lines of this many ems. */
-const LINES = 2;
+export const SHORT_LINES = 2;
 const EMS = 5;
 const SHORTEST_STEM = 4;
 
 export function fitsSmallestCell(text: string): boolean {
-  return linesFor(wordWidths(text), EMS) <= LINES;
+  return linesFor(wordWidths(text), EMS) <= SHORT_LINES;
 }
 
 /** Where `mine` first differs from `other`; its last place if it only stops sooner. */

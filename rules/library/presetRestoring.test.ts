@@ -1,6 +1,7 @@
 import { findRow, type Rule } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { selectScore } from "@/rules/match/score";
+import { selectFollowChoice } from "@/rules/tagging/follow";
 import { shownNames as names } from "@/state/shownNames";
 import { after, creation, freshInstall, sampleMatch } from "@/tests/support/matches";
 import { clearCell, moveCell } from "./cellEdits";
@@ -54,6 +55,12 @@ test.each([
   expect(titles(tables)).toEqual(titles(renamed));
   expect(selectScore(tables)).toEqual({ home: 4, away: 2 });
   expect(action(tables, "shot")).toEqual(action(freshInstall(), "shot"));
+});
+
+test("Follow stays with a renamed action", () => {
+  const rename = edit("pass", (draft) => (draft.name = "Kick"));
+  const tables = after(freshInstall(), rename, all);
+  expect(action(tables, selectFollowChoice(tables).actionTypeId).name).toBe("Kick");
 });
 
 test("marks that events use stay, and the others go back", () => {

@@ -2,7 +2,8 @@ import { findRow, type Change } from "@/rules/core/change";
 import type { ActionType, Adjective, Tables } from "@/rules/core/model";
 import { freelyNamed, hasOwnName, type Names } from "@/rules/core/naming";
 import { nextSortIndex } from "@/rules/core/ordering";
-import { changeSettings, selectSettings } from "@/rules/core/settings";
+import { changeSettings } from "@/rules/core/settings";
+import { selectFollowChoice } from "@/rules/tagging/follow";
 import { keysUsed } from "./adjectiveEdits";
 import { findAdjective } from "./library";
 
@@ -41,10 +42,9 @@ export function keepActionAsOwn(tables: Tables, action: ActionType, ownId: strin
       .filter((use) => use.actionTypeId === action.id)
       .map((use) => ({ ...use, actionTypeId: ownId }));
   const own = { ...action, id: ownId, preset: false, sortIndex: nextSortIndex(tables.actionTypes) };
-  const { followed } = selectSettings(tables);
-  const [following] = moved(followed ? [followed] : []);
+  const [followed] = moved([selectFollowChoice(tables)]);
   return {
-    ...(following && changeSettings(tables, { followed: following })),
+    ...(followed && changeSettings(tables, { followed })),
     actionTypes: { remove: [action.id], put: [own] },
     events: { put: moved(tables.events) },
     gridCells: { put: moved(tables.gridCells) },
