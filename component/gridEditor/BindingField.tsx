@@ -7,9 +7,9 @@ import { Field } from "@/component/form/Field";
 import { Pill } from "@/component/ui/Pill";
 import { findRow } from "@/rules/core/change";
 import { SIDES } from "@/rules/core/model";
-import { surname } from "@/rules/core/text";
 import { bindableTeams, UNBOUND } from "@/rules/library/cellEdits";
 import { isBound, type Binding } from "@/rules/tagging/attribution";
+import { shirtNamesOf } from "@/rules/teams/shirtNames";
 import { useTables } from "@/state/tables";
 
 /** The match's two teams. The rest wait behind one pill, as a whole league may be saved. */
@@ -28,6 +28,7 @@ export function BindingField({ value, onChange }: Props): ReactElement {
   const squad = players
     .filter((player) => player.teamId === teamId)
     .sort((a, b) => a.number - b.number);
+  const shirtNames = shirtNamesOf(squad);
   const bind = (fields: Partial<Binding>): void => onChange({ ...UNBOUND, ...fields });
 
   return (
@@ -84,7 +85,7 @@ export function BindingField({ value, onChange }: Props): ReactElement {
             { value: null, label: t("grids.wholeTeam"), testID: "bind-whole-team" },
             ...squad.map(({ id, number, name }) => ({
               value: id,
-              label: `${number} ${surname(name)}`,
+              label: `${number} ${shirtNames.get(id) ?? name}`,
               testID: `bind-player-${number}`,
             })),
           ]}

@@ -33,6 +33,7 @@ function changedAction(tables: Tables, preset: ActionType, names: Names): Change
   const row = { of: "actionTypes", id: preset.id, name: names.action(preset) } as const;
   const now = findRow(tables.actionTypes, preset.id);
   if (!now) return [{ ...row, state: "deleted" }];
+  if (alike({ ...now, sortIndex: preset.sortIndex }, preset)) return [];
   if (hasOwnName(now, names.action))
     return [{ ...row, state: "renamed", keptAs: names.action(now) }];
   const installed = restoredAction(tables, preset, names, []);

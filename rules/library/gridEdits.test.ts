@@ -112,8 +112,8 @@ describe("any series of edits to the library and the grids", () => {
         return change instanceof Refusal ? now : applyChange(now, change);
       }, start),
     );
-  const always = (check: (tables: Tables) => void) =>
-    fc.assert(fc.property(reachable, check), { seed: 3, numRuns: 60 });
+  const states = fc.sample(reachable, { seed: 3, numRuns: 60 });
+  const always = (check: (tables: Tables) => void) => states.forEach(check);
 
   test("leaves nothing dangling, and the score as it was", () => {
     always((tables) => {
