@@ -23,7 +23,7 @@ const COLUMNS = {
 } satisfies Partial<Record<keyof MatchEvent, Packing>>;
 
 const FIELDS = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
-const BLOCK = 128;
+const BLOCK = 32;
 
 const storedEvents = z.object({
   since: z.int(),
