@@ -27,6 +27,7 @@ export function Report({ tables, squads }: { tables: Tables; squads: Squads }): 
   const now = useMatchTime();
   const isGone = typeof view.span === "number" && !playedPeriods(tables).includes(view.span);
   const chosen = isGone ? "match" : view.span;
+  const kits = useMemo(() => kitsOf(squads), [squads]);
   const review = useMemo((): Review => {
     const span: Span | null =
       typeof chosen === "number"
@@ -34,8 +35,8 @@ export function Report({ tables, squads }: { tables: Tables; squads: Squads }): 
         : chosen === "last"
           ? { kind: "last", now }
           : null;
-    return { tables, squads, kits: kitsOf(squads), span, now };
-  }, [tables, squads, chosen, now]);
+    return { tables, squads, kits, span, now };
+  }, [tables, squads, kits, chosen, now]);
   const PageView = PAGE_VIEWS[view.page];
   return (
     <PickingScope scope={view}>

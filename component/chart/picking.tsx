@@ -1,14 +1,8 @@
-import {
-  createContext,
-  useContext,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
-import { useTranslation } from "react-i18next";
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { createStore, useStore, type StoreApi } from "zustand";
 import { Tappable } from "@/component/touch/Tappable";
+import { i18n } from "@/i18n";
 import type { Selection } from "@/rules/stats/selection";
 import { colors, TOUCH } from "@/theme/tokens";
 
@@ -21,36 +15,37 @@ type Picking = {
   pick: (selection: Picked | null) => void;
 };
 
-const PickingContext = createContext<Picking>({
-  picked: null,
-  isPicked: () => false,
-  pick: () => {},
-});
-
 /** The last minutes stay the same choice while the clock moves them on. */
 export function selectionKey(selection: Picked): string {
   return JSON.stringify(selection, (key, value: unknown) => (key === "now" ? undefined : value));
 }
 
+/** A store and not React state, so that a tap redraws two numbers and not the whole page. */
+function createPicking(): StoreApi<Picking> {
+  let key: string | null = null;
+  const isPicked = (selection: Picked): boolean => key !== null && key === selectionKey(selection);
+  return createStore<Picking>((set) => ({
+    picked: null,
+    isPicked,
+    pick: (selection) => {
+      const picked = selection && !isPicked(selection) ? selection : null;
+      key = picked && selectionKey(picked);
+      set({ picked });
+    },
+  }));
+}
+
+const PickingContext = createContext(createPicking());
+
 /** Holds the pick of the numbers inside it, until `scope` changes. */
 export function PickingScope(props: { scope: unknown; children: ReactNode }): ReactElement {
   const { scope, children } = props;
-  const [last, setLast] = useState<{ scope: unknown; picked: Picked } | null>(null);
-  if (last && last.scope !== scope) setLast(null);
-  const picked = last && last.scope === scope ? last.picked : null;
-  const picking = useMemo((): Picking => {
-    const key = picked && selectionKey(picked);
-    const isPicked = (selection: Picked): boolean =>
-      key !== null && key === selectionKey(selection);
-    const pick = (next: Picked | null): void =>
-      setLast(next && !isPicked(next) ? { scope, picked: next } : null);
-    return { picked, isPicked, pick };
-  }, [picked, scope]);
-  return <PickingContext value={picking}>{children}</PickingContext>;
+  const { store } = useMemo(() => ({ scope, store: createPicking() }), [scope]);
+  return <PickingContext value={store}>{children}</PickingContext>;
 }
 
 export function usePicking(): Picking {
-  return useContext(PickingContext);
+  return useStore(useContext(PickingContext));
 }
 
 type Props = {
@@ -66,16 +61,15 @@ type Props = {
 /** A number that leads to its events. */
 export function Pickable(props: Props): ReactElement {
   const { selection, label, style, pickedStyle = styles.picked, ...rest } = props;
-  const { t } = useTranslation();
-  const { isPicked, pick } = usePicking();
-  const chosen = isPicked(selection);
+  const store = useContext(PickingContext);
+  const chosen = useStore(store, ({ isPicked }) => isPicked(selection));
   return (
     <Tappable
       role="checkbox"
       aria-checked={chosen}
       aria-label={label}
-      accessibilityHint={t("statistics.pickHint")}
-      onPress={() => pick(selection)}
+      accessibilityHint={i18n.t("statistics.pickHint")}
+      onPress={() => store.getState().pick(selection)}
       className="active:opacity-60"
       style={[styles.target, style, chosen && pickedStyle]}
       {...rest}

@@ -38,7 +38,7 @@ export const statistics = {
   noPlayerEvents: "Este jugador aún no tiene eventos.",
   notTagged: "sin etiquetar",
   listThese: "Ver lista",
-  watchThese: "Ver en vídeo",
+  watchThese: "Ver vídeo",
   showMap: "Mapa",
   pickHint: "Elige estos eventos, para ver su lista o su vídeo",
   tapANumber: "Toca cualquier cifra para ver sus eventos.",

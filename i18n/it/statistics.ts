@@ -16,7 +16,7 @@ export const statistics = {
     shots: "Tiri",
     passes: "Passaggi",
     duels: "Duelli",
-    losses: "Palle perse",
+    losses: "Perse",
     goals: "Gol",
     cards: "Cartellini",
   },

@@ -67,10 +67,11 @@ export function rangeOf(tables: Tables, span: Span): Range {
 
 /** The minutes before the last ones, to compare them with; `null` if the match is too young. */
 export function spanBefore(tables: Tables, span: Span): Span | null {
-  const { period, clockMs } = rangeOf(tables, span).from;
+  const start = rangeOf(tables, span).from;
+  const { period, clockMs } = start;
   const earlier = periodBefore(period);
   const to = clockMs > 0 ? { period, clockMs: clockMs - 1 } : earlier && endOf(tables, earlier);
-  return to ? { kind: "range", ...minutesUntil(tables, to) } : null;
+  return to ? { kind: "range", from: minutesUntil(tables, start).from, to } : null;
 }
 
 /** The periods to offer as spans: those of regular time, and extra time once it has an entry. */

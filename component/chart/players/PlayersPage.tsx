@@ -12,7 +12,8 @@ import { Pill } from "@/component/ui/Pill";
 import { SIDES } from "@/rules/core/model";
 import { sortPlayers, squadFigures, weakestOf, type PlayerLine } from "@/rules/stats/players";
 import { showTeam, useStatisticsView } from "@/state/statistics";
-import { PlayerRow, RatingRow, TotalRow } from "./PlayerRow";
+import { PlayerRow, TotalRow } from "./PlayerRow";
+import { RatingRow } from "./RatingRow";
 import { TableHead } from "./TableHead";
 
 /** Lets the last marks scroll clear of a toast. */

@@ -1,6 +1,6 @@
 import { groups } from "d3-array";
 import type { TFunction } from "i18next";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { CardIcon } from "@/component/chart/CardIcon";
@@ -17,10 +17,14 @@ import { selectIncidents } from "@/rules/stats/incidents";
 import { colors, textSizes } from "@/theme/tokens";
 
 type Line = { kind: "goal" | Booking["card"]; text: string };
+type Props = Pick<Review, "tables" | "squads" | "kits">;
 type Timed = MatchTime & { playerId: string | null };
 
+/** More scorers than this share one paragraph. */
+const MOST_SCORER_LINES = 5;
+
 /** A line for each scorer, one for all who were booked, and one for each who was sent off. */
-function linesOf(t: TFunction, { tables, squads }: Review, side: Side): Line[] {
+function linesOf(t: TFunction, { tables, squads }: Props, side: Side): Line[] {
   const { goals, bookings } = selectIncidents(tables)[side];
   const format = selectFormat(tables);
   const told = (entries: Timed[], team = side): string => {
@@ -32,15 +36,15 @@ function linesOf(t: TFunction, { tables, squads }: Review, side: Side): Line[] {
     bookings.filter(({ card }) => card === "yellow"),
     ({ playerId }) => playerId,
   ).map(([, cards]) => told(cards));
+  const scorers = groups(goals, ({ playerId, isOwnGoal }) => `${playerId} ${isOwnGoal}`).map(
+    ([, scored]) =>
+      scored[0]?.isOwnGoal
+        ? `${told(scored, otherSide(side))} (${t("statistics.ownGoal")})`
+        : told(scored),
+  );
+  const scorerLines = scorers.length > MOST_SCORER_LINES ? [scorers.join(" · ")] : scorers;
   return [
-    ...groups(goals, ({ playerId, isOwnGoal }) => `${playerId} ${isOwnGoal}`).map(
-      ([, scored]): Line => ({
-        kind: "goal",
-        text: scored[0]?.isOwnGoal
-          ? `${told(scored, otherSide(side))} (${t("statistics.ownGoal")})`
-          : told(scored),
-      }),
-    ),
+    ...scorerLines.map((text): Line => ({ kind: "goal", text })),
     ...(yellows.length > 0 ? [{ kind: "yellow" as const, text: yellows.join(", ") }] : []),
     ...bookings
       .filter(({ card }) => card === "red")
@@ -48,7 +52,7 @@ function linesOf(t: TFunction, { tables, squads }: Review, side: Side): Line[] {
   ];
 }
 
-function Incidents({ review, side }: { review: Review; side: Side }): ReactElement {
+function Incidents({ review, side }: { review: Props; side: Side }): ReactElement {
   const { t } = useTranslation();
   const lines = linesOf(t, review, side);
   if (lines.length === 0) return <View style={styles.empty} />;
@@ -68,7 +72,11 @@ function Incidents({ review, side }: { review: Review; side: Side }): ReactEleme
           <View style={styles.icon}>
             {kind === "goal" ? <Icon name="football" size={14} /> : <CardIcon card={kind} />}
           </View>
-          <Text testID={`${kind}-${side}`} style={[styles.text, side === "away" && styles.right]}>
+          <Text
+            testID={`${kind}-${side}`}
+            numberOfLines={kind === "goal" ? MOST_SCORER_LINES : undefined}
+            style={[styles.text, side === "away" && styles.right]}
+          >
             {text}
           </Text>
         </View>
@@ -78,7 +86,7 @@ function Incidents({ review, side }: { review: Review; side: Side }): ReactEleme
 }
 
 /** The score, scorers and cards are the whole match's in every span: they stand. */
-export function ScoreCard({ review }: { review: Review }): ReactElement {
+export const ScoreCard = memo(function ScoreCard(review: Props): ReactElement {
   const { tables, squads, kits } = review;
   const score = scoreText(tables);
   const { home, away } = selectIncidents(tables);
@@ -110,7 +118,7 @@ export function ScoreCard({ review }: { review: Review }): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, flexShrink: 1, minWidth: "35%", padding: 2 },

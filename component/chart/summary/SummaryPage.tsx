@@ -77,7 +77,7 @@ export const SummaryPage = memo(function SummaryPage({ review }: { review: Revie
     });
   return (
     <ScrollView className="mt-1.5" contentContainerClassName="gap-1 px-4 pb-4">
-      <ScoreCard review={review} />
+      <ScoreCard tables={review.tables} squads={review.squads} kits={review.kits} />
       <Caption review={review} summary={summary} />
       <Substitutions review={review} />
       <View>

@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
@@ -5,18 +6,10 @@ import type { Review } from "@/component/chart/review";
 import { useWidth } from "@/component/chart/useWidth";
 import { periodName } from "@/i18n/periods";
 import { selectFormat } from "@/rules/match/match";
-import { selectTimeline, type Bin } from "@/rules/stats/timeline";
-import { TimelineStrip } from "./TimelineStrip";
+import { selectTimeline } from "@/rules/stats/timeline";
+import { MOST_BINS, TimelineStrip } from "./TimelineStrip";
 
-/** A half of 45 minutes with all its added time. A longer period wraps. */
-const MOST_BINS = 12;
 const FEWEST_BINS = 6;
-
-function strips(bins: Bin[]): Bin[][] {
-  return Array.from({ length: Math.ceil(bins.length / MOST_BINS) }, (_, at) =>
-    bins.slice(at * MOST_BINS, (at + 1) * MOST_BINS),
-  );
-}
 
 /** Events per 5 minutes, period by period, on one scale. The last minutes are seen among them all. */
 export function Timeline({ review }: { review: Review }): ReactElement {
@@ -42,12 +35,13 @@ export function Timeline({ review }: { review: Review }): ReactElement {
           <Text className="text-caption font-semibold text-ink">
             {periodName(t, period.period, selectFormat(tables))}
           </Text>
-          {strips(period.bins).map((strip, at) => (
+          {range(0, period.bins.length, MOST_BINS).map((first) => (
             <TimelineStrip
-              key={at}
-              review={review}
+              key={first}
+              squads={squads}
+              kits={review.kits}
               period={period}
-              bins={strip}
+              first={first}
               peak={peak}
               binWidth={width / Math.min(MOST_BINS, longest)}
             />

@@ -1,5 +1,5 @@
 import { scaleLinear } from "d3-scale";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
@@ -13,15 +13,17 @@ import { spanOfBin, type Bin, type PeriodBins } from "@/rules/stats/timeline";
 import { edgeOn } from "@/theme/contrast";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 
-type Props = {
-  review: Review;
+type Props = Pick<Review, "squads" | "kits"> & {
   period: PeriodBins;
-  bins: Bin[];
+  /** The place in the period of the first bin to draw. */
+  first: number;
   /** The count that makes a full bar, the same for the whole match. */
   peak: number;
   binWidth: number;
 };
 
+/** A half of 45 minutes with all its added time. A longer period wraps. */
+export const MOST_BINS = 12;
 const BAR = 32;
 const LINE = 18;
 const HALF = BAR + LINE;
@@ -33,10 +35,11 @@ function axisLabel({ from, to, added }: Bin): string {
 }
 
 /** A run of bins: home's bars rise from the line of minutes, and away's hang below it. */
-export function TimelineStrip({ review, period, bins, peak, binWidth }: Props): ReactElement {
+export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactElement {
+  const { squads, kits, period, first, peak, binWidth } = props;
   const { t } = useTranslation();
   const { isPicked, pick } = usePicking();
-  const { squads, kits } = review;
+  const bins = period.bins.slice(first, first + MOST_BINS);
   const scale = scaleLinear([0, peak], [0, BAR]);
   const heightOf = (count: number): number => Math.ceil(scale(count));
   const height = 2 * HALF + LINE + (bins.some(({ counts }) => counts.none > 0) ? LINE : 0);
@@ -122,7 +125,7 @@ export function TimelineStrip({ review, period, bins, peak, binWidth }: Props): 
       ))}
     </TapSurface>
   );
-}
+});
 
 const figure = {
   position: "absolute",
