@@ -61,6 +61,7 @@ export const statistics = {
   sentOff: "sent off",
   timeline: "Timeline",
   timelineHint: "Events per 5 minutes: {{home}} above, {{away}} below.",
+  timelineHintAlone: "Events per 5 minutes.",
   timelineNoTeam: "In brackets: no team.",
   minutes: "Minutes {{from}} to {{to}}",
   minutesFrom: "From minute {{from}}",

@@ -63,6 +63,7 @@ export const statistics = {
   sentOff: "expulsado",
   timeline: "Cronología",
   timelineHint: "Eventos cada 5 minutos: {{home}} arriba, {{away}} abajo.",
+  timelineHintAlone: "Eventos cada 5 minutos.",
   timelineNoTeam: "Entre paréntesis: sin equipo.",
   minutes: "Minutos del {{from}} al {{to}}",
   minutesFrom: "Desde el minuto {{from}}",

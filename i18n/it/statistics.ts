@@ -63,6 +63,7 @@ export const statistics = {
   sentOff: "espulso",
   timeline: "Andamento",
   timelineHint: "Eventi ogni 5 minuti: {{home}} sopra, {{away}} sotto.",
+  timelineHintAlone: "Eventi ogni 5 minuti.",
   timelineNoTeam: "Tra parentesi: senza squadra.",
   minutes: "Minuti da {{from}} a {{to}}",
   minutesFrom: "Dal minuto {{from}}",

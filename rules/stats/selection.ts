@@ -87,7 +87,7 @@ function testsOf(tables: Tables, squads: Squads, selection: Selection): Test[] {
     const chosen = new Set(ids);
     tests.push(({ id }) => chosen.has(id));
   }
-  if (unfinished) tests.push((entry) => isUnfinished(entry));
+  if (unfinished) tests.push((entry) => isUnfinished(entry, tables.actionTypes));
   return tests;
 }
 

@@ -190,3 +190,13 @@ test("an own goal is no shot, and is listed for the side that it counts for", ()
   expect(away.goals).toEqual([]);
   expect(countOf(selectStatistics(tables, null).away.team, { figure: "shots" }).count).toBe(0);
 });
+
+test("the unfinished are the events with no team, and the shots with no adjective", () => {
+  const tables = tagged(
+    match,
+    { side: "home", adjective: "goal" },
+    { side: "home" },
+    { actionTypeId: "foul" },
+  );
+  expect(select(tables, selectionOf({ unfinished: true })).map(({ id }) => id)).toEqual([2, 3]);
+});

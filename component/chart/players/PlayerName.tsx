@@ -16,8 +16,7 @@ export function PlayerName({ line, kit }: { line: PlayerLine; kit: string }): Re
   const { member, minutes, cards } = line;
   const id = `${member.side}-${member.number}`;
   const spoken = [
-    `${member.number} ${member.name}`,
-    `${t("statistics.minutesPlayed")} ${minutes ?? 0}`,
+    `${member.number} ${member.shirtName} ${minutes ?? 0} ${t("statistics.minutesPlayed")}`,
     ...cards.map((card) => t(`common.card.${card}`)),
   ];
   return (

@@ -5,45 +5,52 @@ import { Text, View } from "react-native";
 import type { Review } from "@/component/chart/review";
 import { useWidth } from "@/component/chart/useWidth";
 import { periodName } from "@/i18n/periods";
+import { SIDES } from "@/rules/core/model";
 import { selectFormat } from "@/rules/match/match";
 import { selectTimeline } from "@/rules/stats/timeline";
 import { MOST_BINS, TimelineStrip } from "./TimelineStrip";
 
-const FEWEST_BINS = 6;
+/** Periods of at most this many bins, such as quarters, stand two abreast with a bin between. */
+const SHORT_PERIOD = 5;
 
 /** Events per 5 minutes, period by period, on one scale. The last minutes are seen among them all. */
 export function Timeline({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation();
   const [width, onLayout] = useWidth();
-  const { tables, squads, span } = review;
+  const { tables, squads, kits, span } = review;
   const timeline = selectTimeline(tables);
   const shown = timeline.filter(({ period }) => span?.kind !== "period" || span.period === period);
   const counts = timeline.flatMap(({ bins }) => bins.map((bin) => bin.counts));
   const peak = Math.max(1, ...counts.flatMap(({ home, away }) => [home, away]));
-  const longest = Math.max(FEWEST_BINS, ...timeline.map(({ bins }) => bins.length));
+  const sides = SIDES.filter((side) => counts.some((each) => each[side] > 0));
+  const lone = sides.length === 1 ? sides[0] : undefined;
+  const longest = Math.max(1, ...timeline.map(({ bins }) => bins.length));
+  const columns = longest <= SHORT_PERIOD ? 2 * longest + 1 : Math.min(MOST_BINS, longest);
   const hints = [
-    t("statistics.timelineHint", { home: squads.home.team.code, away: squads.away.team.code }),
+    lone
+      ? t("statistics.timelineHintAlone")
+      : t("statistics.timelineHint", { home: squads.home.team.code, away: squads.away.team.code }),
     counts.some(({ none }) => none > 0) ? t("statistics.timelineNoTeam") : "",
   ];
   return (
-    <View testID="timeline" className="gap-1" onLayout={onLayout}>
-      <Text className="text-caption text-muted">
+    <View testID="timeline" className="flex-row flex-wrap gap-y-1" onLayout={onLayout}>
+      <Text className="w-full text-caption text-muted">
         {shown.length > 0 ? hints.join(" ").trim() : t("statistics.nothingInSpan")}
       </Text>
       {shown.map((period) => (
-        <View key={period.period} testID={`timeline-${period.period}`}>
+        <View
+          key={period.period}
+          testID={`timeline-${period.period}`}
+          className={`${2 * period.bins.length < columns ? "w-1/2" : "w-full"}`}
+        >
           <Text className="text-caption font-semibold text-ink">
             {periodName(t, period.period, selectFormat(tables))}
           </Text>
           {range(0, period.bins.length, MOST_BINS).map((first) => (
             <TimelineStrip
               key={first}
-              squads={squads}
-              kits={review.kits}
-              period={period}
-              first={first}
-              peak={peak}
-              binWidth={width / Math.min(MOST_BINS, longest)}
+              {...{ squads, kits, period, first, peak, lone }}
+              binWidth={width / columns}
             />
           ))}
         </View>

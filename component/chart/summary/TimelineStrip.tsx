@@ -20,6 +20,8 @@ type Props = Pick<Review, "squads" | "kits"> & {
   /** The count that makes a full bar, the same for the whole match. */
   peak: number;
   binWidth: number;
+  /** The only team that has events: its bars then rise, and nothing hangs below. */
+  lone: Side | undefined;
 };
 
 /** A half of 45 minutes with all its added time. A longer period wraps. */
@@ -36,13 +38,15 @@ function axisLabel({ from, to, added }: Bin): string {
 
 /** A run of bins: home's bars rise from the line of minutes, and away's hang below it. */
 export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactElement {
-  const { squads, kits, period, first, peak, binWidth } = props;
+  const { squads, kits, period, first, peak, binWidth, lone } = props;
   const { t } = useTranslation();
   const { isPicked, pick } = usePicking();
   const bins = period.bins.slice(first, first + MOST_BINS);
   const scale = scaleLinear([0, peak], [0, BAR]);
   const heightOf = (count: number): number => Math.ceil(scale(count));
-  const height = 2 * HALF + LINE + (bins.some(({ counts }) => counts.none > 0) ? LINE : 0);
+  const upper = lone ?? "home";
+  const foot = lone ? HALF + LINE : 2 * HALF + LINE;
+  const height = foot + (bins.some(({ counts }) => counts.none > 0) ? LINE : 0);
   const selectionOf = (bin: Bin): Partial<Selection> => ({
     span: spanOfBin(period, bin),
     figure: "events",
@@ -53,7 +57,7 @@ export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactEle
     return bins
       .map(({ counts }, at) => {
         if (counts[side] === 0) return "";
-        const [base, direction] = side === "home" ? [HALF, -1] : [HALF + LINE, 1];
+        const [base, direction] = side === upper ? [HALF, -1] : [HALF + LINE, 1];
         const rise = direction * heightOf(counts[side]);
         return `M${at * binWidth + GAP} ${base}v${rise}h${binWidth - 2 * GAP}v${-rise}z`;
       })
@@ -61,8 +65,8 @@ export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactEle
   }
 
   function topOf({ counts }: Bin, owner: Owner): number {
-    if (owner === "home") return BAR - heightOf(counts.home);
-    return owner === "away" ? HALF + LINE + heightOf(counts.away) : 2 * HALF + LINE;
+    if (owner === "none") return foot;
+    return owner === upper ? BAR - heightOf(counts[owner]) : HALF + LINE + heightOf(counts[owner]);
   }
 
   function spoken({ from, to, added, counts }: Bin): string {
