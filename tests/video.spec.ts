@@ -265,3 +265,25 @@ test("with no match, it says what to do", async ({ analyst }) => {
   await analyst.tap("open-video");
   await expect(analyst.text("Create a match or load the sample on Home.")).toBeVisible();
 });
+
+test("in quarters each is synced by its name, and Continue tagging returns to the frame", async ({
+  analyst,
+}) => {
+  const quarters = { playedIn: "quarters", periodLengthMin: 20 } as const;
+  await attach(
+    analyst,
+    240,
+    after(emptyMatch(), (now) => changeMatch(now, quarters)),
+  );
+  await typeKickoff(analyst, 3, "2:00");
+  await expect(analyst.find("toast")).toContainText("Third quarter: kickoff is at 02:00");
+  await analyst.tap("toast-dismiss", "video-scout");
+  await tagAt(analyst, 190);
+  await analyst.tap("back");
+  await expect(analyst.find("video-marker")).toContainText("42′");
+  await expect(analyst.find("video-match-time")).toHaveText("Q3 01:10");
+
+  await analyst.tap("back", "open-match");
+  await expect(analyst.find("clock")).toHaveText("01:10");
+  await expect.poll(() => position(analyst)).toBe(190);
+});

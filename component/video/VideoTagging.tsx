@@ -20,19 +20,16 @@ import type { Playable } from "./usePlayable";
 /** What the picture is laid out for in the one frame before its box has been measured. */
 const LIKELY_BOX = { width: 360, height: 260 };
 
-function Face({ footage }: Pick<Playable, "footage">): ReactElement {
-  const { t } = useTranslation();
-  const playing = usePlayback((playback) => playback.playing);
-  return <ClockFace format={footage.format} halted={playing ? null : t("video.paused")} />;
-}
-
 function VideoClockBar({ footage, squads }: Playable): ReactElement {
+  const { t } = useTranslation();
   const period = useShownTime((time) => time.period);
+  const playing = usePlayback((playback) => playback.playing);
   return (
     <View className="h-11 flex-row items-center gap-1.5">
       <PeriodChip period={period} />
-      <Face footage={footage} />
-      <ScoreLine squads={squads} />
+      <ClockFace format={footage.format} halted={playing ? null : t("video.paused")}>
+        <ScoreLine squads={squads} />
+      </ClockFace>
       <PlayButton />
     </View>
   );
