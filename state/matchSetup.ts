@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
 import { minutesChangedBy } from "@/rules/clock/format";
+import type { Rule } from "@/rules/core/change";
 import type { Side } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import { changeFixture, createMatch, suggestFixture } from "@/rules/match/fixture";
@@ -58,9 +59,12 @@ export function lineUpAs(side: Side, shape: string): boolean {
   return performWithUndo((tables) => chooseShape(tables, side, shape), text) !== null;
 }
 
+/** Once the match is under way this rewrites its kickoff, so then a toast offers Undo. */
 export function exchangeShirts(one: Member, other: Member): void {
   const text = i18n.t("setup.pitch.swapped", { one: one.shirtName, other: other.shirtName });
-  performWithUndo((tables) => swapShirts(tables, one.side, one.id, other.id), text);
+  const swap: Rule = (tables) => swapShirts(tables, one.side, one.id, other.id);
+  if (selectMatch(useTables.getState())?.status === "setup") perform(swap);
+  else performWithUndo(swap, text);
 }
 
 export async function keepFormations(formations: Formations): Promise<Refusal | null> {

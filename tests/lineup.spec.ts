@@ -109,9 +109,9 @@ test("on the pitch, a formation is chosen, shirts swap, and it is saved by its o
   expect(await left(21)).toBeLessThan(await left(2));
   await analyst.tap("spot-home-21", "spot-home-2");
   await expect.poll(async () => (await left(2)) < (await left(21))).toBe(true);
-  await analyst.tap("toast-dismiss", "spot-home-9", "spot-home-18");
+  await analyst.tap("spot-home-9", "spot-home-18");
   await expect(analyst.find("lineup-pitch").getByTestId("spot-home-18")).toBeVisible();
-  await analyst.tap("toast-dismiss", "shape", "shape-5-2-3", "pitch-team-away");
+  await analyst.tap("shape", "shape-5-2-3", "pitch-team-away");
   await analyst.tap("shape", "size-7", "shape-2-3-1");
   await expect(analyst.find("lineup-pitch").getByRole("checkbox")).toHaveCount(7);
   await analyst.tap("toast-action");

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { withClubs } from "./support/league";
 import { emptyMatch, member, sampleMatch } from "./support/matches";
 import { launch, stored, tap } from "./support/phone";
+import { CROATIA } from "./support/sheets";
 
 test("a match is set up, and its lineup is saved as a formation", async () => {
   await launch(withClubs(["Arsenal", "Chelsea"]));
@@ -31,4 +32,13 @@ test("the player card saves a role and a rating", async () => {
   expect((await stored()).matchPlayers).toContainEqual(
     expect.objectContaining({ id: member(tables, "home", 10).id, role: "ST", rating: 9 }),
   );
+});
+
+test("a pasted sheet sets a lineup, whose shirts swap on the pitch", async () => {
+  await launch(emptyMatch());
+  await tap("open-lineup", "paste-away");
+  fireEvent.changeText(screen.getByTestId("sheet-text"), CROATIA);
+  expect(screen.getByTestId("sheet-summary")).toHaveTextContent(/14 players · 11 starters/);
+  await tap("confirm", "open-pitch", "pitch-team-away", "spot-away-17", "spot-away-9");
+  expect(member(await stored(), "away", 9)).toMatchObject({ status: "starter", role: "ST" });
 });

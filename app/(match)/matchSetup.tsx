@@ -38,18 +38,23 @@ export function MatchSetupScreen({ route }: Props): ReactElement {
   }, [picked, getValues, setValue, trigger]);
 
   return (
-    <PushedScreen title={t(editing ? "setup.editTitle" : "setup.title")}>
+    <PushedScreen
+      title={t(editing ? "setup.editTitle" : "setup.title")}
+      action={
+        <Button
+          compact
+          label={t(editing ? "common.save" : "setup.toLineup")}
+          onPress={save}
+          testID="confirm"
+        />
+      }
+    >
       {editing ? (
         <FixedTeams />
       ) : (
         SIDES.map((side) => <TeamField key={side} control={control} side={side} />)
       )}
       <FixtureDetails control={control} />
-      <Button
-        label={t(editing ? "common.save" : "setup.toLineup")}
-        onPress={save}
-        testID="confirm"
-      />
     </PushedScreen>
   );
 }

@@ -48,7 +48,9 @@ export function TeamEditorScreen({ route: { params } }: Props): ReactElement {
   const header = (
     <View className="gap-4 p-4">
       <TeamDetails control={form.control} isNew={!params.teamId} />
-      <Section title={t("teams.playerCount", { count: squad.length })}>
+      <Section
+        title={previewing ? t("teams.squad") : t("teams.playerCount", { count: squad.length })}
+      >
         {pasting ? (
           <FormProvider {...form}>
             <SheetFields squad={squad} color={color} />

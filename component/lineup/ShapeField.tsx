@@ -26,7 +26,7 @@ export function ShapeField({ squad }: { squad: Squad }): ReactElement {
       testID="shape"
     >
       {(close) => (
-        <View className="gap-3 rounded-lg border border-edge p-3">
+        <View className="gap-3">
           <ChoiceField
             label={t("setup.pitch.size")}
             choices={SIZES.map((value) => ({ value, label: `${value}`, testID: `size-${value}` }))}

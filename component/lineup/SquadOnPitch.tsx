@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { fitPitch, PitchLines } from "@/component/pitch/PitchLines";
 import { useSize } from "@/component/pitch/useSize";
+import { findRow } from "@/rules/core/change";
 import { withStatus } from "@/rules/match/lineupEdits";
 import { standingLines } from "@/rules/match/shaping";
 import type { Member, Squad } from "@/rules/match/squads";
@@ -27,16 +28,17 @@ function OwnEnd({ width }: { width: number }): ReactElement {
 export function SquadOnPitch({ squad, kit }: { squad: Squad; kit: string }): ReactElement {
   const { t } = useTranslation();
   const [size, onLayout] = useSize();
-  const [held, setHeld] = useState<Member | null>(null);
+  const [heldId, setHeldId] = useState<string | null>(null);
+  const held = findRow(squad.members, heldId);
   const lines = standingLines(withStatus(squad, "starter")).reverse();
 
   function touch(member: Member): void {
-    if (held?.id === member.id) return setHeld(null);
+    if (heldId === member.id) return setHeldId(null);
     if (!held || (held.status === member.status && held.status !== "starter")) {
-      return setHeld(member);
+      return setHeldId(member.id);
     }
     exchangeShirts(held, member);
-    setHeld(null);
+    setHeldId(null);
   }
 
   const shirts = (members: Member[]): ReactElement[] =>
@@ -45,7 +47,7 @@ export function SquadOnPitch({ squad, kit }: { squad: Squad; kit: string }): Rea
         key={member.id}
         member={member}
         kit={kit}
-        held={member.id === held?.id}
+        held={member.id === heldId}
         onPress={() => touch(member)}
       />
     ));

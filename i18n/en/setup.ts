@@ -12,7 +12,7 @@ export const setup = {
   optional: "Optional",
   minutesChanged_one: "Saved. {{count, number}} entry now shows another minute.",
   minutesChanged_other: "Saved. {{count, number}} entries now show another minute.",
-  toLineup: "Continue to lineup",
+  toLineup: "Next",
   calendar: {
     previousYear: "Previous year",
     previousMonth: "Previous month",

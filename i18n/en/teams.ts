@@ -26,6 +26,7 @@ export const teams = {
   name: "Name",
   code: "Code (3 letters)",
   color: "Colour",
+  squad: "Squad",
   addPlayer: "Add player",
   addShirts: "Add shirts 1 to {{last}}",
   noPlayersHint:

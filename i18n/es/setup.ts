@@ -13,7 +13,7 @@ export const setup = {
   optional: "Opcional",
   minutesChanged_one: "Guardado. {{count, number}} entrada muestra ahora otro minuto.",
   minutesChanged_other: "Guardado. {{count, number}} entradas muestran ahora otro minuto.",
-  toLineup: "Seguir a la alineación",
+  toLineup: "Seguir",
   calendar: {
     previousYear: "Año anterior",
     previousMonth: "Mes anterior",

@@ -28,6 +28,7 @@ export const teams = {
   name: "Nombre",
   code: "Código (3 letras)",
   color: "Color",
+  squad: "Plantilla",
   addPlayer: "Añadir jugador",
   addShirts: "Añadir dorsales del 1 al {{last}}",
   noPlayersHint:

@@ -13,7 +13,7 @@ export const setup = {
   optional: "Facoltativo",
   minutesChanged_one: "Salvato. {{count, number}} voce ora mostra un altro minuto.",
   minutesChanged_other: "Salvato. {{count, number}} voci ora mostrano un altro minuto.",
-  toLineup: "Vai alla formazione",
+  toLineup: "Avanti",
   calendar: {
     previousYear: "Anno precedente",
     previousMonth: "Mese precedente",

@@ -28,6 +28,7 @@ export const teams = {
   name: "Nome",
   code: "Sigla (3 lettere)",
   color: "Colore",
+  squad: "Rosa",
   addPlayer: "Aggiungi giocatore",
   addShirts: "Aggiungi maglie da 1 a {{last}}",
   noPlayersHint:
