@@ -1,30 +1,20 @@
 import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
 import { applyChange, findRow, mergeChanges, type Rule } from "@/rules/core/change";
-import type { Tables } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import type { EditedTeam, PastedSheet } from "@/rules/teams/sheet/form";
 import { pasteIntoLineup, pasteIntoTeam } from "@/rules/teams/sheet/importing";
 import { readSheet } from "@/rules/teams/sheet/sheet";
-import { undoSquadEdit } from "@/rules/teams/squadUndo";
 import { putTeam } from "@/rules/teams/teams";
-import { perform, submit, useTables } from "./tables";
-import { showToast } from "./toast";
-
-/** A toast that takes back an edit which added players, unless one has been tagged since. */
-export function offerSquadUndo(text: string, before: Tables, after: Tables): void {
-  const run = (): void => void perform(undoSquadEdit(before, after));
-  showToast({ text, action: { label: i18n.t("common.undo"), run } });
-}
+import { submit, useTables } from "./tables";
+import { offerUndo } from "./undo";
 
 /** A sheet that makes a new team overwrites nothing, so only the others offer Undo. */
 async function submitSheet(teamId: string, count: number, rule: Rule): Promise<Refusal | null> {
   const before = useTables.getState();
-  const writing = submit(rule);
-  const after = useTables.getState();
-  const refusal = await writing;
+  const refusal = await submit(rule);
   if (!refusal && findRow(before.teams, teamId)) {
-    offerSquadUndo(i18n.t("teams.sheet.saved", { count }), before, after);
+    offerUndo(i18n.t("teams.sheet.saved", { count }), before, rule(before));
   }
   return refusal;
 }

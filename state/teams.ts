@@ -6,6 +6,9 @@ import type { Refusal } from "@/rules/core/refusal";
 import { findCopy, importAgain, importTeam, type BundledTeam } from "@/rules/teams/bundled";
 import {
   fillShirts,
+  freeShirts,
+  MATCHDAY_SHIRTS,
+  playersOf,
   putPlayer,
   removePlayer,
   restorePlayer,
@@ -18,7 +21,7 @@ import { confirm } from "./confirm";
 import { confirmConsequences } from "./consequences";
 import { offerRestore } from "./restore";
 import { perform, submit, useTables } from "./tables";
-import { offerSquadUndo } from "./teamSheet";
+import { performWithUndo } from "./undo";
 
 export { readLeague } from "@/storage/bundled";
 
@@ -53,10 +56,10 @@ export async function savePlayer(player: EditedPlayer): Promise<Refusal | "decli
 export function addShirts(teamId: string): void {
   const nameFor = (number: number): string => i18n.t("teams.unnamedPlayer", { number });
   const creation = newCreation();
-  const before = useTables.getState();
-  const count = perform((tables) => fillShirts(tables, teamId, nameFor, creation))?.players?.put
-    ?.length;
-  if (count) offerSquadUndo(i18n.t("teams.shirtsAdded", { count }), before, useTables.getState());
+  const count = freeShirts(playersOf(useTables.getState(), teamId), MATCHDAY_SHIRTS).length;
+  if (count === 0) return;
+  const text = i18n.t("teams.shirtsAdded", { count });
+  performWithUndo((tables) => fillShirts(tables, teamId, nameFor, creation), text);
 }
 
 type Deletion = {

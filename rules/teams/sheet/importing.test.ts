@@ -1,10 +1,11 @@
 import * as fc from "fast-check";
+import { difference } from "@/rules/core/change";
 import type { Side, Tables } from "@/rules/core/model";
+import { undoOf } from "@/rules/core/undo";
 import { withStatus } from "@/rules/match/lineupEdits";
 import { standingLines } from "@/rules/match/shaping";
 import { selectSquads } from "@/rules/match/squads";
 import { playersOf } from "@/rules/teams/players";
-import { undoSquadEdit } from "@/rules/teams/squadUndo";
 import { after, creation, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
 import { CROATIA, FRANCE } from "@/tests/support/sheets";
 import { pasteIntoLineup, pasteIntoTeam } from "./importing";
@@ -68,10 +69,10 @@ test("Undo takes a sheet back whole, unless a player that it added has been tagg
     before,
     paste("1 Lloris\n30 Newcomer\nSubs\n7 Giroud", "home", pasteIntoTeam),
   );
-  const undo = undoSquadEdit(before, pasted);
+  const undo = undoOf(before, difference(before, pasted));
   expect(after(pasted, undo)).toEqual(before);
   const event = { ...sampleMatch().events[0]!, playerId: member(pasted, "home", 30).id };
-  expect(() => undo({ ...pasted, events: [event] })).toThrow("teams.error.playerInMatch");
+  expect(() => undo({ ...pasted, events: [event] })).toThrow("refusal.usedSince");
 });
 
 test("whatever is pasted, nobody is lost and shirt numbers stay unique", () => {
