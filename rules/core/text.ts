@@ -8,12 +8,6 @@ export function sameName(a: string, b: string): boolean {
   return tidy(a).toLowerCase() === tidy(b).toLowerCase();
 }
 
-/** What a shirt shows: the name without its first word, as in "van Dijk". */
-export function surname(name: string): string {
-  const rest = name.slice(name.indexOf(" ") + 1);
-  return /^\d+$/.test(rest) ? name : rest;
-}
-
 /** Letters that Unicode does not split into a base and an accent, as a plain keyboard spells them. */
 const PLAIN_LETTERS: Record<string, string> = {
   æ: "ae",
