@@ -58,8 +58,6 @@ export function offerHeir(before: Tables, entry: Entry): void {
   });
 }
 
-export const announceClearedDefault = offerHeir;
-
 export function saveEntry(entry: Entry): Change | null {
   const before = useTables.getState();
   const change = perform(ruleToSave(entry));

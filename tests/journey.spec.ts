@@ -4,7 +4,7 @@ import { fillCells, finishGrid, refineButton, startGrid } from "./support/gridBu
 import { kickOff, setUpClubs } from "./support/kickoff";
 import { row } from "./support/logView";
 import { KICKOFF } from "./support/matches";
-import { expectTotalsToAddUp } from "./support/readStatistics";
+import { expectCounts, expectTotalsToAddUp } from "./support/readStatistics";
 import { expect, test } from "./support/test";
 
 test("from a fresh install to the statistics of a match tagged on an own grid", async ({
@@ -45,8 +45,7 @@ test("from a fresh install to the statistics of a match tagged on an own grid", 
   await expect(analyst.find("log-count")).toHaveText("4");
 
   await analyst.tap("tab-statistics");
-  await expect(analyst.find("count-home-Shot:goal")).toHaveText("2");
-  await expect(analyst.find("count-away-Tackle:won")).toHaveText("1");
+  await expectCounts(analyst, { "count-home-Shot:goal": 2, "count-away-Tackle:won": 1 });
   await expectTotalsToAddUp(analyst, { home: 3, away: 1 });
   await analyst.tap("tab-home");
   await expect(analyst.find("match-card")).toContainText(/Arsenal 2–0 Chelsea.*Finished/);

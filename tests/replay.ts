@@ -8,7 +8,7 @@ import { PRESET_ACTIONS, PRESET_CELLS } from "@/rules/library/presets";
 import { OUTCOMES } from "@/rules/library/rows";
 import type { Analyst } from "./support/analyst";
 import { KICKOFF } from "./support/matches";
-import { expectTotalsToAddUp } from "./support/readStatistics";
+import { expectCounts, expectTotalsToAddUp } from "./support/readStatistics";
 import { expect, test } from "./support/test";
 import { Thumb } from "./support/thumb";
 
@@ -110,20 +110,17 @@ function storedRows({ events, substitutions, bookings, players, matches: [match]
 const near = (value: number | null) =>
   value === null ? null : expect.closeTo(value, -Math.log10(0.02));
 
-async function expectStatistics(analyst: Analyst, side: Side, counts: Record<string, number>) {
-  const totals = new Map<string, number>();
+/** The feed's counts for a side, by the test ids under which Counts shows them. */
+function countsOf(side: Side, counts: Record<string, number>) {
+  const shown: Record<string, number> = {};
   for (const [key, count] of Object.entries(counts)) {
     const [action, adjective] = key.split(":");
-    totals.set(action, (totals.get(action) ?? 0) + count);
+    const total = `count-${side}-${action}`;
+    shown[total] = (shown[total] ?? 0) + count;
     const { adjectives } = PRESET_ACTIONS.find(({ id }) => presets.action[id] === action)!;
-    if (adjectives.length === 0) continue;
-    await expect(analyst.find(`count-${side}-${action}:${adjective ?? "none"}`)).toHaveText(
-      `${count}`,
-    );
+    if (adjectives.length > 0) shown[`${total}:${adjective ?? "none"}`] = count;
   }
-  for (const [action, total] of totals) {
-    await expect(analyst.find(`count-${side}-${action}`)).toHaveText(`${total}`);
-  }
+  return shown;
 }
 
 async function replay(analyst: Analyst, shortcuts: boolean) {
@@ -188,8 +185,7 @@ async function replay(analyst: Analyst, shortcuts: boolean) {
   await analyst.tap("tab-log");
   await expect(analyst.find("log-count")).toHaveText(`${rows.length}`);
   await analyst.tap("tab-statistics");
-  await expectStatistics(analyst, "home", home);
-  await expectStatistics(analyst, "away", away);
+  await expectCounts(analyst, { ...countsOf("home", home), ...countsOf("away", away) });
   const total = (side: Side) => rows.filter((row) => row.side === side).length;
   await expectTotalsToAddUp(analyst, { home: total("home"), away: total("away") });
 

@@ -35,7 +35,7 @@ test("the sample loads, and Tag it yourself starts it afresh", async ({ analyst 
   await analyst.tap("load-sample");
   await expect(analyst.find("match-card")).toContainText("France 4–2 Croatia");
   await analyst.tap("retag-sample");
-  await expect(analyst.text(/37 events will be deleted/)).toBeVisible();
+  await expect(analyst.text(/This deletes 37 events/)).toBeVisible();
   await analyst.tap("confirm");
   await expect(analyst.find("score")).toHaveText("FRA 0–0 CRO");
   const { events, teams, matches } = await analyst.stored();

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
+    pointerEvents: "none",
     paddingHorizontal: 4,
     borderRadius: 8,
     borderWidth: 1,

@@ -126,7 +126,7 @@ export const ShirtBoard = memo(function ShirtBoard(props: Props): ReactElement {
             ),
         )}
         {buttons.map((button) => (
-          <PickerButton key={button.testID} {...button} />
+          <PickerButton key={`${button.box.left} ${button.box.top}`} {...button} />
         ))}
       </Surface>
       {placeless.map(({ side, onLeft }) => (

@@ -42,6 +42,7 @@ export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactEleme
           <TouchIcon
             icon="chevron-back"
             label={t("tagging.showShirts")}
+            waits
             onTouch={() => showTeamTab(null)}
             testID="team-tab-close"
           />
@@ -52,6 +53,7 @@ export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactEleme
             grow
             label={squads[tab].team.code}
             filled={tab === side}
+            waits
             onTouch={() => showTeamTab(tab)}
             testID={`team-tab-${tab}`}
           />

@@ -18,6 +18,7 @@ export function CardMenu(): ReactElement {
       {CARDS.map(([card, color]) => (
         <TouchDown
           key={card}
+          waits
           label={t(`common.card.${card}`)}
           onTouch={() => showCard(card)}
           style={[styles.card, { backgroundColor: color }]}

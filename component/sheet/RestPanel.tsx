@@ -40,6 +40,7 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
         grow
         icon="swap-horizontal"
         label={t("tagging.substitution")}
+        waits={listing}
         onTouch={startSubstitution}
         testID="quick-substitution"
       />
@@ -47,6 +48,7 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
         grow
         icon="albums-outline"
         label={t("tagging.booking")}
+        waits={listing}
         onTouch={startBooking}
         testID="quick-booking"
       />
@@ -55,6 +57,7 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
         filled={drafting}
         icon="create-outline"
         label={t(drafting ? "tagging.draft" : "tagging.note")}
+        waits={listing}
         onTouch={startNote}
         testID="quick-note"
       />
@@ -63,6 +66,7 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
           icon="shirt-outline"
           color={colors.night}
           label={t("tagging.showShirts")}
+          waits
           onTouch={closeSheet}
           style={styles.shirts}
           testID="follow-shirts"

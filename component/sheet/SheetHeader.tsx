@@ -159,7 +159,7 @@ export const SheetHeader = memo(function SheetHeader({
         </Layer>
         {second && (
           <View style={[styles.placed, styles.skip]}>
-            <TouchPill label={t("common.back")} onTouch={askAgainWho} testID="sheet-back" />
+            <TouchPill label={t("common.back")} waits onTouch={askAgainWho} testID="sheet-back" />
           </View>
         )}
       </View>

@@ -32,14 +32,12 @@ type Props = {
   squads: Squads;
   /** It lies over the video, so it shows no hints. */
   overlies?: boolean;
-  /** Whether the time is the match clock's. */
-  live: boolean;
 };
 
-function Notice({ box, squads, overlies, live, count }: Props & { count: number }): ReactElement {
+function Notice({ box, squads, overlies, count }: Props & { count: number }): ReactElement {
   const { t } = useTranslation();
   const toast = useShownToast(useToast((state) => state.docked));
-  const prompting = useClockPrompt() && live;
+  const prompting = useClockPrompt();
   const width = box.width - (count > 0 ? CHIP_WIDTH : 0);
   return (
     <View style={[styles.row, box]}>

@@ -79,7 +79,7 @@ export function TaggingScreen({ squads, clockBar, footer, media, question }: Pro
       <View style={[styles.bar, chips]}>
         <ChipBar squads={squads} />
       </View>
-      <NoticeRow box={notice} squads={squads} overlies={layout.noticeOverlies} live={!media} />
+      <NoticeRow box={notice} squads={squads} overlies={layout.noticeOverlies} />
       <Layer shown={!question} box={grid}>
         <ActionGrid width={grid.width} height={grid.height} />
       </Layer>

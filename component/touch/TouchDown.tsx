@@ -12,7 +12,7 @@ export type TouchDownProps = Pick<ViewProps, "accessibilityHint"> & {
   "aria-pressed"?: boolean;
   onTouch: () => void;
   label: string;
-  /** It waits for the finger to lift, as whatever deletes, or lies in a list that scrolls, must. */
+  /** It waits for the finger to lift, as it must if it deletes, lies in a list or goes away. */
   waits?: boolean;
   /** Steppers, nudges and video skips count every tap, however quick. */
   repeats?: boolean;

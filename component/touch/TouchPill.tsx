@@ -7,6 +7,7 @@ import { TouchDown } from "./TouchDown";
 type Props = {
   label: string;
   onTouch: () => void;
+  waits?: boolean;
   filled?: boolean;
   grow?: boolean;
   icon?: IconName;
@@ -15,12 +16,13 @@ type Props = {
 
 /** The tagging sheet's pill: it acts as the finger lands, and keeps its size under large text. */
 export const TouchPill = memo(function TouchPill(props: Props): ReactElement {
-  const { label, onTouch, filled, grow, icon, testID } = props;
+  const { label, onTouch, waits, filled, grow, icon, testID } = props;
   const color = filled ? colors.white : colors.blue;
   return (
     <TouchDown
       label={label}
       onTouch={onTouch}
+      waits={waits}
       style={[styles.pill, filled && styles.filled, grow && styles.grow]}
       testID={testID}
     >

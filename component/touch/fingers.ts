@@ -49,7 +49,10 @@ export function followFingers(current: () => FingerRules, testID: string): Gestu
       (({ x, y }: WindowPoint) =>
         buttonAt({ x: x - touch.absoluteX + touch.x, y: y - touch.absoluteY + touch.y }));
     end(touch, null);
-    if (guard(inWindow(touch), repeats, buttonInWindow)) fingers.set(touch.id, onLand(touch) ?? {});
+    if (!guard(inWindow(touch), repeats, buttonInWindow)) return;
+    // A view that goes from under the finger never hears of its lift.
+    noteLift(inWindow(touch));
+    fingers.set(touch.id, onLand(touch) ?? {});
   }
 
   function end(touch: TouchData, at: Point | null): void {

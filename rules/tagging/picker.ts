@@ -34,11 +34,17 @@ function misfit(place: Point | undefined, at: number): number {
   return outOfGoal + LINE_WEIGHT * (place.x - cell.place.x) ** 2 + (place.y - cell.place.y) ** 2;
 }
 
-/** The slot in each cell. Shirts swap cells for as long as that brings them nearer to their places. */
+/** The slot in each cell. The best fits go first, and then shirts swap for as long as that helps. */
 function fit(slots: readonly Slot[]): (Slot | undefined)[] {
   // By place alone, so that two who swap places swap cells, and nobody else moves.
   const sorted = [...slots].sort((a, b) => a.place.x - b.place.x || a.place.y - b.place.y);
-  const cells = CELLS.map((_, at) => sorted[at]);
+  const cells = CELLS.map((): Slot | undefined => undefined);
+  const pairs = sorted.flatMap((slot) =>
+    CELLS.map((_, at) => ({ slot, at, cost: misfit(slot.place, at) })),
+  );
+  for (const { slot, at } of pairs.sort((a, b) => a.cost - b.cost)) {
+    if (!cells[at] && !cells.includes(slot)) cells[at] = slot;
+  }
   for (;;) {
     let best = { gain: 1e-9, a: 0, b: 0 };
     for (const [a, one] of cells.entries()) {

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { App } from "@/app/App";
 import type { Tables } from "@/rules/core/model";
@@ -8,6 +9,8 @@ import { fromStored, toStored } from "./matches";
 
 /** Starts the whole app under the current phone preset, on whatever is stored. */
 async function relaunch() {
+  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: phone, screen: phone });
   useStartup.setState(useStartup.getInitialState());
   render(<App />);
   await screen.findByTestId("tab-home", {}, { timeout: 30_000 });
