@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { applyChange, type Change, type Fields, type Keyed } from "./change";
 import { COLLECTIONS, schemas, type Collection, type Tables } from "./model";
 import { Refusal } from "./refusal";
@@ -15,23 +16,37 @@ const TARGET_BY_ENDING = {
 /** An adjective is known by its action's id and its key, as `action:key`. */
 export type Target = (typeof TARGET_BY_ENDING)[keyof typeof TARGET_BY_ENDING] | "adjectives";
 
-type Reference = { from: Collection; field: string; to: Target };
+/** `within` names the row's object, or list of objects, that has the field, if it is not the row. */
+type Reference = { from: Collection; within?: string; field: string; to: Target };
 export type Dangling = Reference & { row: Keyed & Fields; id: string };
 
+function targetOf(field: string): Target | undefined {
+  if (field === "adjective") return "adjectives";
+  return Object.entries(TARGET_BY_ENDING).find(([ending]) =>
+    field.toLowerCase().endsWith(ending),
+  )?.[1];
+}
+
+/** The fields of an object, be it optional or in a list. */
+function fieldsOf(schema: z.ZodType): [string, z.ZodType][] {
+  if (schema instanceof z.ZodObject) return Object.entries(schema.shape);
+  return "unwrap" in schema ? fieldsOf((schema as z.ZodOptional<z.ZodType>).unwrap()) : [];
+}
+
 function namedIn(from: Collection): Reference[] {
-  const fields = Object.keys(schemas[from].shape);
-  return fields.flatMap((field): Reference[] => {
-    if (field === "adjective") return [{ from, field, to: "adjectives" }];
-    return Object.entries(TARGET_BY_ENDING)
-      .filter(([ending]) => field.toLowerCase().endsWith(ending))
-      .map(([, to]) => ({ from, field, to }));
+  const places = fieldsOf(schemas[from]).flatMap(([name, schema]) => [
+    { field: name },
+    ...fieldsOf(schema).map(([field]) => ({ within: name, field })),
+  ]);
+  return places.flatMap((place) => {
+    const to = targetOf(place.field);
+    return to ? { from, ...place, to } : [];
   });
 }
 
 /** Every way in which one row refers to another. */
 export const REFERENCES: readonly Reference[] = [
   ...COLLECTIONS.flatMap(namedIn),
-  { from: "teams", field: "savedLineup", to: "players" },
   { from: "matchPlayers", field: "id", to: "players" },
   { from: "noteDrafts", field: "id", to: "matches" },
   { from: "videos", field: "id", to: "matches" },
@@ -48,19 +63,24 @@ export function targetsIn(tables: Tables, target: Target): Set<string> {
 export function danglingIn(tables: Tables): Dangling[] {
   const found: Dangling[] = [];
   for (const reference of REFERENCES) {
-    const { from, field, to } = reference;
+    const { from, within, field, to } = reference;
     const targets = targetsIn(tables, to);
-    const check = (row: Dangling["row"], id: string): unknown =>
-      targets.has(id) || found.push({ ...reference, row, id });
+    const check = (row: Dangling["row"], holder: Fields): void => {
+      const value = holder[field];
+      if (typeof value !== "string") return;
+      const id = to === "adjectives" ? `${holder.actionTypeId}:${value}` : value;
+      if (!targets.has(id)) found.push({ ...reference, row, id });
+    };
     for (const row of tables[from] as readonly Dangling["row"][]) {
-      const value = row[field];
-      if (Array.isArray(value)) for (const { playerId } of value) check(row, playerId);
-      if (typeof value !== "string") continue;
-      check(row, to === "adjectives" ? `${row.actionTypeId}:${value}` : value);
+      if (!within) check(row, row);
+      else for (const holder of [row[within] ?? []].flat()) check(row, holder as Fields);
     }
   }
   return found;
 }
+
+/** A button outlives the team or player that it is bound to, and then says so. */
+export const isBinding = ({ field }: Reference): boolean => field.startsWith("bound");
 
 const describe = ({ from, row, field, id }: Dangling): string => `${from} ${row.id} ${field} ${id}`;
 
@@ -72,10 +92,11 @@ export function checkReferences(tables: Tables, change: Change, earlier = tables
   const dangling = danglingIn(applyChange(tables, change));
   if (dangling.length === 0) return change;
   const known = new Set([...danglingIn(tables), ...danglingIn(earlier)].map(describe));
-  const broken = dangling.find((one) => !known.has(describe(one)));
-  if (!broken) return change;
-  const { from, to, id } = broken;
-  throw targetsIn(tables, to).has(id)
-    ? new Refusal("refusal.usedSince", { part: from })
-    : new Refusal("refusal.deletedSince", { part: to === "adjectives" ? "actionTypes" : to });
+  for (const broken of dangling.filter((one) => !known.has(describe(one)))) {
+    const { from, to, id } = broken;
+    if (targetsIn(tables, to).has(id)) throw new Refusal("refusal.usedSince", { part: from });
+    if (isBinding(broken)) continue;
+    throw new Refusal("refusal.deletedSince", { part: to === "adjectives" ? "actionTypes" : to });
+  }
+  return change;
 }

@@ -126,6 +126,21 @@ test.each<[string, Change, Change, string]>([
     { gridCells: { put: [{ ...phone.gridCells.at(-1)!, adjective: "low" }] } },
     "gridCells",
   ],
+  [
+    "an action that Follow records",
+    { actionTypes: { put: [{ ...press, id: "new" }] } },
+    {
+      settings: {
+        put: [
+          {
+            ...phone.settings[0]!,
+            followed: { actionTypeId: "new", adjective: null, skipsLocation: false },
+          },
+        ],
+      },
+    },
+    "settings",
+  ],
 ])("adding %s since is not undone", (_, change, since, part) => {
   const now = applyChange(phone, mergeChanges(change, since));
   expect(outcomeOf(() => undoOf(phone, change)(now))).toMatchObject({
@@ -146,8 +161,13 @@ test("a Restore is refused once what it needs has been deleted", () => {
   });
 });
 
+test("a button that is bound to a deleted player can be restored", () => {
+  const change = { gridCells: { put: [{ ...phone.gridCells.at(-1)!, boundPlayerId: "gone" }] } };
+  expect(checkReferences(phone, change)).toBe(change);
+});
+
 test("a reference that dangled before stops no undo", () => {
-  const cell = { ...phone.gridCells.at(-1)!, boundPlayerId: "long gone" };
+  const cell = { ...phone.gridCells.at(-1)!, adjective: "long gone" };
   const before = applyChange(phone, { gridCells: { put: [cell] } });
   const change = { gridCells: { remove: [cell.id] } };
   expect(after(before, () => change, undoOf(before, change))).toEqual(before);

@@ -70,6 +70,17 @@ test("a lost library comes back as the presets, plus the user's actions that eve
   ]);
 });
 
+test("a choice that leads nowhere is cleared, and gets no placeholder", () => {
+  const followed = { actionTypeId: "lost", adjective: "lost", skipsLocation: false };
+  const heir = { substitutionId: 1, playerId: phone.players[0]!.id };
+  const defaultHeirs = [{ ...heir, playerId: "lost" }, heir];
+  const settings = [{ ...phone.settings[0]!, defaultPlayerId: "lost", defaultHeirs, followed }];
+  expect(after({ ...phone, settings }, repairing)).toEqual({
+    ...phone,
+    settings: [{ ...phone.settings[0], defaultPlayerId: null, defaultHeirs: [heir] }],
+  });
+});
+
 test("opening an empty store installs the presets, and keeps settings that exist", () => {
   expect(after(EMPTY_TABLES, startupChange)).toEqual(freshInstall());
   const { settings } = phone;

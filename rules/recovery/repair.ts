@@ -8,7 +8,7 @@ import {
   type Keyed,
 } from "@/rules/core/change";
 import { schemas, type Collection, type Tables } from "@/rules/core/model";
-import { danglingIn, type Dangling } from "@/rules/core/references";
+import { danglingIn, isBinding, type Dangling } from "@/rules/core/references";
 import { blankMatchPlayer, selectMatch } from "@/rules/match/match";
 import { PLACEHOLDERS } from "./placeholders";
 import { withPresets } from "./startup";
@@ -27,8 +27,8 @@ const put = (tables: Tables, collection: Collection, row: Fields): Tables =>
   applyChange(tables, { [collection]: { put: [row] } });
 
 /** A default, a binding or a saved lineup is a mere choice, and is not worth a placeholder. */
-const isChoice = ({ from, field }: Dangling): boolean =>
-  from === "settings" || from === "teams" || field.startsWith("bound");
+const isChoice = (dangling: Dangling): boolean =>
+  dangling.from === "settings" || dangling.from === "teams" || isBinding(dangling);
 
 /** `row`, with every field that is sound in the row of the same id that was set aside. */
 function salvaged(kind: Kind, row: Fields, setAside: SetAside): Keyed {
@@ -59,15 +59,19 @@ function withoutOtherMatches(tables: Tables): Tables {
   return applyChange(tables, change);
 }
 
+function withoutChoice(tables: Tables, { from, within, field, row, id }: Dangling): Tables {
+  const user: Fields = findRow<Keyed>(tables[from], row.id) ?? row;
+  if (!within) return put(tables, from, { ...user, [field]: null });
+  const held = user[within];
+  const rest = Array.isArray(held) ? held.filter((item) => item[field] !== id) : undefined;
+  return put(tables, from, { ...user, [within]: rest });
+}
+
 /** Gives an action back the adjectives that are in use, and clears the choices that lead nowhere. */
 function withSoundReferences(tables: Tables, { name }: Loss): Tables {
-  return danglingIn(tables).reduce((left, { from, field, to, row, id }) => {
-    if (to !== "adjectives") {
-      const user: Fields = findRow<Keyed>(left[from], row.id) ?? row;
-      const held = user[field];
-      const rest = Array.isArray(held) ? held.filter(({ playerId }) => playerId !== id) : null;
-      return put(left, from, { ...user, [field]: rest });
-    }
+  return danglingIn(tables).reduce((left, dangling) => {
+    const { to, row } = dangling;
+    if (to !== "adjectives" || isChoice(dangling)) return withoutChoice(left, dangling);
     const action = findRow(left.actionTypes, String(row.actionTypeId));
     if (!action || action.adjectives.some(({ key }) => key === row.adjective)) return left;
     const blank = { name: name(to, action.adjectives.length + 1), outcome: null, goal: null };

@@ -113,6 +113,8 @@ export function dangling(tables: Tables): string[] {
   for (const settings of tables.settings) {
     check("settings", players, settings.defaultPlayerId);
     check("settings", teams, settings.defaultTeamId);
+    check("settings", players, ...(settings.defaultHeirs ?? []).map(({ playerId }) => playerId));
+    check("settings", actionTypes, settings.followed?.actionTypeId ?? null);
     check("settings", grids, settings.activeGridId);
   }
   return found;
