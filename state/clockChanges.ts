@@ -11,7 +11,7 @@ import type { Change } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { requireMatch } from "@/rules/match/match";
-import { phoneTime, timeOfChange } from "./phoneTime";
+import { timeOfChange } from "./phoneTime";
 import { perform, useTables } from "./tables";
 import { dismissToast, showToast, type Toast } from "./toast";
 
@@ -25,7 +25,8 @@ let waiting: { toast: Toast; after: Tables } | undefined;
 /** Clears the way for an offer of true times that the data did not hold `before`. */
 export function showNewOffer(before: Tables): boolean {
   const { trueTimes } = requireMatch(useTables.getState());
-  const isNew = trueTimes !== undefined && trueTimes.since !== requireMatch(before).trueTimes?.since;
+  const isNew =
+    trueTimes !== undefined && trueTimes.since !== requireMatch(before).trueTimes?.since;
   if (isNew) dismissToast();
   return isNew;
 }
@@ -57,7 +58,7 @@ export function changeClock(rule: ClockRule, outcome: Outcome): boolean {
 
 /** What `rule` would do if it were made now: the entries moved and the clock, or its refusal. */
 export function previewClock(rule: ClockRule): { count: number; clockMs: number } | Refusal {
-  const now = phoneTime();
+  const now = Date.now();
   return outcomeOf(() => {
     const change = rule(useTables.getState(), now);
     const match = change.matches?.put?.[0] ?? requireMatch(useTables.getState());

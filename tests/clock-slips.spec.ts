@@ -9,7 +9,8 @@ import { expect, test } from "./support/test";
 test("a mistyped shift is refused, and a right one moves the note draft too and is undone", async ({
   analyst,
 }) => {
-  const tables = running(longMatch(1500));
+  const { events, ...rest } = longMatch(1500);
+  const tables = running({ ...rest, events: events.map((event) => ({ ...event, createdAt: 0 })) });
   await scoutAt(analyst, 44.5, tables);
   await analyst.tap("quick-note");
   await analyst.type("note-text", "They press");

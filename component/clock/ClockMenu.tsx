@@ -45,14 +45,6 @@ export function ClockMenu(): ReactElement {
           />
         ))}
       </View>
-      <CheckRow
-        label={
-          preview?.count ? t("clock.shiftCount", { count: preview.count }) : t("clock.shiftEntries")
-        }
-        value={shift}
-        onChange={setShift}
-        testID="shift-entries"
-      />
       <TimeField
         period={period}
         value={typed}
@@ -65,7 +57,25 @@ export function ClockMenu(): ReactElement {
         error={error}
         testID="clock-text"
       />
-      <Button compact label={t("clock.set")} onPress={() => save()} testID="confirm" />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          {" "}
+          <CheckRow
+            label={
+              preview?.count
+                ? t("clock.shiftCount", { count: preview.count })
+                : t("clock.shiftEntries")
+            }
+            value={shift}
+            onChange={setShift}
+            testID="shift-entries"
+          />
+        </View>
+        <View className="min-w-24">
+          {" "}
+          <Button compact label={t("clock.set")} onPress={() => save()} testID="confirm" />
+        </View>
+      </View>
     </>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { fitLabel, LINE_HEIGHT } from "@/component/grid/fitLabel";
+import { useSize } from "@/component/pitch/useSize";
 import { TouchDown } from "@/component/touch/TouchDown";
-import { Icon } from "@/component/ui/Icon";
+import { TouchIcon } from "@/component/touch/TouchIcon";
 import { periodCode, periodName } from "@/i18n/periods";
 import { promptsFor, type Prompt } from "@/rules/clock/prompts";
 import { isWellPastEnd, nextPeriod } from "@/rules/clock/time";
@@ -12,7 +14,10 @@ import { finishMatch, startClock, useIsLive, useShownTime } from "@/state/clock"
 import { giveTrueTimes } from "@/state/clockChanges";
 import { askForMissedKickoff, dismissPrompt, promptKey, useDismissed } from "@/state/clockPrompt";
 import { useTables } from "@/state/tables";
-import { colors, textSizes, TOUCH } from "@/theme/tokens";
+import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
+
+/** The question's width until it has been measured. */
+const USUAL_ROOM = 140;
 
 const ANSWERS: Record<Prompt, () => unknown> = {
   missedKickoff: askForMissedKickoff,
@@ -42,6 +47,7 @@ export function useClockPrompt(): boolean {
 /** One line about the clock with its one answer. Tagging goes on whether it is answered or not. */
 export function ClockPrompt(): ReactElement | null {
   const { t } = useTranslation();
+  const [room, onLayout] = useSize();
   const prompt = usePrompt();
   const match = useTables(selectMatch);
   const count = useTables((tables) =>
@@ -54,31 +60,39 @@ export function ClockPrompt(): ReactElement | null {
     period: periodName(t, period, match),
     next: periodCode(t, nextPeriod(period) ?? period, match),
   };
+  const question = t(`clock.prompt.${prompt}`, values);
+  const fontSize = fitLabel(question, room?.width ?? USUAL_ROOM, TOUCH - 2, textSizes.body);
   const answer = t(`clock.answer.${prompt}`, values);
   return (
     // The key makes a new prompt's buttons new to the bounce guard.
     <View key={prompt} role="alert" style={styles.row} testID="clock-prompt">
-      <Text numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.text}>
-        {t(`clock.prompt.${prompt}`, values)}
-      </Text>
+      <View style={styles.room} onLayout={onLayout}>
+        <Text
+          allowFontScaling={false}
+          style={[styles.text, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
+        >
+          {question}
+        </Text>
+      </View>
       <TouchDown
+        waits
         label={answer}
         onTouch={() => void ANSWERS[prompt]()}
         style={styles.answer}
         testID="clock-prompt-answer"
       >
-        <Text maxFontSizeMultiplier={1.1} style={styles.answerText}>
+        <Text allowFontScaling={false} style={[styles.text, styles.answerText]}>
           {answer}
         </Text>
       </TouchDown>
-      <TouchDown
+      <TouchIcon
+        waits
+        icon="close"
+        color={colors.night}
         label={t("common.dismiss")}
         onTouch={() => dismissPrompt(prompt)}
-        style={styles.dismiss}
         testID="clock-prompt-dismiss"
-      >
-        <Icon name="close" color={colors.night} />
-      </TouchDown>
+      />
     </View>
   );
 }
@@ -93,13 +107,8 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     backgroundColor: colors.amber,
   },
-  text: { flex: 1, fontSize: textSizes.caption, lineHeight: 17, color: colors.night },
+  room: { flex: 1 },
+  text: { fontFamily: fonts.condensed, color: colors.night },
   answer: { height: TOUCH, minWidth: TOUCH, justifyContent: "center", paddingLeft: 8 },
-  answerText: {
-    fontSize: textSizes.caption,
-    fontWeight: "700",
-    textDecorationLine: "underline",
-    color: colors.night,
-  },
-  dismiss: { height: TOUCH, width: TOUCH, alignItems: "center", justifyContent: "center" },
+  answerText: { fontSize: 18, textDecorationLine: "underline" },
 });

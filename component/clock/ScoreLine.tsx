@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { useSize } from "@/component/pitch/useSize";
 import { scoreText } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
@@ -10,12 +11,12 @@ const CHARACTER_WIDTH = 0.42;
 
 /** The score on one line, in type as large as fits. */
 export function ScoreLine({ squads }: { squads: Squads }): ReactElement {
-  const [width, setWidth] = useState(Infinity);
+  const [room, onLayout] = useSize();
   const text = `${squads.home.team.code} ${useTables(scoreText)} ${squads.away.team.code}`;
-  const fits = Math.floor(width / (text.length * CHARACTER_WIDTH));
+  const fits = Math.floor((room?.width ?? Infinity) / (text.length * CHARACTER_WIDTH));
   const fontSize = Math.max(textSizes.fine, Math.min(textSizes.card, fits));
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.room} onLayout={onLayout}>
       <Text
         testID="score"
         numberOfLines={1}

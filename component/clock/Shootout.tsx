@@ -51,23 +51,23 @@ export function Shootout({ squads }: { squads: Squads }): ReactElement {
 
   return (
     <>
+      <View className="flex-row items-center gap-3 px-4">
+        <Text
+          testID="shootout-score"
+          allowFontScaling={false}
+          className="font-condensed text-wordmark leading-[52px] text-ink"
+        >
+          {formatScore(score)}
+        </Text>
+        <Text
+          aria-live="polite"
+          testID="shootout-status"
+          className="flex-1 text-body font-medium text-ink"
+        >
+          {status()}
+        </Text>
+      </View>
       <ScrollView contentContainerClassName="gap-2 px-4 pb-2">
-        <View className="flex-row items-center gap-3">
-          <Text
-            testID="shootout-score"
-            allowFontScaling={false}
-            className="font-condensed text-wordmark leading-[52px] text-ink"
-          >
-            {formatScore(score)}
-          </Text>
-          <Text
-            aria-live="polite"
-            testID="shootout-status"
-            className="flex-1 text-body font-medium text-ink"
-          >
-            {status()}
-          </Text>
-        </View>
         <KickBoard
           squads={squads}
           kicks={kicks}

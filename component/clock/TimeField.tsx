@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { TIME_KEYBOARD } from "@/component/form/keyboards";
@@ -19,8 +19,6 @@ type Props = Omit<TextFieldProps, "value" | "onChange" | "onChangeText" | "label
   value: TypedTime;
   onChange: (value: TypedTime) => void;
   label?: string;
-  /** `SheetField` inside the tagging sheet. */
-  Input?: ComponentType<TextFieldProps>;
   /** Shown under a time that can be read, in place of its period and minute. */
   caption?: string | null;
   /** The id of that line. */
@@ -29,8 +27,7 @@ type Props = Omit<TextFieldProps, "value" | "onChange" | "onChangeText" | "label
 
 /** A typed match time. One that could be television's or the period's own is offered both ways. */
 export function TimeField(props: Props): ReactElement {
-  const { period, value, onChange, Input = TextField, caption, minuteTestID, ...rest } = props;
-  const { label, ...input } = rest;
+  const { period, value, onChange, label, caption, minuteTestID, ...input } = props;
   const { t } = useTranslation();
   const format = useTables(selectFormat);
   const outcome = outcomeOf(() => readingsOf(value.text, period, format));
@@ -40,7 +37,7 @@ export function TimeField(props: Props): ReactElement {
   const clockMs = readings && meant && readings[meant];
   return (
     <View className="gap-1.5">
-      <Input
+      <TextField
         label={label ?? t("clock.timeField")}
         placeholder="12:30"
         keyboardType={TIME_KEYBOARD}
