@@ -74,8 +74,8 @@ test("a forgotten half time is asked about, and the kickoff moves all that follo
   await atMinute(analyst, 63);
   await expect(analyst.find("clock-prompt")).toContainText("First half still going on?");
   await analyst.tap(CARRY, "clock-prompt-answer");
-  await expect(analyst.find("kickoff-text")).toHaveValue("61:00");
-  await expect(analyst.find("kickoff-preview")).toHaveText(
+  await expect(analyst.find("missed-kickoff-text")).toHaveValue("61:00");
+  await expect(analyst.find("missed-kickoff-preview")).toHaveText(
     "3 entries move. The clock will read 2H 02:00.",
   );
   await analyst.tap("confirm");
@@ -91,8 +91,8 @@ test("a forgotten half time is asked about, and the kickoff moves all that follo
   expect((await analyst.stored()).events.slice(0, 3)).toEqual(tables.events);
 
   // Choosing the second half asks the same, and television's time answers it too.
-  await analyst.tap("period", "period-2", "kickoff-now");
-  await analyst.type("kickoff-text", "48:00");
+  await analyst.tap("period", "period-2", "missed-kickoff-now");
+  await analyst.type("missed-kickoff-text", "48:00");
   await analyst.tap("time-as-match", "confirm");
   await expect(analyst.find("clock")).toHaveText("03:00");
   expect((await storedTimes(analyst)).slice(0, 2)).toEqual([

@@ -47,7 +47,7 @@ export function MissedKickoffForm({ next }: { next: Period }): ReactElement {
               setTyped(choice === "then" ? suggestion() : NO_TIME);
             }}
             className="flex-1"
-            testID={`kickoff-${choice}`}
+            testID={`missed-kickoff-${choice}`}
           />
         ))}
       </View>
@@ -66,8 +66,8 @@ export function MissedKickoffForm({ next }: { next: Period }): ReactElement {
             time: formatClock(preview.clockMs),
           })
         }
-        minuteTestID="kickoff-preview"
-        testID="kickoff-text"
+        minuteTestID="missed-kickoff-preview"
+        testID="missed-kickoff-text"
       />
       <View className="flex-row gap-2">
         <Button
