@@ -63,7 +63,9 @@ test("ten minutes into the third of four quarters is Q3, 40′, after one change
   await analyst.tap("tab-statistics");
   await expect(analyst.find("span-3")).toHaveText(/Third quarter|Q3/);
   await expect(analyst.find("timeline-3")).toContainText("Third quarter");
-  await expect(analyst.find("timeline-3").getByRole("img").first()).toHaveAccessibleName(/^Minutes 31 to 35/);
+  await expect(analyst.find("timeline-3").getByRole("img").first()).toHaveAccessibleName(
+    /^Minutes 31 to 35/,
+  );
   await expect(analyst.text(/ET1|Extra time|2H|Second half/)).toHaveCount(0);
 });
 

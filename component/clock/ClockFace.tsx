@@ -29,7 +29,11 @@ export function ClockFace({ format, halted, onTouch, children }: Props): ReactEl
   return (
     <View style={[styles.face, !!children && styles.wide]}>
       {onTouch ? (
-        <TouchDown label={t("clock.setFrom", { time: reading })} onTouch={() => onTouch()} testID="clock-button">
+        <TouchDown
+          label={t("clock.setFrom", { time: reading })}
+          onTouch={() => onTouch()}
+          testID="clock-button"
+        >
           {digits}
         </TouchDown>
       ) : (

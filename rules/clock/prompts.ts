@@ -2,6 +2,7 @@ import type { Match, Tables } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
 import { isAtBreak } from "./clock";
 import { hasLateEvents } from "./missedKickoff";
+import { countCovered } from "./trueTimes";
 
 /** What the clock has to ask, with no tap held up. */
 export type Prompt = "missedKickoff" | "missedEnd" | "trueTimes" | "break" | "fullTime";
@@ -16,7 +17,8 @@ export function promptsFor(tables: Tables, overrun: boolean): Prompt[] {
   const match = selectMatch(tables);
   if (!match || match.status === "finished") return [];
   const running = match.runningSince !== null;
-  const prompts: Prompt[] = match.trueTimes ? ["trueTimes"] : [];
+  const offered = match.trueTimes && countCovered(tables, match.trueTimes) > 0;
+  const prompts: Prompt[] = offered ? ["trueTimes"] : [];
   if (overrun) {
     const playedOn = match.currentPeriod < 4 && hasLateEvents(tables);
     if (playedOn || (running && !mayEndMatch(match))) prompts.unshift("missedKickoff");
