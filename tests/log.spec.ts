@@ -57,6 +57,8 @@ test("an empty log and an empty result say what to do next", async ({ analyst })
   await analyst.press(analyst.text("Start tagging"));
   await analyst.tap("cell-1-1", "sheet-skip", "player-home-10", "sheet-skip", "tab-log");
   await analyst.tap("filter-unfinished");
+  await expect(analyst.find("log-row")).toContainText("Add outcome");
+  await analyst.tap("log-row", "adjective-blocked", "confirm");
   await expect(analyst.text("Nothing unfinished")).toBeVisible();
   await analyst.tap("filter-away");
   await expect(analyst.text("Nothing matches")).toBeVisible();
