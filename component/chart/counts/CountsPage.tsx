@@ -26,7 +26,7 @@ const LIST = {
   getItemType: kindOf,
   CellRendererComponent: ListCell,
   maintainVisibleContentPosition: FREE_POSITION,
-  drawDistance: 120,
+  drawDistance: 60,
 };
 
 type Choice = "teams" | "players" | ActionType;
@@ -60,8 +60,9 @@ function Choices({ choices, chosen }: { choices: Choice[]; chosen: Choice }): Re
       extraData={chosen}
       keyExtractor={(choice) => (typeof choice === "string" ? choice : `action ${choice.id}`)}
       renderItem={({ item }) => pill(item)}
-      initialNumToRender={6}
-      windowSize={5}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={pillRow.frame}
       contentContainerStyle={pillRow.content}

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { PageListAndWatch } from "@/component/chart/ListAndWatch";
@@ -18,6 +18,9 @@ import { TableHead } from "./TableHead";
 
 /** Lets the last marks scroll clear of a toast. */
 const FOOT = { paddingBottom: 72 };
+
+/** The page opens with these, and draws the rows under the fold just after. */
+const FIRST_ROWS = 8;
 
 function Weakest({ players }: { players: PlayerLine[] }): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +47,7 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
   // The place in the list of the player to rate first; `null` while the table shows.
   const [ratesFrom, setRatesFrom] = useState<number | null>(null);
   const { figures, players, noPlayer, team } = squadFigures(tables, side, span, now);
+  const rowsDrawn = useDeferredValue(Infinity, FIRST_ROWS);
   const rateFrom = (line: PlayerLine): void => setRatesFrom(players.indexOf(line));
   return (
     <View className="flex-1">
@@ -72,15 +76,17 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
         <ScrollView testID="player-figures" className="mt-1.5" stickyHeaderIndices={[1]}>
           <Weakest players={players} />
           <TableHead figures={figures} order={order} />
-          {sortPlayers(players, order).map((line) => (
-            <PlayerRow
-              key={line.member.id}
-              line={line}
-              kit={kits[side]}
-              figures={figures}
-              onRate={() => rateFrom(line)}
-            />
-          ))}
+          {sortPlayers(players, order)
+            .slice(0, rowsDrawn)
+            .map((line) => (
+              <PlayerRow
+                key={line.member.id}
+                line={line}
+                kit={kits[side]}
+                figures={figures}
+                onRate={() => rateFrom(line)}
+              />
+            ))}
           {noPlayer && (
             <TotalRow
               figures={figures}
