@@ -11,8 +11,6 @@ const BIN_MINUTES = 5;
 /** The last of these is open-ended, so a clock that was left running adds no more. */
 const ADDED_BINS = 3;
 
-export type { Owner };
-
 /** `from` and `to` are match minutes or, if `added`, minutes of added time; both are included. */
 export type Bin = {
   from: number;

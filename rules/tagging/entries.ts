@@ -32,7 +32,7 @@ export function collectionOf(entry: Entry): EntryCollection {
 }
 
 /** An event with no team, or a shot that could have an adjective and has none. */
-export function isUnfinished(entry: Entry, actions: readonly ActionType[] = []): boolean {
+export function isUnfinished(entry: Entry, actions: readonly ActionType[]): boolean {
   if (!isEvent(entry)) return false;
   return (
     entry.teamId === null ||

@@ -1,1 +1,0 @@
-export { TextField as SheetField } from "@/component/form/TextField";
