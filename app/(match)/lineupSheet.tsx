@@ -7,7 +7,7 @@ import { Text } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { TextFields } from "@/component/teams/TextFields";
+import { SheetFields } from "@/component/teams/SheetFields";
 import { Button } from "@/component/ui/Button";
 import { findRow } from "@/rules/core/change";
 import { playersOf } from "@/rules/teams/players";
@@ -32,7 +32,7 @@ export function LineupSheetScreen({ route }: StaticScreenProps<{ teamId: string 
     >
       <Text className="text-body text-muted">{t("setup.lineup.sheetHint")}</Text>
       <FormProvider {...form}>
-        {team && <TextFields squad={squad} color={team.color} />}
+        {team && <SheetFields squad={squad} color={team.color} />}
       </FormProvider>
     </PushedScreen>
   );

@@ -8,10 +8,10 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useShallow } from "zustand/react/shallow";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { SheetFields } from "@/component/teams/SheetFields";
 import { SquadButtons } from "@/component/teams/SquadButtons";
 import { SquadRow } from "@/component/teams/SquadRow";
 import { TeamDetails } from "@/component/teams/TeamDetails";
-import { TextFields } from "@/component/teams/TextFields";
 import { useTeamForm } from "@/component/teams/useTeamForm";
 import { Button } from "@/component/ui/Button";
 import { ListCell } from "@/component/ui/ListCell";
@@ -53,7 +53,7 @@ export function TeamEditorScreen({ route: { params } }: Props): ReactElement {
       >
         {pasting ? (
           <FormProvider {...form}>
-            <TextFields squad={squad} color={color} />
+            <SheetFields squad={squad} color={color} />
           </FormProvider>
         ) : (
           <Button

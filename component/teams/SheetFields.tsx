@@ -12,7 +12,7 @@ import { SheetPreview } from "./SheetPreview";
 type Props = { squad: readonly Player[]; color: string };
 
 /** The text of a team sheet and what it will do to `squad`. It stands in a `FormProvider`. */
-export function TextFields({ squad, color }: Props): ReactElement {
+export function SheetFields({ squad, color }: Props): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<PastedSheet>();
   const text = useWatch({ control, name: "sheet" });
