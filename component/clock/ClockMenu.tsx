@@ -2,7 +2,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
-
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { SECOND } from "@/rules/clock/time";
@@ -59,7 +58,6 @@ export function ClockMenu(): ReactElement {
       />
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          {" "}
           <CheckRow
             label={
               preview?.count
@@ -72,7 +70,6 @@ export function ClockMenu(): ReactElement {
           />
         </View>
         <View className="min-w-24">
-          {" "}
           <Button compact label={t("clock.set")} onPress={() => save()} testID="confirm" />
         </View>
       </View>
