@@ -23,10 +23,13 @@ type Props = {
 };
 
 /** A control on the player's dark ground. It works while another finger rests on the screen. */
-export function PlayerButton({ icon, text, tone = "plain", ...touch }: Props): ReactElement {
+export function PlayerButton(props: Props): ReactElement {
+  const { icon, text, label, tone = "plain", ...touch } = props;
   const { fill, ink } = TONES[tone];
+  // Voice control finds a button by the words that it shows.
+  const spoken = text ? `${text}, ${label}` : label;
   return (
-    <TouchDown {...touch} style={styles.target}>
+    <TouchDown {...touch} label={spoken} style={styles.target}>
       <View style={[styles.face, { backgroundColor: fill }]}>
         {icon && <Icon name={icon} size={text ? 14 : 22} color={ink} />}
         {text && (

@@ -1,10 +1,34 @@
-import type { Locale } from "@/rules/core/model";
+import type { Locale, MatchEvent, Tables } from "@/rules/core/model";
 import { changeSettings } from "@/rules/core/settings";
 import type { Analyst } from "./analyst";
 import { makeClip, pickClip } from "./clip";
-import { after, KICKOFF, sampleMatch } from "./matches";
+import { after, KICKOFF, member, sampleMatch, seeded } from "./matches";
+import { FRANCE } from "./sheets";
 
-/** The sample with a pattern, and with names as long as they may be. */
+/** France pass the ball round, so that there are rates, zones and links to draw. */
+function passes(tables: Tables): MatchEvent[] {
+  const random = seeded(3);
+  const shirts = [1, 4, 6, 10, 7, 13, 21, 14, 9, 2, 5];
+  return Array.from({ length: 80 }, (_, at) => {
+    const { id, teamId } = member(tables, "home", shirts[at % shirts.length]!);
+    return {
+      kind: "event",
+      id: 1000 + at,
+      matchId: tables.matches[0]!.id,
+      period: 1,
+      clockMs: 4000 * (at + 1),
+      actionTypeId: "pass",
+      adjective: random() < 0.8 ? "accurate" : "inaccurate",
+      teamId,
+      playerId: id,
+      x: Math.round(random() * 100) / 100,
+      y: Math.round(random() * 100) / 100,
+      createdAt: KICKOFF,
+    };
+  });
+}
+
+/** The sample with passes, a pattern and a renamed preset, and with names as long as they may be. */
 export function crowdedPhone(locale: Locale) {
   const strokes = [
     {
@@ -20,7 +44,8 @@ export function crowdedPhone(locale: Locale) {
   return after(
     sampleMatch(),
     (tables) => changeSettings(tables, { locale }),
-    ({ teams, players }) => ({
+    (tables) => ({ events: { put: passes(tables) } }),
+    ({ teams, players, actionTypes }) => ({
       teams: {
         put: [{ ...teams[0], name: "Borussia Mönchengladbach Under-19 Women", color: "#FFFFFF" }],
       },
@@ -29,62 +54,114 @@ export function crowdedPhone(locale: Locale) {
           { ...players[9], name: "Jan Vennegoor of Hesselink Papastathopoulos Alexander-Arnold" },
         ],
       },
+      actionTypes: { put: [{ ...actionTypes[3], name: "Line-breaking pass, half-space" }] },
       patterns: { put: [{ id: "corner", title, strokes, tokens: [], updatedAt: KICKOFF }] },
     }),
   );
 }
 
-/** Each screen, by the taps that lead to it from the one before. A pattern taps its first match. */
-const STOPS: [screen: string, ...taps: (string | RegExp)[]][] = [
-  ["home"],
-  ["replace dialog", "load-sample"],
-  ["match setup", "cancel", "create-match"],
-  ["calendar", "match-date"],
-  ["team picker", "home-team"],
-  ["lineup", "back", "back", "open-lineup"],
-  ["formation", "save-formation"],
-  ["player card", "back", "card-home-10"],
-  ["teams", "back", "back", "open-teams"],
-  ["import", "import-team"],
-  ["team editor", "back", /^team-Borussia/],
-  ["player editor", "shirt-1"],
-  ["library", "back", "back", "back", "open-library"],
-  ["category editor", "edit-category-1"],
-  ["action editor", "back", /^action-(Shot|Tiro)$/],
-  ["grids", "back", "back", "open-grids"],
-  ["new grid", "add-grid"],
-  ["grid editor", "back", /^open-grid-(Full|Completa)$/],
-  ["grid button", "slot-1-1"],
-  ["patterns", "back", "back", "open-patterns"],
-  ["pattern board", "pattern-row"],
-  ["settings", "back", "back", "open-settings"],
-  ["default picker", "default-setting"],
-  ["scouting", "back", "back", "tab-scouting"],
-  ["adjective", "cell-1-1"],
-  ["player", "sheet-skip"],
-  ["location", "player-home-10"],
-  ["period menu", "period"],
-  ["clock menu", "clock"],
-  ["grid menu", "grid-switcher"],
-  ["default menu", "default-chip"],
-  ["note", "sheet-close", "quick-note"],
-  ["log", "sheet-close", "tab-log"],
-  ["entry editor", "log-row"],
-  ["statistics", "back", "tab-statistics"],
-  ["no video", "tab-home", "open-video"],
-];
+/** A test id to tap, a pattern whose first match to tap, or anything else to do. */
+type Step = string | RegExp | ((analyst: Analyst) => Promise<unknown>);
+/** A screen, and the steps that lead to it from the one before. */
+type Stop = [screen: string, ...steps: Step[]];
 
-/** Visits every screen of the open app, and calls `look` on each. */
-export async function tour(analyst: Analyst, look: (screen: string) => Promise<void>) {
-  for (const [screen, ...taps] of STOPS) {
-    for (const testId of taps) await analyst.press(analyst.find(testId).first());
+const typing = (testId: string, text: string) => (analyst: Analyst) => analyst.type(testId, text);
+const discarding = (analyst: Analyst) => analyst.answer("confirm");
+const attaching = async (analyst: Analyst) =>
+  pickClip(analyst, await makeClip(analyst.page, { seconds: 90 }));
+
+/** Each leg starts from Home. */
+export const LEGS = {
+  match: [
+    ["home"],
+    ["replace dialog", "load-sample"],
+    ["match setup", "cancel", "create-match"],
+    ["calendar", "match-date"],
+    ["team picker", "home-team"],
+    ["match details", "back", "back", "edit-match"],
+    ["lineup", "back", "open-lineup"],
+    ["lineup on a pitch", "open-pitch"],
+    ["shapes", "shape"],
+    ["formation", "back", "save-formation"],
+    ["lineup's team sheet", "back", "paste-home"],
+    ["pasted team sheet", typing("sheet-text", `${FRANCE}\n104. Nobody`)],
+    ["teams", "back", discarding, "back", "open-teams"],
+    ["import", "import-team"],
+    ["team editor", "back", /^team-Borussia/],
+    ["team's team sheet", "paste-sheet"],
+    ["player editor", "back", /^team-Borussia/, "shirt-1"],
+  ],
+  library: [
+    ["library", "open-library"],
+    ["changed presets", (analyst) => analyst.reach(analyst.find("restore-presets"))],
+    ["category editor", "edit-category-1"],
+    ["action editor", "back", /^action-(Shot|Tiro)$/],
+    ["grids", "back", "back", "open-grids"],
+    ["new grid", "add-grid"],
+    ["grid editor", "back", /^open-grid-(Full|Completa)$/],
+    ["grid button", "slot-1-1"],
+    ["patterns", "back", "back", "open-patterns"],
+    ["pattern title", "rename-pattern"],
+    ["pattern board", "back", "pattern-row"],
+    ["penalty area", "board-view-box"],
+    ["settings", "back", "back", "open-settings"],
+    ["default picker", "default-setting"],
+  ],
+  scouting: [
+    ["scouting", "tab-scouting"],
+    ["adjective", "cell-1-1"],
+    ["player", "sheet-skip"],
+    ["team's tab", "team-tab-home"],
+    ["location", "player-home-10"],
+    ["period menu", "period"],
+    ["shoot-out", "period-shootout", "player-home-10", "kick-scored"],
+    ["clock menu", "back", "clock"],
+    ["grid menu", "grid-switcher"],
+    ["default menu", "default-chip"],
+    ["note", "sheet-close", "quick-note"],
+    ["follow", "sheet-close", "follow-toggle"],
+    ["follow menu", "follow-menu"],
+  ],
+  review: [
+    ["log", "tab-log"],
+    ["player filter", "filter-player"],
+    ["action filter", "cancel", "filter-action"],
+    ["outcome filter", "cancel", "filter-outcome"],
+    ["time filter", "cancel", "filter-time"],
+    ["entry editor", "cancel", "log-row"],
+    ["new entry", "back", "log-add"],
+    ["summary", "back", "tab-statistics"],
+    ["picked number", "summary-home-passRate"],
+    ["zones", "view-pitch"],
+    ["marks", "map-marks"],
+    ["pass links", "map-links"],
+    ["map's actions", "map-action"],
+    ["counts", "view-counts"],
+    ["counts by player", "players-all"],
+    ["players", "view-players"],
+    ["rating", "players-rate"],
+    ["player card", "tab-home", "open-lineup", "card-home-10"],
+    ["player's zone", "zone-2-2"],
+    ["player's verdict", (analyst) => analyst.reach(analyst.find("player-judgment"))],
+  ],
+  video: [
+    ["no video", "open-video"],
+    ["video kickoffs", attaching, typing("kickoff-text", "5")],
+    ["video markers", "confirm", "toast-dismiss", "video-tab-markers"],
+    ["clips", "video-watch", "video-toggle", "clip-length"],
+    ["full screen", "video-full"],
+    ["video scouting", "back", "clip-stop", "video-scout"],
+    ["video's options", "video-options"],
+  ],
+} satisfies Record<string, Stop[]>;
+
+/** Walks one leg through the open app, and calls `look` at each stop. */
+export async function tour(analyst: Analyst, leg: Stop[], look: (screen: string) => Promise<void>) {
+  for (const [screen, ...steps] of leg) {
+    for (const step of steps) {
+      if (typeof step === "function") await step(analyst);
+      else await analyst.press(analyst.find(step).first());
+    }
     await look(screen);
   }
-  await pickClip(analyst, await makeClip(analyst.page, { seconds: 90 }));
-  await analyst.type("kickoff-text", "5");
-  await look("video kickoffs");
-  await analyst.tap("confirm", "toast-dismiss", "video-tab-markers");
-  await look("video markers");
-  await analyst.tap("video-scout");
-  await look("video scouting");
 }
