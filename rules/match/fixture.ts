@@ -4,7 +4,7 @@ import { USUAL_FORMAT } from "@/rules/clock/time";
 import { applyChange, findRow, type Change } from "@/rules/core/change";
 import { type Creation } from "@/rules/core/creation";
 import type { MessageKey } from "@/rules/core/messages";
-import { schemas, type Tables } from "@/rules/core/model";
+import { schemas, type Match, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { tidy } from "@/rules/core/text";
 import { changeMatch, replaceMatch, selectFormat, selectMatch, type Fixture } from "./match";
@@ -35,6 +35,11 @@ export const fixtureForm = z
 
 export type TypedFixture = z.input<typeof fixtureForm>;
 
+function lastOwnMatch(tables: Tables): Match | undefined {
+  const match = selectMatch(tables);
+  return match?.isSample ? undefined : match;
+}
+
 export function typedFixture(fixture: Fixture): TypedFixture {
   const { homeTeamId, awayTeamId, date, competition } = fixture;
   return { homeTeamId, awayTeamId, date, competition, ...typedFormat(fixture) };
@@ -42,8 +47,7 @@ export function typedFixture(fixture: Fixture): TypedFixture {
 
 /** What a new match's form opens with: today, and the teams and format of the user's own last match. */
 export function suggestFixture(tables: Tables, today: string): Fixture {
-  const match = selectMatch(tables);
-  const last = match?.isSample ? undefined : match;
+  const last = lastOwnMatch(tables);
   return {
     homeTeamId: last?.homeTeamId ?? "",
     awayTeamId: last?.awayTeamId ?? "",
@@ -58,7 +62,8 @@ export function createMatch(tables: Tables, fixture: Fixture, creation: Creation
   const lineup = [fixture.homeTeamId, fixture.awayTeamId].flatMap(
     (id) => required(findRow(tables.teams, id)).savedLineup,
   );
-  return replaceMatch(tables, fixture, lineup, creation);
+  const playersASide = lastOwnMatch(tables)?.playersASide;
+  return replaceMatch(tables, { ...fixture, playersASide }, lineup, creation);
 }
 
 /** Everything of the current match but its teams, which its entries depend on. */

@@ -5,11 +5,15 @@ import type { Booking, MatchPlayer, Side, Status, Substitution, Tables } from "@
 import { required } from "@/rules/core/refusal";
 import { playersIn } from "@/rules/tagging/entries";
 import { checkHistory, lineupAt, statusIn } from "./lineup";
-import { blankMatchPlayer, requireMatch, type LineupChoice } from "./match";
+import { blankMatchPlayer, requireMatch, selectMatch, type LineupChoice } from "./match";
 import { roleCodeOf, stationOf } from "./roles";
 import { findMember, selectSquads, type Member, type Squad } from "./squads";
 
 export const FULL_SIDE = 11;
+
+export function selectPlayersASide(tables: Tables): number {
+  return selectMatch(tables)?.playersASide ?? FULL_SIDE;
+}
 const NEXT_STATUS: Record<Status, Status> = { out: "starter", starter: "reserve", reserve: "out" };
 
 /** A player's lineup row, whether or not it has been stored yet. */

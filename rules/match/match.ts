@@ -21,7 +21,10 @@ export const MATCH_COLLECTIONS: readonly Collection[] = [
   "videos",
 ];
 
-export type Fixture = Pick<Match, "homeTeamId" | "awayTeamId" | "date" | "competition"> &
+export type Fixture = Pick<
+  Match,
+  "homeTeamId" | "awayTeamId" | "date" | "competition" | "playersASide"
+> &
   MatchFormat;
 export type LineupChoice = Pick<MatchPlayer, "status" | "role" | "place"> & { playerId: string };
 
@@ -76,7 +79,7 @@ export function replaceMatch(
   creation: Creation,
 ): Change {
   const { homeTeamId, awayTeamId, date, competition } = fixture;
-  const { playedIn, periodLengthMin, extraLengthMin } = fixture;
+  const { playedIn, periodLengthMin, extraLengthMin, playersASide } = fixture;
   if (homeTeamId === awayTeamId) throw new Refusal("refusal.sameTeam");
   const teamIds = [homeTeamId, awayTeamId].map((id) => required(findRow(tables.teams, id)).id);
   const match: Match = {
@@ -88,6 +91,7 @@ export function replaceMatch(
     playedIn,
     periodLengthMin,
     extraLengthMin,
+    ...(playersASide && { playersASide }),
     status: "setup",
     currentPeriod: 1,
     clockMs: 0,

@@ -13,6 +13,8 @@ export const matchRows = {
     playedIn: z.enum(["halves", "quarters"]),
     /** The length of each period of extra time. */
     extraLengthMin: z.int().min(1),
+    /** Set by choosing a formation. Eleven, if this is left out. */
+    playersASide: z.int().min(1).optional(),
     status: z.enum(["setup", "live", "paused", "finished"]),
     currentPeriod: period,
     /** The clock's reading at `runningSince`, or where it stopped. */

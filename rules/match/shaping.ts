@@ -10,6 +10,7 @@ import type { Point } from "@/rules/core/pitch";
 import { Refusal, required } from "@/rules/core/refusal";
 import { checkHistory } from "./lineup";
 import { matchPlayerOf, withStatus } from "./lineupEdits";
+import { changeMatch } from "./match";
 import { placesOf, type Placeable } from "./places";
 import { roleCodeOf, ROLES, stationOf } from "./roles";
 import { linesOf, type Spot } from "./shapes";
@@ -121,7 +122,8 @@ export function chooseShape(tables: Tables, side: Side, shape: string): Change {
     if (status === "starter") return [{ ...inSpot(row, { role: "" }), status: "reserve" }];
     return place ? [inSpot(row, { role: "" })] : [];
   });
-  return checkHistory(tables, { matchPlayers: { put } });
+  const size = changeMatch(tables, { playersASide: needed.length });
+  return checkHistory(tables, { ...size, matchPlayers: { put } });
 }
 
 /** Two teammates exchange their kickoff status, place and listed role. The other shirts stay put. */

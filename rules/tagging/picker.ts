@@ -3,7 +3,7 @@ import type { Player, Side, Tables } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { required } from "@/rules/core/refusal";
 import { isGoal, lineupAt, type Lineup, type Slot } from "@/rules/match/lineup";
-import { FULL_SIDE, matchPlayerOf } from "@/rules/match/lineupEdits";
+import { matchPlayerOf, selectPlayersASide } from "@/rules/match/lineupEdits";
 import { selectSquads, type Member, type Squad } from "@/rules/match/squads";
 import { putPlayer } from "@/rules/teams/players";
 
@@ -115,7 +115,7 @@ export function addShirt(tables: Tables, { side, comesOn, ...shirt }: NewShirt):
   const slots = lineupAt(tables).slots.filter((slot) => slot.side === side);
   const fitted = fit(slots);
   const free = CELLS.findLast((_, at) => !fitted[at]);
-  if (comesOn || !free || slots.length === 0 || slots.length >= FULL_SIDE) {
+  if (comesOn || !free || slots.length === 0 || slots.length >= selectPlayersASide(tables)) {
     return mergeChanges(added, { matchPlayers: { put: [{ ...row, status: "reserve" }] } });
   }
   const pinned = slots.map(({ starterId, place }) => ({
