@@ -26,7 +26,9 @@ async function expectMap(analyst: Analyst, { zones, unlocated }: ZoneMap, total:
     }
   }
   const places = unlocated === 0 ? "all with a place" : `${unlocated} with no place`;
-  await expect(analyst.find("map-caption")).toContainText(`· ${total} events, ${places}`);
+  await expect(analyst.find("map-caption")).toHaveText(
+    new RegExp(`^${total} events, ${places} · `),
+  );
 }
 
 async function expectFigures(analyst: Analyst, side: Side, figures: Figures) {

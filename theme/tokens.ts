@@ -55,6 +55,9 @@ export const textSizes = {
   fine: 12,
 } as const;
 
+/** The margin on each side of a screen. */
+export const GUTTER = 16;
+
 /** The smallest side of anything that can be tapped. */
 export const TOUCH = 44;
 

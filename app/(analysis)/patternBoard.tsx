@@ -7,9 +7,9 @@ import { BoardTools } from "@/component/board/BoardTools";
 import { LabelField } from "@/component/board/LabelField";
 import { useTitleForm } from "@/component/board/useTitleForm";
 import { FormText } from "@/component/form/FormText";
+import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { Button } from "@/component/ui/Button";
 import { selectSketch } from "@/rules/patterns/patterns";
 import { closeLabel, resetBoard } from "@/state/board";
 import { discardChanges, saveBoard, typeTitle } from "@/state/patterns";
@@ -54,7 +54,7 @@ export function PatternBoardScreen({ route }: Props): ReactElement {
     <PushedScreen
       title={t("patterns.boardHeading")}
       scrolls={false}
-      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
+      action={<SaveButton onPress={save} />}
     >
       {width > height ? (
         <View className="flex-1 flex-row gap-4 px-4 pb-2">

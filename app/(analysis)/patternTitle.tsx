@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useTitleForm } from "@/component/board/useTitleForm";
 import { FormText } from "@/component/form/FormText";
+import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { Button } from "@/component/ui/Button";
 import { findRow } from "@/rules/core/change";
 import { saveTitle } from "@/state/patterns";
 import { useTables } from "@/state/tables";
@@ -18,7 +18,7 @@ export function PatternTitleScreen({ route }: Props): ReactElement {
   const form = useTitleForm(useTables(({ patterns }) => findRow(patterns, patternId)?.title ?? ""));
   const { save } = useSave(form, ({ title }) => saveTitle(patternId, title));
   return (
-    <PushedScreen title={t("patterns.rename")}>
+    <PushedScreen title={t("patterns.rename")} action={<SaveButton onPress={save} />}>
       <FormText
         control={form.control}
         name="title"
@@ -28,7 +28,6 @@ export function PatternTitleScreen({ route }: Props): ReactElement {
         onSubmitEditing={save}
         testID="pattern-title"
       />
-      <Button label={t("common.save")} onPress={save} testID="confirm" />
     </PushedScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { lightFormat } from "date-fns/lightFormat";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
 import { IconButton } from "@/component/ui/IconButton";
+import { List } from "@/component/ui/List";
 import { SwipeToDelete } from "@/component/ui/SwipeToDelete";
 import { formatDay } from "@/i18n/dates";
 import type { Pattern, Row } from "@/rules/core/model";
@@ -106,10 +106,9 @@ export function PatternsScreen(): ReactElement {
           <Button label={t("patterns.drawFirst")} onPress={draw} />
         </EmptyState>
       ) : (
-        <FlashList<Pattern | Row<"patternDrafts">>
+        <List<Pattern | Row<"patternDrafts">>
           data={draft ? [draft, ...patterns] : patterns}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <View className="px-4 py-1.5">
               {"updatedAt" in item ? (

@@ -1,8 +1,10 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { PickingScope } from "@/component/chart/picking";
 import { PlayerCounts } from "@/component/chart/PlayerCounts";
-import { PlayerReport } from "@/component/chart/PlayerReport";
+import { PlayerReport, ReportPick } from "@/component/chart/PlayerReport";
+import { SaveButton } from "@/component/form/SaveButton";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { RoleFields, VerdictFields } from "@/component/player/CardFields";
@@ -10,7 +12,6 @@ import { PlayerHeading } from "@/component/player/PlayerHeading";
 import { PlayerNotes } from "@/component/player/PlayerNotes";
 import { PlayerRecord } from "@/component/player/PlayerRecord";
 import { useCardForm } from "@/component/player/useCardForm";
-import { Button } from "@/component/ui/Button";
 import { Section } from "@/component/ui/Section";
 import type { Tables } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
@@ -30,7 +31,8 @@ function MemberCard({ squads, member }: { squads: Squads; member: Member }): Rea
   return (
     <PushedScreen
       title={t("playerCard.title")}
-      action={<Button compact label={t("playerCard.done")} onPress={finish} testID="confirm" />}
+      action={<SaveButton label={t("common.done")} onPress={finish} />}
+      footer={<ReportPick />}
     >
       <PlayerHeading member={member} team={squads[member.side].team} />
       {begun ? <PlayerReport playerId={member.id} /> : <RoleFields control={control} />}
@@ -52,7 +54,9 @@ export function PlayerCardScreen({ route }: StaticScreenProps<{ playerId: string
   const squads = useTables(selectSquads);
   const member = squads && findMember(squads, route.params.playerId);
   return squads && member ? (
-    <MemberCard key={member.id} squads={squads} member={member} />
+    <PickingScope scope={member.id}>
+      <MemberCard key={member.id} squads={squads} member={member} />
+    </PickingScope>
   ) : (
     <PushedScreen title={t("playerCard.title")}>
       <NoMatch />

@@ -7,6 +7,7 @@ import { CategorySection } from "@/component/library/CategorySection";
 import { ChangedPresets } from "@/component/library/ChangedPresets";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
+import { PillRow } from "@/component/ui/PillRow";
 import { nameOf } from "@/i18n/names";
 import { selectActionsByCategory } from "@/rules/library/libraryEdits";
 import { useTables } from "@/state/tables";
@@ -26,12 +27,7 @@ export function LibraryScreen(): ReactElement {
   );
   return (
     <PushedScreen title={t("library.title")} action={add} scrolls={false}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="shrink-0 grow-0"
-        contentContainerClassName="gap-2 px-4 py-2"
-      >
+      <PillRow>
         <Pill
           label={t("library.all")}
           selected={categoryId === undefined}
@@ -47,7 +43,7 @@ export function LibraryScreen(): ReactElement {
             testID={`filter-${category.index}`}
           />
         ))}
-      </ScrollView>
+      </PillRow>
       <ScrollView key={categoryId} contentContainerClassName="gap-6 px-4 pb-4 pt-2">
         {groups
           .filter(({ category }) => categoryId === undefined || category.id === categoryId)

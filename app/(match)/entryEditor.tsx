@@ -6,11 +6,11 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { EntryFields } from "@/component/entryForm/EntryFields";
 import { useEntryForm } from "@/component/entryForm/useEntryForm";
 import { FieldError } from "@/component/form/Field";
+import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
-import { Pill } from "@/component/ui/Pill";
 import type { Entry, Match } from "@/rules/core/model";
 import { FieldRefusal, type Refusal } from "@/rules/core/refusal";
 import { selectMatch } from "@/rules/match/match";
@@ -19,7 +19,6 @@ import { findEntry } from "@/rules/tagging/entries";
 import { saveCorrection, startCorrection, type Correction } from "@/state/corrections";
 import { deleteEntry } from "@/state/entries";
 import { useTables } from "@/state/tables";
-import { colors } from "@/theme/tokens";
 
 function Gone(): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +64,7 @@ function Editor({ origin, standsForRed, match, squads }: EditorProps): ReactElem
     <PushedScreen
       title={t(stored ? `log.kind.${stored.kind}` : "log.addTitle")}
       scrolls={false}
-      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
+      action={<SaveButton onPress={save} />}
     >
       <KeyboardAwareScrollView ref={body} bottomOffset={96} keyboardShouldPersistTaps="handled">
         <View className="gap-4 px-4 pb-8 pt-2">
@@ -77,12 +76,11 @@ function Editor({ origin, standsForRed, match, squads }: EditorProps): ReactElem
           {standsForRed && <Text className="text-body text-muted">{t("log.secondYellow")}</Text>}
           <EntryFields form={form} />
           {stored && (
-            <Pill
-              icon="trash-outline"
-              color={colors.danger}
+            <Button
+              compact
+              tone="danger"
               label={t("common.delete")}
               onPress={() => remove(stored)}
-              className="mt-4 self-start"
               testID="entry-delete"
             />
           )}

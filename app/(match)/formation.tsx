@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
+import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { FormationFields } from "@/component/lineup/FormationFields";
-import { Button } from "@/component/ui/Button";
 import { SIDES } from "@/rules/core/model";
 import { formationsForm, suggestFormations } from "@/rules/match/formation";
 import { selectSquads, type Squads } from "@/rules/match/squads";
@@ -24,27 +24,25 @@ function FormationsForm({ squads }: { squads: Squads }): ReactElement {
   const { save } = useSave(form, keepFormations);
   const ticks = useWatch({ control, name: ["home.keep", "away.keep"] });
   return (
-    <>
+    <PushedScreen
+      title={t("setup.formation.title")}
+      action={<SaveButton disabled={!ticks.includes(true)} onPress={save} />}
+    >
       <Text className="text-body text-muted">{t("setup.formation.hint")}</Text>
       {SIDES.map((side) => (
         <FormationFields key={side} control={control} squad={squads[side]} />
       ))}
-      <Button
-        label={t("common.save")}
-        disabled={!ticks.includes(true)}
-        onPress={save}
-        testID="confirm"
-      />
-    </>
+    </PushedScreen>
   );
 }
 
 export function FormationScreen(): ReactElement {
   const { t } = useTranslation();
   const squads = useTables(selectSquads);
+  if (squads) return <FormationsForm squads={squads} />;
   return (
     <PushedScreen title={t("setup.formation.title")}>
-      {squads ? <FormationsForm squads={squads} /> : <NoMatch />}
+      <NoMatch />
     </PushedScreen>
   );
 }

@@ -6,7 +6,7 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { ShapeField } from "@/component/lineup/ShapeField";
 import { SquadOnPitch } from "@/component/lineup/SquadOnPitch";
 import { kitsOf } from "@/component/ui/kits";
-import { Pill } from "@/component/ui/Pill";
+import { ViewTabs } from "@/component/ui/ViewTabs";
 import { SIDES, type Side } from "@/rules/core/model";
 import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/tables";
@@ -18,19 +18,17 @@ export function LineupPitchScreen(): ReactElement {
   return (
     <PushedScreen title={t("setup.pitch.title")}>
       {squads ? (
-        <View className="-mt-3 w-full max-w-lg gap-3 self-center">
-          <View className="flex-row gap-2">
-            {SIDES.map((side) => (
-              <Pill
-                key={side}
-                label={squads[side].team.name}
-                selected={side === shown}
-                onPress={() => setShown(side)}
-                className="flex-1"
-                testID={`pitch-team-${side}`}
-              />
-            ))}
-          </View>
+        <View className="-mt-2 w-full max-w-lg gap-3 self-center">
+          <ViewTabs
+            tabs={SIDES.map((value) => ({
+              value,
+              label: squads[value].team.name,
+              testID: `pitch-team-${value}`,
+            }))}
+            chosen={shown}
+            onChoose={setShown}
+            even
+          />
           <ShapeField key={`shape ${shown}`} squad={squads[shown]} />
           <SquadOnPitch key={shown} squad={squads[shown]} kit={kitsOf(squads)[shown]} />
         </View>

@@ -5,10 +5,11 @@ import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import { useShallow } from "zustand/react/shallow";
+import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { SheetFields } from "@/component/teams/SheetFields";
-import { Button } from "@/component/ui/Button";
+import { Section } from "@/component/ui/Section";
 import { findRow } from "@/rules/core/change";
 import { playersOf } from "@/rules/teams/players";
 import { sheetForm } from "@/rules/teams/sheet/form";
@@ -26,11 +27,10 @@ export function LineupSheetScreen({ route }: StaticScreenProps<{ teamId: string 
   });
   const { save } = useSave(form, (pasted) => saveLineupSheet(teamId, pasted));
   return (
-    <PushedScreen
-      title={team?.name ?? t("teams.sheet.label")}
-      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
-    >
-      <Text className="text-body text-muted">{t("setup.lineup.sheetHint")}</Text>
+    <PushedScreen title={t("setup.lineup.paste")} action={<SaveButton onPress={save} />}>
+      <Section title={team?.name ?? ""}>
+        <Text className="text-body text-muted">{t("setup.lineup.sheetHint")}</Text>
+      </Section>
       <FormProvider {...form}>
         {team && <SheetFields squad={squad} color={team.color} />}
       </FormProvider>

@@ -3,12 +3,12 @@ import { StackActions, useNavigation, type StaticScreenProps } from "@react-navi
 import { useEffect, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { FixedTeams } from "@/component/setup/FixedTeams";
 import { FixtureDetails } from "@/component/setup/FixtureDetails";
 import { TeamField } from "@/component/setup/TeamField";
-import { Button } from "@/component/ui/Button";
 import { SIDES, type Side } from "@/rules/core/model";
 import { fixtureForm, typedFixture } from "@/rules/match/fixture";
 import { initialFixture, saveMatchDetails, saveNewMatch } from "@/state/matchSetup";
@@ -40,14 +40,7 @@ export function MatchSetupScreen({ route }: Props): ReactElement {
   return (
     <PushedScreen
       title={t(editing ? "setup.editTitle" : "setup.title")}
-      action={
-        <Button
-          compact
-          label={t(editing ? "common.save" : "setup.toLineup")}
-          onPress={save}
-          testID="confirm"
-        />
-      }
+      action={<SaveButton label={editing ? undefined : t("setup.toLineup")} onPress={save} />}
     >
       {editing ? (
         <FixedTeams />

@@ -26,7 +26,7 @@ function Choices({ squads }: { squads: Squads }): ReactElement {
   };
   return (
     <>
-      <Text className="text-caption text-muted">{t("settings.defaultHint")}</Text>
+      <Text className="text-body text-muted">{t("settings.defaultHint")}</Text>
       <View className="flex-row flex-wrap gap-2">
         <Pill
           label={t("settings.noDefault")}

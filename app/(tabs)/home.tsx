@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsShort } from "@/component/frame/useIsShort";
 import { MatchCard } from "@/component/home/MatchCard";
 import { NewMatchButtons } from "@/component/home/NewMatchButtons";
 import { PitchScene } from "@/component/home/PitchScene";
@@ -15,6 +16,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomTabBarHeight();
+  const short = useIsShort();
   const match = useTables(selectMatch);
   const squads = useTables(selectSquads);
   return (
@@ -23,7 +25,7 @@ export function HomeScreen(): ReactElement {
       style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
       <ScrollView contentContainerClassName="w-full max-w-4xl grow gap-2 self-center py-3">
-        <View className="items-end px-4">
+        <View className={`px-4 ${short ? "flex-row-reverse items-baseline gap-4" : "items-end"}`}>
           <Text
             role="heading"
             allowFontScaling={false}
@@ -31,7 +33,7 @@ export function HomeScreen(): ReactElement {
           >
             {t("home.wordmark")}
           </Text>
-          <Text maxFontSizeMultiplier={1.2} className="text-right text-section text-sky">
+          <Text allowFontScaling={false} className="shrink text-right text-section text-sky">
             {t("home.tagline")}
           </Text>
         </View>

@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
+import { useIsShort } from "@/component/frame/useIsShort";
 import { NothingFound, NothingTagged } from "@/component/log/EmptyLog";
 import { LogList } from "@/component/log/LogList";
 import { LogToolbar } from "@/component/log/LogToolbar";
@@ -12,9 +13,6 @@ import { countEvents, selectEntries } from "@/rules/stats/entries";
 import { select } from "@/rules/stats/selection";
 import { useSelection } from "@/state/selection";
 import { useTables } from "@/state/tables";
-
-/** Below this height, as on a phone on its side, the filters share one line. */
-const SHORT_SCREEN = 600;
 
 function SelectedEntries({ squads }: { squads: Squads }): ReactElement {
   const selection = useSelection();
@@ -33,7 +31,7 @@ function SelectedEntries({ squads }: { squads: Squads }): ReactElement {
 export function LogScreen(): ReactElement {
   const { t } = useTranslation();
   const squads = useTables(selectSquads);
-  const short = useWindowDimensions().height < SHORT_SCREEN;
+  const short = useIsShort();
   return (
     <BandScreen title={t("common.tab.log")}>
       <View className={short ? "px-4 pt-2" : ""}>

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
@@ -6,6 +5,7 @@ import { ChoiceField } from "@/component/form/ChoiceField";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { ClubRow } from "@/component/teams/ClubRow";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { List } from "@/component/ui/List";
 import type { League } from "@/rules/teams/bundled";
 import { readLeague } from "@/state/teams";
 
@@ -14,7 +14,7 @@ function Clubs({ league: { season, divisions } }: { league: League }): ReactElem
   const [chosen, setChosen] = useState(0);
   return (
     <>
-      <View className="px-4 pb-3">
+      <View className="px-4 pb-3 pt-2">
         <ChoiceField
           label={t("teams.division", { season })}
           choices={divisions.map(({ name }, at) => ({
@@ -26,7 +26,7 @@ function Clubs({ league: { season, divisions } }: { league: League }): ReactElem
           onChange={setChosen}
         />
       </View>
-      <FlashList
+      <List
         key={chosen}
         data={divisions[chosen]?.teams}
         keyExtractor={(club) => club.name}

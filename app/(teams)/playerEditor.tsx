@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
+import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { PlayerDetails } from "@/component/teams/PlayerDetails";
@@ -44,12 +45,11 @@ export function PlayerEditorScreen({ route }: Props): ReactElement {
     <PushedScreen
       title={t(playerId ? "teams.editPlayer" : "teams.newPlayer")}
       action={
-        <Button
-          compact
-          label={t(finished ? "teams.done" : "common.save")}
-          onPress={finished ? leave : save}
-          testID="confirm"
-        />
+        finished ? (
+          <SaveButton label={t("common.done")} onPress={leave} />
+        ) : (
+          <SaveButton onPress={save} />
+        )
       }
     >
       {added && (

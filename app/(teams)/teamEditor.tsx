@@ -1,11 +1,12 @@
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text, View, type ScrollViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useShallow } from "zustand/react/shallow";
+import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { SheetFields } from "@/component/teams/SheetFields";
@@ -14,7 +15,7 @@ import { SquadRow } from "@/component/teams/SquadRow";
 import { TeamDetails } from "@/component/teams/TeamDetails";
 import { useTeamForm } from "@/component/teams/useTeamForm";
 import { Button } from "@/component/ui/Button";
-import { ListCell } from "@/component/ui/ListCell";
+import { List } from "@/component/ui/List";
 import { Section } from "@/component/ui/Section";
 import { findRow } from "@/rules/core/change";
 import type { Player, Side } from "@/rules/core/model";
@@ -46,7 +47,7 @@ export function TeamEditorScreen({ route: { params } }: Props): ReactElement {
   const previewing = sheet.trim() !== "";
 
   const header = (
-    <View className="gap-4 p-4">
+    <View className="gap-4 px-4 pb-4 pt-2">
       <TeamDetails control={form.control} isNew={!params.teamId} />
       <Section
         title={previewing ? t("teams.squad") : t("teams.playerCount", { count: squad.length })}
@@ -79,17 +80,15 @@ export function TeamEditorScreen({ route: { params } }: Props): ReactElement {
     <PushedScreen
       title={t(params.teamId ? "teams.editTeam" : "teams.newTeam")}
       scrolls={false}
-      action={<Button compact label={t("common.save")} onPress={save} testID="confirm" />}
+      action={<SaveButton onPress={save} />}
     >
-      <FlashList
+      <List
         ref={list}
-        CellRendererComponent={ListCell}
         data={previewing ? undefined : squad}
         keyExtractor={(player) => player.id}
         renderItem={({ item }) => <SquadRow player={item} color={color} />}
         renderScrollComponent={Scroller}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={
           pasting ? null : (

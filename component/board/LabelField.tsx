@@ -37,7 +37,7 @@ export function LabelField({ id, otherwise }: Props): ReactElement {
           testID="token-label"
         />
       </View>
-      <Button label={t("patterns.labelDone")} onPress={closeLabel} compact testID="label-done" />
+      <Button label={t("common.done")} onPress={closeLabel} compact testID="label-done" />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
+import { useIsShort } from "@/component/frame/useIsShort";
 import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
@@ -36,6 +37,7 @@ function Bar({ tables, offersMap, picked }: Props & { picked: Partial<Selection>
   const { t } = useTranslation();
   const { pick } = usePicking();
   const [splitId, setSplitId] = useState<string | null>(null);
+  const short = useIsShort();
   const splits = splitsOf(t, tables, picked);
   const selection = { ...picked, ...splits.find(({ id }) => id === splitId)?.parts };
   const lengthOf = (parts: Partial<Selection>): number => select(tables, selectionOf(parts)).length;
@@ -60,31 +62,35 @@ function Bar({ tables, offersMap, picked }: Props & { picked: Partial<Selection>
           testID="picked-close"
         />
       </View>
-      {splits.length > 0 && (
-        <View className="flex-row gap-2">
-          {splits.map(({ id, name, parts }) => (
-            <Pill
-              key={id}
-              label={`${name} ${lengthOf({ ...picked, ...parts })}`}
-              selected={id === splitId}
-              onPress={() => setSplitId(id === splitId ? null : id)}
-              className="flex-1"
-              testID={`picked-${id}`}
-            />
-          ))}
-        </View>
-      )}
-      <ListAndWatch selection={selection}>
-        {offersMap && isMappable(selection) && (
-          <Button
-            compact
-            tone="outline"
-            label={t("statistics.showMap")}
-            onPress={() => showOnMap(selection)}
-            testID="map-these"
-          />
+      <View className={short ? "flex-row gap-2" : "gap-2"}>
+        {splits.length > 0 && (
+          <View className="grow flex-row gap-2">
+            {splits.map(({ id, name, parts }) => (
+              <Pill
+                key={id}
+                label={`${name} ${lengthOf({ ...picked, ...parts })}`}
+                selected={id === splitId}
+                onPress={() => setSplitId(id === splitId ? null : id)}
+                fitted
+                testID={`picked-${id}`}
+              />
+            ))}
+          </View>
         )}
-      </ListAndWatch>
+        <View className="grow">
+          <ListAndWatch selection={selection}>
+            {offersMap && isMappable(selection) && (
+              <Button
+                compact
+                tone="outline"
+                label={t("statistics.showMap")}
+                onPress={() => showOnMap(selection)}
+                testID="map-these"
+              />
+            )}
+          </ListAndWatch>
+        </View>
+      </View>
     </View>
   );
 }

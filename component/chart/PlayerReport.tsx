@@ -12,7 +12,7 @@ import type { Drawing } from "@/state/statistics";
 import { PageListAndWatch } from "./ListAndWatch";
 import { SelectionMap } from "./map/SelectionMap";
 import { PickedBar } from "./PickedBar";
-import { PickingScope } from "./picking";
+import { usePicking } from "./picking";
 import { readingWords } from "./readingWords";
 import { useMatchTime, usePlayTables, type Review } from "./review";
 
@@ -22,11 +22,17 @@ function Face(props: { id: string; label: string; main: string; detail?: string 
   const { id, label, main, detail } = props;
   return (
     <>
-      <Text testID={`report-${id}`} className="text-center font-condensed text-section text-ink">
+      <Text
+        maxFontSizeMultiplier={1.1}
+        testID={`report-${id}`}
+        className="text-center font-condensed text-section text-ink"
+      >
         {main}
         {detail ? <Text className="text-body text-muted">{` ${detail}`}</Text> : null}
       </Text>
-      <Text className="text-center text-fine text-muted">{label}</Text>
+      <Text maxFontSizeMultiplier={1.2} className="text-center text-fine text-muted">
+        {label}
+      </Text>
     </>
   );
 }
@@ -40,10 +46,17 @@ function Report({ review, member }: { review: Review; member: Member }): ReactEl
     const tally = playerTally(selectStatistics(tables, null), member.id);
     return { events: countOf(tally, { figure: "events" }), ...readingsOf(tally) };
   }, [tables, member.id]);
+  const { pick } = usePicking();
   const { selection } = readings[figure];
   const hasEvents = readings.events.count > 0;
   const minutes = minutesPlayed(tables, null, now).get(member.id) ?? 0;
   const figures = hasEvents ? (["events", ...taggedFigures(tables, member.side)] as const) : [];
+
+  function redraw(change: () => void): void {
+    pick(null);
+    change();
+  }
+
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-1.5">
@@ -56,7 +69,7 @@ function Report({ review, member }: { review: Review; member: Member }): ReactEl
             role="radio"
             aria-checked={each === figure}
             accessibilityHint={t("statistics.pickHint")}
-            onPress={() => setFigure(each)}
+            onPress={() => redraw(() => setFigure(each))}
             className={`${TILE} active:opacity-60 ${each === figure ? "border-blue bg-field" : "border-line"}`}
           >
             <Face
@@ -68,22 +81,24 @@ function Report({ review, member }: { review: Review; member: Member }): ReactEl
         ))}
       </View>
       {hasEvents && (
-        <PickingScope scope={`${figure} ${drawing}`}>
-          <SelectionMap
-            review={review}
-            selection={selection}
-            side={member.side}
-            drawing={drawing}
-            drawings={["zones", "marks"]}
-            onDrawing={setDrawing}
-          >
-            <PageListAndWatch selection={selection} />
-            <PickedBar tables={tables} />
-          </SelectionMap>
-        </PickingScope>
+        <SelectionMap
+          review={review}
+          selection={selection}
+          side={member.side}
+          drawing={drawing}
+          drawings={["zones", "marks"]}
+          onDrawing={(next) => redraw(() => setDrawing(next))}
+        >
+          <PageListAndWatch selection={selection} />
+        </SelectionMap>
       )}
     </View>
   );
+}
+
+/** The bar of a zone or mark picked on the report, which shares a `PickingScope` with it. */
+export function ReportPick(): ReactElement {
+  return <PickedBar tables={usePlayTables()} />;
 }
 
 /** One player's minutes, figures and map. A figure puts its events on the map, to list or watch. */

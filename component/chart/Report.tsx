@@ -1,4 +1,6 @@
 import { useMemo, type ComponentType, type ReactElement } from "react";
+import { View } from "react-native";
+import { useIsShort } from "@/component/frame/useIsShort";
 import { kitsOf } from "@/component/ui/kits";
 import type { Tables } from "@/rules/core/model";
 import type { Squads } from "@/rules/match/squads";
@@ -25,6 +27,7 @@ const PAGE_VIEWS: Record<Page, ComponentType<{ review: Review }>> = {
 export function Report({ tables, squads }: { tables: Tables; squads: Squads }): ReactElement {
   const view = useStatisticsView();
   const now = useMatchTime();
+  const short = useIsShort();
   const isGone = typeof view.span === "number" && !playedPeriods(tables).includes(view.span);
   const chosen = isGone ? "match" : view.span;
   const kits = useMemo(() => kitsOf(squads), [squads]);
@@ -40,8 +43,10 @@ export function Report({ tables, squads }: { tables: Tables; squads: Squads }): 
   const PageView = PAGE_VIEWS[view.page];
   return (
     <PickingScope scope={view}>
-      <PageTabs chosen={view.page} />
-      <SpanPills tables={tables} chosen={chosen} />
+      <View className={short ? "flex-row items-center pl-4" : undefined}>
+        <PageTabs chosen={view.page} className={short ? "shrink grow" : undefined} />
+        <SpanPills tables={tables} chosen={chosen} />
+      </View>
       <PageView review={review} />
       <PickedBar tables={tables} offersMap={view.page !== "pitch"} />
     </PickingScope>

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Pill } from "@/component/ui/Pill";
 import { periodCode, periodName } from "@/i18n/periods";
 import type { Tables } from "@/rules/core/model";
 import { selectFormat } from "@/rules/match/match";
 import { LAST_MINUTES, playedPeriods } from "@/rules/stats/span";
 import { showInStatistics, type StatisticsView } from "@/state/statistics";
-import { PillRow } from "./PillRow";
 
 type Choice = StatisticsView["span"];
 type Props = { tables: Tables; chosen: Choice };
@@ -17,6 +17,7 @@ export const SpanPills = memo(function SpanPills({ tables, chosen }: Props): Rea
   const pill = (span: Choice, label: string, spoken?: string): ReactElement => (
     <Pill
       key={span}
+      fitted
       label={label}
       spoken={spoken}
       selected={span === chosen}
@@ -25,12 +26,12 @@ export const SpanPills = memo(function SpanPills({ tables, chosen }: Props): Rea
     />
   );
   return (
-    <PillRow>
+    <View className="shrink grow flex-row gap-1 px-4 py-1.5">
       {pill("match", t("statistics.wholeMatch"))}
       {playedPeriods(tables).map((period) =>
         pill(period, periodCode(t, period, format), periodName(t, period, format)),
       )}
       {pill("last", t("statistics.lastMinutes", { minutes: LAST_MINUTES }))}
-    </PillRow>
+    </View>
   );
 });

@@ -18,7 +18,6 @@ export type Review = {
   now: MatchTime;
 };
 
-export const GUTTER = 16;
 const REFRESH_MS = 20 * SECOND;
 
 /** The match clock's reading, renewed often enough for figures that count in minutes. */

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
-import { GUTTER } from "./review";
+import { GUTTER } from "@/theme/tokens";
 
 /** The width of the column that screens keep to on a tablet. */
 const WIDEST = 768;

@@ -74,15 +74,17 @@ export function Shootout({ squads }: { squads: Squads }): ReactElement {
           chosenId={corrected?.id}
           onChoose={(kick) => setChosen(kick.id === corrected?.id ? null : kick)}
         />
-        {SIDES.map((side) => (
-          <TakerPicker
-            key={side}
-            squads={squads}
-            side={side}
-            chosen={chosen}
-            onPick={(taker) => setChosen({ ...taker, id: corrected?.id })}
-          />
-        ))}
+        <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+          {SIDES.map((side) => (
+            <TakerPicker
+              key={side}
+              squads={squads}
+              side={side}
+              chosen={chosen}
+              onPick={(taker) => setChosen({ ...taker, id: corrected?.id })}
+            />
+          ))}
+        </View>
       </ScrollView>
       <View className="flex-row items-center gap-2 border-t border-line px-4 py-1.5">
         {corrected && (

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
+import { Badge } from "@/component/ui/Badge";
 import { kitsOf } from "@/component/ui/kits";
 import { Pill } from "@/component/ui/Pill";
 import type { Side } from "@/rules/core/model";
@@ -24,11 +25,11 @@ export function TakerPicker({ squads, side, chosen, onPick }: Props): ReactEleme
   const squad = squads[side];
   const kit = kitsOf(squads)[side];
   return (
-    <View className="gap-1">
+    <View className="shrink grow basis-[300px] gap-1">
       <View className="flex-row items-center gap-2">
-        <Text role="heading" numberOfLines={1} className="flex-1 text-body font-semibold text-ink">
-          {squad.team.name}
-        </Text>
+        <View accessible role="heading" aria-label={squad.team.name} className="flex-1 items-start">
+          <Badge text={squad.team.code} color={kit} />
+        </View>
         <Pill
           label={t("clock.shootout.teamOnly")}
           selected={chosen?.side === side && chosen.playerId === null}

@@ -57,7 +57,7 @@ export function TimeField(props: Props): ReactElement {
               label={t(`clock.reading.${reading}`, { minute: minuteAt(readings[reading] ?? 0) })}
               selected={value.reading === reading}
               onPress={() => onChange({ ...value, reading })}
-              className="flex-1"
+              fitted
               testID={`time-as-${reading}`}
             />
           ))}

@@ -9,7 +9,7 @@ export type TextFieldProps = Omit<TextInputProps, "label" | "error" | "theme"> &
   error?: string;
 };
 
-export function TextField({ label, error, ...input }: TextFieldProps): ReactElement {
+export function TextField({ label, error, style, ...input }: TextFieldProps): ReactElement {
   return (
     <Field label={label} error={error}>
       <TextInput
@@ -18,7 +18,7 @@ export function TextField({ label, error, ...input }: TextFieldProps): ReactElem
         aria-label={label}
         error={Boolean(error)}
         placeholderTextColor={colors.muted}
-        style={[styles.input, input.multiline && styles.long]}
+        style={[styles.input, input.multiline && styles.long, style]}
         outlineStyle={styles.outline}
         {...input}
       />

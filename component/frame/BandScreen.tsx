@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
+import { useIsShort } from "./useIsShort";
 
 /** A tab screen: the black band, then a white body that ends above the tab bar. */
 export function BandScreen({
@@ -19,15 +20,16 @@ export function BandScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
+  const short = useIsShort();
   const sides = { paddingLeft: left, paddingRight: right };
   return (
     <View className="flex-1 bg-white" style={{ paddingBottom: useBottomTabBarHeight() }}>
       <View className="bg-band" style={{ paddingTop: top, ...sides }}>
-        <View className="min-h-16 flex-row items-center px-4">
+        <View className={`flex-row items-center px-4 ${short ? "" : "min-h-16"}`}>
           <Text
             role="heading"
             maxFontSizeMultiplier={1.2}
-            className="flex-1 text-banner font-bold text-sky"
+            className={`flex-1 font-bold text-sky ${short ? "text-section" : "text-banner"}`}
           >
             {title}
           </Text>

@@ -6,6 +6,7 @@ import { Text, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { IconButton } from "@/component/ui/IconButton";
+import { useIsShort } from "./useIsShort";
 
 type Props = {
   title: string;
@@ -13,17 +14,21 @@ type Props = {
   action?: ReactNode;
   /** The body scrolls and keeps the field in use above the keyboard, unless it holds its own list. */
   scrolls?: boolean;
+  /** Stays in view under the body. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
-export function PushedScreen({ title, action, scrolls = true, children }: Props): ReactElement {
+export function PushedScreen(props: Props): ReactElement {
+  const { title, action, scrolls = true, footer, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const focused = useIsFocused();
+  const short = useIsShort();
   return (
     <SafeAreaView className="flex-1 bg-white">
       {focused && <StatusBar style="dark" />}
-      <View className="min-h-16 flex-row items-center gap-2 px-4 py-1">
+      <View className={`flex-row items-center gap-2 px-4 py-1 ${short ? "" : "min-h-16"}`}>
         <IconButton
           icon="chevron-back"
           label={t("common.back")}
@@ -34,8 +39,9 @@ export function PushedScreen({ title, action, scrolls = true, children }: Props)
         <Text
           role="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-          className="flex-1 text-center text-title font-bold text-ink"
+          adjustsFontSizeToFit
+          allowFontScaling={false}
+          className="min-w-0 flex-1 text-center text-title font-bold leading-7 text-ink"
         >
           {title}
         </Text>
@@ -43,11 +49,12 @@ export function PushedScreen({ title, action, scrolls = true, children }: Props)
       </View>
       {scrolls ? (
         <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled">
-          <View className="w-full max-w-3xl gap-5 self-center p-4">{children}</View>
+          <View className="w-full max-w-3xl gap-5 self-center px-4 pb-4 pt-2">{children}</View>
         </KeyboardAwareScrollView>
       ) : (
         <View className="w-full max-w-3xl flex-1 self-center">{children}</View>
       )}
+      {footer && <View className="w-full max-w-3xl self-center">{footer}</View>}
     </SafeAreaView>
   );
 }

@@ -22,7 +22,7 @@ export function FinishPanel({ gridId }: { gridId: string }): ReactElement {
       )}
       <Button
         tone={inUse ? "primary" : "outline"}
-        label={t("grids.done")}
+        label={t("common.done")}
         onPress={() => navigation.goBack()}
         testID="done"
       />

@@ -50,8 +50,10 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
   };
   return (
     <View testID="match-card" className="gap-2 rounded-lg border border-edge bg-white p-4">
-      <Text role="heading" className="text-card font-bold text-ink">
-        {`${squads.home.team.name} ${score} ${squads.away.team.name}`}
+      <Text role="heading" maxFontSizeMultiplier={1.2} className="text-card font-bold text-ink">
+        {`${squads.home.team.name} `}
+        <Text className="text-primary">{score}</Text>
+        {` ${squads.away.team.name}`}
       </Text>
       <View className="flex-row items-center gap-2">
         <Fixture match={match} />

@@ -31,7 +31,7 @@ export function Tiles(): ReactElement {
         >
           <Icon name={icon} size={34} color={colors.primary} />
           <Text
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.1}
             className="text-center text-caption font-semibold text-night"
           >
             {t(`home.tile.${name}`)}

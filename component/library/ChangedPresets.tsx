@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/component/ui/Button";
+import { ListCard } from "@/component/ui/ListCard";
 import { Pill } from "@/component/ui/Pill";
 import { Section } from "@/component/ui/Section";
 import { changedPresets, type ChangedPreset } from "@/rules/library/changedPresets";
@@ -15,15 +16,7 @@ function PresetRow({ preset }: { preset: ChangedPreset }): ReactElement {
   const navigation = useNavigation();
   const { id, name, state, keptAs } = preset;
   return (
-    <View className="flex-row items-center gap-2 rounded-lg border border-edge py-2 pl-3 pr-2">
-      <View className="flex-1">
-        <Text maxFontSizeMultiplier={1.3} className="text-card font-semibold text-ink">
-          {name}
-        </Text>
-        <Text className="text-caption text-muted">
-          {t(`library.presetState.${state}`, { name: keptAs })}
-        </Text>
-      </View>
+    <ListCard title={name} detail={t(`library.presetState.${state}`, { name: keptAs })}>
       {state === "held" ? (
         <Pill
           label={t("common.edit")}
@@ -39,7 +32,7 @@ function PresetRow({ preset }: { preset: ChangedPreset }): ReactElement {
           testID={`restore-preset-${name}`}
         />
       )}
-    </View>
+    </ListCard>
   );
 }
 

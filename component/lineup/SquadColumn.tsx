@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { View } from "react-native";
+import { EmptyNote } from "@/component/ui/EmptyNote";
 import { Pill } from "@/component/ui/Pill";
 import type { MatchFormat } from "@/rules/clock/time";
 import type { Squad } from "@/rules/match/squads";
@@ -26,9 +27,7 @@ export function SquadColumn({ squad, format }: Props): ReactElement {
       {members.map((member) => (
         <PlayerTile key={member.id} member={member} teamCode={team.code} format={format} />
       ))}
-      {members.length === 0 && (
-        <Text className="py-2 text-center text-body text-muted">{t("setup.lineup.noPlayers")}</Text>
-      )}
+      {members.length === 0 && <EmptyNote text={t("setup.lineup.noPlayers")} />}
       <Pill
         label={label}
         spoken={`${label}: ${team.name}`}

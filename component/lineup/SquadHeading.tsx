@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
+import { useIsShort } from "@/component/frame/useIsShort";
 import { Badge } from "@/component/ui/Badge";
 import { Pill } from "@/component/ui/Pill";
 import { FULL_SIDE, withStatus } from "@/rules/match/lineupEdits";
@@ -10,21 +11,24 @@ import { sendRestToBench } from "@/state/matchSetup";
 /** The top of a team's column, which stays in view: its name, its counter and Rest to bench. */
 export function SquadHeading({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
+  const short = useIsShort();
   const { side, team } = squad;
   const starters = withStatus(squad, "starter").length;
   const tone =
     starters > FULL_SIDE ? "text-danger" : starters < FULL_SIDE ? "text-ink" : "text-green";
   return (
-    <View className="flex-1 gap-1.5">
-      <Text
-        role="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        className="text-body font-semibold text-ink"
-      >
-        {team.name}
-      </Text>
-      <View className="flex-row items-center gap-2">
+    <View className={`min-w-0 flex-1 gap-1.5 ${short ? "flex-row" : ""}`}>
+      {!short && (
+        <Text
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="text-body font-semibold text-ink"
+        >
+          {team.name}
+        </Text>
+      )}
+      <View className={`flex-row items-center gap-2 ${short ? "grow" : ""}`}>
         <Badge text={team.code} color={team.color} />
         <Text
           maxFontSizeMultiplier={1.3}
@@ -42,7 +46,7 @@ export function SquadHeading({ squad }: { squad: Squad }): ReactElement {
         spoken={`${t("setup.lineup.restToBench")}: ${team.name}`}
         disabled={withStatus(squad, "out").length === 0}
         onPress={() => sendRestToBench(side)}
-        className="grow"
+        fitted
         testID={`bench-${side}`}
       />
     </View>

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { ListCell } from "@/component/ui/ListCell";
+import { List } from "@/component/ui/List";
 import { compareMoments } from "@/rules/clock/time";
 import type { Entry } from "@/rules/core/model";
 import type { Squads } from "@/rules/match/squads";
@@ -13,8 +13,6 @@ import { SwipeArea } from "./swipe";
 
 /** FlashList lays out every row that it is given, so it gets more only as the user scrolls. */
 const PAGE = 100;
-/** Holding the first row in place would leave an entry restored above it out of sight. */
-const FREE_POSITION = { disabled: true };
 /** Lets the last row scroll clear of a toast. */
 const FOOT = { paddingBottom: 72 };
 /** How far beyond the screen rows are drawn. A filter redraws them all. */
@@ -60,12 +58,11 @@ function Rows({ entries, squads }: Props): ReactElement {
   );
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      CellRendererComponent={ListCell}
       overrideProps={FIRST_DRAW}
       drawDistance={DRAW_DISTANCE}
       initialScrollIndex={
@@ -79,7 +76,6 @@ function Rows({ entries, squads }: Props): ReactElement {
       }}
       onEndReached={() => length < entries.length && setReached({ view, length: length * 2 })}
       onEndReachedThreshold={3}
-      maintainVisibleContentPosition={FREE_POSITION}
       contentContainerStyle={FOOT}
       testID="log-list"
     />

@@ -13,7 +13,7 @@ export function PlayerHeading({ member, team }: { member: Member; team: Team }):
       <View className="flex-row items-center gap-3">
         <Badge text={member.number} color={team.color} />
         <View className="flex-1">
-          <Text role="heading" className="text-card font-bold text-ink">
+          <Text role="heading" maxFontSizeMultiplier={1.2} className="text-card font-bold text-ink">
             {member.name}
           </Text>
           <Text className="text-caption text-muted">

@@ -32,7 +32,7 @@ export function TeamField({ control, side }: Props): ReactElement {
         aria-label={`${label}: ${text}`}
         onPress={() => navigation.navigate("TeamPicker", { side })}
         testID={`${side}-team`}
-        className={`min-h-14 flex-row items-center gap-3 rounded-lg border bg-field px-3 py-1 active:opacity-60 ${message ? "border-danger" : "border-line"}`}
+        className={`min-h-12 flex-row items-center gap-3 rounded-lg border bg-field px-3 py-1 active:opacity-60 ${message ? "border-danger" : "border-line"}`}
       >
         {team && <Badge text={team.code} color={team.color} />}
         <Text className={`flex-1 text-body ${team ? "font-semibold text-ink" : "text-muted"}`}>

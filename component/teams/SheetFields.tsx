@@ -9,6 +9,9 @@ import type { PastedSheet } from "@/rules/teams/sheet/form";
 import { LONGEST_SHEET, readSheet, USUAL_STARTERS } from "@/rules/teams/sheet/sheet";
 import { SheetPreview } from "./SheetPreview";
 
+/** Room for the whole example, in large text too. */
+const ROOMY = { minHeight: 140 };
+
 type Props = { squad: readonly Player[]; color: string };
 
 /** The text of a team sheet and what it will do to `squad`. It stands in a `FormProvider`. */
@@ -26,6 +29,7 @@ export function SheetFields({ squad, color }: Props): ReactElement {
         label={t("teams.sheet.label")}
         placeholder={t("teams.sheet.example")}
         multiline
+        style={ROOMY}
         autoFocus
         autoCorrect={false}
         testID="sheet-text"

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,7 +6,7 @@ import { FieldError } from "@/component/form/Field";
 import { TextField } from "@/component/form/TextField";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
-import { ListCell } from "@/component/ui/ListCell";
+import { List } from "@/component/ui/List";
 import type { Side } from "@/rules/core/model";
 import { searchTeams, type TeamListing } from "@/rules/teams/teams";
 import { readLeague } from "@/state/teams";
@@ -26,7 +25,7 @@ function NewTeamButtons({
   const navigation = useNavigation();
   const readable = readLeague() !== null;
   return (
-    <View className="gap-2 px-4 pb-3">
+    <View className="gap-2 px-4 pb-3 pt-2">
       <View className="flex-row gap-2">
         <Button
           compact
@@ -81,15 +80,13 @@ function TeamList({ listings, renderTeam, query, onSearch }: ListProps): ReactEl
           testID="team-search"
         />
       </View>
-      <FlashList
+      <List
         data={found}
-        CellRendererComponent={ListCell}
         keyExtractor={({ team }) => team.id}
         renderItem={({ item }) => renderTeam(item)}
         drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState icon="search" title={t("teams.noneFound")} hint={t("teams.noneFoundHint")} />
         }

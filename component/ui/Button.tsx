@@ -39,6 +39,7 @@ export function Button({ label, tone = "primary", compact, grow, ...rest }: Prop
       {...rest}
     >
       <Text
+        maxFontSizeMultiplier={1.3}
         className={`text-center font-semibold ${compact ? "text-body" : "text-card"}`}
         style={{ color: text }}
       >

@@ -15,6 +15,8 @@ type Props = {
   icon?: IconName;
   /** Spoken in place of the label, where that alone is unclear. */
   spoken?: string;
+  /** One of a row that always shows whole: it gives up its padding before the row would scroll. */
+  fitted?: boolean;
   disabled?: boolean;
   repeats?: boolean;
   className?: string;
@@ -22,20 +24,27 @@ type Props = {
 };
 
 export function Pill(props: Props): ReactElement {
-  const { label, selected, color = colors.blue, icon, spoken, className = "", ...rest } = props;
+  const { label, selected, color = colors.blue, icon, spoken, fitted, className, ...rest } = props;
   const ink = selected ? textOn(color) : color;
   const dimmed = rest.disabled ? "opacity-40" : "";
+  // A menu's caret follows its label, as on Scouting's chips.
+  const order = icon?.startsWith("chevron") ? "flex-row-reverse" : "flex-row";
+  const room = fitted ? "shrink grow px-1" : "px-3";
   return (
     <Tappable
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
       aria-label={spoken ?? label}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-full border-2 px-3 active:opacity-60 ${dimmed} ${className}`}
+      className={`min-h-11 min-w-11 max-w-full items-center justify-center gap-1 rounded-[22px] border-2 py-0.5 active:opacity-60 ${order} ${room} ${dimmed} ${className ?? ""}`}
       style={{ borderColor: color, backgroundColor: selected ? color : colors.white }}
       {...rest}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <Text className="shrink text-center text-caption font-medium" style={{ color: ink }}>
+      <Text
+        maxFontSizeMultiplier={fitted ? 1.1 : undefined}
+        className="shrink text-center text-caption font-medium"
+        style={{ color: ink }}
+      >
         {label}
       </Text>
     </Tappable>

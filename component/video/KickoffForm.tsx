@@ -39,7 +39,7 @@ function PeriodPill({
         ...(number ? [t("video.fileNumber", { number })] : []),
         time ?? t("video.notSynced"),
       ].join(", ")}
-      className="grow"
+      fitted
       testID={`kickoff-${period}`}
       {...pill}
     />
@@ -52,7 +52,7 @@ export function KickoffForm({ footage, period, onPeriod, onAddFile, ref }: Props
   return (
     <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled">
       <View className="gap-2 pb-32">
-        <View className="flex-row flex-wrap gap-1.5">
+        <View className="flex-row gap-1.5">
           {PERIODS.map((choice) => (
             <PeriodPill
               key={choice}

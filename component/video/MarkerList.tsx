@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { memo, useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { EntryRow } from "@/component/entry/EntryRow";
+import { EmptyNote } from "@/component/ui/EmptyNote";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
-import { ListCell } from "@/component/ui/ListCell";
+import { List } from "@/component/ui/List";
 import { SECOND } from "@/rules/clock/time";
 import type { Entry, Period } from "@/rules/core/model";
 import { isNarrowed, select } from "@/rules/stats/selection";
@@ -93,20 +94,14 @@ export function MarkerList({
   }, [watched]);
 
   if (entries.length === 0) {
-    return (
-      <Text className="p-4 text-center text-body text-muted">
-        {t(isNarrowed(selection) ? "video.noneSelected" : "video.noMarkers")}
-      </Text>
-    );
+    return <EmptyNote text={t(isNarrowed(selection) ? "video.noneSelected" : "video.noMarkers")} />;
   }
   return (
-    <FlashList
+    <List
       ref={list}
       data={entries}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <Marker entry={item} {...shared} />}
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => readSpot().atMs > 0 && showPlayhead()}
     />
   );

@@ -1,11 +1,12 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { useIsShort } from "@/component/frame/useIsShort";
 import { FilterBar } from "@/component/selection/FilterBar";
-import { isTablet } from "@/component/tagging/taggingLayout";
 import { Pill } from "@/component/ui/Pill";
+import { ViewTabs } from "@/component/ui/ViewTabs";
 import type { Period } from "@/rules/core/model";
 import { likelyPeriod, stretchAt, stretchOf } from "@/rules/video/footage";
 import { stopWatching, watchClips } from "@/state/clips";
@@ -22,6 +23,8 @@ import { WatchRow } from "./WatchRow";
 
 /** `watch` plays the clips of the selection at once; `sync` opens on a period's kickoff. */
 export type Purpose = { watch?: boolean; sync?: Period };
+
+const TABS = ["markers", "kickoffs"] as const;
 
 /** The markers, or the kickoff of a period. */
 type Panel = "markers" | Period;
@@ -63,13 +66,12 @@ export function Review({
   const navigation = useNavigation();
   // Hidden behind the tagging screen, the markers would still be sorted and redrawn at every tag.
   const focused = useIsFocused();
-  const { width, height } = useWindowDimensions();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const [panel, setPanel] = usePanel(playable, purpose);
   const list = useRef<MarkerListHandle>(null);
   const fields = useRef<SyncFieldsHandle>(null);
   // On a tablet the page is too narrow for two columns to give the larger picture.
-  const wide = width > height && !isTablet({ width, height });
+  const wide = useIsShort();
   const upright = typing ? "h-0 overflow-hidden" : "max-h-[55%]";
 
   /** A kickoff that has been typed is saved before its field goes. */
@@ -88,6 +90,11 @@ export function Review({
     });
   }
 
+  function showTab(tab: (typeof TABS)[number]): void {
+    if (tab === "markers") return afterSaving(() => setPanel(tab));
+    showKickoff(stretchAt(footage, readSpot())?.sync.period ?? likelyPeriod(footage, file.id));
+  }
+
   async function scout(): Promise<void> {
     if (!(await confirmFollowingVideo())) return;
     stopWatching();
@@ -101,32 +108,23 @@ export function Review({
         {focused && <ReviewPlayer {...playable} onScrubbed={() => list.current?.showPlayhead()} />}
       </View>
       <View className={`flex-1 gap-1.5 ${wide ? "pr-4" : "px-4"}`}>
-        <View className="flex-row gap-1.5">
-          <Pill
-            label={t("video.markers")}
-            selected={panel === "markers"}
-            onPress={() => afterSaving(() => setPanel("markers"))}
-            className="shrink grow"
-            testID="video-tab-markers"
-          />
-          <Pill
-            label={t("video.kickoffs")}
-            selected={panel !== "markers"}
-            onPress={() =>
-              showKickoff(
-                stretchAt(footage, readSpot())?.sync.period ?? likelyPeriod(footage, file.id),
-              )
-            }
-            className="shrink grow"
-            testID="video-tab-kickoffs"
+        <View className="flex-row items-center gap-3">
+          <ViewTabs
+            tabs={TABS.map((value) => ({
+              value,
+              label: t(`video.${value}`),
+              testID: `video-tab-${value}`,
+            }))}
+            chosen={panel === "markers" ? panel : "kickoffs"}
+            onChoose={showTab}
+            className="flex-1"
           />
           <Pill
             icon="football"
-            color={colors.green}
+            color={colors.primary}
             label={t("video.scout")}
             spoken={t("video.scoutSpoken")}
             onPress={() => afterSaving(() => void scout())}
-            className="shrink grow"
             testID="video-scout"
           />
         </View>

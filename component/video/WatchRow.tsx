@@ -65,7 +65,7 @@ export function WatchRow(): ReactElement {
             label={watching ? t("video.watchAgain") : t("video.watch", { count: clips.length })}
             disabled={clips.length === 0}
             onPress={watchClips}
-            className="shrink grow"
+            fitted
             testID="video-watch"
           />
           <Pill

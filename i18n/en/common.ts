@@ -6,6 +6,7 @@ export const common = {
   discard: "Discard",
   edit: "Edit",
   save: "Save",
+  done: "Done",
   undo: "Undo",
   restore: "Restore",
   andEarlier: "{{text}} (and {{number}} more before it)",

@@ -7,7 +7,6 @@ export const grids = {
   use: "Use",
   inUse: "In use",
   useThis: "Use this grid",
-  done: "Done",
   buttons_one: "{{count}} button",
   buttons_other: "{{count}} buttons",
   duplicateNamed: "Duplicate {{name}}",

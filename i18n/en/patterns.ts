@@ -22,7 +22,6 @@ export const patterns = {
   },
   penaltyArea: "Penalty area",
   label: "Label, up to {{limit}} characters",
-  labelDone: "Done",
   title: "Title",
   titleExample: "Near-post corner",
   titleEmpty: "Give the pattern a title.",
@@ -40,7 +39,7 @@ export const patterns = {
   hint: {
     player: "Tap to add a player, drag to move one.",
     ball: "Tap where the ball is.",
-    arrow: "Drag from the arrow's tail to its tip.",
+    arrow: "Drag from the arrow’s tail to its tip.",
     line: "Draw freely with one finger.",
     label: "Tap a player to change the label or colour.",
     eraser: "Tap one thing, or rub across several.",

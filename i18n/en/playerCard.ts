@@ -23,6 +23,5 @@ export const playerCard = {
     textLong: `Use at most ${LIMITS.noteLength} characters.`,
     rating: `A rating is a whole number from 1 to ${LIMITS.rating}.`,
   },
-  done: "Done",
   namedNotes: "Noted during the match",
 };

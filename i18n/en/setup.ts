@@ -57,7 +57,7 @@ export const setup = {
   },
   formation: {
     title: "Save formation",
-    hint: "A team's next match opens with these starters, reserves and roles.",
+    hint: "A team’s next match opens with these starters, reserves and roles.",
     keep: "Save for {{team}}",
     count: "Starters: {{starters}} · Reserves: {{reserves}}",
     replaces: "This replaces the formation saved before.",

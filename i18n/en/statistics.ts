@@ -82,7 +82,7 @@ export const statistics = {
   goal: "Goal",
   dots: "The larger the dot, the more events.",
   linked: "Accurate passes with a link: {{linked, number}} of {{passes, number}}",
-  linkHint: "A pass has a link when a team-mate makes the team’s next event within 6 seconds.",
+  linkHint: "A pass has a link when a teammate makes the team’s next event within 6 seconds.",
   allLinks: "Show all {{links, number}} links",
   column: {
     number: "No.",

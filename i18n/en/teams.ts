@@ -40,7 +40,6 @@ export const teams = {
   hasNotes: "Has notes",
   saveAndAdd: "Save and add another",
   added: "Added {{number}} {{name}}",
-  done: "Done",
   deleteTitle: "Delete {{name}}?",
   importedAs: "In your teams as {{name}}",
   importAgain: "Import again",

@@ -8,6 +8,7 @@ export const common = {
   discard: "Descartar",
   edit: "Editar",
   save: "Guardar",
+  done: "Listo",
   undo: "Deshacer",
   restore: "Restaurar",
   andEarlier: "{{text}} (y {{number}} más antes)",

@@ -3,8 +3,8 @@ import type { consequences as english } from "@/i18n/en/consequences";
 export const consequences = {
   score: "El marcador pasará de {{from}} a {{to}}.",
   deletes: "Esto elimina {{list}}.",
-  recounted_one: "{{count, number}} evento ya registrado contará de otra forma.",
-  recounted_other: "{{count, number}} eventos ya registrados contarán de otra forma.",
+  recounted_one: "{{count, number}} evento ya etiquetado contará de otra forma.",
+  recounted_other: "{{count, number}} eventos ya etiquetados contarán de otra forma.",
   orphanedButtons_one:
     "{{count, number}} botón está vinculado a un jugador o equipo que se elimina. Pasará a preguntar el jugador.",
   orphanedButtons_other:
@@ -26,8 +26,8 @@ export const consequences = {
     kicks_other: "{{count, number}} penaltis de la tanda",
     ratings_one: "{{count, number}} puntuación",
     ratings_other: "{{count, number}} puntuaciones",
-    judgments_one: "{{count, number}} juicio",
-    judgments_other: "{{count, number}} juicios",
+    judgments_one: "{{count, number}} opinión",
+    judgments_other: "{{count, number}} opiniones",
     conclusions_one: "{{count, number}} conclusión",
     conclusions_other: "{{count, number}} conclusiones",
     playerNotes_one: "{{count, number}} nota en la ficha de un jugador",

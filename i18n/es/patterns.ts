@@ -25,7 +25,6 @@ export const patterns = {
   },
   penaltyArea: "Área",
   label: "Texto, hasta {{limit}} caracteres",
-  labelDone: "Listo",
   title: "Título",
   titleExample: "Córner al primer palo",
   titleEmpty: "Ponle un título a la jugada.",

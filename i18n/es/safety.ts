@@ -40,7 +40,7 @@ export const safety = {
     grids: "Cuadrículas",
     gridCells: "Botones de las cuadrículas",
     events: "Eventos",
-    substitutions: "Sustituciones",
+    substitutions: "Cambios",
     bookings: "Tarjetas",
     notes: "Notas",
     noteDrafts: "Nota sin terminar",

@@ -11,9 +11,9 @@ export const setup = {
   date: "Fecha",
   competition: "Competición",
   optional: "Opcional",
-  minutesChanged_one: "Guardado. {{count, number}} entrada muestra ahora otro minuto.",
-  minutesChanged_other: "Guardado. {{count, number}} entradas muestran ahora otro minuto.",
-  toLineup: "Seguir",
+  minutesChanged_one: "Guardado. {{count, number}} registro muestra ahora otro minuto.",
+  minutesChanged_other: "Guardado. {{count, number}} registros muestran ahora otro minuto.",
+  toLineup: "Siguiente",
   calendar: {
     previousYear: "Año anterior",
     previousMonth: "Mes anterior",

@@ -32,7 +32,7 @@ export const teams = {
   addPlayer: "Añadir jugador",
   addShirts: "Añadir dorsales del 1 al {{last}}",
   noPlayersHint:
-    "Pega la alineación o añade los jugadores uno a uno. Si no sabes sus nombres, añade dorsales y ponles nombre más tarde.",
+    "Pega la lista o añade los jugadores uno a uno. Si no sabes sus nombres, añade dorsales y ponles nombre más tarde.",
   unnamedPlayer: "Jugador {{number}}",
   newPlayer: "Nuevo jugador",
   editPlayer: "Editar jugador",
@@ -42,7 +42,6 @@ export const teams = {
   hasNotes: "Con notas",
   saveAndAdd: "Guardar y añadir otro",
   added: "Añadido: {{number}} {{name}}",
-  done: "Listo",
   deleteTitle: "¿Eliminar {{name}}?",
   importedAs: "En tus equipos como {{name}}",
   importAgain: "Importar de nuevo",
@@ -51,10 +50,10 @@ export const teams = {
   shirtName: "Nombre en la camiseta",
   swapTitle: "¿Intercambiar los dorsales?",
   swapMessage:
-    "{{name}} lleva el {{number}} y pasará a llevar el {{other}}. Cada jugador conserva sus entradas.",
+    "{{name}} lleva el {{number}} y pasará a llevar el {{other}}. Cada jugador conserva sus registros.",
   swap: "Intercambiar",
   sheet: {
-    paste: "Pegar una alineación",
+    paste: "Pegar lista de jugadores",
     label: "Lista de jugadores",
     example: "1 Hugo Lloris POR\n4 Raphaël Varane DEF\nSuplentes\n12 Corentin Tolisso",
     firstStart: "Los {{starters}} primeros son titulares",
@@ -72,7 +71,7 @@ export const teams = {
     saved_one: "{{count}} jugador guardado de la lista",
     saved_other: "{{count}} jugadores guardados de la lista",
     noPlayers: "No se encontró ningún jugador. Pon a cada uno dorsal y nombre, como 7 Saka.",
-    tooLong: `Es demasiado largo para una alineación. Pega como máximo ${LONGEST_SHEET.toLocaleString("es")} caracteres.`,
+    tooLong: `Es demasiado largo para una lista de jugadores. Pega como máximo ${LONGEST_SHEET.toLocaleString("es")} caracteres.`,
     fault: {
       notPlayer: "Omitida: no es un jugador",
       noNumber: "Omitida: falta el dorsal",
@@ -96,6 +95,6 @@ export const teams = {
     teamInMatch:
       "{{name}} juega el partido actual y no se puede eliminar hasta que lo sustituyas por otro.",
     playerInMatch:
-      "{{name}} tiene entradas en el partido. Elimínalas o reasígnalas antes en el registro.",
+      "{{name}} tiene registros en el partido. Elimínalos o reasígnalos antes en Registro.",
   },
 } satisfies typeof english;

@@ -39,7 +39,7 @@ export const video = {
   scout: "Etiquetar",
   scoutSpoken: "Etiquetar junto al vídeo",
   noMarkers:
-    "Aún no hay eventos. Toca Etiquetar para anotarlos junto al vídeo: cada uno será una marca aquí.",
+    "Aún no hay eventos. Toca Etiquetar para crearlos junto al vídeo: cada uno será una marca aquí.",
   needsKickoff: "{{period}}: marca primero su inicio en el vídeo.",
   kickoffHint: "Lleva el vídeo al saque inicial y márcalo.",
   kickoffHere: "El inicio es aquí",

@@ -8,6 +8,7 @@ export const common = {
   discard: "Scarta",
   edit: "Modifica",
   save: "Salva",
+  done: "Fatto",
   undo: "Annulla",
   restore: "Ripristina",
   andEarlier: "{{text}} (e altri {{number}} prima)",

@@ -3,8 +3,8 @@ import type { consequences as english } from "@/i18n/en/consequences";
 export const consequences = {
   score: "Il punteggio passerà da {{from}} a {{to}}.",
   deletes: "Così elimini {{list}}.",
-  recounted_one: "{{count, number}} evento già registrato conterà in modo diverso.",
-  recounted_other: "{{count, number}} eventi già registrati conteranno in modo diverso.",
+  recounted_one: "{{count, number}} evento già taggato conterà in modo diverso.",
+  recounted_other: "{{count, number}} eventi già taggati conteranno in modo diverso.",
   orphanedButtons_one:
     "{{count, number}} pulsante è legato a un giocatore o a una squadra che elimini. D’ora in poi chiederà il giocatore.",
   orphanedButtons_other:
@@ -16,8 +16,8 @@ export const consequences = {
   lost: {
     events_one: "{{count, number}} evento",
     events_other: "{{count, number}} eventi",
-    substitutions_one: "{{count, number}} sostituzione",
-    substitutions_other: "{{count, number}} sostituzioni",
+    substitutions_one: "{{count, number}} cambio",
+    substitutions_other: "{{count, number}} cambi",
     bookings_one: "{{count, number}} cartellino",
     bookings_other: "{{count, number}} cartellini",
     notes_one: "{{count, number}} nota",

@@ -25,7 +25,6 @@ export const patterns = {
   },
   penaltyArea: "Area",
   label: "Sigla, fino a {{limit}} caratteri",
-  labelDone: "Fatto",
   title: "Titolo",
   titleExample: "Angolo sul primo palo",
   titleEmpty: "Dai un titolo allo schema.",

@@ -9,9 +9,9 @@ export const playerCard = {
   notes: "Note sulla partita",
   record: "La sua partita",
   atKickoff: "Al calcio d’inizio",
-  substitutions: "Sostituzioni",
+  substitutions: "Cambi",
   bookings: "Cartellini",
-  none: { substitutions: "Nessuna", bookings: "Nessuno" },
+  none: { substitutions: "Nessuno", bookings: "Nessuno" },
   cameOn: "Entra per {{who}}",
   wentOff: "Sostituito da {{who}}",
   events: "Eventi",
@@ -24,6 +24,5 @@ export const playerCard = {
     textLong: `Usa al massimo ${LIMITS.noteLength} caratteri.`,
     rating: `Il voto è un numero intero da 1 a ${LIMITS.rating}.`,
   },
-  done: "Fatto",
   namedNotes: "Annotato in partita",
 } satisfies typeof english;

@@ -40,7 +40,7 @@ export const safety = {
     grids: "Griglie",
     gridCells: "Pulsanti delle griglie",
     events: "Eventi",
-    substitutions: "Sostituzioni",
+    substitutions: "Cambi",
     bookings: "Cartellini",
     notes: "Note",
     noteDrafts: "Nota in sospeso",

@@ -5,7 +5,7 @@ export const settings = {
   default: "Giocatore o squadra predefiniti",
   defaultTitle: "Predefinito",
   defaultHint:
-    "Riceve ogni azione che registri, a meno che il pulsante non sia associato a qualcun altro.",
+    "Riceve ogni azione che tagghi, a meno che il pulsante non sia associato a qualcun altro.",
   noDefault: "Nessun predefinito",
   changeDefault: "Tocca per cambiare",
   defaultLeft: "Ha lasciato il campo. Tocca per cambiare",

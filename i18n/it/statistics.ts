@@ -2,7 +2,7 @@ import type { statistics as english } from "@/i18n/en/statistics";
 
 export const statistics = {
   emptyTitle: "Ancora nessun evento",
-  emptyHint: "Riepilogo, mappe e numeri dei giocatori si riempiono mentre registri.",
+  emptyHint: "Riepilogo, mappe e numeri dei giocatori si riempiono mentre tagghi.",
   goScouting: "Vai a Scouting",
   page: { summary: "Riepilogo", pitch: "Campo", players: "Giocatori", counts: "Conteggi" },
   wholeMatch: "Partita",
@@ -36,7 +36,7 @@ export const statistics = {
   noPlayer: "Nessun giocatore",
   noTeam: "Nessuna squadra",
   noPlayerEvents: "Ancora nessun evento per questo giocatore.",
-  notTagged: "non registrato",
+  notTagged: "non taggato",
   listThese: "Elenca",
   watchThese: "Guarda",
   showMap: "Mappa",

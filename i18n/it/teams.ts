@@ -42,7 +42,6 @@ export const teams = {
   hasNotes: "Con note",
   saveAndAdd: "Salva e aggiungi un altro",
   added: "Aggiunto: {{number}} {{name}}",
-  done: "Fine",
   deleteTitle: "Eliminare {{name}}?",
   importedAs: "Tra le tue squadre come {{name}}",
   importAgain: "Importa di nuovo",

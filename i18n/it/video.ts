@@ -38,8 +38,7 @@ export const video = {
   kickoffs: "Inizi",
   scout: "Tagga",
   scoutSpoken: "Tagga accanto al video",
-  noMarkers:
-    "Ancora nessun evento. Tocca Tagga per registrarli accanto al video: li ritroverai qui.",
+  noMarkers: "Ancora nessun evento. Tocca Tagga per crearli accanto al video: li ritroverai qui.",
   needsKickoff: "{{period}}: segna prima il calcio d’inizio nel video.",
   kickoffHint: "Porta il video al calcio d’inizio, poi segnalo.",
   kickoffHere: "L’inizio è qui",

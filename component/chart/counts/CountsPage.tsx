@@ -1,12 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Text, View } from "react-native";
+import { FlatList, View } from "react-native";
 import { PageListAndWatch } from "@/component/chart/ListAndWatch";
-import { pillRow } from "@/component/chart/PillRow";
 import type { Review } from "@/component/chart/review";
-import { ListCell } from "@/component/ui/ListCell";
+import { EmptyNote } from "@/component/ui/EmptyNote";
+import { List } from "@/component/ui/List";
 import { Pill } from "@/component/ui/Pill";
+import { pillRow } from "@/component/ui/PillRow";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
 import type { ActionType } from "@/rules/core/model";
@@ -19,13 +19,9 @@ import { TeamCountRow } from "./TeamCountRow";
 
 const keyOf = ({ key }: { key: string }): string => key;
 const kindOf = ({ kind }: { kind: string }): string => kind;
-/** A change of span starts other rows: there is no place to hold. */
-const FREE_POSITION = { disabled: true };
 const LIST = {
   keyExtractor: keyOf,
   getItemType: kindOf,
-  CellRendererComponent: ListCell,
-  maintainVisibleContentPosition: FREE_POSITION,
   drawDistance: 60,
 };
 
@@ -85,27 +81,23 @@ export const CountsPage = memo(function CountsPage({ review }: { review: Review 
     </View>
   );
   return (
-    <View className="flex-1 gap-1.5">
+    <View className="flex-1">
       <Choices
         choices={["teams", "players", ...actions]}
         chosen={byPlayer ? (action ?? "players") : "teams"}
       />
       {byPlayer ? (
-        <FlashList
+        <List
           {...LIST}
           key={action?.id ?? "players"}
           data={playerCountLines(statistics, squads, { actionId: action?.id })}
           renderItem={({ item }) => <PlayerCountRow review={review} line={item} action={action} />}
-          ListEmptyComponent={
-            <Text className="p-6 text-center text-body text-muted">
-              {t("statistics.nothingInSpan")}
-            </Text>
-          }
+          ListEmptyComponent={<EmptyNote text={t("statistics.nothingInSpan")} />}
           ListFooterComponent={footer}
           testID="player-table"
         />
       ) : (
-        <FlashList
+        <List
           {...LIST}
           key="teams"
           data={lines}

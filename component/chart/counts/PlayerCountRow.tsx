@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { Pickable } from "@/component/chart/picking";
-import { GUTTER, type Review } from "@/component/chart/review";
+import type { Review } from "@/component/chart/review";
 import { variantName } from "@/component/chart/selectionWords";
 import { Badge } from "@/component/ui/Badge";
 import { nameOf } from "@/i18n/names";
@@ -16,7 +16,7 @@ import {
   variantSubject,
   type Tally,
 } from "@/rules/stats/tally";
-import { colors, textSizes } from "@/theme/tokens";
+import { colors, GUTTER, textSizes } from "@/theme/tokens";
 
 type Props = { review: Review; line: PlayerCountLine; action: ActionType | undefined };
 

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { Pickable } from "@/component/chart/picking";
-import { GUTTER } from "@/component/chart/review";
 import { variantId, variantName } from "@/component/chart/selectionWords";
 import { nameOf } from "@/i18n/names";
 import type { Category } from "@/rules/core/model";
@@ -12,7 +11,7 @@ import type { Owner } from "@/rules/stats/entries";
 import type { Statistics } from "@/rules/stats/statistics";
 import { countOf } from "@/rules/stats/tally";
 import { edgeOn, textOn } from "@/theme/contrast";
-import { colors, fonts, textSizes } from "@/theme/tokens";
+import { colors, GUTTER, fonts, textSizes } from "@/theme/tokens";
 
 type Props = { squads: Squads; statistics: Statistics; line: TeamLine };
 

@@ -3,14 +3,16 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { PageListAndWatch } from "@/component/chart/ListAndWatch";
 import { selectionKey } from "@/component/chart/picking";
-import { PillRow } from "@/component/chart/PillRow";
 import type { Review } from "@/component/chart/review";
 import { selectionName } from "@/component/chart/selectionWords";
+import { TeamPills } from "@/component/chart/TeamPills";
 import { useShownSide } from "@/component/chart/useShownSide";
+import { useIsShort } from "@/component/frame/useIsShort";
 import { Pill } from "@/component/ui/Pill";
+import { PillRow } from "@/component/ui/PillRow";
 import { ShirtList } from "@/component/ui/ShirtList";
 import { findRow } from "@/rules/core/change";
-import { SIDES, type Tables } from "@/rules/core/model";
+import { type Tables } from "@/rules/core/model";
 import { playerTally, selectStatistics } from "@/rules/stats/statistics";
 import type { Subject } from "@/rules/stats/subject";
 import { countOf } from "@/rules/stats/tally";
@@ -45,6 +47,7 @@ export const PitchPage = memo(function PitchPage({ review }: { review: Review })
   const { tables, squads, span } = review;
   const view = useStatisticsView();
   const [choosing, setChoosing] = useState<"player" | "subject" | null>(null);
+  const short = useIsShort();
   const team = useShownSide(review);
   const side = view.bothTeams ? null : team;
   const member = side ? findRow(squads[side].members, view.playerId) : undefined;
@@ -79,18 +82,14 @@ export const PitchPage = memo(function PitchPage({ review }: { review: Review })
   );
 
   const filters = (
-    <View className="pb-2">
+    <View>
       <PillRow>
-        {SIDES.map((each) => (
-          <Pill
-            key={each}
-            label={squads[each].team.code}
-            spoken={squads[each].team.name}
-            selected={each === side}
-            onPress={() => show(() => showTeam(each))}
-            testID={`map-team-${each}`}
-          />
-        ))}
+        <TeamPills
+          squads={squads}
+          chosen={side}
+          onChoose={(each) => show(() => showTeam(each))}
+          id="map"
+        />
         <Pill
           label={t("statistics.bothTeams")}
           selected={!side}
@@ -135,10 +134,11 @@ export const PitchPage = memo(function PitchPage({ review }: { review: Review })
 
   const choosePlayer = (playerId: string | null): void =>
     show(() => showInStatistics({ side: team, bothTeams: false, playerId }));
+  const beside = short && choosing === null;
   const whole = selectStatistics(tables, null);
   return (
     <ScrollView>
-      {filters}
+      {!beside && filters}
       <View className="gap-2 px-4 pb-4">
         {choosing === "player" ? (
           <>
@@ -163,6 +163,7 @@ export const PitchPage = memo(function PitchPage({ review }: { review: Review })
             drawing={!side ? "marks" : isLinkless ? "zones" : view.drawing}
             drawings={side ? DRAWINGS : ["marks"]}
             onDrawing={draw}
+            filters={beside && <View className="-mx-4 -mb-1.5">{filters}</View>}
           >
             <PageListAndWatch selection={selection} />
           </SelectionMap>

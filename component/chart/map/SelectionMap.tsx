@@ -6,6 +6,7 @@ import { Text, useWindowDimensions, View } from "react-native";
 import type { Review } from "@/component/chart/review";
 import { selectionName } from "@/component/chart/selectionWords";
 import { useWidth } from "@/component/chart/useWidth";
+import { useIsShort } from "@/component/frame/useIsShort";
 import { fitPitch, PitchLines } from "@/component/pitch/PitchLines";
 import { Pill } from "@/component/ui/Pill";
 import type { Side } from "@/rules/core/model";
@@ -18,8 +19,8 @@ import { MarkKey, MarkLayer } from "./MarkLayer";
 import { shareOf, ZoneLayer } from "./ZoneLayer";
 
 const MARGIN = 10;
-/** On a phone held sideways the pitch leaves room for the controls, but stays large enough to tap. */
-const [MOST_OF_SCREEN, LEAST_HEIGHT] = [0.6, 220];
+/** The pitch leaves room for the controls: under it or, on a phone on its side, beside it. */
+const [MOST_OF_HEIGHT, MOST_OF_WIDTH] = [0.6, 0.48];
 
 type Props = {
   review: Review;
@@ -30,6 +31,8 @@ type Props = {
   drawing: Drawing;
   drawings: readonly Drawing[];
   onDrawing: (drawing: Drawing) => void;
+  /** Goes first among the controls. */
+  filters?: ReactNode;
   /** Goes under the choice of drawing. */
   children?: ReactNode;
 };
@@ -69,11 +72,13 @@ function Note({ text, testID }: { text: string; testID: string }): ReactElement 
 
 /** A selection's events on the pitch, as zones, marks or pass links. */
 export function SelectionMap(props: Props): ReactElement {
-  const { review, selection, side, drawing, drawings, onDrawing, children } = props;
+  const { review, selection, side, drawing, drawings, onDrawing, filters, children } = props;
   const { tables, squads, kits } = review;
   const { t } = useTranslation();
-  const [width, onLayout] = useWidth();
-  const height = Math.max(LEAST_HEIGHT, useWindowDimensions().height * MOST_OF_SCREEN);
+  const short = useIsShort();
+  const [room, onLayout] = useWidth();
+  const width = short ? room * MOST_OF_WIDTH : room;
+  const height = useWindowDimensions().height * MOST_OF_HEIGHT;
   const frame = useMemo(() => fitPitch({ width, height }, MARGIN), [width, height]);
   const map = useMemo(() => mapOf(tables, selection), [tables, selection]);
   const zones = drawing === "zones" && zonesOf(map);
@@ -84,50 +89,55 @@ export function SelectionMap(props: Props): ReactElement {
   const direction = side
     ? t("statistics.attacks", { team: squads[side].team.code })
     : t("statistics.directions", { home: squads.home.team.code, away: squads.away.team.code });
+  const drawingPills = drawings.length > 1 && (
+    <View className="flex-row gap-1.5">
+      {drawings.map((each) => (
+        <Pill
+          key={each}
+          label={t(`statistics.drawing.${each}`)}
+          selected={each === drawing}
+          onPress={() => onDrawing(each)}
+          fitted
+          testID={`map-${each}`}
+        />
+      ))}
+    </View>
+  );
   return (
-    <View className="gap-2" onLayout={onLayout}>
+    <View className={short ? "flex-row items-start gap-4" : "gap-2"} onLayout={onLayout}>
       <View
         testID={selection.figure === "shots" ? "shot-map" : "event-map"}
         role="group"
         aria-label={selectionName(t, tables, selection)}
-        className="self-center"
+        className={short ? undefined : "self-center"}
       >
         <PitchLines {...frame} />
         {zones && <ZoneLayer zones={zones} placed={map.marks.length} frame={frame} />}
         {drawing === "marks" && <MarkLayer map={map} frame={frame} kits={kits} />}
         {network && <LinkLayer network={network} frame={frame} kit={kits[side ?? "none"]} />}
       </View>
-      <View>
-        <Text testID="map-caption" className="text-center text-caption text-muted">
-          {`${direction} · ${placedText(t, map)}`}
-        </Text>
-        {zones && map.marks.length > 0 && (
-          <Note testID="map-shares" text={lanesText(t, zones, selection.figure === "losses")} />
-        )}
-        {drawing === "marks" && <MarkKey map={map} review={review} />}
-        {network && (
-          <Note
-            testID="map-linked"
-            text={t("statistics.linked", { linked: network.linked, passes: network.passes })}
-          />
-        )}
-      </View>
-      {drawings.length > 1 && (
-        <View className="flex-row gap-1.5">
-          {drawings.map((each) => (
-            <Pill
-              key={each}
-              label={t(`statistics.drawing.${each}`)}
-              selected={each === drawing}
-              onPress={() => onDrawing(each)}
-              className="shrink grow"
-              testID={`map-${each}`}
+      <View className={short ? "min-w-0 flex-1 gap-2" : "gap-2"}>
+        {filters}
+        {short && drawingPills}
+        <View>
+          <Text testID="map-caption" className="text-center text-caption text-muted">
+            {`${placedText(t, map)} · ${direction}`}
+          </Text>
+          {zones && map.marks.length > 0 && (
+            <Note testID="map-shares" text={lanesText(t, zones, selection.figure === "losses")} />
+          )}
+          {drawing === "marks" && <MarkKey map={map} review={review} />}
+          {network && (
+            <Note
+              testID="map-linked"
+              text={t("statistics.linked", { linked: network.linked, passes: network.passes })}
             />
-          ))}
+          )}
         </View>
-      )}
-      {children}
-      {network && <LinkList links={network.links} />}
+        {!short && drawingPills}
+        {children}
+        {network && <LinkList links={network.links} />}
+      </View>
     </View>
   );
 }

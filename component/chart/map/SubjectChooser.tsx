@@ -1,11 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { selectionKey } from "@/component/chart/picking";
-import { GUTTER } from "@/component/chart/review";
 import { outcomeName, variantName } from "@/component/chart/selectionWords";
-import { ListCell } from "@/component/ui/ListCell";
+import { List } from "@/component/ui/List";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import type { ActionType, Tables } from "@/rules/core/model";
@@ -18,7 +16,7 @@ import {
   variantSubject,
   type Tally,
 } from "@/rules/stats/tally";
-import { colors } from "@/theme/tokens";
+import { colors, GUTTER } from "@/theme/tokens";
 
 type Props = {
   tables: Tables;
@@ -59,10 +57,9 @@ export function SubjectChooser({ tables, tally, chosen, onChoose }: Props): Reac
   }
 
   return (
-    <FlashList
+    <List
       data={lines}
       keyExtractor={(line) => (typeof line === "string" ? line : `action ${line.id}`)}
-      CellRendererComponent={ListCell}
       renderItem={({ item }) => (
         <View style={styles.line}>
           {choicesOf(item).map(({ id, name, subject }, at) => (

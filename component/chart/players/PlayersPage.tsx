@@ -1,15 +1,15 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { PageListAndWatch } from "@/component/chart/ListAndWatch";
-import { PillRow } from "@/component/chart/PillRow";
 import { readingText } from "@/component/chart/readingWords";
 import type { Review } from "@/component/chart/review";
+import { TeamPills } from "@/component/chart/TeamPills";
 import { useShownSide } from "@/component/chart/useShownSide";
-import { ListCell } from "@/component/ui/ListCell";
+import { EmptyNote } from "@/component/ui/EmptyNote";
+import { List } from "@/component/ui/List";
 import { Pill } from "@/component/ui/Pill";
-import { SIDES } from "@/rules/core/model";
+import { PillRow } from "@/component/ui/PillRow";
 import { sortPlayers, squadFigures, weakestOf, type PlayerLine } from "@/rules/stats/players";
 import { showTeam, useStatisticsView } from "@/state/statistics";
 import { PlayerRow, TotalRow } from "./PlayerRow";
@@ -25,7 +25,7 @@ const FIRST_ROWS = 8;
 function Weakest({ players }: { players: PlayerLine[] }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="px-4 py-1.5">
+    <View className="px-4 pb-1.5">
       {weakestOf(players).map(({ figure, line }) => (
         <Text key={figure} testID={`weakest-${figure}`} className="text-caption text-muted">
           {`${t(`statistics.weakest.${figure}`)}: `}
@@ -52,16 +52,7 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
   return (
     <View className="flex-1">
       <PillRow>
-        {SIDES.map((each) => (
-          <Pill
-            key={each}
-            label={squads[each].team.code}
-            spoken={squads[each].team.name}
-            selected={each === side}
-            onPress={() => showTeam(each)}
-            testID={`players-team-${each}`}
-          />
-        ))}
+        <TeamPills squads={squads} chosen={side} onChoose={showTeam} id="players" />
         <Pill
           label={t("statistics.rate")}
           icon={ratesFrom === null ? "star-outline" : "checkmark"}
@@ -71,9 +62,9 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
         />
       </PillRow>
       {players.length === 0 && !noPlayer ? (
-        <Text className="p-6 text-center text-body text-muted">{t("statistics.nobodyPlayed")}</Text>
+        <EmptyNote text={t("statistics.nobodyPlayed")} />
       ) : ratesFrom === null ? (
-        <ScrollView testID="player-figures" className="mt-1.5" stickyHeaderIndices={[1]}>
+        <ScrollView testID="player-figures" stickyHeaderIndices={[1]}>
           <Weakest players={players} />
           <TableHead figures={figures} order={order} />
           {sortPlayers(players, order)
@@ -101,13 +92,12 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
           </View>
         </ScrollView>
       ) : (
-        <View className="mt-1.5 flex-1">
+        <View className="flex-1">
           {/* In shirt order whatever the table's is, so that no row moves when it is rated. */}
-          <FlashList
+          <List
             key={side}
             data={players}
             keyExtractor={({ member }) => member.id}
-            CellRendererComponent={ListCell}
             renderItem={({ item }) => <RatingRow line={item} kit={kits[side]} />}
             initialScrollIndex={ratesFrom > 0 && ratesFrom < players.length ? ratesFrom : undefined}
             contentContainerStyle={FOOT}

@@ -75,6 +75,7 @@ function Incidents({ review, side }: { review: Props; side: Side }): ReactElemen
           <Text
             testID={`${kind}-${side}`}
             numberOfLines={kind === "goal" ? MOST_SCORER_LINES : undefined}
+            maxFontSizeMultiplier={1.2}
             style={[styles.text, side === "away" && styles.right]}
           >
             {text}

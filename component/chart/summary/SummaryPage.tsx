@@ -76,7 +76,7 @@ export const SummaryPage = memo(function SummaryPage({ review }: { review: Revie
       return <PairedBar key={line.action.id} {...{ review, sides, line }} label={name} id={name} />;
     });
   return (
-    <ScrollView className="mt-1.5" contentContainerClassName="gap-1 px-4 pb-4">
+    <ScrollView contentContainerClassName="gap-1 px-4 pb-4">
       <ScoreCard tables={review.tables} squads={review.squads} kits={review.kits} />
       <Caption review={review} summary={summary} />
       <Substitutions review={review} />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { GUTTER } from "./review";
+import { GUTTER } from "@/theme/tokens";
 
 /** One line of pills from edge to edge, which scrolls where they do not fit. */
 export function PillRow({ children }: { children: ReactNode }): ReactElement {
@@ -18,5 +18,5 @@ export function PillRow({ children }: { children: ReactNode }): ReactElement {
 
 export const pillRow = StyleSheet.create({
   frame: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 6 },
+  content: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: 6 },
 });

@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { Pill } from "@/component/ui/Pill";
+import { SIDES, type Side } from "@/rules/core/model";
+import type { Squads } from "@/rules/match/squads";
+
+/** `id` starts the pills' testIDs. */
+type Props = { squads: Squads; chosen: Side | null; onChoose: (side: Side) => void; id: string };
+
+/** The two teams by their codes, to go in a row. */
+export function TeamPills({ squads, chosen, onChoose, id }: Props): ReactElement[] {
+  return SIDES.map((side) => (
+    <Pill
+      key={side}
+      label={squads[side].team.code}
+      spoken={`${squads[side].team.code}, ${squads[side].team.name}`}
+      selected={side === chosen}
+      onPress={() => onChoose(side)}
+      testID={`${id}-team-${side}`}
+    />
+  ));
+}
