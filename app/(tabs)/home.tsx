@@ -37,24 +37,26 @@ export function HomeScreen(): ReactElement {
             {t("home.tagline")}
           </Text>
         </View>
-        <PitchScene />
-        <View className="gap-2 px-4">
-          {match && squads ? (
-            <>
-              <MatchCard match={match} squads={squads} />
-              <NewMatchButtons onNight />
-            </>
-          ) : (
-            <View className="gap-2 rounded-lg border border-edge bg-white p-4">
-              <Text role="heading" className="text-card font-bold text-ink">
-                {t("common.noMatch")}
-              </Text>
-              <Text className="text-caption text-muted">{t("home.emptyHint")}</Text>
-              <NewMatchButtons onNight={false} />
-            </View>
-          )}
+        {!short && <PitchScene />}
+        <View className={`gap-2 px-4 ${short ? "flex-row" : ""}`}>
+          <View className={`gap-2 ${short ? "flex-1" : ""}`}>
+            {match && squads ? (
+              <>
+                <MatchCard match={match} squads={squads} />
+                <NewMatchButtons onNight />
+              </>
+            ) : (
+              <View className="gap-2 rounded-lg border border-edge bg-white p-4">
+                <Text role="heading" className="text-card font-bold text-ink">
+                  {t("common.noMatch")}
+                </Text>
+                <Text className="text-caption text-muted">{t("home.emptyHint")}</Text>
+                <NewMatchButtons onNight={false} />
+              </View>
+            )}
+          </View>
+          <Tiles beside={short} />
         </View>
-        <Tiles />
       </ScrollView>
     </View>
   );

@@ -34,7 +34,7 @@ export function LogScreen(): ReactElement {
   const short = useIsShort();
   return (
     <BandScreen title={t("common.tab.log")}>
-      <View className={short ? "px-4 pt-2" : ""}>
+      <View className={short ? "pt-2" : ""}>
         <FilterBar compact={short} />
       </View>
       {squads ? <SelectedEntries squads={squads} /> : <NoMatch />}

@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { FoldingField } from "@/component/form/FoldingField";
-import { FULL_SIDE, withStatus } from "@/rules/match/lineupEdits";
+import { selectPlayersASide, withStatus } from "@/rules/match/lineupEdits";
 import { SHAPES } from "@/rules/match/shapes";
 import { shapeOf } from "@/rules/match/shaping";
 import type { Squad } from "@/rules/match/squads";
 import { lineUpAs } from "@/state/matchSetup";
+import { useTables } from "@/state/tables";
 
 const SIZES = Object.keys(SHAPES).map(Number).reverse();
 
@@ -16,7 +17,8 @@ export function ShapeField({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
   const starters = withStatus(squad, "starter");
   const shape = shapeOf(starters);
-  const [size, setSize] = useState(SIZES.includes(starters.length) ? starters.length : FULL_SIDE);
+  const usual = useTables(selectPlayersASide);
+  const [size, setSize] = useState(SIZES.includes(starters.length) ? starters.length : usual);
   return (
     <FoldingField
       label={t("setup.pitch.formation")}

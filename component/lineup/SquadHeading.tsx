@@ -4,9 +4,10 @@ import { Text, View } from "react-native";
 import { useIsShort } from "@/component/frame/useIsShort";
 import { Badge } from "@/component/ui/Badge";
 import { Pill } from "@/component/ui/Pill";
-import { FULL_SIDE, withStatus } from "@/rules/match/lineupEdits";
+import { FULL_SIDE, selectPlayersASide, withStatus } from "@/rules/match/lineupEdits";
 import type { Squad } from "@/rules/match/squads";
 import { sendRestToBench } from "@/state/matchSetup";
+import { useTables } from "@/state/tables";
 
 /** The top of a team's column, which stays in view: its name, its counter and Rest to bench. */
 export function SquadHeading({ squad }: { squad: Squad }): ReactElement {
@@ -14,8 +15,10 @@ export function SquadHeading({ squad }: { squad: Squad }): ReactElement {
   const short = useIsShort();
   const { side, team } = squad;
   const starters = withStatus(squad, "starter").length;
-  const tone =
-    starters > FULL_SIDE ? "text-danger" : starters < FULL_SIDE ? "text-ink" : "text-green";
+  const chosenSize = useTables(selectPlayersASide);
+  // One team may be a player short, so the other's extra starters are no fault up to eleven.
+  const size = starters > chosenSize ? FULL_SIDE : chosenSize;
+  const tone = starters > size ? "text-danger" : starters < size ? "text-ink" : "text-green";
   return (
     <View className={`min-w-0 flex-1 gap-1.5 ${short ? "flex-row" : ""}`}>
       {!short && (
@@ -35,7 +38,7 @@ export function SquadHeading({ squad }: { squad: Squad }): ReactElement {
           className={`font-condensed text-title ${tone}`}
           testID={`starters-${side}`}
         >
-          {`${starters}/${FULL_SIDE}`}
+          {`${starters}/${size}`}
         </Text>
         <Text numberOfLines={1} maxFontSizeMultiplier={1} className="flex-1 text-fine text-muted">
           {t("setup.lineup.starters")}

@@ -76,7 +76,7 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
       className={compact ? "" : "gap-1.5 pt-3"}
     >
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View className={compact ? "flex-row gap-1.5" : "gap-1.5 px-4"}>
+        <View className={`gap-1.5 px-4 ${compact ? "flex-row" : ""}`}>
           <View className="flex-row gap-1.5">
             {compact && chips}
             {SIDES.map((side) => (

@@ -41,7 +41,7 @@ export function Pill(props: Props): ReactElement {
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
       <Text
-        maxFontSizeMultiplier={fitted ? 1.1 : undefined}
+        maxFontSizeMultiplier={fitted ? 1.15 : 1.3}
         className="shrink text-center text-caption font-medium"
         style={{ color: ink }}
       >

@@ -103,11 +103,11 @@ export function Review({
   }
 
   return (
-    <View className={`flex-1 gap-2 ${wide ? "flex-row pl-4" : ""}`}>
+    <View className={`flex-1 ${wide ? "flex-row pl-4" : "gap-2"}`}>
       <View className={wide ? "min-w-[316px] flex-1 pb-2" : upright}>
         {focused && <ReviewPlayer {...playable} onScrubbed={() => list.current?.showPlayhead()} />}
       </View>
-      <View className={`flex-1 gap-1.5 ${wide ? "pr-4" : "px-4"}`}>
+      <View className="flex-1 gap-1.5 px-4">
         <View className="flex-row items-center gap-3">
           <ViewTabs
             tabs={TABS.map((value) => ({
@@ -139,7 +139,9 @@ export function Review({
         )}
         {panel === "markers" && focused && (
           <>
-            <FilterBar compact />
+            <View className="-mx-4">
+              <FilterBar compact />
+            </View>
             <WatchRow />
             <MarkerList ref={list} footage={footage} squads={squads} onUnsynced={setPanel} />
           </>

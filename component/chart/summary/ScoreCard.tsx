@@ -122,11 +122,17 @@ export const ScoreCard = memo(function ScoreCard(review: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1, minWidth: "35%", padding: 2 },
+  column: { flexGrow: 1, flexShrink: 1, minWidth: "43%", padding: 2 },
   empty: { flexGrow: 1, minWidth: "20%" },
   line: { flexDirection: "row", gap: 4 },
   mirrored: { flexDirection: "row-reverse" },
   icon: { width: 14, height: 19, alignItems: "center", justifyContent: "center" },
-  text: { flexShrink: 1, fontSize: textSizes.caption, lineHeight: 19, color: colors.ink },
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    fontSize: textSizes.caption,
+    lineHeight: 19,
+    color: colors.ink,
+  },
   right: { textAlign: "right" },
 });
