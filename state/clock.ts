@@ -3,7 +3,6 @@ import { create } from "zustand";
 import { shallow } from "zustand/shallow";
 import { haptics } from "@/device/haptics";
 import * as rules from "@/rules/clock/clock";
-import { readingAt } from "@/rules/clock/reading";
 import { SECOND, type MatchTime, type Stamp } from "@/rules/clock/time";
 import type { Period, Tables } from "@/rules/core/model";
 import { changeMatch, requireMatch, selectMatch } from "@/rules/match/match";
@@ -33,8 +32,7 @@ export function useIsLive(): boolean {
 }
 
 function liveTime(now: number): MatchTime {
-  const match = selectMatch(useTables.getState());
-  return { period: match?.currentPeriod ?? 1, clockMs: match ? readingAt(match, now) : 0 };
+  return rules.liveTime(useTables.getState(), now);
 }
 
 /** Takes the time from `source` until the returned function is called. */

@@ -2,7 +2,7 @@ import { i18n } from "@/i18n";
 import type { Rule } from "@/rules/core/change";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { consequencesOf, isHarmless, type Consequences } from "@/rules/match/consequences";
-import type { Score } from "@/rules/match/score";
+import { formatScore } from "@/rules/match/score";
 import { confirm, type Confirmation } from "./confirm";
 import { submit, useTables } from "./tables";
 
@@ -11,10 +11,12 @@ type Question = Confirmation & { always?: boolean };
 
 function sentencesOf({ score, lost, ...counts }: Consequences): string[] {
   const { t } = i18n;
-  const shown = ({ home, away }: Score): string => `${home}–${away}`;
+
   const list = lost.map(({ what, count }) => t(`consequences.lost.${what}`, { count })).join(", ");
   return [
-    ...(score ? [t("consequences.score", { from: shown(score.from), to: shown(score.to) })] : []),
+    ...(score
+      ? [t("consequences.score", { from: formatScore(score.from), to: formatScore(score.to) })]
+      : []),
     ...(list ? [t("consequences.deletes", { list })] : []),
     ...(["recounted", "orphanedButtons", "loosenedButtons"] as const)
       .filter((what) => counts[what] > 0)

@@ -1,8 +1,7 @@
 import { i18n } from "@/i18n";
 import { timedTitle } from "@/i18n/describe";
-import { readingAt } from "@/rules/clock/clock";
+import { liveTime } from "@/rules/clock/clock";
 import { behindItsSecond } from "@/rules/clock/retiming";
-import type { Change } from "@/rules/core/change";
 import type { Entry, Tables } from "@/rules/core/model";
 import { required, type Refusal } from "@/rules/core/refusal";
 import { selectMatch } from "@/rules/match/match";
@@ -11,8 +10,8 @@ import { findEntry } from "@/rules/tagging/entries";
 import type { Origin } from "@/rules/tagging/entryDraft";
 import { sourceOf } from "@/rules/tagging/recording";
 import { nextEntryId, offerHeir, ruleToSave } from "./entries";
-import { submit, useTables } from "./tables";
-import { offerUndo } from "./undo";
+import { useTables } from "./tables";
+import { submitWithUndo } from "./undo";
 
 /** `standsForRed` if the entry is a second yellow, and its automatic red was asked for. */
 export type Correction = { origin: Origin; standsForRed: boolean };
@@ -24,7 +23,7 @@ export function startCorrection(entryId: number | undefined): Correction | null 
   if (!match) return null;
   if (entryId === undefined) {
     const createdAt = Date.now();
-    const time = { period: match.currentPeriod, clockMs: readingAt(match, createdAt) };
+    const time = liveTime(tables, createdAt);
     const origin: Origin = {
       id: nextEntryId(),
       matchId: match.id,
@@ -51,17 +50,15 @@ function entriesToSave(tables: Tables, entry: Entry, isNew: boolean): Entry[] {
 
 /** Saves an edit or a missed entry, with a toast that undoes it. */
 export async function saveCorrection(entry: Entry, isNew: boolean): Promise<Refusal | null> {
-  let before = useTables.getState();
-  let change: Change = {};
-  const refusal = await submit((tables) => {
-    before = tables;
-    return (change = ruleToSave(...entriesToSave(tables, entry, isNew))(tables));
-  });
-  if (refusal) return refusal;
-  const traded = change.substitutions?.put?.length === 2;
-  const title = timedTitle(i18n.t, entry, before.actionTypes);
-  const message = traded ? "log.savedBoth" : isNew ? "log.added" : "log.saved";
-  offerUndo(i18n.t(message, { entry: title }), before, change);
-  offerHeir(before, entry);
-  return null;
+  const before = useTables.getState();
+  const refusal = await submitWithUndo(
+    (tables) => ruleToSave(...entriesToSave(tables, entry, isNew))(tables),
+    ({ actionTypes }, change) => {
+      const traded = change.substitutions?.put?.length === 2;
+      const message = traded ? "log.savedBoth" : isNew ? "log.added" : "log.saved";
+      return i18n.t(message, { entry: timedTitle(i18n.t, entry, actionTypes) });
+    },
+  );
+  if (!refusal) offerHeir(before, entry);
+  return refusal;
 }

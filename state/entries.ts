@@ -14,17 +14,21 @@ import { showToast } from "./toast";
 
 let issued = 0;
 
+function noteIds(): number {
+  const tables = useTables.getState();
+  return (issued = Math.max(issued, lastEntryId(tables), tables.halfEntries.at(-1)?.id ?? 0));
+}
+
 /** Never an id that an undone entry had, since that entry can still be restored. */
 export function nextEntryId(): number {
-  const tables = useTables.getState();
-  issued = Math.max(issued, lastEntryId(tables), tables.halfEntries.at(-1)?.id ?? 0) + 1;
-  return issued;
+  return (issued = noteIds() + 1);
 }
 
 /** The rule that adds an entry or replaces the one with its id. */
 export function ruleToSave(...entries: Entry[]): Rule {
-  const lastUsedId = issued;
-  return (tables) => putEntries(tables, entries, lastUsedId);
+  // It may take away an automatic red, which an Undo then brings back.
+  noteIds();
+  return (tables) => putEntries(tables, entries);
 }
 
 export function setDefault(credit: Credit | null): void {
@@ -58,18 +62,11 @@ export function offerHeir(before: Tables, entry: Entry): void {
   });
 }
 
-export function saveEntry(entry: Entry): Change | null {
-  const before = useTables.getState();
-  const change = perform(ruleToSave(entry));
-  offerHeir(before, entry);
-  return change;
-}
-
 /** Removes an entry, with a toast that restores it. */
 export function deleteEntry(entry: Entry): Change | null {
   const before = useTables.getState();
-  const lastUsedId = (issued = Math.max(issued, lastEntryId(before)));
-  const change = perform((tables) => removeEntry(tables, entry, lastUsedId));
+  noteIds();
+  const change = perform((tables) => removeEntry(tables, entry));
   const removed = change ? removedBy(before, change) : [];
   if (removed.length === 0) return null;
   const titles = removed.map((each) => timedTitle(i18n.t, each, before.actionTypes)).join(", ");

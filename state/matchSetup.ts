@@ -15,7 +15,7 @@ import { submitConfirmed } from "./consequences";
 import { replacingQuestion } from "./match";
 import { perform, submit, useTables } from "./tables";
 import { showToast, useToast } from "./toast";
-import { offerUndo, performWithUndo } from "./undo";
+import { performWithUndo, submitWithUndo } from "./undo";
 
 /** What Match setup opens with: the current match to edit, or a suggestion for the next. */
 export function initialFixture(editing: boolean): Fixture {
@@ -30,14 +30,14 @@ export function saveNewMatch(fixture: Fixture): Promise<Refusal | "declined" | n
 }
 
 /** Another format may show entries at other minutes: then the toast counts them and offers Undo. */
-export async function saveMatchDetails(fixture: Fixture): Promise<Refusal | null> {
-  const before = useTables.getState();
-  const refusal = await submit((tables) => changeFixture(tables, fixture));
-  const count = refusal ? 0 : minutesChangedBy(before, fixture);
-  if (count > 0) {
-    offerUndo(i18n.t("setup.minutesChanged", { count }), before, changeFixture(before, fixture));
-  }
-  return refusal;
+export function saveMatchDetails(fixture: Fixture): Promise<Refusal | null> {
+  return submitWithUndo(
+    (tables) => changeFixture(tables, fixture),
+    (before) => {
+      const count = minutesChangedBy(before, fixture);
+      return count > 0 && i18n.t("setup.minutesChanged", { count });
+    },
+  );
 }
 
 /** A player's first substitution fixes his kickoff status, so the refusal offers to open it. */

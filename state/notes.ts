@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { i18n } from "@/i18n";
-import { mergeChanges, type Change } from "@/rules/core/change";
+import { findRow, mergeChanges, type Change } from "@/rules/core/change";
 import { LIMITS, type Entry, type Row, type Tables } from "@/rules/core/model";
 import { FieldRefusal, outcomeOf, Refusal, required } from "@/rules/core/refusal";
 import { UNBOUND } from "@/rules/library/cellEdits";
@@ -46,7 +46,9 @@ function forget(draft: NoteDraft | undefined): void {
 
 function putDraft(tables: Tables, draft: NoteDraft): Change {
   if (draft.id !== selectMatch(tables)?.id) throw new Refusal("refusal.gone");
-  return { noteDrafts: { put: [draft] } };
+  // Its player may have been deleted while the draft was not on disk.
+  const playerId = findRow(tables.players, draft.playerId ?? null)?.id;
+  return { noteDrafts: { put: [{ ...draft, playerId }] } };
 }
 
 function withoutDraft({ id }: NoteDraft): Change {

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { readingAt } from "@/rules/clock/clock";
+import { liveTime } from "@/rules/clock/clock";
 import type { MatchTime } from "@/rules/clock/time";
 import type { Tables } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
@@ -27,9 +27,7 @@ export function clearSelection(): void {
 
 /** The match clock's reading. */
 export function matchTimeNow(): MatchTime {
-  const match = selectMatch(useTables.getState());
-  const clockMs = match ? readingAt(match, Date.now()) : 0;
-  return { period: match?.currentPeriod ?? 1, clockMs };
+  return liveTime(useTables.getState(), Date.now());
 }
 
 /** The last 15 minutes, as of now. */

@@ -27,7 +27,7 @@ export function recordEvent(
 }
 
 /** Returns whether the event was amended. */
-export function amendEvent(id: number, fields: Partial<MatchEvent>): boolean {
+function amendEvent(id: number, fields: Partial<MatchEvent>): boolean {
   const change = perform((tables) =>
     putEntries(tables, [{ ...required(findRow(tables.events, id)), ...fields }]),
   );

@@ -6,17 +6,13 @@ import type { EditedTeam, PastedSheet } from "@/rules/teams/sheet/form";
 import { pasteIntoLineup, pasteIntoTeam } from "@/rules/teams/sheet/importing";
 import { readSheet } from "@/rules/teams/sheet/sheet";
 import { putTeam } from "@/rules/teams/teams";
-import { submit, useTables } from "./tables";
-import { offerUndo } from "./undo";
+import { submit } from "./tables";
+import { submitWithUndo } from "./undo";
 
 /** A sheet that makes a new team overwrites nothing, so only the others offer Undo. */
-async function submitSheet(teamId: string, count: number, rule: Rule): Promise<Refusal | null> {
-  const before = useTables.getState();
-  const refusal = await submit(rule);
-  if (!refusal && findRow(before.teams, teamId)) {
-    offerUndo(i18n.t("teams.sheet.saved", { count }), before, rule(before));
-  }
-  return refusal;
+function submitSheet(teamId: string, count: number, rule: Rule): Promise<Refusal | null> {
+  const text = i18n.t("teams.sheet.saved", { count });
+  return submitWithUndo(rule, (before) => findRow(before.teams, teamId) !== undefined && text);
 }
 
 export function saveTeamWithSheet(teamId: string, edited: EditedTeam): Promise<Refusal | null> {

@@ -1,17 +1,17 @@
 import { i18n } from "@/i18n";
 import { periodName } from "@/i18n/periods";
 import { formatClock, SECOND } from "@/rules/clock/time";
-import type { Change, Rule } from "@/rules/core/change";
-import type { Period, Tables } from "@/rules/core/model";
+import type { Rule } from "@/rules/core/change";
+import type { Period } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { selectFormat } from "@/rules/match/match";
 import { selectFootage, stretchOf, type Sync } from "@/rules/video/footage";
 import { clearSync, movedByResync, resync, setSync } from "@/rules/video/syncing";
 import { confirm } from "./confirm";
 import { pause, readSpot } from "./playback";
-import { submit, useTables } from "./tables";
+import { useTables } from "./tables";
 import { showRefusal } from "./toast";
-import { offerUndo, performWithUndo } from "./undo";
+import { performWithUndo, submitWithUndo } from "./undo";
 
 function nameOf(period: Period): string {
   return periodName(i18n.t, period, selectFormat(useTables.getState()));
@@ -22,18 +22,12 @@ export function askForKickoff(period: Period): void {
   showRefusal(new Refusal("video.needsKickoff", { period: nameOf(period) }));
 }
 
-async function store(
-  rule: Rule,
-  { period, atMs, clockMs }: Sync,
-  count = 0,
-): Promise<Refusal | null> {
-  let [before, change]: [Tables, Change] = [useTables.getState(), {}];
-  const refusal = await submit((tables) => (change = rule((before = tables))));
-  if (refusal) return refusal;
+function store(rule: Rule, { period, atMs, clockMs }: Sync, count = 0): Promise<Refusal | null> {
   const values = { period: nameOf(period), time: formatClock(atMs), clock: formatClock(clockMs) };
   const saved = i18n.t(clockMs === 0 ? "video.kickoffSaved" : "video.frameSaved", values);
-  offerUndo(count > 0 ? `${saved} ${i18n.t("video.moved", { count })}` : saved, before, change);
-  return null;
+  return submitWithUndo(rule, () =>
+    count > 0 ? `${saved} ${i18n.t("video.moved", { count })}` : saved,
+  );
 }
 
 /** Syncs a period, and first asks if that moves entries. The toast takes it all back. */

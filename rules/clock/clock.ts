@@ -1,11 +1,17 @@
 import type { Change } from "@/rules/core/change";
 import type { Match, Period, Tables } from "@/rules/core/model";
-import { changeMatch, requireMatch } from "@/rules/match/match";
+import { changeMatch, requireMatch, selectMatch } from "@/rules/match/match";
 import { clockOf, leftAt, readingAt, withLeft } from "./reading";
-import { MINUTE, nextPeriod, periodSpan, SECOND } from "./time";
+import { MINUTE, nextPeriod, periodSpan, SECOND, type MatchTime } from "./time";
 import { offerOnReturn, offerOnStart } from "./trueTimes";
 
 export { readingAt } from "./reading";
+
+/** What the match clock reads at the phone's time `now`. */
+export function liveTime(tables: Tables, now: number): MatchTime {
+  const match = selectMatch(tables);
+  return { period: match?.currentPeriod ?? 1, clockMs: match ? readingAt(match, now) : 0 };
+}
 
 function stop(tables: Tables, status: Match["status"], now: number): Change {
   const clockMs = readingAt(requireMatch(tables), now);

@@ -4,7 +4,7 @@ import { orient, type Point } from "@/rules/core/pitch";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { checkHistory } from "@/rules/match/lineup";
 import { requireMatch } from "@/rules/match/match";
-import { putEntries } from "@/rules/tagging/recording";
+import { fit, putEntries } from "@/rules/tagging/recording";
 import { formatClock, SECOND, type MatchTime } from "./time";
 
 /** Anything that has a time in the match. */
@@ -16,7 +16,7 @@ export type Move = (timed: Timed) => MatchTime | null;
 const LEEWAY_MS = 10 * SECOND;
 
 /** A stored place after a move between periods, such that it is drawn where it was tapped. */
-export function placeAsSeen(point: Point, from: Period, to: Period, match: Match): Point {
+function placeAsSeen(point: Point, from: Period, to: Period, match: Match): Point {
   const turns = match.homeAttacksLeft.includes(from) !== match.homeAttacksLeft.includes(to);
   return turns ? orient(point, true) : point;
 }
@@ -110,7 +110,6 @@ export function behindItsSecond<E extends Entry>(tables: Tables, entry: E): E {
   }
   const last = { ...entry, clockMs: Math.min(clockMs, start + SECOND - 1) };
   const first = { ...entry, clockMs: start };
-  const fits = (tried: E): boolean =>
-    !(outcomeOf(() => putEntries(tables, [tried])) instanceof Refusal);
-  return !fits(last) && fits(first) ? first : last;
+
+  return !fit(tables, last) && fit(tables, first) ? first : last;
 }

@@ -1,8 +1,9 @@
-import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { undoOf } from "@/rules/core/undo";
 import { changeMatch, requireMatch } from "@/rules/match/match";
 import { findEntry } from "@/rules/tagging/entries";
+import { withConsequences } from "@/rules/tagging/recording";
 import { clockOf, reading, readingAt } from "./reading";
 import { retime, type Timed } from "./retiming";
 
@@ -11,8 +12,13 @@ export type ClockChange = { before: Tables; change: Change; at: number };
 
 /** The half entry or note draft that an entry was, before the change. */
 function begunAs(before: Tables, timed: Timed): Timed | undefined {
-  if ("kind" in timed && timed.kind !== "note") return findRow(before.halfEntries, timed.id);
-  return before.noteDrafts.find(({ createdAt }) => createdAt === timed.createdAt);
+  if (!("kind" in timed) || timed.kind === "note") {
+    return before.noteDrafts.find(({ createdAt }) => createdAt === timed.createdAt);
+  }
+  // Not by id, since it is given a new one as it is finished.
+  return before.halfEntries.find(
+    ({ kind, createdAt }) => kind === timed.kind && createdAt === timed.createdAt,
+  );
 }
 
 /**
@@ -25,7 +31,7 @@ export function undoClockChange(
   { now, elapsedMs }: { now: number; elapsedMs: number },
 ): Change {
   const was = requireMatch(before);
-  const returned = undoOf(before, change)(tables);
+  const returned = withConsequences(tables, undoOf(before, change)(tables));
   const reverted = applyChange(tables, returned);
   const entered = retime(reverted, (timed) => {
     if ("kind" in timed && findEntry(before, timed.id)) return null;

@@ -96,6 +96,14 @@ export function difference(before: Tables, after: Tables): Change {
   );
 }
 
+/** One change with the effect of these rules, each run on what the one before has left. */
+export function inTurn(tables: Tables, rules: readonly Rule[]): Change {
+  return difference(
+    tables,
+    rules.reduce((now, rule) => applyChange(now, rule(now)), tables),
+  );
+}
+
 /** The fields in which two states of a row differ. A row that is not there has none of its fields. */
 export function fieldsChanged(was: Fields = {}, became: Fields = {}): string[] {
   return Object.keys({ ...was, ...became }).filter(

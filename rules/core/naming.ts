@@ -56,13 +56,13 @@ export function hasOwnName<R extends Named>(preset: R, shown: Shown<R>): boolean
 }
 
 /** `wanted` or, if that is taken, the first free one of `wanted (2)`, `wanted (3)` and so on. */
-export function freeName(wanted: string, taken: readonly string[]): string {
+export function freeName(wanted: string, taken: readonly string[], longest = NAME_LENGTH): string {
   const stem = unnumbered(wanted);
   let name = wanted;
   for (let number = 2; taken.some((other) => sameName(other, name)); number += 1) {
     const suffix = ` (${number})`;
     const letters = [...stem];
-    while (letters.join("").length + suffix.length > NAME_LENGTH) letters.pop();
+    while (letters.join("").length + suffix.length > longest) letters.pop();
     name = tidy(letters.join("") + suffix);
   }
   return name;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { applyChange, type Change, type Fields, type Keyed } from "./change";
+import { applyChange, findRow, inTurn, type Change, type Fields, type Keyed } from "./change";
 import { COLLECTIONS, schemas, type Collection, type Tables } from "./model";
 import { Refusal } from "./refusal";
 
@@ -81,6 +81,33 @@ export function danglingIn(tables: Tables): Dangling[] {
 
 /** A button outlives the team or player that it is bound to, and then says so. */
 export const isBinding = ({ field }: Reference): boolean => field.startsWith("bound");
+
+/** A default, a saved lineup or the player of something half entered can do without its target. */
+export function isChoice({ from, field }: Reference): boolean {
+  const isDraft = from === "noteDrafts" || from === "halfEntries";
+  return from === "settings" || from === "teams" || (isDraft && field === "playerId");
+}
+
+/** Clears one reference: a field is left empty, and an object or a list's item is dropped. */
+export function clearing(tables: Tables, { from, within, field, row, id }: Dangling): Change {
+  const user: Fields = findRow<Keyed>(tables[from], row.id) ?? row;
+  const held = within && user[within];
+  const rest = Array.isArray(held) ? held.filter((item) => item[field] !== id) : undefined;
+  const isNullable = schemas[from].safeParse({ ...user, [field]: null }).success;
+  const cleared = within ? { [within]: rest } : { [field]: isNullable ? null : undefined };
+  return { [from]: { put: [{ ...user, ...cleared }] } };
+}
+
+/** A deletion of players or teams, which also clears every choice of them. */
+export function withChoicesCleared(tables: Tables, deletion: Change): Change {
+  const choices = danglingIn(applyChange(tables, deletion)).filter(
+    (one) => isChoice(one) && (one.to === "players" || one.to === "teams"),
+  );
+  return inTurn(tables, [
+    () => deletion,
+    ...choices.map((one) => (now: Tables) => clearing(now, one)),
+  ]);
+}
 
 const describe = ({ from, row, field, id }: Dangling): string => `${from} ${row.id} ${field} ${id}`;
 

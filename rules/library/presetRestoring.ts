@@ -1,4 +1,4 @@
-import { applyChange, difference, findRow, type Change, type Rule } from "@/rules/core/change";
+import { findRow, inTurn, type Change, type Rule } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
 import type { ActionType, Category, Grid, Tables } from "@/rules/core/model";
 import { freelyNamed, hasOwnName, type Names } from "@/rules/core/naming";
@@ -9,13 +9,6 @@ import { keepActionAsOwn, restoredAction } from "./restoredAction";
 import { holdsOwnWork, keepGridAsOwn, presetCellsOf } from "./restoredGrid";
 
 export type PresetId = { of: "categories" | "actionTypes" | "grids"; id: string };
-
-function inTurn(tables: Tables, rules: readonly Rule[]): Change {
-  return difference(
-    tables,
-    rules.reduce((now, rule) => applyChange(now, rule(now)), tables),
-  );
-}
 
 function others<R extends { id: string }>(rows: readonly R[], { id }: R): R[] {
   return rows.filter((row) => row.id !== id);

@@ -103,13 +103,15 @@ export function replaceMatch(
     const player = findRow(tables.players, playerId);
     return player ? [{ ...blankMatchPlayer(match.id, player), ...choice }] : [];
   });
-  const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
+  const { defaultPlayerId, defaultTeamId, defaultHeirs } = selectSettings(tables);
   const keepsDefault = defaultPlayerId
     ? (findRow(matchPlayers, defaultPlayerId)?.status ?? "out") !== "out"
     : defaultTeamId === null || teamIds.includes(defaultTeamId);
   return mergeChanges(
     emptying(tables, MATCH_COLLECTIONS),
     { matches: { put: [match] }, matchPlayers: { put: matchPlayers } },
+    // The heirs go with the substitutions that made them.
+    defaultHeirs ? changeSettings(tables, { defaultHeirs: undefined }) : {},
     keepsDefault ? {} : changeSettings(tables, defaultFields(null)),
   );
 }

@@ -3,8 +3,9 @@ import { z } from "zod";
 import { findRow, type Change } from "@/rules/core/change";
 import type { MessageKey } from "@/rules/core/messages";
 import type { Pattern, Row, Tables } from "@/rules/core/model";
+import { freeName } from "@/rules/core/naming";
 import { required } from "@/rules/core/refusal";
-import { sameName, tidy } from "@/rules/core/text";
+import { tidy } from "@/rules/core/text";
 import { stepsTaken } from "./history";
 import { viewOf } from "./views";
 
@@ -88,13 +89,7 @@ export function savePattern(tables: Tables, id: string, title: string, now: numb
 
 /** "Corner (2)" for a copy of "Corner", and "Corner (3)" for a copy of that. */
 export function copyTitle({ patterns }: Tables, title: string): string {
-  const letters = [...title.replace(/ \(\d+\)$/, "")];
-  for (let number = 2; ; number += 1) {
-    const suffix = ` (${number})`;
-    while (letters.join("").length + suffix.length > TITLE_LENGTH) letters.pop();
-    const copy = tidy(letters.join("") + suffix);
-    if (!patterns.some((pattern) => sameName(pattern.title, copy))) return copy;
-  }
+  return freeName(title, [title, ...patterns.map((pattern) => pattern.title)], TITLE_LENGTH);
 }
 
 /** Copies a pattern as it was saved. The copy has no steps to undo. */

@@ -8,7 +8,7 @@ import {
   type Keyed,
 } from "@/rules/core/change";
 import { schemas, type Collection, type Tables } from "@/rules/core/model";
-import { danglingIn, isBinding, type Dangling } from "@/rules/core/references";
+import { clearing, danglingIn, isBinding, isChoice, type Dangling } from "@/rules/core/references";
 import { blankMatchPlayer, selectMatch } from "@/rules/match/match";
 import { PLACEHOLDERS } from "./placeholders";
 import { withPresets } from "./startup";
@@ -26,9 +26,8 @@ export type Loss = {
 const put = (tables: Tables, collection: Collection, row: Fields): Tables =>
   applyChange(tables, { [collection]: { put: [row] } });
 
-/** A default, a binding or a saved lineup is a mere choice, and is not worth a placeholder. */
-const isChoice = (dangling: Dangling): boolean =>
-  dangling.from === "settings" || dangling.from === "teams" || isBinding(dangling);
+/** A mere choice or a binding is not worth a placeholder. */
+const isDispensable = (dangling: Dangling): boolean => isChoice(dangling) || isBinding(dangling);
 
 /** `row`, with every field that is sound in the row of the same id that was set aside. */
 function salvaged(kind: Kind, row: Fields, setAside: SetAside): Keyed {
@@ -40,7 +39,7 @@ function salvaged(kind: Kind, row: Fields, setAside: SetAside): Keyed {
 }
 
 function withPlaceholders(tables: Tables, kind: Kind, { now, name, setAside }: Loss): Tables {
-  const needed = danglingIn(tables).filter((one) => one.to === kind && !isChoice(one));
+  const needed = danglingIn(tables).filter((one) => one.to === kind && !isDispensable(one));
   // There is one match at most. The rows of any other are left over from replacing it.
   const room = kind === "matches" ? 1 - tables.matches.length : Infinity;
   return [...new Set(needed.map(({ id }) => id))].slice(0, room).reduce((left, id, at) => {
@@ -59,19 +58,12 @@ function withoutOtherMatches(tables: Tables): Tables {
   return applyChange(tables, change);
 }
 
-function withoutChoice(tables: Tables, { from, within, field, row, id }: Dangling): Tables {
-  const user: Fields = findRow<Keyed>(tables[from], row.id) ?? row;
-  if (!within) return put(tables, from, { ...user, [field]: null });
-  const held = user[within];
-  const rest = Array.isArray(held) ? held.filter((item) => item[field] !== id) : undefined;
-  return put(tables, from, { ...user, [within]: rest });
-}
-
 /** Gives an action back the adjectives that are in use, and clears the choices that lead nowhere. */
 function withSoundReferences(tables: Tables, { name }: Loss): Tables {
   return danglingIn(tables).reduce((left, dangling) => {
     const { to, row } = dangling;
-    if (to !== "adjectives" || isChoice(dangling)) return withoutChoice(left, dangling);
+    if (to !== "adjectives" || isDispensable(dangling))
+      return applyChange(left, clearing(left, dangling));
     const action = findRow(left.actionTypes, String(row.actionTypeId));
     if (!action || action.adjectives.some(({ key }) => key === row.adjective)) return left;
     const blank = { name: name(to, action.adjectives.length + 1), outcome: null, goal: null };

@@ -2,8 +2,7 @@ import type { ActionType, Adjective, MatchEvent, Outcome } from "@/rules/core/mo
 import { findAdjective } from "@/rules/library/library";
 
 /** Figures that gather the events of several actions, by their marks and never by their names. */
-export const EVENT_FIGURES = ["events", "shots", "passes", "duels", "losses", "goals"] as const;
-export type Figure = (typeof EVENT_FIGURES)[number] | "cards";
+export type Figure = "events" | "shots" | "passes" | "duels" | "losses" | "goals" | "cards";
 
 /** As `adjective`, the events with none; as `playerId`, the events with no player. */
 export const NONE = "(none)";

@@ -1,6 +1,5 @@
 import type { Entry, Substitution, Tables } from "@/rules/core/model";
-import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { putEntries } from "./recording";
+import { fit } from "./recording";
 
 export type SubstitutionEnd = "outPlayerId" | "inPlayerId";
 const ENDS: readonly SubstitutionEnd[] = ["outPlayerId", "inPlayerId"];
@@ -24,9 +23,8 @@ export function uncrossed(
   edited: Entry,
 ): Substitution | undefined {
   if (original.kind !== "substitution" || edited.kind !== "substitution") return undefined;
-  const fit = (...entries: Entry[]): boolean =>
-    !(outcomeOf(() => putEntries(tables, entries)) instanceof Refusal);
-  if (fit(edited)) return undefined;
+
+  if (fit(tables, edited)) return undefined;
   return othersLike(tables, original)
     .map((other) =>
       ENDS.filter((end) => other[end] === edited[end]).reduce(
@@ -34,5 +32,5 @@ export function uncrossed(
         other,
       ),
     )
-    .find((traded) => fit(edited, traded));
+    .find((traded) => fit(tables, edited, traded));
 }

@@ -3,9 +3,11 @@ import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/ch
 import { newId, type Creation } from "@/rules/core/creation";
 import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, POSITIONS, type Player, type Position, type Tables } from "@/rules/core/model";
+import { withChoicesCleared } from "@/rules/core/references";
 import { FieldRefusal, Refusal, required } from "@/rules/core/refusal";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
 import { tidy } from "@/rules/core/text";
+import { undoOf } from "@/rules/core/undo";
 import { selectMatch } from "@/rules/match/match";
 import { ENTRY_COLLECTIONS, playersIn } from "@/rules/tagging/entries";
 
@@ -121,26 +123,18 @@ export function fillShirts(
   return { players: { put } };
 }
 
-/** Takes him out of the lineups and the default too. Grid cells bound to him become dead bindings. */
+/** Takes him out of lineups, the default and drafts too. Grid cells bound to him become dead bindings. */
 export function removePlayer(tables: Tables, id: string): Change {
-  const { name, teamId } = required(findRow(tables.players, id));
+  const { name } = required(findRow(tables.players, id));
   const hasEntries = ENTRY_COLLECTIONS.some((collection) =>
     tables[collection].some((entry) => playersIn(entry).includes(id)),
   );
   const tookKick = tables.kicks.some(({ playerId }) => playerId === id);
   if (hasEntries || tookKick) throw new Refusal("teams.error.playerInMatch", { name });
-  const team = required(findRow(tables.teams, teamId));
-  const savedLineup = team.savedLineup.filter(({ playerId }) => playerId !== id);
-  return mergeChanges(
-    { players: { remove: [id] }, teams: { put: [{ ...team, savedLineup }] } },
-    { matchPlayers: { remove: [id] } },
-    selectSettings(tables).defaultPlayerId === id
-      ? changeSettings(tables, { defaultPlayerId: null })
-      : {},
-  );
+  return withChoicesCleared(tables, { players: { remove: [id] }, matchPlayers: { remove: [id] } });
 }
 
-/** Brings a player back as he was `before`, with his places in the lineups and as the default. */
+/** Brings a player back as he was `before`, with his places in lineups, the default and drafts. */
 export function restorePlayer(tables: Tables, before: Tables, id: string): Change {
   const player = required(findRow(before.players, id));
   const team = required(findRow(tables.teams, player.teamId));
@@ -149,8 +143,11 @@ export function restorePlayer(tables: Tables, before: Tables, id: string): Chang
   const sameMatch = selectMatch(tables)?.id === selectMatch(before)?.id;
   const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
   const noDefault = (defaultPlayerId ?? defaultTeamId) === null;
+  const back = putPlayer(tables, player);
+  const { halfEntries, noteDrafts } = removePlayer(before, id);
   return mergeChanges(
-    putPlayer(tables, player),
+    back,
+    sameMatch ? undoOf(before, { halfEntries, noteDrafts })(applyChange(tables, back)) : {},
     { teams: { put: [{ ...team, savedLineup: [...team.savedLineup, ...place] }] } },
     sameMatch ? { matchPlayers: { put: before.matchPlayers.filter((row) => row.id === id) } } : {},
     sameMatch && noDefault && selectSettings(before).defaultPlayerId === id

@@ -1,10 +1,10 @@
 import { createSelector } from "reselect";
 import { z } from "zod";
-import { findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { findRow, type Change } from "@/rules/core/change";
 import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, schemas, type Player, type Tables, type Team } from "@/rules/core/model";
+import { withChoicesCleared } from "@/rules/core/references";
 import { Refusal, required } from "@/rules/core/refusal";
-import { changeSettings, defaultFields, selectSettings } from "@/rules/core/settings";
 import { fold, matcher, tidy } from "@/rules/core/text";
 import { selectMatch } from "@/rules/match/match";
 import { bundledPlayerId, findCopy } from "./bundled";
@@ -84,12 +84,7 @@ export function removeTeam(tables: Tables, id: string): Change {
   const team = required(findRow(tables.teams, id));
   if (isInMatch(tables, id)) throw new Refusal("teams.error.teamInMatch", { name: team.name });
   const playerIds = tables.players.filter(({ teamId }) => teamId === id).map((player) => player.id);
-  const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
-  const isDefault = defaultTeamId === id || playerIds.some((each) => each === defaultPlayerId);
-  return mergeChanges(
-    { teams: { remove: [id] }, players: { remove: playerIds } },
-    isDefault ? changeSettings(tables, defaultFields(null)) : {},
-  );
+  return withChoicesCleared(tables, { teams: { remove: [id] }, players: { remove: playerIds } });
 }
 
 /** Brings a team back as it was `before`. If its club was imported again since, both are kept. */

@@ -91,6 +91,7 @@ export function dangling(tables: Tables): string[] {
     check("lineup", matches, row.matchId);
   }
   for (const { id } of [...tables.videos, ...tables.noteDrafts]) check("attachment", matches, id);
+  for (const draft of tables.noteDrafts) check("draft", players, draft.playerId ?? null);
   for (const entry of ENTRY_COLLECTIONS.flatMap((name): readonly Entry[] => tables[name])) {
     check("entry", matches, entry.matchId);
     check("entry", players, ...playersIn(entry));
