@@ -2,6 +2,14 @@ import type { Tables } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
 import { toStored } from "./matches";
 
+/** Opens the app on a phone that holds just these keys and values. */
+export async function openStored(analyst: Analyst, values: object, shows: string) {
+  await analyst.page.goto("/metadata.json");
+  await analyst.page.evaluate((all) => void Object.assign(localStorage, all), values);
+  await analyst.page.goto("/");
+  await analyst.find(shows).waitFor();
+}
+
 /** Opens the app on a phone that holds `tables`, but with these values under some of its keys. */
 export async function openSpoiled(
   analyst: Analyst,
@@ -9,11 +17,8 @@ export async function openSpoiled(
   spoiled: object,
   shows = "read-again",
 ) {
-  await analyst.page.goto("/metadata.json");
   const values = { ...(await toStored(tables)), ...spoiled };
-  await analyst.page.evaluate((all) => void Object.assign(localStorage, all), values);
-  await analyst.page.goto("/");
-  await analyst.find(shows).waitFor();
+  await openStored(analyst, values, shows);
   return values;
 }
 

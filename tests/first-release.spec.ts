@@ -1,0 +1,26 @@
+// The stores and their figures were both made by the code of release 1.0, commit cda0fea.
+import firstRelease from "./fixtures/first-release.json";
+import midMatch from "./fixtures/format-1.json";
+import { audit } from "./support/audit";
+import { openStored } from "./support/faults";
+import { expectCounts, expectTexts, expectTotalsToAddUp } from "./support/readStatistics";
+import { test } from "./support/test";
+
+const PHONES = [
+  ["in mid-match", midMatch.stored, firstRelease.figures.midMatch],
+  ["with the sample", firstRelease.storedSample, firstRelease.figures.sample],
+] as const;
+
+for (const [name, stored, { score, events, totals, counts }] of PHONES) {
+  test(`a phone left ${name} by the first release shows the same figures`, async ({ analyst }) => {
+    await openStored(analyst, stored, "tab-home");
+    await audit(analyst);
+    await analyst.tap("tab-scouting");
+    await expectTexts(analyst, { score: `FRA ${score} CRO` });
+    await analyst.tap("tab-log");
+    await expectTexts(analyst, { "log-count": events });
+    await analyst.tap("tab-statistics");
+    await expectCounts(analyst, counts);
+    await expectTotalsToAddUp(analyst, totals);
+  });
+}
