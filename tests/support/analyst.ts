@@ -9,7 +9,7 @@ const BOUNCE_MS = 260;
 const NEAR_POINTS = 40;
 
 /** Brings a control into view in the lists that scroll. Runs in the page. */
-function scrollByFinger(control: Element) {
+export function scrollByFinger(control: Element) {
   for (let list = control.parentElement; list; list = list.parentElement) {
     const [box, frame] = [control.getBoundingClientRect(), list.getBoundingClientRect()];
     const { overflowX, overflowY } = getComputedStyle(list);

@@ -1,0 +1,121 @@
+// To hunt further: MONKEY_RUNS=500 npx jest state/monkey
+import type { Keyed } from "@/rules/core/change";
+import { SIDES, type Tables } from "@/rules/core/model";
+import { selectScore } from "@/rules/match/score";
+import { selectIncidents } from "@/rules/stats/incidents";
+import { select, selectionOf } from "@/rules/stats/selection";
+import { selectStatistics } from "@/rules/stats/statistics";
+import { countOf } from "@/rules/stats/tally";
+import { createRepository } from "@/storage/repository";
+import { commands } from "@/tests/support/commands";
+import { Dice } from "@/tests/support/dice";
+import { Disk, PLATFORMS } from "@/tests/support/disk";
+import { KICKOFF, toStored } from "@/tests/support/matches";
+import { countsIn, faultsIn } from "@/tests/support/soundness";
+import { wholePhone } from "@/tests/support/wholePhone";
+import { answerConfirm, useConfirm } from "./confirm";
+import { openApp } from "./startup";
+import { useTables, whenWritten } from "./tables";
+import { dismissToast, takeToastAction, useToast } from "./toast";
+import "./effects";
+
+const RUNS = Number(process.env.MONKEY_RUNS ?? 12);
+const MOVES = 150;
+
+function expectFiguresToAgree(tables: Tables) {
+  if (tables.matches.length === 0) return;
+  const { goals, totals } = countsIn(tables);
+  expect(selectScore(tables)).toEqual(goals);
+  for (const side of SIDES) {
+    const { count, selection } = countOf(selectStatistics(tables, null)[side].team, {
+      figure: "events",
+    });
+    expect([count, select(tables, selectionOf(selection)).length]).toEqual([
+      totals[side],
+      totals[side],
+    ]);
+    expect(selectIncidents(tables)[side].goals).toHaveLength(goals[side]);
+  }
+}
+
+/**
+ * A row that comes back goes to the end of its list, an automatic red may get another id, and a
+ * note's draft may not have been on disk.
+ */
+function inAnyOrder({ bookings, teams, noteDrafts, ...tables }: Tables) {
+  const byId = (rows: readonly Keyed[]) => Object.fromEntries(rows.map((row) => [row.id, row]));
+  return [
+    bookings.filter(({ automatic }) => !automatic),
+    byId(teams.map((team) => ({ ...team, savedLineup: new Set(team.savedLineup) }))),
+    ...Object.values(tables).map(byId),
+  ];
+}
+
+/** Quicker than the browser's monkey, since it calls what the screens would and draws nothing. */
+async function roam(seed: number, moves: string[]) {
+  const dice = new Dice(seed);
+  const disk = new Disk(dice.any(PLATFORMS), await toStored(wholePhone()));
+  let [now, failing, atRest] = [KICKOFF, false, true];
+  jest.spyOn(Date, "now").mockImplementation(() => now);
+  jest.spyOn(performance, "now").mockImplementation(() => now - KICKOFF);
+  disk.beforeWrite = () => {
+    if (failing && dice.chance(0.7)) throw new Error("I/O error");
+  };
+  async function restart() {
+    dismissToast();
+    await openApp(createRepository(disk.run()));
+  }
+
+  await restart();
+  // Each run dwells on a few commands, so that they meet each other.
+  const liking = new Map(
+    Object.keys(commands(useTables.getState(), dice)).map((name) => [name, dice.any([0, 1, 1, 8])]),
+  );
+  liking.set("toast", 25);
+  for (let move = 0; move < MOVES; move++) {
+    now += dice.any([0, 700, 5000, 240_000]);
+    if (dice.chance(failing ? 0.3 : 0.05)) moves.push((failing = !failing) ? "fails" : "works");
+    const offered = Object.entries(commands(useTables.getState(), dice)).filter(([, run]) => run);
+    const [name, run] = dice.weighted(offered, ([each]) => liking.get(each)!);
+    moves.push(name);
+    const [before, earlierToast] = [useTables.getState(), useToast.getState().toast];
+    const done = run && run();
+    while (useConfirm.getState().asked) answerConfirm(dice.chance(0.8));
+    if (done instanceof Promise) await done;
+    // Otherwise the next command comes while this one is being written.
+    const wasAtRest = atRest;
+    atRest = dice.chance(0.7);
+    if (!atRest) continue;
+    await whenWritten();
+    const shown = useTables.getState();
+    expect(faultsIn(shown)).toEqual([]);
+    expectFiguresToAgree(shown);
+    const { toast } = useToast.getState();
+    const undoes = toast !== earlierToast && /Undo|Restore/.test(toast?.action?.label ?? "");
+    if (wasAtRest && !failing && undoes && name !== "toast" && dice.chance(0.4)) {
+      moves.push("and back");
+      takeToastAction();
+      await whenWritten();
+      expect(inAnyOrder(useTables.getState())).toEqual(inAnyOrder(before));
+      continue;
+    }
+    if (move < MOVES - 1 && !dice.chance(0.03)) continue;
+    const { tables, unreadable, setAside } = await createRepository(disk.copy().run()).open();
+    expect([unreadable, setAside]).toEqual([{}, {}]);
+    expect(tables).toEqual(shown);
+    moves.push("restart");
+    await restart();
+  }
+  await whenWritten();
+}
+
+test.each(Array.from({ length: RUNS }, (_, at) => at + 1))(
+  "whatever is done, on a disk that fails now and then, the data stays sound and stored (seed %i)",
+  async (seed) => {
+    const moves: string[] = [];
+    await roam(seed, moves).catch((error: Error) => {
+      error.message = `After ${moves.slice(-20).join(", ")}:\n${error.message}`;
+      throw error;
+    });
+  },
+);

@@ -1,0 +1,216 @@
+import { randomId } from "@/device/ids";
+import { halvesOf, MINUTE } from "@/rules/clock/time";
+import { PERIODS, SIDES, type Entry, type Tables } from "@/rules/core/model";
+import { placesOf, UNBOUND } from "@/rules/library/cellEdits";
+import { changedPresets } from "@/rules/library/changedPresets";
+import { offeredAdjectives, selectActiveButtons, type GridButton } from "@/rules/library/library";
+import { actionDraftOf } from "@/rules/library/libraryEdits";
+import { SHAPES } from "@/rules/match/shapes";
+import { selectSquads, type Squads } from "@/rules/match/squads";
+import { selectEntries } from "@/rules/stats/entries";
+import * as clock from "@/state/clock";
+import { changeClock, giveTrueTimes, kickoffAt, settingTo } from "@/state/clockChanges";
+import { saveCorrection, startCorrection } from "@/state/corrections";
+import { deleteEntry, setDefault } from "@/state/entries";
+import * as follow from "@/state/follow";
+import * as grids from "@/state/grids";
+import * as library from "@/state/library";
+import { openSample, tagSampleAgain } from "@/state/match";
+import * as setup from "@/state/matchSetup";
+import * as notes from "@/state/notes";
+import { addAndPick, pick } from "@/state/picker";
+import { seekInFile } from "@/state/playback";
+import { catchUp } from "@/state/questions";
+import { showCard, startQuickEntry } from "@/state/quickEntries";
+import { resetApp } from "@/state/settings";
+import { currentStep, eventOfStep } from "@/state/sheet";
+import { deleteKick, recordKick } from "@/state/shootout";
+import { shownNames } from "@/state/shownNames";
+import { answerSwap, swapPitchEnds } from "@/state/swapEnds";
+import { answerAdjective, answerLocation, discardEvent, tag } from "@/state/tagging";
+import * as teams from "@/state/teams";
+import { saveLineupSheet, saveTeamWithSheet } from "@/state/teamSheet";
+import { takeToastAction, useToast } from "@/state/toast";
+import { followVideo } from "@/state/videoClock";
+import { clearKickoff, saveSync } from "@/state/videoSync";
+import type { Dice } from "./dice";
+import { CLUBS } from "./league";
+import { TYPED } from "./typedTexts";
+
+/** What the screens could ask of `state/`. One that they do not offer just now is falsy. */
+type Commands = Record<string, (() => unknown) | false | null | undefined>;
+
+/** Few shirts, so that the same players keep coming up. */
+const SHIRTS = [10, 13, 15, 18, 30];
+
+function tagFrame(atMs: number, button: GridButton) {
+  const stop = followVideo();
+  seekInFile(atMs);
+  tag(button);
+  stop();
+}
+
+function inMatch(tables: Tables, squads: Squads | null, dice: Dice): Commands {
+  const { team, members, side } = squads?.[dice.chance(0.8) ? "home" : "away"] ?? {};
+  const few = members?.filter(({ number }) => SHIRTS.includes(number)) ?? [];
+  const [one, other] = [dice.any(few), dice.any(few)];
+  const credit = { teamId: team?.id ?? "", playerId: one?.id ?? null };
+  const button = dice.any(selectActiveButtons(tables));
+  const entry = dice.any(
+    selectEntries(tables).filter(({ kind }) => kind !== "event" || dice.chance(0.2)),
+  );
+  const asked = eventOfStep(tables, currentStep());
+  const action = tables.actionTypes.find(({ id }) => id === asked?.actionTypeId);
+  const variant = action && dice.any(offeredAdjectives(action));
+  const time = {
+    period: dice.any([1, 2] as const),
+    clockMs: dice.any([0, 1, 10, 44, 50]) * MINUTE,
+  };
+  const frame = dice.any([1, 2, 30, 61, 62, 90]) * MINUTE;
+  const card = dice.any(["yellow", "yellow", "red"] as const);
+  const sheet = { sheet: dice.any(TYPED.sheets), firstElevenStart: dice.chance(0.5) };
+  const correct = (id: number | undefined, fields: object) =>
+    saveCorrection({ ...startCorrection(id)!.origin, ...fields } as Entry, id === undefined);
+  const offered: Commands = {
+    tag: button && (() => tag(button)?.(dice.any([null, "success", "failure"] as const))),
+    adjective: variant && (() => answerAdjective(variant.key)),
+    pick: () => pick(credit),
+    newShirt: () => addAndPick(side!, 30),
+    place: () => answerLocation({ x: dice.within(0, 1), y: 0.2 }),
+    discard: discardEvent,
+    swapEnds: () => [swapPitchEnds(), answerSwap(dice.chance(0.5))],
+    catchUp,
+    book: () => [startQuickEntry("booking"), pick(credit), dice.chance(0.8) && showCard(card)],
+    substitute:
+      other &&
+      (() => [
+        startQuickEntry("substitution"),
+        pick(credit),
+        pick({ ...credit, playerId: other.id }),
+      ]),
+    follow: follow.toggleFollow,
+    fail: follow.failLastEntry,
+    undo: follow.undoLastEntry,
+    setDefault: () => setDefault(credit),
+    startNote: () => [notes.startNote(), notes.changeNote({ text: "Deep", playerId: one?.id })],
+    saveNote: notes.selectNoteDraft(tables) && notes.saveNote,
+    discardNote: notes.discardNote,
+    deleteEntry: entry && (() => deleteEntry(entry)),
+    retime: entry && (() => correct(entry.id, time)),
+    rebook:
+      one && entry?.kind === "booking" && (() => correct(entry.id, { playerId: one.id, card })),
+    missedCard:
+      one &&
+      (() =>
+        correct(undefined, { kind: "booking", ...time, playerId: one.id, card, automatic: false })),
+    clock: clock.toggleClock,
+    period: () => clock.switchPeriod(dice.any(PERIODS)),
+    finish: clock.finishMatch,
+    setClock: () =>
+      changeClock(
+        settingTo(() => time.clockMs, dice.chance(0.7)),
+        "set",
+      ),
+    missedKickoff: () =>
+      changeClock(
+        kickoffAt((reading) => Math.round(reading / 2)),
+        "switched",
+      ),
+    trueTimes: giveTrueTimes,
+    kick: () => recordKick({ side: side!, playerId: credit.playerId }, true),
+    deleteKick: tables.kicks[0] && (() => deleteKick(dice.any(tables.kicks))),
+    status: one && (() => setup.stepStatus(one.id, () => undefined)),
+    shape: () => setup.lineUpAs(side!, dice.any(Object.values(SHAPES).flat())),
+    exchange: one !== other && one && other && (() => setup.exchangeShirts(one, other)),
+    keepFormations: () =>
+      setup.keepFormations({ home: { keep: true, name: "A" }, away: { keep: false, name: "" } }),
+    format: () =>
+      setup.saveMatchDetails({
+        ...tables.matches[0]!,
+        periodLengthMin: 12,
+        playedIn: dice.any(["halves", "quarters"] as const),
+      }),
+    lineupSheet: () => saveLineupSheet(team!.id, sheet),
+    sync:
+      tables.videos[0] &&
+      (() =>
+        saveSync({ period: time.period, fileId: 1, atMs: frame, clockMs: dice.any([0, MINUTE]) })),
+    clearKickoff: tables.videos[0] && (() => clearKickoff(time.period)),
+    tagVideo: tables.videos[0] && button && (() => tagFrame(frame, button)),
+    retag: dice.chance(0.3) && tagSampleAgain,
+  };
+  return squads ? offered : Object.fromEntries(Object.keys(offered).map((name) => [name, false]));
+}
+
+function outsideMatch(tables: Tables, dice: Dice): Commands {
+  const [team, rival] = SIDES.map(() => dice.any(tables.teams));
+  const player = dice.any(tables.players.filter(({ number }) => SHIRTS.includes(number)));
+  const action = dice.any(
+    tables.actionTypes.filter(({ id, preset }) => !preset || /^(pass|shot|cross)$/.test(id)),
+  );
+  const adjective = (action && dice.any(offeredAdjectives(action))?.key) ?? null;
+  const grid = dice.any(tables.grids);
+  const [place, to] = [dice.any(placesOf(grid)), dice.any(placesOf(grid))];
+  const name = dice.any(["Shot", "Pass", "Mine", "Full"]);
+  const draft = action && actionDraftOf(action, shownNames);
+  const fixture = team &&
+    rival && {
+      homeTeamId: team.id,
+      awayTeamId: rival.id,
+      date: "2026-10-10",
+      competition: "",
+      ...halvesOf(45),
+    };
+  return {
+    toast: useToast.getState().toast?.action && takeToastAction,
+    sample: (!tables.matches[0] || dice.chance(0.2)) && openSample,
+    newMatch: dice.chance(0.3) && fixture && (() => setup.saveNewMatch(fixture)),
+    reset: dice.chance(0.1) && (() => resetApp(dice.chance(0.5))),
+    importClub: () => teams.importClub(dice.any(CLUBS.slice(0, 2))),
+    deleteTeam: team && (() => teams.deleteTeam(team)),
+    teamSheet:
+      team &&
+      (() =>
+        saveTeamWithSheet(team.id, {
+          name: team.name,
+          code: team.code,
+          color: team.color,
+          sheet: dice.any(TYPED.sheets),
+          firstElevenStart: true,
+        })),
+    addShirts: team && (() => teams.addShirts(team.id)),
+    deletePlayer: player && (() => teams.deletePlayer(player)),
+    renumber: player && (() => teams.savePlayer({ ...player, number: dice.any(SHIRTS) })),
+    addPlayer:
+      player && (() => teams.savePlayer({ ...player, id: randomId(), number: dice.any(SHIRTS) })),
+    renameAction: draft && (() => library.saveAction(action.id, { ...draft, name })),
+    dropAdjective:
+      draft &&
+      (() => library.saveAction(action.id, { ...draft, adjectives: draft.adjectives.slice(1) })),
+    hideAction: action && (() => library.toggleHidden(action)),
+    deleteAction: action && (() => library.deleteAction(action)),
+    restorePresets: () =>
+      library.offerRestoringPresets(dice.any([undefined, ...changedPresets(tables, shownNames)])),
+    chooseFollowed: action && (() => follow.chooseFollowed({ actionTypeId: action.id, adjective })),
+    resize: () => grids.changeShape(grid.id, { rows: dice.any([1, 2, 4]), cols: dice.any([2, 7]) }),
+    copyGrid: () => grids.duplicateGrid(grid.id),
+    renameGrid: () => grids.saveGridName(grid.id, { name }),
+    deleteGrid: () => grids.deleteGrid(grid),
+    button:
+      action &&
+      (() =>
+        grids.saveButton(grid.id, place, {
+          ...UNBOUND,
+          boundPlayerId: player?.id ?? null,
+          actionTypeId: action.id,
+          adjective,
+          skipsLocation: false,
+        })),
+    moveButton: place !== to && (() => grids.moveButton(grid.id, place, to)),
+    clearButton: () => grids.removeButton(grid.id, place),
+  };
+}
+
+export function commands(tables: Tables, dice: Dice): Commands {
+  return { ...inMatch(tables, selectSquads(tables), dice), ...outsideMatch(tables, dice) };
+}

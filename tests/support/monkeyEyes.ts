@@ -1,0 +1,59 @@
+/** `kind` is shared by controls that do the same to different rows. */
+export type Control = { name: string; kind: string; takesText: boolean };
+export type Sight = { controls: Control[]; garbled: string | undefined };
+
+/** What the monkey sees of the page, in which this runs. */
+export function openEyes() {
+  const TOUCHABLE = [
+    ...["button", "tab", "radio", "checkbox", "switch", "slider"].map((role) => `[role=${role}]`),
+    ...["pitch", "board", "video-scrubber", "timeline"].map((id) => `[data-testid=${id}]`),
+    "button, input:not([type=file]), textarea",
+  ].join();
+  /** A number, a value or a message that was never filled in. */
+  const GARBLED = /.*(\bNaN\b|\bundefined\b|\[object |\{\{\w|\b[a-z]{3,}(\.[a-z][a-zA-Z]+){2,}).*/;
+  /** A playing video never lets the page rest. */
+  const MOST_FRAMES = 20;
+  let touchable: HTMLElement[] = [];
+  let changed = false;
+  const all = { subtree: true, childList: true, attributes: true };
+  new MutationObserver(() => (changed = true)).observe(document.body, all);
+  // A browser would leave the app on a swipe from the side.
+  document.documentElement.style.overscrollBehavior = "none";
+
+  async function settle() {
+    for (let [frame, still] = [0, 0]; frame < MOST_FRAMES && still < 2; frame++) {
+      changed = false;
+      await new Promise(requestAnimationFrame);
+      still = changed ? 0 : still + 1;
+    }
+  }
+
+  const shown = (root: Element, selector: string) =>
+    [...root.querySelectorAll<HTMLElement>(selector)].filter(
+      (one) => one.checkVisibility({ visibilityProperty: true }) && one.offsetHeight !== 0,
+    );
+
+  function describe(control: HTMLElement): Control {
+    const name = control.dataset.testid ?? control.ariaLabel ?? control.innerText;
+    const kind = control.dataset.testid?.replace(
+      /\d+|home|away|-[A-Z].*|(?<=^adjective|^color)-[a-z ]+$/g,
+      "",
+    );
+    return { name, kind: kind ?? "unnamed", takesText: control.matches("input, textarea") };
+  }
+
+  return {
+    async look(): Promise<Sight> {
+      await settle();
+      const dialog = [...document.querySelectorAll("[role=dialog]")].at(-1);
+      touchable = shown(dialog ?? document.body, TOUCHABLE).filter(
+        ({ ariaDisabled }) => ariaDisabled !== "true",
+      );
+      return {
+        controls: touchable.map(describe),
+        garbled: GARBLED.exec(document.body.innerText)?.[0],
+      };
+    },
+    control: (at: number) => touchable[at]!,
+  };
+}
