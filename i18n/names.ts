@@ -7,9 +7,16 @@ import type {
   Grid,
   Outcome,
 } from "@/rules/core/model";
+import { i18n } from "./index";
+
+/** Every tagging touch names several presets, and a look-up in i18next is slow. */
+const known = new Map<string, string>();
+i18n.on("languageChanged", () => known.clear());
 
 function preset(t: TFunction, kind: string, id: string): string {
-  return t(`presets.${kind}.${id}`, { defaultValue: id });
+  const key = `presets.${kind}.${id}`;
+  if (!known.has(key)) known.set(key, t(key, { defaultValue: id, lng: i18n.language }));
+  return known.get(key) ?? id;
 }
 
 /** What the user called it or, while a preset is unedited, its name in the current language. */

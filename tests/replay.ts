@@ -169,6 +169,8 @@ async function replay(analyst: Analyst, shortcuts: boolean) {
     else await analyst.tap("quick-substitution", shirt(moment.out), shirt(moment.in));
   }
 
+  // A list redraws as it scrolls only while time passes.
+  await page.clock.setSystemTime(KICKOFF + 2 * HALF_APART_MS);
   await analyst.restart();
   expect(storedRows(await analyst.stored())).toEqual({
     events: rows.map((row) => ({ ...row, x: near(row.x), y: near(row.y) })),

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from "react";
+import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import { dismissToast, useToast, type Toast } from "@/state/toast";
 
@@ -6,8 +6,7 @@ const SHOWN_MS = 8000;
 
 /** The toast for a view to draw while it is `inCharge`. It is announced, and goes after a while. */
 export function useShownToast(inCharge: boolean): Toast | null {
-  // The change itself is drawn first, and its toast a frame later.
-  const toast = useDeferredValue(useToast((state) => (inCharge ? state.toast : null)));
+  const toast = useToast((state) => (inCharge ? state.toast : null));
 
   useEffect(() => {
     if (!toast) return;

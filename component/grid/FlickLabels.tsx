@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import type { Box } from "@/component/tagging/box";
@@ -8,17 +8,21 @@ import { adjectiveFor } from "@/rules/library/library";
 import { OUTCOMES } from "@/rules/library/rows";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 import { useHeldCell } from "./heldCell";
+import { useLater } from "@/component/touch/useLater";
 
 const LABEL = { width: 150, height: 36 };
 /** Clear of the thumb itself. */
 const GAP = 14;
 
+/** A plain tap is over sooner, and shows nothing. */
+const LINGER_MS = 150;
+
 /** Above and below the cell under a thumb: what a flick that way answers, filled once it does. */
 export function FlickLabels({ grid }: { grid: Box }): ReactElement | null {
   const { t } = useTranslation();
-  // The sheet's answer is drawn first, and these a frame later.
-  const held = useDeferredValue(useHeldCell((state) => state.held));
-  if (!held) return null;
+  const held = useHeldCell((state) => state.held);
+  const lingering = useLater(held?.button, LINGER_MS) === held?.button;
+  if (!held || !(held.outcome || lingering)) return null;
   const { box, button } = held;
   const centred = box.left + (box.width - LABEL.width) / 2;
   const left = grid.left + Math.max(0, Math.min(grid.width - LABEL.width, centred));

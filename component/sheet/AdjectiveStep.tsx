@@ -90,18 +90,27 @@ const Adjectives = memo(function Adjectives({ box, action, chosen }: Props): Rea
   return scrolls ? <ScrollView>{surface}</ScrollView> : surface;
 });
 
-/** The last action's tiles stay mounted, so that the next action only relabels them. */
-export function AdjectiveStep({ box }: { box: Box }): ReactElement {
-  const step = useSheet((sheet) => (sheet.step.kind === "adjective" ? sheet.step : null));
-  const event = useTables((tables) => (step ? eventOfStep(tables, step) : undefined));
-  const [actionId, setActionId] = useState<string | null>(null);
-  if (event && event.actionTypeId !== actionId) setActionId(event.actionTypeId);
+type LayerProps = { box: Box; actionId: string; shown: boolean; chosen: string | null };
+
+const ActionLayer = memo(function ActionLayer({ box, actionId, shown, chosen }: LayerProps): ReactElement {
   const action = useTables((tables) => findRow(tables.actionTypes, actionId));
   return (
-    <Layer shown={event !== undefined} box={box}>
-      {action && <Adjectives box={box} action={action} chosen={event?.adjective ?? null} />}
+    <Layer shown={shown} box={box}>
+      {action && <Adjectives box={box} action={action} chosen={chosen} />}
     </Layer>
   );
+});
+
+/** An action's tiles stay mounted once they have been asked for, so the next time they only show. */
+export function AdjectiveStep({ box }: { box: Box }): ReactElement[] {
+  const step = useSheet((sheet) => (sheet.step.kind === "adjective" ? sheet.step : null));
+  const event = useTables((tables) => (step ? eventOfStep(tables, step) : undefined));
+  const [asked, setAsked] = useState<string[]>([]);
+  if (event && !asked.includes(event.actionTypeId)) setAsked([...asked, event.actionTypeId]);
+  return asked.map((id) => {
+    const shown = id === event?.actionTypeId;
+    return <ActionLayer key={id} box={box} actionId={id} shown={shown} chosen={shown ? event.adjective : null} />;
+  });
 }
 
 const styles = StyleSheet.create({

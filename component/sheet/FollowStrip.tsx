@@ -5,7 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import { Layer } from "@/component/touch/Layer";
 import { TouchIcon } from "@/component/touch/TouchIcon";
-import { useWhenShown } from "@/component/touch/useWhenShown";
+import { useWhenShown } from "@/component/touch/useLater";
 import { OUTCOME_LOOK } from "@/component/ui/OutcomeMark";
 import { entryDetail, entryTitle } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";

@@ -1,14 +1,10 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
-import { Layer } from "@/component/touch/Layer";
 import { TouchIcon } from "@/component/touch/TouchIcon";
 import { TouchPill } from "@/component/touch/TouchPill";
-import { useWhenShown } from "@/component/touch/useWhenShown";
 import type { Squads } from "@/rules/match/squads";
-import { latestEntries } from "@/rules/tagging/entries";
 import { isFollowing } from "@/rules/tagging/follow";
 import { startNote, useNoteDraft } from "@/state/notes";
 import { startQuickEntry } from "@/state/quickEntries";
@@ -16,6 +12,7 @@ import { closeSheet, useSheet, type Step } from "@/state/sheet";
 import { useTables } from "@/state/tables";
 import { colors, TOUCH } from "@/theme/tokens";
 import { LastFive } from "./LastFive";
+import { StepLayer } from "./StepLayer";
 
 /** The steps that a tablet asks beside the last five, on its shirts and its pitch. */
 const ON_BOARDS: Step["kind"][] = [
@@ -78,19 +75,15 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
 
 type Props = { squads: Squads; layout: SheetLayout };
 
-function Panel({ squads, layout, following }: Props & { following: boolean }): ReactElement {
-  const shown = useSheet(
-    ({ step }) => step.kind === "rest" || (layout.spread && ON_BOARDS.includes(step.kind)),
-  );
-  const entries = useTables(useShallow((tables) => latestEntries(tables, 5)));
-  const box = layout.list;
+const Panel = memo(function Panel({ squads, layout, following }: Props & { following: boolean }): ReactElement {
+  const shows = (step: Step): boolean => step.kind === "rest" || (layout.spread && ON_BOARDS.includes(step.kind));
   return (
-    <Layer shown={shown} box={box}>
+    <StepLayer when={shows} box={layout.list}>
       <QuickButtons listing={following && !layout.spread} />
-      <LastFive entries={useWhenShown(shown, entries)} squads={squads} width={box.width} />
-    </Layer>
+      <LastFive squads={squads} width={layout.list.width} shows={shows} />
+    </StepLayer>
   );
-}
+});
 
 /**
  * The sheet between events: the quick buttons, and the last five entries with their undo. While a

@@ -1,10 +1,9 @@
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import type { Box } from "@/component/tagging/box";
-import { Layer } from "@/component/touch/Layer";
 import { TouchIcon } from "@/component/touch/TouchIcon";
 import { TouchPill } from "@/component/touch/TouchPill";
 import { creditName, entryTitle } from "@/i18n/describe";
@@ -29,6 +28,7 @@ import { useTables } from "@/state/tables";
 import { discardEvent } from "@/state/tagging";
 import { colors, TOUCH } from "@/theme/tokens";
 import { Heading, type HeadingText } from "./Heading";
+import { StepLayer } from "./StepLayer";
 
 const SKIP_WIDTH = 68;
 
@@ -90,7 +90,8 @@ function StepHeading({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const step = useSheet((sheet) => sheet.step);
   const heading = useTables(useShallow((tables) => headingOf(t, tables, step, squads)));
-  return <Heading title="" {...heading} />;
+  const style = [hasEntry(step) ? styles.besideButtons : styles.heading, step.kind === "player" && styles.asksWho];
+  return <Heading title="" {...heading} style={style} />;
 }
 
 function discard(): void {
@@ -102,80 +103,41 @@ function discard(): void {
 
 const askAgainWho = (): void => answerFirstPlayer(null);
 
+const isAsking = (step: Step): boolean => step.kind !== "rest";
+const hasEntry = (step: Step): boolean => isEventStep(step) || isHalfStep(step) || step.kind === "note";
+const isPlacing = (step: Step): boolean => step.kind === "location";
+const isSecondQuestion = (step: Step): boolean => step.kind === "enters" || step.kind === "card";
+
 /** Its buttons stay mounted and in place, so that a step only shows or hides them. */
-export const SheetHeader = memo(function SheetHeader({
-  squads,
-  box,
-}: {
-  squads: Squads;
-  box: Box;
-}): ReactElement {
+export const SheetHeader = memo(function SheetHeader({ squads, box }: { squads: Squads; box: Box }): ReactElement {
   const { t } = useTranslation();
-  const { open, event, entry, second, placing, asksWho } = useSheet(
-    useShallow(({ step }) => ({
-      open: step.kind !== "rest",
-      event: isEventStep(step),
-      entry: isEventStep(step) || isHalfStep(step) || step.kind === "note",
-      second: step.kind === "enters" || step.kind === "card",
-      placing: step.kind === "location",
-      asksWho: step.kind === "player",
-    })),
-  );
   return (
-    <Layer shown={open} box={box}>
-      <View style={[styles.header, asksWho && styles.asksWho]}>
-        <Layer shown={open && entry} box={styles.bin}>
-          <TouchIcon
-            waits
-            icon="trash-outline"
-            color={colors.danger}
-            label={t("common.discard")}
-            onTouch={discard}
-            testID="sheet-discard"
-          />
-        </Layer>
-        <View style={[styles.heading, !entry && open && styles.wide]}>
-          <StepHeading squads={squads} />
-        </View>
-        <Layer shown={placing} box={styles.swap}>
-          <TouchIcon
-            waits
-            icon="swap-horizontal"
-            color={colors.blue}
-            label={t("tagging.swapEnds")}
-            onTouch={swapPitchEnds}
-            testID="swap-ends"
-          />
-        </Layer>
-        <TouchIcon
-          icon="chevron-down"
-          label={t("common.close")}
-          onTouch={closeSheet}
-          style={styles.close}
-          testID="sheet-close"
-        />
-        <Layer shown={event} box={styles.skip}>
-          <TouchPill label={t("tagging.skip")} onTouch={skipQuestion} testID="sheet-skip" />
-        </Layer>
-        {second && (
-          <View style={[styles.placed, styles.skip]}>
-            <TouchPill label={t("common.back")} waits onTouch={askAgainWho} testID="sheet-back" />
-          </View>
-        )}
-      </View>
-    </Layer>
+    <StepLayer when={isAsking} box={{ ...box, justifyContent: "center" }}>
+      <StepHeading squads={squads} />
+      <StepLayer when={hasEntry} box={styles.bin}>
+        <TouchIcon waits icon="trash-outline" color={colors.danger} label={t("common.discard")} onTouch={discard} testID="sheet-discard" />
+      </StepLayer>
+      <StepLayer when={isPlacing} box={styles.swap}>
+        <TouchIcon waits icon="swap-horizontal" color={colors.blue} label={t("tagging.swapEnds")} onTouch={swapPitchEnds} testID="swap-ends" />
+      </StepLayer>
+      <StepLayer when={isEventStep} box={styles.skip}>
+        <TouchPill label={t("tagging.skip")} onTouch={skipQuestion} testID="sheet-skip" />
+      </StepLayer>
+      <StepLayer when={isSecondQuestion} box={styles.skip}>
+        <TouchPill label={t("common.back")} onTouch={askAgainWho} testID="sheet-back" />
+      </StepLayer>
+      <TouchIcon icon="chevron-down" label={t("common.close")} onTouch={closeSheet} style={styles.close} testID="sheet-close" />
+    </StepLayer>
   );
 });
 
 const styles = StyleSheet.create({
-  header: { flex: 1, justifyContent: "center", backgroundColor: colors.white },
+  heading: { paddingLeft: 12, paddingRight: TOUCH },
+  besideButtons: { paddingLeft: TOUCH, paddingRight: SKIP_WIDTH + 2 * TOUCH },
   /** Amber, where the strip of resting shirts is sky. */
   asksWho: { backgroundColor: colors.amber },
-  placed: { position: "absolute" },
-  bin: { left: 0 },
-  heading: { position: "absolute", top: 0, bottom: 0, left: TOUCH, right: SKIP_WIDTH + 2 * TOUCH },
-  wide: { left: 12, right: TOUCH },
-  swap: { right: SKIP_WIDTH + TOUCH },
-  skip: { right: TOUCH, width: SKIP_WIDTH },
+  bin: { left: 0, width: TOUCH, height: TOUCH },
+  swap: { right: SKIP_WIDTH + TOUCH, width: TOUCH, height: TOUCH },
+  skip: { right: TOUCH, width: SKIP_WIDTH, height: TOUCH },
   close: { position: "absolute", right: 0 },
 });

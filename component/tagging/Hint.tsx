@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text } from "react-native";
 import { directions } from "@/component/pitch/PitchView";
@@ -9,6 +9,7 @@ import { useSheet, type Step } from "@/state/sheet";
 import { useTables } from "@/state/tables";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 import { useTurned } from "./useShownLineup";
+import { useLater } from "@/component/touch/useLater";
 
 /** The gestures that would have saved a touch at each step, the likeliest first. */
 const SHORTCUTS: Partial<Record<Step["kind"], Gesture[]>> = {
@@ -22,7 +23,7 @@ const SHORTCUTS: Partial<Record<Step["kind"], Gesture[]>> = {
 export const Hint = memo(function Hint({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const learned = useTables((tables) => selectSettings(tables).learned);
-  const gesture = useDeferredValue(
+  const gesture = useLater(
     useSheet(({ step }) => SHORTCUTS[step.kind]?.find((each) => !learned?.includes(each))),
   );
   const turned = useTurned();

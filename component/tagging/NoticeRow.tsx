@@ -1,14 +1,15 @@
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ClockPrompt, useClockPrompt } from "@/component/clock/ClockPrompt";
 import { useShownToast } from "@/component/frame/useShownToast";
+import { useLater } from "@/component/touch/useLater";
 import type { Squads } from "@/rules/match/squads";
 import { selectUnfinished } from "@/rules/tagging/unfinished";
 import { catchUp } from "@/state/questions";
 import { isEventStep, isHalfStep, useSheet, type Step } from "@/state/sheet";
 import { useTables } from "@/state/tables";
-import { useToast } from "@/state/toast";
+import { useToast, type Toast } from "@/state/toast";
 import { colors } from "@/theme/tokens";
 import type { Box } from "./box";
 import { Chip } from "./Chip";
@@ -34,52 +35,37 @@ type Props = {
   overlies?: boolean;
 };
 
-function Notice({ box, squads, overlies, count }: Props & { count: number }): ReactElement {
+const Notice = memo(function Notice(props: Props & { toast: Toast | null; count: number }): ReactElement {
+  const { box, squads, overlies, toast, count } = props;
   const { t } = useTranslation();
-  const toast = useShownToast(useToast((state) => state.docked));
   const prompting = useClockPrompt();
   const width = box.width - (count > 0 ? CHIP_WIDTH : 0);
+  const toFinish = t("tagging.toFinish", { number: count });
   return (
     <View style={[styles.row, box]}>
       <View style={styles.message}>
-        {toast ? (
-          <DockedToast toast={toast} width={width} />
-        ) : prompting ? (
-          <ClockPrompt />
-        ) : (
-          !overlies && <Hint squads={squads} />
-        )}
+        {toast ? <DockedToast toast={toast} width={width} /> : prompting ? <ClockPrompt /> : !overlies && <Hint squads={squads} />}
       </View>
       {count > 0 && (
         <View style={styles.chip}>
-          <Chip
-            text={t("tagging.toFinish", { number: count })}
-            spoken={t("tagging.toFinish", { number: count })}
-            icon="chevron-forward"
-            fill={colors.amber}
-            onPress={catchUp}
-            testID="finish-queue"
-          />
+          <Chip text={toFinish} spoken={toFinish} icon="chevron-forward" fill={colors.amber} onPress={catchUp} testID="finish-queue" />
         </View>
       )}
     </View>
   );
-}
+});
 
-const SteadyNotice = memo(Notice);
-
-/** A toast, or else the clock's prompt, or else a hint; and beside it the count of what is unfinished. */
+/**
+ * A toast, or else the clock's prompt, or else a hint; and beside it the count of what is
+ * unfinished. A touch's own answer is drawn first, and these a moment later.
+ */
 export const NoticeRow = memo(function NoticeRow(props: Props): ReactElement {
-  return <SteadyNotice {...props} count={useDeferredValue(useUnfinishedCount())} />;
+  const toast = useLater(useShownToast(useToast((state) => state.docked)));
+  return <Notice {...props} toast={toast} count={useLater(useUnfinishedCount())} />;
 });
 
 const styles = StyleSheet.create({
-  row: {
-    position: "absolute",
-    flexDirection: "row",
-    paddingHorizontal: 4,
-    pointerEvents: "box-none",
-  },
+  row: { position: "absolute", flexDirection: "row", paddingHorizontal: 4, pointerEvents: "box-none" },
   message: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
   chip: { width: CHIP_WIDTH },
 });

@@ -5,10 +5,10 @@ import { LayerArrival, noteArrival, type Arrival } from "./bounce";
 type Props = { shown: boolean; box: ViewStyle; children: ReactNode };
 
 const styles = StyleSheet.create({
-  layer: { position: "absolute" },
+  layer: { position: "absolute", pointerEvents: "box-none" },
   // Not `display: none`, which would drop the layout and, on a phone, the native views.
   hidden: Platform.select<ViewStyle>({
-    web: { visibility: "hidden" } as ViewStyle,
+    web: { contentVisibility: "hidden" } as ViewStyle,
     default: { opacity: 0, pointerEvents: "none" },
   }),
 });

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import type { FingerRules } from "./fingers";
+import { endQuietly, type FingerRules } from "./fingers";
 import { useFingers } from "./useFingers";
 
 type Props = Pick<FingerRules, "onLand" | "buttonAt"> & {
@@ -28,7 +28,7 @@ export function Surface({
   const gesture = useFingers(view, { onLand, buttonAt }, testID);
   return (
     <GestureDetector gesture={gesture} touchAction={scrolls ? "pan-y" : "none"}>
-      <View ref={view} collapsable={false} style={style} testID={testID}>
+      <View ref={view} collapsable={false} onTouchEnd={endQuietly} style={style} testID={testID}>
         {children}
       </View>
     </GestureDetector>

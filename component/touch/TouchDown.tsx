@@ -3,7 +3,7 @@ import { Animated, type StyleProp, type View, type ViewProps, type ViewStyle } f
 import { GestureDetector } from "react-native-gesture-handler";
 import type { Point } from "@/rules/core/pitch";
 import { asButton } from "./activation";
-import { onRelease, type Finger } from "./fingers";
+import { endQuietly, onRelease, type Finger } from "./fingers";
 import { useFingers } from "./useFingers";
 
 const PRESSED = 0.6;
@@ -43,7 +43,7 @@ export function TouchDown(props: TouchDownProps): ReactElement {
     <GestureDetector gesture={gesture} touchAction={waits ? "pan-y" : "none"}>
       <Animated.View
         ref={view}
-        collapsable={false}
+        collapsable={false} onTouchEnd={endQuietly}
         style={[style, { opacity }]}
         {...asButton(label, () => onTouch())}
         {...rest}

@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { Platform, type GestureResponderEvent } from "react-native";
 import {
   Gesture,
   PointerType,
@@ -76,6 +76,11 @@ export function followFingers(current: () => FingerRules, testID: string): Gestu
     .onTouchesCancelled(({ changedTouches }) =>
       changedTouches.forEach((touch) => end(touch, null)),
     );
+}
+
+/** A view's `onTouchEnd`. Without it, a browser would follow the touch with a click on what it uncovered. */
+export function endQuietly(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
 }
 
 /** A finger that acts as it lifts, unless it has strayed from where it landed. */
