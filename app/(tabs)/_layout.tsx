@@ -95,19 +95,33 @@ function YieldingBar({
   );
 }
 
-/** Only the chosen tab is mounted, so that no hidden screen works while the analyst tags. */
-function WhileChosen({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+type TabProps = { route: { key: string; name: string }; children: ReactNode };
+
+/**
+ * Only the chosen tab is mounted, so that no hidden screen works while the analyst tags. Scouting
+ * alone waits behind the others, to be back at once; except behind tagging from the video.
+ */
+function WhileChosen({ route, children }: TabProps): ReactNode {
   const navigation = useNavigation();
   // `useNavigationState` misses a switch that is made with `navigate("Tabs", { screen })`.
   const subscribe = useCallback(
-    (notify: () => void) => navigation.addListener("state", notify),
+    (notify: () => void) => {
+      const stops = [navigation, navigation.getParent()].map((each) => each?.addListener("state", notify));
+      return () => stops.forEach((stop) => stop?.());
+    },
     [navigation],
   );
-  const chosen = useSyncExternalStore(subscribe, () => {
+  const place = useSyncExternalStore(subscribe, () => {
     const state = navigation.getState();
-    return state?.routes[state.index]?.key === routeKey;
+    if (state?.routes[state.index]?.key === route.key) return "chosen";
+    const onVideo = navigation.getParent()?.getState().routes.at(-1)?.name === "VideoScouting";
+    return route.name === "Scouting" && !onVideo ? "waiting" : "gone";
   });
-  return chosen ? children : null;
+  return (
+    <Layer shown={place === "chosen"} box={StyleSheet.absoluteFill}>
+      {place !== "gone" && children}
+    </Layer>
+  );
 }
 
 export const Tabs = createBottomTabNavigator({
@@ -116,7 +130,7 @@ export const Tabs = createBottomTabNavigator({
       <BottomTabBar {...props} />
     </YieldingBar>
   ),
-  screenLayout: ({ route, children }) => <WhileChosen routeKey={route.key}>{children}</WhileChosen>,
+  screenLayout: ({ route, children }) => <WhileChosen route={route}>{children}</WhileChosen>,
   screenOptions: {
     headerShown: false,
     tabBarIconStyle: { height: 24 },
