@@ -69,6 +69,11 @@ module.exports = defineConfig([
         {
           paths: [
             {
+              name: "@shopify/flash-list",
+              importNames: ["FlashList"],
+              message: "Use List, which survives a row that has gone.",
+            },
+            {
               name: "react-native",
               importNames: ["Pressable", "TouchableOpacity"],
               message: "Use Tappable, which ignores a bounced tap.",

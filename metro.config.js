@@ -6,7 +6,8 @@ const config = getDefaultConfig(__dirname);
 function replacementFor(name) {
   // Paper draws Ionicons here, so its own 1.3 MB icon font stays out of the bundle.
   if (name.endsWith("vector-icons/MaterialCommunityIcons")) return "@expo/vector-icons/Ionicons";
-  if (name === "react-native-css-interop/jsx-runtime") return require.resolve("./theme/jsxRuntime");
+  if (name === "react-native-css-interop/jsx-runtime")
+    return require.resolve("./theme/jsxRuntime.ts");
   return name;
 }
 

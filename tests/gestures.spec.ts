@@ -92,9 +92,9 @@ test("any action can be followed, with no place or with its adjective asked", as
   analyst,
 }) => {
   await analyst.scout(emptyMatch());
-  await analyst.tap("follow-menu", "follow-action-Touch", "follow-place", "confirm");
+  await analyst.tap("follow-menu", "action-Touch", "follow-place", "confirm");
   await analyst.tap("player-home-6", "player-home-7", "team-only-away");
-  await analyst.tap("follow-menu", "follow-action-Shot", "follow-asks", "sheet-close");
+  await analyst.tap("follow-menu", "action-Shot", "follow-asks", "sheet-close");
   await analyst.tap("player-home-10", "adjective-goal");
   await analyst.restart();
   await analyst.tap("tab-scouting");

@@ -205,10 +205,11 @@ for (const [width, height] of [
     await page.setViewportSize({ width, height });
     await analyst.open(emptyMatch());
     for (let opening = 0; opening < 50; opening++) {
-      if (opening % 10 === 9) await analyst.restart();
+      if (opening % 5 === 3) await analyst.restart();
       await analyst.tap("tab-scouting");
       await expect(analyst.find("quick-note")).toBeInViewport({ ratio: 0.99 });
       await analyst.tap("tab-home");
+      if (opening % 10 === 4) await analyst.tap("open-settings", "back");
     }
     await analyst.tap("tab-scouting", "cell-2-1", "adjective-accurate");
     await page.setViewportSize({ width: height, height: width });

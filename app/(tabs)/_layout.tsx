@@ -106,7 +106,9 @@ function WhileChosen({ route, children }: TabProps): ReactNode {
   // `useNavigationState` misses a switch that is made with `navigate("Tabs", { screen })`.
   const subscribe = useCallback(
     (notify: () => void) => {
-      const stops = [navigation, navigation.getParent()].map((each) => each?.addListener("state", notify));
+      const stops = [navigation, navigation.getParent()].map((each) =>
+        each?.addListener("state", notify),
+      );
       return () => stops.forEach((stop) => stop?.());
     },
     [navigation],

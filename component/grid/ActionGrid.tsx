@@ -20,7 +20,7 @@ import { useCellContext } from "./useCellContext";
 
 /** The gap between cells is their border, so no tap can fall between two. */
 const BORDER = 1;
-const INSET = 2 * BORDER + 2;
+const INSET = 2 * BORDER + 3;
 
 type Placed = { button: GridButton; box: Box };
 

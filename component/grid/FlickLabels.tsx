@@ -2,13 +2,13 @@ import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import type { Box } from "@/component/tagging/box";
+import { useLater } from "@/component/touch/useLater";
 import { OUTCOME_LOOK, OutcomeMark } from "@/component/ui/OutcomeMark";
 import { nameOf } from "@/i18n/names";
 import { adjectiveFor } from "@/rules/library/library";
 import { OUTCOMES } from "@/rules/library/rows";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 import { useHeldCell } from "./heldCell";
-import { useLater } from "@/component/touch/useLater";
 
 const LABEL = { width: 150, height: 36 };
 /** Clear of the thumb itself. */

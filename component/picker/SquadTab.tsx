@@ -6,6 +6,7 @@ import { TouchDown } from "@/component/touch/TouchDown";
 import { TouchIcon } from "@/component/touch/TouchIcon";
 import { TouchPill } from "@/component/touch/TouchPill";
 import { Badge } from "@/component/ui/Badge";
+import { EmptyNote } from "@/component/ui/EmptyNote";
 import { kitsOf } from "@/component/ui/kits";
 import { SIDES, type Side } from "@/rules/core/model";
 import { playersOnBench } from "@/rules/match/candidates";
@@ -70,9 +71,7 @@ export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactEleme
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {adding && <NewShirtForm side={side} />}
         {members.length === 0 && !adding && (
-          <Text className="w-full p-6 text-center text-body text-muted">
-            {t(benchOnly ? "tagging.noReserves" : "tagging.noPlayers")}
-          </Text>
+          <EmptyNote text={t(benchOnly ? "tagging.noReserves" : "tagging.noPlayers")} />
         )}
         {(adding ? [] : members).map((member) => {
           const state = stateOf(t, lineup, member);

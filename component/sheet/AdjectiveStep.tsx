@@ -92,7 +92,12 @@ const Adjectives = memo(function Adjectives({ box, action, chosen }: Props): Rea
 
 type LayerProps = { box: Box; actionId: string; shown: boolean; chosen: string | null };
 
-const ActionLayer = memo(function ActionLayer({ box, actionId, shown, chosen }: LayerProps): ReactElement {
+const ActionLayer = memo(function ActionLayer({
+  box,
+  actionId,
+  shown,
+  chosen,
+}: LayerProps): ReactElement {
   const action = useTables((tables) => findRow(tables.actionTypes, actionId));
   return (
     <Layer shown={shown} box={box}>
@@ -109,7 +114,15 @@ export function AdjectiveStep({ box }: { box: Box }): ReactElement[] {
   if (event && !asked.includes(event.actionTypeId)) setAsked([...asked, event.actionTypeId]);
   return asked.map((id) => {
     const shown = id === event?.actionTypeId;
-    return <ActionLayer key={id} box={box} actionId={id} shown={shown} chosen={shown ? event.adjective : null} />;
+    return (
+      <ActionLayer
+        key={id}
+        box={box}
+        actionId={id}
+        shown={shown}
+        chosen={shown ? event.adjective : null}
+      />
+    );
   });
 }
 

@@ -3,30 +3,28 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { ChoiceField } from "@/component/form/ChoiceField";
+import { ActionChoices } from "@/component/selection/ActionChoices";
 import { Button } from "@/component/ui/Button";
 import { nameOf } from "@/i18n/names";
-import { findRow } from "@/rules/core/change";
+import type { ActionType } from "@/rules/core/model";
 import { adjectiveFor, offeredAdjectives } from "@/rules/library/library";
-import { selectActionsByCategory } from "@/rules/library/libraryEdits";
 import { selectFollowed } from "@/rules/tagging/follow";
 import { chooseFollowed } from "@/state/follow";
 import { closeSheet } from "@/state/sheet";
 import { useTables } from "@/state/tables";
 
+function chooseAction(action: ActionType): void {
+  chooseFollowed({
+    actionTypeId: action.id,
+    adjective: adjectiveFor(action, "success")?.key ?? null,
+  });
+}
+
 /** What a shirt records while following: any action, with any adjective, with or without a place. */
 export function FollowMenu(): ReactElement {
   const { t } = useTranslation();
   const followed = useTables(selectFollowed);
-  const actions = useTables(selectActionsByCategory).flatMap((group) =>
-    group.actions.filter(({ hidden }) => !hidden),
-  );
   const adjectives = followed ? offeredAdjectives(followed.action) : [];
-
-  function chooseAction(actionTypeId: string): void {
-    const action = findRow(actions, actionTypeId);
-    if (action)
-      chooseFollowed({ actionTypeId, adjective: adjectiveFor(action, "success")?.key ?? null });
-  }
 
   return (
     <View className="gap-3 pb-2">
@@ -38,15 +36,6 @@ export function FollowMenu(): ReactElement {
           testID="follow-place"
         />
       )}
-      <ChoiceField
-        label={t("tagging.followAction")}
-        choices={actions.map((action) => {
-          const label = nameOf.action(t, action);
-          return { value: action.id, label, testID: `follow-action-${label}` };
-        })}
-        value={followed?.action.id ?? ""}
-        onChange={chooseAction}
-      />
       {adjectives.length > 0 && (
         <ChoiceField<string | null>
           label={t("tagging.followAdjective")}
@@ -61,7 +50,12 @@ export function FollowMenu(): ReactElement {
           onChange={(adjective) => chooseFollowed({ adjective })}
         />
       )}
-      <Button label={t("tagging.done")} onPress={closeSheet} testID="confirm" />
+      <ActionChoices
+        offers={({ hidden }) => !hidden}
+        chosenId={followed?.action.id ?? null}
+        onPick={chooseAction}
+      />
+      <Button compact label={t("tagging.done")} onPress={closeSheet} testID="confirm" />
     </View>
   );
 }

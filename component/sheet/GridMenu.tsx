@@ -33,6 +33,7 @@ export function GridMenu(): ReactElement {
         ))}
       </View>
       <Button
+        compact
         tone="outline"
         label={t("common.edit")}
         onPress={() => navigation.navigate("GridEditor", { gridId: active?.id })}

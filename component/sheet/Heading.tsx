@@ -13,7 +13,11 @@ export function Heading({ title, detail, style, testID }: Props): ReactElement {
       <Text numberOfLines={detail ? 1 : 2} maxFontSizeMultiplier={1.1} style={styles.title}>
         {title}
       </Text>
-      <Text numberOfLines={1} maxFontSizeMultiplier={1.1} style={detail ? styles.detail : styles.none}>
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={detail ? styles.detail : styles.none}
+      >
         {detail}
       </Text>
     </View>

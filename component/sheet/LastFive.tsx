@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { weakMapMemoize } from "reselect";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -10,6 +10,7 @@ import type { Box } from "@/component/tagging/box";
 import { onRelease, type Finger } from "@/component/touch/fingers";
 import { Surface } from "@/component/touch/Surface";
 import { useLater, useWhenShown } from "@/component/touch/useLater";
+import { EmptyNote } from "@/component/ui/EmptyNote";
 import { stripeOf } from "@/component/ui/stripeOf";
 import { entryDetail, entryTitle } from "@/i18n/describe";
 import { periodCode } from "@/i18n/periods";
@@ -29,10 +30,18 @@ import { GUTTER, RecentRow, ROW, UNDO, type Part, type RowText } from "./RecentR
 const COUNT = 5;
 
 const textOf = weakMapMemoize(
-  (entry: Entry, t: TFunction, squads: Squads, format: MatchFormat, actionTypes: Tables["actionTypes"], categories: Tables["categories"]): RowText & { undoLabel: string } => {
+  (
+    entry: Entry,
+    t: TFunction,
+    squads: Squads,
+    format: MatchFormat,
+    actionTypes: Tables["actionTypes"],
+    categories: Tables["categories"],
+  ): RowText & { undoLabel: string } => {
     const title = entryTitle(t, entry, actionTypes);
     const unfinished = isUnfinished(entry, actionTypes);
-    const lacking = isEvent(entry) && entry.teamId === null ? "tagging.addPlayer" : "tagging.addOutcome";
+    const lacking =
+      isEvent(entry) && entry.teamId === null ? "tagging.addPlayer" : "tagging.addOutcome";
     return {
       time: formatClock(entry.clockMs),
       minute: `${periodCode(t, entry.period, format)} ${formatMinute(entry, format)}`,
@@ -45,19 +54,36 @@ const textOf = weakMapMemoize(
   },
 );
 
-type RowsProps = { squads: Squads; shows: (step: Step) => boolean; act: (id: number, part: Part) => void };
+type RowsProps = {
+  squads: Squads;
+  shows: (step: Step) => boolean;
+  act: (id: number, part: Part) => void;
+};
 
 function Rows({ squads, shows, act }: RowsProps): ReactElement | ReactElement[] {
   const { t } = useTranslation();
-  const [format, actions, categories] = useTables(useShallow((tables) => [selectFormat(tables), tables.actionTypes, tables.categories] as const));
+  const [format, actions, categories] = useTables(
+    useShallow((tables) => [selectFormat(tables), tables.actionTypes, tables.categories] as const),
+  );
   const latest = useTables(useShallow((tables) => latestEntries(tables, COUNT)));
-  const entries = useWhenShown(useSheet(({ step }) => shows(step)), latest);
+  const entries = useWhenShown(
+    useSheet(({ step }) => shows(step)),
+    latest,
+  );
   // After an undo the gap closes at once, and the row that joins at the foot comes a frame later.
   const oldest = useLater(entries.at(-1)?.id ?? 0);
-  if (entries.length === 0) return <Text className="p-6 text-center text-body text-muted">{t("tagging.nothingYet")}</Text>;
+  if (entries.length === 0) return <EmptyNote text={t("tagging.nothingYet")} />;
   return entries
     .filter(({ id }) => id >= oldest)
-    .map((entry, at) => <RecentRow key={entry.id} id={entry.id} place={at + 1} act={act} {...textOf(entry, t, squads, format, actions, categories)} />);
+    .map((entry, at) => (
+      <RecentRow
+        key={entry.id}
+        id={entry.id}
+        place={at + 1}
+        act={act}
+        {...textOf(entry, t, squads, format, actions, categories)}
+      />
+    ));
 }
 
 /** The part of a row that is under a finger. */
@@ -90,14 +116,24 @@ export function LastFive({ squads, width, shows }: Props): ReactElement {
     const [place, part] = [placeAt(at), partAt(at)];
     const entry = latestEntries(useTables.getState(), COUNT)[place];
     if (!entry) return undefined;
-    const across = part === "undo" ? { left: split, width: UNDO } : { left: GUTTER, width: split - GUTTER };
+    const across =
+      part === "undo" ? { left: split, width: UNDO } : { left: GUTTER, width: split - GUTTER };
     usePressed.setState({ box: { ...across, top: place * ROW, height: ROW } });
-    return onRelease(at, () => act(entry.id, part), () => usePressed.setState({ box: null }));
+    return onRelease(
+      at,
+      () => act(entry.id, part),
+      () => usePressed.setState({ box: null }),
+    );
   }
 
   return (
     <ScrollView>
-      <Surface scrolls onLand={land} buttonAt={(at) => `${partAt(at)} ${placeAt(at)}`} testID="last-five">
+      <Surface
+        scrolls
+        onLand={land}
+        buttonAt={(at) => `${partAt(at)} ${placeAt(at)}`}
+        testID="last-five"
+      >
         <Rows squads={squads} shows={shows} act={act} />
         <Pressed />
       </Surface>
@@ -106,5 +142,11 @@ export function LastFive({ squads, width, shows }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pressed: { position: "absolute", borderRadius: 8, backgroundColor: colors.black, opacity: 0.15, pointerEvents: "none" },
+  pressed: {
+    position: "absolute",
+    borderRadius: 8,
+    backgroundColor: colors.black,
+    opacity: 0.15,
+    pointerEvents: "none",
+  },
 });

@@ -9,10 +9,24 @@ export const UNDO = 56;
 export const GUTTER = 4;
 
 /** Plain values, so that a row is drawn again only when it reads differently. */
-export type RowText = { time: string; minute: string; title: string; detail: string; stripe: string; unfinished: boolean };
+export type RowText = {
+  time: string;
+  minute: string;
+  title: string;
+  detail: string;
+  stripe: string;
+  unfinished: boolean;
+};
 export type Part = "row" | "undo";
 
-const Face = memo(function Face({ time, minute, title, detail, stripe, unfinished }: RowText): ReactElement {
+const Face = memo(function Face({
+  time,
+  minute,
+  title,
+  detail,
+  stripe,
+  unfinished,
+}: RowText): ReactElement {
   return (
     <>
       <Text allowFontScaling={false} style={[styles.when, { borderColor: stripe }]}>
@@ -23,7 +37,11 @@ const Face = memo(function Face({ time, minute, title, detail, stripe, unfinishe
         <Text numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.title}>
           {title}
         </Text>
-        <Text numberOfLines={1} maxFontSizeMultiplier={1.15} style={[styles.detail, unfinished && styles.unfinished]}>
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          style={[styles.detail, unfinished && styles.unfinished]}
+        >
           {detail}
         </Text>
       </View>
@@ -33,16 +51,35 @@ const Face = memo(function Face({ time, minute, title, detail, stripe, unfinishe
 
 const UNDO_ICON = <Icon name="arrow-undo-outline" color={colors.blue} />;
 
-type Props = RowText & { id: number; place: number; undoLabel: string; act: (id: number, part: Part) => void };
+type Props = RowText & {
+  id: number;
+  place: number;
+  undoLabel: string;
+  act: (id: number, part: Part) => void;
+};
 
 /** One of the last five. */
-export const RecentRow = memo(function RecentRow({ id, place, undoLabel, act, ...text }: Props): ReactElement {
+export const RecentRow = memo(function RecentRow({
+  id,
+  place,
+  undoLabel,
+  act,
+  ...text
+}: Props): ReactElement {
   return (
     <View style={styles.card}>
-      <View {...asButton(undefined, () => act(id, "row"))} style={styles.face} testID={`recent-${place}`}>
+      <View
+        {...asButton(undefined, () => act(id, "row"))}
+        style={styles.face}
+        testID={`recent-${place}`}
+      >
         <Face {...text} />
       </View>
-      <View {...asButton(undoLabel, () => act(id, "undo"))} style={styles.undo} testID={`undo-${place}`}>
+      <View
+        {...asButton(undoLabel, () => act(id, "undo"))}
+        style={styles.undo}
+        testID={`undo-${place}`}
+      >
         {UNDO_ICON}
       </View>
     </View>
@@ -50,9 +87,28 @@ export const RecentRow = memo(function RecentRow({ id, place, undoLabel, act, ..
 });
 
 const styles = StyleSheet.create({
-  card: { height: ROW - GUTTER, flexDirection: "row", overflow: "hidden", marginHorizontal: GUTTER, marginVertical: GUTTER / 2, borderRadius: 8, borderWidth: 1, borderColor: colors.edge },
+  card: {
+    height: ROW - GUTTER,
+    flexDirection: "row",
+    overflow: "hidden",
+    marginHorizontal: GUTTER,
+    marginVertical: GUTTER / 2,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.edge,
+  },
   face: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8 },
-  when: { minWidth: 68, alignSelf: "stretch", paddingTop: 3, paddingLeft: 8, borderLeftWidth: 8, fontFamily: fonts.condensed, fontSize: textSizes.card, lineHeight: 20, color: colors.ink },
+  when: {
+    minWidth: 68,
+    alignSelf: "stretch",
+    paddingTop: 3,
+    paddingLeft: 8,
+    borderLeftWidth: 8,
+    fontFamily: fonts.condensed,
+    fontSize: textSizes.card,
+    lineHeight: 20,
+    color: colors.ink,
+  },
   minute: { fontSize: textSizes.caption, lineHeight: 16, color: colors.muted },
   what: { flex: 1 },
   title: { fontSize: textSizes.body, fontWeight: "700", color: colors.ink },

@@ -75,8 +75,13 @@ const QuickButtons = memo(function QuickButtons({ listing }: { listing: boolean 
 
 type Props = { squads: Squads; layout: SheetLayout };
 
-const Panel = memo(function Panel({ squads, layout, following }: Props & { following: boolean }): ReactElement {
-  const shows = (step: Step): boolean => step.kind === "rest" || (layout.spread && ON_BOARDS.includes(step.kind));
+const Panel = memo(function Panel({
+  squads,
+  layout,
+  following,
+}: Props & { following: boolean }): ReactElement {
+  const shows = (step: Step): boolean =>
+    step.kind === "rest" || (layout.spread && ON_BOARDS.includes(step.kind));
   return (
     <StepLayer when={shows} box={layout.list}>
       <QuickButtons listing={following && !layout.spread} />

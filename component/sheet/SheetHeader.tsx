@@ -90,7 +90,10 @@ function StepHeading({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const step = useSheet((sheet) => sheet.step);
   const heading = useTables(useShallow((tables) => headingOf(t, tables, step, squads)));
-  const style = [hasEntry(step) ? styles.besideButtons : styles.heading, step.kind === "player" && styles.asksWho];
+  const style = [
+    hasEntry(step) ? styles.besideButtons : styles.heading,
+    step.kind === "player" && styles.asksWho,
+  ];
   return <Heading title="" {...heading} style={style} />;
 }
 
@@ -104,21 +107,42 @@ function discard(): void {
 const askAgainWho = (): void => answerFirstPlayer(null);
 
 const isAsking = (step: Step): boolean => step.kind !== "rest";
-const hasEntry = (step: Step): boolean => isEventStep(step) || isHalfStep(step) || step.kind === "note";
+const hasEntry = (step: Step): boolean =>
+  isEventStep(step) || isHalfStep(step) || step.kind === "note";
 const isPlacing = (step: Step): boolean => step.kind === "location";
 const isSecondQuestion = (step: Step): boolean => step.kind === "enters" || step.kind === "card";
 
 /** Its buttons stay mounted and in place, so that a step only shows or hides them. */
-export const SheetHeader = memo(function SheetHeader({ squads, box }: { squads: Squads; box: Box }): ReactElement {
+export const SheetHeader = memo(function SheetHeader({
+  squads,
+  box,
+}: {
+  squads: Squads;
+  box: Box;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <StepLayer when={isAsking} box={{ ...box, justifyContent: "center" }}>
       <StepHeading squads={squads} />
       <StepLayer when={hasEntry} box={styles.bin}>
-        <TouchIcon waits icon="trash-outline" color={colors.danger} label={t("common.discard")} onTouch={discard} testID="sheet-discard" />
+        <TouchIcon
+          waits
+          icon="trash-outline"
+          color={colors.danger}
+          label={t("common.discard")}
+          onTouch={discard}
+          testID="sheet-discard"
+        />
       </StepLayer>
       <StepLayer when={isPlacing} box={styles.swap}>
-        <TouchIcon waits icon="swap-horizontal" color={colors.blue} label={t("tagging.swapEnds")} onTouch={swapPitchEnds} testID="swap-ends" />
+        <TouchIcon
+          waits
+          icon="swap-horizontal"
+          color={colors.blue}
+          label={t("tagging.swapEnds")}
+          onTouch={swapPitchEnds}
+          testID="swap-ends"
+        />
       </StepLayer>
       <StepLayer when={isEventStep} box={styles.skip}>
         <TouchPill label={t("tagging.skip")} onTouch={skipQuestion} testID="sheet-skip" />
@@ -126,7 +150,13 @@ export const SheetHeader = memo(function SheetHeader({ squads, box }: { squads: 
       <StepLayer when={isSecondQuestion} box={styles.skip}>
         <TouchPill label={t("common.back")} onTouch={askAgainWho} testID="sheet-back" />
       </StepLayer>
-      <TouchIcon icon="chevron-down" label={t("common.close")} onTouch={closeSheet} style={styles.close} testID="sheet-close" />
+      <TouchIcon
+        icon="chevron-down"
+        label={t("common.close")}
+        onTouch={closeSheet}
+        style={styles.close}
+        testID="sheet-close"
+      />
     </StepLayer>
   );
 });

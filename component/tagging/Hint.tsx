@@ -2,6 +2,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text } from "react-native";
 import { directions } from "@/component/pitch/PitchView";
+import { useLater } from "@/component/touch/useLater";
 import { selectSettings } from "@/rules/core/settings";
 import type { Squads } from "@/rules/match/squads";
 import type { Gesture } from "@/state/hints";
@@ -9,7 +10,6 @@ import { useSheet, type Step } from "@/state/sheet";
 import { useTables } from "@/state/tables";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 import { useTurned } from "./useShownLineup";
-import { useLater } from "@/component/touch/useLater";
 
 /** The gestures that would have saved a touch at each step, the likeliest first. */
 const SHORTCUTS: Partial<Record<Step["kind"], Gesture[]>> = {

@@ -35,7 +35,9 @@ type Props = {
   overlies?: boolean;
 };
 
-const Notice = memo(function Notice(props: Props & { toast: Toast | null; count: number }): ReactElement {
+const Notice = memo(function Notice(
+  props: Props & { toast: Toast | null; count: number },
+): ReactElement {
   const { box, squads, overlies, toast, count } = props;
   const { t } = useTranslation();
   const prompting = useClockPrompt();
@@ -44,11 +46,24 @@ const Notice = memo(function Notice(props: Props & { toast: Toast | null; count:
   return (
     <View style={[styles.row, box]}>
       <View style={styles.message}>
-        {toast ? <DockedToast toast={toast} width={width} /> : prompting ? <ClockPrompt /> : !overlies && <Hint squads={squads} />}
+        {toast ? (
+          <DockedToast toast={toast} width={width} />
+        ) : prompting ? (
+          <ClockPrompt />
+        ) : (
+          !overlies && <Hint squads={squads} />
+        )}
       </View>
       {count > 0 && (
         <View style={styles.chip}>
-          <Chip text={toFinish} spoken={toFinish} icon="chevron-forward" fill={colors.amber} onPress={catchUp} testID="finish-queue" />
+          <Chip
+            text={toFinish}
+            spoken={toFinish}
+            icon="chevron-forward"
+            fill={colors.amber}
+            onPress={catchUp}
+            testID="finish-queue"
+          />
         </View>
       )}
     </View>
@@ -65,7 +80,12 @@ export const NoticeRow = memo(function NoticeRow(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  row: { position: "absolute", flexDirection: "row", paddingHorizontal: 4, pointerEvents: "box-none" },
+  row: {
+    position: "absolute",
+    flexDirection: "row",
+    paddingHorizontal: 4,
+    pointerEvents: "box-none",
+  },
   message: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
   chip: { width: CHIP_WIDTH },
 });

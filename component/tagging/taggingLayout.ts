@@ -47,6 +47,7 @@ const SMALLEST_GRID = LIMITS.gridRows * TOUCH;
 const SMALLEST_SHEET = (1 + HALF.rows) * TOUCH;
 /** Taller shirts would only lengthen the thumb's way to them. */
 const TALLEST_SHEET = 380;
+const NARROWEST_BARS = 320;
 const PICTURE_SHAPE = 9 / 16;
 /** What a notice over the video leaves free on its right, for the video's controls. */
 const VIDEO_CONTROLS = 2 * TOUCH;
@@ -159,7 +160,10 @@ function tablet(safe: Box, room: Room): TaggingLayout {
     top,
     wide ? top.height : top.height - SMALLEST_GRID - TOUCH / 2,
   );
-  const [media, side] = cutLeft(beside, Math.round(beside.width * 0.55));
+  const [media, side] = cutLeft(
+    beside,
+    wide ? Math.round(beside.width * 0.55) : beside.width - NARROWEST_BARS,
+  );
   const [bars, gridBeside] = stackedBars(side);
   return { ...bars, media, grid: wide ? gridBeside : gridBelow, ...below };
 }

@@ -43,7 +43,8 @@ export function TouchDown(props: TouchDownProps): ReactElement {
     <GestureDetector gesture={gesture} touchAction={waits ? "pan-y" : "none"}>
       <Animated.View
         ref={view}
-        collapsable={false} onTouchEnd={endQuietly}
+        collapsable={false}
+        onTouchEnd={endQuietly}
         style={[style, { opacity }]}
         {...asButton(label, () => onTouch())}
         {...rest}
