@@ -65,6 +65,19 @@ test("a second yellow and a tag that are retried together share no id with the r
   expect([cards(), now().events.length]).toEqual([["yellow", "yellow", "red"], 1]);
 });
 
+test("a retried tag goes to the default of its own time", async () => {
+  setDefault(credit(9));
+  await whenWritten();
+  disk.beforeWrite = (key) => (key === "events" ? Promise.reject(new Error("Full")) : null);
+  tag(selectActiveButtons(now())[0]!);
+  await whenWritten();
+  setDefault(credit(10));
+  await whenWritten();
+  disk.beforeWrite = () => undefined;
+  takeToastAction();
+  expect(now().events).toMatchObject([credit(9)]);
+});
+
 test("undoing a missed yellow takes away the red that a later one has led to", async () => {
   const fields = { kind: "booking", playerId: shirt(10).id, card: "yellow", automatic: false };
   await saveCorrection({ ...startCorrection(undefined)!.origin, ...fields } as Booking, true);

@@ -21,6 +21,7 @@ import "./effects";
 
 const RUNS = Number(process.env.MONKEY_RUNS ?? 12);
 const MOVES = 150;
+const DISK_ERROR = new Error("I/O error");
 
 function expectFiguresToAgree(tables: Tables) {
   if (tables.matches.length === 0) return;
@@ -59,11 +60,19 @@ async function roam(seed: number, moves: string[]) {
   jest.spyOn(Date, "now").mockImplementation(() => now);
   jest.spyOn(performance, "now").mockImplementation(() => now - KICKOFF);
   disk.beforeWrite = () => {
-    if (failing && dice.chance(0.7)) throw new Error("I/O error");
+    if (failing && dice.chance(0.7)) throw DISK_ERROR;
   };
+  const otherErrors: unknown[] = [];
   async function restart() {
     dismissToast();
-    await openApp(createRepository(disk.run()));
+    const repository = createRepository(disk.run());
+    const commit: typeof repository.commit = (change) =>
+      repository.commit(change).catch((error) => {
+        // The app would take a row that fails its schema for one more failed write.
+        if (error !== DISK_ERROR) otherErrors.push(error);
+        throw error;
+      });
+    await openApp({ ...repository, commit });
   }
 
   await restart();
@@ -88,7 +97,7 @@ async function roam(seed: number, moves: string[]) {
     if (!atRest) continue;
     await whenWritten();
     const shown = useTables.getState();
-    expect(faultsIn(shown)).toEqual([]);
+    expect([...otherErrors, ...faultsIn(shown)]).toEqual([]);
     expectFiguresToAgree(shown);
     const { toast } = useToast.getState();
     const undoes = toast !== earlierToast && /Undo|Restore/.test(toast?.action?.label ?? "");

@@ -21,8 +21,10 @@ export function recordEvent(
   const time = stampTime();
   if (!time) return undefined;
   const stamp = { ...time, id: nextEntryId() };
-  const event = perform((tables) => putEntries(tables, [make(tables, stamp)]))?.events?.put?.[0];
-  if (event) haptics.tagged();
+  // Made once, so that a Retry credits whoever was the default at the touch.
+  let event: MatchEvent | undefined;
+  if (!perform((tables) => putEntries(tables, [(event ??= make(tables, stamp))]))) return undefined;
+  haptics.tagged();
   return event;
 }
 

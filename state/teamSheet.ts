@@ -1,6 +1,6 @@
 import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
-import { applyChange, findRow, mergeChanges, type Rule } from "@/rules/core/change";
+import { findRow, inTurn, type Rule } from "@/rules/core/change";
 import type { Refusal } from "@/rules/core/refusal";
 import type { EditedTeam, PastedSheet } from "@/rules/teams/sheet/form";
 import { pasteIntoLineup, pasteIntoTeam } from "@/rules/teams/sheet/importing";
@@ -21,10 +21,9 @@ export function saveTeamWithSheet(teamId: string, edited: EditedTeam): Promise<R
   const creation = newCreation();
   const details: Rule = (tables) => putTeam(tables, teamId, fields, creation.now);
   if (text.trim() === "") return submit(details);
-  return submitSheet(teamId, sheet.players.length, (tables) => {
-    const team = details(tables);
-    return mergeChanges(team, pasteIntoTeam(applyChange(tables, team), teamId, sheet, creation));
-  });
+  return submitSheet(teamId, sheet.players.length, (tables) =>
+    inTurn(tables, [details, (now) => pasteIntoTeam(now, teamId, sheet, creation)]),
+  );
 }
 
 export function saveLineupSheet(teamId: string, pasted: PastedSheet): Promise<Refusal | null> {

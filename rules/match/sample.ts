@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { compareMoments, halvesOf } from "@/rules/clock/time";
-import { applyChange, findRow, mergeChanges, type Change, type Rule } from "@/rules/core/change";
+import { findRow, inTurn, type Change } from "@/rules/core/change";
 import { type Creation } from "@/rules/core/creation";
 import { schemas, SIDES, type Entry, type Side, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
@@ -135,7 +135,7 @@ function entries(tables: Tables, sample: Sample, createdAt: number): Change {
 /** Replaces the match with the sample, reusing its teams if they were loaded before. */
 export function loadSample(tables: Tables, sample: Sample, creation: Creation): Change {
   const { clockMs } = sample;
-  const steps: Rule[] = [
+  return inTurn(tables, [
     (now) => importTeam(now, sample.home, creation),
     (now) => importTeam(now, sample.away, creation),
     (now) => kickOff(now, sample, creation),
@@ -143,9 +143,5 @@ export function loadSample(tables: Tables, sample: Sample, creation: Creation): 
     (now) => missingVocabulary(now, sample),
     (now) => entries(now, sample, creation.now),
     (now) => changeSettings(now, { sampleLoaded: true }),
-  ];
-  return steps.reduce<Change>(
-    (done, step) => mergeChanges(done, step(applyChange(tables, done))),
-    {},
-  );
+  ]);
 }

@@ -1,4 +1,5 @@
 import { format } from "date-fns/format";
+import { firstEnds } from "@/rules/clock/ends";
 import { compareMoments, USUAL_FORMAT, type Moment } from "@/rules/clock/time";
 import { findRow, type Fields } from "@/rules/core/change";
 import { LIMITS, type Tables } from "@/rules/core/model";
@@ -34,7 +35,7 @@ function match({ id, users, now }: Need): Fields {
     currentPeriod: latest?.period ?? 1,
     clockMs: latest?.clockMs ?? 0,
     runningSince: null,
-    homeAttacksLeft: [2, 4],
+    homeAttacksLeft: firstEnds(USUAL_FORMAT),
     isSample: false,
   };
 }

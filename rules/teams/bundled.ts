@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
+import { inTurn, type Change } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
 import { schemas, type Tables, type Team } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
@@ -64,5 +64,5 @@ export function importAgain(tables: Tables, bundled: BundledTeam, creation: Crea
     teams: { put: [{ ...earlier, bundledId: null }] },
     players: { put: players.map((player) => ({ ...player, bundledId: null })) },
   };
-  return mergeChanges(released, importTeam(applyChange(tables, released), bundled, creation));
+  return inTurn(tables, [() => released, (now) => importTeam(now, bundled, creation)]);
 }
