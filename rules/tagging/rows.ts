@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { fraction, id, LIMITS, LOCALES, millis, period } from "@/rules/core/fields";
 
-const GESTURES = ["follow", "flick", "slide"] as const;
+export const GESTURES = ["follow", "flick", "slide"] as const;
 
 /** When something happened in the match, and how that time was come by. */
 const stamp = {
