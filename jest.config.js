@@ -23,7 +23,6 @@ const project = (displayName, platform, testMatch) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/nativeMocks.ts"],
   moduleNameMapper: {
-    "^react-native-css-interop/jsx-runtime$": "<rootDir>/theme/jsxRuntime.ts",
     "^@/(.*)$": "<rootDir>/$1",
     // The sources, which are what Metro bundles for phones; the CommonJS builds break their worklets.
     "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",

@@ -3,16 +3,13 @@ const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
 
-function replacementFor(name) {
-  // Paper draws Ionicons here, so its own 1.3 MB icon font stays out of the bundle.
-  if (name.endsWith("vector-icons/MaterialCommunityIcons")) return "@expo/vector-icons/Ionicons";
-  if (name === "react-native-css-interop/jsx-runtime")
-    return require.resolve("./theme/jsxRuntime.ts");
-  return name;
-}
-
+// Paper draws Ionicons here, so its own 1.3 MB icon font stays out of the bundle.
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, replacementFor(name), platform);
+  context.resolveRequest(
+    context,
+    name.endsWith("vector-icons/MaterialCommunityIcons") ? "@expo/vector-icons/Ionicons" : name,
+    platform,
+  );
 
 module.exports = withNativeWind(config, {
   input: "./app/global.css",
