@@ -55,8 +55,8 @@ for (const { locale, width, height, audits } of DEVICES) {
     }) => {
       test.slow();
       await page.setViewportSize({ width, height });
+      if (audits) await page.addInitScript(axe.source);
       await analyst.open(crowdedPhone(locale));
-      if (audits) await page.evaluate(axe.source);
       const faults: string[] = [];
       await tour(analyst, leg, async (screen) => {
         const serious = audits ? await seriousViolations(page) : [];

@@ -122,4 +122,7 @@ test("on the pitch, a formation is chosen, shirts swap, and it is saved by its o
     { formation: "5-2-3" },
     { formation: "4-1-4-1" },
   ]);
+  await analyst.tap("open-pitch", "shape", "size-7", "shape-2-3-1", "back");
+  await expect(analyst.find("starters-home")).toHaveText("7/7");
+  await expect(analyst.find("starters-away")).toHaveText("11/11");
 });

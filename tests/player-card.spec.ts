@@ -5,6 +5,7 @@ import { expect, test } from "./support/test";
 
 test("the card opens on a player's report, and lists any part of it", async ({ analyst }) => {
   const tables = sampleMatch();
+  await analyst.page.setViewportSize({ width: 360, height: 740 });
   await analyst.open(tables);
   await analyst.tap("open-lineup", "card-home-13");
   await expect(analyst.find("player-heading")).toContainText("N'Golo Kanté");
@@ -17,7 +18,9 @@ test("the card opens on a player's report, and lists any part of it", async ({ a
   await expect(analyst.find("player-count-Shot:goal")).toHaveText("1");
 
   const inZone = await analyst.find("zone-3-2").innerText();
-  await analyst.tap("zone-3-2", "list-these");
+  await analyst.tap("zone-3-2");
+  await expect(analyst.find("watch-these")).toBeInViewport({ ratio: 1 });
+  await analyst.tap("list-these");
   await expect(analyst.find("log-count")).toHaveText(inZone);
   await expect(analyst.find("filter-player")).toContainText("FRA 10");
   await expect(analyst.find("filter-zone")).toContainText("Final third");

@@ -1,5 +1,5 @@
 import { MINUTE } from "@/rules/clock/time";
-import type { Tables } from "@/rules/core/model";
+import { PERIODS, type Tables } from "@/rules/core/model";
 import type { Analyst } from "./support/analyst";
 import { emptyMatch, longMatch, member, sampleMatch } from "./support/matches";
 import { expectCounts, expectTexts, expectTotalsToAddUp } from "./support/readStatistics";
@@ -252,6 +252,23 @@ test("the sample shows its scorers, cards and players, who take one tap to rate"
   await expectTexts(analyst, { "report-shots": shots!, "report-minutes": 90 });
   await analyst.tap("report-shots");
   await expectListed(analyst, Number(shots));
+});
+
+test("four periods' pills fit a small phone, and on its side so does the whole pitch", async ({
+  analyst,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  const shots = PERIODS.map((period) => ({ period, side: "home", x: 0.9, y: 0.5 }) as const);
+  await review(analyst, tagged(emptyMatch(), ...shots));
+  for (const span of ["match", ...PERIODS, "last"]) {
+    await expect(analyst.find(`span-${span}`)).toBeInViewport({ ratio: 1 });
+  }
+  await page.setViewportSize({ width: 844, height: 390 });
+  await analyst.tap("view-pitch");
+  for (const part of ["span-last", "shot-map", "map-team-away", "map-marks"]) {
+    await expect(analyst.find(part)).toBeInViewport({ ratio: 0.99 });
+  }
 });
 
 test("10,000 events of 300 actions add up, in a list that draws few of them", async ({

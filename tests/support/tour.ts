@@ -1,7 +1,9 @@
-import type { Locale, MatchEvent, Tables } from "@/rules/core/model";
+import { EMPTY_TABLES } from "@/rules/core/change";
+import type { Locale, MatchEvent, Side, Tables } from "@/rules/core/model";
 import { changeSettings } from "@/rules/core/settings";
 import type { Analyst } from "./analyst";
 import { makeClip, pickClip } from "./clip";
+import { openSpoiled } from "./faults";
 import { after, KICKOFF, member, sampleMatch, seeded } from "./matches";
 import { FRANCE } from "./sheets";
 
@@ -67,6 +69,12 @@ type Stop = [screen: string, ...steps: Step[]];
 
 const typing = (testId: string, text: string) => (analyst: Analyst) => analyst.type(testId, text);
 const discarding = (analyst: Analyst) => analyst.answer("confirm");
+const adding = (side: Side): Step[] => [
+  `${side}-team`,
+  "add-team",
+  typing("team-name", `${side} town`),
+  "confirm",
+];
 const attaching = async (analyst: Analyst) =>
   pickClip(analyst, await makeClip(analyst.page, { seconds: 90 }));
 
@@ -96,11 +104,13 @@ export const LEGS = {
     ["changed presets", (analyst) => analyst.reach(analyst.find("restore-presets"))],
     ["category editor", "edit-category-1"],
     ["action editor", "back", /^action-(Shot|Tiro)$/],
+    ["adjectives", (analyst) => analyst.reach(analyst.find("adjective-name-2"))],
     ["grids", "back", "back", "open-grids"],
     ["new grid", "add-grid"],
     ["grid editor", "back", /^open-grid-(Full|Completa)$/],
     ["grid button", "slot-1-1"],
-    ["patterns", "back", "back", "open-patterns"],
+    ["grid's actions", "clear-button"],
+    ["patterns", "toast-dismiss", "back", "back", "open-patterns"],
     ["pattern title", "rename-pattern"],
     ["pattern board", "back", "pattern-row"],
     ["penalty area", "board-view-box"],
@@ -118,7 +128,9 @@ export const LEGS = {
     ["clock menu", "back", "clock"],
     ["grid menu", "grid-switcher"],
     ["default menu", "default-chip"],
-    ["note", "sheet-close", "quick-note"],
+    ["substitution", "sheet-close", "quick-substitution", "player-home-10"],
+    ["booking", "sheet-discard", "quick-booking", "player-home-10"],
+    ["note", "sheet-discard", "quick-note"],
     ["follow", "sheet-close", "follow-toggle"],
     ["follow menu", "follow-menu"],
   ],
@@ -131,7 +143,9 @@ export const LEGS = {
     ["entry editor", "cancel", "log-row"],
     ["new entry", "back", "log-add"],
     ["summary", "back", "tab-statistics"],
-    ["picked number", "summary-home-passRate"],
+    ["timeline", (analyst) => analyst.reach(analyst.find("timeline"))],
+    ["last minutes", "span-last"],
+    ["picked number", "span-match", "summary-home-passRate"],
     ["zones", "view-pitch"],
     ["marks", "map-marks"],
     ["pass links", "map-links"],
@@ -152,6 +166,18 @@ export const LEGS = {
     ["full screen", "video-full"],
     ["video scouting", "back", "clip-stop", "video-scout"],
     ["video's options", "video-options"],
+  ],
+  blank: [
+    ["empty home", "open-settings", "reset-teams", "reset-app", "confirm", "toast-dismiss", "back"],
+    ["no match", "tab-scouting"],
+    ["no teams", "tab-home", "open-teams"],
+    ["new team", "add-team"],
+    ["empty lineup", "back", "back", "create-match", ...adding("home"), ...adding("away"), "confirm"],
+    ["empty pitch", "open-pitch"],
+    ["nothing tagged", "back", "to-scouting"],
+    ["empty log", "tab-log"],
+    ["empty statistics", "tab-statistics"],
+    ["unreadable data", (analyst) => openSpoiled(analyst, EMPTY_TABLES, { events: "{" })],
   ],
 } satisfies Record<string, Stop[]>;
 
