@@ -34,7 +34,7 @@ function MemberCard({ squads, member }: { squads: Squads; member: Member }): Rea
       action={<SaveButton label={t("common.done")} onPress={finish} />}
       footer={<ReportPick />}
     >
-      <PlayerHeading member={member} team={squads[member.side].team} />
+      <PlayerHeading member={member} squads={squads} />
       {begun ? <PlayerReport playerId={member.id} /> : <RoleFields control={control} />}
       <PlayerRecord squads={squads} member={member} />
       <PlayerNotes playerId={member.id} />

@@ -8,6 +8,7 @@ import { LineupFooter } from "@/component/lineup/LineupFooter";
 import { SquadColumn } from "@/component/lineup/SquadColumn";
 import { SquadHeading } from "@/component/lineup/SquadHeading";
 import { Button } from "@/component/ui/Button";
+import { kitsOf } from "@/component/ui/kits";
 import { SIDES } from "@/rules/core/model";
 import { selectMatch } from "@/rules/match/match";
 import { selectSquads } from "@/rules/match/squads";
@@ -38,7 +39,7 @@ export function LineupScreen(): ReactElement {
         <>
           <View className="flex-row gap-2 border-b border-line px-4 pb-2">
             {SIDES.map((side) => (
-              <SquadHeading key={side} squad={squads[side]} />
+              <SquadHeading key={side} squad={squads[side]} kit={kitsOf(squads)[side]} />
             ))}
           </View>
           <ScrollView className="flex-1" contentContainerClassName="gap-2 px-4 py-2">

@@ -4,6 +4,7 @@ import { Text, View } from "react-native";
 import { FoldingField } from "@/component/form/FoldingField";
 import { SquadGroups, type SquadGroup } from "@/component/selection/SquadGroups";
 import { Badge } from "@/component/ui/Badge";
+import { kitsOf } from "@/component/ui/kits";
 import { Pill } from "@/component/ui/Pill";
 import { findMember, shirtLabel, type Member, type Squads } from "@/rules/match/squads";
 
@@ -39,7 +40,7 @@ export function PlayerField(props: Props): ReactElement {
       value={player?.name}
       spoken={player && `${shirtLabel(squads, player)} ${player.name}`}
       placeholder={t(onClear ? "log.noPlayer" : "log.choose")}
-      leading={player && <Badge text={player.number} color={squads[player.side].team.color} />}
+      leading={player && <Badge text={player.number} color={kitsOf(squads)[player.side]} />}
     >
       {(close) => (
         <>

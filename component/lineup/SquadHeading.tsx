@@ -10,7 +10,7 @@ import { sendRestToBench } from "@/state/matchSetup";
 import { useTables } from "@/state/tables";
 
 /** The top of a team's column, which stays in view: its name, its counter and Rest to bench. */
-export function SquadHeading({ squad }: { squad: Squad }): ReactElement {
+export function SquadHeading({ squad, kit }: { squad: Squad; kit: string }): ReactElement {
   const { t } = useTranslation();
   const short = useIsShort();
   const { side, team } = squad;
@@ -32,7 +32,7 @@ export function SquadHeading({ squad }: { squad: Squad }): ReactElement {
         </Text>
       )}
       <View className={`flex-row items-center gap-2 ${short ? "grow" : ""}`}>
-        <Badge text={team.code} color={team.color} />
+        <Badge text={team.code} color={kit} />
         <Text
           maxFontSizeMultiplier={1.3}
           className={`font-condensed text-title ${tone}`}

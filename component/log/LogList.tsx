@@ -17,8 +17,6 @@ const PAGE = 100;
 const FOOT = { paddingBottom: 72 };
 /** How far beyond the screen rows are drawn. A filter redraws them all. */
 const DRAW_DISTANCE = 120;
-/** FlashList first draws two rows at a time, and measures the page after each pair. */
-const FIRST_DRAW = { initialDrawBatchSize: 16 };
 
 const keyOf = (entry: Entry): string => String(entry.id);
 
@@ -63,7 +61,6 @@ function Rows({ entries, squads }: Props): ReactElement {
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      overrideProps={FIRST_DRAW}
       drawDistance={DRAW_DISTANCE}
       initialScrollIndex={
         view === start.view && start.index > 0 ? Math.min(start.index, rows.length - 1) : undefined

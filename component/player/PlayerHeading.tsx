@@ -2,22 +2,28 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Badge } from "@/component/ui/Badge";
-import type { Team } from "@/rules/core/model";
-import type { Member } from "@/rules/match/squads";
+import { kitsOf } from "@/component/ui/kits";
+import type { Member, Squads } from "@/rules/match/squads";
 
 /** Who the player is, with the notes that his team keeps from match to match. */
-export function PlayerHeading({ member, team }: { member: Member; team: Team }): ReactElement {
+export function PlayerHeading({
+  member,
+  squads,
+}: {
+  member: Member;
+  squads: Squads;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-2 rounded-lg border border-edge p-3" testID="player-heading">
       <View className="flex-row items-center gap-3">
-        <Badge text={member.number} color={team.color} />
+        <Badge text={member.number} color={kitsOf(squads)[member.side]} />
         <View className="flex-1">
           <Text role="heading" maxFontSizeMultiplier={1.2} className="text-card font-bold text-ink">
             {member.name}
           </Text>
           <Text className="text-caption text-muted">
-            {`${team.name} · ${t(`common.position.${member.position}`)}`}
+            {`${squads[member.side].team.name} · ${t(`common.position.${member.position}`)}`}
           </Text>
         </View>
       </View>

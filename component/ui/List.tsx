@@ -24,12 +24,16 @@ function Cell({ ref, onLayout, style, children }: CellProps): ReactElement {
 /** FlashList would hold the first row in view still, and so hide one that comes in above it. */
 const FREE_POSITION = { disabled: true };
 
+/** FlashList would first draw two rows at a time, and measure the page after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 /** The app's one recycled list, whose rows may come and go. */
 export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement {
   return (
     <FlashList
       CellRendererComponent={Cell}
       maintainVisibleContentPosition={FREE_POSITION}
+      overrideProps={FIRST_DRAW}
       {...props}
     />
   );

@@ -28,7 +28,7 @@ export const grids = {
   place: "Fila {{row}}, columna {{col}}",
   emptyCell: "Vacía",
   hiddenCell: "Acción oculta",
-  fillHint: "Elige la acción de fila {{row}}, columna {{col}}",
+  fillHint: "Elige la acción de la fila {{row}}, columna {{col}}",
   hiddenHint: "«{{name}}» está oculta. Muéstrala, vacía la casilla o toca otra acción.",
   fullHint: "Toca un botón para editarlo o moverlo. Cada cambio se guarda al instante.",
   moveHint: "Toca adónde va «{{name}}». Si ya hay un botón, se intercambian.",

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { colord } from "colord";
 import { scaleLinear } from "d3-scale";
 import type { ReactElement } from "react";

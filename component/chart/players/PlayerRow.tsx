@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+/** @jsxImportSource react */
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { Pickable } from "@/component/chart/picking";
@@ -74,10 +75,13 @@ type RowProps = {
   line: PlayerLine;
   kit: string;
   figures: readonly PlayerFigure[];
-  onRate: () => void;
+  /** His place in the list of marks, which `onRate` opens there. */
+  place: number;
+  onRate: (place: number) => void;
 };
 
-export function PlayerRow({ line, kit, figures, onRate }: RowProps): ReactElement {
+export const PlayerRow = memo(function PlayerRow(props: RowProps): ReactElement {
+  const { line, kit, figures, place, onRate } = props;
   const { t } = useTranslation();
   const { member, rating } = line;
   const id = `${member.side}-${member.number}`;
@@ -89,7 +93,7 @@ export function PlayerRow({ line, kit, figures, onRate }: RowProps): ReactElemen
         role="button"
         aria-label={`${member.shirtName}, ${t("statistics.column.rating")} ${rating ?? NOTHING}`}
         accessibilityHint={t("statistics.rate")}
-        onPress={onRate}
+        onPress={() => onRate(place)}
         testID={`rating-${id}`}
         className="active:opacity-60"
         style={table.cell}
@@ -100,7 +104,7 @@ export function PlayerRow({ line, kit, figures, onRate }: RowProps): ReactElemen
       </Tappable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   total: { alignSelf: "center", flex: 1, paddingLeft: 8 },

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { PageListAndWatch } from "@/component/chart/ListAndWatch";
@@ -46,9 +46,11 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
   const order = useStatisticsView((view) => view.order);
   // The place in the list of the player to rate first; `null` while the table shows.
   const [ratesFrom, setRatesFrom] = useState<number | null>(null);
-  const { figures, players, noPlayer, team } = squadFigures(tables, side, span, now);
+  const { figures, players, noPlayer, team } = useMemo(
+    () => squadFigures(tables, side, span, now),
+    [tables, side, span, now],
+  );
   const rowsDrawn = useDeferredValue(Infinity, FIRST_ROWS);
-  const rateFrom = (line: PlayerLine): void => setRatesFrom(players.indexOf(line));
   return (
     <View className="flex-1">
       <PillRow>
@@ -75,7 +77,8 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
                 line={line}
                 kit={kits[side]}
                 figures={figures}
-                onRate={() => rateFrom(line)}
+                place={players.indexOf(line)}
+                onRate={setRatesFrom}
               />
             ))}
           {noPlayer && (

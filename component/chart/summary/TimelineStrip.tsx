@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { scaleLinear } from "d3-scale";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
