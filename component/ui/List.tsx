@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- this is its one use
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
 import { View, type ViewProps } from "react-native";

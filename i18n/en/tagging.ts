@@ -37,7 +37,6 @@ export const tagging = {
   follow: "Follow",
   following: "Follow: {{action}}",
   followTitle: "What a shirt records",
-  followAction: "Action",
   followAdjective: "Adjective",
   followAsks: "Ask each time",
   followPlace: "With its place",

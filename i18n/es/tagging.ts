@@ -39,7 +39,6 @@ export const tagging = {
   follow: "Seguir",
   following: "Seguir: {{action}}",
   followTitle: "Qué registra un dorsal",
-  followAction: "Acción",
   followAdjective: "Adjetivo",
   followAsks: "Preguntar cada vez",
   followPlace: "Con su ubicación",

@@ -39,7 +39,6 @@ export const tagging = {
   follow: "Segui",
   following: "Segui: {{action}}",
   followTitle: "Che cosa registra una maglia",
-  followAction: "Azione",
   followAdjective: "Aggettivo",
   followAsks: "Chiedi ogni volta",
   followPlace: "Con la posizione",
