@@ -26,7 +26,7 @@ const OUTINGS: Record<string, [phone: () => Tables | undefined, ...Leg[]]> = {
   ],
   "reviews a match": [
     sampleMatch,
-    [["tab-statistics"], "statistics-score", 50],
+    [["tab-statistics"], "view-summary", 55],
     [["open-lineup"], "open-pitch", 40],
     [["open-patterns", "new-pattern"], "board", 35],
   ],
@@ -62,10 +62,10 @@ for (const seed of SEEDS) {
       try {
         for (const [at, [taps, shows, moves]] of legs.entries()) {
           const { matches } = await analyst.stored();
-          if (at > 0 && matches.length === 0) await analyst.tap("load-sample", "tab-home");
+          if (at > 0 && matches.length === 0) await analyst.tap("load-sample");
           await analyst.tap(...taps);
           await expect(analyst.find(shows)).toBeVisible();
-          await monkey.roam(moves);
+          await monkey.roam(taps, shows, moves);
           expect(monkey.moves.filter((move) => move.startsWith("uncaught"))).toEqual([]);
         }
       } catch (error) {

@@ -1,4 +1,5 @@
 import { ENTRY_COLLECTIONS } from "@/rules/tagging/entries";
+import { isFollowing } from "@/rules/tagging/follow";
 import { createMemoryStore } from "@/storage/keyValue";
 import { createRepository } from "@/storage/repository";
 import type { Analyst } from "./analyst";
@@ -31,6 +32,6 @@ export async function audit(analyst: Analyst) {
   await analyst.tap("tab-scouting");
   await expectTexts(analyst, { score });
   // While following, the shirts take the place of the tabs.
-  if (await analyst.find("follow-list").count()) await analyst.tap("follow-list");
+  if (isFollowing(tables)) await analyst.tap("follow-list");
   await analyst.tap("tab-home");
 }

@@ -11,6 +11,8 @@ import { expect } from "./test";
 import { shifted, Thumb, type Point } from "./thumb";
 import { textsFor, TYPED } from "./typedTexts";
 
+type Eyes = JSHandle<ReturnType<typeof openEyes>>;
+
 const SCREENS = [
   PHONE.viewport,
   { width: 844, height: 390 },
@@ -24,6 +26,8 @@ const LIKINGS: [kinds: RegExp, weight: number][] = [
   // These lead away.
   [/^(back|tab-|unnamed|toast-dismiss|language-|reset-app|load-sample|retag-sample)/, 0.08],
 ];
+/** After this many moves away from its screen, it heads back. */
+const LEASH = 12;
 const DRAGGED = /^(cell--|player--|board|pitch|video-scrubber|log-row|spot--|slot--)$/;
 
 /** Touches whatever is on screen, as its dice say, with one real finger. */
@@ -41,17 +45,22 @@ export class Monkey {
     this.dice = new Dice(seed);
   }
 
-  /** Makes this many moves from where it stands. Then the app is killed, started again and audited. */
-  async roam(count: number) {
+  /**
+   * Makes this many moves, from the screen that `way` led to and that shows `landmark`. Then the app
+   * is killed, started again and audited.
+   */
+  async roam(way: readonly string[], landmark: string, count: number) {
     const { analyst, dice } = this;
     const eyes = await analyst.page.evaluateHandle(openEyes);
     const thumb = await Thumb.of(analyst);
-    for (let move = 0; move < count; move++) {
-      const controls = await this.look(eyes);
+    for (let [move, strayed] = [0, 0]; move < count; move++) {
       if (dice.chance(this.mendDisk ? 0.25 : 0.04)) await this.upsetDisk();
-      if (dice.chance(0.15)) await this.wait();
+      if (dice.chance(0.15)) await this.wait(eyes);
+      const controls = await this.look(eyes);
+      strayed = (await analyst.find(landmark).count()) > 0 ? 0 : strayed + 1;
+      const chosen = (strayed > LEASH && this.wayBack(controls, way)) || this.choose(controls);
       if (dice.chance(0.025)) await this.rotate();
-      else if (controls.length > 0) await this.touch(eyes, thumb, controls);
+      else await this.touch(eyes, thumb, chosen, controls.indexOf(chosen));
     }
     await this.look(eyes);
     this.moves.push("restart");
@@ -62,13 +71,14 @@ export class Monkey {
     await freeStorage(analyst);
   }
 
-  private async look(eyes: JSHandle<ReturnType<typeof openEyes>>) {
+  private async look(eyes: Eyes) {
     const { controls, garbled } = await eyes.evaluate(({ look }) => look());
     expect(
       controls.map(({ name }) => name),
       "a screen could not be drawn",
     ).not.toContain("back-to-home");
     expect(garbled).toBeUndefined();
+    expect(controls, "a screen with no way on").not.toEqual([]);
     return controls;
   }
 
@@ -82,16 +92,23 @@ export class Monkey {
     else this.mendDisk = await fillStorage(analyst).then(() => () => freeStorage(analyst));
   }
 
-  private async wait() {
+  private async wait(eyes: Eyes) {
     const ms = this.dice.any([SECOND, 4 * SECOND, MINUTE, 7 * MINUTE, 25 * MINUTE]);
     this.moves.push(`wait ${ms / SECOND} s`);
     await this.analyst.page.clock.setFixedTime((this.now += ms));
+    if (ms >= MINUTE) await eyes.evaluate((it) => it.runOutTimers());
   }
 
   private async rotate() {
     const screen = this.dice.any(SCREENS);
     this.moves.push(`turn to ${screen.width}×${screen.height}`);
     await this.analyst.page.setViewportSize(screen);
+  }
+
+  private wayBack(controls: Control[], way: readonly string[]) {
+    return [...way, "back", "tab-home", "follow-list", "sheet-close"]
+      .map((name) => controls.find((control) => control.name === name))
+      .find(Boolean);
   }
 
   /** A kind of control first, favouring those least used, so that forty rows hide no one button. */
@@ -105,14 +122,9 @@ export class Monkey {
     return this.dice.any(controls.filter((one) => one.kind === kind));
   }
 
-  private async touch(
-    eyes: JSHandle<ReturnType<typeof openEyes>>,
-    thumb: Thumb,
-    controls: Control[],
-  ) {
+  private async touch(eyes: Eyes, thumb: Thumb, chosen: Control, index: number) {
     const { analyst, dice } = this;
-    const chosen = this.choose(controls);
-    const control = await eyes.evaluateHandle((it, at) => it.control(at), controls.indexOf(chosen));
+    const control = await eyes.evaluateHandle((it, at) => it.control(at), index);
     await control.evaluate(scrollByFinger);
     const box = await control.evaluate((it) => it.getBoundingClientRect().toJSON() as DOMRect);
     const { width, height } = analyst.page.viewportSize()!;

@@ -13,12 +13,26 @@ export function openEyes() {
   const GARBLED = /.*(\bNaN\b|\bundefined\b|\[object |\{\{\w|\b[a-z]{3,}(\.[a-z][a-zA-Z]+){2,}).*/;
   /** A playing video never lets the page rest. */
   const MOST_FRAMES = 20;
+  const LONG_TIMER_MS = 5000;
   let touchable: HTMLElement[] = [];
   let changed = false;
   const all = { subtree: true, childList: true, attributes: true };
   new MutationObserver(() => (changed = true)).observe(document.body, all);
   // A browser would leave the app on a swipe from the side.
   document.documentElement.style.overscrollBehavior = "none";
+
+  // Long timers, such as a toast's, run out when the monkey waits, so a slow machine sees the same.
+  const longTimers = new Map<number | undefined, () => void>();
+  const [start, stop] = [window.setTimeout.bind(window), window.clearTimeout.bind(window)];
+  Object.assign(window, {
+    setTimeout(run: () => void, ms = 0, ...rest: unknown[]) {
+      if (ms < LONG_TIMER_MS) return start(run, ms, ...rest);
+      const id = start(() => undefined);
+      longTimers.set(id, run);
+      return id;
+    },
+    clearTimeout: (id?: number) => longTimers.delete(id) || stop(id),
+  });
 
   async function settle() {
     for (let [frame, still] = [0, 0]; frame < MOST_FRAMES && still < 2; frame++) {
@@ -55,5 +69,8 @@ export function openEyes() {
       };
     },
     control: (at: number) => touchable[at]!,
+    runOutTimers() {
+      for (const [id, run] of [...longTimers]) if (longTimers.delete(id)) run();
+    },
   };
 }
