@@ -1,4 +1,3 @@
-/** @jsxImportSource react */
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { createStore, useStore, type StoreApi } from "zustand";

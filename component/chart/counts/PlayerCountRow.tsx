@@ -1,4 +1,3 @@
-/** @jsxImportSource react */
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";

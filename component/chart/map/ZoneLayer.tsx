@@ -1,4 +1,3 @@
-/** @jsxImportSource react */
 import { colord } from "colord";
 import { scaleLinear } from "d3-scale";
 import type { ReactElement } from "react";

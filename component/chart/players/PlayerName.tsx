@@ -1,4 +1,3 @@
-/** @jsxImportSource react */
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,3 @@
-/** @jsxImportSource react */
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";

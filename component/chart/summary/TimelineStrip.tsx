@@ -1,4 +1,3 @@
-/** @jsxImportSource react */
 import { scaleLinear } from "d3-scale";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
