@@ -3,15 +3,20 @@ import { changeMatch } from "@/rules/match/match";
 import type { Analyst } from "@/tests/support/analyst";
 import { after, KICKOFF, sampleMatch } from "@/tests/support/matches";
 import { test } from "@/tests/support/test";
+import { shifted, Thumb } from "@/tests/support/thumb";
 
 test.use({ deviceScaleFactor: 1.25 });
 
-/** Saves a row of screens, each reached by its taps from the one before. */
-async function strip(analyst: Analyst, name: string, ...screens: string[][]) {
+/** Saves a row of screens, each reached by its taps or gestures from the one before. */
+async function strip(
+  analyst: Analyst,
+  name: string,
+  ...screens: (string[] | (() => Promise<unknown>))[]
+) {
   const { page } = analyst;
   const pictures = [];
-  for (const taps of screens) {
-    await analyst.tap(...taps);
+  for (const reach of screens) {
+    await (Array.isArray(reach) ? analyst.tap(...reach) : reach());
     await page.waitForTimeout(500);
     pictures.push(
       `<img width="390" src="data:image/png;base64,${(await page.screenshot()).toString("base64")}">`,
@@ -46,18 +51,27 @@ function inThe65thMinute() {
 test("tagging", async ({ analyst, page }) => {
   await page.clock.setFixedTime(KICKOFF);
   await analyst.scout(inThe65thMinute());
-  await strip(
-    analyst,
-    "tagging",
-    [],
-    ["cell-1-1"],
-    ["adjective-goal", "team-tab-home"],
-    ["player-home-10"],
-  );
+  const thumb = await Thumb.of(analyst);
+  const slide = async () => {
+    await thumb.down(await analyst.pointOn("player-home-21"));
+    await thumb.moveTo(await analyst.pointOn("pitch", 0.35, 0.8));
+  };
+  const flick = async () => {
+    await thumb.up();
+    await thumb.moveTo(shifted(await thumb.down(await analyst.pointOn("cell-3-1")), 0, -40));
+  };
+  await strip(analyst, "tagging", [], ["follow-toggle"], slide, flick);
 });
 
 test("around the match", async ({ analyst }) => {
   await analyst.open(sampleMatch());
-  const editor = ["open-grids", "open-grid-One tap", "slot-1-2"];
-  await strip(analyst, "screens", [], editor, ["back", "back", "tab-log"], ["tab-statistics"]);
+  const pitch = ["view-pitch", "map-team-away", "map-shots"];
+  await strip(
+    analyst,
+    "screens",
+    [],
+    ["open-lineup", "open-pitch"],
+    ["back", "back", "tab-statistics"],
+    pitch,
+  );
 });
