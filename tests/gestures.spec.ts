@@ -3,6 +3,7 @@ import { credits } from "./support/events";
 import { after, emptyMatch, KICKOFF, seeded } from "./support/matches";
 import { expect, test } from "./support/test";
 import { shifted, Thumb } from "./support/thumb";
+import { attach, moveTo } from "./support/videoScreen";
 
 const [SHOT, PASS, CARRY, TACKLE] = ["cell-1-1", "cell-2-1", "cell-2-3", "cell-3-1"];
 const near = (x: number, y: number) => ({ x: expect.closeTo(x, 1.8), y: expect.closeTo(y, 1.8) });
@@ -192,5 +193,22 @@ test("the keyboard reaches a whole event, with its place by zone", async ({ anal
   }
   expect((await analyst.stored()).events).toMatchObject([
     { adjective: "accurate", x: 0.833, y: 0.167 },
+  ]);
+});
+
+test("Follow, a slide and a flick work beside the video, at its time", async ({ analyst }) => {
+  await attach(analyst);
+  await analyst.tap("video-scout", "follow-toggle");
+  await moveTo(analyst, 90);
+  const thumb = await Thumb.of(analyst);
+  await thumb.slide(await analyst.pointOn("player-home-6"), () =>
+    analyst.pointOn("pitch", 0.8, 0.2),
+  );
+  await thumb.flick(await analyst.pointOn(TACKLE), "down");
+  await expect(analyst.find("finish-queue")).toHaveCount(0);
+  await analyst.tap("sheet-close", "finish-queue", "player-away-6");
+  expect((await analyst.stored()).events).toMatchObject([
+    { actionTypeId: "pass", clockMs: 30_000, timedBy: "video", ...near(0.8, 0.2) },
+    { actionTypeId: "tackle", adjective: "lost", playerId: expect.any(String) },
   ]);
 });

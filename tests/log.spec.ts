@@ -121,9 +121,13 @@ test("the log keeps its place through an edit and another tab, and a filter star
   await expect(row(analyst, /^44:5590′/)).toBeInViewport();
   await analyst.tap("tab-home", "tab-log");
   await expect(row(analyst, /^44:5590′/)).toBeInViewport();
-  await analyst.find("log-list").evaluate((list) => {
-    for (const part of [list, ...list.querySelectorAll("div")]) part.scrollTop = 20_000;
-  });
+  // A finger slows down before it stops, by when the rows that it jumped to have been measured.
+  for (const top of [20_000, 20_010, 20_011]) {
+    await analyst.find("log-list").evaluate(async (list, to) => {
+      for (const part of [list, ...list.querySelectorAll("div")]) part.scrollTop = to;
+      await new Promise((done) => setTimeout(done, 300));
+    }, top);
+  }
   await expect(row(analyst, /^44:5590′/)).toHaveCount(0);
   const middle = (await timesShown(analyst))[6]!;
   await analyst.tap("tab-home", "tab-log");

@@ -62,8 +62,11 @@ export class Analyst {
 
   /** Scrolls to a control and gives a point on it. It fails if no finger can bring it into view. */
   async reach(control: Locator, x = 0.5, y = 0.5) {
-    await control.evaluate(scrollByFinger);
-    await expect(control).toBeInViewport();
+    // A form may still be growing as its parts are measured.
+    await expect(async () => {
+      await control.evaluate(scrollByFinger);
+      await expect(control).toBeInViewport({ timeout: 1000 });
+    }).toPass({ timeout: 20_000 });
     const box = (await control.boundingBox())!;
     return { x: box.x + x * box.width, y: box.y + y * box.height };
   }
