@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { findRow, patchesOf } from "@/rules/core/change";
+import type { Tables } from "@/rules/core/model";
 import { PRESET_ACTIONS } from "@/rules/library/presets";
 import { startupChange } from "@/rules/recovery/startup";
 import { createFormat } from "@/storage/format";
@@ -10,6 +11,8 @@ import { spoil } from "@/tests/support/spoil";
 import { dangling } from "@/tests/support/wholePhone";
 
 const open = (disk: Disk) => createRepository(disk.run()).open();
+const phonesOf = (name: string): { stored: Record<string, string>; tables: Tables }[] =>
+  JSON.parse(readFileSync(`tests/fixtures/${name}`, "utf8"));
 const versionOf = (disk: Disk, key: string) => JSON.parse(disk.get(key)!).version;
 
 // Users' phones hold data like this. If it no longer opens, add a migration: see docs/storage.md.
@@ -33,10 +36,17 @@ test("the fixture of format 1 has rows in all 17 collections, and an unfinished 
   expect(JSON.parse(version1.stored.journal).values).toHaveProperty("settings");
 });
 
+test("the fixture of format 2 has rows in all 19 collections, and a journal with both kinds of step", () => {
+  const [midMatch, everyField] = phonesOf("format-2.json");
+  expect(Object.values(everyField!.tables).filter((rows) => rows.length > 0)).toHaveLength(19);
+  const { values, patches } = JSON.parse(midMatch!.stored.journal!);
+  expect([values, patches].map(Object.keys)).toEqual([["noteDrafts"], ["bookings"]]);
+});
+
 test("every later fixture opens whole", async () => {
   const names = readdirSync("tests/fixtures").filter((name) => /^format-(?!1\.)/.test(name));
   for (const name of names) {
-    for (const { stored, tables } of JSON.parse(readFileSync(`tests/fixtures/${name}`, "utf8"))) {
+    for (const { stored, tables } of phonesOf(name)) {
       const found = await open(new Disk("ios", stored));
       expect([found.unreadable, found.setAside]).toEqual([{}, {}]);
       expect(found.tables).toMatchObject(tables);
