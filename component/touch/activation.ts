@@ -1,4 +1,4 @@
-import type { ViewProps } from "react-native";
+import { Platform, type ViewProps } from "react-native";
 
 type ButtonProps = ViewProps & { onClick(event: { nativeEvent: { detail?: number } }): void };
 
@@ -13,7 +13,7 @@ export function asButton(label: string | undefined, activate: () => void): Butto
     accessibilityActions: ACTIVATE,
     onAccessibilityAction: activate,
     onAccessibilityTap: activate,
-    // A browser's click has a `detail` of 0 when no pointer made it.
-    onClick: ({ nativeEvent }) => nativeEvent.detail === 0 && activate(),
+    // A browser's click has a `detail` of 0 when no pointer made it. A phone's pointer events always do.
+    onClick: ({ nativeEvent }) => Platform.OS === "web" && nativeEvent.detail === 0 && activate(),
   };
 }

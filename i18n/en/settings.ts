@@ -30,7 +30,7 @@ export const settings = {
     squads:
       "Squads: Wikipedia contributors, English Wikipedia club articles as of 9 November 2026, CC BY-SA 4.0. Reformatted; players without a shirt number left out.",
     sample:
-      "Sample match: lineups from openfootball (CC0); key moments after Pappalardo and Massucco (2019), Soccer match event dataset, recorded by Wyscout (CC BY 4.0). Seconds and coordinates are approximate and model-labelled.",
+      "Sample match: line-ups from openfootball (CC0); key moments after Pappalardo and Massucco (2019), Soccer match event dataset, recorded by Wyscout (CC BY 4.0). Seconds and coordinates are approximate and model-labelled.",
     font: "Font: Barlow Condensed, © 2017 The Barlow Project Authors, SIL Open Font License 1.1.",
   },
 };
