@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   row: {
     position: "absolute",
     flexDirection: "row",
+    alignItems: "center",
     paddingHorizontal: 4,
     pointerEvents: "box-none",
   },

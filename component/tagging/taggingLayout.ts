@@ -45,8 +45,8 @@ export type Room = {
 
 const SMALLEST_GRID = LIMITS.gridRows * TOUCH;
 const SMALLEST_SHEET = (1 + HALF.rows) * TOUCH;
-/** Taller shirts would only lengthen the thumb's way to them. */
-const TALLEST_SHEET = 380;
+/** Taller cells and shirts would only lengthen the thumb's way between them. */
+const TALLEST = { grid: 288, sheet: 360 };
 const NARROWEST_BARS = 320;
 const PICTURE_SHAPE = 9 / 16;
 /** What a notice over the video leaves free on its right, for the video's controls. */
@@ -97,12 +97,14 @@ function upright(safe: Box, room: Room): TaggingLayout {
   const [bars, belowBars] = stackedBars(belowMedia);
   const free = overlies ? cutTop(belowMedia, 2 * TOUCH)[1] : belowBars;
   const share = SMALLEST_SHEET / (smallestGrid + SMALLEST_SHEET);
-  const [grid, sheet] = cutTop(
+  const [aboveSheet, sheet] = cutTop(
     free,
-    free.height - Math.min(TALLEST_SHEET, Math.floor(free.height * share)),
+    free.height - Math.min(TALLEST.sheet, Math.floor(free.height * share)),
   );
+  const [unused, grid] = cutTop(aboveSheet, Math.max(0, aboveSheet.height - TALLEST.grid));
   return {
     ...bars,
+    notice: { ...bars.notice, height: TOUCH + unused.height },
     grid,
     ...phoneSheet(sheet, room),
     ...(overlies ? noticeOver(media) : room.video && { media }),
