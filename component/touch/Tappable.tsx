@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from "react";
-// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- this is its one use
 import {
+  // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- this is its one use
   Pressable,
   type GestureResponderEvent,
   type PressableProps,
