@@ -15,8 +15,9 @@ function anyValue(schema: Schema, everyField: boolean): fc.Arbitrary<unknown> {
     Math.max(-LARGEST, Math.min(LARGEST, limit)),
   ) as [number, number];
   // A field that is null would show nothing of its type.
- if (choices && everyField) return fc.oneof(...choices.filter(({ type }) => type !== "null").map(of));
- if (choices) return fc.oneof(...choices.map(of));
+  if (choices && everyField)
+    return fc.oneof(...choices.filter(({ type }) => type !== "null").map(of));
+  if (choices) return fc.oneof(...choices.map(of));
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if ("const" in schema) return fc.constant(schema.const);
   if (Array.isArray(schema.type))
@@ -40,7 +41,10 @@ function anyValue(schema: Schema, everyField: boolean): fc.Arbitrary<unknown> {
       });
     case "array":
       if (schema.prefixItems) return fc.tuple(...schema.prefixItems.map(of));
-      return fc.array(of(schema.items), { minLength: schema.minItems ?? Number(everyField), size: "xsmall" });
+      return fc.array(of(schema.items), {
+        minLength: schema.minItems ?? Number(everyField),
+        size: "xsmall",
+      });
     case "object": {
       const fields = Object.entries(schema.properties ?? {});
       if (fields.length === 0) break;
