@@ -29,6 +29,36 @@ const FORBIDDEN = {
   ],
 };
 
+/** Within a layer, a subject imports only those before it. What they share lies below them all. */
+const SUBJECTS = [
+  "teams",
+  "library",
+  "match",
+  "clock",
+  "tagging",
+  "log",
+  "statistics",
+  "video",
+  "patterns",
+  "safety",
+  "settings",
+  "home",
+];
+const ORDER = {
+  rules: ["core", ...SUBJECTS],
+  state: ["core", ...SUBJECTS],
+  component: ["touch", "ui", "pitch", "form", "frame", ...SUBJECTS],
+};
+
+/** The folders of each layer, each with what it may not import. */
+const FOLDERS = Object.entries(FORBIDDEN).flatMap(([layer, group]) => [
+  [layer, group],
+  ...(ORDER[layer] ?? []).map((name, at, order) => [
+    `${layer}/${name}`,
+    [...group, ...order.slice(at + 1).map((later) => `@/${layer}/${later}/*`)],
+  ]),
+]);
+
 module.exports = defineConfig([
   { ignores: ["dist", ".expo", "android", "ios", "test-results", "playwright-report"] },
   expo,
@@ -60,8 +90,8 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
-  ...Object.entries(FORBIDDEN).map(([layer, group]) => ({
-    files: [`${layer}/**/*.{ts,tsx}`],
+  ...FOLDERS.map(([folder, group]) => ({
+    files: [`${folder}/**/*.{ts,tsx}`],
     ignores: [TESTS],
     rules: {
       "@typescript-eslint/no-restricted-imports": [

@@ -7,21 +7,21 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
+import { analysisScreens } from "@/app/(analysis)/_layout";
+import { clockScreens } from "@/app/(clock)/_layout";
+import { libraryScreens } from "@/app/(library)/_layout";
+import { matchScreens } from "@/app/(match)/_layout";
+import { UnreadableScreen } from "@/app/(safety)/unreadable";
+import { settingsScreens } from "@/app/(settings)/_layout";
+import { Tabs } from "@/app/(tabs)/_layout";
+import { teamScreens } from "@/app/(teams)/_layout";
 import { Fault } from "@/component/safety/Fault";
 import { UnreadableBanner } from "@/component/safety/UnreadableBanner";
-import { noteArrival } from "@/component/touch/bounce";
-import { partsOf } from "@/rules/recovery/unreadable";
-import { answerConfirm } from "@/state/confirm";
-import { closeSheet } from "@/state/sheet";
+import { noteAppearance } from "@/component/touch/bounce";
+import { partsOf } from "@/rules/safety/unreadable";
+import { answerConfirm } from "@/state/core/confirm";
 import { useStartup } from "@/state/startup";
-import { analysisScreens } from "./(analysis)/_layout";
-import { clockScreens } from "./(clock)/_layout";
-import { libraryScreens } from "./(library)/_layout";
-import { matchScreens } from "./(match)/_layout";
-import { UnreadableScreen } from "./(safety)/unreadable";
-import { settingsScreens } from "./(settings)/_layout";
-import { Tabs } from "./(tabs)/_layout";
-import { teamScreens } from "./(teams)/_layout";
+import { closeSheet } from "@/state/tagging/sheet";
 
 const Stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -75,7 +75,7 @@ export function Navigation(): ReactElement {
     >
       <Container
         initialState={start}
-        onStateChange={() => noteArrival()}
+        onStateChange={() => noteAppearance()}
         documentTitle={{ formatter: () => t("home.wordmark") }}
       />
     </ErrorBoundary>

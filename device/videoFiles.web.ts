@@ -1,5 +1,5 @@
 import type { ImagePickerAsset } from "expo-image-picker";
-import { SECOND } from "@/rules/clock/time";
+import { SECOND } from "@/rules/core/time";
 import type { Copy } from "@/rules/video/files";
 
 /** A browser's picker gives a `blob:` address, which lives only as long as the page. */

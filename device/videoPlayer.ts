@@ -1,6 +1,6 @@
 import type { VideoPlayer } from "expo-video";
 import { Platform } from "react-native";
-import { SECOND } from "@/rules/clock/time";
+import { SECOND } from "@/rules/core/time";
 
 /** A video player, in whole milliseconds. */
 export type Playback = {

@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next";
-import { formatClock } from "@/rules/clock/time";
 import { findRow } from "@/rules/core/change";
+import { isEvent } from "@/rules/core/entries";
 import type { ActionType, Entry } from "@/rules/core/model";
+import { formatClock } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 import { findMember, shirtLabel, sideOfTeam, type Squads } from "@/rules/match/squads";
-import { isEvent } from "@/rules/tagging/entries";
 import { nameOf } from "./names";
 
 /** What an entry is, such as `Shot · goal`. */
@@ -19,7 +19,8 @@ export function entryTitle(t: TFunction, entry: Entry, actions: readonly ActionT
   if (entry.kind === "booking") {
     return entry.automatic ? t("tagging.secondYellow") : t(`common.card.${entry.card}`);
   }
-  return entry.kind === "note" ? t("tagging.note") : t("tagging.substitution");
+  if (entry.kind === "substitution") return t("tagging.substitution");
+  return t(entry.text === "" ? "common.star.moment" : "tagging.note");
 }
 
 /** An entry as a toast names it, such as `Shot · goal · 19:15`. */

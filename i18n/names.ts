@@ -7,6 +7,7 @@ import type {
   Grid,
   Outcome,
 } from "@/rules/core/model";
+import { isShot } from "@/rules/library/kinds";
 import { i18n } from "./index";
 
 /** Every tagging touch names several presets, and a look-up in i18next is slow. */
@@ -14,7 +15,7 @@ const known = new Map<string, string>();
 i18n.on("languageChanged", () => known.clear());
 
 function preset(t: TFunction, kind: string, id: string): string {
-  const key = `presets.${kind}.${id}`;
+  const key = `library.presets.${kind}.${id}`;
   if (!known.has(key)) known.set(key, t(key, { defaultValue: id, lng: i18n.language }));
   return known.get(key) ?? id;
 }
@@ -30,5 +31,5 @@ export const nameOf = {
 
 /** "Success" or "Failure", which on a shot read "On target" and "Off target". */
 export function outcomeName(t: TFunction, kind: ActionKind | null, outcome: Outcome): string {
-  return t(`library.outcome.${kind === "shot" ? "shot" : "plain"}.${outcome}`);
+  return t(`library.outcome.${isShot(kind) ? "shot" : "plain"}.${outcome}`);
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
-import type { MatchFormat } from "@/rules/clock/time";
 import type { Period } from "@/rules/core/model";
+import type { MatchFormat } from "@/rules/core/time";
 
 /** Such as `Second half` or `Third quarter`. */
 export function periodName(t: TFunction, period: Period, { playedIn }: MatchFormat): string {

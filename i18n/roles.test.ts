@@ -1,5 +1,5 @@
 import { LOCALES } from "@/rules/core/model";
-import { ROLE_CODES } from "@/rules/match/roles";
+import { ROLE_CODES } from "@/rules/teams/roles";
 import { listedRole, roleName, shortRole } from "./roles";
 import { i18n } from "./index";
 

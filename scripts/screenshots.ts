@@ -1,5 +1,4 @@
-// Takes the pictures in docs/images from the web build: npm run screenshots
-import { changeMatch } from "@/rules/match/match";
+import { changeMatch } from "@/rules/core/currentMatch";
 import type { Analyst } from "@/tests/support/analyst";
 import { after, KICKOFF, sampleMatch } from "@/tests/support/matches";
 import { test } from "@/tests/support/test";

@@ -1,11 +1,13 @@
-// To hunt further: MONKEY_RUNS=500 npx jest state/monkey
 import type { Keyed } from "@/rules/core/change";
 import { SIDES, type Tables } from "@/rules/core/model";
+import { select, selectionOf } from "@/rules/log/selection";
 import { selectScore } from "@/rules/match/score";
-import { selectIncidents } from "@/rules/stats/incidents";
-import { select, selectionOf } from "@/rules/stats/selection";
-import { selectStatistics } from "@/rules/stats/statistics";
-import { countOf } from "@/rules/stats/tally";
+import { selectIncidents } from "@/rules/statistics/incidents";
+import { selectStatistics } from "@/rules/statistics/statistics";
+import { countOf } from "@/rules/statistics/tally";
+import { answerConfirm, useConfirm } from "@/state/core/confirm";
+import { useTables, whenWritten } from "@/state/core/tables";
+import { dismissToast, takeToastAction, useToast } from "@/state/core/toast";
 import { createRepository } from "@/storage/repository";
 import { commands } from "@/tests/support/commands";
 import { Dice } from "@/tests/support/dice";
@@ -13,10 +15,8 @@ import { Disk, PLATFORMS } from "@/tests/support/disk";
 import { KICKOFF, toStored } from "@/tests/support/matches";
 import { countsIn, faultsIn } from "@/tests/support/soundness";
 import { wholePhone } from "@/tests/support/wholePhone";
-import { answerConfirm, useConfirm } from "./confirm";
 import { openApp } from "./startup";
-import { useTables, whenWritten } from "./tables";
-import { dismissToast, takeToastAction, useToast } from "./toast";
+
 import "./effects";
 
 const RUNS = Number(process.env.MONKEY_RUNS ?? 12);

@@ -2,21 +2,18 @@ import { create } from "zustand";
 import { i18n } from "@/i18n";
 import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
-import { repair } from "@/rules/recovery/repair";
-import { startupChange } from "@/rules/recovery/startup";
-import {
-  countSetAside,
-  partsOf,
-  type SetAside,
-  type Unreadable,
-} from "@/rules/recovery/unreadable";
+import { repair } from "@/rules/safety/repair";
+import { startupChange } from "@/rules/safety/startup";
+import { countSetAside, partsOf, type SetAside, type Unreadable } from "@/rules/safety/unreadable";
+import { resumeClock } from "@/state/clock/clock";
+import { connect } from "@/state/core/tables";
+import { shownNames } from "@/state/library/shownNames";
+import { applyLanguage } from "@/state/settings/language";
+import { closeSheet } from "@/state/tagging/sheet";
 import { createDeviceRepository } from "@/storage/deviceRepository";
 import type { Repository } from "@/storage/repository";
-import { resumeClock } from "./clock";
+
 import "./effects";
-import { applyLanguage } from "./language";
-import { closeSheet } from "./sheet";
-import { connect } from "./tables";
 
 type Startup = {
   ready: boolean;
@@ -46,7 +43,7 @@ export function repairOf(tables: Tables, setAside: SetAside): Change {
 
 function changeBeforeUse(tables: Tables, setAside: SetAside): Change {
   const repairs = countSetAside(setAside) > 0 ? repairOf(tables, setAside) : {};
-  return mergeChanges(repairs, startupChange(applyChange(tables, repairs)));
+  return mergeChanges(repairs, startupChange(applyChange(tables, repairs), shownNames));
 }
 
 /** Reads every collection. One that cannot be read is reported, and stays on disk untouched. */

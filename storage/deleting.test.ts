@@ -1,7 +1,7 @@
 import { applyChange, type Rule } from "@/rules/core/change";
 import { LIMITS, type Tables } from "@/rules/core/model";
-import { wipe } from "@/rules/core/reset";
 import { restartMatch } from "@/rules/match/match";
+import { wipe } from "@/rules/settings/reset";
 import { Disk, PLATFORMS } from "@/tests/support/disk";
 import { creation, toStored } from "@/tests/support/matches";
 import { wholePhone } from "@/tests/support/wholePhone";

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { Refusal } from "@/rules/core/refusal";
-import type { Unreadability } from "@/rules/recovery/unreadable";
+import type { Unreadability } from "@/rules/safety/unreadable";
 
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /** Android writes a value of over 2 MB, and then cannot read it back. */
 const READABLE_BYTES = 2_050_000;

@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from "node:util";
 import sample from "@/assets/data/sample.json";
 import { applyChange, type Rule } from "@/rules/core/change";
+import { lastEntryId } from "@/rules/core/entries";
 import type { Tables } from "@/rules/core/model";
-import { wipe } from "@/rules/core/reset";
 import { restartMatch } from "@/rules/match/match";
+import { removeEntry } from "@/rules/match/recording";
 import { loadSample, sampleSchema } from "@/rules/match/sample";
-import { startupChange } from "@/rules/recovery/startup";
-import { lastEntryId } from "@/rules/tagging/entries";
-import { removeEntry } from "@/rules/tagging/recording";
+import { startupChange } from "@/rules/safety/startup";
+import { wipe } from "@/rules/settings/reset";
 import { Disk, PLATFORMS } from "@/tests/support/disk";
-import { freshInstall, member, creation, toStored } from "@/tests/support/matches";
+import { creation, freshInstall, member, toStored } from "@/tests/support/matches";
 import { adding, wholePhone } from "@/tests/support/wholePhone";
 import { createRepository } from "./repository";
 

@@ -1,6 +1,6 @@
 import { EMPTY_TABLES, findRow, patchesOf, patchRows, type Change } from "@/rules/core/change";
 import { COLLECTIONS, schemas, type Collection, type Row, type Tables } from "@/rules/core/model";
-import type { Part, SetAside, Unreadable } from "@/rules/recovery/unreadable";
+import type { Part, SetAside, Unreadable } from "@/rules/safety/unreadable";
 import { guardDroppedKeys } from "./droppedKeys";
 import { checkSize, UnreadableError } from "./envelope";
 import { createFormat, NOTHING_STORED, type Stored } from "./format";

@@ -1,10 +1,10 @@
-import { MINUTE } from "@/rules/clock/time";
 import type { Booking } from "@/rules/core/model";
-import { atMinute, CARRY, running, scoutAt, storedTimes, tagAt } from "./support/clock";
-import { openLog } from "./support/logView";
-import { emptyMatch, KICKOFF, longMatch, member } from "./support/matches";
-import { tagged } from "./support/tagged";
-import { expect, test } from "./support/test";
+import { MINUTE } from "@/rules/core/time";
+import { atMinute, CARRY, running, scoutAt, storedTimes, tagAt } from "@/tests/support/clock";
+import { openLog } from "@/tests/support/logView";
+import { emptyMatch, KICKOFF, longMatch, member } from "@/tests/support/matches";
+import { tagged } from "@/tests/support/tagged";
+import { expect, test } from "@/tests/support/test";
 
 test("a mistyped shift is refused, and a right one moves the note draft too and is undone", async ({
   analyst,

@@ -1,7 +1,7 @@
-import { MINUTE, SECOND } from "@/rules/clock/time";
-import { CARRY } from "./support/clock";
-import { emptyMatch, KICKOFF } from "./support/matches";
-import { expect, test } from "./support/test";
+import { MINUTE, SECOND } from "@/rules/core/time";
+import { CARRY } from "@/tests/support/clock";
+import { emptyMatch, KICKOFF } from "@/tests/support/matches";
+import { expect, test } from "@/tests/support/test";
 
 test.beforeEach(async ({ analyst, page }) => {
   await page.clock.setFixedTime(KICKOFF);

@@ -1,8 +1,8 @@
-import { presets } from "@/i18n/en/presets";
+import { presets } from "@/i18n/en/library/presets";
 import { findRow } from "@/rules/core/change";
 import { setActionHidden } from "@/rules/library/libraryEdits";
-import type { Analyst } from "./support/analyst";
-import { credits } from "./support/events";
+import type { Analyst } from "@/tests/support/analyst";
+import { credits } from "@/tests/support/events";
 import {
   fillCells,
   finishGrid,
@@ -11,10 +11,10 @@ import {
   slots,
   startGrid,
   withLongVariants,
-} from "./support/gridBuilding";
-import { withClubs } from "./support/league";
-import { after, emptyMatch, freshInstall } from "./support/matches";
-import { expect, test } from "./support/test";
+} from "@/tests/support/gridBuilding";
+import { withClubs } from "@/tests/support/league";
+import { after, emptyMatch, freshInstall } from "@/tests/support/matches";
+import { expect, test } from "@/tests/support/test";
 
 const gridNames = (analyst: Analyst) =>
   analyst.page

@@ -1,6 +1,6 @@
-import { changeMatch } from "@/rules/match/match";
-import { after, sampleMatch } from "./support/matches";
-import { expect, test } from "./support/test";
+import { changeMatch } from "@/rules/core/currentMatch";
+import { after, sampleMatch } from "@/tests/support/matches";
+import { expect, test } from "@/tests/support/test";
 
 test.use({ viewport: { width: 360, height: 740 } });
 

@@ -1,11 +1,11 @@
-import { MINUTE } from "@/rules/clock/time";
-import { credits } from "./support/events";
-import { fillCells, finishGrid, refineButton, startGrid } from "./support/gridBuilding";
-import { kickOff, setUpClubs } from "./support/kickoff";
-import { row } from "./support/logView";
-import { KICKOFF } from "./support/matches";
-import { expectCounts, expectTotalsToAddUp } from "./support/readStatistics";
-import { expect, test } from "./support/test";
+import { MINUTE } from "@/rules/core/time";
+import { credits } from "@/tests/support/events";
+import { fillCells, finishGrid, refineButton, startGrid } from "@/tests/support/gridBuilding";
+import { kickOff, setUpClubs } from "@/tests/support/kickoff";
+import { row } from "@/tests/support/logView";
+import { KICKOFF } from "@/tests/support/matches";
+import { expectCounts, expectTotalsToAddUp } from "@/tests/support/readStatistics";
+import { expect, test } from "@/tests/support/test";
 
 test("from a fresh install to the statistics of a match tagged on an own grid", async ({
   analyst,

@@ -1,8 +1,8 @@
-import { MINUTE, SECOND } from "@/rules/clock/time";
 import { LIMITS } from "@/rules/core/model";
-import { failWrites, fillStorage, freeStorage } from "./support/faults";
-import { emptyMatch, KICKOFF, longMatch } from "./support/matches";
-import { expect, test } from "./support/test";
+import { MINUTE, SECOND } from "@/rules/core/time";
+import { failWrites, fillStorage, freeStorage } from "@/tests/support/faults";
+import { emptyMatch, KICKOFF, longMatch } from "@/tests/support/matches";
+import { expect, test } from "@/tests/support/test";
 
 const CARRY = "cell-2-3";
 const HOUR = 60 * MINUTE;

@@ -1,6 +1,6 @@
-import { SECOND } from "@/rules/clock/time";
-import { emptyMatch, KICKOFF } from "./support/matches";
-import { expect, test } from "./support/test";
+import { SECOND } from "@/rules/core/time";
+import { emptyMatch, KICKOFF } from "@/tests/support/matches";
+import { expect, test } from "@/tests/support/test";
 
 const CARRY = "cell-2-3";
 const YELLOW_FOR_13 = ["quick-booking", "player-home-13", "card-yellow"];

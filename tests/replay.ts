@@ -1,16 +1,16 @@
 import { readFileSync } from "node:fs";
-import { presets } from "@/i18n/en/presets";
-import { compareMoments, type MatchTime } from "@/rules/clock/time";
+import { presets } from "@/i18n/en/library/presets";
 import { findRow } from "@/rules/core/change";
 import type { Side, Tables } from "@/rules/core/model";
+import { OUTCOMES } from "@/rules/core/rows/library";
+import { compareMoments, type MatchTime } from "@/rules/core/time";
 import { adjectiveFor } from "@/rules/library/library";
 import { PRESET_ACTIONS, PRESET_CELLS } from "@/rules/library/presets";
-import { OUTCOMES } from "@/rules/library/rows";
-import type { Analyst } from "./support/analyst";
-import { KICKOFF } from "./support/matches";
-import { expectCounts, expectTotalsToAddUp } from "./support/readStatistics";
-import { expect, test } from "./support/test";
-import { Thumb } from "./support/thumb";
+import type { Analyst } from "@/tests/support/analyst";
+import { KICKOFF } from "@/tests/support/matches";
+import { expectCounts, expectTotalsToAddUp } from "@/tests/support/readStatistics";
+import { expect, test } from "@/tests/support/test";
+import { Thumb } from "@/tests/support/thumb";
 
 type Row = MatchTime & {
   side: Side;

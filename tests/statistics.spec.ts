@@ -1,10 +1,10 @@
-import { MINUTE } from "@/rules/clock/time";
 import { PERIODS, type Tables } from "@/rules/core/model";
-import type { Analyst } from "./support/analyst";
-import { emptyMatch, longMatch, member, sampleMatch } from "./support/matches";
-import { expectCounts, expectTexts, expectTotalsToAddUp } from "./support/readStatistics";
-import { tagged } from "./support/tagged";
-import { expect, test } from "./support/test";
+import { MINUTE } from "@/rules/core/time";
+import type { Analyst } from "@/tests/support/analyst";
+import { emptyMatch, longMatch, member, sampleMatch } from "@/tests/support/matches";
+import { expectCounts, expectTexts, expectTotalsToAddUp } from "@/tests/support/readStatistics";
+import { tagged } from "@/tests/support/tagged";
+import { expect, test } from "@/tests/support/test";
 
 async function review(analyst: Analyst, tables?: Tables) {
   await analyst.open(tables);

@@ -1,10 +1,10 @@
 import { startClock } from "@/rules/clock/clock";
-import { formatClock } from "@/rules/clock/time";
-import { changeMatch } from "@/rules/match/match";
-import { makeClip, pickClip } from "./support/clip";
-import { after, emptyMatch, longMatch } from "./support/matches";
-import { expect, test } from "./support/test";
-import { kickoff } from "./support/video";
+import { changeMatch } from "@/rules/core/currentMatch";
+import { formatClock } from "@/rules/core/time";
+import { makeClip, pickClip } from "@/tests/support/clip";
+import { after, emptyMatch, longMatch } from "@/tests/support/matches";
+import { expect, test } from "@/tests/support/test";
+import { kickoff } from "@/tests/support/video";
 import {
   attach,
   loaded,
@@ -14,7 +14,7 @@ import {
   tagAt,
   times,
   typeKickoff,
-} from "./support/videoScreen";
+} from "@/tests/support/videoScreen";
 
 test("acceptance 9: Video sync", async ({ analyst }) => {
   await attach(analyst);

@@ -2,18 +2,18 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { Board } from "@/component/board/Board";
-import { BoardTools } from "@/component/board/BoardTools";
-import { LabelField } from "@/component/board/LabelField";
-import { useTitleForm } from "@/component/board/useTitleForm";
 import { FormText } from "@/component/form/FormText";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { Board } from "@/component/patterns/Board";
+import { BoardTools } from "@/component/patterns/BoardTools";
+import { LabelField } from "@/component/patterns/LabelField";
+import { useTitleForm } from "@/component/patterns/useTitleForm";
 import { selectSketch } from "@/rules/patterns/patterns";
-import { closeLabel, resetBoard } from "@/state/board";
-import { discardChanges, saveBoard, typeTitle } from "@/state/patterns";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { closeLabel, resetBoard } from "@/state/patterns/board";
+import { discardChanges, saveBoard, typeTitle } from "@/state/patterns/patterns";
 
 /** `patternId` may be one that has not been saved yet. */
 type Props = StaticScreenProps<{ patternId: string }>;

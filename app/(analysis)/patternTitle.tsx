@@ -1,14 +1,14 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useTitleForm } from "@/component/board/useTitleForm";
 import { FormText } from "@/component/form/FormText";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { useTitleForm } from "@/component/patterns/useTitleForm";
 import { findRow } from "@/rules/core/change";
-import { saveTitle } from "@/state/patterns";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { saveTitle } from "@/state/patterns/patterns";
 
 type Props = StaticScreenProps<{ patternId: string }>;
 

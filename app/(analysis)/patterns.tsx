@@ -3,8 +3,8 @@ import { lightFormat } from "date-fns/lightFormat";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PatternCard } from "@/component/board/PatternCard";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { PatternCard } from "@/component/patterns/PatternCard";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
 import { IconButton } from "@/component/ui/IconButton";
@@ -14,8 +14,13 @@ import { formatDay } from "@/i18n/dates";
 import type { Pattern, Row } from "@/rules/core/model";
 import { tidy } from "@/rules/core/text";
 import { hasChanges, selectNewDraft, selectPatterns } from "@/rules/patterns/patterns";
-import { deletePattern, discardChanges, duplicatePattern, newPatternId } from "@/state/patterns";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import {
+  deletePattern,
+  discardChanges,
+  duplicatePattern,
+  newPatternId,
+} from "@/state/patterns/patterns";
 import { colors } from "@/theme/tokens";
 
 function SavedPattern({ pattern }: { pattern: Pattern }): ReactElement {

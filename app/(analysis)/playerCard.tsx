@@ -1,23 +1,23 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PickingScope } from "@/component/chart/picking";
-import { PlayerCounts } from "@/component/chart/PlayerCounts";
-import { PlayerReport, ReportPick } from "@/component/chart/PlayerReport";
 import { SaveButton } from "@/component/form/SaveButton";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { RoleFields, VerdictFields } from "@/component/player/CardFields";
-import { PlayerHeading } from "@/component/player/PlayerHeading";
-import { PlayerNotes } from "@/component/player/PlayerNotes";
-import { PlayerRecord } from "@/component/player/PlayerRecord";
-import { useCardForm } from "@/component/player/useCardForm";
+import { RoleFields, VerdictFields } from "@/component/match/player/CardFields";
+import { PlayerHeading } from "@/component/match/player/PlayerHeading";
+import { PlayerNotes } from "@/component/match/player/PlayerNotes";
+import { PlayerRecord } from "@/component/match/player/PlayerRecord";
+import { useCardForm } from "@/component/match/player/useCardForm";
+import { PickingScope } from "@/component/statistics/picking";
+import { PlayerCounts } from "@/component/statistics/report/PlayerCounts";
+import { PlayerReport, ReportPick } from "@/component/statistics/report/PlayerReport";
 import { Section } from "@/component/ui/Section";
+import { selectMatch } from "@/rules/core/currentMatch";
+import { lastEntryId } from "@/rules/core/entries";
 import type { Tables } from "@/rules/core/model";
-import { selectMatch } from "@/rules/match/match";
 import { findMember, selectSquads, type Member, type Squads } from "@/rules/match/squads";
-import { lastEntryId } from "@/rules/tagging/entries";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 function hasBegun(tables: Tables): boolean {
   return selectMatch(tables)?.status !== "setup" || lastEntryId(tables) > 0;
@@ -30,7 +30,7 @@ function MemberCard({ squads, member }: { squads: Squads; member: Member }): Rea
   const begun = useTables(hasBegun);
   return (
     <PushedScreen
-      title={t("playerCard.title")}
+      title={t("match.card.title")}
       action={<SaveButton label={t("common.done")} onPress={finish} />}
       footer={<ReportPick />}
     >
@@ -41,7 +41,7 @@ function MemberCard({ squads, member }: { squads: Squads; member: Member }): Rea
       <VerdictFields control={control} />
       {begun && <RoleFields control={control} />}
       {begun && (
-        <Section title={t("playerCard.events")}>
+        <Section title={t("match.card.events")}>
           <PlayerCounts playerId={member.id} />
         </Section>
       )}
@@ -58,7 +58,7 @@ export function PlayerCardScreen({ route }: StaticScreenProps<{ playerId: string
       <MemberCard key={member.id} squads={squads} member={member} />
     </PickingScope>
   ) : (
-    <PushedScreen title={t("playerCard.title")}>
+    <PushedScreen title={t("match.card.title")}>
       <NoMatch />
     </PushedScreen>
   );

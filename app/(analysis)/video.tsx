@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from "react";
 import { Review, type Purpose } from "@/component/video/Review";
 import { usePlayable } from "@/component/video/usePlayable";
 import { VideoFrame } from "@/component/video/VideoFrame";
-import { leaveClips } from "@/state/clips";
+import { leaveClips } from "@/state/video/clips";
 
 export function VideoScreen({ route }: StaticScreenProps<Purpose | undefined>): ReactElement {
   const playable = usePlayable();

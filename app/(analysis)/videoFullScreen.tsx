@@ -5,7 +5,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { ReviewPlayer } from "@/component/video/ReviewPlayer";
 import { usePlayable } from "@/component/video/usePlayable";
 import { VideoFrame } from "@/component/video/VideoFrame";
-import { keepPlaying } from "@/state/playback";
+import { keepPlaying } from "@/state/video/playback";
 
 /** Not the system's full screen, whose controls know nothing of clips and steps. */
 export function VideoFullScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { Shootout } from "@/component/clock/Shootout";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { selectSquads } from "@/rules/match/squads";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 export function ShootoutScreen(): ReactElement {
   const { t } = useTranslation();

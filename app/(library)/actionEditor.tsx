@@ -15,14 +15,14 @@ import { randomId } from "@/device/ids";
 import { findRow } from "@/rules/core/change";
 import type { ActionType } from "@/rules/core/model";
 import {
+  actionDraftOf,
   actionForm,
   blankDraft,
-  actionDraftOf,
   selectActionsByCategory,
 } from "@/rules/library/libraryEdits";
-import { deleteAction, saveAction } from "@/state/library";
-import { shownNames } from "@/state/shownNames";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { deleteAction, saveAction } from "@/state/library/library";
+import { shownNames } from "@/state/library/shownNames";
 
 /** With no `actionId` it adds an action, to `categoryId` unless another is chosen. */
 type Props = StaticScreenProps<{ actionId?: string; categoryId?: string }>;

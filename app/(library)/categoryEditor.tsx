@@ -14,8 +14,8 @@ import { findRow } from "@/rules/core/change";
 import { required } from "@/rules/core/refusal";
 import { tidy } from "@/rules/core/text";
 import { categoryForm } from "@/rules/library/libraryEdits";
-import { saveCategory } from "@/state/library";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { saveCategory } from "@/state/library/library";
 
 export function CategoryEditorScreen({
   route,

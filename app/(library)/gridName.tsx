@@ -10,8 +10,8 @@ import { NameField } from "@/component/library/NameField";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
 import { gridNameForm } from "@/rules/library/gridEdits";
-import { saveGridName } from "@/state/grids";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { saveGridName } from "@/state/library/grids";
 
 export function GridNameScreen({ route }: StaticScreenProps<{ gridId: string }>): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function GridNameScreen({ route }: StaticScreenProps<{ gridId: string }>)
   });
   const { save } = useSave(form, (draft) => saveGridName(gridId, draft));
   return (
-    <PushedScreen title={t("grids.rename")} action={<SaveButton onPress={save} />}>
+    <PushedScreen title={t("library.grids.rename")} action={<SaveButton onPress={save} />}>
       <NameField
         control={form.control}
         name="name"

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { GridCard } from "@/component/gridEditor/GridCard";
 import { ChangedPresets } from "@/component/library/ChangedPresets";
+import { GridCard } from "@/component/library/gridEditor/GridCard";
 import { Button } from "@/component/ui/Button";
 import { selectGrids } from "@/rules/library/library";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 export function GridsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function GridsScreen(): ReactElement {
     />
   );
   return (
-    <PushedScreen title={t("grids.title")} action={add}>
+    <PushedScreen title={t("library.grids.title")} action={add}>
       <View className="gap-3">
         {grids.map((grid, at) => (
           <GridCard key={grid.id} grid={grid} at={at} count={grids.length} />

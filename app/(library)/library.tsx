@@ -10,7 +10,7 @@ import { Pill } from "@/component/ui/Pill";
 import { PillRow } from "@/component/ui/PillRow";
 import { nameOf } from "@/i18n/names";
 import { selectActionsByCategory } from "@/rules/library/libraryEdits";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();

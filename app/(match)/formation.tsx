@@ -7,12 +7,12 @@ import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { FormationFields } from "@/component/lineup/FormationFields";
+import { FormationFields } from "@/component/match/lineup/FormationFields";
 import { SIDES } from "@/rules/core/model";
 import { formationsForm, suggestFormations } from "@/rules/match/formation";
 import { selectSquads, type Squads } from "@/rules/match/squads";
-import { keepFormations } from "@/state/matchSetup";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { keepFormations } from "@/state/match/matchSetup";
 
 function FormationsForm({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
@@ -25,10 +25,10 @@ function FormationsForm({ squads }: { squads: Squads }): ReactElement {
   const ticks = useWatch({ control, name: ["home.keep", "away.keep"] });
   return (
     <PushedScreen
-      title={t("setup.formation.title")}
+      title={t("match.formation.title")}
       action={<SaveButton disabled={!ticks.includes(true)} onPress={save} />}
     >
-      <Text className="text-body text-muted">{t("setup.formation.hint")}</Text>
+      <Text className="text-body text-muted">{t("match.formation.hint")}</Text>
       {SIDES.map((side) => (
         <FormationFields key={side} control={control} squad={squads[side]} />
       ))}
@@ -41,7 +41,7 @@ export function FormationScreen(): ReactElement {
   const squads = useTables(selectSquads);
   if (squads) return <FormationsForm squads={squads} />;
   return (
-    <PushedScreen title={t("setup.formation.title")}>
+    <PushedScreen title={t("match.formation.title")}>
       <NoMatch />
     </PushedScreen>
   );

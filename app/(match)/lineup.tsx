@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, Text, View } from "react-native";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { LineupFooter } from "@/component/lineup/LineupFooter";
-import { SquadColumn } from "@/component/lineup/SquadColumn";
-import { SquadHeading } from "@/component/lineup/SquadHeading";
+import { LineupFooter } from "@/component/match/lineup/LineupFooter";
+import { SquadColumn } from "@/component/match/lineup/SquadColumn";
+import { SquadHeading } from "@/component/match/lineup/SquadHeading";
 import { Button } from "@/component/ui/Button";
 import { kitsOf } from "@/component/ui/kits";
+import { selectMatch } from "@/rules/core/currentMatch";
 import { SIDES } from "@/rules/core/model";
-import { selectMatch } from "@/rules/match/match";
 import { selectSquads } from "@/rules/match/squads";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 export function LineupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,14 +21,14 @@ export function LineupScreen(): ReactElement {
   const squads = useTables(selectSquads);
   return (
     <PushedScreen
-      title={t("setup.lineup.title")}
+      title={t("match.lineup.title")}
       scrolls={false}
       action={
         squads && (
           <Button
             compact
             tone="outline"
-            label={t("setup.pitch.open")}
+            label={t("match.pitch.open")}
             onPress={() => navigation.navigate("LineupPitch")}
             testID="open-pitch"
           />
@@ -44,7 +44,7 @@ export function LineupScreen(): ReactElement {
           </View>
           <ScrollView className="flex-1" contentContainerClassName="gap-2 px-4 py-2">
             <Text className="text-caption text-muted">
-              {t(match.status === "setup" ? "setup.lineup.hint" : "setup.lineup.hintUnderWay")}
+              {t(match.status === "setup" ? "match.lineup.hint" : "match.lineup.hintUnderWay")}
             </Text>
             <View className="flex-row gap-2">
               {SIDES.map((side) => (

@@ -13,8 +13,8 @@ import { Section } from "@/component/ui/Section";
 import { findRow } from "@/rules/core/change";
 import { playersOf } from "@/rules/teams/players";
 import { sheetForm } from "@/rules/teams/sheet/form";
-import { useTables } from "@/state/tables";
-import { saveLineupSheet } from "@/state/teamSheet";
+import { useTables } from "@/state/core/tables";
+import { saveLineupSheet } from "@/state/teams/teamSheet";
 
 export function LineupSheetScreen({ route }: StaticScreenProps<{ teamId: string }>): ReactElement {
   const { t } = useTranslation();
@@ -27,9 +27,9 @@ export function LineupSheetScreen({ route }: StaticScreenProps<{ teamId: string 
   });
   const { save } = useSave(form, (pasted) => saveLineupSheet(teamId, pasted));
   return (
-    <PushedScreen title={t("setup.lineup.paste")} action={<SaveButton onPress={save} />}>
+    <PushedScreen title={t("match.lineup.paste")} action={<SaveButton onPress={save} />}>
       <Section title={team?.name ?? ""}>
-        <Text className="text-body text-muted">{t("setup.lineup.sheetHint")}</Text>
+        <Text className="text-body text-muted">{t("match.lineup.sheetHint")}</Text>
       </Section>
       <FormProvider {...form}>
         {team && <SheetFields squad={squad} color={team.color} />}

@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { FixedTeams } from "@/component/setup/FixedTeams";
-import { FixtureDetails } from "@/component/setup/FixtureDetails";
-import { TeamField } from "@/component/setup/TeamField";
+import { FixedTeams } from "@/component/match/setup/FixedTeams";
+import { FixtureDetails } from "@/component/match/setup/FixtureDetails";
+import { TeamField } from "@/component/match/setup/TeamField";
 import { SIDES, type Side } from "@/rules/core/model";
 import { fixtureForm, typedFixture } from "@/rules/match/fixture";
-import { initialFixture, saveMatchDetails, saveNewMatch } from "@/state/matchSetup";
+import { initialFixture, saveMatchDetails, saveNewMatch } from "@/state/match/matchSetup";
 
 /** `editing` changes the current match. `picked` is how the team picker answers. */
 type Props = StaticScreenProps<{ editing?: boolean; picked?: { side: Side; teamId: string } }>;
@@ -39,8 +39,8 @@ export function MatchSetupScreen({ route }: Props): ReactElement {
 
   return (
     <PushedScreen
-      title={t(editing ? "setup.editTitle" : "setup.title")}
-      action={<SaveButton label={editing ? undefined : t("setup.toLineup")} onPress={save} />}
+      title={t(editing ? "match.editTitle" : "match.title")}
+      action={<SaveButton label={editing ? undefined : t("match.toLineup")} onPress={save} />}
     >
       {editing ? (
         <FixedTeams />

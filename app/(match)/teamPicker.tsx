@@ -8,7 +8,7 @@ import { Badge } from "@/component/ui/Badge";
 import { ListCard } from "@/component/ui/ListCard";
 import type { Side } from "@/rules/core/model";
 import { selectTeamListings, type TeamListing } from "@/rules/teams/teams";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 /** Hands one side's team back to Match setup, whose form stays as it was underneath. */
 export function TeamPickerScreen({ route }: StaticScreenProps<{ side: Side }>): ReactElement {
@@ -24,7 +24,7 @@ export function TeamPickerScreen({ route }: StaticScreenProps<{ side: Side }>): 
 
   function renderTeam({ team, playerCount }: TeamListing): ReactElement {
     const size = t("teams.playerCount", { count: playerCount });
-    const saved = team.savedLineup.length > 0 && (team.formation || t("setup.formation.kept"));
+    const saved = team.savedLineup.length > 0 && (team.formation || t("match.formation.kept"));
     const picked = { side, teamId: team.id };
     return (
       <View className="px-4 pb-2">
@@ -40,7 +40,7 @@ export function TeamPickerScreen({ route }: StaticScreenProps<{ side: Side }>): 
   }
 
   return (
-    <PushedScreen title={t(`setup.team.${side}`)} scrolls={false}>
+    <PushedScreen title={t(`match.team.${side}`)} scrolls={false}>
       <TeamFinder listings={justAddedFirst} renderTeam={renderTeam} chosenFor={side} />
     </PushedScreen>
   );

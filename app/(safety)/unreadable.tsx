@@ -6,8 +6,8 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { SetAsideList } from "@/component/safety/SetAsideList";
 import { UnreadableList } from "@/component/safety/UnreadableList";
 import { Button } from "@/component/ui/Button";
-import { countSetAside, partsOf } from "@/rules/recovery/unreadable";
-import { deleteSetAside, keepSetAside, readAgain, startOver } from "@/state/recovery";
+import { countSetAside, partsOf } from "@/rules/safety/unreadable";
+import { deleteSetAside, keepSetAside, readAgain, startOver } from "@/state/safety/recovery";
 import { useStartup } from "@/state/startup";
 
 export function UnreadableScreen(): ReactElement {

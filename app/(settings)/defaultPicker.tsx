@@ -11,8 +11,8 @@ import { SIDES } from "@/rules/core/model";
 import { selectSettings, type Credit } from "@/rules/core/settings";
 import { hasLeft, lineupAt } from "@/rules/match/lineup";
 import { selectSquads, type Squads } from "@/rules/match/squads";
-import { setDefault } from "@/state/entries";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { setDefault } from "@/state/tagging/entries";
 
 function Choices({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();

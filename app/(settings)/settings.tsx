@@ -9,8 +9,8 @@ import { Button } from "@/component/ui/Button";
 import { Icon } from "@/component/ui/Icon";
 import { ListCard } from "@/component/ui/ListCard";
 import { Section } from "@/component/ui/Section";
-import { resetApp } from "@/state/settings";
-import { showToast } from "@/state/toast";
+import { showToast } from "@/state/core/toast";
+import { resetApp } from "@/state/settings/settings";
 import { colors } from "@/theme/tokens";
 
 const CREDITS = ["squads", "sample", "font"] as const;

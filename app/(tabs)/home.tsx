@@ -8,9 +8,9 @@ import { MatchCard } from "@/component/home/MatchCard";
 import { NewMatchButtons } from "@/component/home/NewMatchButtons";
 import { PitchScene } from "@/component/home/PitchScene";
 import { Tiles } from "@/component/home/Tiles";
-import { selectMatch } from "@/rules/match/match";
+import { selectMatch } from "@/rules/core/currentMatch";
 import { selectSquads } from "@/rules/match/squads";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,14 +5,14 @@ import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { useIsShort } from "@/component/frame/useIsShort";
 import { NothingFound, NothingTagged } from "@/component/log/EmptyLog";
+import { FilterBar } from "@/component/log/filter/FilterBar";
 import { LogList } from "@/component/log/LogList";
 import { LogToolbar } from "@/component/log/LogToolbar";
-import { FilterBar } from "@/component/selection/FilterBar";
+import { countEvents, selectEntries } from "@/rules/core/entries";
+import { select } from "@/rules/log/selection";
 import { selectSquads, type Squads } from "@/rules/match/squads";
-import { countEvents, selectEntries } from "@/rules/stats/entries";
-import { select } from "@/rules/stats/selection";
-import { useSelection } from "@/state/selection";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { useSelection } from "@/state/log/selection";
 
 function SelectedEntries({ squads }: { squads: Squads }): ReactElement {
   const selection = useSelection();

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { LiveClockBar } from "@/component/clock/LiveClockBar";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
-import { TaggingScreen } from "@/component/tagging/TaggingScreen";
-import { selectMatch } from "@/rules/match/match";
+import { TaggingScreen } from "@/component/tagging/screen/TaggingScreen";
+import { selectMatch } from "@/rules/core/currentMatch";
 import { selectSquads } from "@/rules/match/squads";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 export function ScoutingScreen(): ReactElement {
   const { t } = useTranslation();

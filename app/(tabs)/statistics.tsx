@@ -2,14 +2,14 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { Report } from "@/component/chart/Report";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
+import { Report } from "@/component/statistics/report/Report";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { selectEntries } from "@/rules/core/entries";
 import { selectSquads } from "@/rules/match/squads";
-import { selectEntries } from "@/rules/stats/entries";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 function NothingTagged(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { ClubRow } from "@/component/teams/ClubRow";
 import { EmptyState } from "@/component/ui/EmptyState";
 import { List } from "@/component/ui/List";
 import type { League } from "@/rules/teams/bundled";
-import { readLeague } from "@/state/teams";
+import { readLeague } from "@/state/teams/teams";
 
 function Clubs({ league: { season, divisions } }: { league: League }): ReactElement {
   const { t } = useTranslation();

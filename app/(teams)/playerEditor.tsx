@@ -13,8 +13,8 @@ import { randomId } from "@/device/ids";
 import { findRow } from "@/rules/core/change";
 import type { Player } from "@/rules/core/model";
 import { playerForm, startingValues } from "@/rules/teams/players";
-import { useTables } from "@/state/tables";
-import { savePlayer } from "@/state/teams";
+import { useTables } from "@/state/core/tables";
+import { savePlayer } from "@/state/teams/teams";
 
 type Props = StaticScreenProps<{ teamId: string; playerId?: string }>;
 

@@ -20,8 +20,8 @@ import { Section } from "@/component/ui/Section";
 import { findRow } from "@/rules/core/change";
 import type { Player, Side } from "@/rules/core/model";
 import { playersOf } from "@/rules/teams/players";
-import { useTables } from "@/state/tables";
-import { saveTeamWithSheet } from "@/state/teamSheet";
+import { useTables } from "@/state/core/tables";
+import { saveTeamWithSheet } from "@/state/teams/teamSheet";
 
 function Scroller(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView bottomOffset={48} {...props} />;

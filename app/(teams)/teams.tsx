@@ -5,7 +5,7 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { TeamFinder } from "@/component/teams/TeamFinder";
 import { TeamRow } from "@/component/teams/TeamRow";
 import { selectTeamListings, type TeamListing } from "@/rules/teams/teams";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 function renderTeam({ team, playerCount }: TeamListing): ReactElement {
   return <TeamRow team={team} playerCount={playerCount} />;

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
-import { formatClock, formatMinute, type MatchFormat } from "@/rules/clock/time";
-import { useShownTime } from "@/state/clock";
+import { formatClock, formatMinute, type MatchFormat } from "@/rules/core/time";
+import { useShownTime } from "@/state/clock/clock";
 import { colors, fonts, STEADY_DIGITS, textSizes, TOUCH } from "@/theme/tokens";
 
 type Props = {

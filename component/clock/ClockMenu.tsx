@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
-import { SECOND } from "@/rules/clock/time";
 import { NO_TIME } from "@/rules/clock/typedTime";
-import { useShownTime } from "@/state/clock";
-import { changeClock, settingTo } from "@/state/clockChanges";
+import { SECOND } from "@/rules/core/time";
+import { useShownTime } from "@/state/clock/clock";
+import { changeClock, settingTo } from "@/state/clock/clockChanges";
 import { TimeField } from "./TimeField";
 import { useTypedChange } from "./useTypedChange";
 

@@ -1,19 +1,24 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
-import { fitLabel, LINE_HEIGHT } from "@/component/grid/fitLabel";
-import { useSize } from "@/component/pitch/useSize";
 import { TouchDown } from "@/component/touch/TouchDown";
-import { TouchIcon } from "@/component/touch/TouchIcon";
+import { fitLabel, LINE_HEIGHT } from "@/component/ui/fitLabel";
+import { TouchIcon } from "@/component/ui/TouchIcon";
+import { useSize } from "@/component/ui/useSize";
 import { periodCode, periodName } from "@/i18n/periods";
 import { promptsFor, type Prompt } from "@/rules/clock/prompts";
-import { isWellPastEnd, nextPeriod } from "@/rules/clock/time";
 import { countCovered } from "@/rules/clock/trueTimes";
-import { selectFormat, selectMatch } from "@/rules/match/match";
-import { finishMatch, startClock, useIsLive, useShownTime } from "@/state/clock";
-import { giveTrueTimes } from "@/state/clockChanges";
-import { askForMissedKickoff, dismissPrompt, promptKey, useDismissed } from "@/state/clockPrompt";
-import { useTables } from "@/state/tables";
+import { selectFormat, selectMatch } from "@/rules/core/currentMatch";
+import { isWellPastEnd, nextPeriod } from "@/rules/core/time";
+import { finishMatch, startClock, useIsLive, useShownTime } from "@/state/clock/clock";
+import { giveTrueTimes } from "@/state/clock/clockChanges";
+import { useTables } from "@/state/core/tables";
+import {
+  askForMissedKickoff,
+  dismissPrompt,
+  promptKey,
+  useDismissed,
+} from "@/state/tagging/clockPrompt";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
 /** The question's width until it has been measured. */

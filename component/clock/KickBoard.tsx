@@ -5,8 +5,8 @@ import { Tappable } from "@/component/touch/Tappable";
 import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
 import { kitsOf } from "@/component/ui/kits";
+import { kicksOf, ROUNDS, type Kick } from "@/rules/clock/shootout";
 import { SIDES } from "@/rules/core/model";
-import { kicksOf, ROUNDS, type Kick } from "@/rules/match/shootout";
 import { findMember, type Squads } from "@/rules/match/squads";
 import { colors } from "@/theme/tokens";
 

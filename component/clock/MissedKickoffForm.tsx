@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { periodCode } from "@/i18n/periods";
 import { likelyKickoff } from "@/rules/clock/missedKickoff";
-import { formatClock } from "@/rules/clock/time";
 import { NO_TIME, typedTimeOf, type TypedTime } from "@/rules/clock/typedTime";
+import { selectFormat } from "@/rules/core/currentMatch";
 import type { Period } from "@/rules/core/model";
-import { selectFormat } from "@/rules/match/match";
-import { switchPeriod, useShownTime } from "@/state/clock";
-import { kickoffAt } from "@/state/clockChanges";
-import { closeSheet } from "@/state/sheet";
-import { useTables } from "@/state/tables";
+import { formatClock } from "@/rules/core/time";
+import { switchPeriod, useShownTime } from "@/state/clock/clock";
+import { kickoffAt } from "@/state/clock/clockChanges";
+import { useTables } from "@/state/core/tables";
+import { closeSheet } from "@/state/tagging/sheet";
 import { TimeField } from "./TimeField";
 import { useTypedChange } from "./useTypedChange";
 

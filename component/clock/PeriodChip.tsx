@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Chip } from "@/component/tagging/Chip";
+import { Chip } from "@/component/ui/Chip";
 import { periodCode, periodName } from "@/i18n/periods";
+import { selectFormat } from "@/rules/core/currentMatch";
 import type { Period } from "@/rules/core/model";
-import { selectFormat } from "@/rules/match/match";
-import { toggleMenu } from "@/state/sheet";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { toggleMenu } from "@/state/tagging/sheet";
 
 export function PeriodChip({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { Pill } from "@/component/ui/Pill";
 import { periodCode, periodName } from "@/i18n/periods";
 import { periodToStart } from "@/rules/clock/clock";
 import { hasLateEvents } from "@/rules/clock/missedKickoff";
-import { MINUTE, nextPeriod, periodSpan } from "@/rules/clock/time";
+import { selectFormat, selectMatch } from "@/rules/core/currentMatch";
 import { PERIODS, type Period } from "@/rules/core/model";
-import { selectFormat, selectMatch } from "@/rules/match/match";
+import { MINUTE, nextPeriod, periodSpan } from "@/rules/core/time";
 import {
   finishMatch,
   reopenMatch,
@@ -17,10 +17,14 @@ import {
   switchPeriod,
   useIsLive,
   useShownTime,
-} from "@/state/clock";
-import { askForMissedKickoff, stopAskingForKickoff, useKickoffAsked } from "@/state/clockPrompt";
-import { closeSheet } from "@/state/sheet";
-import { useTables } from "@/state/tables";
+} from "@/state/clock/clock";
+import { useTables } from "@/state/core/tables";
+import {
+  askForMissedKickoff,
+  stopAskingForKickoff,
+  useKickoffAsked,
+} from "@/state/tagging/clockPrompt";
+import { closeSheet } from "@/state/tagging/sheet";
 import { MissedKickoffForm } from "./MissedKickoffForm";
 
 function closing(command: () => unknown): () => void {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { useSize } from "@/component/pitch/useSize";
+import { useSize } from "@/component/ui/useSize";
 import { scoreText } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 
 /** The width of a character of a score in the condensed font, as a share of its size. */

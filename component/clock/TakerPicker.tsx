@@ -5,12 +5,12 @@ import { Tappable } from "@/component/touch/Tappable";
 import { Badge } from "@/component/ui/Badge";
 import { kitsOf } from "@/component/ui/kits";
 import { Pill } from "@/component/ui/Pill";
+import type { Taker } from "@/rules/clock/shootout";
 import type { Side } from "@/rules/core/model";
 import { likelyPlayers } from "@/rules/match/candidates";
 import { lineupAt } from "@/rules/match/lineup";
-import type { Taker } from "@/rules/match/shootout";
 import type { Squads } from "@/rules/match/squads";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
 

@@ -5,12 +5,12 @@ import { TIME_KEYBOARD } from "@/component/form/keyboards";
 import { TextField, type TextFieldProps } from "@/component/form/TextField";
 import { Pill } from "@/component/ui/Pill";
 import { periodName } from "@/i18n/periods";
-import { formatMinute } from "@/rules/clock/time";
 import { READINGS, readingsOf, type TypedTime } from "@/rules/clock/typedTime";
+import { selectFormat } from "@/rules/core/currentMatch";
 import type { Period } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { selectFormat } from "@/rules/match/match";
-import { useTables } from "@/state/tables";
+import { formatMinute } from "@/rules/core/time";
+import { useTables } from "@/state/core/tables";
 
 const LONGEST_TEXT = 12;
 

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { tick } from "@/state/clock";
+import { tick } from "@/state/clock/clock";
 
 /** Keeps the time on screen current, just as each second turns, while the match clock runs. */
 export function useTicking(runningSince: number | null): void {

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { explain } from "@/i18n";
 import { readTypedTime, type TypedTime } from "@/rules/clock/typedTime";
+import { selectFormat } from "@/rules/core/currentMatch";
 import type { Period } from "@/rules/core/model";
 import { Refusal } from "@/rules/core/refusal";
-import { selectFormat } from "@/rules/match/match";
-import { changeClock, previewClock, type ClockRule } from "@/state/clockChanges";
-import { closeSheet } from "@/state/sheet";
-import { useTables } from "@/state/tables";
+import { changeClock, previewClock, type ClockRule } from "@/state/clock/clockChanges";
+import { useTables } from "@/state/core/tables";
+import { closeSheet } from "@/state/tagging/sheet";
 
 type TypedChange = {
   typed: TypedTime;

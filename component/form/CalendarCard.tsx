@@ -34,7 +34,7 @@ function MonthHeading({ month, addMonth }: HeadingProps): ReactElement {
       key={name}
       icon={icon}
       color={colors.accent}
-      label={t(`setup.calendar.${name}`)}
+      label={t(`match.calendar.${name}`)}
       onPress={() => addMonth(months)}
       testID={`calendar-${name}`}
     />

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { confirm } from "@/state/confirm";
+import { confirm } from "@/state/core/confirm";
 
 /**
  * Asks before a form with unsaved changes is left. After saving, call the returned function to leave

@@ -2,7 +2,7 @@ import { useRef } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 import { explain } from "@/i18n";
 import { FieldRefusal, type Refusal } from "@/rules/core/refusal";
-import { showRefusal } from "@/state/toast";
+import { showRefusal } from "@/state/core/toast";
 import { useLeaveGuard } from "./useLeaveGuard";
 
 /** `null` once the change is on disk; `"declined"` if the user said no to a question about it. */

@@ -1,15 +1,15 @@
 import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, Text, View } from "react-native";
-import { noteArrival } from "@/component/touch/bounce";
+import { noteAppearance } from "@/component/touch/bounce";
 import { Button } from "@/component/ui/Button";
-import { answerConfirm, useConfirm } from "@/state/confirm";
+import { answerConfirm, useConfirm } from "@/state/core/confirm";
 
 /** The app's one confirm dialog. Screens open it with `confirm` from state/confirm. */
 export function ConfirmDialog(): ReactElement | null {
   const { t } = useTranslation();
   const asked = useConfirm((state) => state.asked);
-  useLayoutEffect(() => noteArrival(), [asked]);
+  useLayoutEffect(() => noteAppearance(), [asked]);
   if (!asked) return null;
   return (
     <Modal

@@ -2,10 +2,10 @@ import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { noteArrival } from "@/component/touch/bounce";
+import { noteAppearance } from "@/component/touch/bounce";
 import { Tappable } from "@/component/touch/Tappable";
 import { IconButton } from "@/component/ui/IconButton";
-import { dismissToast, takeToastAction, useToast, type Toast } from "@/state/toast";
+import { dismissToast, takeToastAction, useToast, type Toast } from "@/state/core/toast";
 import { colors } from "@/theme/tokens";
 import { useShownToast } from "./useShownToast";
 
@@ -50,7 +50,7 @@ export function FloatingToast(): ReactElement | null {
   const { bottom } = useSafeAreaInsets();
   const toast = useShownToast(useToast((state) => !state.docked));
   // What a toast reports has often moved a list under the finger.
-  useLayoutEffect(() => noteArrival(), [toast]);
+  useLayoutEffect(() => noteAppearance(), [toast]);
   if (!toast) return null;
   return (
     <View

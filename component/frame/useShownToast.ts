@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
-import { dismissToast, useToast, type Toast } from "@/state/toast";
+import { dismissToast, useToast, type Toast } from "@/state/core/toast";
 
 const SHOWN_MS = 8000;
 

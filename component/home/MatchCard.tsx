@@ -7,15 +7,15 @@ import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { formatDay } from "@/i18n/dates";
 import { periodCode } from "@/i18n/periods";
-import { formatClock } from "@/rules/clock/time";
+import { selectFormat } from "@/rules/core/currentMatch";
 import type { Match } from "@/rules/core/model";
-import { selectFormat } from "@/rules/match/match";
+import { formatClock } from "@/rules/core/time";
 import { scoreText } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
 import { continuesOnVideo } from "@/rules/video/continuing";
-import { useShownTime } from "@/state/clock";
-import { tagSampleAgain } from "@/state/match";
-import { useTables } from "@/state/tables";
+import { useShownTime } from "@/state/clock/clock";
+import { useTables } from "@/state/core/tables";
+import { tagSampleAgain } from "@/state/match/match";
 
 function Fixture({ match }: { match: Match }): ReactElement {
   const { t, i18n } = useTranslation();

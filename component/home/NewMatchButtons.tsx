@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
-import { isSampleReadable, openSample } from "@/state/match";
+import { isSampleReadable, openSample } from "@/state/match/match";
 
 /** `onNight` when the buttons stand under the card of an existing match. */
 export function NewMatchButtons({ onNight }: { onNight: boolean }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Ellipse, G, Path } from "react-native-svg";
-import { useSize } from "@/component/pitch/useSize";
+import { useSize } from "@/component/ui/useSize";
 import { colors } from "@/theme/tokens";
 
 const PANEL = "M0 -9 8.6 -2.8 5.3 7.3 -5.3 7.3 -8.6 -2.8Z";

@@ -5,9 +5,9 @@ import { Text, View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { nameOf } from "@/i18n/names";
+import { ACTION_KINDS } from "@/rules/core/rows/library";
 import { selectActionsByCategory, type ActionDraft } from "@/rules/library/libraryEdits";
-import { ACTION_KINDS } from "@/rules/library/rows";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 const GOALS = ["never", "for", "against"] as const;
 

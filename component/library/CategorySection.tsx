@@ -9,7 +9,7 @@ import { nameOf } from "@/i18n/names";
 import type { ActionType } from "@/rules/core/model";
 import { offeredAdjectives } from "@/rules/library/library";
 import type { CategoryActions } from "@/rules/library/libraryEdits";
-import { reorderAction, toggleHidden } from "@/state/library";
+import { reorderAction, toggleHidden } from "@/state/library/library";
 import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
 import { CategoryBar } from "./CategoryBar";

@@ -7,9 +7,9 @@ import { ListCard } from "@/component/ui/ListCard";
 import { Pill } from "@/component/ui/Pill";
 import { Section } from "@/component/ui/Section";
 import { changedPresets, type ChangedPreset } from "@/rules/library/changedPresets";
-import { offerRestoringPresets } from "@/state/library";
-import { shownNames } from "@/state/shownNames";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { offerRestoringPresets } from "@/state/library/library";
+import { shownNames } from "@/state/library/shownNames";
 
 function PresetRow({ preset }: { preset: ChangedPreset }): ReactElement {
   const { t } = useTranslation();

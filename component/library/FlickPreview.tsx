@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Icon } from "@/component/ui/Icon";
 import { OUTCOME_LOOK } from "@/component/ui/OutcomeMark";
+import { OUTCOMES } from "@/rules/core/rows/library";
 import { adjectiveFor } from "@/rules/library/library";
 import type { ActionDraft } from "@/rules/library/libraryEdits";
-import { OUTCOMES } from "@/rules/library/rows";
 
 const ARROWS = { success: "arrow-up", failure: "arrow-down" } as const;
 

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
-import { isNarrowed } from "@/rules/stats/selection";
-import { clearSelection, useSelection } from "@/state/selection";
+import { isNarrowed } from "@/rules/log/selection";
+import { clearSelection, useSelection } from "@/state/log/selection";
 
 export function NothingTagged(): ReactElement {
   const { t } = useTranslation();

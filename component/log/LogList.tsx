@@ -2,12 +2,12 @@ import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { List } from "@/component/ui/List";
-import { compareMoments } from "@/rules/clock/time";
 import type { Entry } from "@/rules/core/model";
+import { compareMoments } from "@/rules/core/time";
 import type { Squads } from "@/rules/match/squads";
-import { deleteEntry } from "@/state/entries";
-import { keepLogPlace, logPlace, useLogOrder } from "@/state/logView";
-import { useSelection } from "@/state/selection";
+import { keepLogPlace, logPlace, useLogOrder } from "@/state/log/logView";
+import { useSelection } from "@/state/log/selection";
+import { deleteEntry } from "@/state/tagging/entries";
 import { LogRow } from "./LogRow";
 import { SwipeArea } from "./swipe";
 

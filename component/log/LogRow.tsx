@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
-import { EntryRow } from "@/component/entry/EntryRow";
 import { IconButton } from "@/component/ui/IconButton";
 import { entryTitle } from "@/i18n/describe";
 import { periodName } from "@/i18n/periods";
-import { formatMinute } from "@/rules/clock/time";
+import { selectFormat } from "@/rules/core/currentMatch";
 import type { Entry } from "@/rules/core/model";
-import { selectFormat } from "@/rules/match/match";
+import { formatMinute } from "@/rules/core/time";
 import type { Squads } from "@/rules/match/squads";
-import { deleteEntry } from "@/state/entries";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { deleteEntry } from "@/state/tagging/entries";
 import { colors, textSizes } from "@/theme/tokens";
+import { EntryRow } from "./EntryRow";
 import { SwipeRow } from "./swipe";
 
 /** A row that `opensPeriod` carries the period's heading. */

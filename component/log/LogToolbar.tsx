@@ -6,9 +6,9 @@ import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
-import { isNarrowed } from "@/rules/stats/selection";
-import { toggleOrder, useLogOrder } from "@/state/logView";
-import { clearSelection, useSelection } from "@/state/selection";
+import { isNarrowed } from "@/rules/log/selection";
+import { toggleOrder, useLogOrder } from "@/state/log/logView";
+import { clearSelection, useSelection } from "@/state/log/selection";
 import { colors } from "@/theme/tokens";
 
 /** `count` is the number of events that match the filters, and `listed` that of all entries. */

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
 import Svg, { Circle, G, Line, Path, Rect } from "react-native-svg";
+import type { Size } from "@/component/ui/box";
 import { PITCH } from "@/rules/core/pitch";
 import { colors } from "@/theme/tokens";
 
-export type Size = { width: number; height: number };
 /** A field of play, and the grass around it on each side. All in points. */
 export type PitchFrame = Size & { margin: number };
 

@@ -6,7 +6,7 @@ import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 /** In place of a screen that could not be drawn. It resets its boundary with the tab to go to. */
 export function Fault({ resetErrorBoundary }: FallbackProps): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Icon } from "@/component/ui/Icon";
 import { COLLECTIONS } from "@/rules/core/model";
-import { countSetAside, type SetAside } from "@/rules/recovery/unreadable";
+import { countSetAside, type SetAside } from "@/rules/safety/unreadable";
 import { colors } from "@/theme/tokens";
 
 /** How many rows were set aside, and of what. */

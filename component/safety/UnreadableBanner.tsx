@@ -5,9 +5,9 @@ import { Text, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
-import { countSetAside, partsOf } from "@/rules/recovery/unreadable";
+import { countSetAside, partsOf } from "@/rules/safety/unreadable";
+import { useToast } from "@/state/core/toast";
 import { useStartup } from "@/state/startup";
-import { useToast } from "@/state/toast";
 import { colors } from "@/theme/tokens";
 
 /**

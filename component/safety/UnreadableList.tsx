@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Icon } from "@/component/ui/Icon";
-import { partsOf, UNREADABILITIES, type Unreadable } from "@/rules/recovery/unreadable";
+import { partsOf, UNREADABILITIES, type Unreadable } from "@/rules/safety/unreadable";
 import { colors } from "@/theme/tokens";
 
 /** One card for each reason, naming the data that it affects. */

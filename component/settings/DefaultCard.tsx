@@ -9,7 +9,7 @@ import { ListCard } from "@/component/ui/ListCard";
 import { selectSettings } from "@/rules/core/settings";
 import { hasLeft, lineupAt } from "@/rules/match/lineup";
 import { findMember, selectSquads, sideOfTeam } from "@/rules/match/squads";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 import { colors } from "@/theme/tokens";
 
 /** The default player or team, and the way to change it. */

@@ -4,8 +4,8 @@ import { Text, View } from "react-native";
 import { Pill } from "@/component/ui/Pill";
 import { LOCALES, type Locale } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
-import { setLanguage } from "@/state/settings";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { setLanguage } from "@/state/settings/settings";
 
 /** Each in its own language, so that it can be found from any other. */
 const NAMES: Record<Locale, string> = { en: "English", es: "Español", it: "Italiano" };

@@ -1,9 +1,8 @@
 import type { EdgeInsets } from "react-native-safe-area-context";
-import type { Size } from "@/component/pitch/PitchLines";
+import { cutLeft, cutTop, type Box, type Size } from "@/component/ui/box";
 import { LIMITS } from "@/rules/core/model";
 import { HALF } from "@/rules/tagging/picker";
 import { TOUCH } from "@/theme/tokens";
-import { cutLeft, cutTop, type Box } from "./box";
 
 /** In the sheet's own frame. On a phone `body`, `shirts` and `pitch` are one box, and take turns. */
 export type SheetLayout = {
@@ -15,7 +14,7 @@ export type SheetLayout = {
   shirts: Box;
   pitch: Box;
   /** Whether the shirts and the pitch are always open, as on a tablet. */
-  spread: boolean;
+  showsBoth: boolean;
 };
 
 type Bars = {
@@ -79,7 +78,7 @@ function phoneSheet(box: Box, { insets, footer }: Room): Sheet {
   const [header, body] = cutTop(whole, Math.min(TOUCH + 6, box.height / (1 + HALF.rows)));
   const list = { ...whole, height: box.height - Math.max(0, footer - insets.bottom) };
   const sheet = { ...box, height: box.height + insets.bottom };
-  return { sheet, inSheet: { header, body, list, shirts: body, pitch: body, spread: false } };
+  return { sheet, inSheet: { header, body, list, shirts: body, pitch: body, showsBoth: false } };
 }
 
 /** From the top down: the video, the bars, the grid, the sheet. */
@@ -142,7 +141,7 @@ function tabletSheet(box: Box, { insets, footer }: Room, wide: boolean): Sheet {
   const [header, body] = cutTop(panel, TOUCH + 6);
   const [shirts, pitch] = cutLeft(boards, Math.round(boards.width / 2));
   const sheet = { ...box, height: box.height + insets.bottom };
-  return { sheet, inSheet: { header, body, list: body, shirts, pitch, spread: true } };
+  return { sheet, inSheet: { header, body, list: body, shirts, pitch, showsBoth: true } };
 }
 
 function tablet(safe: Box, room: Room): TaggingLayout {

@@ -7,8 +7,8 @@ import { IconButton } from "@/component/ui/IconButton";
 import { ListCard } from "@/component/ui/ListCard";
 import { Pill } from "@/component/ui/Pill";
 import { findCopy, type BundledTeam } from "@/rules/teams/bundled";
-import { useTables } from "@/state/tables";
-import { importClub, importClubAgain } from "@/state/teams";
+import { useTables } from "@/state/core/tables";
+import { importClub, importClubAgain } from "@/state/teams/teams";
 import { colors } from "@/theme/tokens";
 
 /** A bundled club, which one tap copies into the user's teams. */

@@ -6,7 +6,7 @@ import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
 import { roleName } from "@/i18n/roles";
 import type { Player } from "@/rules/core/model";
-import { shapeOfSheet } from "@/rules/teams/sheet/importing";
+import { shapeOfSheet } from "@/rules/match/pasting";
 import { matchSquad, type Found } from "@/rules/teams/sheet/matching";
 import type { Sheet, SheetLine, SheetPlayer } from "@/rules/teams/sheet/sheet";
 import { colors, textSizes } from "@/theme/tokens";

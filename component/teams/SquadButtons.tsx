@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import type { Player } from "@/rules/core/model";
 import { freeShirts, MATCHDAY_SHIRTS } from "@/rules/teams/players";
-import { addShirts } from "@/state/teams";
+import { addShirts } from "@/state/teams/teams";
 
 type Props = {
   teamId: string;

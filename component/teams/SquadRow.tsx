@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Player } from "@/rules/core/model";
-import { deletePlayer } from "@/state/teams";
+import { deletePlayer } from "@/state/teams/teams";
 import { DeletableCard } from "./DeletableCard";
 
 type Props = { player: Player; color: string };

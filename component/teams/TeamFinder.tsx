@@ -9,7 +9,7 @@ import { EmptyState } from "@/component/ui/EmptyState";
 import { List } from "@/component/ui/List";
 import type { Side } from "@/rules/core/model";
 import { searchTeams, type TeamListing } from "@/rules/teams/teams";
-import { readLeague } from "@/state/teams";
+import { readLeague } from "@/state/teams/teams";
 
 /** One row beyond the screen, since rows that swipe are slow to mount. */
 const DRAW_DISTANCE = 70;

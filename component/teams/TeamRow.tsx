@@ -3,8 +3,8 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Team } from "@/rules/core/model";
 import { isInMatch } from "@/rules/teams/teams";
-import { useTables } from "@/state/tables";
-import { deleteTeam } from "@/state/teams";
+import { useTables } from "@/state/core/tables";
+import { deleteTeam } from "@/state/teams/teams";
 import { DeletableCard } from "./DeletableCard";
 
 type Props = { team: Team; playerCount: number };

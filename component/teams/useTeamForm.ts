@@ -6,7 +6,7 @@ import { randomId } from "@/device/ids";
 import { findRow } from "@/rules/core/change";
 import { suggestCode } from "@/rules/teams/codes";
 import { teamEditorForm, type EditedTeam } from "@/rules/teams/sheet/form";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
 
 function startingValues(teamId: string): EditedTeam {
   const { teams } = useTables.getState();

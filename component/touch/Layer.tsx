@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
-import { LayerArrival, noteArrival, type Arrival } from "./bounce";
+import { LayerAppearance, noteAppearance, type Appearance } from "./bounce";
 
 type Props = { shown: boolean; box: ViewStyle; children: ReactNode };
 
@@ -15,15 +15,15 @@ const styles = StyleSheet.create({
 
 /** Stays mounted and laid out while hidden, so that showing it costs a tap next to nothing. */
 export function Layer({ shown, box, children }: Props): ReactElement {
-  const [arrival] = useState<Arrival>({ touches: 0 });
-  useLayoutEffect(() => noteArrival(arrival), [arrival, shown]);
+  const [appearance] = useState<Appearance>({ touches: 0 });
+  useLayoutEffect(() => noteAppearance(appearance), [appearance, shown]);
   return (
     <View
       aria-hidden={!shown}
       collapsable={false}
       style={[styles.layer, box, !shown && styles.hidden]}
     >
-      <LayerArrival value={arrival}>{children}</LayerArrival>
+      <LayerAppearance value={appearance}>{children}</LayerAppearance>
     </View>
   );
 }

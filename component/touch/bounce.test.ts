@@ -1,5 +1,5 @@
 import { renderHook } from "@testing-library/react-native";
-import { noteArrival, noteLift, useBounceGuard, type BounceGuard } from "./bounce";
+import { noteAppearance, noteLift, useBounceGuard, type BounceGuard } from "./bounce";
 
 /** A control 50 points wide, starting at `left`. */
 function control(left: number) {
@@ -34,6 +34,6 @@ test("a control that has just appeared, or moved under the finger, does not", ()
   const [first, movedUp, beside] = [control(0), control(0), control(50)];
   expect(tap(first, 45)).toBe(true);
   expect([tap(movedUp, 45), tap(control(50), 55, true)]).toEqual([false, false]);
-  noteArrival();
+  noteAppearance();
   expect(tap(beside, 55)).toBe(false);
 });

@@ -8,20 +8,20 @@ const BOUNCE_POINTS = 32;
 export type WindowPoint = { x: number; y: number };
 
 /** How many touches had landed when something came into view. */
-export type Arrival = { touches: number };
+export type Appearance = { touches: number };
 
 let touches = 0;
 let lastLift: WindowPoint | null = null;
-let lastTouched: { control: Arrival; button: unknown } | null = null;
+let lastTouched: { control: Appearance; button: unknown } | null = null;
 let forgetting: ReturnType<typeof setTimeout> | undefined;
-const screen: Arrival = { touches: 0 };
+const screen: Appearance = { touches: 0 };
 
-/** The arrival of the layer that a control is in, for controls that stay mounted while hidden. */
-export const LayerArrival = createContext<Arrival>(screen);
+/** The appearance of the layer that a control is in, for controls that stay mounted while hidden. */
+export const LayerAppearance = createContext<Appearance>(screen);
 
 /** Call as something comes into view. With no argument: a new screen, a dialog, or rows that move up. */
-export function noteArrival(arrival = screen): void {
-  arrival.touches = touches;
+export function noteAppearance(appearance = screen): void {
+  appearance.touches = touches;
 }
 
 export function noteLift(at: WindowPoint): void {
@@ -47,15 +47,15 @@ export type BounceGuard = (at: WindowPoint, repeats?: boolean, buttonAt?: Button
  * count, unless it is on another control that was there already. One that `repeats` may be the same.
  */
 export function useBounceGuard(view: RefObject<View | null>): BounceGuard {
-  const layer = useContext(LayerArrival);
-  const [own] = useState<Arrival>(() => ({ touches }));
-  useLayoutEffect(() => noteArrival(own), [own]);
+  const layer = useContext(LayerAppearance);
+  const [own] = useState<Appearance>(() => ({ touches }));
+  useLayoutEffect(() => noteAppearance(own), [own]);
 
   return (at, repeats, buttonAt) => {
     const button = buttonAt?.(at);
     if (lastLift && Math.hypot(at.x - lastLift.x, at.y - lastLift.y) <= BOUNCE_POINTS) {
       const isSame = lastTouched?.control === own && lastTouched.button === button;
-      const isNew = [own, layer, screen].some((arrival) => arrival.touches === touches);
+      const isNew = [own, layer, screen].some((appearance) => appearance.touches === touches);
       const isBeneath = buttonAt ? buttonAt(lastLift) === button : covers(view.current, lastLift);
       if (isSame ? !repeats : isNew || isBeneath) return false;
     }

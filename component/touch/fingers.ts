@@ -39,7 +39,7 @@ function idleGesture(): GestureType {
 }
 
 /** Follows each finger on a view by itself. React Native's responder serves one finger at a time. */
-export function followFingers(current: () => FingerRules, testID: string): GestureType {
+export function trackFingers(current: () => FingerRules, testID: string): GestureType {
   const fingers = new Map<number, Finger>();
 
   function land(touch: TouchData): void {

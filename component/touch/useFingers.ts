@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState, type RefObject } from "react";
 import type { View } from "react-native";
 import type { GestureType } from "react-native-gesture-handler";
 import { useBounceGuard } from "./bounce";
-import { followFingers, type FingerRules } from "./fingers";
+import { trackFingers, type FingerRules } from "./fingers";
 
 /** The gesture that follows each finger on `view`, behind the bounce guard. It is made once. */
 export function useFingers(
@@ -16,5 +16,5 @@ export function useFingers(
     latest.current = { ...rules, guard };
   });
   // eslint-disable-next-line react-hooks/refs -- it is read at a touch, never while rendering
-  return useState(() => followFingers(() => latest.current, testID))[0];
+  return useState(() => trackFingers(() => latest.current, testID))[0];
 }

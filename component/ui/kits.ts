@@ -1,7 +1,7 @@
 import { colord, extend } from "colord";
 import lab from "colord/plugins/lab";
+import type { Owner } from "@/rules/match/owner";
 import type { Squads } from "@/rules/match/squads";
-import type { Owner } from "@/rules/stats/entries";
 import { textOn } from "@/theme/contrast";
 import { colors, swatches } from "@/theme/tokens";
 

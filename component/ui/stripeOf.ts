@@ -1,6 +1,6 @@
 import { findRow } from "@/rules/core/change";
+import { isEvent } from "@/rules/core/entries";
 import type { Entry, Tables } from "@/rules/core/model";
-import { isEvent } from "@/rules/tagging/entries";
 import { colors } from "@/theme/tokens";
 
 /** The colour beside an entry in a list: its category's, or its card's. */

@@ -5,13 +5,19 @@ import { Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { entryDetail, entryTitle } from "@/i18n/describe";
-import { formatMinute } from "@/rules/clock/time";
+import { formatMinute } from "@/rules/core/time";
 import type { Clip } from "@/rules/video/clips";
 import { nearestMarker } from "@/rules/video/markers";
-import { goToClip, selectClips, stopWatching, toggleRepeat, useWatching } from "@/state/clips";
-import { usePlayback } from "@/state/playback";
-import { useSelection } from "@/state/selection";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { useSelection } from "@/state/log/selection";
+import {
+  goToClip,
+  selectClips,
+  stopWatching,
+  toggleRepeat,
+  useWatching,
+} from "@/state/video/clips";
+import { usePlayback } from "@/state/video/playback";
 import { colors } from "@/theme/tokens";
 import { PlayerButton } from "./PlayerButton";
 import type { Playable } from "./usePlayable";

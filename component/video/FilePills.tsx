@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pill } from "@/component/ui/Pill";
-import { formatClock } from "@/rules/clock/time";
+import { formatClock } from "@/rules/core/time";
 import { selectFootage } from "@/rules/video/footage";
-import { showFile, usePlayback } from "@/state/playback";
-import { useTables } from "@/state/tables";
-import { removeFile } from "@/state/video";
+import { useTables } from "@/state/core/tables";
+import { showFile, usePlayback } from "@/state/video/playback";
+import { removeFile } from "@/state/video/video";
 import { colors } from "@/theme/tokens";
 
 /** A pill for each file if there are several, and one that removes the file shown. For a row. */

@@ -5,18 +5,18 @@ import { ScrollView, Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
 import { periodName } from "@/i18n/periods";
-import { SECOND } from "@/rules/clock/time";
-import { selectFormat } from "@/rules/match/match";
-import { useTables } from "@/state/tables";
-import { dismissKickoffQuestion, type Question } from "@/state/videoClock";
-import { markKickoff } from "@/state/videoSync";
+import { selectFormat } from "@/rules/core/currentMatch";
+import { SECOND } from "@/rules/core/time";
+import { useTables } from "@/state/core/tables";
+import { dismissKickoffQuestion, type KickoffWanted } from "@/state/video/videoClock";
+import { markKickoff } from "@/state/video/videoSync";
 import { colors } from "@/theme/tokens";
 import { FrameFinder, type FinderProps } from "./PlayerOptions";
 
 /** The question takes the grid's place, so a thumb may be on its way to a button that has gone. */
 const DEAF_MS = SECOND;
 
-type Props = Question & { finder: FinderProps };
+type Props = KickoffWanted & { finder: FinderProps };
 
 /** It has the controls that the answer is found with, and needs the height of three buttons. */
 export function KickoffQuestion({ period, overrun, chosen, finder }: Props): ReactElement {

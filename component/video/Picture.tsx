@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { drivePlayer } from "@/device/videoPlayer";
-import { togglePlaying } from "@/state/clips";
-import { connectPlayer, readSpot, reportPlaying, reportProgress } from "@/state/playback";
+import { togglePlaying } from "@/state/video/clips";
+import { connectPlayer, readSpot, reportPlaying, reportProgress } from "@/state/video/playback";
 import { colors } from "@/theme/tokens";
 import type { Playable } from "./usePlayable";
 

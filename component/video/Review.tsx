@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useIsShort } from "@/component/frame/useIsShort";
-import { FilterBar } from "@/component/selection/FilterBar";
+import { FilterBar } from "@/component/log/filter/FilterBar";
 import { Pill } from "@/component/ui/Pill";
 import { ViewTabs } from "@/component/ui/ViewTabs";
 import type { Period } from "@/rules/core/model";
 import { likelyPeriod, stretchAt, stretchOf } from "@/rules/video/footage";
-import { stopWatching, watchClips } from "@/state/clips";
-import { readSpot, showFile } from "@/state/playback";
-import { addFile } from "@/state/video";
-import { confirmFollowingVideo } from "@/state/videoClock";
+import { stopWatching, watchClips } from "@/state/video/clips";
+import { readSpot, showFile } from "@/state/video/playback";
+import { addFile } from "@/state/video/video";
+import { confirmTaggingFromVideo } from "@/state/video/videoClock";
 import { colors } from "@/theme/tokens";
 import { KickoffForm } from "./KickoffForm";
 import { MarkerList, type MarkerListHandle } from "./MarkerList";
@@ -96,7 +96,7 @@ export function Review({
   }
 
   async function scout(): Promise<void> {
-    if (!(await confirmFollowingVideo())) return;
+    if (!(await confirmTaggingFromVideo())) return;
     stopWatching();
     navigation.navigate("VideoScouting", undefined, { pop: true });
     setPanel("markers");

@@ -9,14 +9,14 @@ import { useSave } from "@/component/form/useSave";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { periodName } from "@/i18n/periods";
-import { formatClock } from "@/rules/clock/time";
 import { NO_TIME, readTypedTime, type TypedTime } from "@/rules/clock/typedTime";
 import type { Period } from "@/rules/core/model";
 import { FieldRefusal, outcomeOf, Refusal } from "@/rules/core/refusal";
+import { formatClock } from "@/rules/core/time";
 import { stretchOf, type Footage, type Sync } from "@/rules/video/footage";
 import { parseOffset } from "@/rules/video/syncing";
-import { readSpot } from "@/state/playback";
-import { clearKickoff, markKickoff, saveSync } from "@/state/videoSync";
+import { readSpot } from "@/state/video/playback";
+import { clearKickoff, markKickoff, saveSync } from "@/state/video/videoSync";
 
 const LONGEST_OFFSET = 12;
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { usePlayback } from "@/state/playback";
+import { usePlayback } from "@/state/video/playback";
 import { TOUCH } from "@/theme/tokens";
 import type { MediaLayout } from "./mediaLayout";
 import { Picture } from "./Picture";

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SECOND } from "@/rules/clock/time";
-import { togglePlaying } from "@/state/clips";
-import { setSpeed, skipBy, SPEEDS, stepBy, usePlayback } from "@/state/playback";
+import { SECOND } from "@/rules/core/time";
+import { togglePlaying } from "@/state/video/clips";
+import { setSpeed, skipBy, SPEEDS, stepBy, usePlayback } from "@/state/video/playback";
 import { PlayerButton } from "./PlayerButton";
 
 const SKIP_S = 5;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
-import { attachVideo, forgetAttachProblem, useAttaching } from "@/state/video";
+import { attachVideo, forgetAttachProblem, useAttaching } from "@/state/video/video";
 import { AttachBusy, AttachCard, AttachProblem } from "./AttachCard";
 import type { VideoProblem } from "./usePlayable";
 

@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { ClockFace } from "@/component/clock/ClockFace";
 import { PeriodChip } from "@/component/clock/PeriodChip";
 import { ScoreLine } from "@/component/clock/ScoreLine";
-import { useSize } from "@/component/pitch/useSize";
-import { TaggingScreen } from "@/component/tagging/TaggingScreen";
-import { useShownTime } from "@/state/clock";
-import { usePlayback } from "@/state/playback";
-import { followVideo, useKickoffQuestion } from "@/state/videoClock";
+import { TaggingScreen } from "@/component/tagging/screen/TaggingScreen";
+import { useSize } from "@/component/ui/useSize";
+import { useShownTime } from "@/state/clock/clock";
+import { usePlayback } from "@/state/video/playback";
+import { tagFromVideo, useKickoffQuestion } from "@/state/video/videoClock";
 import { KickoffQuestion } from "./KickoffQuestion";
 import { mediaLayout } from "./mediaLayout";
 import { PlayerOptions } from "./PlayerOptions";
@@ -42,7 +42,7 @@ export function VideoTagging(playable: Playable): ReactElement {
   const [box, onLayout] = useSize();
   const layout = mediaLayout(box ?? LIKELY_BOX);
   const finder = { ...playable, scrubber: !layout.scrubber };
-  useFocusEffect(followVideo);
+  useFocusEffect(tagFromVideo);
   return (
     <TaggingScreen
       squads={playable.squads}

@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
-import { SECOND } from "@/rules/clock/time";
-import { select } from "@/rules/stats/selection";
+import { SECOND } from "@/rules/core/time";
+import { select } from "@/rules/log/selection";
 import { CLIP_SIDE_MS, type ClipLength } from "@/rules/video/clips";
+import { useTables } from "@/state/core/tables";
+import { useSelection } from "@/state/log/selection";
 import {
   selectClipLength,
   selectClips,
   setClipLength,
   useWatching,
   watchClips,
-} from "@/state/clips";
-import { useSelection } from "@/state/selection";
-import { useTables } from "@/state/tables";
+} from "@/state/video/clips";
 import { colors } from "@/theme/tokens";
 
 function LengthStepper({ side }: { side: keyof ClipLength }): ReactElement {

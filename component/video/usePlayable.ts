@@ -2,8 +2,8 @@ import { useState } from "react";
 import { locateCopy } from "@/device/videoFiles";
 import { selectSquads, type Squads } from "@/rules/match/squads";
 import { findFile, selectFootage, type Footage, type VideoFile } from "@/rules/video/footage";
-import { usePlayback } from "@/state/playback";
-import { useTables } from "@/state/tables";
+import { useTables } from "@/state/core/tables";
+import { usePlayback } from "@/state/video/playback";
 
 /** The file that the player is in, and the address to play it from. */
 export type Playable = {

@@ -1,4 +1,4 @@
-import { LONGEST_PERIOD_MIN } from "@/rules/clock/format";
+import { LONGEST_PERIOD_MIN } from "@/rules/match/format";
 
 export const clock = {
   period: {

@@ -17,6 +17,7 @@ export const common = {
   leaveTitle: "Discard your changes?",
   leaveMessage: "They have not been saved.",
   keepEditing: "Keep editing",
+  star: { filter: "Starred", add: "Star", remove: "Remove the star", moment: "Starred moment" },
   tab: { home: "Home", scouting: "Scouting", log: "Event log", statistics: "Statistics" },
   side: { home: "Home", away: "Away" },
   status: { starter: "Starter", reserve: "Reserve", out: "Out" },

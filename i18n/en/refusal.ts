@@ -1,5 +1,9 @@
 export const refusal = {
   gone: "That is no longer in the match, so nothing was changed.",
+  changedSince:
+    "That cannot be undone, as it has been changed since. See: $t(safety.part.{{part}}).",
+  shirtTakenSince: "That cannot be undone, as {{name}} now wears number {{number}}.",
+  importedSince: "That cannot come back, as the club has been imported again since.",
   usedSince: "That cannot be undone, as it has been used since. See: $t(safety.part.{{part}}).",
   deletedSince:
     "That cannot come back, as something that it needs has been deleted since. See: $t(safety.part.{{part}}).",

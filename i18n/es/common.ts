@@ -19,6 +19,12 @@ export const common = {
   leaveTitle: "¿Descartar los cambios?",
   leaveMessage: "No se han guardado.",
   keepEditing: "Seguir editando",
+  star: {
+    filter: "Destacados",
+    add: "Destacar",
+    remove: "Quitar la estrella",
+    moment: "Momento destacado",
+  },
   tab: { home: "Inicio", scouting: "Scouting", log: "Registro", statistics: "Estadísticas" },
   side: { home: "Local", away: "Visitante" },
   status: { starter: "Titular", reserve: "Suplente", out: "Fuera" },

@@ -2,6 +2,10 @@ import type { refusal as english } from "@/i18n/en/refusal";
 
 export const refusal = {
   gone: "Eso ya no está en el partido, así que no se ha cambiado nada.",
+  changedSince:
+    "No se puede deshacer, porque ha cambiado desde entonces. Mira: $t(safety.part.{{part}}).",
+  shirtTakenSince: "No se puede deshacer, porque {{name}} lleva ahora el {{number}}.",
+  importedSince: "No se puede recuperar, porque el club se ha vuelto a importar.",
   usedSince: "No se puede deshacer, porque ya se ha usado. Mira: $t(safety.part.{{part}}).",
   deletedSince:
     "No se puede recuperar, porque se ha eliminado algo que necesita. Mira: $t(safety.part.{{part}}).",

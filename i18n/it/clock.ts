@@ -1,5 +1,5 @@
 import type { clock as english } from "@/i18n/en/clock";
-import { LONGEST_PERIOD_MIN } from "@/rules/clock/format";
+import { LONGEST_PERIOD_MIN } from "@/rules/match/format";
 
 export const clock = {
   period: {

@@ -19,6 +19,12 @@ export const common = {
   leaveTitle: "Scartare le modifiche?",
   leaveMessage: "Non sono state salvate.",
   keepEditing: "Continua",
+  star: {
+    filter: "Con stella",
+    add: "Stella",
+    remove: "Togli la stella",
+    moment: "Momento con stella",
+  },
   tab: { home: "Home", scouting: "Scouting", log: "Registro", statistics: "Statistiche" },
   side: { home: "Casa", away: "Ospiti" },
   status: { starter: "Titolare", reserve: "Riserva", out: "Fuori" },

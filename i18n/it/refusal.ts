@@ -2,6 +2,10 @@ import type { refusal as english } from "@/i18n/en/refusal";
 
 export const refusal = {
   gone: "Non è più nella partita, quindi non è cambiato nulla.",
+  changedSince:
+    "Non si può annullare, perché nel frattempo è cambiato. Vedi: $t(safety.part.{{part}}).",
+  shirtTakenSince: "Non si può annullare, perché ora {{name}} porta il numero {{number}}.",
+  importedSince: "Non si può ripristinare, perché il club è stato importato di nuovo.",
   usedSince:
     "Impossibile annullare, perché nel frattempo è stato usato. Vedi: $t(safety.part.{{part}}).",
   deletedSince:

@@ -1,8 +1,8 @@
 import type { Change } from "@/rules/core/change";
+import { changeMatch, requireMatch, selectMatch } from "@/rules/core/currentMatch";
 import type { Match, Period, Tables } from "@/rules/core/model";
-import { changeMatch, requireMatch, selectMatch } from "@/rules/match/match";
+import { MINUTE, nextPeriod, periodSpan, SECOND, type MatchTime } from "@/rules/core/time";
 import { clockOf, leftAt, readingAt, withLeft } from "./reading";
-import { MINUTE, nextPeriod, periodSpan, SECOND, type MatchTime } from "./time";
 import { offerOnReturn, offerOnStart } from "./trueTimes";
 
 export { readingAt } from "./reading";

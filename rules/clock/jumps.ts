@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "./time";
+import { MINUTE, SECOND } from "@/rules/core/time";
 
 /** The phone's time, which can be set, and how long it has been awake, which cannot. */
 export type Sample = { wall: number; uptime: number };

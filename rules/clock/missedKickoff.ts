@@ -1,10 +1,10 @@
 import { mergeChanges, type Change } from "@/rules/core/change";
+import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import type { Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
-import { changeMatch, requireMatch } from "@/rules/match/match";
+import { formatClock, isWellPastEnd, MINUTE, nextPeriod, periodSpan } from "@/rules/core/time";
 import { reading, readingAt, withLeft } from "./reading";
 import { retime } from "./retiming";
-import { formatClock, isWellPastEnd, MINUTE, nextPeriod, periodSpan } from "./time";
 
 /** Whether events were tagged so far past this period's end that they likely belong to the next. */
 export function hasLateEvents(tables: Tables): boolean {

@@ -1,5 +1,5 @@
+import { selectMatch } from "@/rules/core/currentMatch";
 import type { Match, Tables } from "@/rules/core/model";
-import { selectMatch } from "@/rules/match/match";
 import { isAtBreak } from "./clock";
 import { hasLateEvents } from "./missedKickoff";
 import { countCovered } from "./trueTimes";

@@ -1,18 +1,18 @@
 import * as fc from "fast-check";
 import { applyChange, type Change } from "@/rules/core/change";
+import { changeMatch } from "@/rules/core/currentMatch";
 import { PERIODS, schemas, type Booking, type Entry, type Tables } from "@/rules/core/model";
 import { orient } from "@/rules/core/pitch";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { undoOf } from "@/rules/core/undo";
+import { MINUTE, SECOND } from "@/rules/core/time";
 import { checkHistory } from "@/rules/match/lineup";
-import { changeMatch } from "@/rules/match/match";
-import { putEntries } from "@/rules/tagging/recording";
+import { putEntries } from "@/rules/match/recording";
+import { undoOf } from "@/rules/safety/undo";
 import { after, KICKOFF, longMatch, member } from "@/tests/support/matches";
 import { finishMatch, pauseClock, startClock, startPeriod, switchPeriod } from "./clock";
 import { giveMissedKickoff } from "./missedKickoff";
 import { behindItsSecond, previewRetiming, retime, shiftOf, type Move } from "./retiming";
 import { setClock } from "./setting";
-import { MINUTE, SECOND } from "./time";
 import { acceptTrueTimes } from "./trueTimes";
 import { undoClockChange } from "./undoing";
 

@@ -1,11 +1,11 @@
 import { mergeChanges, type Change } from "@/rules/core/change";
+import { requireMatch } from "@/rules/core/currentMatch";
 import type { Entry, HalfEntry, Match, Period, Row, Tables } from "@/rules/core/model";
 import { orient, type Point } from "@/rules/core/pitch";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { formatClock, SECOND, type MatchTime } from "@/rules/core/time";
 import { checkHistory } from "@/rules/match/lineup";
-import { requireMatch } from "@/rules/match/match";
-import { fit, putEntries } from "@/rules/tagging/recording";
-import { formatClock, SECOND, type MatchTime } from "./time";
+import { fit, putEntries } from "@/rules/match/recording";
 
 /** Anything that has a time in the match. */
 export type Timed = Entry | HalfEntry | Row<"noteDrafts">;

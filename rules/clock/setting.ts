@@ -1,6 +1,6 @@
 import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
+import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import type { Tables } from "@/rules/core/model";
-import { changeMatch, requireMatch } from "@/rules/match/match";
 import { reading, readingAt } from "./reading";
 import { previewRetiming, retime, shiftOf, type Move } from "./retiming";
 import { offerOnSet, toTrueTimes } from "./trueTimes";

@@ -1,11 +1,11 @@
 import { mergeChanges, type Change } from "@/rules/core/change";
+import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
+import { ENTRY_COLLECTIONS } from "@/rules/core/entries";
 import type { Match, MatchEvent, Period, Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
-import { changeMatch, requireMatch } from "@/rules/match/match";
-import { ENTRY_COLLECTIONS } from "@/rules/tagging/entries";
+import { MINUTE, SECOND } from "@/rules/core/time";
 import { leftAt } from "./reading";
 import { retime, type Move, type Timed } from "./retiming";
-import { MINUTE, SECOND } from "./time";
 
 /** An offer to time entries by when they were made, because the clock was not running then. */
 export type TrueTimes = NonNullable<Match["trueTimes"]>;

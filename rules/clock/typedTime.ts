@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Period } from "@/rules/core/model";
 import { Refusal } from "@/rules/core/refusal";
-import { formatClock, MINUTE, parseClock, periodSpan, type MatchFormat } from "./time";
+import { formatClock, MINUTE, parseClock, periodSpan, type MatchFormat } from "@/rules/core/time";
 
 /** A time counted from the match's kickoff, as on television, or from the period's. */
 export const READINGS = ["match", "period"] as const;

@@ -1,14 +1,12 @@
-import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
+import { mergeChanges, type Change } from "@/rules/core/change";
+import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
+import { findEntry } from "@/rules/core/entries";
 import type { Tables } from "@/rules/core/model";
-import { undoOf } from "@/rules/core/undo";
-import { changeMatch, requireMatch } from "@/rules/match/match";
-import { findEntry } from "@/rules/tagging/entries";
-import { withConsequences } from "@/rules/tagging/recording";
 import { clockOf, reading, readingAt } from "./reading";
 import { retime, type Timed } from "./retiming";
 
-/** A change to the clock, the data that it was made to, and the phone's time then. */
-export type ClockChange = { before: Tables; change: Change; at: number };
+/** The data that a change to the clock was made to, and the phone's time then. */
+export type ClockChange = { before: Tables; at: number };
 
 /** The half entry or note draft that an entry was, before the change. */
 function begunAs(before: Tables, timed: Timed): Timed | undefined {
@@ -22,17 +20,15 @@ function begunAs(before: Tables, timed: Timed): Timed | undefined {
 }
 
 /**
- * Takes a change to the clock back: the clock reads what it would have, what was moved returns, and
- * what was entered since takes the time that it would have had. `elapsedMs` have passed by `now`.
+ * Follows the undoing of a change to the clock: the clock reads what it would have, and what was
+ * entered since takes the time that it would have had. `elapsedMs` have passed by `now`.
  */
-export function undoClockChange(
-  tables: Tables,
-  { before, change, at }: ClockChange,
+export function realignWithClock(
+  reverted: Tables,
+  { before, at }: ClockChange,
   { now, elapsedMs }: { now: number; elapsedMs: number },
 ): Change {
   const was = requireMatch(before);
-  const returned = withConsequences(tables, undoOf(before, change)(tables));
-  const reverted = applyChange(tables, returned);
   const entered = retime(reverted, (timed) => {
     if ("kind" in timed && findEntry(before, timed.id)) return null;
     const begun = begunAs(before, timed);
@@ -45,5 +41,5 @@ export function undoClockChange(
   });
   const jumped = now !== at + elapsedMs;
   const anchor = jumped && reading(was, readingAt(was, at + elapsedMs), now);
-  return mergeChanges(returned, entered, changeMatch(tables, { ...clockOf(was), ...anchor }));
+  return mergeChanges(entered, changeMatch(reverted, { ...clockOf(was), ...anchor }));
 }

@@ -1,10 +1,11 @@
 import type { z } from "zod";
-import { libraryRows } from "@/rules/library/rows";
-import { matchRows } from "@/rules/match/rows";
-import { patternRows } from "@/rules/patterns/rows";
-import { taggingRows } from "@/rules/tagging/rows";
-import { teamRows } from "@/rules/teams/rows";
-import { videoRows } from "@/rules/video/rows";
+import { entryRows } from "@/rules/core/rows/entries";
+import { libraryRows } from "@/rules/core/rows/library";
+import { matchRows } from "@/rules/core/rows/match";
+import { patternRows } from "@/rules/core/rows/patterns";
+import { settingsRows } from "@/rules/core/rows/settings";
+import { teamRows } from "@/rules/core/rows/teams";
+import { videoRows } from "@/rules/core/rows/video";
 import type { LOCALES, PERIODS, POSITIONS, SIDES } from "./fields";
 
 export { LIMITS, LOCALES, PERIODS, POSITIONS, SIDES } from "./fields";
@@ -14,7 +15,8 @@ export const schemas = {
   ...teamRows,
   ...matchRows,
   ...libraryRows,
-  ...taggingRows,
+  ...entryRows,
+  ...settingsRows,
   ...videoRows,
   ...patternRows,
 };

@@ -1,5 +1,3 @@
-import { bySortIndex } from "@/rules/library/library";
-
 type Sorted = { id: string; sortIndex: number };
 
 /** One place earlier or later in a list. */
@@ -25,4 +23,8 @@ export function shifted<R extends Sorted>(
     .flatMap((other, sortIndex) =>
       other.sortIndex === sortIndex ? [] : [{ ...other, sortIndex }],
     );
+}
+
+export function bySortIndex(a: { sortIndex: number }, b: { sortIndex: number }): number {
+  return a.sortIndex - b.sortIndex;
 }

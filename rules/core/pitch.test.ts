@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
+import { locatedFrom, swapEnds, turnLocations } from "@/rules/match/ends";
 import { after, longMatch } from "@/tests/support/matches";
-import { clampToPitch, locatedFrom, orient, swapEnds, turnLocations } from "./pitch";
+import { clampToPitch, orient } from "./pitch";
 
 test("a point turned twice is where it was, and always on the pitch", () => {
   const along = fc.double({ min: -0.2, max: 1.2, noNaN: true });

@@ -1,6 +1,4 @@
-import { changeMatch, requireMatch } from "@/rules/match/match";
-import type { Change } from "./change";
-import { PERIODS, type MatchEvent, type Period, type Tables } from "./model";
+import type { MatchEvent } from "./model";
 
 /** In metres. */
 export const PITCH = {
@@ -29,28 +27,4 @@ export function orient(point: Point, turned: boolean): Point {
 
 export function locationOf({ x, y }: MatchEvent): Point | null {
   return x === null || y === null ? null : { x, y };
-}
-
-/** Turns the view for this period and the later ones. */
-export function swapEnds(tables: Tables, from: Period): Change {
-  const { homeAttacksLeft } = requireMatch(tables);
-  return changeMatch(tables, {
-    homeAttacksLeft: PERIODS.filter(
-      (period) => homeAttacksLeft.includes(period) !== period >= from,
-    ),
-  });
-}
-
-/** The events with a place that swapping ends in this period concerns: its own, and later ones. */
-export function locatedFrom(tables: Tables, from: Period): MatchEvent[] {
-  return tables.events.filter((event) => event.period >= from && event.x !== null);
-}
-
-/** Turns places that were entered the wrong way round. */
-export function turnLocations(events: readonly MatchEvent[]): Change {
-  const put = events.map((event) => {
-    const location = locationOf(event);
-    return { ...event, ...(location && orient(location, true)) };
-  });
-  return { events: { put } };
 }

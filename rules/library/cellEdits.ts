@@ -1,11 +1,8 @@
 import { applyChange, findRow, type Change } from "@/rules/core/change";
-import type { GridCell, Tables, Team } from "@/rules/core/model";
+import type { GridCell, Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
-import { selectSquads } from "@/rules/match/squads";
-import { isBound, type Binding } from "@/rules/tagging/attribution";
-import { questionsFor, type Question } from "@/rules/tagging/tagging";
 import type { Shape } from "./gridEdits";
-import { cellId, findAdjective, type GridButton } from "./library";
+import { cellId, findAdjective, questionsFor, type GridButton, type Question } from "./library";
 
 export type CellPosition = Pick<GridCell, "row" | "col">;
 /** What a button records, wherever it is. */
@@ -92,10 +89,8 @@ export function questionsLeft({ cell, action, variant }: GridButton): Question[]
   return questionsFor(action).filter((question) => !settled[question]);
 }
 
-/** The teams that a button can be bound to: the two of the match, then the others by name. */
-export function bindableTeams(tables: Tables): Team[] {
-  const squads = selectSquads(tables);
-  const playing = squads ? [squads.home.team, squads.away.team] : [];
-  const others = tables.teams.filter((team) => !findRow(playing, team.id));
-  return [...playing, ...others.sort((a, b) => a.name.localeCompare(b.name))];
+export type Binding = Pick<GridCell, "boundPlayerId" | "boundTeamId" | "boundSide">;
+
+export function isBound({ boundPlayerId, boundTeamId, boundSide }: Binding): boolean {
+  return (boundPlayerId ?? boundTeamId ?? boundSide) !== null;
 }

@@ -3,7 +3,7 @@ import { applyChange, findRow, type Rule } from "@/rules/core/change";
 import { schemas, type Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { selectScore } from "@/rules/match/score";
-import { shownNames as names } from "@/state/shownNames";
+import { shownNames as names } from "@/state/library/shownNames";
 import { after, creation, freshInstall, madeUpId, sampleMatch } from "@/tests/support/matches";
 import { moveCell, nextEmptyPlace, putCell, UNBOUND } from "./cellEdits";
 import { changedPresets } from "./changedPresets";
@@ -18,7 +18,7 @@ import {
   shiftGrid,
 } from "./gridEdits";
 import { cellId, findAdjective, selectActiveGrid } from "./library";
-import { blankDraft, actionDraftOf, putAction, removeAction, shiftAction } from "./libraryEdits";
+import { actionDraftOf, blankDraft, putAction, removeAction, shiftAction } from "./libraryEdits";
 import { restorePreset, restorePresets } from "./presetRestoring";
 
 test("exactly 27 shapes are allowed, and a refusal names its cause", () => {
@@ -27,9 +27,9 @@ test("exactly 27 shapes are allowed, and a refusal names its cause", () => {
   expect(shapes.filter((shape) => !shapeRefusal(shape))).toHaveLength(27);
   const resize = (rows: number, cols: number) => () =>
     resizeGrid(freshInstall(), "full", { rows, cols });
-  expect(resize(5, 7)).toThrow("grids.refusal.rows");
-  expect(resize(4, 8)).toThrow("grids.refusal.cols");
-  expect(resize(1, 1)).toThrow("grids.refusal.tooSmall");
+  expect(resize(5, 7)).toThrow("library.grids.refusal.rows");
+  expect(resize(4, 8)).toThrow("library.grids.refusal.cols");
+  expect(resize(1, 1)).toThrow("library.grids.refusal.tooSmall");
 });
 
 test("the next empty place goes on from the last one, and round", () => {

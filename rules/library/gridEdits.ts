@@ -19,13 +19,13 @@ export const FIRST_SHAPE: Shape = { rows: 3, cols: 4 };
 /** Why a grid cannot have this shape; `null` if it can. */
 export function shapeRefusal({ rows, cols }: Shape): Refusal | null {
   if (rows < 1 || rows > LIMITS.gridRows) {
-    return new Refusal("grids.refusal.rows", { rows, limit: LIMITS.gridRows });
+    return new Refusal("library.grids.refusal.rows", { rows, limit: LIMITS.gridRows });
   }
   if (cols < 1 || cols > LIMITS.gridCols) {
-    return new Refusal("grids.refusal.cols", { cols, limit: LIMITS.gridCols });
+    return new Refusal("library.grids.refusal.cols", { cols, limit: LIMITS.gridCols });
   }
   if (rows * cols < LIMITS.gridMinCells) {
-    return new Refusal("grids.refusal.tooSmall", { limit: LIMITS.gridMinCells });
+    return new Refusal("library.grids.refusal.tooSmall", { limit: LIMITS.gridMinCells });
   }
   return null;
 }
@@ -55,14 +55,19 @@ export function addGrid(
   { name, ...shape }: GridNameDraft & Shape,
   names: Names,
 ): Change {
-  checkNameFree(name, undefined, otherNames(tables, id, names), "grids.refusal.nameTaken");
+  checkNameFree(name, undefined, otherNames(tables, id, names), "library.grids.refusal.nameTaken");
   const sortIndex = nextSortIndex(tables.grids);
   return { grids: { put: [{ id, name, ...checkedShape(shape), sortIndex }] } };
 }
 
 export function renameGrid(tables: Tables, id: string, name: string, names: Names): Change {
   const grid = required(findRow(tables.grids, id));
-  checkNameFree(name, names.grid(grid), otherNames(tables, id, names), "grids.refusal.nameTaken");
+  checkNameFree(
+    name,
+    names.grid(grid),
+    otherNames(tables, id, names),
+    "library.grids.refusal.nameTaken",
+  );
   return { grids: { put: [renamed(grid, name, names.grid)] } };
 }
 
@@ -100,7 +105,7 @@ export function shiftGrid(tables: Tables, id: string, shift: Shift): Change {
 /** One grid always remains. If this one was in use, the first of the others takes over. */
 export function removeGrid(tables: Tables, id: string): Change {
   const heir = selectGrids(tables).find((grid) => grid.id !== id);
-  if (!heir) throw new Refusal("grids.refusal.lastGrid");
+  if (!heir) throw new Refusal("library.grids.refusal.lastGrid");
   const inUse = selectSettings(tables).activeGridId === id;
   return mergeChanges(
     { grids: { remove: [id] }, gridCells: { remove: cellsOf(tables, id).map((cell) => cell.id) } },

@@ -9,6 +9,7 @@ import type {
   Outcome,
   Tables,
 } from "@/rules/core/model";
+import { bySortIndex } from "@/rules/core/ordering";
 import { selectSettings } from "@/rules/core/settings";
 
 /** A grid cell with what it refers to looked up. */
@@ -19,10 +20,6 @@ export type GridButton = {
   /** The adjective that the cell fixes, if it is a variant button. */
   variant: Adjective | undefined;
 };
-
-export function bySortIndex(a: { sortIndex: number }, b: { sortIndex: number }): number {
-  return a.sortIndex - b.sortIndex;
-}
 
 export function offeredAdjectives(action: Pick<ActionType, "adjectives">): Adjective[] {
   return action.adjectives.filter((adjective) => !adjective.hidden);
@@ -101,4 +98,13 @@ export function adjectiveFor(
 ): Adjective | undefined {
   if (action.goal !== null) return undefined;
   return offeredAdjectives(action).find((each) => each.outcome === outcome && each.goal === null);
+}
+
+/** What the sheet asks about an event, in this order. */
+export type Question = "adjective" | "player" | "location";
+
+/** Every question that applies to an action. */
+export function questionsFor(action: ActionType): Question[] {
+  const questions: Question[] = offeredAdjectives(action).length > 0 ? ["adjective"] : [];
+  return action.asksLocation ? [...questions, "player", "location"] : [...questions, "player"];
 }

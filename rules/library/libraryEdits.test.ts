@@ -3,13 +3,13 @@ import { findRow } from "@/rules/core/change";
 import type { Adjective, Tables } from "@/rules/core/model";
 import { freeName } from "@/rules/core/naming";
 import { selectScore } from "@/rules/match/score";
-import { shownNames as names } from "@/state/shownNames";
+import { shownNames as names } from "@/state/library/shownNames";
 import { after, freshInstall, sampleMatch } from "@/tests/support/matches";
 import { adjectiveFor, buttonsOf } from "./library";
 import {
+  actionDraftOf,
   actionForm,
   blankDraft,
-  actionDraftOf,
   putAction,
   putCategory,
   removeAction,

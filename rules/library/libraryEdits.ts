@@ -9,10 +9,10 @@ import {
   type Tables,
 } from "@/rules/core/model";
 import { checkNameFree, renamed, typedName, type Names } from "@/rules/core/naming";
-import { nextSortIndex, shifted, type Shift } from "@/rules/core/ordering";
+import { bySortIndex, nextSortIndex, shifted, type Shift } from "@/rules/core/ordering";
 import { Refusal, required } from "@/rules/core/refusal";
 import { editedAdjectives } from "./adjectiveEdits";
-import { bySortIndex, offeredAdjectives } from "./library";
+import { offeredAdjectives } from "./library";
 
 const stored = schemas.actionTypes;
 

@@ -2,7 +2,7 @@ import { findRow, type Rule } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { selectScore } from "@/rules/match/score";
 import { selectFollowChoice } from "@/rules/tagging/follow";
-import { shownNames as names } from "@/state/shownNames";
+import { shownNames as names } from "@/state/library/shownNames";
 import { after, creation, freshInstall, sampleMatch } from "@/tests/support/matches";
 import { clearCell, moveCell } from "./cellEdits";
 import { changedPresets } from "./changedPresets";

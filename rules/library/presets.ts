@@ -1,8 +1,8 @@
 import type { Change } from "@/rules/core/change";
 import type { ActionType, Category, Grid, GridCell, Outcome, Side } from "@/rules/core/model";
+import { OUTCOMES } from "@/rules/core/rows/library";
 import { FIRST_SETTINGS } from "@/rules/core/settings";
 import { plainCell } from "./library";
-import { OUTCOMES } from "./rows";
 
 type Traits = Partial<Pick<ActionType, "asksLocation" | "kind" | "goal">> & {
   adjectives?: string[];
@@ -18,7 +18,7 @@ const DUEL: Traits = { kind: "duel", adjectives: ["won", "lost"] };
 
 const OUTCOME_KEYS: Record<Outcome, string[]> = {
   success: ["accurate", "won", "goal", "onTarget", "saved"],
-  failure: ["inaccurate", "lost", "offTarget", "blocked", "woodwork", "missed"],
+  failure: ["inaccurate", "lost", "offTarget", "woodwork", "missed"],
 };
 
 /** The whole preset vocabulary. Its ids and keys are stored in users' data, and name its strings. */
@@ -28,7 +28,7 @@ const VOCABULARY: { id: string; color: string; actions: Record<string, Traits> }
     color: "#C2410C",
     actions: {
       shot: SHOT,
-      cross: PASS,
+      cross: { ...AIMED, kind: "cross" },
       dribble: { ...DUEL, kind: "dribble" },
       throughBall: PASS,
       keyPass: {},
@@ -66,10 +66,10 @@ const VOCABULARY: { id: string; color: string; actions: Record<string, Traits> }
     id: "setPieces",
     color: "#7E22CE",
     actions: {
-      corner: AIMED,
-      freeKick: { adjectives: ["pass", "cross"] },
-      freeKickShot: SHOT,
-      penalty: { kind: "shot", adjectives: ["goal", "saved", "missed"] },
+      corner: { ...AIMED, kind: "setPiece" },
+      freeKick: { kind: "setPiece", adjectives: ["pass", "cross"] },
+      freeKickShot: { ...SHOT, kind: "freeKickShot" },
+      penalty: { kind: "penalty", adjectives: ["goal", "saved", "missed"] },
       throwIn: {},
       goalKick: { asksLocation: false },
       ownGoal: { goal: "against" },
@@ -84,9 +84,33 @@ export const PRESET_CATEGORIES: Category[] = VOCABULARY.map(({ id, color }, at) 
   color,
 }));
 
-export const PRESET_ACTIONS: ActionType[] = VOCABULARY.flatMap((category) =>
-  Object.entries(category.actions).map(([id, traits]) => ({ id, categoryId: category.id, traits })),
-).map(({ id, categoryId, traits }, sortIndex) => ({
+/** What Follow records. */
+export const RECEPTION = "reception";
+/** What the score's menu records. It is no shot. */
+export const GOAL = "goal";
+
+type Plan = { id: string; categoryId: string; traits: Traits };
+
+/** They are in no grid, and can be renamed but not removed. */
+const BUILT_IN: Plan[] = [
+  { id: RECEPTION, categoryId: "possession", traits: { kind: "reception" } },
+  { id: GOAL, categoryId: "attack", traits: { goal: "for", asksLocation: false } },
+];
+
+export function isBuiltIn(actionId: string): boolean {
+  return BUILT_IN.some(({ id }) => id === actionId);
+}
+
+export const PRESET_ACTIONS: ActionType[] = [
+  ...VOCABULARY.flatMap((category) =>
+    Object.entries(category.actions).map(([id, traits]) => ({
+      id,
+      categoryId: category.id,
+      traits,
+    })),
+  ),
+  ...BUILT_IN,
+].map(({ id, categoryId, traits }, sortIndex) => ({
   id,
   categoryId,
   name: null,

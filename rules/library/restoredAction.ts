@@ -2,8 +2,7 @@ import { findRow, type Change } from "@/rules/core/change";
 import type { ActionType, Adjective, Tables } from "@/rules/core/model";
 import { freelyNamed, hasOwnName, type Names } from "@/rules/core/naming";
 import { nextSortIndex } from "@/rules/core/ordering";
-import { changeSettings } from "@/rules/core/settings";
-import { selectFollowChoice } from "@/rules/tagging/follow";
+import { changeSettings, selectSettings } from "@/rules/core/settings";
 import { keysUsed } from "./adjectiveEdits";
 import { findAdjective } from "./library";
 
@@ -42,7 +41,7 @@ export function keepActionAsOwn(tables: Tables, action: ActionType, ownId: strin
       .filter((use) => use.actionTypeId === action.id)
       .map((use) => ({ ...use, actionTypeId: ownId }));
   const own = { ...action, id: ownId, preset: false, sortIndex: nextSortIndex(tables.actionTypes) };
-  const [followed] = moved([selectFollowChoice(tables)]);
+  const [followed] = moved([selectSettings(tables).followed ?? []].flat());
   return {
     ...(followed && changeSettings(tables, { followed })),
     actionTypes: { remove: [action.id], put: [own] },

@@ -1,6 +1,6 @@
-import type { Moment } from "@/rules/clock/time";
 import { applyChange } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
+import type { Moment } from "@/rules/core/time";
 import { lineupAt, statusIn, type Lineup } from "./lineup";
 import type { Member, Squad } from "./squads";
 

@@ -1,7 +1,7 @@
 import { findRow, type Rule } from "@/rules/core/change";
 import type { ActionType, Tables } from "@/rules/core/model";
-import { wipe } from "@/rules/core/reset";
 import { plainCell } from "@/rules/library/library";
+import { wipe } from "@/rules/settings/reset";
 import { removePlayer } from "@/rules/teams/players";
 import { removeTeam } from "@/rules/teams/teams";
 import { after, creation, emptyMatch, member, sampleMatch } from "@/tests/support/matches";

@@ -1,7 +1,7 @@
 import { applyChange, findRow, type Change, type Keyed } from "@/rules/core/change";
+import { selectMatch } from "@/rules/core/currentMatch";
 import type { ActionType, MatchEvent, MatchPlayer, Tables } from "@/rules/core/model";
 import { findAdjective } from "@/rules/library/library";
-import { selectMatch } from "./match";
 import { goalOf, selectScore, type Score } from "./score";
 
 type Count = (before: Tables, after: Tables) => number;

@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import type { Rule } from "@/rules/core/change";
+import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
-import { after, emptyMatch, member, creation, sampleMatch } from "@/tests/support/matches";
+import { after, creation, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
 import { createMatch, fixtureForm, suggestFixture, typedFixture } from "./fixture";
 import { saveFormations, suggestFormations } from "./formation";
-import { changeMatch, requireMatch } from "./match";
 import { selectSquads } from "./squads";
 
 const typed = typedFixture(requireMatch(emptyMatch()));

@@ -1,17 +1,18 @@
 import { z } from "zod";
-import { changeFormat, formatFields, formatFrom, typedFormat } from "@/rules/clock/format";
-import { USUAL_FORMAT } from "@/rules/clock/time";
 import { applyChange, findRow, type Change } from "@/rules/core/change";
-import { type Creation } from "@/rules/core/creation";
+import type { Creation } from "@/rules/core/creation";
+import { changeMatch, selectFormat, selectMatch } from "@/rules/core/currentMatch";
 import type { MessageKey } from "@/rules/core/messages";
 import { schemas, type Match, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { tidy } from "@/rules/core/text";
-import { changeMatch, replaceMatch, selectFormat, selectMatch, type Fixture } from "./match";
+import { USUAL_FORMAT } from "@/rules/core/time";
+import { changeFormat, formatFields, formatFrom, typedFormat } from "./format";
+import { replaceMatch, type Fixture } from "./match";
 
 export const LONGEST_COMPETITION = 60;
 
-const teamId = z.string().min(1, "setup.error.teamMissing" satisfies MessageKey);
+const teamId = z.string().min(1, "match.error.teamMissing" satisfies MessageKey);
 
 /** From what was typed in Match setup to a fixture. Its messages are message keys. */
 export const fixtureForm = z
@@ -22,7 +23,7 @@ export const fixtureForm = z
     competition: z
       .string()
       .overwrite(tidy)
-      .max(LONGEST_COMPETITION, "setup.error.competitionLong" satisfies MessageKey),
+      .max(LONGEST_COMPETITION, "match.error.competitionLong" satisfies MessageKey),
     ...formatFields,
   })
   .refine(({ homeTeamId, awayTeamId }) => homeTeamId === "" || homeTeamId !== awayTeamId, {

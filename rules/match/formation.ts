@@ -15,7 +15,7 @@ const formation = z
   .object({ keep: z.boolean(), name: z.string().overwrite(tidy) })
   .refine(({ keep, name }) => !keep || name.length <= LONGEST_FORMATION, {
     path: ["name"],
-    error: "setup.error.formationLong" satisfies MessageKey,
+    error: "match.error.formationLong" satisfies MessageKey,
   });
 
 export const formationsForm = z.object({ home: formation, away: formation });

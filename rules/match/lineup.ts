@@ -1,12 +1,12 @@
 import { createSelector } from "reselect";
-import { compareMoments, formatMinute, type Moment } from "@/rules/clock/time";
 import { applyChange, type Change } from "@/rules/core/change";
+import { selectFormat } from "@/rules/core/currentMatch";
 import type { Booking, Side, Status, Substitution, Tables } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { Refusal, required } from "@/rules/core/refusal";
-import { selectFormat } from "./match";
+import { compareMoments, formatMinute, type Moment } from "@/rules/core/time";
+import { stationOf } from "@/rules/teams/roles";
 import { LINE_DEPTH, placesOf } from "./places";
-import { stationOf } from "./roles";
 import { findMember, selectSquads, type Member, type Squad, type Squads } from "./squads";
 
 /** A starter's place in the formation. A substitute inherits it; a red card leaves it empty. */

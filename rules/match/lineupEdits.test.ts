@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { applyChange } from "@/rules/core/change";
+import { playersIn } from "@/rules/core/entries";
 import type { Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { playersIn } from "@/rules/tagging/entries";
 import { after, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
 import { checkHistory } from "./lineup";
 import { benchRest, cycleStatus, laterChange, withStatus } from "./lineupEdits";

@@ -1,12 +1,20 @@
-import { compareMoments, type MatchTime } from "@/rules/clock/time";
 import { findRow, mergeChanges, type Change } from "@/rules/core/change";
-import { POSITIONS } from "@/rules/core/model";
-import type { Booking, MatchPlayer, Side, Status, Substitution, Tables } from "@/rules/core/model";
+import { requireMatch, selectMatch } from "@/rules/core/currentMatch";
+import { playersIn } from "@/rules/core/entries";
+import {
+  POSITIONS,
+  type Booking,
+  type MatchPlayer,
+  type Side,
+  type Status,
+  type Substitution,
+  type Tables,
+} from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
-import { playersIn } from "@/rules/tagging/entries";
+import { compareMoments, type MatchTime } from "@/rules/core/time";
+import { roleCodeOf, stationOf } from "@/rules/teams/roles";
 import { checkHistory, lineupAt, statusIn } from "./lineup";
-import { blankMatchPlayer, requireMatch, selectMatch, type LineupChoice } from "./match";
-import { roleCodeOf, stationOf } from "./roles";
+import { blankMatchPlayer, type LineupChoice } from "./match";
 import { findMember, selectSquads, type Member, type Squad } from "./squads";
 
 export const FULL_SIDE = 11;

@@ -1,25 +1,11 @@
-import { createSelector } from "reselect";
-import { firstEnds } from "@/rules/clock/ends";
-import { USUAL_FORMAT, type MatchFormat } from "@/rules/clock/time";
 import { emptying, findRow, mergeChanges, type Change } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
-import type { Collection, Match, MatchPlayer, Player, Tables } from "@/rules/core/model";
+import { MATCH_COLLECTIONS, requireMatch } from "@/rules/core/currentMatch";
+import type { Match, MatchPlayer, Player, Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
 import { changeSettings, defaultFields, selectSettings } from "@/rules/core/settings";
-
-/** Everything that goes when the match is replaced. Teams, the library and patterns stay. */
-export const MATCH_COLLECTIONS: readonly Collection[] = [
-  "matches",
-  "matchPlayers",
-  "events",
-  "substitutions",
-  "bookings",
-  "notes",
-  "noteDrafts",
-  "halfEntries",
-  "kicks",
-  "videos",
-];
+import type { MatchFormat } from "@/rules/core/time";
+import { firstEnds } from "./ends";
 
 export type Fixture = Pick<
   Match,
@@ -32,28 +18,6 @@ export type LineupChoice = Pick<MatchPlayer, "status" | "role" | "place"> & { pl
 export function choiceOf(row: Pick<MatchPlayer, "id" | "status" | "role" | "place">): LineupChoice {
   const { id, status, role, place } = row;
   return { playerId: id, status, role, ...(place && { place }) };
-}
-
-export function selectMatch(tables: Tables): Match | undefined {
-  return tables.matches[0];
-}
-
-/** The same format is the same object, whatever else changes in the match. */
-export const selectFormat: (tables: Tables) => MatchFormat = createSelector(
-  [
-    (tables: Tables) => (selectMatch(tables) ?? USUAL_FORMAT).playedIn,
-    (tables: Tables) => (selectMatch(tables) ?? USUAL_FORMAT).periodLengthMin,
-    (tables: Tables) => (selectMatch(tables) ?? USUAL_FORMAT).extraLengthMin,
-  ],
-  (playedIn, periodLengthMin, extraLengthMin) => ({ playedIn, periodLengthMin, extraLengthMin }),
-);
-
-export function requireMatch(tables: Tables): Match {
-  return required(selectMatch(tables));
-}
-
-export function changeMatch(tables: Tables, fields: Partial<Match>): Change {
-  return { matches: { put: [{ ...requireMatch(tables), ...fields }] } };
 }
 
 /** The lineup row of a player about whom nothing has been said yet. */

@@ -2,8 +2,8 @@ import type { Change } from "@/rules/core/change";
 import { POSITIONS, type Position, type Tables } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { required } from "@/rules/core/refusal";
+import { stationOf } from "@/rules/teams/roles";
 import { matchPlayerOf } from "./lineupEdits";
-import { stationOf } from "./roles";
 import { findMember, selectSquads, type Member } from "./squads";
 
 /** How far from its own goal each line stands. */

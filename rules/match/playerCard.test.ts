@@ -18,14 +18,14 @@ test.each([
 });
 
 test.each(["0", "11", "-1", "6.5", "4/5", "good"])("a rating of %j is refused", (rating) => {
-  expect(faults({ rating })).toEqual(["playerCard.error.rating"]);
+  expect(faults({ rating })).toEqual(["match.card.error.rating"]);
 });
 
 test("text is refused only past its limit", () => {
   expect(faults({ role: "x".repeat(40), judgment: "x".repeat(1000) })).toBeUndefined();
   expect(faults({ role: "x".repeat(41), judgment: "x".repeat(1001) })).toEqual([
-    "playerCard.error.roleLong",
-    "playerCard.error.textLong",
+    "match.card.error.roleLong",
+    "match.card.error.textLong",
   ]);
 });
 

@@ -3,8 +3,8 @@ import type { Change } from "@/rules/core/change";
 import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, type MatchPlayer, type Tables } from "@/rules/core/model";
 import { tidy } from "@/rules/core/text";
+import { roleCodeOf } from "@/rules/teams/roles";
 import { matchPlayerOf } from "./lineupEdits";
-import { roleCodeOf } from "./roles";
 
 export const LONGEST_ROLE = 40;
 /** A whole mark, as in `7`, `7.0` or `7/10`. */
@@ -13,14 +13,14 @@ const MARK = /^(\d+)(?:[.,]0)?(?: ?\/ ?10)?$/;
 const prose = z
   .string()
   .trim()
-  .max(LIMITS.noteLength, "playerCard.error.textLong" satisfies MessageKey);
+  .max(LIMITS.noteLength, "match.card.error.textLong" satisfies MessageKey);
 
 /** From what was typed on a Player card to what is stored. Its messages are message keys. */
 export const cardForm = z.object({
   role: z
     .string()
     .overwrite(tidy)
-    .max(LONGEST_ROLE, "playerCard.error.roleLong" satisfies MessageKey),
+    .max(LONGEST_ROLE, "match.card.error.roleLong" satisfies MessageKey),
   notes: prose,
   conclusion: prose,
   rating: z
@@ -29,7 +29,7 @@ export const cardForm = z.object({
     .transform((typed) => (typed === "" ? null : Number(MARK.exec(typed)?.[1])))
     .pipe(
       z
-        .number("playerCard.error.rating" satisfies MessageKey)
+        .number("match.card.error.rating" satisfies MessageKey)
         .min(1)
         .max(LIMITS.rating)
         .nullable(),

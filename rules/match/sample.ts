@@ -1,15 +1,16 @@
 import { z } from "zod";
-import { compareMoments, halvesOf } from "@/rules/clock/time";
 import { findRow, inTurn, type Change } from "@/rules/core/change";
-import { type Creation } from "@/rules/core/creation";
+import type { Creation } from "@/rules/core/creation";
+import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import { schemas, SIDES, type Entry, type Side, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { changeSettings } from "@/rules/core/settings";
+import { compareMoments, halvesOf } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 import { PRESET_ACTIONS } from "@/rules/library/presets";
 import { bundledPlayerId, bundledTeamSchema, findCopy, importTeam } from "@/rules/teams/bundled";
-import { changeMatch, replaceMatch, requireMatch, type LineupChoice } from "./match";
-import { linesOf } from "./shapes";
+import { linesOf } from "@/rules/teams/shapes";
+import { replaceMatch, type LineupChoice } from "./match";
 
 const shirt = schemas.players.shape.number;
 const moment = schemas.events.pick({ period: true, clockMs: true }).extend({ side: z.enum(SIDES) });

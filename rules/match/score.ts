@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from "reselect";
+import { selectMatch } from "@/rules/core/currentMatch";
 import type { ActionType, MatchEvent, Side, Tables } from "@/rules/core/model";
 import { findAdjective } from "@/rules/library/library";
-import { selectMatch } from "./match";
 
 export type Score = Record<Side, number>;
 

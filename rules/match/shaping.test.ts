@@ -1,7 +1,7 @@
 import type { Side, Tables } from "@/rules/core/model";
+import { SHAPES } from "@/rules/teams/shapes";
 import { after, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
 import { cycleStatus, withStatus } from "./lineupEdits";
-import { SHAPES } from "./shapes";
 import { chooseShape, shapeOf, standingLines, swapShirts } from "./shaping";
 import { selectSquads } from "./squads";
 
@@ -46,7 +46,7 @@ test("another formation keeps players on their flanks", () => {
 test("a formation is refused if the squad is too small, or a substitution needs a player", () => {
   const tables = emptyMatch();
   const few = { ...tables, players: tables.players.filter(({ number }) => number < 9) };
-  expect(() => lineUp("4-4-2")(few)).toThrow("setup.error.tooFew");
+  expect(() => lineUp("4-4-2")(few)).toThrow("match.error.tooFew");
   expect(() => lineUp("1-2-1")(sampleMatch())).toThrow("refusal.notOnPitch");
 });
 

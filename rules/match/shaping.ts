@@ -1,4 +1,5 @@
 import type { Change } from "@/rules/core/change";
+import { changeMatch } from "@/rules/core/currentMatch";
 import {
   POSITIONS,
   type MatchPlayer,
@@ -8,12 +9,11 @@ import {
 } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { Refusal, required } from "@/rules/core/refusal";
+import { roleCodeOf, ROLES, stationOf } from "@/rules/teams/roles";
+import { linesOf, type Spot } from "@/rules/teams/shapes";
 import { checkHistory } from "./lineup";
 import { matchPlayerOf, withStatus } from "./lineupEdits";
-import { changeMatch } from "./match";
 import { placesOf, type Placeable } from "./places";
-import { roleCodeOf, ROLES, stationOf } from "./roles";
-import { linesOf, type Spot } from "./shapes";
 import { selectSquads, type Member, type Squad } from "./squads";
 
 /** Shirts that are less than this apart, from goal to goal, stand in one line. */
@@ -113,7 +113,7 @@ export function chooseShape(tables: Tables, side: Side, shape: string): Change {
   const squad = required(selectSquads(tables))[side];
   const needed = linesOf(shape).flat();
   if (squad.members.length < needed.length) {
-    throw new Refusal("setup.error.tooFew", { shape, needed: needed.length });
+    throw new Refusal("match.error.tooFew", { shape, needed: needed.length });
   }
   const spots = spotsFor(selectionFor(squad, needed), shape);
   const put = squad.members.flatMap(({ id, status, place }): MatchPlayer[] => {

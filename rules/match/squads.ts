@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from "reselect";
 import { findRow } from "@/rules/core/change";
+import { selectMatch } from "@/rules/core/currentMatch";
 import {
   SIDES,
   type MatchPlayer,
@@ -10,7 +11,6 @@ import {
 } from "@/rules/core/model";
 import { awayCode } from "@/rules/teams/codes";
 import { shirtNamesOf } from "@/rules/teams/shirtNames";
-import { selectMatch } from "./match";
 
 /** A player of the match, with the status and role that he had at kickoff. */
 export type Member = Player &
@@ -75,4 +75,12 @@ export function findMember(squads: Squads, playerId: string | null): Member | un
 /** A player in few characters, such as `FRA 10`. */
 export function shirtLabel(squads: Squads, member: Member): string {
   return `${squads[member.side].team.code} ${member.number}`;
+}
+
+/** The teams that a button can be bound to: the two of the match, then the others by name. */
+export function bindableTeams(tables: Tables): Team[] {
+  const squads = selectSquads(tables);
+  const playing = squads ? [squads.home.team, squads.away.team] : [];
+  const others = tables.teams.filter((team) => !findRow(playing, team.id));
+  return [...playing, ...others.sort((a, b) => a.name.localeCompare(b.name))];
 }

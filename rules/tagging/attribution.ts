@@ -1,14 +1,9 @@
-import type { MatchTime } from "@/rules/clock/time";
-import type { GridCell, Settings, Tables } from "@/rules/core/model";
+import type { Settings, Tables } from "@/rules/core/model";
 import { selectSettings, type Credit } from "@/rules/core/settings";
+import type { MatchTime } from "@/rules/core/time";
+import { isBound, type Binding } from "@/rules/library/cellEdits";
 import { isAbsent, lineupAt, type Lineup } from "@/rules/match/lineup";
 import { findMember, selectSquads, sideOfTeam, type Squads } from "@/rules/match/squads";
-
-export type Binding = Pick<GridCell, "boundPlayerId" | "boundTeamId" | "boundSide">;
-
-export function isBound({ boundPlayerId, boundTeamId, boundSide }: Binding): boolean {
-  return (boundPlayerId ?? boundTeamId ?? boundSide) !== null;
-}
 
 /** Whom a binding credits; `null` if it is dead: not in this match, or absent from the pitch. */
 export function creditOf(binding: Binding, squads: Squads, lineup: Lineup): Credit | null {

@@ -1,9 +1,9 @@
 import { createSelector } from "reselect";
 import { findRow } from "@/rules/core/change";
+import { isEvent } from "@/rules/core/entries";
 import type { ActionType, Adjective, Entry, Settings, Tables } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
 import { adjectiveFor, findAdjective, offeredAdjectives } from "@/rules/library/library";
-import { isEvent } from "./entries";
 
 export type FollowChoice = NonNullable<Settings["followed"]>;
 /** What a shirt records while following. With no `variant`, the adjective is asked. */

@@ -2,10 +2,10 @@ import * as fc from "fast-check";
 import type { Side, Tables } from "@/rules/core/model";
 import { lineupAt } from "@/rules/match/lineup";
 import { swapPlaces } from "@/rules/match/places";
+import { putEntries } from "@/rules/match/recording";
 import { selectSquads } from "@/rules/match/squads";
 import { after, emptyMatch, madeUpId, member } from "@/tests/support/matches";
 import { addShirt, halfOf } from "./picker";
-import { putEntries } from "./recording";
 
 const kickoff = emptyMatch();
 const france = selectSquads(kickoff)!.home.members;

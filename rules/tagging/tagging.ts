@@ -1,11 +1,8 @@
+import { requireMatch } from "@/rules/core/currentMatch";
 import type { ActionType, MatchEvent, Tables } from "@/rules/core/model";
 import type { Credit } from "@/rules/core/settings";
-import { offeredAdjectives, type GridButton } from "@/rules/library/library";
-import { requireMatch } from "@/rules/match/match";
+import { questionsFor, type GridButton, type Question } from "@/rules/library/library";
 import { attribute } from "./attribution";
-
-/** What the sheet asks about an event, in this order. */
-export type Question = "adjective" | "player" | "location";
 
 /** What a grid button, or a shirt while following, records. */
 export type Tag = Pick<MatchEvent, "actionTypeId" | "adjective">;
@@ -39,12 +36,6 @@ export function eventFromTap(
 ): MatchEvent {
   const tag = { actionTypeId: action.id, adjective: variant?.key ?? null };
   return newEvent(tables, tag, attribute(tables, cell, stamp), stamp);
-}
-
-/** Every question that applies to an action. */
-export function questionsFor(action: ActionType): Question[] {
-  const questions: Question[] = offeredAdjectives(action).length > 0 ? ["adjective"] : [];
-  return action.asksLocation ? [...questions, "player", "location"] : [...questions, "player"];
 }
 
 /** The questions that this event has no answer to yet. */

@@ -1,7 +1,8 @@
-import { createSelector } from "reselect";
-import { compareMoments } from "@/rules/clock/time";
-import type { HalfEntry, MatchEvent, Tables } from "@/rules/core/model";
-import { isUnfinished } from "./entries";
+import { createSelector, weakMapMemoize } from "reselect";
+import { isEvent } from "@/rules/core/entries";
+import type { ActionType, Entry, HalfEntry, MatchEvent, Tables } from "@/rules/core/model";
+import { compareMoments } from "@/rules/core/time";
+import { isShot } from "@/rules/library/kinds";
 
 export type Unfinished = MatchEvent | HalfEntry;
 
@@ -17,3 +18,21 @@ export const selectUnfinished: (tables: Tables) => Unfinished[] = createSelector
       compareMoments,
     ),
 );
+
+const shotsAsking = weakMapMemoize(
+  (actions: readonly ActionType[]) =>
+    new Set(
+      actions
+        .filter(({ kind, adjectives }) => isShot(kind) && adjectives.some(({ hidden }) => !hidden))
+        .map(({ id }) => id),
+    ),
+);
+
+/** An event with no team, or a shot that could have an adjective and has none. */
+export function isUnfinished(entry: Entry, actions: readonly ActionType[]): boolean {
+  if (!isEvent(entry)) return false;
+  return (
+    entry.teamId === null ||
+    (entry.adjective === null && shotsAsking(actions).has(entry.actionTypeId))
+  );
+}

@@ -1,15 +1,12 @@
 import { z } from "zod";
 import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
+import { ENTRY_COLLECTIONS, playersIn } from "@/rules/core/entries";
 import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, POSITIONS, type Player, type Position, type Tables } from "@/rules/core/model";
 import { withChoicesCleared } from "@/rules/core/references";
 import { FieldRefusal, Refusal, required } from "@/rules/core/refusal";
-import { changeSettings, selectSettings } from "@/rules/core/settings";
 import { tidy } from "@/rules/core/text";
-import { undoOf } from "@/rules/core/undo";
-import { selectMatch } from "@/rules/match/match";
-import { ENTRY_COLLECTIONS, playersIn } from "@/rules/tagging/entries";
 
 const NOT_A_SHIRT: MessageKey = "teams.error.shirt";
 
@@ -132,26 +129,4 @@ export function removePlayer(tables: Tables, id: string): Change {
   const tookKick = tables.kicks.some(({ playerId }) => playerId === id);
   if (hasEntries || tookKick) throw new Refusal("teams.error.playerInMatch", { name });
   return withChoicesCleared(tables, { players: { remove: [id] }, matchPlayers: { remove: [id] } });
-}
-
-/** Brings a player back as he was `before`, with his places in lineups, the default and drafts. */
-export function restorePlayer(tables: Tables, before: Tables, id: string): Change {
-  const player = required(findRow(before.players, id));
-  const team = required(findRow(tables.teams, player.teamId));
-  const { savedLineup } = required(findRow(before.teams, team.id));
-  const place = savedLineup.filter(({ playerId }) => playerId === id);
-  const sameMatch = selectMatch(tables)?.id === selectMatch(before)?.id;
-  const { defaultPlayerId, defaultTeamId } = selectSettings(tables);
-  const noDefault = (defaultPlayerId ?? defaultTeamId) === null;
-  const back = putPlayer(tables, player);
-  const { halfEntries, noteDrafts } = removePlayer(before, id);
-  return mergeChanges(
-    back,
-    sameMatch ? undoOf(before, { halfEntries, noteDrafts })(applyChange(tables, back)) : {},
-    { teams: { put: [{ ...team, savedLineup: [...team.savedLineup, ...place] }] } },
-    sameMatch ? { matchPlayers: { put: before.matchPlayers.filter((row) => row.id === id) } } : {},
-    sameMatch && noDefault && selectSettings(before).defaultPlayerId === id
-      ? changeSettings(tables, { defaultPlayerId: id })
-      : {},
-  );
 }

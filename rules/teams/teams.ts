@@ -1,13 +1,13 @@
 import { createSelector } from "reselect";
 import { z } from "zod";
 import { findRow, type Change } from "@/rules/core/change";
+import { selectMatch } from "@/rules/core/currentMatch";
 import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, schemas, type Player, type Tables, type Team } from "@/rules/core/model";
 import { withChoicesCleared } from "@/rules/core/references";
 import { Refusal, required } from "@/rules/core/refusal";
 import { fold, matcher, tidy } from "@/rules/core/text";
-import { selectMatch } from "@/rules/match/match";
-import { bundledPlayerId, findCopy } from "./bundled";
+import { bundledPlayerId } from "./bundled";
 
 export const teamForm = z.object({
   name: z
@@ -85,16 +85,4 @@ export function removeTeam(tables: Tables, id: string): Change {
   if (isInMatch(tables, id)) throw new Refusal("teams.error.teamInMatch", { name: team.name });
   const playerIds = tables.players.filter(({ teamId }) => teamId === id).map((player) => player.id);
   return withChoicesCleared(tables, { teams: { remove: [id] }, players: { remove: playerIds } });
-}
-
-/** Brings a team back as it was `before`. If its club was imported again since, both are kept. */
-export function restoreTeam(tables: Tables, before: Tables, id: string): Change {
-  const team = required(findRow(before.teams, id));
-  const superseded = team.bundledId !== null && findCopy(tables, { name: team.bundledId });
-  const origin = superseded ? { bundledId: null } : {};
-  const players = before.players.filter(({ teamId }) => teamId === id);
-  return {
-    teams: { put: [{ ...team, ...origin }] },
-    players: { put: players.map((player) => ({ ...player, ...origin })) },
-  };
 }

@@ -1,5 +1,5 @@
-import { compareMoments, SECOND } from "@/rules/clock/time";
 import type { Entry, Settings } from "@/rules/core/model";
+import { compareMoments, SECOND } from "@/rules/core/time";
 import { findFile, spotOf, type Footage } from "./footage";
 
 /** How long a clip runs before and after its moment. */

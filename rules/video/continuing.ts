@@ -1,6 +1,6 @@
+import { selectMatch } from "@/rules/core/currentMatch";
+import { latestEntries } from "@/rules/core/entries";
 import type { Tables } from "@/rules/core/model";
-import { selectMatch } from "@/rules/match/match";
-import { latestEntries } from "@/rules/tagging/entries";
 import { selectVideo } from "./footage";
 
 /** Entries typed in by hand say nothing of how the match is tagged, so a few are looked past. */

@@ -1,6 +1,6 @@
-import { startClock, pauseClock } from "@/rules/clock/clock";
-import { MINUTE } from "@/rules/clock/time";
+import { pauseClock, startClock } from "@/rules/clock/clock";
 import type { Tables } from "@/rules/core/model";
+import { MINUTE } from "@/rules/core/time";
 import { after, emptyMatch, KICKOFF } from "@/tests/support/matches";
 import { tagged } from "@/tests/support/tagged";
 import { kickoff, videoFile, withVideo } from "@/tests/support/video";

@@ -1,8 +1,8 @@
-import { formatClock } from "@/rules/clock/time";
 import { findRow, type Change } from "@/rules/core/change";
+import { selectMatch } from "@/rules/core/currentMatch";
 import { PERIODS, type Tables, type VideoAttachment } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
-import { selectMatch } from "@/rules/match/match";
+import { formatClock } from "@/rules/core/time";
 import { selectVideo, type Spot, type VideoFile } from "./footage";
 
 /** The app's copy of a video. */

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { MINUTE, USUAL_FORMAT } from "@/rules/clock/time";
+import { MINUTE, USUAL_FORMAT } from "@/rules/core/time";
 import { kickoff, videoFile } from "@/tests/support/video";
 import { footageOf, missingSync, spotOf, timeAt, type Sync } from "./footage";
 import { markedSlices, nearestMarker } from "./markers";

@@ -1,11 +1,5 @@
 import { createSelector } from "reselect";
-import {
-  isWellPastEnd,
-  MINUTE,
-  periodSpan,
-  type MatchFormat,
-  type MatchTime,
-} from "@/rules/clock/time";
+import { selectFormat } from "@/rules/core/currentMatch";
 import {
   PERIODS,
   type Entry,
@@ -13,7 +7,13 @@ import {
   type Tables,
   type VideoAttachment,
 } from "@/rules/core/model";
-import { selectFormat } from "@/rules/match/match";
+import {
+  isWellPastEnd,
+  MINUTE,
+  periodSpan,
+  type MatchFormat,
+  type MatchTime,
+} from "@/rules/core/time";
 
 export type VideoFile = VideoAttachment["files"][number];
 export type Sync = VideoAttachment["syncs"][number];

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
-import { MINUTE, SECOND } from "@/rules/clock/time";
 import { applyChange } from "@/rules/core/change";
 import { PERIODS, type Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { MINUTE, SECOND } from "@/rules/core/time";
 import { after, emptyMatch, KICKOFF } from "@/tests/support/matches";
 import { tagged } from "@/tests/support/tagged";
 import { kickoff, videoFile, withVideo } from "@/tests/support/video";

@@ -1,8 +1,8 @@
 import { entriesMovedBy, retime, type Move } from "@/rules/clock/retiming";
-import { formatClock, parseClock } from "@/rules/clock/time";
 import { mergeChanges, type Change } from "@/rules/core/change";
 import type { Period, Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
+import { formatClock, parseClock } from "@/rules/core/time";
 import { changeVideo } from "./files";
 import {
   findFile,
@@ -12,8 +12,9 @@ import {
   stretchAt,
   stretchOf,
   timeAt,
+  type Footage,
+  type Sync,
 } from "./footage";
-import type { Footage, Sync } from "./footage";
 
 /** Reads `60`, `60 s`, `1:00` or `1:02:30` as a time in the video. */
 export function parseOffset(typed: string): number {

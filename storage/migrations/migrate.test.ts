@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { findRow, patchesOf } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { PRESET_ACTIONS } from "@/rules/library/presets";
-import { startupChange } from "@/rules/recovery/startup";
+import { startupChange } from "@/rules/safety/startup";
 import { createFormat } from "@/storage/format";
 import { createRepository } from "@/storage/repository";
 import version1 from "@/tests/fixtures/format-1.json";

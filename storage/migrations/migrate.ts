@@ -2,9 +2,10 @@ import type { Collection } from "@/rules/core/model";
 import { FORMAT_VERSION } from "@/storage/envelope";
 import type { Migration, OldRow } from "./migration";
 import { toFormat2 } from "./toFormat2";
+import { toFormat3 } from "./toFormat3";
 
 /** The step from each released version to the next. */
-const MIGRATIONS: Record<number, Migration> = { 1: toFormat2 };
+const MIGRATIONS: Record<number, Migration> = { 1: toFormat2, 2: toFormat3 };
 
 /**
  * A row that was stored in `version`, in today's format. It is checked afterwards, so one that a

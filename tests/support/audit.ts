@@ -1,4 +1,4 @@
-import { ENTRY_COLLECTIONS } from "@/rules/tagging/entries";
+import { ENTRY_COLLECTIONS } from "@/rules/core/entries";
 import { isFollowing } from "@/rules/tagging/follow";
 import { createMemoryStore } from "@/storage/keyValue";
 import { createRepository } from "@/storage/repository";

@@ -1,6 +1,6 @@
-import { MINUTE } from "@/rules/clock/time";
+import { changeMatch } from "@/rules/core/currentMatch";
 import type { Match, Tables } from "@/rules/core/model";
-import { changeMatch } from "@/rules/match/match";
+import { MINUTE } from "@/rules/core/time";
 import type { Analyst } from "./analyst";
 import { after, KICKOFF } from "./matches";
 

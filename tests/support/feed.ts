@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { presets } from "@/i18n/en/presets";
+import { presets } from "@/i18n/en/library/presets";
 import type { Side, Tables } from "@/rules/core/model";
 import { PRESET_ACTIONS } from "@/rules/library/presets";
 import { emptyMatch, member } from "./matches";

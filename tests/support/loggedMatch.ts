@@ -1,5 +1,5 @@
-import { parseClock } from "@/rules/clock/time";
 import type { MatchEvent, Period, Side, Tables } from "@/rules/core/model";
+import { parseClock } from "@/rules/core/time";
 import { emptyMatch, KICKOFF, member } from "./matches";
 
 /**

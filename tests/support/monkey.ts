@@ -1,5 +1,5 @@
 import type { JSHandle } from "@playwright/test";
-import { MINUTE, SECOND } from "@/rules/clock/time";
+import { MINUTE, SECOND } from "@/rules/core/time";
 import { scrollByFinger, type Analyst } from "./analyst";
 import { audit } from "./audit";
 import { PHONE } from "./browser";

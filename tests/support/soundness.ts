@@ -1,6 +1,6 @@
+import { ENTRY_COLLECTIONS, playersIn } from "@/rules/core/entries";
 import type { Entry, Side, Tables } from "@/rules/core/model";
 import { lineupAt } from "@/rules/match/lineup";
-import { ENTRY_COLLECTIONS, playersIn } from "@/rules/tagging/entries";
 import { dangling } from "./wholePhone";
 
 const repeated = (values: unknown[]) => values.filter((one, at) => values.indexOf(one) !== at);

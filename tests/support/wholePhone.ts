@@ -1,10 +1,10 @@
 import { findRow } from "@/rules/core/change";
+import { changeMatch } from "@/rules/core/currentMatch";
+import { ENTRY_COLLECTIONS, playersIn } from "@/rules/core/entries";
 import type { Entry, Tables } from "@/rules/core/model";
 import { changeSettings } from "@/rules/core/settings";
 import { findAdjective, plainCell } from "@/rules/library/library";
-import { changeMatch } from "@/rules/match/match";
-import { ENTRY_COLLECTIONS, playersIn } from "@/rules/tagging/entries";
-import { putEntries } from "@/rules/tagging/recording";
+import { putEntries } from "@/rules/match/recording";
 import { after, KICKOFF, longMatch, member } from "./matches";
 import { syncedVideo } from "./syncedVideo";
 

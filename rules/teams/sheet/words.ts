@@ -1,6 +1,6 @@
 import type { Position } from "@/rules/core/model";
 import { fold } from "@/rules/core/text";
-import { ROLE_CODES, ROLES, type RoleCode } from "@/rules/match/roles";
+import { ROLE_CODES, ROLES, type RoleCode } from "@/rules/teams/roles";
 
 // What team sheets say, in English, Spanish and Italian, whatever the app's language.
 

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { Field, FieldError } from "@/component/form/Field";
+import { IconButton } from "@/component/ui/IconButton";
+import { explain } from "@/i18n";
+import type { Refusal } from "@/rules/core/refusal";
+import { shapeRefusal, type Shape } from "@/rules/library/gridEdits";
+import { colors } from "@/theme/tokens";
+
+type StepperProps = { axis: keyof Shape; value: number; onChange: (value: number) => void };
+
+function Stepper({ axis, value, onChange }: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1">
+      <Field label={t(`library.grids.${axis}.label`)}>
+        <View className="flex-row items-center justify-between rounded-lg border border-line bg-field">
+          <IconButton
+            icon="remove"
+            color={colors.blue}
+            label={t(`library.grids.${axis}.fewer`)}
+            repeats
+            onPress={() => onChange(value - 1)}
+            testID={`${axis}-fewer`}
+          />
+          <Text aria-live="polite" className="text-card font-semibold text-ink" testID={axis}>
+            {value}
+          </Text>
+          <IconButton
+            icon="add"
+            color={colors.blue}
+            label={t(`library.grids.${axis}.more`)}
+            repeats
+            onPress={() => onChange(value + 1)}
+            testID={`${axis}-more`}
+          />
+        </View>
+      </Field>
+    </View>
+  );
+}
+
+type Props = {
+  shape: Shape;
+  onChange: (shape: Shape) => void;
+  /** Why the last step was refused. The parent holds it, to clear it when the user moves on. */
+  refusal: Refusal | null;
+  onRefusal: (refusal: Refusal | null) => void;
+  /** At the end of the row. */
+  children?: ReactNode;
+};
+
+/** The buttons stay live at a limit, so that a step past it is told why it is refused. */
+export function ShapeSteppers({
+  shape,
+  onChange,
+  refusal,
+  onRefusal,
+  children,
+}: Props): ReactElement {
+  const { rows, cols } = shape;
+  const step = (next: Shape): void => {
+    const refused = shapeRefusal(next);
+    onRefusal(refused);
+    if (!refused) onChange(next);
+  };
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-end gap-3">
+        <Stepper axis="rows" value={rows} onChange={(next) => step({ rows: next, cols })} />
+        <Stepper axis="cols" value={cols} onChange={(next) => step({ rows, cols: next })} />
+        {children}
+      </View>
+      <FieldError error={refusal ? explain(refusal) : undefined} />
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ChoiceField } from "@/component/form/ChoiceField";
+import { FormText } from "@/component/form/FormText";
+import { ENTRY_KINDS, withKind } from "@/rules/log/entryDraft";
+import { useTables } from "@/state/core/tables";
+import { ActionFields } from "./ActionFields";
+import { LocationField } from "./LocationField";
+import { AnyPlayerField, BookingFields, CreditFields } from "./PeopleFields";
+import { SubstitutionFields } from "./SubstitutionFields";
+import { TimeFields } from "./TimeFields";
+import type { EntryForm } from "./useEntryForm";
+
+/** When, then what, who and where. Only a missed entry can choose its kind. */
+export function EntryFields({ form }: { form: EntryForm }): ReactElement {
+  const { t } = useTranslation();
+  const { draft, time } = form;
+  const { kind } = draft;
+  return (
+    <>
+      {!form.stored && (
+        <ChoiceField
+          label={t("log.whatWasMissed")}
+          choices={ENTRY_KINDS.map((value) => ({
+            value,
+            label: t(`log.kind.${value}`),
+            testID: `entry-kind-${value}s`,
+          }))}
+          value={kind}
+          onChange={(chosen) => form.change(withKind(draft, chosen, useTables.getState(), time))}
+        />
+      )}
+      <TimeFields form={form} />
+      {kind === "event" && (
+        <>
+          <ActionFields form={form} />
+          <CreditFields form={form} />
+          <LocationField form={form} />
+        </>
+      )}
+      {kind === "substitution" && <SubstitutionFields form={form} />}
+      {kind === "booking" && <BookingFields form={form} />}
+      {kind === "note" && (
+        <>
+          <FormText
+            control={form.control}
+            name="text"
+            label={t("tagging.noteField")}
+            multiline
+            testID="note-text"
+          />
+          <AnyPlayerField form={form} optional startsOpen={false} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import type { TFunction } from "i18next";
+import { creditName } from "@/i18n/describe";
+import { nameOf } from "@/i18n/names";
+import { periodName } from "@/i18n/periods";
+import { findRow } from "@/rules/core/change";
+import { selectFormat } from "@/rules/core/currentMatch";
+import type { Adjective, Outcome, Tables } from "@/rules/core/model";
+import { formatMinute, PERIOD_END, SECOND, type Range } from "@/rules/core/time";
+import { isShot } from "@/rules/library/kinds";
+import { findAdjective } from "@/rules/library/library";
+import { EVERYTHING, type Selection } from "@/rules/log/selection";
+import { LAST_MINUTES, type Span } from "@/rules/log/span";
+import { NONE, type Figure } from "@/rules/log/subject";
+import type { Zone } from "@/rules/log/zones";
+import { selectSquads } from "@/rules/match/squads";
+
+/** One part of a selection in words, and the change that takes it away. */
+export type SelectionPart = { key: keyof Selection; label: string; cleared: Partial<Selection> };
+
+/** Such as `31′–45+1′`. */
+export function rangeName(t: TFunction, tables: Tables, { from, to }: Range): string {
+  const format = selectFormat(tables);
+  // A range that starts at 30:00 lies in the 31st minute, though 30:00 itself is the 30th's end.
+  const minute = formatMinute({ ...from, clockMs: from.clockMs + SECOND }, format);
+  if (to.clockMs === PERIOD_END) return t("statistics.since", { minute });
+  return `${minute}–${formatMinute(to, format)}`;
+}
+
+export function spanName(t: TFunction, tables: Tables, span: Span): string {
+  if (span.kind === "period") return periodName(t, span.period, selectFormat(tables));
+  if (span.kind === "range") return rangeName(t, tables, span);
+  return t("statistics.lastMinutes", { minutes: LAST_MINUTES });
+}
+
+export function variantName(t: TFunction, variant: Adjective | undefined): string {
+  return variant ? nameOf.adjective(t, variant) : t("statistics.noAdjective");
+}
+
+/** An outcome as football says it of that figure: on target, accurate, won. */
+export function outcomeName(t: TFunction, outcome: Outcome, figure?: Figure | null): string {
+  const of = figure === "shots" || figure === "passes" || figure === "duels" ? figure : "any";
+  return t(`statistics.outcome.${of}.${outcome}`);
+}
+
+export function zoneName(t: TFunction, { third, lane }: Zone): string {
+  const name = t(`statistics.third.t${third}`);
+  return lane ? `${name}, ${t(`statistics.lane.l${lane}`)}` : name;
+}
+
+/** The parts that are set: who, what, where and when. */
+export function selectionParts(
+  t: TFunction,
+  tables: Tables,
+  selection: Partial<Selection>,
+): SelectionPart[] {
+  const squads = selectSquads(tables);
+  if (!squads) return [];
+  const { side, playerId, receiverId, figure, adjective, outcome, zone, ids, span } = selection;
+  const action = findRow(tables.actionTypes, selection.actionId ?? null);
+  const player = (id: string): string =>
+    id === NONE ? t("statistics.noPlayer") : creditName(squads, null, id);
+  const labels: Record<keyof Selection, string | false | null | undefined> = {
+    side: side && (side === "none" ? t("statistics.noTeam") : squads[side].team.code),
+    playerId: playerId && player(playerId),
+    receiverId: receiverId && t("statistics.toPlayer", { player: player(receiverId) }),
+    figure: figure && t(`statistics.figure.${figure}`),
+    categoryIds: tables.categories
+      .filter(({ id }) => selection.categoryIds?.includes(id))
+      .map((category) => nameOf.category(t, category))
+      .join(", "),
+    actionId: action && nameOf.action(t, action),
+    adjective: adjective && variantName(t, action && findAdjective(action, adjective)),
+    outcome: outcome && outcomeName(t, outcome, isShot(action?.kind) ? "shots" : figure),
+    rated: selection.rated && t("statistics.rated"),
+    starred: selection.starred && t("common.star.filter"),
+    unfinished: selection.unfinished && t("statistics.unfinished"),
+    zone: zone && zoneName(t, zone),
+    ids: ids && t("statistics.chosen", { count: ids.length }),
+    span: span && spanName(t, tables, span),
+  };
+  return (Object.keys(labels) as (keyof Selection)[]).flatMap((key) => {
+    const label = labels[key];
+    const cleared = { [key]: EVERYTHING[key], ...(key === "actionId" && { adjective: null }) };
+    return label ? [{ key, label, cleared }] : [];
+  });
+}
+
+/** Such as `CRO · Losses · Own third · First half`. */
+export function selectionName(t: TFunction, tables: Tables, selection: Partial<Selection>): string {
+  return selectionParts(t, tables, selection)
+    .map(({ label }) => label)
+    .join(" · ");
+}
+
+/** The end of a count's testID: `Shot:on target`, or `Shot:none`. */
+export function variantId(t: TFunction, action: string, variant: Adjective | undefined): string {
+  return `${action}:${variant ? nameOf.adjective(t, variant) : "none"}`;
+}

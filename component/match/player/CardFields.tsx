@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { FormText } from "@/component/form/FormText";
+import { Section } from "@/component/ui/Section";
+import { RoleField } from "./RoleField";
+import type { CardControl } from "./useCardForm";
+
+type Props = { control: CardControl };
+
+export function RoleFields({ control }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RoleField control={control} />
+      <FormText
+        multiline
+        control={control}
+        name="notes"
+        label={t("match.card.notes")}
+        testID="player-match-notes"
+      />
+    </>
+  );
+}
+
+export function VerdictFields({ control }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("match.card.verdict")}>
+      <View className="gap-5">
+        <FormText
+          control={control}
+          name="rating"
+          label={t("match.card.rating")}
+          keyboardType="number-pad"
+          selectTextOnFocus
+          testID="player-rating"
+        />
+        <FormText
+          multiline
+          control={control}
+          name="judgment"
+          label={t("match.card.judgment")}
+          testID="player-judgment"
+        />
+        <FormText
+          multiline
+          control={control}
+          name="conclusion"
+          label={t("match.card.conclusion")}
+          testID="player-conclusion"
+        />
+      </View>
+    </Section>
+  );
+}

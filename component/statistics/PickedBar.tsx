@@ -1,0 +1,102 @@
+import type { TFunction } from "i18next";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { useIsShort } from "@/component/frame/useIsShort";
+import { outcomeName, selectionName } from "@/component/log/selectionWords";
+import { Button } from "@/component/ui/Button";
+import { IconButton } from "@/component/ui/IconButton";
+import { Pill } from "@/component/ui/Pill";
+import { SIDES, type Tables } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
+import { OUTCOMES } from "@/rules/core/rows/library";
+import { select, selectionOf, type Selection } from "@/rules/log/selection";
+import { selectSquads } from "@/rules/match/squads";
+import { isMappable, showOnMap } from "@/state/statistics/statistics";
+import { ListAndWatch } from "./ListAndWatch";
+import { selectionKey, usePicking } from "./picking";
+
+type Props = { tables: Tables; offersMap?: boolean };
+type Split = { id: string; name: string; parts: Partial<Selection> };
+
+/** A rate is two numbers and so is a bin of the timeline: each can be had alone. */
+function splitsOf(t: TFunction, tables: Tables, picked: Partial<Selection>): Split[] {
+  if (picked.rated) {
+    return OUTCOMES.map((outcome) => ({
+      id: outcome,
+      name: outcomeName(t, outcome, picked.figure),
+      parts: { rated: false, outcome },
+    }));
+  }
+  if (picked.side ?? picked.playerId ?? picked.ids) return [];
+  const squads = required(selectSquads(tables));
+  return SIDES.map((side) => ({ id: side, name: squads[side].team.code, parts: { side } }));
+}
+
+function Bar({ tables, offersMap, picked }: Props & { picked: Partial<Selection> }): ReactElement {
+  const { t } = useTranslation();
+  const { pick } = usePicking();
+  const [splitId, setSplitId] = useState<string | null>(null);
+  const short = useIsShort();
+  const splits = splitsOf(t, tables, picked);
+  const selection = { ...picked, ...splits.find(({ id }) => id === splitId)?.parts };
+  const lengthOf = (parts: Partial<Selection>): number => select(tables, selectionOf(parts)).length;
+  return (
+    <View testID="picked" className="gap-2 border-t-2 border-blue bg-field px-4 pb-2">
+      <View className="-mb-2 -mr-3 flex-row items-center gap-2">
+        <Text testID="picked-count" className="font-condensed text-title text-ink">
+          {lengthOf(selection)}
+        </Text>
+        <Text
+          testID="picked-name"
+          aria-live="polite"
+          numberOfLines={2}
+          className="flex-1 text-caption font-medium text-ink"
+        >
+          {selectionName(t, tables, { ...selection, rated: false })}
+        </Text>
+        <IconButton
+          icon="close"
+          label={t("common.close")}
+          onPress={() => pick(null)}
+          testID="picked-close"
+        />
+      </View>
+      <View className={short ? "flex-row gap-2" : "gap-2"}>
+        {splits.length > 0 && (
+          <View className="grow flex-row gap-2">
+            {splits.map(({ id, name, parts }) => (
+              <Pill
+                key={id}
+                label={`${name} ${lengthOf({ ...picked, ...parts })}`}
+                selected={id === splitId}
+                onPress={() => setSplitId(id === splitId ? null : id)}
+                fitted
+                testID={`picked-${id}`}
+              />
+            ))}
+          </View>
+        )}
+        <View className="grow">
+          <ListAndWatch selection={selection}>
+            {offersMap && isMappable(selection) && (
+              <Button
+                compact
+                tone="outline"
+                label={t("statistics.showMap")}
+                onPress={() => showOnMap(selection)}
+                testID="map-these"
+              />
+            )}
+          </ListAndWatch>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Names the picked number's events, and leads to them. */
+export function PickedBar(props: Props): ReactElement | null {
+  const { picked } = usePicking();
+  return picked && <Bar key={selectionKey(picked)} {...props} picked={picked} />;
+}

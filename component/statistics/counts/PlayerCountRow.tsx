@@ -1,0 +1,90 @@
+import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { variantName } from "@/component/log/selectionWords";
+import { Pickable } from "@/component/statistics/picking";
+import type { Review } from "@/component/statistics/review";
+import { Badge } from "@/component/ui/Badge";
+import { nameOf } from "@/i18n/names";
+import type { ActionType } from "@/rules/core/model";
+import type { PlayerCountLine } from "@/rules/statistics/counts";
+import {
+  countOf,
+  frequentActions,
+  variantsOf,
+  variantSubject,
+  type Tally,
+} from "@/rules/statistics/tally";
+import { colors, GUTTER, textSizes } from "@/theme/tokens";
+
+type Props = { review: Review; line: PlayerCountLine; action: ActionType | undefined };
+
+const MOST_FREQUENT = 3;
+
+/** An action's adjectives or, of all events, the most frequent actions. */
+function detailOf(t: TFunction, tally: Tally, action: ActionType | undefined): string {
+  if (action) {
+    return variantsOf(tally, action)
+      .map((variant) => {
+        const { count } = countOf(tally, variantSubject(action, variant));
+        return `${variantName(t, variant)}\u00a0${count}`;
+      })
+      .join(" · ");
+  }
+  const listed = frequentActions(tally)
+    .slice(0, MOST_FREQUENT)
+    .map((each) => `${nameOf.action(t, each)}\u00a0${countOf(tally, { actionId: each.id }).count}`)
+    .join(" · ");
+  return tally.actions.size > MOST_FREQUENT ? `${listed}\u00a0…` : listed;
+}
+
+export function PlayerCountRow({ review: { squads, kits }, line, action }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { owner, tally } = line;
+  const member = line.kind === "player" ? line.member : undefined;
+  const team = owner === "none" ? t("statistics.noTeam") : squads[owner].team.name;
+  const name = member?.name ?? (line.kind === "team" ? team : t("statistics.noPlayer"));
+  const id = line.kind === "team" ? owner : `${owner}-${member?.number ?? "none"}`;
+  const { count, selection } = countOf(
+    tally,
+    action ? { actionId: action.id } : { figure: "events" },
+  );
+  const detail = detailOf(t, tally, action);
+  return (
+    <Pickable
+      selection={selection}
+      label={`${name} ${count}. ${detail}`}
+      style={[styles.row, line.kind === "team" && styles.team]}
+    >
+      {member && <Badge text={member.number} color={kits[owner]} />}
+      <View style={styles.words}>
+        <Text style={[styles.name, line.kind === "team" && styles.bold]}>{name}</Text>
+        {detail ? (
+          <Text testID={`player-detail-${id}`} style={styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <Text testID={`player-total-${id}`} style={[styles.name, styles.bold]}>
+        {count}
+      </Text>
+    </Pickable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    marginHorizontal: GUTTER,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
+  team: { marginVertical: 4, backgroundColor: colors.field },
+  words: { flex: 1 },
+  name: { fontSize: textSizes.body, fontWeight: "500", color: colors.ink },
+  bold: { fontWeight: "700" },
+  detail: { fontSize: textSizes.caption, color: colors.muted },
+});

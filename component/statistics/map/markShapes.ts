@@ -1,0 +1,62 @@
+import type { Owner } from "@/rules/match/owner";
+import type { MarkKind } from "@/rules/statistics/map";
+
+type Corner = readonly [x: number, y: number];
+
+/** An outline in relative path commands: it is drawn around wherever the pen was moved to. */
+function outline(corners: Corner[], turn = 0): string {
+  const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
+  const points = corners.map(([x, y]) => [x * cos - y * sin, x * sin + y * cos] as const);
+  const steps = points.map(([x, y], at) => {
+    const [fromX, fromY] = points[at - 1] ?? [0, 0];
+    return `${(x - fromX).toFixed(1)} ${(y - fromY).toFixed(1)}`;
+  });
+  return `m${steps.join(" ")}z`;
+}
+
+function regular(count: number, radiusAt: (corner: number) => number): Corner[] {
+  return Array.from({ length: count }, (_, at) => {
+    const angle = (2 * Math.PI * at) / count;
+    return [radiusAt(at) * Math.sin(angle), -radiusAt(at) * Math.cos(angle)];
+  });
+}
+
+export function disc(radius: number): string {
+  const r = radius.toFixed(1);
+  const across = (2 * Number(r)).toFixed(1);
+  return `m-${r} 0a${r} ${r} 0 0 0 ${across} 0a${r} ${r} 0 0 0 -${across} 0z`;
+}
+
+const [ARM, HUB] = [6.5, 2];
+const PLUS: Corner[] = [1, -1].flatMap((sign): Corner[] =>
+  (
+    [
+      [-HUB, -ARM],
+      [HUB, -ARM],
+      [HUB, -HUB],
+      [ARM, -HUB],
+      [ARM, HUB],
+      [HUB, HUB],
+    ] as const
+  ).map(([x, y]) => [sign * x, sign * y]),
+);
+const STAR = outline(regular(10, (corner) => (corner % 2 === 0 ? 9 : 4)));
+const TRIANGLE = regular(3, () => 6.5);
+
+const USUAL: Record<MarkKind, string> = {
+  goal: STAR,
+  success: disc(5),
+  failure: outline(PLUS, Math.PI / 4),
+  plain: outline(TRIANGLE),
+};
+const VISITING: Record<MarkKind, string> = {
+  goal: STAR,
+  success: outline(regular(4, () => 6.5)),
+  failure: outline(PLUS),
+  plain: outline(TRIANGLE, Math.PI),
+};
+
+/** Outcomes differ by shape, and so do the teams when they share a map. */
+export function shapeOf(kind: MarkKind, owner: Owner, isShared: boolean): string {
+  return (isShared && owner === "away" ? VISITING : USUAL)[kind];
+}

@@ -1,0 +1,89 @@
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { createStore, useStore, type StoreApi } from "zustand";
+import { Tappable } from "@/component/touch/Tappable";
+import { i18n } from "@/i18n";
+import type { Selection } from "@/rules/log/selection";
+import { colors, TOUCH } from "@/theme/tokens";
+
+type Picked = Partial<Selection>;
+type Picking = {
+  /** The events of the number, zone or mark that was tapped last. */
+  picked: Picked | null;
+  isPicked: (selection: Picked) => boolean;
+  /** Picking what is picked lets it go. */
+  pick: (selection: Picked | null) => void;
+};
+
+/** The last minutes stay the same choice while the clock moves them on. */
+export function selectionKey(selection: Picked): string {
+  return JSON.stringify(selection, (key, value: unknown) => (key === "now" ? undefined : value));
+}
+
+/** A store and not React state, so that a tap redraws two numbers and not the whole page. */
+function createPicking(): StoreApi<Picking> {
+  let key: string | null = null;
+  const isPicked = (selection: Picked): boolean => key !== null && key === selectionKey(selection);
+  return createStore<Picking>((set) => ({
+    picked: null,
+    isPicked,
+    pick: (selection) => {
+      const picked = selection && !isPicked(selection) ? selection : null;
+      key = picked && selectionKey(picked);
+      set({ picked });
+    },
+  }));
+}
+
+const PickingContext = createContext(createPicking());
+
+/** Holds the pick of the numbers inside it, until `scope` changes. */
+export function PickingScope(props: { scope: unknown; children: ReactNode }): ReactElement {
+  const { scope, children } = props;
+  const { store } = useMemo(() => ({ scope, store: createPicking() }), [scope]);
+  return <PickingContext value={store}>{children}</PickingContext>;
+}
+
+export function usePicking(): Picking {
+  return useStore(useContext(PickingContext));
+}
+
+type Props = {
+  selection: Picked;
+  /** Spoken. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  pickedStyle?: StyleProp<ViewStyle>;
+  testID?: string;
+  children: ReactNode;
+};
+
+/** A number that leads to its events. */
+export function Pickable(props: Props): ReactElement {
+  const { selection, label, style, pickedStyle = styles.picked, ...rest } = props;
+  const store = useContext(PickingContext);
+  const chosen = useStore(store, ({ isPicked }) => isPicked(selection));
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={chosen}
+      aria-label={label}
+      accessibilityHint={i18n.t("statistics.pickHint")}
+      onPress={() => store.getState().pick(selection)}
+      className="active:opacity-60"
+      style={[styles.target, style, chosen && pickedStyle]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  picked: { borderColor: colors.blue, backgroundColor: colors.field },
+});

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { CardIcon } from "@/component/statistics/CardIcon";
+import { Tappable } from "@/component/touch/Tappable";
+import type { PlayerLine } from "@/rules/statistics/players";
+import { edgeOn, textOn } from "@/theme/contrast";
+import { fonts, TOUCH } from "@/theme/tokens";
+import { table, TIGHT } from "./table";
+
+/** His shirt, name, minutes and cards. It opens his card. */
+export function PlayerName({ line, kit }: { line: PlayerLine; kit: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member, minutes, cards } = line;
+  const id = `${member.side}-${member.number}`;
+  const spoken = [
+    `${member.number} ${member.shirtName} ${minutes ?? 0} ${t("statistics.minutesPlayed")}`,
+    ...cards.map((card) => t(`common.card.${card}`)),
+  ];
+  return (
+    <Tappable
+      role="button"
+      aria-label={spoken.join(", ")}
+      accessibilityHint={t("statistics.openCard")}
+      onPress={() => navigation.navigate("PlayerCard", { playerId: member.id })}
+      testID={`player-row-${id}`}
+      className="active:opacity-60"
+      style={table.who}
+    >
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.shirt,
+          { backgroundColor: kit, borderColor: edgeOn(kit), color: textOn(kit) },
+        ]}
+      >
+        {member.number}
+      </Text>
+      <View style={table.named}>
+        <Text {...TIGHT} style={table.name}>
+          {member.shirtName}
+        </Text>
+        <View style={table.under}>
+          <Text {...TIGHT} style={table.minutes}>
+            <Text testID={`minutes-${id}`}>{minutes ?? 0}</Text>′
+          </Text>
+          {cards.map((card, at) => (
+            <CardIcon key={at} card={card} />
+          ))}
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const SHIRT = 30;
+
+const styles = StyleSheet.create({
+  shirt: {
+    alignSelf: "center",
+    width: SHIRT,
+    marginHorizontal: (TOUCH - SHIRT) / 2,
+    overflow: "hidden",
+    borderRadius: 8,
+    borderWidth: 1,
+    fontFamily: fonts.condensed,
+    fontSize: 18,
+    lineHeight: SHIRT - 2,
+    textAlign: "center",
+  },
+});

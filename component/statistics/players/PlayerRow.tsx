@@ -1,0 +1,111 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { Pickable } from "@/component/statistics/picking";
+import { NOTHING, readingText, readingWords } from "@/component/statistics/readingWords";
+import { Tappable } from "@/component/touch/Tappable";
+import type { PlayerFigure, PlayerLine, Readings } from "@/rules/statistics/players";
+import { colors } from "@/theme/tokens";
+import { PlayerName } from "./PlayerName";
+import { table, TIGHT } from "./table";
+
+type CellsProps = {
+  figures: readonly PlayerFigure[];
+  readings: Readings;
+  name: string;
+  /** Ends the cells' testIDs, such as `home-10`. */
+  id: string;
+};
+
+function Cells({ figures, readings, name, id }: CellsProps): ReactElement[] {
+  const { t } = useTranslation();
+  return figures.map((figure) => {
+    const reading = readings[figure];
+    const { main, detail } = readingWords(reading);
+    const label = `${name}, ${t(`statistics.figure.${figure}`)} ${readingText(reading)}`;
+    const testID = `${figure}-${id}`;
+    return reading.count === 0 ? (
+      <View
+        key={figure}
+        accessible
+        role="img"
+        aria-label={label}
+        testID={testID}
+        style={table.cell}
+      >
+        <Text {...TIGHT} style={[table.main, table.nil]}>
+          {main}
+        </Text>
+      </View>
+    ) : (
+      <Pickable
+        key={figure}
+        selection={reading.selection}
+        {...{ label, testID }}
+        style={table.cell}
+      >
+        <Text {...TIGHT} style={table.main}>
+          {main}
+        </Text>
+        {detail ? (
+          <Text allowFontScaling={false} style={table.detail}>
+            {detail}
+          </Text>
+        ) : null}
+      </Pickable>
+    );
+  });
+}
+
+/** The team's line, or that of its events with no player. */
+export function TotalRow(props: CellsProps): ReactElement {
+  return (
+    <View style={[table.row, table.shaded]}>
+      <View style={table.who}>
+        <Text style={[table.name, styles.total]}>{props.name}</Text>
+      </View>
+      <Cells {...props} />
+      <View style={table.cell} />
+    </View>
+  );
+}
+
+type RowProps = {
+  line: PlayerLine;
+  kit: string;
+  figures: readonly PlayerFigure[];
+  /** His place in the list of marks, which `onRate` opens there. */
+  place: number;
+  onRate: (place: number) => void;
+};
+
+export const PlayerRow = memo(function PlayerRow(props: RowProps): ReactElement {
+  const { line, kit, figures, place, onRate } = props;
+  const { t } = useTranslation();
+  const { member, rating } = line;
+  const id = `${member.side}-${member.number}`;
+  return (
+    <View style={table.row}>
+      <PlayerName line={line} kit={kit} />
+      <Cells figures={figures} readings={line} name={member.shirtName} id={id} />
+      <Tappable
+        role="button"
+        aria-label={`${member.shirtName}, ${t("statistics.column.rating")} ${rating ?? NOTHING}`}
+        accessibilityHint={t("statistics.rate")}
+        onPress={() => onRate(place)}
+        testID={`rating-${id}`}
+        className="active:opacity-60"
+        style={table.cell}
+      >
+        <Text {...TIGHT} style={[table.main, styles.rating]}>
+          {rating ?? NOTHING}
+        </Text>
+      </Tappable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  total: { alignSelf: "center", flex: 1, paddingLeft: 8 },
+  rating: { color: colors.blue },
+});

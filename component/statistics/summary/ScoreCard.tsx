@@ -1,0 +1,138 @@
+import { groups } from "d3-array";
+import type { TFunction } from "i18next";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { CardIcon } from "@/component/statistics/CardIcon";
+import { Pickable } from "@/component/statistics/picking";
+import type { Review } from "@/component/statistics/review";
+import { Badge } from "@/component/ui/Badge";
+import { Icon } from "@/component/ui/Icon";
+import { selectFormat } from "@/rules/core/currentMatch";
+import { SIDES, type Booking, type Side } from "@/rules/core/model";
+import { formatMinute, type MatchTime } from "@/rules/core/time";
+import { scoreText } from "@/rules/match/score";
+import { findMember, otherSide } from "@/rules/match/squads";
+import { selectIncidents } from "@/rules/statistics/incidents";
+import { colors, textSizes } from "@/theme/tokens";
+
+type Line = { kind: "goal" | Booking["card"]; text: string };
+type Props = Pick<Review, "tables" | "squads" | "kits">;
+type Timed = MatchTime & { playerId: string | null };
+
+/** More scorers than this share one paragraph. */
+const MOST_SCORER_LINES = 5;
+
+/** A line for each scorer, one for all who were booked, and one for each who was sent off. */
+function linesOf(t: TFunction, { tables, squads }: Props, side: Side): Line[] {
+  const { goals, bookings } = selectIncidents(tables)[side];
+  const format = selectFormat(tables);
+  const told = (entries: Timed[], team = side): string => {
+    const name = findMember(squads, entries[0]?.playerId ?? null)?.shirtName;
+    const minutes = entries.map((entry) => formatMinute(entry, format)).join(", ");
+    return `${name ?? squads[team].team.code}\u00a0${minutes}`;
+  };
+  const yellows = groups(
+    bookings.filter(({ card }) => card === "yellow"),
+    ({ playerId }) => playerId,
+  ).map(([, cards]) => told(cards));
+  const scorers = groups(goals, ({ playerId, isOwnGoal }) => `${playerId} ${isOwnGoal}`).map(
+    ([, scored]) =>
+      scored[0]?.isOwnGoal
+        ? `${told(scored, otherSide(side))} (${t("statistics.ownGoal")})`
+        : told(scored),
+  );
+  const scorerLines = scorers.length > MOST_SCORER_LINES ? [scorers.join(" · ")] : scorers;
+  return [
+    ...scorerLines.map((text): Line => ({ kind: "goal", text })),
+    ...(yellows.length > 0 ? [{ kind: "yellow" as const, text: yellows.join(", ") }] : []),
+    ...bookings
+      .filter(({ card }) => card === "red")
+      .map((red): Line => ({ kind: "red", text: `${told([red])} (${t("statistics.sentOff")})` })),
+  ];
+}
+
+function Incidents({ review, side }: { review: Props; side: Side }): ReactElement {
+  const { t } = useTranslation();
+  const lines = linesOf(t, review, side);
+  if (lines.length === 0) return <View style={styles.empty} />;
+  const { goals, bookings } = selectIncidents(review.tables)[side];
+  const spoken = lines.map(
+    ({ kind, text }) => `${t(kind === "goal" ? "statistics.goal" : `common.card.${kind}`)} ${text}`,
+  );
+  return (
+    <Pickable
+      selection={{ ids: [...goals, ...bookings].map(({ id }) => id) }}
+      label={[review.squads[side].team.name, ...spoken].join(". ")}
+      style={styles.column}
+      testID={`incidents-${side}`}
+    >
+      {lines.map(({ kind, text }, at) => (
+        <View key={at} style={[styles.line, side === "away" && styles.mirrored]}>
+          <View style={styles.icon}>
+            {kind === "goal" ? <Icon name="football" size={14} /> : <CardIcon card={kind} />}
+          </View>
+          <Text
+            testID={`${kind}-${side}`}
+            numberOfLines={kind === "goal" ? MOST_SCORER_LINES : undefined}
+            maxFontSizeMultiplier={1.2}
+            style={[styles.text, side === "away" && styles.right]}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
+    </Pickable>
+  );
+}
+
+/** The score, scorers and cards are the whole match's in every span: they stand. */
+export const ScoreCard = memo(function ScoreCard(review: Props): ReactElement {
+  const { tables, squads, kits } = review;
+  const score = scoreText(tables);
+  const { home, away } = selectIncidents(tables);
+  const hasIncidents = [home, away].some(({ goals, bookings }) => goals.length + bookings.length);
+  return (
+    <View className="rounded-lg border border-edge p-1">
+      <View className="flex-row items-center justify-between px-1.5">
+        <Badge text={squads.home.team.code} color={kits.home} />
+        <Pickable
+          selection={{ ids: [...home.goals, ...away.goals].map(({ id }) => id) }}
+          label={`${squads.home.team.name} ${score} ${squads.away.team.name}`}
+        >
+          <Text
+            testID="statistics-score"
+            allowFontScaling={false}
+            className="px-2 font-condensed text-[40px] leading-[44px] text-ink"
+          >
+            {score}
+          </Text>
+        </Pickable>
+        <Badge text={squads.away.team.code} color={kits.away} />
+      </View>
+      {hasIncidents && (
+        <View className="flex-row">
+          {SIDES.map((side) => (
+            <Incidents key={side} review={review} side={side} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, flexShrink: 1, minWidth: "43%", padding: 2 },
+  empty: { flexGrow: 1, minWidth: "20%" },
+  line: { flexDirection: "row", gap: 4 },
+  mirrored: { flexDirection: "row-reverse" },
+  icon: { width: 14, height: 19, alignItems: "center", justifyContent: "center" },
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    fontSize: textSizes.caption,
+    lineHeight: 19,
+    color: colors.ink,
+  },
+  right: { textAlign: "right" },
+});

@@ -1,0 +1,106 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { CellFace } from "@/component/library/cell/CellFace";
+import { cellLabel, cellText, type CellText } from "@/component/library/cell/cellText";
+import { useCellContext } from "@/component/library/cell/useCellContext";
+import { asButton } from "@/component/touch/activation";
+import type { Finger } from "@/component/touch/fingers";
+import { Surface } from "@/component/touch/Surface";
+import { contains, type Box, type Size } from "@/component/ui/box";
+import type { Point } from "@/rules/core/pitch";
+import { selectActiveButtons, selectActiveGrid, type GridButton } from "@/rules/library/library";
+import { useTables } from "@/state/core/tables";
+import { isEventStep, useSheet } from "@/state/tagging/sheet";
+import { tag } from "@/state/tagging/tagging";
+import { textOn } from "@/theme/contrast";
+import { colors } from "@/theme/tokens";
+import { holdCell, useHeldCell } from "./heldCell";
+
+/** The gap between cells is their border, so no tap can fall between two. */
+const BORDER = 1;
+const INSET = 2 * BORDER + 3;
+
+type Placed = { button: GridButton; box: Box };
+
+/** Marks the cell under a thumb, or else the one whose event the sheet is asking about. */
+function Ring({ cells }: { cells: readonly Placed[] }): ReactElement {
+  const asked = useSheet(({ step }) => (isEventStep(step) ? step.cellId : undefined));
+  const held = useHeldCell((state) => state.held?.button.cell.id);
+  const marked = cells.find(({ button }) => button.cell.id === (held ?? asked));
+  const look = marked && { ...marked.box, borderColor: textOn(marked.button.category.color) };
+  return <View style={[styles.ring, look ?? styles.hidden]} />;
+}
+
+type CellProps = Box & CellText & { button: GridButton };
+
+const Cell = memo(function Cell({
+  button,
+  left,
+  top,
+  width,
+  height,
+  ...text
+}: CellProps): ReactElement {
+  const { t } = useTranslation();
+  const { row, col } = button.cell;
+  const { color } = button.category;
+  return (
+    <View
+      {...asButton(cellLabel(t, text), () => tag(button))}
+      style={[styles.cell, { left, top, width, height, backgroundColor: color }]}
+      testID={`cell-${row}-${col}`}
+    >
+      <CellFace {...text} color={color} width={width - INSET} height={height - INSET} />
+    </View>
+  );
+});
+
+/** The active grid. Neither a tag nor a tick of the clock redraws it. */
+export const ActionGrid = memo(function ActionGrid(size: Size): ReactElement {
+  const { t } = useTranslation();
+  const { rows = 1, cols = 1 } = useTables(selectActiveGrid) ?? {};
+  const context = useCellContext();
+  const [width, height] = [size.width / cols, size.height / rows];
+  const cells = useTables(selectActiveButtons).map((button): Placed => {
+    const { row, col } = button.cell;
+    return { button, box: { left: (col - 1) * width, top: (row - 1) * height, width, height } };
+  });
+  const cellAt = (at: Point): Placed | undefined => cells.find(({ box }) => contains(box, at));
+
+  function land(at: Point): Finger | undefined {
+    const cell = cellAt(at);
+    return cell && holdCell(cell.button, cell.box, at);
+  }
+
+  return (
+    <Surface
+      onLand={land}
+      buttonAt={(at) => cellAt(at)?.button.cell.id}
+      style={[styles.grid, size]}
+      testID="action-grid"
+    >
+      {cells.length === 0 && (
+        <Text className="px-6 text-center text-body text-sky">{t("tagging.emptyGrid")}</Text>
+      )}
+      {cells.map(({ button, box }) => (
+        <Cell key={button.cell.id} button={button} {...box} {...cellText(t, button, context)} />
+      ))}
+      <Ring cells={cells} />
+    </Surface>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { justifyContent: "center" },
+  cell: {
+    position: "absolute",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 9,
+    borderWidth: BORDER,
+    borderColor: colors.night,
+  },
+  ring: { position: "absolute", borderRadius: 9, borderWidth: 3, pointerEvents: "none" },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,100 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { asButton } from "@/component/touch/activation";
+import type { Box } from "@/component/ui/box";
+import { fitLabel } from "@/component/ui/fitLabel";
+import type { Member } from "@/rules/match/squads";
+import { edgeOn, textOn } from "@/theme/contrast";
+import { colors, fonts } from "@/theme/tokens";
+
+type Props = Box & {
+  member: Member;
+  code: string;
+  kit: string;
+  keeper: boolean;
+  booked: boolean;
+  /** The present answer, or the shirt that is being moved. */
+  chosen: boolean;
+  onActivate: (member: Member) => void;
+};
+
+/** One shirt of the picker. A keeper's is his team's the other way round. */
+export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
+  const { member, code, kit, keeper, booked, chosen, onActivate, ...box } = props;
+  const { t } = useTranslation();
+  const { side, number, shirtName } = member;
+  const [backgroundColor, color] = keeper ? [colors.field, colors.ink] : [kit, textOn(kit)];
+  const size = Math.min(34, box.height * 0.46);
+  const label = [`${code} ${number} ${shirtName}`, booked && t("common.card.yellow")]
+    .filter(Boolean)
+    .join(", ");
+  return (
+    <View
+      {...asButton(label, () => onActivate(member))}
+      aria-pressed={chosen || undefined}
+      style={[styles.place, box]}
+      testID={`player-${side}-${number}`}
+    >
+      <View
+        style={[
+          styles.face,
+          { backgroundColor, borderColor: edgeOn(kit) },
+          keeper && styles.keeper,
+          chosen && styles.chosen,
+        ]}
+      >
+        <Text
+          allowFontScaling={false}
+          style={[styles.text, { color, fontSize: size, lineHeight: size }]}
+        >
+          {number}
+        </Text>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[
+            styles.text,
+            {
+              color,
+              fontSize: fitLabel(
+                shirtName,
+                box.width - 7,
+                16,
+                Math.min(14, Math.round(box.height / 4)),
+              ),
+            },
+          ]}
+        >
+          {shirtName}
+        </Text>
+        {booked && <View style={styles.card} testID={`booked-${side}-${number}`} />}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  place: { position: "absolute", padding: 1.5 },
+  face: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 8,
+    borderWidth: 1,
+  },
+  keeper: { borderWidth: 3 },
+  chosen: { borderWidth: 4, borderColor: colors.amber },
+  text: { maxWidth: "100%", fontFamily: fonts.condensed },
+  card: {
+    position: "absolute",
+    top: 2,
+    right: 2,
+    width: 9,
+    height: 13,
+    borderRadius: 2,
+    borderWidth: 1,
+    borderColor: colors.ink,
+    backgroundColor: colors.amber,
+  },
+});

@@ -1,0 +1,92 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ClockPrompt, useClockPrompt } from "@/component/clock/ClockPrompt";
+import { DockedToast } from "@/component/frame/DockedToast";
+import { useShownToast } from "@/component/frame/useShownToast";
+import { useLater } from "@/component/touch/useLater";
+import type { Box } from "@/component/ui/box";
+import { Chip } from "@/component/ui/Chip";
+import type { Squads } from "@/rules/match/squads";
+import { selectUnfinished } from "@/rules/tagging/unfinished";
+import { useTables } from "@/state/core/tables";
+import { useToast, type Toast } from "@/state/core/toast";
+import { catchUp } from "@/state/tagging/questions";
+import { isEventStep, isHalfStep, useSheet, type Step } from "@/state/tagging/sheet";
+import { colors } from "@/theme/tokens";
+import { Hint } from "./Hint";
+
+const CHIP_WIDTH = 96;
+
+/** The entry that is being entered now is not yet unfinished, unless the walk led to it. */
+function beingEntered(step: Step): number | null {
+  return (isEventStep(step) || isHalfStep(step)) && !step.walking ? step.id : null;
+}
+
+function useUnfinishedCount(): number {
+  const entered = useSheet(({ step }) => beingEntered(step));
+  return useTables((tables) => selectUnfinished(tables).filter(({ id }) => id !== entered).length);
+}
+
+type Props = {
+  box: Box;
+  squads: Squads;
+  /** It lies over the video, so it shows no hints. */
+  overlies?: boolean;
+};
+
+const Notice = memo(function Notice(
+  props: Props & { toast: Toast | null; count: number },
+): ReactElement {
+  const { box, squads, overlies, toast, count } = props;
+  const { t } = useTranslation();
+  const prompting = useClockPrompt();
+  const width = box.width - (count > 0 ? CHIP_WIDTH : 0);
+  const toFinish = t("tagging.toFinish", { number: count });
+  return (
+    <View style={[styles.row, box]}>
+      <View style={styles.message}>
+        {toast ? (
+          <DockedToast toast={toast} width={width} />
+        ) : prompting ? (
+          <ClockPrompt />
+        ) : (
+          !overlies && <Hint squads={squads} />
+        )}
+      </View>
+      {count > 0 && (
+        <View style={styles.chip}>
+          <Chip
+            text={toFinish}
+            spoken={toFinish}
+            icon="chevron-forward"
+            fill={colors.amber}
+            onPress={catchUp}
+            testID="finish-queue"
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+/**
+ * A toast, or else the clock's prompt, or else a hint; and beside it the count of what is
+ * unfinished. A touch's own answer is drawn first, and these a moment later.
+ */
+export const NoticeRow = memo(function NoticeRow(props: Props): ReactElement {
+  const toast = useLater(useShownToast(useToast((state) => state.docked)));
+  return <Notice {...props} toast={toast} count={useLater(useUnfinishedCount())} />;
+});
+
+const styles = StyleSheet.create({
+  row: {
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 4,
+    pointerEvents: "box-none",
+  },
+  message: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
+  chip: { width: CHIP_WIDTH },
+});

@@ -1,0 +1,3 @@
+import type { pitchView as english } from "@/i18n/en/statistics/pitchView";
+
+export const pitchView = {} satisfies typeof english;

@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { id, millis, period } from "@/rules/core/fields";
+
+const fileId = z.int().min(1);
+/** A frame of one of the files. */
+const spot = { fileId, atMs: millis };
+
+export const videoRows = {
+  /** `id` is the match's id. */
+  videos: z.object({
+    id,
+    files: z
+      .array(
+        z.object({
+          id: fileId,
+          localUri: z.string().min(1),
+          durationMs: millis,
+          /** The phone's time. Entries made before it were not tagged from this file. */
+          attachedAt: z.int(),
+        }),
+      )
+      .min(1),
+    /** For each period that is synced, one frame and the period's time in it. */
+    syncs: z.array(z.object({ period, ...spot, clockMs: millis })),
+    /** Where the player was left. */
+    leftAt: z.object(spot).optional(),
+  }),
+};
+
+export const videoSettings = {
+  /** How long before and after its moment a clip runs. */
+  clipBeforeMs: millis.optional(),
+  clipAfterMs: millis.optional(),
+  /** Whether the video being tagged pauses while the sheet asks. */
+  pausesToAsk: z.boolean().optional(),
+};

@@ -1,0 +1,134 @@
+import { findRow } from "@/rules/core/change";
+import { isEvent, playersIn } from "@/rules/core/entries";
+import type { Entry, Tables } from "@/rules/core/model";
+import { isWithin } from "@/rules/core/time";
+import { findAdjective } from "@/rules/library/library";
+import { ownerOf, type Owner } from "@/rules/match/owner";
+import { findMember, selectSquads, type Squads } from "@/rules/match/squads";
+import { selectPlay } from "@/rules/tagging/play";
+import { isUnfinished } from "@/rules/tagging/unfinished";
+import { rangeOf, type Span } from "./span";
+import { ANY_SUBJECT, NONE, subjectTest, type Subject } from "./subject";
+import { attackingPlace, isInZone, type Zone } from "./zones";
+
+/**
+ * Some of the match's entries, for Statistics, the log and the video. An entry must pass every part
+ * that is set. Time, team and player apply to entries of every kind; the rest leaves only events,
+ * or only bookings for the figure `cards`.
+ */
+export type Selection = Subject & {
+  span: Span | null;
+  side: Owner | null;
+  /** A player's id, or `NONE`. */
+  playerId: string | null;
+  zone: Zone | null;
+  /** Only the passes that are linked to this player. */
+  receiverId: string | null;
+  /** Only these entries, such as the shots of one mark. */
+  ids: readonly number[] | null;
+  unfinished: boolean;
+  starred: boolean;
+};
+
+export const EVERYTHING: Selection = {
+  ...ANY_SUBJECT,
+  span: null,
+  side: null,
+  playerId: null,
+  zone: null,
+  receiverId: null,
+  ids: null,
+  unfinished: false,
+  starred: false,
+};
+
+export function selectionOf(parts: Partial<Selection>): Selection {
+  const given = Object.entries(parts).filter(([, part]) => part !== undefined);
+  return { ...EVERYTHING, ...Object.fromEntries(given) };
+}
+
+function hasSubject(subject: Subject): boolean {
+  const { figure, categoryIds, actionId, adjective, outcome, rated } = subject;
+  return rated || categoryIds.length > 0 || Boolean(figure ?? actionId ?? adjective ?? outcome);
+}
+
+export function isNarrowed(selection: Selection): boolean {
+  const { span, side, playerId, zone, receiverId, ids, unfinished } = selection;
+  return (
+    unfinished ||
+    selection.starred ||
+    hasSubject(selection) ||
+    Boolean(span ?? side ?? playerId ?? zone ?? receiverId ?? ids)
+  );
+}
+
+type Test = (entry: Entry) => boolean;
+
+function testsOf(tables: Tables, squads: Squads, selection: Selection): Test[] {
+  const { span, side, playerId, zone, receiverId, ids, unfinished, figure } = selection;
+  const tests: Test[] = [];
+  if (span) {
+    const range = rangeOf(tables, span);
+    tests.push((entry) => isWithin(entry, range));
+  }
+  if (side) tests.push((entry) => ownerOf(entry, squads) === side);
+  if (playerId === NONE) tests.push((entry) => isEvent(entry) && entry.playerId === null);
+  else if (playerId) tests.push((entry) => playersIn(entry).includes(playerId));
+  if (figure === "cards") tests.push((entry) => entry.kind === "booking");
+  else if (hasSubject(selection)) {
+    const isCovered = subjectTest(selection, tables.actionTypes);
+    tests.push((entry) => isEvent(entry) && isCovered(entry));
+  }
+  if (zone) {
+    tests.push(
+      (entry) => isEvent(entry) && isInZone(attackingPlace(entry, ownerOf(entry, squads)), zone),
+    );
+  }
+  if (receiverId) {
+    const receptions = selectPlay(tables).links;
+    tests.push(({ id }) => receptions.get(id)?.playerId === receiverId);
+  }
+  if (ids) {
+    const chosen = new Set(ids);
+    tests.push(({ id }) => chosen.has(id));
+  }
+  if (selection.starred) tests.push(({ starred }) => starred === true);
+  if (unfinished) tests.push((entry) => isUnfinished(entry, tables.actionTypes));
+  return tests;
+}
+
+const lastResults = new WeakMap<Selection, { inputs: unknown[]; entries: readonly Entry[] }>();
+
+/**
+ * The selected entries, in match order. The same selection of the same data gives the same array,
+ * so it can be a store's selector: `useTables((tables) => select(tables, selection))`.
+ */
+export function select(tables: Tables, selection: Selection): readonly Entry[] {
+  const all = selectPlay(tables).entries;
+  const squads = selectSquads(tables);
+  if (!squads || !isNarrowed(selection)) return all;
+  const inputs = [all, squads, tables.actionTypes, tables.matches];
+  const last = lastResults.get(selection);
+  if (last?.inputs.every((input, at) => input === inputs[at])) return last.entries;
+  const entries = testsOf(tables, squads, selection).reduce((rest, test) => rest.filter(test), all);
+  lastResults.set(selection, { inputs, entries });
+  return entries;
+}
+
+/** Without the players, action and adjective that no longer exist. Otherwise the same object. */
+export function stillValid(tables: Tables, selection: Selection): Selection {
+  const { playerId, receiverId, actionId, adjective } = selection;
+  const squads = selectSquads(tables);
+  const isGone = (id: string | null): boolean =>
+    id !== null && id !== NONE && !(squads && findMember(squads, id));
+  const action = findRow(tables.actionTypes, actionId);
+  const isVariantGone =
+    action && adjective && adjective !== NONE && !findAdjective(action, adjective);
+  const dropped: Partial<Selection> = {
+    ...(isGone(playerId) && { playerId: null }),
+    ...(isGone(receiverId) && { receiverId: null }),
+    ...(actionId !== null && !action && { actionId: null, adjective: null }),
+    ...(isVariantGone && { adjective: null }),
+  };
+  return Object.keys(dropped).length > 0 ? { ...selection, ...dropped } : selection;
+}

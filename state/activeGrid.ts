@@ -1,6 +1,0 @@
-import { changeSettings } from "@/rules/core/settings";
-import { perform } from "./tables";
-
-export function chooseGrid(activeGridId: string): void {
-  perform((tables) => changeSettings(tables, { activeGridId }));
-}

@@ -1,0 +1,7 @@
+import type { Refusal } from "@/rules/core/refusal";
+import { changePlayerCard, type Card } from "@/rules/match/playerCard";
+import { submit } from "@/state/core/tables";
+
+export function savePlayerCard(playerId: string, card: Card): Promise<Refusal | null> {
+  return submit((tables) => changePlayerCard(tables, playerId, card));
+}

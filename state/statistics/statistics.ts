@@ -1,0 +1,83 @@
+import { create } from "zustand";
+import { i18n } from "@/i18n";
+import type { Period, Side } from "@/rules/core/model";
+import type { Selection } from "@/rules/log/selection";
+import { NONE, type Subject } from "@/rules/log/subject";
+import { findMember, selectSquads } from "@/rules/match/squads";
+import { ratePlayer, type Order, type PlayerLine } from "@/rules/statistics/players";
+import { perform, useTables } from "@/state/core/tables";
+import { performWithUndo } from "@/state/core/undo";
+
+export const PAGES = ["summary", "pitch", "players", "counts"] as const;
+export const DRAWINGS = ["zones", "marks", "links"] as const;
+export type Page = (typeof PAGES)[number];
+export type Drawing = (typeof DRAWINGS)[number];
+
+export type StatisticsView = {
+  page: Page;
+  span: "match" | Period | "last";
+  /** The team on Pitch and Players; `null` until the analyst chooses one. */
+  side: Side | null;
+  /** What Pitch shows. `subject` is `null` until the analyst chooses one. */
+  bothTeams: boolean;
+  playerId: string | null;
+  subject: Partial<Subject> | null;
+  drawing: Drawing;
+  order: Order;
+  /** Counts by player, of one action or of all; `null` counts by team. */
+  byPlayer: { actionId: string | null } | null;
+};
+
+const FIRST_VIEW: StatisticsView = {
+  page: "summary",
+  span: "match",
+  side: null,
+  bothTeams: false,
+  playerId: null,
+  subject: null,
+  drawing: "zones",
+  order: { by: "number", descending: false },
+  byPlayer: null,
+};
+
+/** It lives here because Statistics unmounts whenever another tab is chosen. */
+export const useStatisticsView = create<StatisticsView>(() => FIRST_VIEW);
+
+export function showInStatistics(parts: Partial<StatisticsView>): void {
+  useStatisticsView.setState(parts);
+}
+
+export function showTeam(side: Side): void {
+  showInStatistics({ side, bothTeams: false, playerId: null });
+}
+
+/** Whether Pitch's own controls can say this selection. */
+export function isMappable({ side, playerId, ids, span }: Partial<Selection>): boolean {
+  return side !== "none" && playerId !== NONE && !ids && span?.kind !== "range";
+}
+
+export function showOnMap(selection: Partial<Selection>): void {
+  const { playerId = null, figure, actionId, adjective, outcome } = selection;
+  const squads = selectSquads(useTables.getState());
+  const side = (squads && findMember(squads, playerId)?.side) ?? selection.side;
+  showInStatistics({
+    page: "pitch",
+    ...(side && side !== "none" ? { side, bothTeams: false } : { bothTeams: true }),
+    playerId,
+    subject: { figure, actionId, adjective, outcome },
+  });
+}
+
+export function resetStatisticsView(): void {
+  useStatisticsView.setState(FIRST_VIEW, true);
+}
+
+/** The same mark again clears it. A mark that is replaced can be brought back from a toast. */
+export function rate({ member, rating: was }: PlayerLine, mark: number): void {
+  const rating = mark === was ? null : mark;
+  if (was === null) return void perform((tables) => ratePlayer(tables, member.id, rating));
+  performWithUndo(
+    (tables) => ratePlayer(tables, member.id, rating),
+    i18n.t("statistics.ratingWas", { player: member.shirtName, rating: was }),
+  );
+}

@@ -1,0 +1,141 @@
+import type { Booking, Tables } from "@/rules/core/model";
+import { selectSettings } from "@/rules/core/settings";
+import { MINUTE } from "@/rules/core/time";
+import { selectActiveButtons } from "@/rules/library/library";
+import { restartMatch } from "@/rules/match/match";
+import { changeClock, settingTo } from "@/state/clock/clockChanges";
+import { perform, useTables, whenWritten } from "@/state/core/tables";
+import { takeToastAction, useToast } from "@/state/core/toast";
+import { saveCorrection, startCorrection } from "@/state/log/corrections";
+import { openApp } from "@/state/startup";
+import { deletePlayer } from "@/state/teams/teams";
+import { createRepository } from "@/storage/repository";
+import { Disk } from "@/tests/support/disk";
+import { creation, emptyMatch, KICKOFF, member, toStored } from "@/tests/support/matches";
+import { faultsIn } from "@/tests/support/soundness";
+import { deleteEntry, setDefault } from "./entries";
+import { changeNote, startNote } from "./notes";
+import { pick } from "./picker";
+import { showCard, startQuickEntry } from "./quickEntries";
+import { tag } from "./tagging";
+
+import "@/state/effects";
+
+const match = emptyMatch();
+const now = (): Tables => useTables.getState();
+const shirt = (number: number) => member(match, "home", number);
+const credit = (number: number) => ({ teamId: shirt(number).teamId, playerId: shirt(number).id });
+const cards = () => now().bookings.map(({ card }) => card);
+let disk: Disk;
+
+function book(number: number) {
+  startQuickEntry("booking");
+  pick(credit(number));
+  showCard("yellow");
+}
+
+function substitute(leaving: number, entering: number) {
+  startQuickEntry("substitution");
+  pick(credit(leaving));
+  pick(credit(entering));
+}
+
+beforeEach(async () => {
+  jest.spyOn(Date, "now").mockReturnValue(KICKOFF);
+  disk = new Disk("android", await toStored(match));
+  await openApp(createRepository(disk.run()));
+});
+
+afterEach(async () => {
+  await whenWritten();
+  expect(faultsIn(now())).toEqual([]);
+});
+
+test("a second yellow and a tag that are retried together share no id with the red", async () => {
+  book(10);
+  startQuickEntry("booking");
+  pick(credit(10));
+  await whenWritten();
+  disk.beforeWrite = () => Promise.reject(new Error("I/O error"));
+  showCard("yellow");
+  await whenWritten();
+  tag(selectActiveButtons(now())[0]!);
+  await whenWritten();
+  disk.beforeWrite = () => undefined;
+  takeToastAction();
+  expect([cards(), now().events.length]).toEqual([["yellow", "yellow", "red"], 1]);
+});
+
+test("a retried tag goes to the default of its own time", async () => {
+  setDefault(credit(9));
+  await whenWritten();
+  disk.beforeWrite = (key) => (key === "events" ? Promise.reject(new Error("Full")) : null);
+  tag(selectActiveButtons(now())[0]!);
+  await whenWritten();
+  setDefault(credit(10));
+  await whenWritten();
+  disk.beforeWrite = () => undefined;
+  takeToastAction();
+  expect(now().events).toMatchObject([credit(9)]);
+});
+
+test("undoing a missed yellow takes away the red that a later one has led to", async () => {
+  const fields = { kind: "booking", playerId: shirt(10).id, card: "yellow", automatic: false };
+  await saveCorrection({ ...startCorrection(undefined)!.origin, ...fields } as Booking, true);
+  book(10);
+  expect(cards()).toEqual(["yellow", "yellow", "red"]);
+  takeToastAction();
+  expect(cards()).toEqual(["yellow"]);
+});
+
+test("undoing a shift of the clock takes back a card that was finished in between", () => {
+  changeClock(
+    settingTo(() => 10 * MINUTE, false),
+    "set",
+  );
+  startQuickEntry("booking");
+  pick(credit(10));
+  jest.spyOn(Date, "now").mockReturnValue(KICKOFF + 500);
+  changeClock(
+    settingTo(() => 12 * MINUTE, true),
+    "set",
+  );
+  showCard("yellow");
+  takeToastAction();
+  expect(now().bookings).toMatchObject([{ clockMs: 10 * MINUTE }]);
+});
+
+test("a deleted player leaves the drafts that name him, and Restore puts him back", async () => {
+  startNote();
+  changeNote({ text: "Warming up", playerId: shirt(18).id });
+  startQuickEntry("booking");
+  pick(credit(18));
+  await whenWritten();
+  const named = () => [...now().noteDrafts, ...now().halfEntries].map(({ playerId }) => playerId);
+  await deletePlayer(shirt(18));
+  expect(named()).toEqual([undefined, null]);
+  takeToastAction();
+  expect(named()).toEqual([shirt(18).id, shirt(18).id]);
+});
+
+describe("the default's heir", () => {
+  beforeEach(() => {
+    setDefault(credit(9));
+    substitute(9, 18);
+    useToast.getState().toast!.action!.run();
+    expect(selectSettings(now()).defaultHeirs).toHaveLength(1);
+  });
+
+  test("does not outlast the match", () => {
+    const next = creation();
+    perform((tables) => restartMatch(tables, next));
+    expect(selectSettings(now()).defaultPlayerId).toBe(shirt(9).id);
+    expect(selectSettings(now()).defaultHeirs).toBeUndefined();
+  });
+
+  test("does not outlast the player", async () => {
+    deleteEntry(now().substitutions[0]!);
+    await deletePlayer(shirt(18));
+    expect(selectSettings(now()).defaultHeirs).toEqual([]);
+  });
+});

@@ -1,0 +1,90 @@
+import { create } from "zustand";
+import { findRow } from "@/rules/core/change";
+import type { HalfEntry, MatchEvent, Side, Tables } from "@/rules/core/model";
+import type { Question } from "@/rules/library/library";
+
+/** `walking` while the unfinished chip leads from one entry to the next. */
+type About = { id: number; walking?: boolean };
+
+/** A question about a saved event. `cellId` is the grid button that made it. */
+export type EventStep = About & { kind: Question; later: readonly Question[]; cellId?: string };
+/** A question about a half-entered substitution or booking. */
+export type HalfStep = About & { kind: "leaves" | "enters" | "booked" | "card" };
+export type Menu = "default" | "period" | "clock" | "grids" | "follow" | "plan" | "score";
+
+/** What the tagging sheet shows. At rest it holds the last five or, while following, the shirts. */
+export type Step =
+  | EventStep
+  | HalfStep
+  | { kind: "rest" | "note" | Menu }
+  | { kind: "swap"; resume: EventStep }
+  /** The analyst is swapping two shirts. `from` is the starter whose place he touched first. */
+  | { kind: "move"; from?: string; resume: Step };
+
+type Sheet = {
+  step: Step;
+  /** The team whose whole squad is listed in place of the shirts. */
+  tab: Side | null;
+  /** Whether the last five are showing, although the analyst is following. */
+  listing: boolean;
+};
+
+const REST: Step = { kind: "rest" };
+
+export const useSheet = create<Sheet>(() => ({ step: REST, tab: null, listing: false }));
+
+export function isEventStep(step: Step): step is EventStep {
+  return step.kind === "adjective" || step.kind === "player" || step.kind === "location";
+}
+
+export function isHalfStep(step: Step): step is HalfStep {
+  return ["leaves", "enters", "booked", "card"].includes(step.kind);
+}
+
+/** Whether the step asks this now or will. A tablet takes the answers in any order. */
+export function isOpen(step: Step, question: Question): step is EventStep {
+  return isEventStep(step) && (step.kind === question || step.later.includes(question));
+}
+
+/** The event that a step is about. */
+export function eventOfStep(tables: Tables, step: Step): MatchEvent | undefined {
+  const about = step.kind === "swap" ? step.resume : step;
+  return isEventStep(about) ? findRow(tables.events, about.id) : undefined;
+}
+
+export function halfEntryOfStep(tables: Tables, step: Step): HalfEntry | undefined {
+  return isHalfStep(step) ? findRow(tables.halfEntries, step.id) : undefined;
+}
+
+export function currentStep(): Step {
+  return useSheet.getState().step;
+}
+
+export function openStep(step: Step): void {
+  useSheet.setState({ step, tab: null, listing: false });
+}
+
+export function closeSheet(): void {
+  const { step, tab, listing } = useSheet.getState();
+  if (step.kind !== "rest" || tab || listing) openStep(REST);
+}
+
+/** An undo or a failed write can take away the very entry that the sheet is asking about. */
+export function closeOrphanedStep(tables: Tables): void {
+  const step = currentStep();
+  if (isEventStep(step) && !eventOfStep(tables, step)) closeSheet();
+  if (isHalfStep(step) && !halfEntryOfStep(tables, step)) closeSheet();
+}
+
+/** A second tap on a top-bar control closes its menu. */
+export function toggleMenu(kind: Menu): void {
+  openStep(currentStep().kind === kind ? REST : { kind });
+}
+
+export function showTeamTab(tab: Side | null): void {
+  useSheet.setState({ tab });
+}
+
+export function showLastFive(): void {
+  useSheet.setState({ listing: true, tab: null });
+}

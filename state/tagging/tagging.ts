@@ -1,0 +1,99 @@
+import { haptics } from "@/device/haptics";
+import { findRow } from "@/rules/core/change";
+import { requireMatch } from "@/rules/core/currentMatch";
+import type { MatchEvent, Outcome, Tables } from "@/rules/core/model";
+import { orient, type Point } from "@/rules/core/pitch";
+import { required } from "@/rules/core/refusal";
+import type { Credit } from "@/rules/core/settings";
+import { adjectiveFor, type GridButton, type Question } from "@/rules/library/library";
+import { putEntries } from "@/rules/match/recording";
+import { eventFromTap, openQuestions, type Stamp } from "@/rules/tagging/tagging";
+import { stampTime } from "@/state/clock/clock";
+import { perform, useTables } from "@/state/core/tables";
+import { deleteEntry, nextEntryId } from "./entries";
+import { ask, moveOn } from "./questions";
+import { currentStep, eventOfStep, isEventStep, isOpen } from "./sheet";
+
+/** The first touch is the event: it takes the time and saves. */
+export function recordEvent(
+  make: (tables: Tables, stamp: Stamp) => MatchEvent,
+): MatchEvent | undefined {
+  const time = stampTime();
+  if (!time) return undefined;
+  const stamp = { ...time, id: nextEntryId() };
+  // Made once, so that a Retry credits whoever was the default at the touch.
+  let event: MatchEvent | undefined;
+  if (!perform((tables) => putEntries(tables, [(event ??= make(tables, stamp))]))) return undefined;
+  haptics.tagged();
+  return event;
+}
+
+/** Returns whether the event was amended. */
+function amendEvent(id: number, fields: Partial<MatchEvent>): boolean {
+  const change = perform((tables) =>
+    putEntries(tables, [{ ...required(findRow(tables.events, id)), ...fields }]),
+  );
+  return change !== null;
+}
+
+/** What a flick on the cell says from now on; `null` takes the flick back. */
+export type Flick = (outcome: Outcome | null) => void;
+
+/** Records the button's event, and asks for the rest. Returns what a flick of that finger does. */
+export function tag(button: GridButton): Flick | undefined {
+  const event = recordEvent((tables, stamp) => eventFromTap(tables, button, stamp));
+  if (!event) return undefined;
+  const { action, cell } = button;
+  const about = { id: event.id, cellId: cell.id };
+  const questionsLeft = (now: MatchEvent): Question[] =>
+    openQuestions(now, action).filter((question) => question !== "location" || !cell.skipsLocation);
+  ask(about, questionsLeft(event));
+
+  // It answers as the thumb crosses over, not as it lifts, so the other thumb finds the shirts up.
+  return (outcome) => {
+    const adjective = (outcome && adjectiveFor(action, outcome)?.key) ?? event.adjective;
+    if (!amendEvent(event.id, { adjective })) return;
+    haptics[outcome ?? "answered"]();
+    const { events } = useTables.getState();
+    const latest = events.at(-1);
+    if (latest?.id === event.id) ask(about, questionsLeft(latest));
+  };
+}
+
+function answer(question: Question, fields: Partial<MatchEvent>): void {
+  const step = currentStep();
+  if (!isOpen(step, question) || !amendEvent(step.id, fields)) return;
+  haptics.answered();
+  ask(
+    step,
+    [step.kind, ...step.later].filter((open) => open !== question),
+  );
+}
+
+export function answerAdjective(adjective: string): void {
+  answer("adjective", { adjective });
+}
+
+export function answerCredit(credit: Credit): void {
+  answer("player", credit);
+}
+
+/**
+ * `seen` is the point on the pitch as the analyst sees it. A slide names its event, since the other
+ * thumb may have begun the next one by the time it lifts.
+ */
+export function answerLocation(seen: Point, eventId?: number): void {
+  const [tables, step] = [useTables.getState(), currentStep()];
+  const asked = eventOfStep(tables, step);
+  const event = eventId === undefined ? asked : findRow(tables.events, eventId);
+  if (!event) return;
+  const place = orient(seen, requireMatch(tables).homeAttacksLeft.includes(event.period));
+  if (event === asked) answer("location", place);
+  else amendEvent(event.id, place);
+}
+
+export function discardEvent(): void {
+  const step = currentStep();
+  const event = eventOfStep(useTables.getState(), step);
+  if (event && deleteEntry(event)) moveOn(isEventStep(step) && step.walking, event);
+}

@@ -1,0 +1,80 @@
+import { newCreation } from "@/device/ids";
+import { i18n } from "@/i18n";
+import { findRow, type Rule } from "@/rules/core/change";
+import type { Player, Team } from "@/rules/core/model";
+import type { Refusal } from "@/rules/core/refusal";
+import { findCopy, importAgain, importTeam, type BundledTeam } from "@/rules/teams/bundled";
+import {
+  fillShirts,
+  freeShirts,
+  MATCHDAY_SHIRTS,
+  playersOf,
+  putPlayer,
+  removePlayer,
+  swapNumbers,
+  wearerOf,
+  type EditedPlayer,
+} from "@/rules/teams/players";
+import { isPlainCopy, removeTeam } from "@/rules/teams/teams";
+import { confirm } from "@/state/core/confirm";
+import { confirmConsequences } from "@/state/core/consequences";
+import { perform, submit, useTables } from "@/state/core/tables";
+import { performWithUndo } from "@/state/core/undo";
+
+export { readLeague } from "@/storage/bundled";
+
+export function importClub(club: BundledTeam): void {
+  if (findCopy(useTables.getState(), club)) return;
+  const creation = newCreation();
+  perform((tables) => importTeam(tables, club, creation));
+}
+
+export function importClubAgain(club: BundledTeam): void {
+  const creation = newCreation();
+  perform((tables) => importAgain(tables, club, creation));
+}
+
+/** A player of the squad may take a teammate's number, once the analyst agrees that they swap. */
+export async function savePlayer(player: EditedPlayer): Promise<Refusal | "declined" | null> {
+  const now = useTables.getState();
+  const [was, wearer] = [findRow(now.players, player.id), wearerOf(now, player)];
+  if (!was || !wearer) return submit((tables) => putPlayer(tables, player));
+  const agreed = await confirm({
+    title: i18n.t("teams.swapTitle"),
+    message: i18n.t("teams.swapMessage", {
+      name: wearer.name,
+      number: wearer.number,
+      other: was.number,
+    }),
+    confirmLabel: i18n.t("teams.swap"),
+  });
+  return agreed ? submit((tables) => swapNumbers(tables, player)) : "declined";
+}
+
+export function addShirts(teamId: string): void {
+  const nameFor = (number: number): string => i18n.t("teams.unnamedPlayer", { number });
+  const creation = newCreation();
+  const count = freeShirts(playersOf(useTables.getState(), teamId), MATCHDAY_SHIRTS).length;
+  if (count === 0) return;
+  const text = i18n.t("teams.shirtsAdded", { count });
+  performWithUndo((tables) => fillShirts(tables, teamId, nameFor, creation), text);
+}
+
+/** It asks first, unless it is `harmless`: nothing of the analyst's own can go with it. */
+async function deleteNamed(name: string, remove: Rule, harmless = false): Promise<void> {
+  const question = {
+    title: i18n.t("teams.deleteTitle", { name }),
+    confirmLabel: i18n.t("common.delete"),
+  };
+  if (!harmless && !(await confirmConsequences(remove, question))) return;
+  performWithUndo(remove, i18n.t("teams.deleted", { name }));
+}
+
+export function deleteTeam(team: Team): Promise<void> {
+  const harmless = isPlainCopy(useTables.getState(), team);
+  return deleteNamed(team.name, (tables) => removeTeam(tables, team.id), harmless);
+}
+
+export function deletePlayer({ id, name }: Player): Promise<void> {
+  return deleteNamed(name, (tables) => removePlayer(tables, id));
+}
