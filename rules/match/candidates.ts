@@ -14,8 +14,12 @@ export function playersOnPitch({ members }: Squad, lineup: Lineup): Member[] {
   return members.filter((member) => statusIn(lineup, member) === "starter");
 }
 
+/** Who can be brought on: the reserves, then those who are `out`. Nobody who was sent off. */
 export function playersOnBench({ members }: Squad, lineup: Lineup): Member[] {
-  return members.filter((member) => statusIn(lineup, member) === "reserve");
+  const free = members.filter(({ id }) => !lineup.sentOff.has(id));
+  return (["reserve", "out"] as const).flatMap((status) =>
+    free.filter((member) => statusIn(lineup, member) === status),
+  );
 }
 
 /** Who is offered first: those on the pitch or, for a team with no starters, its whole squad. */

@@ -5,10 +5,13 @@ import type { Entry, Period, Side, Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { changeSettings } from "@/rules/core/settings";
 import { UNBOUND } from "@/rules/library/cellEdits";
+import { undoOf } from "@/rules/safety/undo";
 import { attribute } from "@/rules/tagging/attribution";
 import { after, emptyMatch, member } from "@/tests/support/matches";
+import { playersOnBench } from "./candidates";
 import { lineupAt } from "./lineup";
 import { cleanNote, putEntries, removedBy, removeEntry, sourceOf } from "./recording";
+import { selectSquads } from "./squads";
 
 const kickoff = emptyMatch();
 const matchId = kickoff.matches[0]!.id;
@@ -280,4 +283,28 @@ test("a note is trimmed, and holds 1 to 1,000 characters", () => {
   expect(cleanNote(` ${"a".repeat(1000)}\n`)).toHaveLength(1000);
   expect(() => cleanNote("a".repeat(1001))).toThrow("refusal.noteTooLong");
   expect(() => cleanNote(" \n ")).toThrow("refusal.noteEmpty");
+});
+
+describe("a player who is out", () => {
+  const outsider = shirt("home", 15);
+  const others = kickoff.matchPlayers.filter(({ id }) => id !== outsider.id);
+  const start = { ...kickoff, matchPlayers: others };
+  const bench = (tables: Tables) => playersOnBench(selectSquads(tables)!.home, lineupAt(tables));
+
+  test("is offered after the reserves, becomes one as he comes on, and is out again on Undo", () => {
+    expect(bench(start).at(-1)).toMatchObject({ id: outsider.id, status: "out" });
+    const change = putEntries(start, [new Recorder().substitution(60_000, 10, 15)]);
+    const changed = applyChange(start, change);
+    expect(member(changed, "home", 15).status).toBe("reserve");
+    expect(lineupAt(changed).slots.map((slot) => slot.member?.id)).toContain(outsider.id);
+    expect(after(changed, undoOf(start, change))).toEqual(start);
+  });
+
+  test("cannot come on once he has been sent off", () => {
+    const app = new Recorder();
+    app.tables = start;
+    app.put(app.card(0, outsider.id, "red"));
+    expect(bench(app.tables).map(({ id }) => id)).not.toContain(outsider.id);
+    expect(app.put(app.substitution(60_000, 10, 15))).toBe("refusal.notReserve");
+  });
 });

@@ -13,6 +13,7 @@ import { outcomeOf, Refusal, required } from "@/rules/core/refusal";
 import { compareMoments } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 import { checkHistory } from "./lineup";
+import { matchPlayerOf } from "./lineupEdits";
 import { findMember, selectSquads, sideOfTeam } from "./squads";
 
 /** A note's text as it is stored. */
@@ -88,6 +89,13 @@ export function withConsequences(tables: Tables, change: Change): Change {
   return checkHistory(tables, mergeChanges(change, reds));
 }
 
+/** One who is brought on must be a reserve, so one who was `out` becomes that. */
+function callUp(tables: Tables, entry: Entry): Change {
+  if (entry.kind !== "substitution") return {};
+  const row = matchPlayerOf(tables, entry.inPlayerId);
+  return row.status === "out" ? { matchPlayers: { put: [{ ...row, status: "reserve" }] } } : {};
+}
+
 /** Adds entries, or replaces those with the same ids. Every entry is saved through this rule. */
 export function putEntries(tables: Tables, entries: readonly Entry[]): Change {
   for (const entry of entries) checkSubjects(tables, entry);
@@ -96,7 +104,7 @@ export function putEntries(tables: Tables, entries: readonly Entry[]): Change {
     throw new Refusal("refusal.eventLimit", { limit: LIMITS.events });
   }
   const puts = entries.map((entry): Change => ({ [collectionOf(entry)]: { put: [entry] } }));
-  const change = mergeChanges(...puts);
+  const change = mergeChanges(...puts, ...entries.map((entry) => callUp(tables, entry)));
   // A plain tag is spared the work.
   const isPlain = !change.substitutions && !concernsCards(tables, change);
   return isPlain ? change : withConsequences(tables, change);
