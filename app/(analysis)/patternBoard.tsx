@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { FormText } from "@/component/form/FormText";
 import { SaveButton } from "@/component/form/SaveButton";
-import { useSave } from "@/component/form/useSave";
+import { useDraft } from "@/component/form/useDraft";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Board } from "@/component/patterns/Board";
 import { BoardTools } from "@/component/patterns/BoardTools";
@@ -24,8 +24,9 @@ export function PatternBoardScreen({ route }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const storedTitle = (): string => selectSketch(useTables.getState(), id).title;
   const form = useTitleForm(storedTitle());
-  const { save } = useSave(form, ({ title }) => saveBoard(id, title), {
-    keepsDraft: true,
+  const { save } = useDraft(form, {
+    keep: ({ title }) => typeTitle(id, title),
+    store: ({ title }) => saveBoard(id, title),
     onInvalid: closeLabel,
   });
 
@@ -44,7 +45,6 @@ export function PatternBoardScreen({ route }: Props): ReactElement {
       label={t("patterns.title")}
       placeholder={t("patterns.titleExample")}
       returnKeyType="done"
-      onChange={({ nativeEvent }) => typeTitle(id, nativeEvent.text)}
       testID="pattern-title"
     />
   );

@@ -6,18 +6,18 @@ import { showRefusal } from "@/state/core/toast";
 import { useLeaveGuard } from "./useLeaveGuard";
 
 /** `null` once the change is on disk; `"declined"` if the user said no to a question about it. */
-type Saved = Refusal | "declined" | null;
+export type Saved = Refusal | "declined" | null;
 
-type Options = {
+export type SaveOptions = {
   /** Where to go once saved. Back, if it is left out. */
   next?: () => void;
   /** Called when a field is wrong, to bring its error into view. */
   onInvalid?: () => void;
-  /** For a form whose draft is stored as it is typed, which can be left with no question. */
+  /** Set by `useDraft`: what was typed is stored, so the form can be left with no question. */
   keepsDraft?: boolean;
 };
 
-type Save = {
+export type Save = {
   /** Saves, and leaves the form. */
   save: () => void;
   /** Saves, keeps the form open, and calls `then`. */
@@ -36,7 +36,7 @@ export function useSave<Typed extends FieldValues, Clean>(
     "formState" | "handleSubmit" | "setError" | "reset" | "getValues"
   >,
   store: (clean: Clean) => Promise<Saved>,
-  { next, onInvalid, keepsDraft }: Options = {},
+  { next, onInvalid, keepsDraft }: SaveOptions = {},
 ): Save {
   const leave = useLeaveGuard(form.formState.isDirty && !keepsDraft);
   const saving = useRef(false);

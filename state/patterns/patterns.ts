@@ -21,8 +21,8 @@ export function newPatternId(): string {
   return selectNewDraft(useTables.getState())?.id ?? randomId();
 }
 
-export function typeTitle(id: string, title: string): void {
-  perform((tables) => changeDraft(tables, id, { title }));
+export function typeTitle(id: string, title: string): boolean {
+  return perform((tables) => changeDraft(tables, id, { title })) !== null;
 }
 
 export function saveBoard(id: string, title: string): Promise<Refusal | null> {
