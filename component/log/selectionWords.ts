@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next";
 import { creditName } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
-import { periodName } from "@/i18n/periods";
+import { periodCode, periodName } from "@/i18n/periods";
 import { findRow } from "@/rules/core/change";
 import { selectFormat } from "@/rules/core/currentMatch";
-import type { Adjective, Outcome, Tables } from "@/rules/core/model";
+import type { Adjective, Outcome, Period, Tables } from "@/rules/core/model";
 import { formatMinute, PERIOD_END, SECOND, type Range } from "@/rules/core/time";
 import { isShot } from "@/rules/library/kinds";
 import { findAdjective } from "@/rules/library/library";
@@ -32,13 +32,22 @@ export function spanName(t: TFunction, tables: Tables, span: Span): string {
   return t("statistics.lastMinutes", { minutes: LAST_MINUTES });
 }
 
+/** Such as `First half only`. */
+export function periodsName(t: TFunction, tables: Tables, periods: readonly Period[]): string {
+  const name = periods.length > 1 ? periodCode : periodName;
+  const names = periods.map((period) => name(t, period, selectFormat(tables)));
+  return t("statistics.periodsOnly", { periods: names.join(", ") });
+}
+
 export function variantName(t: TFunction, variant: Adjective | undefined): string {
   return variant ? nameOf.adjective(t, variant) : t("statistics.noAdjective");
 }
 
+const WORDED = ["shots", "passes", "duels", "ballKept"] as const;
+
 /** An outcome as football says it of that figure: on target, accurate, won. */
 export function outcomeName(t: TFunction, outcome: Outcome, figure?: Figure | null): string {
-  const of = figure === "shots" || figure === "passes" || figure === "duels" ? figure : "any";
+  const of = WORDED.find((each) => each === figure) ?? "any";
   return t(`statistics.outcome.${of}.${outcome}`);
 }
 
@@ -76,6 +85,7 @@ export function selectionParts(
     unfinished: selection.unfinished && t("statistics.unfinished"),
     zone: zone && zoneName(t, zone),
     ids: ids && t("statistics.chosen", { count: ids.length }),
+    periods: selection.periods && periodsName(t, tables, selection.periods),
     span: span && spanName(t, tables, span),
   };
   return (Object.keys(labels) as (keyof Selection)[]).flatMap((key) => {

@@ -1,6 +1,6 @@
 import { findRow } from "@/rules/core/change";
 import { isEvent, playersIn } from "@/rules/core/entries";
-import type { Entry, Tables } from "@/rules/core/model";
+import type { Entry, Period, Tables } from "@/rules/core/model";
 import { isWithin } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 import { ownerOf, type Owner } from "@/rules/match/owner";
@@ -8,7 +8,8 @@ import { findMember, selectSquads, type Squads } from "@/rules/match/squads";
 import { selectPlay } from "@/rules/tagging/play";
 import { isUnfinished } from "@/rules/tagging/unfinished";
 import { rangeOf, type Span } from "./span";
-import { ANY_SUBJECT, NONE, subjectTest, type Subject } from "./subject";
+import { ANY_SUBJECT, isPlayFigure, NONE, subjectTest, type Subject } from "./subject";
+import { selectPlayFigures } from "./subjectsOfPlay";
 import { attackingPlace, isInZone, type Zone } from "./zones";
 
 /**
@@ -18,6 +19,8 @@ import { attackingPlace, isInZone, type Zone } from "./zones";
  */
 export type Selection = Subject & {
   span: Span | null;
+  /** Only these periods of the span, such as those in which a team was followed. */
+  periods: readonly Period[] | null;
   side: Owner | null;
   /** A player's id, or `NONE`. */
   playerId: string | null;
@@ -33,6 +36,7 @@ export type Selection = Subject & {
 export const EVERYTHING: Selection = {
   ...ANY_SUBJECT,
   span: null,
+  periods: null,
   side: null,
   playerId: null,
   zone: null,
@@ -53,24 +57,25 @@ function hasSubject(subject: Subject): boolean {
 }
 
 export function isNarrowed(selection: Selection): boolean {
-  const { span, side, playerId, zone, receiverId, ids, unfinished } = selection;
+  const { span, periods, side, playerId, zone, receiverId, ids, unfinished } = selection;
   return (
     unfinished ||
     selection.starred ||
     hasSubject(selection) ||
-    Boolean(span ?? side ?? playerId ?? zone ?? receiverId ?? ids)
+    Boolean(span ?? periods ?? side ?? playerId ?? zone ?? receiverId ?? ids)
   );
 }
 
 type Test = (entry: Entry) => boolean;
 
 function testsOf(tables: Tables, squads: Squads, selection: Selection): Test[] {
-  const { span, side, playerId, zone, receiverId, ids, unfinished, figure } = selection;
+  const { span, periods, side, playerId, zone, receiverId, ids, unfinished, figure } = selection;
   const tests: Test[] = [];
   if (span) {
     const range = rangeOf(tables, span);
     tests.push((entry) => isWithin(entry, range));
   }
+  if (periods) tests.push(({ period }) => periods.includes(period));
   if (side) tests.push((entry) => ownerOf(entry, squads) === side);
   if (playerId === NONE) tests.push((entry) => isEvent(entry) && entry.playerId === null);
   else if (playerId) tests.push((entry) => playersIn(entry).includes(playerId));
@@ -78,6 +83,10 @@ function testsOf(tables: Tables, squads: Squads, selection: Selection): Test[] {
   else if (hasSubject(selection)) {
     const isCovered = subjectTest(selection, tables.actionTypes);
     tests.push((entry) => isEvent(entry) && isCovered(entry));
+  }
+  if (isPlayFigure(figure)) {
+    const figures = selectPlayFigures(tables);
+    tests.push(({ id }) => figures.get(id)?.includes(figure) === true);
   }
   if (zone) {
     tests.push(

@@ -3,7 +3,36 @@ import { isLoss, isPass, isShot } from "@/rules/library/kinds";
 import { findAdjective } from "@/rules/library/library";
 
 /** Figures that gather the events of several actions, by their marks and never by their names. */
-export type Figure = "events" | "shots" | "passes" | "duels" | "losses" | "goals" | "cards";
+type MarkedFigure =
+  | "events"
+  | "shots"
+  | "passes"
+  | "crosses"
+  | "duels"
+  | "losses"
+  | "ballKept"
+  | "goals"
+  | "scored"
+  | "cards";
+
+const PLAY_FIGURES = [
+  "possession",
+  "ballsWon",
+  "chancesCreated",
+  "passesReceived",
+  "intoFinalThird",
+  "lossesToShots",
+  "setPiece",
+  "afterLoss",
+  "openPlay",
+] as const;
+/** Figures that an event belongs to by the events around it. The last three are shots by origin. */
+export type PlayFigure = (typeof PLAY_FIGURES)[number];
+export type Figure = MarkedFigure | PlayFigure;
+
+export function isPlayFigure(figure: Figure | null | undefined): figure is PlayFigure {
+  return PLAY_FIGURES.some((each) => each === figure);
+}
 
 /** As `adjective`, the events with none; as `playerId`, the events with no player. */
 export const NONE = "(none)";
@@ -33,36 +62,46 @@ export const ANY_SUBJECT: Subject = {
 function isInFigure(figure: Figure, action: ActionType, variant: Adjective | undefined): boolean {
   const { kind } = action;
   switch (figure) {
-    case "events":
-      return true;
     case "shots":
       return isShot(kind);
     case "passes":
       return isPass(kind);
+    case "crosses":
+      return kind === "cross";
     case "duels":
       return kind === "duel" || kind === "dribble";
     case "losses":
       return isLoss(kind, variant?.outcome);
+    case "ballKept":
+      return isLoss(kind, variant?.outcome) || (isPass(kind) && variant?.outcome === "success");
+    case "scored":
+      return (variant?.goal ?? action.goal) === "for";
     case "goals":
       return (variant?.goal ?? action.goal) !== null;
     case "cards":
       return false;
+    default:
+      return true;
   }
 }
 
-/** Whether events of this action and adjective belong. Every count and every list asks here. */
+/**
+ * Whether events of this action and adjective belong. Every count and every list asks here, and
+ * for a `PlayFigure` asks `selectPlayFigures` too.
+ */
 export function covers(
   { figure, categoryIds, actionId, adjective, outcome, rated }: Partial<Subject>,
   action: ActionType,
   variant: Adjective | undefined,
 ): boolean {
+  const result = figure === "ballKept" && action.kind === "loss" ? "failure" : variant?.outcome;
   return (
     (!figure || isInFigure(figure, action, variant)) &&
     (!categoryIds?.length || categoryIds.includes(action.categoryId)) &&
     (!actionId || actionId === action.id) &&
     (!adjective || adjective === (variant?.key ?? NONE)) &&
-    (!outcome || outcome === variant?.outcome) &&
-    (!rated || Boolean(variant?.outcome))
+    (!outcome || outcome === result) &&
+    (!rated || Boolean(result))
   );
 }
 

@@ -1,13 +1,16 @@
 import { createSelector } from "reselect";
-import type { Tables } from "@/rules/core/model";
+import type { Period, Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { isWithin } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
+import type { Selection } from "@/rules/log/selection";
 import { rangeOf, type Span } from "@/rules/log/span";
 import { NONE } from "@/rules/log/subject";
+import { selectPlayFigures } from "@/rules/log/subjectsOfPlay";
 import { attackingPlace, thirdOf, type Third } from "@/rules/log/zones";
 import { ownerOf, type Owner } from "@/rules/match/owner";
 import { selectSquads, type Squad } from "@/rules/match/squads";
+import { selectPlay } from "@/rules/tagging/play";
 import { addToTally, emptyTally, type Tally } from "./tally";
 
 /** `players` has every member of the squad; with `noPlayer` they add up to `team`. */
@@ -19,56 +22,70 @@ export type TeamTallies = {
 };
 export type Statistics = Record<Owner, TeamTallies> & { all: Tally };
 
-function emptyTeam(span: Span | null, side: Owner, members: Squad["members"]): TeamTallies {
-  const third = (at: Third): Tally => emptyTally({ span, side, zone: { third: at, lane: null } });
+function emptyTeam(when: Partial<Selection>, side: Owner, members: Squad["members"]): TeamTallies {
+  const third = (at: Third): Tally =>
+    emptyTally({ ...when, side, zone: { third: at, lane: null } });
   return {
-    team: emptyTally({ span, side }),
+    team: emptyTally({ ...when, side }),
     thirds: { 1: third(1), 2: third(2), 3: third(3) },
-    players: new Map(members.map(({ id }) => [id, emptyTally({ span, playerId: id })])),
-    noPlayer: emptyTally({ span, side, playerId: NONE }),
+    players: new Map(members.map(({ id }) => [id, emptyTally({ ...when, playerId: id })])),
+    noPlayer: emptyTally({ ...when, side, playerId: NONE }),
   };
 }
 
-const selectCounter = createSelector(
+/** The events as they are read, in match order, each with what the counts ask about it. */
+export const selectCounted = createSelector(
   [
-    (tables: Tables) => tables.events,
+    selectPlay,
+    selectPlayFigures,
     (tables: Tables) => tables.actionTypes,
     (tables: Tables) => required(selectSquads(tables)),
   ],
-  (events, actionTypes, squads) => {
+  ({ entries }, figures, actionTypes, squads) => {
     const actions = new Map(actionTypes.map((action) => [action.id, action]));
-    const counted = new Map<string, Statistics>();
-    return { events, actions, squads, counted };
+    return entries.flatMap((event) => {
+      const action = event.kind === "event" && actions.get(event.actionTypeId);
+      if (!action) return [];
+      const owner = ownerOf(event, squads);
+      const variant = findAdjective(action, event.adjective);
+      const place = attackingPlace(event, owner);
+      return { event, action, variant, owner, place, figures: figures.get(event.id) ?? [] };
+    });
   },
 );
+export type Counted = ReturnType<typeof selectCounted>[number];
+
+const selectKnown = createSelector([selectCounted], () => new Map<string, Statistics>());
 
 /** The tallies behind every figure of a span, from one pass over the events. There must be a match. */
-export function selectStatistics(tables: Tables, span: Span | null): Statistics {
-  const { events, actions, squads, counted } = selectCounter(tables);
+export function selectStatistics(
+  tables: Tables,
+  span: Span | null,
+  periods: readonly Period[] | null = null,
+): Statistics {
+  const known = selectKnown(tables);
   const range = span && rangeOf(tables, span);
-  const key = JSON.stringify([span, range]);
-  const known = counted.get(key);
-  if (known) return known;
+  const key = span || periods ? JSON.stringify([span, range, periods]) : "";
+  const found = known.get(key);
+  if (found) return found;
 
+  const squads = required(selectSquads(tables));
+  const when = { span, ...(periods && { periods }) };
   const statistics: Statistics = {
-    all: emptyTally({ span }),
-    home: emptyTeam(span, "home", squads.home.members),
-    away: emptyTeam(span, "away", squads.away.members),
-    none: emptyTeam(span, "none", []),
+    all: emptyTally(when),
+    home: emptyTeam(when, "home", squads.home.members),
+    away: emptyTeam(when, "away", squads.away.members),
+    none: emptyTeam(when, "none", []),
   };
-  for (const event of events) {
-    const action = actions.get(event.actionTypeId);
-    if (!action || (range && !isWithin(event, range))) continue;
-    const variant = findAdjective(action, event.adjective);
-    const owner = ownerOf(event, squads);
+  for (const { event, action, variant, owner, place, figures } of selectCounted(tables)) {
+    if ((range && !isWithin(event, range)) || periods?.includes(event.period) === false) continue;
     const { team, thirds, players, noPlayer } = statistics[owner];
-    const place = attackingPlace(event, owner);
-    addToTally(statistics.all, action, variant);
-    addToTally(team, action, variant);
-    addToTally(players.get(event.playerId ?? NONE) ?? noPlayer, action, variant);
-    if (place) addToTally(thirds[thirdOf(place.x)], action, variant);
+    addToTally(statistics.all, action, variant, figures);
+    addToTally(team, action, variant, figures);
+    addToTally(players.get(event.playerId ?? NONE) ?? noPlayer, action, variant, figures);
+    if (place) addToTally(thirds[thirdOf(place.x)], action, variant, figures);
   }
-  counted.set(key, statistics);
+  known.set(key, statistics);
   return statistics;
 }
 

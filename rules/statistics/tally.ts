@@ -1,38 +1,53 @@
 import type { ActionType, Adjective, Category, Tables } from "@/rules/core/model";
 import { bySortIndex } from "@/rules/core/ordering";
 import type { Selection } from "@/rules/log/selection";
-import { covers, NONE, type Subject } from "@/rules/log/subject";
+import { covers, isPlayFigure, NONE, type PlayFigure, type Subject } from "@/rules/log/subject";
 
 type ActionCount = { action: ActionType; variants: Map<Adjective | undefined, number> };
+type ActionCounts = Map<string, ActionCount>;
 
 /** The events of `parts` (a span, a team, a player), counted by action id and then by adjective. */
-export type Tally = { parts: Partial<Selection>; actions: Map<string, ActionCount> };
+export type Tally = {
+  parts: Partial<Selection>;
+  actions: ActionCounts;
+  /** The same, for the events of each figure of the play. */
+  played: Partial<Record<PlayFigure, ActionCounts>>;
+};
 
 /** A number on screen, and the selection that lists exactly that many. A rate also has `successes`. */
 export type Reading = { count: number; successes?: number; selection: Partial<Selection> };
 
 export function emptyTally(parts: Partial<Selection>): Tally {
-  return { parts, actions: new Map() };
+  return { parts, actions: new Map(), played: {} };
 }
 
-export function addToTally(
-  { actions }: Tally,
-  action: ActionType,
-  variant: Adjective | undefined,
-): void {
+function addTo(actions: ActionCounts, action: ActionType, variant: Adjective | undefined): void {
   let counted = actions.get(action.id);
   if (!counted) actions.set(action.id, (counted = { action, variants: new Map() }));
   counted.variants.set(variant, (counted.variants.get(variant) ?? 0) + 1);
 }
 
-export function countOf({ parts, actions }: Tally, subject: Partial<Subject>): Reading {
+export function addToTally(
+  { actions, played }: Tally,
+  action: ActionType,
+  variant: Adjective | undefined,
+  figures: readonly PlayFigure[],
+): void {
+  addTo(actions, action, variant);
+  for (const figure of figures) addTo((played[figure] ??= new Map()), action, variant);
+}
+
+/** What was tagged, whether or not the record supports it as a figure: for that, `figureOf`. */
+export function countOf(tally: Tally, subject: Partial<Subject>): Reading {
+  const { figure, actionId } = subject;
+  const actions = isPlayFigure(figure) ? tally.played[figure] : tally.actions;
   let count = 0;
-  for (const counted of subject.actionId ? [actions.get(subject.actionId)] : actions.values()) {
+  for (const counted of actionId ? [actions?.get(actionId)] : (actions?.values() ?? [])) {
     counted?.variants.forEach((events, variant) => {
       if (covers(subject, counted.action, variant)) count += events;
     });
   }
-  return { count, selection: { ...parts, ...subject } };
+  return { count, selection: { ...tally.parts, ...subject } };
 }
 
 /** Successes over successes plus failures. */

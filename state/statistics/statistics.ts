@@ -3,6 +3,7 @@ import { i18n } from "@/i18n";
 import type { Period, Side } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
 import { NONE, type Subject } from "@/rules/log/subject";
+import type { Zone } from "@/rules/log/zones";
 import { findMember, selectSquads } from "@/rules/match/squads";
 import { ratePlayer, type Order, type PlayerLine } from "@/rules/statistics/players";
 import { perform, useTables } from "@/state/core/tables";
@@ -22,6 +23,8 @@ export type StatisticsView = {
   bothTeams: boolean;
   playerId: string | null;
   subject: Partial<Subject> | null;
+  /** The zone that a number brought with it to Pitch. */
+  zone: Zone | null;
   drawing: Drawing;
   order: Order;
   /** Counts by player, of one action or of all; `null` counts by team. */
@@ -35,6 +38,7 @@ const FIRST_VIEW: StatisticsView = {
   bothTeams: false,
   playerId: null,
   subject: null,
+  zone: null,
   drawing: "zones",
   order: { by: "number", descending: false },
   byPlayer: null,
@@ -57,7 +61,7 @@ export function isMappable({ side, playerId, ids, span }: Partial<Selection>): b
 }
 
 export function showOnMap(selection: Partial<Selection>): void {
-  const { playerId = null, figure, actionId, adjective, outcome } = selection;
+  const { playerId = null, zone = null, figure, actionId, adjective, outcome } = selection;
   const squads = selectSquads(useTables.getState());
   const side = (squads && findMember(squads, playerId)?.side) ?? selection.side;
   showInStatistics({
@@ -65,6 +69,7 @@ export function showOnMap(selection: Partial<Selection>): void {
     ...(side && side !== "none" ? { side, bothTeams: false } : { bothTeams: true }),
     playerId,
     subject: { figure, actionId, adjective, outcome },
+    zone,
   });
 }
 
