@@ -2,13 +2,19 @@ import { findRow, type Rule } from "@/rules/core/change";
 import type { ActionType, Tables } from "@/rules/core/model";
 import { plainCell } from "@/rules/library/library";
 import { wipe } from "@/rules/settings/reset";
+import { selectPlay } from "@/rules/tagging/play";
 import { removePlayer } from "@/rules/teams/players";
 import { removeTeam } from "@/rules/teams/teams";
 import { after, creation, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
-import { consequencesOf, isHarmless } from "./consequences";
+import { consequencesOf, isHarmless, type Reading } from "./consequences";
+import { cycleStatus } from "./lineupEdits";
 import { restartMatch } from "./match";
 
-const of = (tables: Tables, rule: Rule) => consequencesOf(tables, rule(tables));
+const reading: Reading = {
+  now: { period: 2, clockMs: 2_700_000 },
+  entriesOf: (tables) => selectPlay(tables).entries,
+};
+const of = (tables: Tables, rule: Rule) => consequencesOf(tables, rule(tables), reading);
 const lost = (tables: Tables, rule: Rule) =>
   Object.fromEntries(of(tables, rule).lost.map(({ what, count }) => [what, count]));
 const editShot =
@@ -86,4 +92,61 @@ test("a club takes its squad, and one with no players is no loss", () => {
   expect(lost(tables, remove)).toMatchObject({ teams: 1, players });
   const bare = { ...tables, players: [], teams: [{ ...tables.teams[0]!, savedLineup: [] }] };
   expect(isHarmless(of(bare, remove))).toBe(true);
+});
+
+test("a pass that can no longer be accurate recounts the receptions that were read as one", () => {
+  const match = emptyMatch();
+  const touches = [
+    ["home", 6],
+    ["home", 10],
+    ["home", 7],
+    ["away", 10],
+  ] as const;
+  const events = touches.map(([side, number], at) => {
+    const { id: playerId, teamId } = member(match, side, number);
+    const tag = { actionTypeId: "reception", adjective: null, playerId, teamId };
+    return {
+      ...sampleMatch().events[0]!,
+      ...tag,
+      id: at + 1,
+      period: 1 as const,
+      clockMs: at * 2000,
+    };
+  });
+  const unmark =
+    (id: string): Rule =>
+    ({ actionTypes }) => ({
+      actionTypes: { put: [{ ...findRow(actionTypes, id)!, kind: null }] },
+    });
+  const recounted = (id: string) => of({ ...match, events }, unmark(id)).recounted;
+  expect(["pass", "ballLost", "longBall"].map(recounted)).toEqual([2, 1, 0]);
+});
+
+test("a scorer who no longer starts loses his minutes, and his events lie off the pitch", () => {
+  const tables = sampleMatch();
+  const { id } = member(tables, "home", 10);
+  const count = tables.events.filter(({ playerId }) => playerId === id).length;
+  expect(of(tables, (now) => cycleStatus(now, id))).toMatchObject({
+    minutes: [{ name: "Mbappé", from: 90, to: 0 }],
+    offPitch: [{ name: "Mbappé", count }],
+    recredited: [],
+  });
+});
+
+test("a substitution that goes gives the minutes back", () => {
+  const tables = sampleMatch();
+  const { id } = member(tables, "home", 18);
+  const swap = tables.substitutions.find(({ inPlayerId }) => inPlayerId === id)!;
+  expect(of(tables, () => ({ substitutions: { remove: [swap.id] } })).minutes).toMatchObject([
+    { name: "Fekir", to: 0 },
+    { name: "Giroud", to: 90 },
+  ]);
+});
+
+test("another person's name takes a player's entries, and a fuller one does not", () => {
+  const tables = sampleMatch();
+  const player = findRow(tables.players, member(tables, "home", 10).id)!;
+  const rename = (name: string) => of(tables, () => ({ players: { put: [{ ...player, name }] } }));
+  expect(rename("Ada Quill").recredited).toMatchObject([{ from: "Mbappé", to: "Quill" }]);
+  expect(isHarmless(rename("Kylian Mbappe Lottin"))).toBe(true);
 });

@@ -1,7 +1,11 @@
 import { applyChange, findRow, type Change, type Keyed } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";
-import type { ActionType, MatchEvent, MatchPlayer, Tables } from "@/rules/core/model";
+import { isEvent } from "@/rules/core/entries";
+import type { Entry, MatchPlayer, Tables } from "@/rules/core/model";
+import type { MatchTime } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
+import { compareCredit, SAME_CREDIT, type Credit } from "./credit";
+import { lineupAt } from "./lineup";
 import { goalOf, selectScore, type Score } from "./score";
 
 type Count = (before: Tables, after: Tables) => number;
@@ -64,10 +68,13 @@ const LOSSES = {
 
 export type Loss = keyof typeof LOSSES;
 
-export type Consequences = {
+/** How the record is read: up to the clock's time, and with each reception as the play shows it. */
+export type Reading = { now: MatchTime; entriesOf: (tables: Tables) => readonly Entry[] };
+
+export type Consequences = Credit & {
   /** `null` if the score stays, or goes with its match. */
   score: { from: Score; to: Score } | null;
-  /** Events that stay, but count as another kind, outcome or goal. */
+  /** Events that stay, but count as another kind, outcome or goal, or are read as another action. */
   recounted: number;
   lost: { what: Loss; count: number }[];
   /** Grid buttons whose player or team is deleted. */
@@ -76,22 +83,24 @@ export type Consequences = {
   loosenedButtons: number;
 };
 
-function meaningOf(event: MatchEvent, action: ActionType | undefined): string {
-  if (!action) return "";
-  const outcome = findAdjective(action, event.adjective)?.outcome ?? null;
-  return `${action.kind} ${outcome} ${goalOf(event, action)}`;
+function meaningsIn(tables: Tables, { entriesOf }: Reading): Map<number, string> {
+  const actions = new Map(tables.actionTypes.map((action) => [action.id, action]));
+  return new Map(
+    entriesOf(tables)
+      .filter(isEvent)
+      .map((event) => {
+        const action = actions.get(event.actionTypeId);
+        const outcome = action && findAdjective(action, event.adjective)?.outcome;
+        const goal = action && goalOf(event, action);
+        return [event.id, [action?.id, action?.kind, outcome, goal].join()];
+      }),
+  );
 }
 
-function countRecounted(before: Tables, after: Tables): number {
-  const edited = new Map(
-    before.actionTypes
-      .map((was) => [was.id, { was, now: findRow(after.actionTypes, was.id) }] as const)
-      .filter(([, { was, now }]) => was !== now),
-  );
-  return after.events.filter((event) => {
-    const action = edited.get(event.actionTypeId);
-    return action && meaningOf(event, action.was) !== meaningOf(event, action.now);
-  }).length;
+function countRecounted(before: Tables, after: Tables, reading: Reading): number {
+  if (before.actionTypes === after.actionTypes) return 0;
+  const meant = meaningsIn(before, reading);
+  return [...meaningsIn(after, reading)].filter(([id, means]) => meant.get(id) !== means).length;
 }
 
 function countOrphaned(before: Tables, after: Tables): number {
@@ -115,13 +124,16 @@ function countLoosened(before: Tables, after: Tables): number {
 }
 
 /** What `change` would do to all that has been recorded. */
-export function consequencesOf(before: Tables, change: Change): Consequences {
+export function consequencesOf(before: Tables, change: Change, reading: Reading): Consequences {
   const after = applyChange(before, change);
   const kept = keepsMatch(before, after);
   const [to, from] = [selectScore(after), selectScore(before)];
+  const movesPlayers =
+    kept && (lineupAt(before) !== lineupAt(after) || before.events !== after.events);
   return {
+    ...(movesPlayers ? compareCredit(before, after, reading.now) : SAME_CREDIT),
     score: kept && (from.home !== to.home || from.away !== to.away) ? { from, to } : null,
-    recounted: kept ? countRecounted(before, after) : 0,
+    recounted: kept ? countRecounted(before, after, reading) : 0,
     lost: (Object.keys(LOSSES) as Loss[])
       .map((what) => ({ what, count: LOSSES[what](before, after) }))
       .filter(({ count }) => count > 0),
@@ -135,6 +147,6 @@ export function isHarmless({ score, lost, ...counts }: Consequences): boolean {
   return (
     score === null &&
     lost.every(({ what }) => what === "teams") &&
-    Object.values(counts).every((count) => count === 0)
+    Object.values(counts).every((told) => (typeof told === "number" ? told : told.length) === 0)
   );
 }

@@ -1,17 +1,61 @@
 import { i18n } from "@/i18n";
-import type { Rule } from "@/rules/core/change";
+import { readingAt } from "@/rules/clock/reading";
+import type { Change, Rule } from "@/rules/core/change";
+import { selectMatch } from "@/rules/core/currentMatch";
+import type { Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { KICKOFF } from "@/rules/core/time";
 import { consequencesOf, isHarmless, type Consequences } from "@/rules/match/consequences";
+import type { Credit } from "@/rules/match/credit";
 import { formatScore } from "@/rules/match/score";
+import { selectPlay } from "@/rules/tagging/play";
 import { confirm, type Confirmation } from "./confirm";
 import { submit, useTables } from "./tables";
 
 /** `message` comes before the numbers. With `always`, it asks even if the change does no harm. */
 type Asking = Confirmation & { always?: boolean };
 
+/** More names than this in one sentence would not be read. */
+const MOST_NAMED = 4;
+
+function compare(before: Tables, change: Change): Consequences {
+  const match = selectMatch(before);
+  const now = match
+    ? { period: match.currentPeriod, clockMs: readingAt(match, Date.now()) }
+    : KICKOFF;
+  return consequencesOf(before, change, { now, entriesOf: (tables) => selectPlay(tables).entries });
+}
+
+function creditSentences({ recredited, minutes, offPitch }: Credit): string[] {
+  const { t } = i18n;
+  const parts = {
+    recredited: recredited.map((one) => t("match.consequences.recredited.item", one)),
+    minutes: minutes.map((one) => t("match.consequences.minutes.item", one)),
+    offPitch: offPitch.map((one) => t("match.consequences.offPitch.item", one)),
+  };
+  return (["recredited", "minutes", "offPitch"] as const).flatMap((what) => {
+    const named = parts[what].slice(0, MOST_NAMED).join("; ");
+    const more = parts[what].length - MOST_NAMED;
+    const list = more > 0 ? t("match.consequences.andMore", { list: named, more }) : named;
+    return list ? t(`match.consequences.${what}.all`, { list }) : [];
+  });
+}
+
+/** What `change` does to who is credited and to the minutes played. True before it is made, and after. */
+export function tellCredit(before: Tables, change: Change): string[] {
+  return creditSentences(compare(before, change));
+}
+
+/** For `performWithUndo`: a toast that says `text`, and then all that `tellCredit` does. */
+export function withCredit(text: string): (before: Tables, change: Change) => string {
+  return (before, change) => {
+    const told = tellCredit(before, change);
+    return told.length > 0 ? `${text.replace(/\.$/, "")}. ${told.join(" ")}` : text;
+  };
+}
+
 function sentencesOf({ score, lost, ...counts }: Consequences): string[] {
   const { t } = i18n;
-
   const list = lost
     .map(({ what, count }) => t(`match.consequences.lost.${what}`, { count }))
     .join(", ");
@@ -25,6 +69,7 @@ function sentencesOf({ score, lost, ...counts }: Consequences): string[] {
         ]
       : []),
     ...(list ? [t("match.consequences.deletes", { list })] : []),
+    ...creditSentences(counts),
     ...(["recounted", "orphanedButtons", "loosenedButtons"] as const)
       .filter((what) => counts[what] > 0)
       .map((what) => t(`match.consequences.${what}`, { count: counts[what] })),
@@ -40,7 +85,7 @@ export async function confirmConsequences(rule: Rule, question: Asking): Promise
   const tables = useTables.getState();
   const change = outcomeOf(() => rule(tables));
   if (change instanceof Refusal) return true;
-  const consequences = consequencesOf(tables, change);
+  const consequences = compare(tables, change);
   if (!always && isHarmless(consequences)) return true;
   const paragraphs = [message, ...sentencesOf(consequences)].filter(Boolean);
   return confirm({ ...labels, message: paragraphs.join("\n\n") });

@@ -11,6 +11,18 @@ export const consequences = {
     "{{count, number}} grid button will no longer record its adjective, until that is added again.",
   loosenedButtons_other:
     "{{count, number}} grid buttons will no longer record their adjective, until that is added again.",
+  recredited: {
+    all: "Credited to another player: {{list}}.",
+    item_one: "{{count, number}} entry, from {{from}} to {{to}}",
+    item_other: "{{count, number}} entries, from {{from}} to {{to}}",
+  },
+  minutes: { all: "Minutes played: {{list}}.", item: "{{name}} {{to}} instead of {{from}}" },
+  offPitch: {
+    all: "Still counted, though off the pitch at the time: {{list}}.",
+    item_one: "{{count, number}} event by {{name}}",
+    item_other: "{{count, number}} events by {{name}}",
+  },
+  andMore: "{{list}}; and {{more}} more",
   lost: {
     events_one: "{{count, number}} event",
     events_other: "{{count, number}} events",

@@ -13,6 +13,18 @@ export const consequences = {
     "{{count, number}} botón dejará de registrar su adjetivo hasta que lo añadas de nuevo.",
   loosenedButtons_other:
     "{{count, number}} botones dejarán de registrar su adjetivo hasta que lo añadas de nuevo.",
+  recredited: {
+    all: "Se atribuye a otro jugador: {{list}}.",
+    item_one: "{{count, number}} entrada, de {{from}} a {{to}}",
+    item_other: "{{count, number}} entradas, de {{from}} a {{to}}",
+  },
+  minutes: { all: "Minutos jugados: {{list}}.", item: "{{name}} {{to}} en vez de {{from}}" },
+  offPitch: {
+    all: "Sigue contando, aunque no estaba en el campo: {{list}}.",
+    item_one: "{{count, number}} evento de {{name}}",
+    item_other: "{{count, number}} eventos de {{name}}",
+  },
+  andMore: "{{list}}; y {{more}} más",
   lost: {
     events_one: "{{count, number}} evento",
     events_other: "{{count, number}} eventos",

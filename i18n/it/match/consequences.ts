@@ -13,6 +13,18 @@ export const consequences = {
     "{{count, number}} pulsante non registrerà più il suo aggettivo, finché non lo aggiungi di nuovo.",
   loosenedButtons_other:
     "{{count, number}} pulsanti non registreranno più il loro aggettivo, finché non lo aggiungi di nuovo.",
+  recredited: {
+    all: "Passa a un altro giocatore: {{list}}.",
+    item_one: "{{count, number}} voce, da {{from}} a {{to}}",
+    item_other: "{{count, number}} voci, da {{from}} a {{to}}",
+  },
+  minutes: { all: "Minuti giocati: {{list}}.", item: "{{name}} {{to}} invece di {{from}}" },
+  offPitch: {
+    all: "Conta ancora, anche se non era in campo: {{list}}.",
+    item_one: "{{count, number}} evento di {{name}}",
+    item_other: "{{count, number}} eventi di {{name}}",
+  },
+  andMore: "{{list}}; e altri {{more}}",
   lost: {
     events_one: "{{count, number}} evento",
     events_other: "{{count, number}} eventi",
