@@ -167,12 +167,16 @@ export function lineupAt(tables: Tables, moment?: Moment): Lineup {
   return latest?.lineup ?? kickoff;
 }
 
-/** Passes a change through, or refuses it by naming the substitution or card that it would break. */
-export function checkHistory(tables: Tables, change: Change): Change {
+/** The substitutions and cards that a change would make impossible: their ids, with the reason. */
+export function faultsOf(tables: Tables, change: Change): [number, Refusal][] {
   // One that was impossible already, since a damaged row was set aside, must hold nothing else up.
   const known = selectHistory(tables).faults;
-  for (const [id, fault] of selectHistory(applyChange(tables, change)).faults) {
-    if (!known.has(id)) throw fault;
-  }
+  return [...selectHistory(applyChange(tables, change)).faults].filter(([id]) => !known.has(id));
+}
+
+/** Passes a change through, or refuses it by naming the substitution or card that it would break. */
+export function checkHistory(tables: Tables, change: Change): Change {
+  const [first] = faultsOf(tables, change);
+  if (first) throw first[1];
   return change;
 }

@@ -36,7 +36,7 @@ class Recorder {
   }
 
   put(...entries: Entry[]) {
-    const change = this.attempt(() => putEntries(this.tables, entries, this.issued));
+    const change = this.attempt(() => putEntries(this.tables, entries));
     return change instanceof Refusal ? change.key : null;
   }
 
@@ -44,7 +44,7 @@ class Recorder {
   undo(entry: Entry) {
     const before = this.tables;
     this.issued = Math.max(this.issued, lastEntryId(before));
-    const change = this.attempt(() => removeEntry(before, entry, this.issued));
+    const change = this.attempt(() => removeEntry(before, entry));
     return change instanceof Refusal ? null : removedBy(before, change);
   }
 

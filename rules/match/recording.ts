@@ -8,7 +8,13 @@ import {
   playersIn,
   type EntryCollection,
 } from "@/rules/core/entries";
-import { LIMITS, type Booking, type Entry, type Tables } from "@/rules/core/model";
+import {
+  LIMITS,
+  type Booking,
+  type Entry,
+  type Substitution,
+  type Tables,
+} from "@/rules/core/model";
 import { outcomeOf, Refusal, required } from "@/rules/core/refusal";
 import { compareMoments } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
@@ -33,6 +39,9 @@ function checkSubjects(tables: Tables, entry: Entry): void {
   if (entry.kind === "event" || entry.kind === "substitution") {
     if (entry.teamId !== null) required(sideOfTeam(squads, entry.teamId));
     if (members[0] && members[0].teamId !== entry.teamId) throw new Refusal("refusal.gone");
+  }
+  if (entry.kind === "note" && entry.text === "" && !entry.starred) {
+    throw new Refusal("refusal.noteEmpty");
   }
   if (!isEvent(entry)) return;
   const action = required(findRow(tables.actionTypes, entry.actionTypeId));
@@ -71,7 +80,8 @@ function automaticReds(tables: Tables): Change {
     const kept = second && reds.find((red) => red.id > second.id && !isShared(tables, red.id));
     remove.push(...reds.filter((red) => red !== kept).map((red) => red.id));
     if (second && (kept?.period !== second.period || kept.clockMs !== second.clockMs)) {
-      put.push({ ...second, id: kept?.id ?? (lastId += 1), card: "red", automatic: true });
+      const { id = (lastId += 1), starred, caption } = kept ?? {};
+      put.push({ ...second, id, starred, caption, card: "red", automatic: true });
     }
   }
   return { bookings: { put, remove } };
@@ -96,15 +106,34 @@ function callUp(tables: Tables, entry: Entry): Change {
   return row.status === "out" ? { matchPlayers: { put: [{ ...row, status: "reserve" }] } } : {};
 }
 
-/** Adds entries, or replaces those with the same ids. Every entry is saved through this rule. */
-export function putEntries(tables: Tables, entries: readonly Entry[]): Change {
+/** The rows that saving these entries writes, before any check. */
+export function writing(tables: Tables, entries: readonly Entry[]): Change {
+  const puts = entries.map((entry): Change => ({ [collectionOf(entry)]: { put: [entry] } }));
+  return mergeChanges(...puts, ...entries.map((entry) => callUp(tables, entry)));
+}
+
+/** The rows that deleting these entries removes, before any check. */
+export function removing(entries: readonly Entry[]): Change {
+  return mergeChanges(
+    ...entries.map((entry) => ({ [collectionOf(entry)]: { remove: [entry.id] } })),
+  );
+}
+
+/**
+ * Adds entries, or replaces those with the same ids. Every entry is saved through this rule. The
+ * substitutions `displaced` go in the same change.
+ */
+export function putEntries(
+  tables: Tables,
+  entries: readonly Entry[],
+  displaced: readonly Substitution[] = [],
+): Change {
   for (const entry of entries) checkSubjects(tables, entry);
   const added = entries.filter((entry) => isEvent(entry) && !findRow(tables.events, entry.id));
   if (tables.events.length + added.length > LIMITS.events) {
     throw new Refusal("refusal.eventLimit", { limit: LIMITS.events });
   }
-  const puts = entries.map((entry): Change => ({ [collectionOf(entry)]: { put: [entry] } }));
-  const change = mergeChanges(...puts, ...entries.map((entry) => callUp(tables, entry)));
+  const change = mergeChanges(removing(displaced), writing(tables, entries));
   // A plain tag is spared the work.
   const isPlain = !change.substitutions && !concernsCards(tables, change);
   return isPlain ? change : withConsequences(tables, change);
@@ -115,9 +144,12 @@ export function fit(tables: Tables, ...entries: Entry[]): boolean {
   return !(outcomeOf(() => putEntries(tables, entries)) instanceof Refusal);
 }
 
-export function removeEntry(tables: Tables, entry: Entry): Change {
-  const { id } = sourceOf(tables, entry);
-  return withConsequences(tables, { [collectionOf(entry)]: { remove: [id] } });
+export function removeEntry(
+  tables: Tables,
+  entry: Entry,
+  along: readonly Substitution[] = [],
+): Change {
+  return withConsequences(tables, removing([sourceOf(tables, entry), ...along]));
 }
 
 /** The entries that a change takes away. */

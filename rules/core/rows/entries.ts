@@ -33,6 +33,8 @@ export const entryRows = {
     /** Home attacks towards x = 1 in every period, and y = 0 is home's left. */
     x: fraction.nullable(),
     y: fraction.nullable(),
+    /** A shot that was tagged in Follow: it is unfinished until it has a place, or that is skipped. */
+    awaitsPlace: z.literal(true).optional(),
     createdAt: z.int(),
   }),
   substitutions: z.object({

@@ -1,0 +1,3 @@
+import { HistoryScreen } from "./history";
+
+export const logScreens = { History: HistoryScreen };
