@@ -2,15 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Pill } from "@/component/ui/Pill";
 import { Section } from "@/component/ui/Section";
 import { ShirtList } from "@/component/ui/ShirtList";
 import { SIDES } from "@/rules/core/model";
-import { selectSettings, type Credit } from "@/rules/core/settings";
+import type { Credit } from "@/rules/core/settings";
 import { hasLeft, lineupAt } from "@/rules/match/lineup";
 import { selectSquads, type Squads } from "@/rules/match/squads";
+import { selectDefault } from "@/rules/tagging/attribution";
 import { useTables } from "@/state/core/tables";
 import { setDefault } from "@/state/tagging/entries";
 
@@ -18,7 +20,9 @@ function Choices({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lineup = useTables((tables) => lineupAt(tables));
-  const { defaultPlayerId, defaultTeamId } = useTables(selectSettings);
+  const { boundPlayerId: defaultPlayerId, boundTeamId: defaultTeamId } = useTables(
+    useShallow(selectDefault),
+  );
   const choose = (credit: Credit | null): void => {
     if (!navigation.isFocused()) return;
     setDefault(credit);

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
@@ -17,12 +18,19 @@ const CREDITS = ["squads", "sample", "font"] as const;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [withTeams, setWithTeams] = useState(false);
   return (
     <PushedScreen title={t("settings.title")}>
       <Section title={t("settings.default")}>
         <DefaultCard />
       </Section>
+      <ListCard
+        title={t("tagging.help.title")}
+        leading={<Icon name="help-circle-outline" size={28} color={colors.primary} />}
+        onPress={() => navigation.navigate("Help")}
+        testID="settings-help"
+      />
       <Section title={t("settings.language")}>
         <LanguageChoice />
       </Section>

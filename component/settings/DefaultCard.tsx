@@ -2,13 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
 import { kitsOf } from "@/component/ui/kits";
 import { ListCard } from "@/component/ui/ListCard";
-import { selectSettings } from "@/rules/core/settings";
 import { hasLeft, lineupAt } from "@/rules/match/lineup";
 import { findMember, selectSquads, sideOfTeam } from "@/rules/match/squads";
+import { selectDefault } from "@/rules/tagging/attribution";
 import { useTables } from "@/state/core/tables";
 import { colors } from "@/theme/tokens";
 
@@ -17,7 +18,9 @@ export function DefaultCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const squads = useTables(selectSquads);
-  const { defaultPlayerId, defaultTeamId } = useTables(selectSettings);
+  const { boundPlayerId: defaultPlayerId, boundTeamId: defaultTeamId } = useTables(
+    useShallow(selectDefault),
+  );
   const hasGone = useTables(
     (tables) => defaultPlayerId !== null && hasLeft(lineupAt(tables), defaultPlayerId),
   );

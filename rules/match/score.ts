@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from "reselect";
 import { selectMatch } from "@/rules/core/currentMatch";
 import type { ActionType, MatchEvent, Side, Tables } from "@/rules/core/model";
+import { compareMoments } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 
 export type Score = Record<Side, number>;
@@ -10,38 +11,45 @@ export function goalOf(event: MatchEvent, action: ActionType): ActionType["goal"
   return findAdjective(action, event.adjective)?.goal ?? action.goal;
 }
 
-const selectScoringActions = createSelector(
-  [(tables: Tables) => tables.actionTypes],
-  (actions) =>
-    new Map(
-      actions
-        .filter((action) => action.goal ?? action.adjectives.some(({ goal }) => goal))
-        .map((action) => [action.id, action]),
-    ),
+/** An event that counts in the score, and the side that it counts for. */
+export type Goal = { event: MatchEvent; side: Side };
+
+function goalAmong(actions: readonly ActionType[]): (event: MatchEvent) => ActionType["goal"] {
+  const byId = new Map(actions.map((action) => [action.id, action]));
+  return (event) => {
+    const action = byId.get(event.actionTypeId);
+    return action && event.teamId !== null ? goalOf(event, action) : null;
+  };
+}
+
+const selectGoalReader = createSelector([(tables: Tables) => tables.actionTypes], goalAmong);
+const selectGoalSieve = createSelector(
+  [selectGoalReader],
+  (goalIn) => (events: readonly MatchEvent[]) =>
+    events.filter((event: MatchEvent) => goalIn(event) !== null),
+);
+
+/** In match order. */
+export const selectGoals: (tables: Tables) => Goal[] = createSelector(
+  [
+    (tables: Tables) => selectGoalSieve(tables)(tables.events),
+    selectGoalReader,
+    (tables: Tables) => selectMatch(tables)?.homeTeamId,
+  ],
+  (events, goalIn, homeTeamId) =>
+    [...events].sort(compareMoments).map((event): Goal => {
+      const forHome = (event.teamId === homeTeamId) === (goalIn(event) === "for");
+      return { event, side: forHome ? "home" : "away" };
+    }),
 );
 
 /** The same score is the same object, so a tag that is no goal redraws nothing. */
 const scoreOf = lruMemoize((home: number, away: number): Score => ({ home, away }));
 
-export const selectScore: (tables: Tables) => Score = createSelector(
-  [
-    (tables: Tables) => tables.events,
-    selectScoringActions,
-    (tables: Tables) => selectMatch(tables)?.homeTeamId,
-  ],
-  (events, scoring, homeTeamId) => {
-    let home = 0;
-    let away = 0;
-    for (const event of events) {
-      const action = scoring.get(event.actionTypeId);
-      const goal = action && event.teamId !== null && goalOf(event, action);
-      if (!goal) continue;
-      if ((event.teamId === homeTeamId) === (goal === "for")) home += 1;
-      else away += 1;
-    }
-    return scoreOf(home, away);
-  },
-);
+export const selectScore: (tables: Tables) => Score = createSelector([selectGoals], (goals) => {
+  const home = goals.filter(({ side }) => side === "home").length;
+  return scoreOf(home, goals.length - home);
+});
 
 /** The kicks that each side scored in the shoot-out, or `null` if none has been taken. */
 export const selectShootoutScore: (tables: Tables) => Score | null = createSelector(

@@ -34,3 +34,8 @@ export function attribute(tables: Tables, cell: Binding, time: MatchTime): Credi
   const binding = isBound(cell) ? cell : defaultIn(selectSettings(tables), lineup);
   return squads && creditOf(binding, squads, lineup);
 }
+
+/** The default after every substitution so far. */
+export function selectDefault(tables: Tables): Binding {
+  return defaultIn(selectSettings(tables), lineupAt(tables));
+}

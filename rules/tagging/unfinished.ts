@@ -3,36 +3,39 @@ import { isEvent } from "@/rules/core/entries";
 import type { ActionType, Entry, HalfEntry, MatchEvent, Tables } from "@/rules/core/model";
 import { compareMoments } from "@/rules/core/time";
 import { isShot } from "@/rules/library/kinds";
+import { offeredAdjectives, type Question } from "@/rules/library/library";
 
 export type Unfinished = MatchEvent | HalfEntry;
-
-/** What waits to be finished, oldest first. */
-export const selectUnfinished: (tables: Tables) => Unfinished[] = createSelector(
-  [
-    (tables: Tables) => tables.events,
-    (tables: Tables) => tables.halfEntries,
-    (tables: Tables) => tables.actionTypes,
-  ],
-  (events, halfEntries, actions) =>
-    [...events.filter((event) => isUnfinished(event, actions)), ...halfEntries].sort(
-      compareMoments,
-    ),
-);
 
 const shotsAsking = weakMapMemoize(
   (actions: readonly ActionType[]) =>
     new Set(
       actions
-        .filter(({ kind, adjectives }) => isShot(kind) && adjectives.some(({ hidden }) => !hidden))
+        .filter((action) => isShot(action.kind) && offeredAdjectives(action).length > 0)
         .map(({ id }) => id),
     ),
 );
 
-/** An event with no team, or a shot that could have an adjective and has none. */
-export function isUnfinished(entry: Entry, actions: readonly ActionType[]): boolean {
-  if (!isEvent(entry)) return false;
-  return (
-    entry.teamId === null ||
-    (entry.adjective === null && shotsAsking(actions).has(entry.actionTypeId))
-  );
+/** What keeps an event unfinished: no team, a shot's adjective, or the place of a shot in Follow. */
+export function missingFrom(entry: Entry, actions: readonly ActionType[]): Question | undefined {
+  if (!isEvent(entry)) return undefined;
+  if (entry.teamId === null) return "player";
+  if (entry.adjective === null && shotsAsking(actions).has(entry.actionTypeId)) return "adjective";
+  return entry.awaitsPlace && entry.x === null ? "location" : undefined;
 }
+
+export function isUnfinished(entry: Entry, actions: readonly ActionType[]): boolean {
+  return missingFrom(entry, actions) !== undefined;
+}
+
+const selectSieve = createSelector(
+  [(tables: Tables) => tables.actionTypes],
+  (actions) => (events: readonly MatchEvent[]) =>
+    events.filter((event: MatchEvent) => isUnfinished(event, actions)),
+);
+
+/** What waits to be finished, oldest first. */
+export const selectUnfinished: (tables: Tables) => Unfinished[] = createSelector(
+  [(tables: Tables) => selectSieve(tables)(tables.events), (tables: Tables) => tables.halfEntries],
+  (events, halfEntries) => [...events, ...halfEntries].sort(compareMoments),
+);

@@ -2,15 +2,18 @@ import { i18n } from "@/i18n";
 import { creditName, timedTitle } from "@/i18n/describe";
 import type { Change, Rule } from "@/rules/core/change";
 import { findEntry, lastEntryId, playersIn } from "@/rules/core/entries";
-import type { Entry, Tables } from "@/rules/core/model";
+import type { Entry, Substitution, Tables } from "@/rules/core/model";
 import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/core/settings";
 import { hasLeft, lineupAt } from "@/rules/match/lineup";
 import { putEntries, removedBy, removeEntry } from "@/rules/match/recording";
+import { goingWith } from "@/rules/match/recordingConflicts";
 import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
 import { defaultIn } from "@/rules/tagging/attribution";
+import { withCredit } from "@/state/core/consequences";
 import { perform, useTables } from "@/state/core/tables";
 import { showToast } from "@/state/core/toast";
 import { performWithUndo } from "@/state/core/undo";
+import { confirmRemoval } from "./conflicts";
 
 let issued = 0;
 
@@ -62,20 +65,27 @@ export function offerHeir(before: Tables, entry: Entry): void {
   });
 }
 
-/** Removes an entry, with a toast that restores it. */
-export function deleteEntry(entry: Entry): Change | null {
+function remove(entry: Entry, along: readonly Substitution[]): Change | null {
   noteIds();
   return performWithUndo(
-    (tables) => removeEntry(tables, entry),
+    (tables) => removeEntry(tables, entry, along),
     (before, change) => {
       const removed = removedBy(before, change);
       const titles = removed.map((each) => timedTitle(i18n.t, each, before.actionTypes));
       const key = removed.length > 1 ? "tagging.removedSeveral" : "tagging.removed";
-      return (
-        removed.length > 0 && i18n.t(key, { entry: titles.join(", "), number: removed.length })
-      );
+      const text = i18n.t(key, { entry: titles.join(", "), number: removed.length });
+      if (removed.length === 0) return false;
+      return entry.kind === "substitution" ? withCredit(text)(before, change) : text;
     },
   );
+}
+
+/** Removes an entry, with a toast that restores it. It asks first if other substitutions must go too. */
+export function deleteEntry(entry: Entry): Change | null {
+  const along = goingWith(useTables.getState(), entry);
+  if (along.length === 0) return remove(entry, along);
+  void confirmRemoval(entry, along).then((agreed) => agreed && remove(entry, along));
+  return null;
 }
 
 /** Removes, with no toast, an entry whose touch turned out to be the system's back gesture. */

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, useSyncExternalStore, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { CellFace } from "@/component/library/cell/CellFace";
@@ -11,7 +11,7 @@ import { contains, type Box, type Size } from "@/component/ui/box";
 import type { Point } from "@/rules/core/pitch";
 import { selectActiveButtons, selectActiveGrid, type GridButton } from "@/rules/library/library";
 import { useTables } from "@/state/core/tables";
-import { isEventStep, useSheet } from "@/state/tagging/sheet";
+import { currentStep, isEventStep, useSheet } from "@/state/tagging/sheet";
 import { tag } from "@/state/tagging/tagging";
 import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
@@ -23,13 +23,30 @@ const INSET = 2 * BORDER + 3;
 
 type Placed = { button: GridButton; box: Box };
 
-/** Marks the cell under a thumb, or else the one whose event the sheet is asking about. */
+function subscribeToMarks(onChange: () => void): () => void {
+  const stops = [useSheet.subscribe(onChange), useHeldCell.subscribe(onChange)];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** The cell under a thumb, or else the one whose event the sheet is asking about. */
+function markedCellId(): string | undefined {
+  const step = currentStep();
+  return (
+    useHeldCell.getState().held?.button.cell.id ?? (isEventStep(step) ? step.cellId : undefined)
+  );
+}
+
 function Ring({ cells }: { cells: readonly Placed[] }): ReactElement {
-  const asked = useSheet(({ step }) => (isEventStep(step) ? step.cellId : undefined));
-  const held = useHeldCell((state) => state.held?.button.cell.id);
-  const marked = cells.find(({ button }) => button.cell.id === (held ?? asked));
-  const look = marked && { ...marked.box, borderColor: textOn(marked.button.category.color) };
-  return <View style={[styles.ring, look ?? styles.hidden]} />;
+  const id = useSyncExternalStore(subscribeToMarks, markedCellId);
+  const marked = cells.find(({ button }) => button.cell.id === id);
+  const { left = 0, top = 0, width, height } = (marked ?? cells[0])?.box ?? {};
+  // It moves by transform, which needs no layout.
+  const look = marked && {
+    opacity: 1,
+    borderColor: textOn(marked.button.category.color),
+    transform: [{ translateX: left }, { translateY: top }],
+  };
+  return <View style={[styles.ring, { width, height }, look]} />;
 }
 
 type CellProps = Box & CellText & { button: GridButton };
@@ -51,6 +68,9 @@ const Cell = memo(function Cell({
       style={[styles.cell, { left, top, width, height, backgroundColor: color }]}
       testID={`cell-${row}-${col}`}
     >
+      {text.teamColor && !text.dead && (
+        <View style={[styles.kit, { borderColor: text.teamColor }]} />
+      )}
       <CellFace {...text} color={color} width={width - INSET} height={height - INSET} />
     </View>
   );
@@ -101,6 +121,15 @@ const styles = StyleSheet.create({
     borderWidth: BORDER,
     borderColor: colors.night,
   },
-  ring: { position: "absolute", borderRadius: 9, borderWidth: 3, pointerEvents: "none" },
-  hidden: { opacity: 0 },
+  /** Frames a bound button in its team's colour. */
+  kit: { position: "absolute", inset: 0, borderRadius: 8, borderWidth: 3 },
+  ring: {
+    position: "absolute",
+    left: 0,
+    top: 0,
+    opacity: 0,
+    borderRadius: 9,
+    borderWidth: 3,
+    pointerEvents: "none",
+  },
 });

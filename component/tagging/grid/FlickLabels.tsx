@@ -1,28 +1,22 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
-import { useLater } from "@/component/touch/useLater";
 import type { Box } from "@/component/ui/box";
 import { OUTCOME_LOOK, OutcomeMark } from "@/component/ui/OutcomeMark";
 import { nameOf } from "@/i18n/names";
 import { OUTCOMES } from "@/rules/core/rows/library";
-import { adjectiveFor } from "@/rules/library/library";
 import { colors, fonts, textSizes } from "@/theme/tokens";
-import { useHeldCell } from "./heldCell";
+import { flickAnswer, useHeldCell } from "./heldCell";
 
 const LABEL = { width: 150, height: 36 };
 /** Clear of the thumb itself. */
 const GAP = 14;
 
-/** A plain tap is over sooner, and shows nothing. */
-const LINGER_MS = 150;
-
 /** Above and below the cell under a thumb: what a flick that way answers, filled once it does. */
 export function FlickLabels({ grid }: { grid: Box }): ReactElement | null {
   const { t } = useTranslation();
-  const held = useHeldCell((state) => state.held);
-  const lingering = useLater(held?.button, LINGER_MS) === held?.button;
-  if (!held || !(held.outcome || lingering)) return null;
+  const held = useHeldCell((state) => (state.held?.labelled ? state.held : null));
+  if (!held) return null;
   const { box, button } = held;
   const centred = box.left + (box.width - LABEL.width) / 2;
   const left = grid.left + Math.max(0, Math.min(grid.width - LABEL.width, centred));
@@ -33,7 +27,7 @@ export function FlickLabels({ grid }: { grid: Box }): ReactElement | null {
   return (
     <View aria-hidden style={styles.over}>
       {OUTCOMES.map((outcome) => {
-        const adjective = adjectiveFor(button.action, outcome);
+        const adjective = flickAnswer(button, outcome);
         if (!adjective) return null;
         const { onLight } = OUTCOME_LOOK[outcome];
         const chosen = outcome === held.outcome;

@@ -1,15 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { directions } from "@/component/pitch/PitchView";
-import { useLater } from "@/component/touch/useLater";
+import { TouchIcon } from "@/component/ui/TouchIcon";
+import type { Tables } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
 import type { Squads } from "@/rules/match/squads";
+import { isFollowing, selectFollowed } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import type { Gesture } from "@/state/tagging/hints";
-import { useSheet, type Step } from "@/state/tagging/sheet";
+import { currentStep, type Step } from "@/state/tagging/sheet";
 import { useTurned } from "@/state/tagging/shownLineup";
 import { colors, fonts, textSizes } from "@/theme/tokens";
+import { useSettled } from "./useSettled";
+
+type Hinted = Gesture | "receive" | "receiveTeam";
 
 /** The gestures that would have saved a touch at each step, the likeliest first. */
 const SHORTCUTS: Partial<Record<Step["kind"], Gesture[]>> = {
@@ -19,31 +25,60 @@ const SHORTCUTS: Partial<Record<Step["kind"], Gesture[]>> = {
   location: ["slide"],
 };
 
-/** A hint for a gesture that has not been used yet, or else which way the teams attack. */
-export const Hint = memo(function Hint({ squads }: { squads: Squads }): ReactElement {
-  const { t } = useTranslation();
-  const learned = useTables((tables) => selectSettings(tables).learned);
-  const gesture = useLater(
-    useSheet(({ step }) => SHORTCUTS[step.kind]?.find((each) => !learned?.includes(each))),
+function hintAt(tables: Tables, kind: Step["kind"]): Hinted | undefined {
+  const { learned = [], followBoard } = selectSettings(tables);
+  const resting = kind === "rest" && isFollowing(tables);
+  if (resting && !learned.includes("slide") && selectFollowed(tables)?.action.kind === "reception")
+    return followBoard === "teams" ? "receiveTeam" : "receive";
+  return SHORTCUTS[kind]?.find(
+    (each) => !learned.includes(each) && !(resting && each === "follow"),
   );
+}
+
+const currentHint = (): Hinted | undefined => hintAt(useTables.getState(), currentStep().kind);
+
+function Line({ squads, hint }: { squads: Squads; hint: Hinted | undefined }): ReactElement {
+  const { t } = useTranslation();
   const turned = useTurned();
   return (
     <Text
       numberOfLines={2}
       allowFontScaling={false}
       style={styles.hint}
-      testID={gesture && `hint-${gesture}`}
+      testID={hint && `hint-${hint}`}
     >
-      {gesture
-        ? t(`tagging.hint.${gesture}`)
+      {hint
+        ? t(`tagging.hint.${hint}`)
         : directions(t, { squads, turned }).reverse().join("   ·   ")}
     </Text>
+  );
+}
+
+/** A hint for a gesture that has not been used yet, or else which way the teams attack; and Help. */
+export const Hint = memo(function Hint({ squads }: { squads: Squads }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hint = useSettled(currentHint);
+  return (
+    <View style={styles.row}>
+      <Line squads={squads} hint={hint} />
+      <TouchIcon
+        waits
+        icon="help-circle-outline"
+        color={colors.sky}
+        label={t("tagging.help.title")}
+        onTouch={() => navigation.navigate("Help")}
+        testID="open-help"
+      />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
   hint: {
-    paddingHorizontal: 8,
+    flex: 1,
+    paddingLeft: 8,
     fontFamily: fonts.condensed,
     fontSize: textSizes.body,
     lineHeight: 18,

@@ -8,13 +8,16 @@ import { useLater } from "@/component/touch/useLater";
 import type { Box } from "@/component/ui/box";
 import { Chip } from "@/component/ui/Chip";
 import type { Squads } from "@/rules/match/squads";
+import { isFollowing } from "@/rules/tagging/follow";
 import { selectUnfinished } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
 import { useToast, type Toast } from "@/state/core/toast";
+import { useAsksPlan } from "@/state/tagging/plan";
 import { catchUp } from "@/state/tagging/questions";
-import { isEventStep, isHalfStep, useSheet, type Step } from "@/state/tagging/sheet";
+import { currentStep, isEventStep, isHalfStep, toggleMenu, type Step } from "@/state/tagging/sheet";
 import { colors } from "@/theme/tokens";
 import { Hint } from "./Hint";
+import { useSettled } from "./useSettled";
 
 const CHIP_WIDTH = 96;
 
@@ -23,9 +26,16 @@ function beingEntered(step: Step): number | null {
   return (isEventStep(step) || isHalfStep(step)) && !step.walking ? step.id : null;
 }
 
-function useUnfinishedCount(): number {
-  const entered = useSheet(({ step }) => beingEntered(step));
-  return useTables((tables) => selectUnfinished(tables).filter(({ id }) => id !== entered).length);
+function countUnfinished(): number {
+  const entered = beingEntered(currentStep());
+  return selectUnfinished(useTables.getState()).filter(({ id }) => id !== entered).length;
+}
+
+/** While the shirts cover the last five, which would ask it. */
+function PlanChip(): ReactElement {
+  const { t } = useTranslation();
+  const text = t("tagging.planTitle");
+  return <Chip text={text} spoken={text} onPress={() => toggleMenu("plan")} testID="ask-plan" />;
 }
 
 type Props = {
@@ -41,6 +51,7 @@ const Notice = memo(function Notice(
   const { box, squads, overlies, toast, count } = props;
   const { t } = useTranslation();
   const prompting = useClockPrompt();
+  const [asksPlan, following] = [useAsksPlan(), useTables(isFollowing)];
   const width = box.width - (count > 0 ? CHIP_WIDTH : 0);
   const toFinish = t("tagging.toFinish", { number: count });
   return (
@@ -51,7 +62,7 @@ const Notice = memo(function Notice(
         ) : prompting ? (
           <ClockPrompt />
         ) : (
-          !overlies && <Hint squads={squads} />
+          !overlies && (asksPlan && following ? <PlanChip /> : <Hint squads={squads} />)
         )}
       </View>
       {count > 0 && (
@@ -76,7 +87,7 @@ const Notice = memo(function Notice(
  */
 export const NoticeRow = memo(function NoticeRow(props: Props): ReactElement {
   const toast = useLater(useShownToast(useToast((state) => state.docked)));
-  return <Notice {...props} toast={toast} count={useLater(useUnfinishedCount())} />;
+  return <Notice {...props} toast={toast} count={useSettled(countUnfinished)} />;
 });
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { nameOf } from "@/i18n/names";
 import { selectActiveGrid, selectGrids } from "@/rules/library/library";
 import { useTables } from "@/state/core/tables";
 import { chooseGrid } from "@/state/library/activeGrid";
-import { closeSheet } from "@/state/tagging/sheet";
+import { closeSheet, toggleMenu } from "@/state/tagging/sheet";
 
 export function GridMenu(): ReactElement {
   const { t } = useTranslation();
@@ -32,13 +32,24 @@ export function GridMenu(): ReactElement {
           />
         ))}
       </View>
-      <Button
-        compact
-        tone="outline"
-        label={t("common.edit")}
-        onPress={() => navigation.navigate("GridEditor", { gridId: active?.id })}
-        testID="edit-grid"
-      />
+      <View className="flex-row gap-2">
+        <Button
+          compact
+          grow
+          tone="outline"
+          label={t("common.edit")}
+          onPress={() => navigation.navigate("GridEditor", { gridId: active?.id })}
+          testID="edit-grid"
+        />
+        <Button
+          compact
+          grow
+          tone="outline"
+          label={t("tagging.planTitle")}
+          onPress={() => toggleMenu("plan")}
+          testID="open-plan"
+        />
+      </View>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { weakMapMemoize } from "reselect";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -15,20 +15,32 @@ import { stripeOf } from "@/component/ui/stripeOf";
 import { entryDetail, entryTitle } from "@/i18n/describe";
 import { periodCode } from "@/i18n/periods";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { findEntry, isEvent, latestEntries } from "@/rules/core/entries";
+import { findEntry, isEvent } from "@/rules/core/entries";
 import type { Entry, Tables } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { formatClock, formatMinute, type MatchFormat } from "@/rules/core/time";
 import type { Squads } from "@/rules/match/squads";
-import { isUnfinished } from "@/rules/tagging/unfinished";
+import { selectLastFive } from "@/rules/tagging/lastFive";
+import { missingFrom } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
 import { deleteEntry } from "@/state/tagging/entries";
+import { useAsksPlan } from "@/state/tagging/plan";
 import { reopenEvent } from "@/state/tagging/questions";
 import { useSheet, type Step } from "@/state/tagging/sheet";
+import { toggleStar } from "@/state/tagging/stars";
 import { colors } from "@/theme/tokens";
-import { GUTTER, RecentRow, ROW, UNDO, type Part, type RowText } from "./RecentRow";
-
-const COUNT = 5;
+import { NewestInView } from "./NewestInView";
+import { PlanQuestion } from "./PlanMenu";
+import {
+  GUTTER,
+  RecentRow,
+  ROW,
+  STAR,
+  UNDO,
+  type Part,
+  type RowButtons,
+  type RowText,
+} from "./RecentRow";
 
 const textOf = weakMapMemoize(
   (
@@ -38,18 +50,20 @@ const textOf = weakMapMemoize(
     format: MatchFormat,
     actionTypes: Tables["actionTypes"],
     categories: Tables["categories"],
-  ): RowText & { undoLabel: string } => {
+  ): RowText & RowButtons => {
     const title = entryTitle(t, entry, actionTypes);
-    const unfinished = isUnfinished(entry, actionTypes);
-    const lacking =
-      isEvent(entry) && entry.teamId === null ? "tagging.addPlayer" : "tagging.addOutcome";
+    const missing = missingFrom(entry, actionTypes);
     return {
       time: formatClock(entry.clockMs),
       minute: `${periodCode(t, entry.period, format)} ${formatMinute(entry, format)}`,
       title,
-      detail: [entryDetail(t, entry, squads), unfinished && t(lacking)].filter(Boolean).join(" · "),
+      detail: [entryDetail(t, entry, squads), missing && t(`tagging.missing.${missing}`)]
+        .filter(Boolean)
+        .join(" · "),
       stripe: stripeOf({ actionTypes, categories }, entry),
-      unfinished,
+      unfinished: missing !== undefined,
+      starred: entry.starred === true,
+      starLabel: `${t(entry.starred ? "common.star.remove" : "common.star.add")}: ${title}`,
       undoLabel: t("tagging.undoEntry", { entry: title }),
     };
   },
@@ -66,7 +80,7 @@ function Rows({ squads, shows, act }: RowsProps): ReactElement | ReactElement[] 
   const [format, actions, categories] = useTables(
     useShallow((tables) => [selectFormat(tables), tables.actionTypes, tables.categories] as const),
   );
-  const latest = useTables(useShallow((tables) => latestEntries(tables, COUNT)));
+  const latest = useTables(useShallow(selectLastFive));
   const entries = useWhenShown(
     useSheet(({ step }) => shows(step)),
     latest,
@@ -96,30 +110,36 @@ function Pressed(): ReactElement {
 
 type Props = { squads: Squads; width: number; shows: (step: Step) => boolean };
 
-/** A row reopens its entry, and its arrow undoes it. Both wait for the finger to lift. */
+/** A row reopens its entry, its star stars it, and its arrow undoes it. All wait for the lift. */
 export function LastFive({ squads, width, shows }: Props): ReactElement {
   const navigation = useNavigation();
+  const asksPlan = useAsksPlan();
   const act = useCallback(
     (entryId: number, part: Part) => {
       const entry = findEntry(useTables.getState(), entryId);
       if (!entry) return;
       if (part === "undo") deleteEntry(entry);
+      else if (part === "star") toggleStar(entryId);
       else if (isEvent(entry)) reopenEvent(entry);
       else navigation.navigate("EntryEditor", { entryId });
     },
     [navigation],
   );
-  const split = width - GUTTER - UNDO;
-  const partAt = ({ x }: Point): Part => (x > split ? "undo" : "row");
+  const undoAt = width - GUTTER - UNDO;
+  const starAt = undoAt - STAR;
+  const across = {
+    row: { left: GUTTER, width: starAt - GUTTER },
+    star: { left: starAt, width: STAR },
+    undo: { left: undoAt, width: UNDO },
+  };
+  const partAt = ({ x }: Point): Part => (x > undoAt ? "undo" : x > starAt ? "star" : "row");
   const placeAt = ({ y }: Point): number => Math.floor(y / ROW);
 
   function land(at: Point): Finger | undefined {
     const [place, part] = [placeAt(at), partAt(at)];
-    const entry = latestEntries(useTables.getState(), COUNT)[place];
+    const entry = selectLastFive(useTables.getState())[place];
     if (!entry) return undefined;
-    const across =
-      part === "undo" ? { left: split, width: UNDO } : { left: GUTTER, width: split - GUTTER };
-    usePressed.setState({ box: { ...across, top: place * ROW, height: ROW } });
+    usePressed.setState({ box: { ...across[part], top: place * ROW, height: ROW } });
     return onRelease(
       at,
       () => act(entry.id, part),
@@ -128,17 +148,21 @@ export function LastFive({ squads, width, shows }: Props): ReactElement {
   }
 
   return (
-    <ScrollView>
-      <Surface
-        scrolls
-        onLand={land}
-        buttonAt={(at) => `${partAt(at)} ${placeAt(at)}`}
-        testID="last-five"
-      >
-        <Rows squads={squads} shows={shows} act={act} />
-        <Pressed />
-      </Surface>
-    </ScrollView>
+    <NewestInView>
+      {asksPlan ? (
+        <PlanQuestion />
+      ) : (
+        <Surface
+          scrolls
+          onLand={land}
+          buttonAt={(at) => `${partAt(at)} ${placeAt(at)}`}
+          testID="last-five"
+        >
+          <Rows squads={squads} shows={shows} act={act} />
+          <Pressed />
+        </Surface>
+      )}
+    </NewestInView>
   );
 }
 

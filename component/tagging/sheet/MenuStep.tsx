@@ -8,6 +8,8 @@ import { CardMenu } from "./CardMenu";
 import { FollowMenu } from "./FollowMenu";
 import { GridMenu } from "./GridMenu";
 import { NoteForm } from "./NoteForm";
+import { PlanMenu } from "./PlanMenu";
+import { ScoreMenu } from "./ScoreMenu";
 import { SwapQuestion } from "./SwapQuestion";
 
 const MENUS: Partial<Record<Step["kind"], ReactElement>> = {
@@ -17,6 +19,8 @@ const MENUS: Partial<Record<Step["kind"], ReactElement>> = {
   clock: <ClockMenu />,
   grids: <GridMenu />,
   follow: <FollowMenu />,
+  plan: <PlanMenu />,
+  score: <ScoreMenu />,
   swap: <SwapQuestion />,
 };
 
@@ -30,6 +34,7 @@ export function MenuStep({ box, covered }: Props): ReactElement | null {
   return (
     <ScrollView
       style={{ position: "absolute", ...box, height: box.height - covered }}
+      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow gap-3 px-4 py-1"
     >

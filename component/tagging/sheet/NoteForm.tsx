@@ -2,30 +2,23 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TextField } from "@/component/form/TextField";
-import { useSave } from "@/component/form/useSave";
+import { FormText } from "@/component/form/FormText";
+import { useDraft } from "@/component/form/useDraft";
 import { PlayerChoices } from "@/component/match/PlayerChoices";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { creditName } from "@/i18n/describe";
 import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
-import {
-  changeNote,
-  closeNote,
-  saveNote,
-  useDraftAtRisk,
-  useNoteDraft,
-} from "@/state/tagging/notes";
+import { changeNote, closeNote, saveNote, useNoteDraft } from "@/state/tagging/notes";
 
-export function NoteForm(): ReactElement {
+function Fields(): ReactElement {
   const { t } = useTranslation();
   const squads = useTables(selectSquads);
   const { text = "", playerId = null } = useNoteDraft() ?? {};
-  const form = useForm({ values: { text } });
-  const { save } = useSave(form, saveNote, { keepsDraft: true, next: closeNote });
+  const form = useForm({ defaultValues: { text } });
+  const { save } = useDraft(form, { keep: changeNote, store: saveNote, next: closeNote });
   const [naming, setNaming] = useState(false);
-  const warning = useDraftAtRisk() ? t("log.draftAtRisk") : undefined;
   const who = squads && creditName(squads, null, playerId);
 
   if (naming && squads) {
@@ -43,13 +36,12 @@ export function NoteForm(): ReactElement {
   }
   return (
     <>
-      <TextField
+      <FormText
         autoFocus
         multiline
         label={t("tagging.noteField")}
-        value={text}
-        onChangeText={(typed) => changeNote({ text: typed })}
-        error={form.formState.errors.text?.message ?? warning}
+        control={form.control}
+        name="text"
         testID="note-text"
       />
       <View className="flex-row gap-2">
@@ -65,4 +57,9 @@ export function NoteForm(): ReactElement {
       </View>
     </>
   );
+}
+
+/** It starts afresh when a restored note takes the place of an empty one. */
+export function NoteForm(): ReactElement {
+  return <Fields key={useNoteDraft()?.createdAt} />;
 }

@@ -5,6 +5,7 @@ import { Icon } from "@/component/ui/Icon";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
 export const ROW = TOUCH + 6;
+export const STAR = TOUCH;
 export const UNDO = 56;
 export const GUTTER = 4;
 
@@ -17,7 +18,8 @@ export type RowText = {
   stripe: string;
   unfinished: boolean;
 };
-export type Part = "row" | "undo";
+export type RowButtons = { starred: boolean; starLabel: string; undoLabel: string };
+export type Part = "row" | "star" | "undo";
 
 const Face = memo(function Face({
   time,
@@ -49,19 +51,23 @@ const Face = memo(function Face({
   );
 });
 
+const STAR_ICON = <Icon name="star-outline" color={colors.muted} />;
+const STARRED_ICON = <Icon name="star" color={colors.blue} />;
 const UNDO_ICON = <Icon name="arrow-undo-outline" color={colors.blue} />;
 
-type Props = RowText & {
-  id: number;
-  place: number;
-  undoLabel: string;
-  act: (id: number, part: Part) => void;
-};
+type Props = RowText &
+  RowButtons & {
+    id: number;
+    place: number;
+    act: (id: number, part: Part) => void;
+  };
 
 /** One of the last five. */
 export const RecentRow = memo(function RecentRow({
   id,
   place,
+  starred,
+  starLabel,
   undoLabel,
   act,
   ...text
@@ -74,6 +80,13 @@ export const RecentRow = memo(function RecentRow({
         testID={`recent-${place}`}
       >
         <Face {...text} />
+      </View>
+      <View
+        {...asButton(starLabel, () => act(id, "star"))}
+        style={styles.star}
+        testID={`star-${place}`}
+      >
+        {starred ? STARRED_ICON : STAR_ICON}
       </View>
       <View
         {...asButton(undoLabel, () => act(id, "undo"))}
@@ -114,5 +127,6 @@ const styles = StyleSheet.create({
   title: { fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
   detail: { fontSize: textSizes.caption, color: colors.muted },
   unfinished: { color: colors.danger, fontWeight: "700" },
+  star: { width: STAR, alignItems: "center", justifyContent: "center" },
   undo: { width: UNDO, alignItems: "center", justifyContent: "center" },
 });

@@ -62,8 +62,43 @@ export const tagging = {
     "Was the {{count}} location since this period began entered the wrong way round?",
   swapQuestion_other:
     "Were the {{count}} locations since this period began entered the wrong way round?",
+  missing: { player: "Add player", adjective: "Add outcome", location: "Add place" },
+  goalFor: "Goal for {{team}}",
+  goalAdded: "Goal for {{team}}: {{score}}",
+  plan: {
+    moments: "Key moments",
+    possession: "Possession and key moments",
+    team: "My team: {{team}}",
+    both: "Both teams",
+    player: "One player",
+  },
+  help: {
+    title: "How to tag",
+    tap: {
+      name: "Tap",
+      how: "A tap on the grid saves the action and its time. Then say how it went, who and where, or just tap the next action.",
+    },
+    flick: {
+      name: "Flick",
+      how: "Slide up from a button for a success, or down for a failure. A flick never scores.",
+    },
+    follow: {
+      name: "Follow",
+      how: "Turn it on, and touch whoever has the ball. If a teammate is next, he passed; if an opponent, he lost it. Shots and stoppages come from the grid.",
+    },
+    slide: {
+      name: "Slide",
+      how: "Keep your thumb on a shirt, slide it to the place, and lift. In Follow, only a slide gives a place.",
+    },
+    score: {
+      name: "Keep the score",
+      how: "A shot marked as a goal scores by itself. For any other goal, tap the score.",
+    },
+  },
   hint: {
-    follow: "Turn on Follow, and each shirt that you touch is a pass.",
+    follow: "Turn on Follow, then touch whoever has the ball.",
+    receive: "Touch whoever has the ball. Slide for the place.",
+    receiveTeam: "Touch the team that has the ball, each time it changes sides.",
     flick: "Flick a button up for a success, down for a failure.",
     slide: "Keep your thumb on a shirt and slide it to the place.",
   },

@@ -63,8 +63,43 @@ export const tagging = {
   swapQuestion_one: "¿Se marcó al revés {{count}} ubicación desde el inicio de este periodo?",
   swapQuestion_other:
     "¿Se marcaron al revés las {{count}} ubicaciones desde el inicio de este periodo?",
+  missing: { player: "Añadir jugador", adjective: "Añadir resultado", location: "Añadir lugar" },
+  goalFor: "Gol de {{team}}",
+  goalAdded: "Gol de {{team}}: {{score}}",
+  plan: {
+    moments: "Jugadas clave",
+    possession: "Posesión y jugadas clave",
+    team: "Mi equipo: {{team}}",
+    both: "Los dos equipos",
+    player: "Un jugador",
+  },
+  help: {
+    title: "Cómo registrar",
+    tap: {
+      name: "Tocar",
+      how: "Un toque en la cuadrícula guarda la acción y su tiempo. Luego indica cómo salió, quién y dónde, o toca la siguiente acción.",
+    },
+    flick: {
+      name: "Arriba o abajo",
+      how: "Desliza un botón hacia arriba si acierta, o hacia abajo si falla. Este gesto nunca marca un gol.",
+    },
+    follow: {
+      name: "Seguir",
+      how: "Actívalo y toca a quien tenga el balón. Si sigue un compañero, fue un pase; si un rival, una pérdida. Los tiros y las interrupciones van en la cuadrícula.",
+    },
+    slide: {
+      name: "Deslizar",
+      how: "Mantén el pulgar en un dorsal, deslízalo hasta el lugar y suelta. En Seguir, el lugar solo se da deslizando.",
+    },
+    score: {
+      name: "Llevar el marcador",
+      how: "Un tiro marcado como gol ya cuenta. Para cualquier otro gol, toca el marcador.",
+    },
+  },
   hint: {
-    follow: "Activa Seguir y cada dorsal que toques será un pase.",
+    follow: "Activa Seguir y toca a quien tenga el balón.",
+    receive: "Toca a quien tenga el balón. Desliza para el lugar.",
+    receiveTeam: "Toca el equipo que tiene el balón cada vez que cambie.",
     flick: "Desliza un botón hacia arriba si acierta, hacia abajo si falla.",
     slide: "Mantén el pulgar en un dorsal y deslízalo hasta el lugar.",
   },

@@ -65,8 +65,47 @@ export const tagging = {
     "{{count}} posizione dall’inizio di questo tempo è stata inserita al contrario?",
   swapQuestion_other:
     "Le {{count}} posizioni dall’inizio di questo tempo sono state inserite al contrario?",
+  missing: {
+    player: "Aggiungi giocatore",
+    adjective: "Aggiungi esito",
+    location: "Aggiungi posizione",
+  },
+  goalFor: "Gol per {{team}}",
+  goalAdded: "Gol per {{team}}: {{score}}",
+  plan: {
+    moments: "Azioni chiave",
+    possession: "Possesso e azioni chiave",
+    team: "La mia squadra: {{team}}",
+    both: "Entrambe le squadre",
+    player: "Un giocatore",
+  },
+  help: {
+    title: "Come registrare",
+    tap: {
+      name: "Tocca",
+      how: "Un tocco sulla griglia salva l’azione e il suo tempo. Poi indica l’esito, chi e dove, oppure tocca l’azione seguente.",
+    },
+    flick: {
+      name: "Su o giù",
+      how: "Scorri un pulsante in su se riesce, in giù se sbaglia. Questo gesto non segna mai un gol.",
+    },
+    follow: {
+      name: "Segui",
+      how: "Attivalo e tocca chi ha la palla. Se poi viene un compagno, era un passaggio; se un avversario, una palla persa. Tiri e interruzioni vanno sulla griglia.",
+    },
+    slide: {
+      name: "Trascina",
+      how: "Tieni il pollice su una maglia, trascinalo fino al punto e solleva. In Segui, la posizione si dà solo trascinando.",
+    },
+    score: {
+      name: "Tieni il punteggio",
+      how: "Un tiro segnato come gol conta già. Per ogni altro gol, tocca il punteggio.",
+    },
+  },
   hint: {
-    follow: "Attiva Segui: ogni maglia che tocchi è un passaggio.",
+    follow: "Attiva Segui e tocca chi ha la palla.",
+    receive: "Tocca chi ha la palla. Trascina per la posizione.",
+    receiveTeam: "Tocca la squadra che ha la palla, ogni volta che cambia.",
     flick: "Scorri un pulsante in su se riesce, in giù se sbaglia.",
     slide: "Tieni il pollice su una maglia e trascinalo fino al punto.",
   },
