@@ -11,7 +11,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ThemeProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmDialog } from "@/component/frame/ConfirmDialog";
-import { FloatingToast } from "@/component/frame/ToastBar";
+import { watchToasts } from "@/component/frame/useShownToast";
 import { openApp, useStartup } from "@/state/startup";
 import { paperTheme } from "@/theme/paper";
 import { colors, fonts } from "@/theme/tokens";
@@ -27,6 +27,7 @@ export function App(): ReactElement {
   const opened = useStartup((startup) => startup.ready);
   const ready = opened && (fontsLoaded || fontError !== null);
 
+  useEffect(() => watchToasts(), []);
   useEffect(() => void openApp(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -39,7 +40,6 @@ export function App(): ReactElement {
           <ThemeProvider theme={paperTheme}>
             <StatusBar style="light" />
             {ready && <Navigation />}
-            <FloatingToast />
             <ConfirmDialog />
           </ThemeProvider>
         </KeyboardProvider>

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { FormText } from "@/component/form/FormText";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useDraft } from "@/component/form/useDraft";
@@ -10,6 +10,7 @@ import { Board } from "@/component/patterns/Board";
 import { BoardTools } from "@/component/patterns/BoardTools";
 import { LabelField } from "@/component/patterns/LabelField";
 import { useTitleForm } from "@/component/patterns/useTitleForm";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { selectSketch } from "@/rules/patterns/patterns";
 import { useTables } from "@/state/core/tables";
 import { closeLabel, resetBoard } from "@/state/patterns/board";

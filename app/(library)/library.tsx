@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { CategorySection } from "@/component/library/CategorySection";
 import { ChangedPresets } from "@/component/library/ChangedPresets";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { PillRow } from "@/component/ui/PillRow";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { nameOf } from "@/i18n/names";
 import { selectActionsByCategory } from "@/rules/library/libraryEdits";
 import { useTables } from "@/state/core/tables";

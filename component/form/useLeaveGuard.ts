@@ -7,7 +7,10 @@ import { confirm } from "@/state/core/confirm";
  * Asks before a form with unsaved changes is left. After saving, call the returned function to leave
  * without the question: by going back, or by the navigation that it is given.
  */
-export function useLeaveGuard(unsaved: boolean): (navigate?: () => void) => void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  question: "leave" | "leavePart" = "leave",
+): (navigate?: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const leaving = useRef(false);
@@ -16,9 +19,9 @@ export function useLeaveGuard(unsaved: boolean): (navigate?: () => void) => void
     const agreed =
       leaving.current ||
       (await confirm({
-        title: t("common.leaveTitle"),
-        message: t("common.leaveMessage"),
-        confirmLabel: t("common.discard"),
+        title: t(`common.${question}Title`),
+        message: t(`common.${question}Message`),
+        confirmLabel: t(question === "leave" ? "common.discard" : "common.leave"),
         cancelLabel: t("common.keepEditing"),
       }));
     if (agreed) navigation.dispatch(data.action);

@@ -13,7 +13,7 @@ export type SaveOptions = {
   next?: () => void;
   /** Called when a field is wrong, to bring its error into view. */
   onInvalid?: () => void;
-  /** Set by `useDraft`: what was typed is stored, so the form can be left with no question. */
+  /** Set by `useDraft`: whether all that was typed is stored, so that leaving needs no question. */
   keepsDraft?: boolean;
 };
 
@@ -38,7 +38,10 @@ export function useSave<Typed extends FieldValues, Clean>(
   store: (clean: Clean) => Promise<Saved>,
   { next, onInvalid, keepsDraft }: SaveOptions = {},
 ): Save {
-  const leave = useLeaveGuard(form.formState.isDirty && !keepsDraft);
+  const leave = useLeaveGuard(
+    form.formState.isDirty && !keepsDraft,
+    keepsDraft === false ? "leavePart" : "leave",
+  );
   const saving = useRef(false);
 
   function fail(refusal: Refusal): void {

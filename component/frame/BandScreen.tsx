@@ -7,16 +7,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { colors } from "@/theme/tokens";
+import { ToastPlace } from "./ToastPlace";
 import { useIsShort } from "./useIsShort";
 
+/** `action` takes the place of the ball that leads Home. */
+type Props = { title: string; action?: ReactNode; children: ReactNode };
+
 /** A tab screen: the black band, then a white body that ends above the tab bar. */
-export function BandScreen({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactElement {
+export function BandScreen({ title, action, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
@@ -25,22 +23,29 @@ export function BandScreen({
   return (
     <View className="flex-1 bg-white" style={{ paddingBottom: useBottomTabBarHeight() }}>
       <View className="bg-band" style={{ paddingTop: top, ...sides }}>
-        <View className={`flex-row items-center px-4 ${short ? "" : "min-h-16"}`}>
-          <Text
-            role="heading"
-            maxFontSizeMultiplier={1.2}
-            className={`flex-1 font-bold text-sky ${short ? "text-section" : "text-banner"}`}
-          >
-            {title}
-          </Text>
-          <Tappable
-            role="button"
-            aria-label={t("common.goHome")}
-            onPress={() => navigation.navigate("Tabs", { screen: "Home" })}
-            className="h-11 w-11 items-center justify-center active:opacity-60"
-          >
-            <Icon name="football" size={36} color={colors.coral} />
-          </Tappable>
+        <View className={`flex-row items-center gap-2 px-4 ${short ? "" : "min-h-16 py-1"}`}>
+          <View className="flex-1 flex-row items-center self-stretch">
+            <Text
+              role="heading"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+              className={`flex-1 font-bold text-sky ${short ? "text-section" : "text-banner"}`}
+            >
+              {title}
+            </Text>
+            <ToastPlace />
+          </View>
+          {action ?? (
+            <Tappable
+              role="button"
+              aria-label={t("common.goHome")}
+              onPress={() => navigation.navigate("Tabs", { screen: "Home" })}
+              className="h-11 w-11 items-center justify-center active:opacity-60"
+            >
+              <Icon name="football" size={36} color={colors.coral} />
+            </Tappable>
+          )}
         </View>
       </View>
       <View className="flex-1" style={sides}>

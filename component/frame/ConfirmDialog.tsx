@@ -1,44 +1,35 @@
 import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, Text, View } from "react-native";
+import { Platform, Text, View } from "react-native";
 import { noteAppearance } from "@/component/touch/bounce";
 import { Button } from "@/component/ui/Button";
-import { answerConfirm, useConfirm } from "@/state/core/confirm";
+import { Overlay } from "@/component/ui/Overlay";
+import { ScrollView } from "@/component/ui/ScrollView";
+import { answerConfirm, noteDialogGone, useConfirm, type Confirmation } from "@/state/core/confirm";
 
-/** The app's one confirm dialog. Screens open it with `confirm` from state/confirm. */
-export function ConfirmDialog(): ReactElement | null {
+function Dialog({ asked }: { asked: Confirmation }): ReactElement {
   const { t } = useTranslation();
-  const asked = useConfirm((state) => state.asked);
-  useLayoutEffect(() => noteAppearance(), [asked]);
-  if (!asked) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={asked.title}
-      onRequestClose={() => answerConfirm(false)}
-    >
-      <View className="flex-1 items-center justify-center bg-black/60 p-5">
-        <View className="max-h-full w-full max-w-sm gap-5 rounded-[20px] bg-blush p-5">
-          <ScrollView contentContainerClassName="gap-2">
-            <Text role="heading" className="text-center text-card font-bold text-ink">
-              {asked.title}
-            </Text>
-            {asked.message ? (
-              <Text className="text-center text-body text-ink">{asked.message}</Text>
-            ) : null}
-          </ScrollView>
-          <View className="flex-row gap-3">
-            <Button
-              compact
-              grow
-              tone="quiet"
-              label={asked.cancelLabel ?? t("common.cancel")}
-              onPress={() => answerConfirm(false)}
-              testID="cancel"
-            />
+    <View className="flex-1 items-center justify-center p-5">
+      <View className="max-h-full w-full max-w-sm gap-5 rounded-[20px] bg-blush p-5">
+        <ScrollView contentContainerClassName="gap-2">
+          <Text role="heading" className="text-center text-card font-bold text-ink">
+            {asked.title}
+          </Text>
+          {asked.message ? (
+            <Text className="text-center text-body text-ink">{asked.message}</Text>
+          ) : null}
+        </ScrollView>
+        <View className="flex-row gap-3">
+          <Button
+            compact
+            grow
+            tone="quiet"
+            label={asked.cancelLabel ?? t("common.cancel")}
+            onPress={() => answerConfirm(false)}
+            testID="cancel"
+          />
+          {asked.confirmLabel && (
             <Button
               compact
               grow
@@ -47,9 +38,27 @@ export function ConfirmDialog(): ReactElement | null {
               onPress={() => answerConfirm(true)}
               testID="confirm"
             />
-          </View>
+          )}
         </View>
       </View>
-    </Modal>
+    </View>
+  );
+}
+
+/** The app's one confirm dialog. Screens open it with `confirm` from state/core/confirm. */
+export function ConfirmDialog(): ReactElement | null {
+  const asked = useConfirm((state) => state.asked);
+  useLayoutEffect(() => noteAppearance(), [asked]);
+  // iOS reports the closing only to a modal that stays mounted.
+  if (!asked && Platform.OS !== "ios") return null;
+  return (
+    <Overlay
+      visible={asked !== null}
+      aria-label={asked?.title}
+      onRequestClose={() => answerConfirm(false)}
+      onDismiss={noteDialogGone}
+    >
+      {asked && <Dialog asked={asked} />}
+    </Overlay>
   );
 }

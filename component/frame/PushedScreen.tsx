@@ -6,6 +6,8 @@ import { Text, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { IconButton } from "@/component/ui/IconButton";
+import { STILL_IF_IT_FITS } from "@/component/ui/ScrollView";
+import { ToastPlace } from "./ToastPlace";
 import { useIsShort } from "./useIsShort";
 
 type Props = {
@@ -28,7 +30,9 @@ export function PushedScreen(props: Props): ReactElement {
   return (
     <SafeAreaView className="flex-1 bg-white">
       {focused && <StatusBar style="dark" />}
-      <View className={`flex-row items-center gap-2 px-4 py-1 ${short ? "" : "min-h-16"}`}>
+      <View
+        className={`flex-row items-center gap-1.5 px-4 py-0.5 ${short ? "min-h-[52px]" : "min-h-16"}`}
+      >
         <IconButton
           icon="chevron-back"
           label={t("common.back")}
@@ -36,19 +40,27 @@ export function PushedScreen(props: Props): ReactElement {
           className="rounded-xl border border-line"
           testID="back"
         />
-        <Text
-          role="heading"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          allowFontScaling={false}
-          className="min-w-0 flex-1 text-center text-title font-bold leading-7 text-ink"
-        >
-          {title}
-        </Text>
-        <View className="min-w-11 items-end">{action}</View>
+        <View className="min-w-0 flex-1 flex-row items-center gap-2 self-stretch">
+          <Text
+            role="heading"
+            numberOfLines={2}
+            adjustsFontSizeToFit
+            allowFontScaling={false}
+            className="min-w-0 flex-1 text-center text-title font-bold leading-7 text-ink"
+          >
+            {title}
+          </Text>
+          {!action && <View className="w-11" />}
+          <ToastPlace />
+        </View>
+        {action && <View className="min-w-11 items-end">{action}</View>}
       </View>
       {scrolls ? (
-        <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled">
+        <KeyboardAwareScrollView
+          {...STILL_IF_IT_FITS}
+          bottomOffset={48}
+          keyboardShouldPersistTaps="handled"
+        >
           <View className="w-full max-w-3xl gap-5 self-center px-4 pb-4 pt-2">{children}</View>
         </KeyboardAwareScrollView>
       ) : (

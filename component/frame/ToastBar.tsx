@@ -1,64 +1,103 @@
-import { useLayoutEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { noteAppearance } from "@/component/touch/bounce";
-import { Tappable } from "@/component/touch/Tappable";
+import { StyleSheet, Text, View } from "react-native";
+import { TouchDown } from "@/component/touch/TouchDown";
+import { fitLabel, LINE_HEIGHT, wordWidths } from "@/component/ui/fitLabel";
 import { IconButton } from "@/component/ui/IconButton";
-import { dismissToast, takeToastAction, useToast, type Toast } from "@/state/core/toast";
-import { colors } from "@/theme/tokens";
-import { useShownToast } from "./useShownToast";
+import { dismissToast, showToastInFull, takeToastAction, type Toast } from "@/state/core/toast";
+import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
-const ABOVE_TAB_BAR = 64;
+const [SMALLEST, LARGEST] = [12, 18];
+const GUTTER = 6;
+/** A toast narrower than this gives the room of its cross to its text. */
+const ROOMY = 300;
 
-function ToastBar({ toast }: { toast: Toast }): ReactElement {
+/** An action's label goes onto two lines before it takes the text's room. */
+function actionWidth(label: string): number {
+  return Math.max(TOUCH, Math.max(...wordWidths(label)) * textSizes.body + 2 * GUTTER);
+}
+
+type Props = { toast: Toast; width: number; height?: number };
+
+/**
+ * The one toast. Its text shrinks to the room that it is given. A tap on the text dismisses it or,
+ * if it had to be cut, shows it in full.
+ */
+export function ToastBar({ toast, width, height = TOUCH }: Props): ReactElement {
   const { t } = useTranslation();
+  const { text, isError, action } = toast;
+  const actionRoom = action ? actionWidth(action.label) : 0;
+  const room = width - 2 * GUTTER - actionRoom;
+  const fit = (across: number): number => fitLabel(text, across, height - 2, LARGEST);
+  const cut = fit(room) < SMALLEST;
+  const crossed = (cut && !action) || (width >= ROOMY && (cut || fit(room - TOUCH) >= SMALLEST));
+  const fontSize = cut ? SMALLEST : fit(room - (crossed ? TOUCH : 0));
+  const lineHeight = fontSize * LINE_HEIGHT;
   return (
-    <View
-      testID="toast"
-      role="alert"
-      className={`w-full max-w-xl flex-row items-center self-center rounded-lg pl-3 ${toast.isError ? "bg-danger" : "bg-blue"}`}
-    >
-      <Text maxFontSizeMultiplier={1.3} className="flex-1 py-1 text-caption text-white">
-        {toast.text}
-      </Text>
-      {toast.action && (
-        <Tappable
-          role="button"
-          onPress={takeToastAction}
-          testID="toast-action"
-          className="min-h-11 justify-center pl-3 pr-1 active:opacity-60"
+    <View testID="toast" role="alert" style={[styles.toast, { height }, isError && styles.error]}>
+      <TouchDown
+        waits
+        label={text}
+        accessibilityHint={t(cut ? "common.readAll" : "common.dismiss")}
+        onTouch={cut ? () => void showToastInFull(toast) : dismissToast}
+        style={styles.message}
+        testID={cut || crossed ? "toast-text" : "toast-dismiss"}
+      >
+        <Text
+          allowFontScaling={false}
+          numberOfLines={cut ? Math.floor((height - 2) / lineHeight) - 1 : undefined}
+          style={[styles.text, { fontSize, lineHeight }]}
         >
-          <Text maxFontSizeMultiplier={1.3} className="text-body font-bold text-white underline">
-            {toast.action.label}
+          {text}
+        </Text>
+        {cut && (
+          <Text
+            allowFontScaling={false}
+            style={[styles.text, styles.link, { fontSize, lineHeight }]}
+          >
+            {t("common.readAll")}
           </Text>
-        </Tappable>
+        )}
+      </TouchDown>
+      {action && (
+        <TouchDown
+          waits
+          label={action.label}
+          onTouch={takeToastAction}
+          style={[styles.action, { width: actionRoom }]}
+          testID="toast-action"
+        >
+          <Text allowFontScaling={false} style={[styles.text, styles.link, styles.actionText]}>
+            {action.label}
+          </Text>
+        </TouchDown>
       )}
-      <IconButton
-        icon="close"
-        color={colors.white}
-        label={t("common.dismiss")}
-        onPress={dismissToast}
-        testID="toast-dismiss"
-      />
+      {crossed && (
+        <IconButton
+          waits
+          icon="close"
+          color={colors.white}
+          label={t("common.dismiss")}
+          onTouch={dismissToast}
+          style={{ height }}
+          testID="toast-dismiss"
+        />
+      )}
     </View>
   );
 }
 
-/** Toasts float at the foot of every screen but the tagging ones, which dock them. */
-export function FloatingToast(): ReactElement | null {
-  const { bottom } = useSafeAreaInsets();
-  const toast = useShownToast(useToast((state) => !state.docked));
-  // What a toast reports has often moved a list under the finger.
-  useLayoutEffect(() => noteAppearance(), [toast]);
-  if (!toast) return null;
-  return (
-    <View
-      pointerEvents="box-none"
-      className="absolute inset-x-4"
-      style={{ bottom: bottom + ABOVE_TAB_BAR }}
-    >
-      <ToastBar toast={toast} />
-    </View>
-  );
-}
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: "row",
+    overflow: "hidden",
+    borderRadius: 8,
+    backgroundColor: colors.blue,
+  },
+  error: { backgroundColor: colors.danger },
+  text: { fontFamily: fonts.condensed, color: colors.white },
+  link: { textDecorationLine: "underline" },
+  message: { flex: 1, justifyContent: "center", paddingHorizontal: GUTTER },
+  action: { justifyContent: "center" },
+  actionText: { fontSize: textSizes.body, lineHeight: 18, textAlign: "center" },
+});

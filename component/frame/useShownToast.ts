@@ -1,19 +1,27 @@
-import { useEffect } from "react";
+import { useIsFocused } from "@react-navigation/native";
 import { AccessibilityInfo } from "react-native";
 import { dismissToast, useToast, type Toast } from "@/state/core/toast";
 
 const SHOWN_MS = 8000;
 
-/** The toast for a view to draw while it is `inCharge`. It is announced, and goes after a while. */
-export function useShownToast(inCharge: boolean): Toast | null {
-  const toast = useToast((state) => (inCharge ? state.toast : null));
+/** The toast, for as long as the caller's screen is the one in front. */
+export function useShownToast(_docked?: boolean): Toast | null {
+  const focused = useIsFocused();
+  return useToast(({ toast }) => (focused ? toast : null));
+}
 
-  useEffect(() => {
+/** Announces each toast, and takes it away after a while. Returns the way to stop. */
+export function watchToasts(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stop = useToast.subscribe(({ toast }, before) => {
+    if (toast === before.toast) return;
+    clearTimeout(timer);
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(dismissToast, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  return toast;
+    timer = setTimeout(dismissToast, SHOWN_MS);
+  });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
 }

@@ -6,7 +6,11 @@ import {
   type PressableProps,
   type View,
 } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import type { Point } from "@/rules/core/pitch";
 import { noteLift, useBounceGuard, type WindowPoint } from "./bounce";
+import { endQuietly, onRelease } from "./fingers";
+import { useFingers } from "./useFingers";
 
 type Props = Omit<PressableProps, "onPressIn"> & {
   /** Steppers, nudges and video skips count every tap, however quick. */
@@ -41,4 +45,27 @@ export function Tappable({ onPress, repeats, ...props }: Props): ReactElement {
   }
 
   return <Pressable ref={view} onPressIn={land} onPress={lift} {...props} />;
+}
+
+/**
+ * A `Tappable` that also works while a palm rests on the glass. A `Pressable` hears only the first
+ * finger down, so here a gesture takes the touches. That costs too much to mount in a long list.
+ */
+export function AnyFingerTappable(
+  props: Omit<Props, "onPress"> & { onPress: () => void },
+): ReactElement {
+  const { onPress, repeats, ...rest } = props;
+  const view = useRef<View>(null);
+  const onLand = (at: Point) => (rest.disabled ? undefined : onRelease(at, onPress));
+  const gesture = useFingers(view, { onLand, repeats }, rest.testID ?? "");
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <Pressable
+        ref={view}
+        onPress={(event) => !pointOf(event) && onPress()}
+        onTouchEnd={endQuietly}
+        {...rest}
+      />
+    </GestureDetector>
+  );
 }

@@ -9,7 +9,8 @@ import { useFingers } from "./useFingers";
 const PRESSED = 0.6;
 
 export type TouchDownProps = Pick<ViewProps, "accessibilityHint"> & {
-  "aria-pressed"?: boolean;
+  /** Given for a button that is on or off. */
+  chosen?: boolean;
   onTouch: () => void;
   label: string;
   /** It waits for the finger to lift, as it must if it deletes, lies in a list or goes away. */
@@ -26,7 +27,7 @@ export type TouchDownProps = Pick<ViewProps, "accessibilityHint"> & {
  * counts, and it works whatever other fingers are doing.
  */
 export function TouchDown(props: TouchDownProps): ReactElement {
-  const { onTouch, label, waits, repeats, style, ...rest } = props;
+  const { onTouch, label, chosen, waits, repeats, style, ...rest } = props;
   const view = useRef<View>(null);
   const [opacity] = useState(() => new Animated.Value(1));
   const settle = (): void => opacity.setValue(1);
@@ -46,7 +47,7 @@ export function TouchDown(props: TouchDownProps): ReactElement {
         collapsable={false}
         onTouchEnd={endQuietly}
         style={[style, { opacity }]}
-        {...asButton(label, () => onTouch())}
+        {...asButton(label, () => onTouch(), chosen)}
         {...rest}
       />
     </GestureDetector>

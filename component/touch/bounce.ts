@@ -32,7 +32,7 @@ export function noteLift(at: WindowPoint): void {
 }
 
 function covers(view: View | null, { x, y }: WindowPoint): boolean {
-  const box = view?.getBoundingClientRect?.();
+  const box = view?.getBoundingClientRect();
   return !box || (x >= box.left && x <= box.right && y >= box.top && y <= box.bottom);
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
-import { Tappable } from "@/component/touch/Tappable";
-import { colors, TOUCH } from "@/theme/tokens";
+import { Control, type Acting } from "@/component/touch/Control";
+import { colors } from "@/theme/tokens";
 
 const TONES = {
   primary: { fill: colors.primary, edge: colors.primary, text: colors.white },
@@ -10,33 +10,28 @@ const TONES = {
   quiet: { fill: colors.muted, edge: colors.muted, text: colors.white },
 };
 
-type Props = {
+type Props = Acting & {
   label: string;
-  onPress: () => void;
   tone?: keyof typeof TONES;
   /** Smaller type, for headers and rows of buttons. */
   compact?: boolean;
   /** Shares a row equally with its neighbours. */
   grow?: boolean;
-  disabled?: boolean;
-  testID?: string;
 };
 
 /** Not Paper's Button, whose label cannot wrap under large text. */
-export function Button({ label, tone = "primary", compact, grow, ...rest }: Props): ReactElement {
+export function Button({ label, tone = "primary", compact, grow, ...acting }: Props): ReactElement {
   const { fill, edge, text } = TONES[tone];
   return (
-    <Tappable
-      role="button"
-      className="active:opacity-60"
-      style={[
+    <Control
+      acting={acting}
+      label={label}
+      look={[
         styles.button,
         { backgroundColor: fill, borderColor: edge },
         !compact && styles.large,
         grow && styles.grow,
-        rest.disabled && styles.disabled,
       ]}
-      {...rest}
     >
       <Text
         maxFontSizeMultiplier={1.3}
@@ -45,13 +40,12 @@ export function Button({ label, tone = "primary", compact, grow, ...rest }: Prop
       >
         {label}
       </Text>
-    </Tappable>
+    </Control>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: TOUCH,
     justifyContent: "center",
     paddingHorizontal: 12,
     paddingVertical: 4,
@@ -60,5 +54,4 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 50 },
   grow: { flex: 1 },
-  disabled: { opacity: 0.45 },
 });

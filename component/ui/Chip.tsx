@@ -37,7 +37,7 @@ export function Chip(props: Props): ReactElement {
   return (
     <TouchDown
       label={spoken}
-      aria-pressed={pressed}
+      chosen={pressed}
       onTouch={onPress}
       style={[styles.chip, grow && styles.grow]}
       testID={testID}

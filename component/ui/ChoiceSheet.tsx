@@ -1,10 +1,11 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { noteAppearance } from "@/component/touch/bounce";
 import { Tappable } from "@/component/touch/Tappable";
 import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
+import { ScrollView } from "./ScrollView";
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
 
@@ -12,17 +13,9 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
 export function ChoiceSheet({ title, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  useLayoutEffect(() => () => noteAppearance(), []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View className="flex-1 bg-black/60" style={{ paddingTop: top }}>
+    <Overlay aria-label={title} onRequestClose={onClose}>
+      <View className="flex-1" style={{ paddingTop: top }}>
         <Tappable aria-hidden focusable={false} onPress={onClose} className="min-h-11 grow" />
         <View className="w-full max-w-xl shrink self-center rounded-t-[20px] bg-white">
           <View className="flex-row items-center py-1 pl-4 pr-2">
@@ -38,6 +31,6 @@ export function ChoiceSheet({ title, onClose, children }: Props): ReactElement {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,28 +1,20 @@
-import type { ReactElement } from "react";
-import { Tappable } from "@/component/touch/Tappable";
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Control, type Acting } from "@/component/touch/Control";
+import { TOUCH } from "@/theme/tokens";
 import { Icon, type IconName } from "./Icon";
 
-type Props = {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-  color?: string;
-  disabled?: boolean;
-  repeats?: boolean;
-  className?: string;
-  testID?: string;
-};
+type Props = Acting & { icon: IconName; label: string; color?: string; selected?: boolean };
 
-export function IconButton({ icon, label, color, className = "", ...rest }: Props): ReactElement {
-  const dimmed = rest.disabled ? "opacity-30" : "";
+export const IconButton = memo(function IconButton(props: Props): ReactElement {
+  const { icon, label, color, selected, ...acting } = props;
   return (
-    <Tappable
-      role="button"
-      aria-label={label}
-      className={`h-11 w-11 items-center justify-center active:opacity-60 ${dimmed} ${className}`}
-      {...rest}
-    >
+    <Control acting={acting} label={label} chosen={selected} look={styles.button}>
       <Icon name={icon} color={color} />
-    </Tappable>
+    </Control>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  button: { width: TOUCH, height: TOUCH, alignItems: "center", justifyContent: "center" },
+});

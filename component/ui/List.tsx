@@ -2,6 +2,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
 import { View, type ViewProps } from "react-native";
+import { STILL_IF_IT_FITS } from "./ScrollView";
 
 type CellProps = Pick<ViewProps, "onLayout" | "style" | "children"> & { ref?: Ref<View> };
 
@@ -35,6 +36,7 @@ export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> 
       CellRendererComponent={Cell}
       maintainVisibleContentPosition={FREE_POSITION}
       overrideProps={FIRST_DRAW}
+      {...STILL_IF_IT_FITS}
       {...props}
     />
   );

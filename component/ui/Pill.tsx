@@ -1,52 +1,70 @@
-import type { ReactElement } from "react";
-import { Text } from "react-native";
-import { Tappable } from "@/component/touch/Tappable";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, Text } from "react-native";
+import { Control, type Acting } from "@/component/touch/Control";
 import { textOn } from "@/theme/contrast";
-import { colors } from "@/theme/tokens";
+import { colors, textSizes, TOUCH } from "@/theme/tokens";
 import { Icon, type IconName } from "./Icon";
 
-type Props = {
+type Props = Acting & {
   label: string;
-  onPress: () => void;
   /** Given for a filter or a choice, which is filled while chosen. Left out for an action. */
   selected?: boolean;
+  /** For an action that stands out. */
+  filled?: boolean;
   /** A token that is dark enough to read on white. */
   color?: string;
   icon?: IconName;
   /** Spoken in place of the label, where that alone is unclear. */
   spoken?: string;
+  /** Shares its row's width. */
+  grow?: boolean;
   /** One of a row that always shows whole: it gives up its padding before the row would scroll. */
   fitted?: boolean;
-  disabled?: boolean;
-  repeats?: boolean;
-  className?: string;
-  testID?: string;
 };
 
-export function Pill(props: Props): ReactElement {
-  const { label, selected, color = colors.blue, icon, spoken, fitted, className, ...rest } = props;
-  const ink = selected ? textOn(color) : color;
-  const dimmed = rest.disabled ? "opacity-40" : "";
-  // A menu's caret follows its label, as on Scouting's chips.
-  const order = icon?.startsWith("chevron") ? "flex-row-reverse" : "flex-row";
-  const room = fitted ? "shrink grow px-1" : "px-3";
+export const Pill = memo(function Pill(props: Props): ReactElement {
+  const { label, selected, filled = selected, color = colors.blue, ...more } = props;
+  const { icon, spoken, grow, fitted, ...acting } = more;
+  const ink = filled ? textOn(color) : color;
+  // A tagging screen has no room for a pill that grows with its text.
+  const fixed = acting.onTouch !== undefined;
+  const look = [
+    styles.pill,
+    { borderColor: color, backgroundColor: filled ? color : colors.white },
+    // A menu's caret follows its label, as on Scouting's chips.
+    icon?.startsWith("chevron") && icon !== "chevron-back" && styles.reversed,
+    fixed && styles.fixed,
+    (grow || fitted) && styles.grow,
+    fitted && styles.fitted,
+  ];
   return (
-    <Tappable
-      role={selected === undefined ? "button" : "checkbox"}
-      aria-checked={selected}
-      aria-label={spoken ?? label}
-      className={`min-h-11 min-w-11 max-w-full items-center justify-center gap-1 rounded-[22px] border-2 py-0.5 active:opacity-60 ${order} ${room} ${dimmed} ${className ?? ""}`}
-      style={{ borderColor: color, backgroundColor: selected ? color : colors.white }}
-      {...rest}
-    >
+    <Control anyFinger acting={acting} label={spoken ?? label} chosen={selected} look={look}>
       {icon && <Icon name={icon} size={18} color={ink} />}
       <Text
-        maxFontSizeMultiplier={fitted ? 1.15 : 1.3}
-        className="shrink text-center text-caption font-medium"
-        style={{ color: ink }}
+        numberOfLines={fixed ? 1 : undefined}
+        maxFontSizeMultiplier={fixed || fitted ? 1.1 : 1.3}
+        style={[styles.label, { color: ink }]}
       >
         {label}
       </Text>
-    </Tappable>
+    </Control>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    paddingHorizontal: 12,
+    paddingVertical: 2,
+    borderRadius: TOUCH / 2,
+    borderWidth: 2,
+  },
+  reversed: { flexDirection: "row-reverse" },
+  fixed: { height: TOUCH, minWidth: 60, paddingHorizontal: 8 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  fitted: { paddingHorizontal: 4 },
+  label: { flexShrink: 1, textAlign: "center", fontSize: textSizes.caption, fontWeight: "500" },
+});

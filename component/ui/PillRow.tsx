@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { GUTTER } from "@/theme/tokens";
+import { ScrollView } from "./ScrollView";
 
 /** One line of pills from edge to edge, which scrolls where they do not fit. */
 export function PillRow({ children }: { children: ReactNode }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
-import { Tappable } from "@/component/touch/Tappable";
+import { AnyFingerTappable } from "@/component/touch/Tappable";
 
 type Props<T> = {
   tabs: readonly { value: T; label: string; testID: string }[];
@@ -17,7 +17,7 @@ export function ViewTabs<T>(props: Props<T>): ReactElement {
   return (
     <View role="tablist" className={`flex-row ${className}`}>
       {tabs.map(({ value, label, testID }) => (
-        <Tappable
+        <AnyFingerTappable
           key={testID}
           role="tab"
           aria-selected={value === chosen}
@@ -32,7 +32,7 @@ export function ViewTabs<T>(props: Props<T>): ReactElement {
           >
             {label}
           </Text>
-        </Tappable>
+        </AnyFingerTappable>
       ))}
     </View>
   );

@@ -22,10 +22,11 @@ export function kitsOf({ home, away }: Squads): Kits {
   };
 }
 
-/** For a new team: the swatch that looks least like any of these teams' colours. */
+/** For a new team: of the swatches that show on grass, the least like any of these teams' colours. */
 export function unusedKit(teams: readonly { color: string }[]): string {
   const used = [...new Set(teams.map(({ color }) => color))];
   const [best] = Object.values(swatches)
+    .filter((color) => colord(color).delta(colors.grass) >= CLASH)
     .map((color) => ({ color, apart: Math.min(1, ...used.map((it) => colord(color).delta(it))) }))
     .sort((a, b) => b.apart - a.apart);
   return best?.color ?? swatches.red;

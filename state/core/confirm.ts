@@ -1,9 +1,11 @@
+import { Platform } from "react-native";
 import { create } from "zustand";
 
 export type Confirmation = {
   title: string;
   message?: string;
-  confirmLabel: string;
+  /** Left out where there is nothing to agree to. */
+  confirmLabel?: string;
   cancelLabel?: string;
 };
 
@@ -22,4 +24,16 @@ export function answerConfirm(confirmed: boolean): void {
 export function confirm(confirmation: Confirmation): Promise<boolean> {
   answerConfirm(false);
   return new Promise((answer) => useConfirm.setState({ asked: { ...confirmation, answer } }));
+}
+
+let onGone: (() => void) | undefined;
+
+export function noteDialogGone(): void {
+  onGone?.();
+  onGone = undefined;
+}
+
+/** Call straight after an answer. iOS can present nothing of its own until the dialog has closed. */
+export function whenDialogGone(): Promise<void> {
+  return Platform.OS === "ios" ? new Promise((gone) => (onGone = gone)) : Promise.resolve();
 }

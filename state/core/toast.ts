@@ -1,7 +1,8 @@
 import { create } from "zustand";
 import { haptics } from "@/device/haptics";
-import { explain } from "@/i18n";
+import { explain, i18n } from "@/i18n";
 import type { Refusal } from "@/rules/core/refusal";
+import { confirm } from "./confirm";
 
 export type Toast = {
   text: string;
@@ -9,7 +10,7 @@ export type Toast = {
   action?: { label: string; run: () => void };
 };
 
-/** `docked` while a tagging screen shows toasts itself, clear of its grid and sheet. */
+/** `docked` while a tagging screen has the whole window. */
 export const useToast = create<{ toast: Toast | null; docked: boolean }>(() => ({
   toast: null,
   docked: false,
@@ -33,4 +34,11 @@ export function takeToastAction(): void {
   const action = useToast.getState().toast?.action;
   dismissToast();
   action?.run();
+}
+
+/** Shows a toast that had no room for its text in the dialog, with its action. */
+export async function showToastInFull({ text, action }: Toast): Promise<void> {
+  dismissToast();
+  const cancelLabel = i18n.t("common.close");
+  if (await confirm({ title: text, confirmLabel: action?.label, cancelLabel })) action?.run();
 }

@@ -49,7 +49,8 @@ export const CellFace = memo(function CellFace(props: Props): ReactElement {
       {binding &&
         draw(binding, [
           styles.strip,
-          { color: textOn(kit), backgroundColor: kit, width: Math.min(width, 4 * binding.size) },
+          styles.kit,
+          { color: textOn(kit), backgroundColor: kit, borderColor: ink },
           outcome && styles.apart,
           dead && !deleted && styles.struck,
         ])}
@@ -62,6 +63,8 @@ const styles = StyleSheet.create({
   strip: { borderRadius: 4, overflow: "hidden" },
   success: { color: colors.ink, backgroundColor: colors.mint },
   failure: { color: colors.white, backgroundColor: colors.night },
+  // The edge shows a kit that is near the category's colour. It takes no height from the text.
+  kit: { borderWidth: 1, marginVertical: -1 },
   apart: { marginTop: 1 },
   struck: { textDecorationLine: "line-through" },
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
 import type { Grid, GridCell } from "@/rules/core/model";
