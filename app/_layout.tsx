@@ -16,7 +16,9 @@ import { settingsScreens } from "@/app/(settings)/_layout";
 import { Tabs } from "@/app/(tabs)/_layout";
 import { teamScreens } from "@/app/(teams)/_layout";
 import { Fault } from "@/component/safety/Fault";
+import { HeldElsewhere } from "@/component/safety/HeldElsewhere";
 import { UnreadableBanner } from "@/component/safety/UnreadableBanner";
+import { UnsavedNotice } from "@/component/safety/UnsavedNotice";
 import { noteAppearance } from "@/component/touch/bounce";
 import { partsOf } from "@/rules/safety/unreadable";
 import { answerConfirm } from "@/state/core/confirm";
@@ -25,6 +27,11 @@ import { closeSheet } from "@/state/tagging/sheet";
 
 const Stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  layout: ({ navigation, children }) => (
+    <UnsavedNotice goHome={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })}>
+      {children}
+    </UnsavedNotice>
+  ),
   screens: {
     Tabs: {
       screen: Tabs,
@@ -61,7 +68,7 @@ function dropOpenSteps(): void {
 }
 
 /** Every screen. The data and the clock live outside them, so they outlast a fault in one. */
-export function Navigation(): ReactElement {
+function Screens(): ReactElement {
   const { t } = useTranslation();
   const [start, setStart] = useState(firstScreens);
   return (
@@ -80,4 +87,8 @@ export function Navigation(): ReactElement {
       />
     </ErrorBoundary>
   );
+}
+
+export function Navigation(): ReactElement {
+  return useStartup(({ heldElsewhere }) => heldElsewhere) ? <HeldElsewhere /> : <Screens />;
 }

@@ -1,6 +1,7 @@
 import { create } from "zustand";
+import { holdStore } from "@/device/storeLock";
 import { i18n } from "@/i18n";
-import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
+import { applyChange, EMPTY_TABLES, mergeChanges, type Change } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { repair } from "@/rules/safety/repair";
 import { startupChange } from "@/rules/safety/startup";
@@ -17,6 +18,8 @@ import "./effects";
 
 type Startup = {
   ready: boolean;
+  /** Another tab of the browser holds the store. */
+  heldElsewhere: boolean;
   unreadable: Unreadable;
   setAside: SetAside;
   /** Whether the user has chosen, since this start, to keep the rows that are set aside. */
@@ -26,6 +29,7 @@ type Startup = {
 
 export const useStartup = create<Startup>(() => ({
   ready: false,
+  heldElsewhere: false,
   unreadable: {},
   setAside: {},
   setAsideKept: false,
@@ -46,20 +50,35 @@ function changeBeforeUse(tables: Tables, setAside: SetAside): Change {
   return mergeChanges(repairs, startupChange(applyChange(tables, repairs), shownNames));
 }
 
+let holding: Promise<void> | undefined;
+
+function sayHeldElsewhere(): void {
+  applyLanguage(EMPTY_TABLES);
+  useStartup.setState({ ready: true, heldElsewhere: true });
+}
+
 /** Reads every collection. One that cannot be read is reported, and stays on disk untouched. */
 export async function openApp(repository = useStartup.getState().repository): Promise<void> {
+  await (holding ??= holdStore(sayHeldElsewhere));
   const { tables, unreadable, setAside } = await repository.open();
   applyLanguage(tables);
   const parts = partsOf(unreadable);
   const change = parts.length === 0 ? changeBeforeUse(tables, setAside) : {};
   // On a full disk the presets of a first install are shown all the same, and written later.
-  const owed = await repository.commit(change).then(
+  const unwritten = await repository.commit(change).then(
     (): Change => ({}),
     () => change,
   );
   if (parts.length === 0) await repository.reserveRoom();
   closeSheet();
-  connect(repository, applyChange(tables, change), { unreadable: parts, owed });
+  connect(repository, applyChange(tables, change), { unreadable: parts, unwritten });
   resumeClock();
-  useStartup.setState({ ready: true, unreadable, setAside, setAsideKept: false, repository });
+  useStartup.setState({
+    ready: true,
+    heldElsewhere: false,
+    unreadable,
+    setAside,
+    setAsideKept: false,
+    repository,
+  });
 }

@@ -5,6 +5,7 @@ import { wipe } from "@/rules/settings/reset";
 import { Disk, PLATFORMS } from "@/tests/support/disk";
 import { creation, toStored } from "@/tests/support/matches";
 import { wholePhone } from "@/tests/support/wholePhone";
+import { FORMAT_VERSION } from "./envelope";
 import { createRepository } from "./repository";
 import { RESERVE } from "./reserve";
 
@@ -84,6 +85,10 @@ test("on a full iPhone an event is deleted from a key too large to be written tw
   const disk = new Disk("ios", await toStored(wholePhone(LIMITS.events / 2)));
   disk.fill();
   await expectSaved(disk, [deleteEvent, deleteEvent, replaceMatch]);
-  expect(JSON.parse(disk.get("journal")!)).toEqual({ version: 2, values: {}, patches: {} });
-  expect(disk.get(RESERVE)).toHaveLength(128 * 1024);
+  expect(JSON.parse(disk.get("journal")!)).toEqual({
+    version: FORMAT_VERSION,
+    values: {},
+    patches: {},
+  });
+  expect(disk.get(RESERVE)).toHaveLength(512 * 1024);
 });

@@ -23,8 +23,10 @@ export interface Repository {
   commit(change: Change): Promise<void>;
   /** Reads everything afresh from the store. */
   open(): Promise<Contents>;
-  /** Takes the room that deleting needs on a full disk, if it is not held yet. Never fails. */
+  /** Takes room for a full disk, if it is not held yet. Never fails. */
   reserveRoom(): Promise<void>;
+  /** Frees room for the rest of a match, and resolves to whether there was any left. Never fails. */
+  spendReserve(): Promise<boolean>;
   /** Empties the `lost` parts, readable or not, and makes `change`, all or nothing. */
   startOver(lost: readonly Part[], change: Change): Promise<void>;
   /** Deletes the rows that were set aside. */
@@ -121,6 +123,7 @@ export function createRepository(device: KeyValueStore): Repository {
     remove: (collection, id) => commit({ [collection]: { remove: [id] } }),
     open: () => inTurn(open),
     reserveRoom: () => inTurn(reserve.fill),
+    spendReserve: () => inTurn(reserve.spend),
     startOver: (lost, change) =>
       inTurn(() => write(change, new Map(lost.map((part) => [part, NOTHING_STORED])))),
     deleteSetAside: () => inTurn(deleteSetAside),

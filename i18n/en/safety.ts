@@ -87,20 +87,20 @@ export const safety = {
     deleteTitle_one: "Delete the damaged record?",
     deleteTitle_other: "Delete the {{count, number}} damaged records?",
   },
-  failed: {
-    tags_one: "Could not save, so the tag was taken back. Is the storage full?",
-    tags_other: "Could not save, so {{count, number}} tags were taken back. Is the storage full?",
-    changes_one: "Could not save, so the last change was taken back. Is the storage full?",
-    changes_other:
-      "Could not save, so {{count, number}} changes were taken back. Is the storage full?",
+  nearlyFull:
+    "The storage is full. There is room for about one more match, so free some space soon.",
+  unsaved: {
+    title_one: "{{count, number}} change is not saved",
+    title_other: "{{count, number}} changes are not saved",
+    hint: "Free some space on the phone, and keep the app open. Everything comes back as it was once saving works.",
+    retry: "Retry",
+    still: "It still cannot be saved.",
+    first: "Nothing can be changed until the unsaved changes are saved or discarded.",
+    discardTitle_one: "Discard the unsaved change?",
+    discardTitle_other: "Discard the {{count, number}} unsaved changes?",
   },
-  missing: {
-    tags_one: "Saving works again. {{count, number}} earlier tag is still missing.",
-    tags_other: "Saving works again. {{count, number}} earlier tags are still missing.",
-    changes_one: "Saving works again. {{count, number}} earlier change is still missing.",
-    changes_other: "Saving works again. {{count, number}} earlier changes are still missing.",
-  },
-  retry: "Retry",
+  otherTab: "The app is open in another tab",
+  otherTabHint: "Only one tab can use your data. Close the other, and this one opens.",
   faultTitle: "This screen could not be shown",
   faultHint: "Everything that you saved is safe, and a running clock keeps running.",
   backToMatch: "Back to the match",

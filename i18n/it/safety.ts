@@ -91,22 +91,19 @@ export const safety = {
     deleteTitle_one: "Eliminare l’elemento danneggiato?",
     deleteTitle_other: "Eliminare i {{count, number}} elementi danneggiati?",
   },
-  failed: {
-    tags_one: "Evento non salvato. La memoria è piena?",
-    tags_other: "{{count, number}} eventi non salvati. La memoria è piena?",
-    changes_one: "Ultima modifica non salvata. La memoria è piena?",
-    changes_other: "{{count, number}} modifiche non salvate. La memoria è piena?",
+  nearlyFull: "La memoria è piena. Resta spazio per circa una partita, quindi liberane presto.",
+  unsaved: {
+    title_one: "{{count, number}} modifica non salvata",
+    title_other: "{{count, number}} modifiche non salvate",
+    hint: "Libera spazio sul telefono e tieni aperta l’app. Tutto torna com’era appena si può salvare.",
+    retry: "Riprova",
+    still: "Non si può ancora salvare.",
+    first: "Non si può cambiare nulla finché le modifiche in attesa non sono salvate o scartate.",
+    discardTitle_one: "Scartare la modifica non salvata?",
+    discardTitle_other: "Scartare le {{count, number}} modifiche non salvate?",
   },
-  missing: {
-    tags_one: "Il salvataggio funziona di nuovo. Manca ancora {{count, number}} evento precedente.",
-    tags_other:
-      "Il salvataggio funziona di nuovo. Mancano ancora {{count, number}} eventi precedenti.",
-    changes_one:
-      "Il salvataggio funziona di nuovo. Manca ancora {{count, number}} modifica precedente.",
-    changes_other:
-      "Il salvataggio funziona di nuovo. Mancano ancora {{count, number}} modifiche precedenti.",
-  },
-  retry: "Riprova",
+  otherTab: "L’app è aperta in un’altra scheda",
+  otherTabHint: "Una sola scheda può usare i tuoi dati. Chiudi l’altra e questa si aprirà.",
   faultTitle: "Impossibile mostrare questa schermata",
   faultHint:
     "Tutto ciò che hai salvato è al sicuro e il cronometro, se avviato, continua a correre.",

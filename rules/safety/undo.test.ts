@@ -187,3 +187,45 @@ test("taking away any one row is refused exactly if it would leave a reference d
     }
   }
 });
+
+test.each<[string, Change, Change, string]>([
+  [
+    "an edit that was edited again",
+    { events: { put: [{ ...event, x: 0.1 }] } },
+    { events: { put: [{ ...event, x: 0.2 }] } },
+    "refusal.changedSince",
+  ],
+  [
+    "an edit to what was then deleted",
+    { events: { put: [{ ...event, x: 0.1 }] } },
+    { events: { remove: [event.id] } },
+    "refusal.gone",
+  ],
+  [
+    "an addition that was worked on",
+    { players: { put: [newcomer] } },
+    { players: { put: [{ ...newcomer, notes: "Quick" }] } },
+    "refusal.changedSince",
+  ],
+  [
+    "a deleted button whose place was filled",
+    { gridCells: { remove: [phone.gridCells[0]!.id] } },
+    { gridCells: { put: [{ ...phone.gridCells[0]!, actionTypeId: "foul" }] } },
+    "refusal.changedSince",
+  ],
+  [
+    "a deleted button whose grid has shrunk",
+    { gridCells: { remove: ["full:4:7"] } },
+    { grids: { put: [{ ...findRow(phone.grids, "full")!, cols: 6 }] } },
+    "refusal.changedSince",
+  ],
+  [
+    "a renumbering whose old shirt was taken",
+    { players: { put: [{ ...phone.players[0]!, number: 88 }] } },
+    { players: { put: [{ ...newcomer, number: phone.players[0]!.number }] } },
+    "refusal.shirtTakenSince",
+  ],
+])("undoing %s is refused, with the reason", (_, change, since, key) => {
+  const now = applyChange(applyChange(phone, change), since);
+  expect(outcomeOf(() => undoOf(phone, change)(now))).toMatchObject({ key });
+});

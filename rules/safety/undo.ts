@@ -4,6 +4,7 @@ import {
   findRow,
   mergeChanges,
   patchesOf,
+  patchRows,
   type Change,
   type Fields,
   type Keyed,
@@ -13,8 +14,7 @@ import {
 import { MATCH_COLLECTIONS, selectMatch } from "@/rules/core/currentMatch";
 import { LIMITS, type Collection, type Tables } from "@/rules/core/model";
 import { checkReferences } from "@/rules/core/references";
-import { Refusal } from "@/rules/core/refusal";
-import { checkCellsFit } from "@/rules/library/cellEdits";
+import { Refusal, required } from "@/rules/core/refusal";
 import { withConsequences } from "@/rules/match/recording";
 import { wearerOf } from "@/rules/teams/players";
 
@@ -43,7 +43,7 @@ function undoPatch(
   const written = new Set(put.map(({ id }) => id));
   const deleted = remove.flatMap((id) => (written.has(id) ? [] : (findRow(before, id) ?? [])));
   // A row that has been deleted since stays deleted.
-  const kept = put.flatMap((became) => {
+  const kept = patchRows([], { put }).flatMap((became) => {
     const row = findRow(now, became.id);
     return row ? { row, became, was: findRow(before, became.id) } : [];
   });
@@ -60,10 +60,14 @@ function undoPatch(
 
 /** The one check of an undo: the data that it leads to must be such as the app could have made. */
 function checked(tables: Tables, change: Change, before: Tables): Change {
-  checkCellsFit(tables, checkReferences(tables, change, before));
+  checkReferences(tables, change, before);
   const after = applyChange(tables, change);
   if (after.events.length > LIMITS.events) {
     throw new Refusal("refusal.eventLimit", { limit: LIMITS.events });
+  }
+  for (const { gridId, row, col } of change.gridCells?.put ?? []) {
+    const { rows, cols } = required(findRow(after.grids, gridId));
+    if (row > rows || col > cols) throw new Refusal("refusal.changedSince", { part: "grids" });
   }
   for (const player of change.players?.put ?? []) {
     const { name, number } = wearerOf(after, player) ?? {};

@@ -1,6 +1,6 @@
+import { AppState } from "react-native";
 import type { Rule } from "@/rules/core/change";
-import { LIMITS, type Tables } from "@/rules/core/model";
-import { changeSettings } from "@/rules/core/settings";
+import { LIMITS, type MatchEvent, type Tables } from "@/rules/core/model";
 import { selectActiveButtons } from "@/rules/library/library";
 import { restartMatch } from "@/rules/match/match";
 import { toggleClock } from "@/state/clock/clock";
@@ -21,9 +21,10 @@ import {
   seeded,
   toStored,
 } from "@/tests/support/matches";
-import { perform, submit, useTables, whenWritten } from "./tables";
-import { dismissToast, takeToastAction, useToast } from "./toast";
+import { perform, retryUnsaved, submit, useTables, whenWritten } from "./tables";
+import { dismissToast, useToast } from "./toast";
 
+const appStateListeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, run]) => run);
 const shown = useTables.getState;
 const toast = () => useToast.getState().toast;
 const tap = (cell = 0) => tag(selectActiveButtons(shown())[cell]!);
@@ -50,7 +51,7 @@ async function expectSavedAsShown(disk: Disk) {
 
 async function retry(disk: Disk) {
   failNext(disk, 0);
-  takeToastAction();
+  await retryUnsaved();
   await expectSavedAsShown(disk);
 }
 
@@ -73,70 +74,78 @@ test("taps behind a slow write show at once, and go out together in order", asyn
   expect((await fromStored(disk.values())).events).toEqual([]);
   release();
   await expectSavedAsShown(disk);
-  expect(write).toHaveBeenCalledTimes(2);
+  expect(write).toHaveBeenCalledTimes(1);
 });
 
-test("a failed write takes back its tag alone, and Retry brings it back as it was", async () => {
+test("what a failed write took back waits, holds up all else, and returns as it was", async () => {
   const disk = await start(emptyMatch());
   toggleClock();
   await whenWritten();
-  jest.advanceTimersByTime(7000);
-  failNext(disk);
+  const good = shown();
+  failNext(disk, Infinity);
   tap(0);
   answerAdjective("goal");
   tap(1);
-  tap(2);
-  await expectSavedAsShown(disk);
-  expect(actions()).toEqual(["cross", "dribble"]);
+  const made = shown();
+  expect(await whenWritten()).toBe(false);
   expect(toast()).toMatchObject({ isError: true, text: expect.stringContaining("Could not save") });
-  jest.advanceTimersByTime(5000);
-  takeToastAction();
-  await expectSavedAsShown(disk);
-  expect(actions()).toEqual(["shot", "cross", "dribble"]);
-  expect(shown().events[0]).toMatchObject({ adjective: "goal", clockMs: 7000 });
-});
-
-test.each(PLATFORMS)("a full disk on %s holds the tags until saving resumes", async (platform) => {
-  const disk = await start(longMatch(40), platform);
-  const good = shown();
-  disk.fill();
-  for (const cell of [0, 1, 2]) {
-    tap(cell);
-    await expectSavedAsShown(disk);
-  }
-  expect(shown()).toEqual(good);
-  expect(currentStep().kind).toBe("rest");
-  takeToastAction();
-  await whenWritten();
-  expect(toast()?.text).toContain("3 tags were taken back");
   dismissToast();
-  disk.capacity = Infinity;
-  tap(3);
-  await whenWritten();
-  expect(toast()?.text).toBe("Saving works again. 3 earlier tags are still missing.");
-  takeToastAction();
-  await expectSavedAsShown(disk);
-  expect(actions().slice(40)).toEqual(["shot", "cross", "dribble", "corner"]);
+  tap(2);
+  expect(await submit(restarting())).toMatchObject({ key: "safety.unsaved.first" });
+  expect(await retryUnsaved()).toBe(false);
+  expect(shown()).toEqual(good);
+  await retry(disk);
+  expect(shown()).toEqual(made);
 });
 
-test("whichever writes fail, the screen ends as the disk, and Retry recovers every tag", async () => {
+test.each(PLATFORMS)(
+  "on a full disk on %s the reserve holds a whole match, with a warning",
+  async (platform) => {
+    const disk = await start(longMatch(40), platform);
+    disk.fill();
+    tap();
+    await expectSavedAsShown(disk);
+    expect(toast()?.text).toContain("The storage is full");
+    const { events } = longMatch(3000);
+    const ofThisMatch = ({ id, clockMs }: MatchEvent) => ({
+      ...shown().events[id % 40]!,
+      id,
+      clockMs,
+      x: 0.123,
+      y: 0.456,
+    });
+    perform(() => ({ events: { put: events.slice(41).map(ofThisMatch) } }));
+    await whenWritten();
+    tap();
+    await expectSavedAsShown(disk);
+    expect(shown().events).toHaveLength(3001);
+
+    disk.fill();
+    tap();
+    expect(await whenWritten()).toBe(false);
+    expect([shown().events.length, currentStep().kind]).toEqual([3001, "rest"]);
+  },
+);
+
+test("whichever writes fail, every change that was shown is saved in the end", async () => {
   for (let seed = 1; seed <= 10; seed += 1) {
     const disk = await start(emptyMatch());
     const random = seeded(seed * 7919);
     disk.beforeWrite = () => {
       if (random() < 0.4) throw new Error("I/O error");
     };
-    const tapped: string[] = [];
+    let made = shown();
     for (let count = 0; count < 30; count += 1) {
+      const before = shown();
       tap(Math.floor(random() * 12));
-      tapped.push(actions().at(-1)!);
-      for (let turns = random() * 30; turns > 0; turns -= 1) await Promise.resolve();
+      if (shown() !== before) made = shown();
+      if (random() < 0.3) void retryUnsaved();
+      for (let turns = random() * 60; turns > 0; turns -= 1) await Promise.resolve();
     }
     await expectSavedAsShown(disk);
-    failNext(disk, 0);
-    takeToastAction();
-    await expectSavedAsShown(disk);
-    expect(actions()).toEqual(tapped);
+    await retry(disk);
+    expect(shown()).toEqual(made);
+    expect(made.events.length).toBeGreaterThan(1);
   }
 });
 
@@ -153,39 +162,40 @@ test("a match that cannot be saved leaves the old one whole, and the error in vi
   expect(actions()).toEqual(["shot"]);
 });
 
-test.each([0, Infinity])("a match tagged on since is not replaced by Retry (%#)", async (fails) => {
+test("a form gets its refusal, with no toast and nothing left waiting", async () => {
   const disk = await start(longMatch(5));
+  const good = shown();
   failNext(disk, Infinity);
-  perform(restarting());
+  expect(await submit(restarting())).toMatchObject({ key: "refusal.writeFailed" });
+  expect([shown(), toast(), await whenWritten()]).toEqual([good, null, true]);
+});
+
+test("a change that is too large takes none of those that piled up with it", async () => {
+  const disk = await start(emptyMatch());
+  const { players } = shown();
+  tap(0);
+  perform(() => ({ players: { put: [{ ...players[0]!, notes: "x".repeat(2_000_000) }] } }));
+  tap(1);
   await whenWritten();
-  failNext(disk, fails);
-  tap();
-  await whenWritten();
+  expect(toast()?.text).toContain("more than the phone");
   await retry(disk);
-  expect(shown().events).toHaveLength(6);
+  expect([actions(), shown().players]).toEqual([["shot", "cross"], players]);
 });
 
-test("the tags of a replaced match are not offered again", async () => {
+test("the write follows the paint, unless the app leaves the screen first", async () => {
   const disk = await start(emptyMatch());
-  failNext(disk);
+  const onDisk = async () => (await fromStored(disk.values())).events.length;
+  const { currentState } = AppState;
+  AppState.currentState = "active";
   tap();
-  await whenWritten();
-  await submit((tables) => restartMatch(tables, creation()));
-  await whenWritten();
-  expect(toast()).toBeNull();
-});
-
-test("changes made while the screen rolls back are each written once", async () => {
-  const disk = await start(emptyMatch());
-  failNext(disk);
+  await jest.advanceTimersByTimeAsync(50);
+  expect(await onDisk()).toBe(1);
   tap();
-  const stop = useTables.subscribe(() => {
-    stop();
-    perform((tables) => changeSettings(tables, { locale: "en" }));
-    perform((tables) => changeSettings(tables, { activeGridId: "full" }));
-  });
-  await expectSavedAsShown(disk);
-  expect(shown().settings).toMatchObject([{ locale: "en", activeGridId: "full" }]);
+  expect(await onDisk()).toBe(1);
+  for (const listener of appStateListeners) listener("inactive");
+  await whenWritten();
+  expect(await onDisk()).toBe(2);
+  AppState.currentState = currentState;
 });
 
 test("a first install on a full disk has its library, and saves it with the next change", async () => {
@@ -194,8 +204,7 @@ test("a first install on a full disk has its library, and saves it with the next
   await whenWritten();
   expect(shown()).toEqual(freshInstall());
   disk.capacity = Infinity;
-  await openSample();
-  await expectSavedAsShown(disk);
+  await retry(disk);
   expect(shown().matches).toHaveLength(1);
   expect(shown().grids).toHaveLength(4);
 });

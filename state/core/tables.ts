@@ -1,142 +1,148 @@
 import { create } from "zustand";
+import { afterPaint } from "@/device/paint";
 import {
   applyChange,
   EMPTY_TABLES,
   mergeChanges,
+  patchesOf,
   type Change,
   type Rule,
 } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { lacksGround, rerun, type Attempt } from "@/rules/safety/retry";
 import { checkReadable, type Part } from "@/rules/safety/unreadable";
 import type { Repository } from "@/storage/repository";
-import { createFailedChanges, type FailedChanges } from "./failedChanges";
-import { showRefusal } from "./toast";
+import { afterGesture } from "./fingersDown";
+import { dismissToast, showRefusal } from "./toast";
 
 /** What the screens show: everything saved, plus the changes still being written. */
 export const useTables = create<Tables>(() => EMPTY_TABLES);
 
-type Pending = Attempt & {
-  after: Tables;
-  /** Tells a form the outcome. */
-  settle?: (refusal: Refusal | null) => void;
-  /** Set once it has failed together with others, any of which may have been the cause. */
-  goesAlone?: boolean;
-};
+/** The changes that a failed write took back, as they were made and in order. No other is made meanwhile. */
+export const useUnsaved = create<{ changes: readonly Change[] }>(() => ({ changes: [] }));
+
+/** `settle` tells a form the outcome. */
+type Pending = { change: Change; after: Tables; settle?: (refusal: Refusal | null) => void };
 
 type Connection = {
   unreadable: readonly Part[];
-  /** What is shown as saved but could not be written yet. It goes out with the next change. */
-  owed: Change;
+  /** What the start made but could not write, such as a first install's presets. It goes out with the next change. */
+  unwritten: Change;
 };
 
 type Writer = Connection & {
   repository: Repository;
   saved: Tables;
   pending: Pending[];
-  draining: Promise<void> | null;
-  failed: FailedChanges;
+  writing: Promise<void> | null;
 };
 
 let writer: Writer | undefined;
-let made = 0;
+
+function connected(): Writer {
+  if (!writer) throw new Error("The stored data has not been opened.");
+  return writer;
+}
 
 /** Shows `tables`, and from now on writes every change to `repository`. */
-export function connect(
-  repository: Repository,
-  tables: Tables,
-  connection: Connection = { unreadable: [], owed: {} },
-): void {
-  const failed = createFailedChanges(useTables.getState, perform);
-  writer = { ...connection, repository, saved: tables, pending: [], draining: null, failed };
+export function connect(repository: Repository, tables: Tables, connection: Connection): void {
+  writer = { ...connection, repository, saved: tables, pending: [], writing: null };
+  useUnsaved.setState({ changes: [] });
   useTables.setState(tables, true);
 }
 
-/** Resolves once every change made so far has been written or taken back. */
-export async function whenWritten(): Promise<void> {
-  await writer?.draining;
+/** Resolves once no write is under way, to whether every change is on disk. */
+export async function whenWritten(): Promise<boolean> {
+  await writer?.writing;
+  return useUnsaved.getState().changes.length === 0;
 }
 
-/** Why a write did not go through, as a message for the user. */
-function refusalOf(error: unknown): Refusal {
-  return error instanceof Refusal ? error : new Refusal("refusal.writeFailed");
+/** Writes these changes as one. If the disk fails, it spends the reserve and tries once more. */
+async function write(to: Writer, changes: readonly Change[]): Promise<Refusal | null> {
+  const failure = new Refusal("refusal.writeFailed");
+  const commit = (): Promise<Refusal | null> =>
+    to.repository.commit(mergeChanges(to.unwritten, ...changes)).then(
+      () => null,
+      (error: unknown) => (error instanceof Refusal ? error : failure),
+    );
+  let refusal = await commit();
+  if (refusal === failure && (await to.repository.spendReserve())) {
+    refusal = await commit();
+    if (!refusal) showRefusal(new Refusal("safety.nearlyFull"));
+  }
+  if (!refusal) to.unwritten = {};
+  return refusal;
 }
 
-function guarded({ unreadable }: Writer, rule: Rule): Rule {
-  return (tables) => checkReadable(tables, rule(tables), unreadable);
-}
-
-/** Takes back a change and those that rest on it, and works out the others again without them. */
-function takeBack(from: Writer, failed: Pending, refusal: Refusal): void {
-  const lost = [failed];
-  let before = from.saved;
-  from.pending = from.pending.flatMap((item) => {
-    const change = lacksGround(item, before) ? refusal : rerun(guarded(from, item.rule), before);
-    if (change instanceof Refusal) {
-      lost.push(item);
-      return [];
-    }
-    const redone = { ...item, before, change, after: applyChange(before, change) };
-    before = redone.after;
-    return redone;
-  });
-  useTables.setState(before, true);
-  // A form keeps what was typed, and shows the refusal itself.
+/** Returns the screen to the last good value. A form keeps what was typed, and the other changes wait. */
+function stop(from: Writer, refusal: Refusal): void {
+  const lost = from.pending.splice(0);
+  const performed = lost.filter(({ settle }) => !settle);
+  // One that the store refuses, as too large say, would only be refused again.
+  const hopeless = refusal.key === "refusal.writeFailed" ? undefined : lost[0];
+  const changes = performed.flatMap((item) => (item === hopeless ? [] : item.change));
+  useUnsaved.setState({ changes });
+  useTables.setState(from.saved, true);
   for (const { settle } of lost) settle?.(refusal);
-  const unattended = lost.filter(({ settle }) => !settle);
-  if (unattended.length === 0) return;
-  // The toast comes last, since those who watch the tables dismiss toasts when the match changes.
-  const offered = refusal.key === "refusal.writeFailed" && from.failed.hold(unattended);
-  if (!offered) showRefusal(refusal);
-}
-
-/** Changes that piled up behind a slow write go out as one. */
-async function writeNext(from: Writer, first: Pending): Promise<void> {
-  const batch = first.goesAlone ? [first] : [...from.pending];
-  const merged = mergeChanges(from.owed, ...batch.map(({ change }) => change));
-  const refusal = await from.repository.commit(merged).then(() => null, refusalOf);
-  if (refusal && batch.length > 1) {
-    for (const item of batch) item.goesAlone = true;
-    return;
-  }
-  from.pending.splice(0, batch.length);
-  if (refusal) return takeBack(from, first, refusal);
-  from.owed = {};
-  for (const item of batch) {
-    from.saved = item.after;
-    item.settle?.(null);
-  }
-  from.failed.noteSaved(merged);
+  // The toast comes last, since a change of match dismisses any toast.
+  if (performed.length > 0) showRefusal(refusal);
 }
 
 async function drain(from: Writer): Promise<void> {
-  try {
-    while (from.pending[0]) await writeNext(from, from.pending[0]);
-  } finally {
-    from.draining = null;
+  await afterPaint();
+  // Changes that pile up behind a slow write go out as one or, if that fails, one by one.
+  for (let most = Infinity; from.pending.length > 0;) {
+    const batch = from.pending.slice(0, most);
+    const refusal = await write(
+      from,
+      batch.map(({ change }) => change),
+    );
+    if (!refusal) {
+      for (const { after, settle } of from.pending.splice(0, batch.length)) {
+        from.saved = after;
+        settle?.(null);
+      }
+    } else if (batch.length > 1) most = 1;
+    else {
+      // So that a tag waits with its flick or its place.
+      await afterGesture();
+      stop(from, refusal);
+    }
   }
+  from.writing = null;
+}
+
+async function writeUnsaved(to: Writer, changes: readonly Change[]): Promise<void> {
+  const refusal = await write(to, changes);
+  to.writing = null;
+  if (refusal) return;
+  to.saved = changes.reduce(applyChange, to.saved);
+  useUnsaved.setState({ changes: [] });
+  dismissToast();
+  useTables.setState(to.saved, true);
+}
+
+/** Tries to write the changes that wait, and resolves to whether they are back. */
+export function retryUnsaved(): Promise<boolean> {
+  const [to, { changes }] = [connected(), useUnsaved.getState()];
+  if (changes.length > 0) to.writing ??= writeUnsaved(to, changes);
+  return whenWritten();
 }
 
 function enqueue(rule: Rule, settle?: Pending["settle"]): Change | Refusal {
-  if (!writer) throw new Error("The stored data has not been opened.");
-  const before = useTables.getState();
-  const workOut = guarded(writer, rule);
-  const change = outcomeOf(() => workOut(before));
-  if (change instanceof Refusal) {
-    return writer.failed.retryFor(rule) ? enqueue(rule, settle) : change;
-  }
+  if (useUnsaved.getState().changes.length > 0) return new Refusal("safety.unsaved.first");
+  const [to, before] = [connected(), useTables.getState()];
+  const change = outcomeOf(() => checkReadable(before, rule(before), to.unreadable));
+  if (change instanceof Refusal) return change;
+  if (!settle && patchesOf(change).length === 0) return change;
   const after = applyChange(before, change);
-  writer.pending.push({ rule, before, change, after, settle, order: (made += 1) });
-  writer.draining ??= drain(writer);
+  to.pending.push({ change, after, settle });
+  to.writing ??= drain(to);
   useTables.setState(after, true);
   return change;
 }
 
-/**
- * Shows a change at once and writes it behind. A refusal is a toast, and gives `null`. If the write
- * fails, the change is taken back and a toast offers Retry, which runs `rule` again.
- */
+/** Shows a change at once, and writes it after the paint. A refusal is a toast, and gives `null`. */
 export function perform(rule: Rule): Change | null {
   const change = enqueue(rule);
   if (!(change instanceof Refusal)) return change;

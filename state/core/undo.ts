@@ -81,3 +81,8 @@ export async function submitWithUndo(rule: Rule, say: Describe): Promise<Refusal
 export function forgetChangesToOldMatch(): void {
   keepOnly(({ before, change }) => undoableParts(useTables.getState(), before, change).length > 0);
 }
+
+/** Call for changes that were never saved. */
+export function forgetChanges(discarded: readonly Change[]): void {
+  keepOnly(({ change }) => !discarded.includes(change));
+}

@@ -10,15 +10,18 @@ function unreadableParts(): Part[] {
   return partsOf(useStartup.getState().unreadable);
 }
 
-async function reopen(): Promise<void> {
+/** Resolves to whether it read the store again, which would drop any changes that wait to be saved. */
+async function reopen(): Promise<boolean> {
   dismissToast();
-  await whenWritten();
-  await openApp();
+  const isSaved = await whenWritten();
+  if (isSaved) await openApp();
+  else showRefusal(new Refusal("safety.unsaved.first"));
+  return isSaved;
 }
 
 /** Reads the store again, and resolves to whether all of it can now be read. */
 export async function readAgain(): Promise<boolean> {
-  await reopen();
+  if (!(await reopen())) return false;
   if (unreadableParts().length === 0) return true;
   showRefusal(new Refusal("safety.stillUnreadable"));
   return false;
@@ -41,7 +44,7 @@ export async function startOver(): Promise<boolean> {
   const agreed = unreadableParts();
   if (!(await confirmLosing(agreed))) return false;
   // A last try: what can be read after all is kept, and the user is asked again about the rest.
-  await reopen();
+  if (!(await reopen())) return false;
   const lost = unreadableParts();
   if (lost.length === 0) return true;
   if (lost.join() !== agreed.join()) return startOver();

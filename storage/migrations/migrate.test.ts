@@ -1,8 +1,11 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { findRow, patchesOf } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
-import { PRESET_ACTIONS } from "@/rules/library/presets";
+import { isShot } from "@/rules/library/kinds";
+import { isBuiltIn, PRESET_ACTIONS } from "@/rules/library/presets";
 import { startupChange } from "@/rules/safety/startup";
+import { shownNames } from "@/state/library/shownNames";
+import { FORMAT_VERSION } from "@/storage/envelope";
 import { createFormat } from "@/storage/format";
 import { createRepository } from "@/storage/repository";
 import version1 from "@/tests/fixtures/format-1.json";
@@ -25,10 +28,12 @@ test.each(PLATFORMS)("a store of format 1 opens whole on %s", async (platform) =
   expect(tables.videos).toHaveLength(videos.length);
   expect(tables.matches).toMatchObject([{ playedIn: "halves", extraLengthMin: 15 }]);
   expect(
-    tables.actionTypes.map(({ kind, ...action }) => ({ ...action, isShot: kind === "shot" })),
+    tables.actionTypes.map(({ kind, ...action }) => ({ ...action, isShot: isShot(kind) })),
   ).toMatchObject(actionTypes);
   expect(dangling(tables)).toEqual([]);
-  expect(patchesOf(startupChange(tables))).toEqual([]);
+  expect(patchesOf(startupChange(tables, shownNames))).toMatchObject([
+    ["actionTypes", { put: [{ id: "reception" }, { id: "goal" }], remove: [] }],
+  ]);
 });
 
 test("the fixture of format 1 has rows in all 17 collections, and an unfinished journal", () => {
@@ -61,7 +66,7 @@ test("each key moves to today's format at its next change, beside keys that have
   const tagged = { ...tables.events[0]!, id: 100 };
   await repository.commit({ events: { put: [tagged] }, matches: { put: tables.matches } });
   const keys = ["events", "matches", "actionTypes", "notes"];
-  expect(keys.map((key) => versionOf(disk, key))).toEqual([2, 2, 1, 1]);
+  expect(keys.map((key) => versionOf(disk, key))).toEqual([FORMAT_VERSION, FORMAT_VERSION, 1, 1]);
   expect((await open(disk)).tables).toEqual({ ...tables, events: [...tables.events, tagged] });
 });
 
@@ -72,7 +77,7 @@ test("a journal of format 1 that cannot be finished is read, and carried into th
   const repository = createRepository(disk.run());
   expect((await repository.open()).tables).toEqual(tables);
   await repository.remove("patterns", "corner");
-  expect(versionOf(disk, "journal")).toBe(2);
+  expect(versionOf(disk, "journal")).toBe(FORMAT_VERSION);
   expect(disk.get("bookings")).toBe(version1.stored.bookings);
   expect((await open(disk.copy())).tables).toEqual({ ...tables, patterns: [] });
 });
@@ -88,7 +93,9 @@ describe("the marks of stored presets", () => {
   });
 
   test("are those of a new install", () => {
-    expect(migrated(stored.filter(({ preset }) => preset))).toEqual(PRESET_ACTIONS);
+    expect(migrated(stored.filter(({ preset }) => preset))).toEqual(
+      PRESET_ACTIONS.filter(({ id }) => !isBuiltIn(id)),
+    );
   });
 
   test("are withheld from a renamed action, though a shot stays a shot", () => {
