@@ -1,3 +1,4 @@
+import { logScreens } from "@/app/(log)/_layout";
 import {
   createStaticNavigation,
   type InitialState,
@@ -40,6 +41,7 @@ const Stack = createNativeStackNavigator({
     Unreadable: UnreadableScreen,
     ...matchScreens,
     ...clockScreens,
+    ...logScreens,
     ...teamScreens,
     ...libraryScreens,
     ...analysisScreens,

@@ -33,10 +33,18 @@ export function findRow<R extends Keyed>(rows: readonly R[], id: R["id"] | null)
   return row?.id === id ? row : undefined;
 }
 
+/** Undoing one tag need not test every event. */
+function without<R extends Keyed>(rows: readonly R[], ids: readonly R["id"][]): R[] {
+  const [removed, [id]] = [new Set(ids), ids];
+  if (removed.size > 1) return rows.filter((row) => !removed.has(row.id));
+  const next = rows.slice();
+  if (id !== undefined && findRow(rows, id)) next.splice(placeOf(rows, id), 1);
+  return next;
+}
+
 export function patchRows<R extends Keyed>(rows: readonly R[], patch: Patch<R>): readonly R[] {
-  const removed = new Set(patch.remove);
-  const next = removed.size > 0 ? rows.filter((row) => !removed.has(row.id)) : rows.slice();
-  const { put = [] } = patch;
+  const { put = [], remove = [] } = patch;
+  const next = without(rows, remove);
   // One scan finds the new rows among many with string ids, such as an imported squad.
   const held =
     put.length > 1 && typeof put[0]?.id === "string" && new Set(next.map(({ id }) => id));
@@ -56,10 +64,20 @@ export function patchesOf(change: Change): [Collection, Patch<Keyed>][] {
   );
 }
 
+/** For the rows that a change left: the rows that it was made to, and its patch. Neither is kept alive. */
+const patched = new WeakMap<readonly Keyed[], WeakMap<readonly Keyed[], Patch<Keyed>>>();
+
+/** The patch that made `after` of `before`, if one change did. */
+export function patchBetween<R extends Keyed>(before: readonly R[], after: readonly R[]): Patch<R> | undefined {
+  return patched.get(after)?.get(before) as Patch<R> | undefined;
+}
+
 export function applyChange(tables: Tables, change: Change): Tables {
   const next: Record<Collection, readonly Keyed[]> = { ...tables };
   for (const [collection, patch] of patchesOf(change)) {
-    next[collection] = patchRows(next[collection], patch);
+    const rows = next[collection];
+    next[collection] = patchRows(rows, patch);
+    patched.set(next[collection], new WeakMap([[rows, patch]]));
   }
   return next as Tables;
 }

@@ -26,11 +26,18 @@ function withNewMarks(action: OldRow): OldRow {
   };
 }
 
-/** Follow's first choice was an accurate pass, and is now a reception. Any other choice stays. */
-function withReceptions({ followed, ...settings }: OldRow): OldRow {
+/**
+ * Follow's first choice was an accurate pass, and is now a reception; any other choice stays. Follow
+ * and the slide work differently, so their hints show again.
+ */
+function withReceptions({ followed, learned, ...settings }: OldRow): OldRow {
   const { actionTypeId, adjective } = Object(followed) as OldRow;
-  const wasFirstChoice = actionTypeId === "pass" && adjective === "accurate";
-  return followed === undefined || wasFirstChoice ? settings : { ...settings, followed };
+  const keepsChoice = followed !== undefined && !(actionTypeId === "pass" && adjective === "accurate");
+  return {
+    ...settings,
+    ...(keepsChoice && { followed }),
+    ...(Array.isArray(learned) && learned.includes("flick") && { learned: ["flick"] }),
+  };
 }
 
 export const toFormat3: Migration = {
