@@ -58,7 +58,7 @@ test("a player who was sent off cannot be replaced, and a reserve can be booked"
   expect((await analyst.stored()).bookings).toMatchObject([{ card: "red" }, { card: "yellow" }]);
 });
 
-test("undoing a substitution that a later one needs is refused, naming it", async ({ analyst }) => {
+test("undoing a substitution that a later one needs offers to remove both", async ({ analyst }) => {
   await analyst.tap(
     ...SUB_18_FOR_9,
     "quick-substitution",
@@ -66,8 +66,12 @@ test("undoing a substitution that a later one needs is refused, naming it", asyn
     "player-home-20",
     "undo-2",
   );
-  await expect(analyst.find("toast")).toContainText("20 Florian Thauvin for 18 Nabil Fekir");
+  await expect(analyst.page.getByRole("dialog")).toContainText("FRA 20 Thauvin for 18 Fekir");
+  await analyst.answer("cancel");
   expect((await analyst.stored()).substitutions).toHaveLength(2);
+  await analyst.tap("undo-2");
+  await analyst.answer("confirm");
+  await expect.poll(async () => (await analyst.stored()).substitutions).toEqual([]);
 });
 
 test("when the default player leaves, a toast offers his replacement", async ({ analyst }) => {
@@ -75,6 +79,8 @@ test("when the default player leaves, a toast offers his replacement", async ({ 
   await expect(analyst.find("default-chip")).toContainText("FRA 9, not on the pitch");
   await analyst.tap("toast-action");
   await expect(analyst.find("default-chip")).toContainText("FRA 18 Fekir");
+  await analyst.tap("tab-home", "open-settings");
+  await expect(analyst.find("default-setting")).toHaveText(/Nabil FekirTap to change/);
 });
 
 test("a half-typed note survives a restart, with the time of its first tap", async ({
