@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { directions } from "@/component/pitch/PitchView";
-import { TouchIcon } from "@/component/ui/TouchIcon";
+import { IconButton } from "@/component/ui/IconButton";
 import type { Tables } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
 import type { Squads } from "@/rules/match/squads";
@@ -62,7 +62,7 @@ export const Hint = memo(function Hint({ squads }: { squads: Squads }): ReactEle
   return (
     <View style={styles.row}>
       <Line squads={squads} hint={hint} />
-      <TouchIcon
+      <IconButton
         waits
         icon="help-circle-outline"
         color={colors.sky}

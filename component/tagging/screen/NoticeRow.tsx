@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ClockPrompt, useClockPrompt } from "@/component/clock/ClockPrompt";
-import { DockedToast } from "@/component/frame/DockedToast";
+import { ToastBar } from "@/component/frame/ToastBar";
 import { useShownToast } from "@/component/frame/useShownToast";
 import { useLater } from "@/component/touch/useLater";
 import type { Box } from "@/component/ui/box";
@@ -11,7 +11,7 @@ import type { Squads } from "@/rules/match/squads";
 import { isFollowing } from "@/rules/tagging/follow";
 import { selectUnfinished } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
-import { useToast, type Toast } from "@/state/core/toast";
+import type { Toast } from "@/state/core/toast";
 import { useAsksPlan } from "@/state/tagging/plan";
 import { catchUp } from "@/state/tagging/questions";
 import { currentStep, isEventStep, isHalfStep, toggleMenu, type Step } from "@/state/tagging/sheet";
@@ -58,7 +58,7 @@ const Notice = memo(function Notice(
     <View style={[styles.row, box]}>
       <View style={styles.message}>
         {toast ? (
-          <DockedToast toast={toast} width={width} />
+          <ToastBar toast={toast} width={width} />
         ) : prompting ? (
           <ClockPrompt />
         ) : (
@@ -86,7 +86,7 @@ const Notice = memo(function Notice(
  * unfinished. A touch's own answer is drawn first, and these a moment later.
  */
 export const NoticeRow = memo(function NoticeRow(props: Props): ReactElement {
-  const toast = useLater(useShownToast(useToast((state) => state.docked)));
+  const toast = useLater(useShownToast());
   return <Notice {...props} toast={toast} count={useSettled(countUnfinished)} />;
 });
 

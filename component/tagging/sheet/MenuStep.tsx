@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { ClockMenu } from "@/component/clock/ClockMenu";
 import { PeriodMenu } from "@/component/clock/PeriodMenu";
 import type { Box } from "@/component/ui/box";
@@ -34,7 +34,6 @@ export function MenuStep({ box, covered }: Props): ReactElement | null {
   return (
     <ScrollView
       style={{ position: "absolute", ...box, height: box.height - covered }}
-      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow gap-3 px-4 py-1"
     >

@@ -1,11 +1,11 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, type ScrollViewRef } from "@/component/ui/ScrollView";
 import { lastEntryId } from "@/rules/core/entries";
 import { useTables } from "@/state/core/tables";
 
 /** A list that goes back to its top whenever another entry heads it. */
 export function NewestInView({ children }: { children: ReactElement }): ReactElement {
-  const list = useRef<ScrollView>(null);
+  const list = useRef<ScrollViewRef>(null);
   const scrolled = useRef(false);
   useEffect(
     () =>
@@ -18,8 +18,6 @@ export function NewestInView({ children }: { children: ReactElement }): ReactEle
   return (
     <ScrollView
       ref={list}
-      // On iOS a list that bounces takes away a tap that rolls.
-      alwaysBounceVertical={false}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y !== 0)}
       scrollEventThrottle={16}
       testID="last-five-list"
