@@ -2,10 +2,11 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import type { FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { useTables } from "@/state/core/tables";
 
 /** In place of a screen that could not be drawn. It resets its boundary with the tab to go to. */
