@@ -13,7 +13,7 @@ type Props = { control: Control<TypedPlayer, unknown, PlayerFields>; onNext?: ()
 
 export function PlayerDetails({ control, onNext }: Props): ReactElement {
   const { t } = useTranslation();
-  const name = useWatch({ control, name: "name" });
+  const [name, number] = useWatch({ control, name: ["name", "number"] });
   const positions = POSITIONS.map((value) => ({
     value,
     label: t(`common.position.${value}`),
@@ -33,6 +33,7 @@ export function PlayerDetails({ control, onNext }: Props): ReactElement {
         control={control}
         name="name"
         label={t("teams.name")}
+        placeholder={t("teams.unnamedPlayer", { number })}
         autoCapitalize="words"
         autoCorrect={false}
         {...(onNext && { autoFocus: true, returnKeyType: "next", onSubmitEditing: onNext })}

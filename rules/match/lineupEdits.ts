@@ -1,8 +1,15 @@
-import { findRow, mergeChanges, type Change } from "@/rules/core/change";
+import {
+  applyChange,
+  fieldsChanged,
+  findRow,
+  mergeChanges,
+  type Change,
+} from "@/rules/core/change";
 import { requireMatch, selectMatch } from "@/rules/core/currentMatch";
 import { playersIn } from "@/rules/core/entries";
 import {
   POSITIONS,
+  SIDES,
   type Booking,
   type MatchPlayer,
   type Side,
@@ -15,6 +22,7 @@ import { compareMoments, type MatchTime } from "@/rules/core/time";
 import { roleCodeOf, stationOf } from "@/rules/teams/roles";
 import { checkHistory, lineupAt, statusIn } from "./lineup";
 import { blankMatchPlayer, type LineupChoice } from "./match";
+import { placesOf } from "./places";
 import { findMember, selectSquads, type Member, type Squad } from "./squads";
 
 export const FULL_SIDE = 11;
@@ -22,7 +30,19 @@ export const FULL_SIDE = 11;
 export function selectPlayersASide(tables: Tables): number {
   return selectMatch(tables)?.playersASide ?? FULL_SIDE;
 }
-const NEXT_STATUS: Record<Status, Status> = { out: "starter", starter: "reserve", reserve: "out" };
+
+/** Whether the clock has been started or anything has been tagged. */
+export function hasBegun(tables: Tables): boolean {
+  const { events, substitutions, bookings } = tables;
+  const status = selectMatch(tables)?.status ?? "setup";
+  return status !== "setup" || events.length + substitutions.length + bookings.length > 0;
+}
+
+export const NEXT_STATUS: Record<Status, Status> = {
+  out: "starter",
+  starter: "reserve",
+  reserve: "out",
+};
 
 /** A player's lineup row, whether or not it has been stored yet. */
 export function matchPlayerOf(tables: Tables, playerId: string): MatchPlayer {
@@ -34,6 +54,26 @@ export function matchPlayerOf(tables: Tables, playerId: string): MatchPlayer {
 
 export function withStatus({ members }: Squad, status: Status): Member[] {
   return members.filter((member) => member.status === status);
+}
+
+/**
+ * A starter who was never given a place stands by his role, position and number. Once the match has
+ * begun, whoever `change` would move in that way is given the place where he stands.
+ */
+export function keepingShirts(tables: Tables, change: Change): Change {
+  const changed = applyChange(tables, change);
+  const [before, after] = [selectSquads(tables), selectSquads(changed)];
+  if (!before || !after || !hasBegun(tables)) return change;
+  const put = SIDES.flatMap((side) => {
+    const starters = withStatus(after[side], "starter");
+    const [stood, stands] = [placesOf(withStatus(before[side], "starter")), placesOf(starters)];
+    return starters.flatMap(({ id, place: given }) => {
+      const place = stood.get(id);
+      const moves = place && fieldsChanged(place, stands.get(id)).length > 0;
+      return moves && !given ? { ...matchPlayerOf(changed, id), place } : [];
+    });
+  });
+  return mergeChanges(change, { matchPlayers: { put } });
 }
 
 /** A starter with no place takes one that an earlier starter left, so the formation keeps its shape. */
@@ -61,7 +101,8 @@ export function cycleStatus(tables: Tables, playerId: string): Change {
   const member = required(findMember(required(selectSquads(tables)), playerId));
   const status = NEXT_STATUS[member.status];
   const stepped = { matchPlayers: { put: [{ ...matchPlayerOf(tables, playerId), status }] } };
-  return checkHistory(tables, mergeChanges(stepped, handOverPlace(tables, { ...member, status })));
+  const change = mergeChanges(stepped, handOverPlace(tables, { ...member, status }));
+  return checkHistory(tables, keepingShirts(tables, change));
 }
 
 /**

@@ -1,4 +1,5 @@
-import { after, emptyMatch, member } from "@/tests/support/matches";
+import { after, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
+import { lineupAt } from "./lineup";
 import { matchPlayerOf } from "./lineupEdits";
 import { cardForm, cardSoFar, changePlayerCard, typedCard } from "./playerCard";
 
@@ -59,4 +60,17 @@ test("a player who is out gets a card, and stays out", () => {
   );
   expect(row.status).toBe("out");
   expect(typedCard(row)).toEqual(typed);
+});
+
+test("once the match has begun a role moves no shirt, with or without a formation", () => {
+  const played = sampleMatch();
+  const unplaced = played.matchPlayers.map((row) => ({ ...row, place: undefined }));
+  const places = (tables: typeof played) =>
+    lineupAt(tables).slots.map(({ starterId, place }) => [starterId, place]);
+  for (const before of [played, { ...played, matchPlayers: unplaced }]) {
+    const { id } = member(before, "home", 14);
+    const tables = after(before, (now) => changePlayerCard(now, id, { role: "CM" }));
+    expect(member(tables, "home", 14).role).toBe("CM");
+    expect(places(tables)).toEqual(places(before));
+  }
 });

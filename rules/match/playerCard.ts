@@ -4,7 +4,7 @@ import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, type MatchPlayer, type Tables } from "@/rules/core/model";
 import { tidy } from "@/rules/core/text";
 import { roleCodeOf } from "@/rules/teams/roles";
-import { matchPlayerOf } from "./lineupEdits";
+import { hasBegun, keepingShirts, matchPlayerOf } from "./lineupEdits";
 
 export const LONGEST_ROLE = 40;
 /** A whole mark, as in `7`, `7.0` or `7/10`. */
@@ -60,10 +60,11 @@ export function cardSoFar(typed: TypedCard, earlier: number | null): Card {
   };
 }
 
-/** A player who is given another listed role leaves his place, to stand where that role does. */
+/** Before kickoff, a player who is given another listed role leaves his place, to stand where that role does. */
 export function changePlayerCard(tables: Tables, playerId: string, card: Partial<Card>): Change {
   const row = matchPlayerOf(tables, playerId);
   const role = roleCodeOf(card.role ?? row.role);
-  const moves = role && role !== roleCodeOf(row.role);
-  return { matchPlayers: { put: [{ ...row, ...card, ...(moves && { place: undefined }) }] } };
+  const moves = !hasBegun(tables) && role && role !== roleCodeOf(row.role);
+  const put = [{ ...row, ...card, ...(moves && { place: undefined }) }];
+  return keepingShirts(tables, { matchPlayers: { put } });
 }

@@ -1,6 +1,7 @@
 import type { Side, Tables } from "@/rules/core/model";
+import { fillShirts } from "@/rules/teams/players";
 import { SHAPES } from "@/rules/teams/shapes";
-import { after, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
+import { after, creation, emptyMatch, member, sampleMatch } from "@/tests/support/matches";
 import { cycleStatus, withStatus } from "./lineupEdits";
 import { chooseShape, shapeOf, standingLines, swapShirts } from "./shaping";
 import { selectSquads } from "./squads";
@@ -66,5 +67,17 @@ test("in the columns, a new starter takes the place of the one who is dropped, i
     const tables = after(emptyMatch(), ...taps);
     expect(lines(tables)).toBe("1; 21 5 4 19; 13 6; 14 7 10; 9");
     expect(member(tables, "home", 19).role).toBe("RB");
+  }
+});
+
+test("in every formation, shirts 1 to 18 start from 1 upwards", () => {
+  const shirts = after({ ...emptyMatch(), players: [], matchPlayers: [] }, (now) =>
+    fillShirts(now, now.matches[0]!.homeTeamId, (number) => `Player ${number}`, creation()),
+  );
+  for (const [size, shapes] of Object.entries(SHAPES)) {
+    for (const shape of shapes) {
+      const side = starters(after(shirts, lineUp(shape)));
+      expect([side.length, side.at(-1)!.number, side[0]!.role]).toEqual([+size, +size, "GK"]);
+    }
   }
 });

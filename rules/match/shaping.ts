@@ -9,6 +9,7 @@ import {
 } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { Refusal, required } from "@/rules/core/refusal";
+import { isUnnamed } from "@/rules/teams/names";
 import { roleCodeOf, ROLES, stationOf } from "@/rules/teams/roles";
 import { linesOf, type Spot } from "@/rules/teams/shapes";
 import { checkHistory } from "./lineup";
@@ -86,26 +87,29 @@ function selectionFor(squad: Squad, spots: readonly Spot[]): Member[] {
     const room = Math.max(0, Math.min(count, spots.length - chosen.length));
     chosen.push(...members.filter((member) => !chosen.includes(member)).slice(0, room));
   };
-  for (const line of POSITIONS) {
+  // Shirts with no names have only the positions that tradition suggests, so their numbers decide.
+  const byNumber = pool.filter(isUnnamed).length * 2 > pool.length;
+  for (const line of byNumber ? ["GK"] : POSITIONS) {
     const wanted = spots.filter(({ role }) => ROLES[role].line === line).length;
     call(pool.filter(inLine(line)), wanted - chosen.filter(inLine(line)).length);
   }
+  if (byNumber)
+    call(
+      pool.filter((member) => !inLine("GK")(member)),
+      spots.length,
+    );
   for (const line of ["MF", "FW", "DF", "GK"]) call(pool.filter(inLine(line)), spots.length);
   return chosen;
 }
 
+export type Standing = Pick<MatchPlayer, "role" | "place">;
+
 /** A role that the analyst wrote himself goes wherever the player does. */
-function inSpot(
-  row: MatchPlayer,
-  { role, place }: Pick<MatchPlayer, "role" | "place">,
-): MatchPlayer {
+export function inSpot<Row extends Standing>(row: Row, { role, place }: Standing): Row {
   const isOwn = (text: string): boolean => text !== "" && !roleCodeOf(text);
-  const { place: _left, ...rest } = row;
-  return {
-    ...rest,
-    role: isOwn(row.role) ? row.role : isOwn(role) ? "" : role,
-    ...(place && { place }),
-  };
+  const moved = { ...row, role: isOwn(row.role) ? row.role : isOwn(role) ? "" : role, place };
+  if (!place) delete moved.place;
+  return moved;
 }
 
 /** Lines a side up in `shape`, calling players up or benching them if it takes more or fewer. */

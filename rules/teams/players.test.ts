@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
-import { findRow } from "@/rules/core/change";
+import { difference, findRow } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
+import { undoOf } from "@/rules/safety/undo";
 import { attribute } from "@/rules/tagging/attribution";
 import {
   after,
@@ -11,15 +12,7 @@ import {
   creation,
   sampleMatch,
 } from "@/tests/support/matches";
-import {
-  fillShirts,
-  playerForm,
-  playersOf,
-  putPlayer,
-  removePlayer,
-  restorePlayer,
-  swapNumbers,
-} from "./players";
+import { fillShirts, playerForm, playersOf, putPlayer, removePlayer, swapNumbers } from "./players";
 import { putTeam } from "./teams";
 
 const typed = {
@@ -106,6 +99,7 @@ describe("a starter who is the default and in the saved lineup", () => {
     (now) => ({ teams: { put: [{ ...findRow(now.teams, teamId)!, savedLineup }] } }),
   );
   const removed = after(before, (now) => removePlayer(now, id));
+  const restore = undoOf(before, difference(before, removed));
 
   test("leaves no trace when removed", () => {
     expect(JSON.stringify(removed)).not.toContain(id);
@@ -118,7 +112,7 @@ describe("a starter who is the default and in the saved lineup", () => {
   });
 
   test("is restored to all three", () => {
-    const tables = after(removed, (now) => restorePlayer(now, before, id));
+    const tables = after(removed, restore);
     expect(member(tables, "home", 10)).toEqual(member(before, "home", 10));
     expect(tables.teams).toEqual(before.teams);
     expect(selectSettings(tables).defaultPlayerId).toBe(id);
@@ -126,7 +120,7 @@ describe("a starter who is the default and in the saved lineup", () => {
 
   test("is not restored into a shirt that another has taken", () => {
     const tables = after(removed, (now) => putPlayer(now, { ...typed, number, id: "new", teamId }));
-    expect(() => restorePlayer(tables, before, id)).toThrow("teams.error.shirtTaken");
+    expect(() => restore(tables)).toThrow("refusal.shirtTakenSince");
   });
 });
 
@@ -150,4 +144,25 @@ test("an emptied shirt name goes back to the suggested one", () => {
 test("notes have a limit", () => {
   const { error } = playerForm.safeParse({ ...typed, notes: "x".repeat(1001) });
   expect(error?.issues).toMatchObject([{ message: "teams.error.notesLong" }]);
+});
+
+test("shirts with only a number are called after their new numbers", () => {
+  const before = after(visitors([30]), fill);
+  const [, second] = playersOf(before, "team");
+  const names = (number: number) =>
+    playersOf(
+      after(before, (now) => swapNumbers(now, { ...second!, number })),
+      "team",
+    )
+      .filter((player) => [2, number].includes(player.number))
+      .map(({ id, name }) => [id === second!.id, name]);
+  expect(names(24)).toEqual([[true, "Player 24"]]);
+  expect(names(5)).toEqual([
+    [false, "Player 2"],
+    [true, "Player 5"],
+  ]);
+  expect(names(30)).toEqual([
+    [false, "Bukayo Saka"],
+    [true, "Player 30"],
+  ]);
 });

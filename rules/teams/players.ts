@@ -7,6 +7,7 @@ import { LIMITS, POSITIONS, type Player, type Position, type Tables } from "@/ru
 import { withChoicesCleared } from "@/rules/core/references";
 import { FieldRefusal, Refusal, required } from "@/rules/core/refusal";
 import { tidy } from "@/rules/core/text";
+import { inShirt, isUnnamed } from "./names";
 
 const NOT_A_SHIRT: MessageKey = "teams.error.shirt";
 
@@ -19,10 +20,10 @@ export const playerForm = z.object({
     .regex(/^\d+$/, NOT_A_SHIRT)
     .transform(Number)
     .refine((number) => number >= 1 && number <= LIMITS.shirtNumber, NOT_A_SHIRT),
+  /** Empty for a shirt with only a number. */
   name: z
     .string()
     .overwrite(tidy)
-    .min(1, "teams.error.nameBlank" satisfies MessageKey)
     .max(LIMITS.playerName, "teams.error.playerNameLong" satisfies MessageKey),
   /** Empty for the one that his name suggests. */
   shirtName: z
@@ -71,7 +72,13 @@ export function startingValues(tables: Tables, teamId: string, playerId?: string
   const player = findRow(tables.players, playerId ?? null);
   const { number = free, name = "", shirtName = "", notes = "" } = player ?? {};
   const position = player?.position ?? usualPosition(free);
-  return { number: String(number), name, shirtName, position, notes };
+  return {
+    number: String(number),
+    name: isUnnamed({ name }) ? "" : name,
+    shirtName,
+    position,
+    notes,
+  };
 }
 
 /** The teammate who has the number that this player is to wear. */
@@ -88,15 +95,17 @@ export function putPlayer(tables: Tables, player: EditedPlayer): Change {
     const values = { number: wearer.number, name: wearer.name };
     throw new FieldRefusal("number", "teams.error.shirtTaken", values);
   }
-  const bundledId = findRow(tables.players, player.id)?.bundledId ?? null;
-  return { players: { put: [{ bundledId, ...fields, ...(shirtName && { shirtName }) }] } };
+  const was = findRow(tables.players, player.id);
+  const named = was?.name === fields.name ? inShirt(fields, fields.number) : fields;
+  const bundledId = was?.bundledId ?? null;
+  return { players: { put: [{ bundledId, ...named, ...(shirtName && { shirtName }) }] } };
 }
 
 /** Edits a player, and gives his old number to the teammate who has his new one. */
 export function swapNumbers(tables: Tables, player: EditedPlayer): Change {
   const { number } = required(findRow(tables.players, player.id));
   const wearer = wearerOf(tables, player);
-  const given: Change = { players: { put: wearer ? [{ ...wearer, number }] : [] } };
+  const given: Change = { players: { put: wearer ? [inShirt(wearer, number)] : [] } };
   return mergeChanges(given, putPlayer(applyChange(tables, given), player));
 }
 

@@ -1,14 +1,8 @@
 import { changeSettings, selectSettings } from "@/rules/core/settings";
+import { undoOf } from "@/rules/safety/undo";
 import { CLUBS, withClubs } from "@/tests/support/league";
 import { after, emptyMatch, freshInstall } from "@/tests/support/matches";
-import {
-  putTeam,
-  removeTeam,
-  restoreTeam,
-  searchTeams,
-  selectTeamListings,
-  teamForm,
-} from "./teams";
+import { putTeam, removeTeam, searchTeams, selectTeamListings, teamForm } from "./teams";
 
 const typed = { name: "Arsenal", code: "ARS", color: "#CC0000" };
 
@@ -74,14 +68,10 @@ test.each(["defaultTeamId", "defaultPlayerId"] as const)(
   },
 );
 
-test("a club that is restored after a second import leaves one copy to reuse", () => {
+test("a deleted club comes back whole, unless it has been imported again", () => {
   const before = withClubs(["Arsenal"]);
-  const { id } = before.teams[0]!;
-  const again = withClubs(
-    ["Arsenal"],
-    after(before, (now) => removeTeam(now, id)),
-  );
-  const tables = after(again, (now) => restoreTeam(now, before, id));
-  expect(tables.teams.map(({ bundledId }) => bundledId)).toEqual(["Arsenal", null]);
-  expect(tables.players).toHaveLength(before.players.length * 2);
+  const removal = removeTeam(before, before.teams[0]!.id);
+  const [removed, restore] = [after(before, () => removal), undoOf(before, removal)];
+  expect(after(removed, restore)).toEqual(before);
+  expect(() => restore(withClubs(["Arsenal"], removed))).toThrow("refusal.importedSince");
 });

@@ -8,11 +8,18 @@ import type { Refusal } from "@/rules/core/refusal";
 import { changeFixture, createMatch, suggestFixture } from "@/rules/match/fixture";
 import { minutesChangedBy } from "@/rules/match/format";
 import { saveFormations, type Formations } from "@/rules/match/formation";
-import { benchRest, cycleStatus, involving } from "@/rules/match/lineupEdits";
+import {
+  benchRest,
+  cycleStatus,
+  hasBegun,
+  involving,
+  matchPlayerOf,
+  NEXT_STATUS,
+} from "@/rules/match/lineupEdits";
 import type { Fixture } from "@/rules/match/match";
 import { chooseShape, swapShirts } from "@/rules/match/shaping";
 import type { Member } from "@/rules/match/squads";
-import { submitConfirmed } from "@/state/core/consequences";
+import { submitConfirmed, withCredit } from "@/state/core/consequences";
 import { perform, submit, useTables } from "@/state/core/tables";
 import { showToast, useToast } from "@/state/core/toast";
 import { performWithUndo, submitWithUndo } from "@/state/core/undo";
@@ -41,9 +48,18 @@ export function saveMatchDetails(fixture: Fixture): Promise<Refusal | null> {
   );
 }
 
+/** Once the match has begun this rewrites its kickoff, so then a toast says how, and offers Undo. */
+function editLineup(rule: Rule, text: string): boolean {
+  const begun = hasBegun(useTables.getState());
+  return (begun ? performWithUndo(rule, withCredit(text)) : perform(rule)) !== null;
+}
+
 /** A player's first substitution fixes his kickoff status, so the refusal offers to open it. */
-export function stepStatus(playerId: string, openEntry: (entryId: number) => void): void {
-  if (perform((tables) => cycleStatus(tables, playerId))) return;
+export function stepStatus(member: Member, openEntry: (entryId: number) => void): void {
+  const { id: playerId, shirtName: name } = member;
+  const next = NEXT_STATUS[matchPlayerOf(useTables.getState(), playerId).status];
+  const text = i18n.t(`match.lineup.atKickoff.${next}`, { name });
+  if (editLineup((tables) => cycleStatus(tables, playerId), text)) return;
   const [first] = involving(useTables.getState().substitutions, playerId);
   const { toast } = useToast.getState();
   if (!first || !toast) return;
@@ -57,15 +73,12 @@ export function sendRestToBench(side: Side): void {
 /** Returns whether the side now stands in that shape. */
 export function lineUpAs(side: Side, shape: string): boolean {
   const text = i18n.t("match.pitch.chosen", { shape });
-  return performWithUndo((tables) => chooseShape(tables, side, shape), text) !== null;
+  return performWithUndo((tables) => chooseShape(tables, side, shape), withCredit(text)) !== null;
 }
 
-/** Once the match is under way this rewrites its kickoff, so then a toast offers Undo. */
 export function exchangeShirts(one: Member, other: Member): void {
   const text = i18n.t("match.pitch.swapped", { one: one.shirtName, other: other.shirtName });
-  const swap: Rule = (tables) => swapShirts(tables, one.side, one.id, other.id);
-  if (selectMatch(useTables.getState())?.status === "setup") perform(swap);
-  else performWithUndo(swap, text);
+  editLineup((tables) => swapShirts(tables, one.side, one.id, other.id), text);
 }
 
 export async function keepFormations(formations: Formations): Promise<Refusal | null> {

@@ -3,6 +3,7 @@ import { i18n } from "@/i18n";
 import { findRow, type Rule } from "@/rules/core/change";
 import type { Player, Team } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
+import { keepingShirts } from "@/rules/match/lineupEdits";
 import { findCopy, importAgain, importTeam, type BundledTeam } from "@/rules/teams/bundled";
 import {
   fillShirts,
@@ -17,9 +18,9 @@ import {
 } from "@/rules/teams/players";
 import { isPlainCopy, removeTeam } from "@/rules/teams/teams";
 import { confirm } from "@/state/core/confirm";
-import { confirmConsequences } from "@/state/core/consequences";
-import { perform, submit, useTables } from "@/state/core/tables";
-import { performWithUndo } from "@/state/core/undo";
+import { confirmConsequences, tellCredit } from "@/state/core/consequences";
+import { perform, useTables } from "@/state/core/tables";
+import { performWithUndo, submitWithUndo } from "@/state/core/undo";
 
 export { readLeague } from "@/storage/bundled";
 
@@ -34,11 +35,24 @@ export function importClubAgain(club: BundledTeam): void {
   perform((tables) => importAgain(tables, club, creation));
 }
 
+export function nameForShirt(number: number): string {
+  return i18n.t("teams.unnamedPlayer", { number });
+}
+
+/** An edit that gives his entries to another name says so, and offers Undo. */
+function submitPlayer(player: EditedPlayer, put: typeof putPlayer): Promise<Refusal | null> {
+  return submitWithUndo(
+    (tables) => keepingShirts(tables, put(tables, player)),
+    (before, change) => tellCredit(before, change).join(" ") || false,
+  );
+}
+
 /** A player of the squad may take a teammate's number, once the analyst agrees that they swap. */
-export async function savePlayer(player: EditedPlayer): Promise<Refusal | "declined" | null> {
+export async function savePlayer(typed: EditedPlayer): Promise<Refusal | "declined" | null> {
+  const player = { ...typed, name: typed.name || nameForShirt(typed.number) };
   const now = useTables.getState();
   const [was, wearer] = [findRow(now.players, player.id), wearerOf(now, player)];
-  if (!was || !wearer) return submit((tables) => putPlayer(tables, player));
+  if (!was || !wearer) return submitPlayer(player, putPlayer);
   const agreed = await confirm({
     title: i18n.t("teams.swapTitle"),
     message: i18n.t("teams.swapMessage", {
@@ -48,16 +62,15 @@ export async function savePlayer(player: EditedPlayer): Promise<Refusal | "decli
     }),
     confirmLabel: i18n.t("teams.swap"),
   });
-  return agreed ? submit((tables) => swapNumbers(tables, player)) : "declined";
+  return agreed ? submitPlayer(player, swapNumbers) : "declined";
 }
 
 export function addShirts(teamId: string): void {
-  const nameFor = (number: number): string => i18n.t("teams.unnamedPlayer", { number });
   const creation = newCreation();
   const count = freeShirts(playersOf(useTables.getState(), teamId), MATCHDAY_SHIRTS).length;
   if (count === 0) return;
   const text = i18n.t("teams.shirtsAdded", { count });
-  performWithUndo((tables) => fillShirts(tables, teamId, nameFor, creation), text);
+  performWithUndo((tables) => fillShirts(tables, teamId, nameForShirt, creation), text);
 }
 
 /** It asks first, unless it is `harmless`: nothing of the analyst's own can go with it. */

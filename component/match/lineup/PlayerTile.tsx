@@ -44,7 +44,9 @@ export function PlayerTile({ member, teamCode, format }: Props): ReactElement {
         aria-label={[who, standing, since].filter(Boolean).join(", ")}
         accessibilityHint={t("match.lineup.hint")}
         repeats
-        onPress={() => stepStatus(id, (entryId) => navigation.navigate("EntryEditor", { entryId }))}
+        onPress={() =>
+          stepStatus(member, (entryId) => navigation.navigate("EntryEditor", { entryId }))
+        }
         testID={`lineup-${side}-${number}`}
         className="min-h-12 flex-1 justify-center py-0.5 pl-2 active:opacity-60"
       >

@@ -26,6 +26,11 @@ export const match = {
     starters: "starters",
     restToBench: "Rest to bench",
     tooMany: "{{team}} has {{starters}} starters, more than {{limit}}. You can still go on.",
+    atKickoff: {
+      starter: "{{name}} starts the match",
+      reserve: "{{name}} is a reserve at kickoff",
+      out: "{{name}} is out of the match",
+    },
     became: {
       starter: "{{minute}} now starter",
       reserve: "{{minute}} now reserve",

@@ -27,6 +27,11 @@ export const match = {
     starters: "titulares",
     restToBench: "Resto al banquillo",
     tooMany: "{{team}} tiene {{starters}} titulares, más de {{limit}}. Puedes seguir igualmente.",
+    atKickoff: {
+      starter: "{{name}} empieza de titular",
+      reserve: "{{name}} empieza de suplente",
+      out: "{{name}} queda fuera del partido",
+    },
     became: {
       starter: "{{minute}} ahora titular",
       reserve: "{{minute}} ahora suplente",

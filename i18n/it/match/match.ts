@@ -27,6 +27,11 @@ export const match = {
     starters: "titolari",
     restToBench: "Altri in panchina",
     tooMany: "{{team}} ha {{starters}} titolari, più di {{limit}}. Puoi comunque continuare.",
+    atKickoff: {
+      starter: "{{name}} parte titolare",
+      reserve: "{{name}} parte in panchina",
+      out: "{{name}} è fuori dalla partita",
+    },
     became: {
       starter: "{{minute}} ora titolare",
       reserve: "{{minute}} ora riserva",
