@@ -1,10 +1,10 @@
 import { MINUTE, SECOND } from "@/rules/core/time";
-import { CARRY } from "@/tests/support/clock";
+import { CARRY, holdTimeAt } from "@/tests/support/clock";
 import { emptyMatch, KICKOFF } from "@/tests/support/matches";
 import { expect, test } from "@/tests/support/test";
 
 test.beforeEach(async ({ analyst, page }) => {
-  await page.clock.setFixedTime(KICKOFF);
+  await holdTimeAt(page, KICKOFF);
   await analyst.scout(emptyMatch());
   await expect(analyst.text("Stopped")).toBeVisible();
   await analyst.tap("clock-toggle");
@@ -14,10 +14,10 @@ test("a clock started, killed and reopened 5 minutes later reads 5 minutes more"
   analyst,
   page,
 }) => {
-  await page.clock.setFixedTime(KICKOFF + 30 * SECOND);
+  await holdTimeAt(page, KICKOFF + 30 * SECOND);
   await expect(analyst.find("clock")).toHaveText("00:30");
   await page.goto("about:blank");
-  await page.clock.setFixedTime(KICKOFF + 330 * SECOND);
+  await holdTimeAt(page, KICKOFF + 330 * SECOND);
   await analyst.open();
   await analyst.tap("tab-scouting");
   await expect(analyst.find("clock")).toHaveText("05:30");
@@ -28,10 +28,10 @@ test("added time shows as 45+2, and a paused clock tags its stopped time", async
   analyst,
   page,
 }) => {
-  await page.clock.setFixedTime(KICKOFF + 46 * MINUTE + 10 * SECOND);
+  await holdTimeAt(page, KICKOFF + 46 * MINUTE + 10 * SECOND);
   await expect(analyst.find("minute")).toHaveText("45+2′");
   await analyst.tap("clock-toggle");
-  await page.clock.setFixedTime(KICKOFF + 60 * MINUTE);
+  await holdTimeAt(page, KICKOFF + 60 * MINUTE);
   await analyst.tap(CARRY);
   expect((await analyst.stored()).events).toMatchObject([{ clockMs: 2_770_000 }]);
 });
@@ -40,7 +40,7 @@ test("after the clock is set from 10:00 to 10:40, only later tags have the new t
   analyst,
   page,
 }) => {
-  await page.clock.setFixedTime(KICKOFF + 10 * MINUTE);
+  await holdTimeAt(page, KICKOFF + 10 * MINUTE);
   await analyst.tap(CARRY, "clock");
   await analyst.type("clock-text", "12:75");
   await analyst.tap("confirm");
@@ -55,7 +55,7 @@ test("after the clock is set from 10:00 to 10:40, only later tags have the new t
 });
 
 test("a nudge moves this period's entries only when asked to", async ({ analyst, page }) => {
-  await page.clock.setFixedTime(KICKOFF + MINUTE);
+  await holdTimeAt(page, KICKOFF + MINUTE);
   await analyst.tap(CARRY, "clock", "nudge-minus-1", "shift-entries", "nudge-plus-10");
   await expect(analyst.find("clock")).toHaveText("01:09");
   expect((await analyst.stored()).events).toMatchObject([{ clockMs: 70_000 }]);
@@ -65,9 +65,9 @@ test("a period switch stops the clock at 0, and its undo gives the time as it wo
   analyst,
   page,
 }) => {
-  await page.clock.setFixedTime(KICKOFF + 20 * MINUTE);
+  await holdTimeAt(page, KICKOFF + 20 * MINUTE);
   await analyst.tap("period", "period-2");
-  await page.clock.setFixedTime(KICKOFF + 21 * MINUTE);
+  await holdTimeAt(page, KICKOFF + 21 * MINUTE);
   await expect(analyst.find("clock")).toHaveText("00:00");
   await expect(analyst.find("minute")).toHaveText("46′");
   await analyst.tap("toast-action");

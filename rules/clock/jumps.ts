@@ -6,14 +6,10 @@ export type Sample = { wall: number; uptime: number };
 export type Watch = Sample & {
   /** The last long leap ahead that was taken for sleep. */
   leapMs: number;
-  /** The phone's time has been seen to stand still, so its pace says nothing about jumps. */
-  held: boolean;
 };
 
 const SHORTEST_LEAP_MS = 30 * MINUTE;
 const SAME_LEAP_MS = 5 * SECOND;
-/** Longer than any step of a phone's time that runs. */
-const HELD_MS = 20;
 
 /**
  * How far a running clock moves between two looks at the phone's time. While the app is open, that
@@ -28,12 +24,12 @@ export function timePassed(
   const wallMs = now.wall - before.wall;
   const awakeMs = Math.round(now.uptime - before.uptime);
   const jumpMs = wallMs - awakeMs;
-  const watch = { ...before, ...now, held: before.held || (wallMs === 0 && awakeMs > HELD_MS) };
+  const watch = { ...before, ...now };
   if (before.leapMs > 0 && Math.abs(jumpMs + before.leapMs) < SAME_LEAP_MS) {
     return { elapsedMs: wallMs, watch: { ...watch, leapMs: 0 } };
   }
   if (wallMs < 0) return { elapsedMs: awakeMs, watch };
-  const trusted = watch.held || Math.abs(jumpMs) <= SECOND || (mayHaveSlept && jumpMs > 0);
+  const trusted = Math.abs(jumpMs) <= SECOND || (mayHaveSlept && jumpMs > 0);
   if (!trusted) return { elapsedMs: awakeMs, watch };
   const leapMs = jumpMs >= SHORTEST_LEAP_MS ? jumpMs : before.leapMs;
   return { elapsedMs: wallMs, watch: { ...watch, leapMs } };

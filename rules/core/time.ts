@@ -34,9 +34,14 @@ export function periodSpan(
   return { start: 2 * periodLengthMin + (period - 3) * length, length };
 }
 
+/** A period's regular length in milliseconds. */
+export function lengthOf(period: Period, format: MatchFormat): number {
+  return periodSpan(period, format).length * MINUTE;
+}
+
 /** Added time beyond a quarter of a period is more likely the break, or the next period. */
 export function isWellPastEnd({ period, clockMs }: MatchTime, format: MatchFormat): boolean {
-  return clockMs > periodSpan(period, format).length * MINUTE * 1.25;
+  return clockMs > lengthOf(period, format) * 1.25;
 }
 
 export function nextPeriod(period: Period): Period | undefined {

@@ -50,7 +50,7 @@ export function timeOfChange(): { at: number; since: () => { now: number; elapse
 /** Call once the stored data is open: the phone's time may have been set back since the last run. */
 export function watchPhoneTime(): void {
   const wall = lastWitnessed(useTables.getState());
-  watch = { wall, uptime: performance.now(), leapMs: 0, held: false };
+  watch = { wall, uptime: performance.now(), leapMs: 0 };
   phoneTime(true);
 }
 
