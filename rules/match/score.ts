@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from "reselect";
 import { selectMatch } from "@/rules/core/currentMatch";
 import type { ActionType, MatchEvent, Side, Tables } from "@/rules/core/model";
+import { sieve } from "@/rules/core/sieve";
 import { compareMoments } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 
@@ -23,10 +24,8 @@ function goalAmong(actions: readonly ActionType[]): (event: MatchEvent) => Actio
 }
 
 const selectGoalReader = createSelector([(tables: Tables) => tables.actionTypes], goalAmong);
-const selectGoalSieve = createSelector(
-  [selectGoalReader],
-  (goalIn) => (events: readonly MatchEvent[]) =>
-    events.filter((event: MatchEvent) => goalIn(event) !== null),
+const selectGoalSieve = createSelector([selectGoalReader], (goalIn) =>
+  sieve((event: MatchEvent) => goalIn(event) !== null),
 );
 
 /** In match order. */

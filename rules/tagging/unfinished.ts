@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from "reselect";
 import { isEvent } from "@/rules/core/entries";
 import type { ActionType, Entry, HalfEntry, MatchEvent, Tables } from "@/rules/core/model";
+import { sieve } from "@/rules/core/sieve";
 import { compareMoments } from "@/rules/core/time";
 import { isShot } from "@/rules/library/kinds";
 import { offeredAdjectives, type Question } from "@/rules/library/library";
@@ -28,10 +29,8 @@ export function isUnfinished(entry: Entry, actions: readonly ActionType[]): bool
   return missingFrom(entry, actions) !== undefined;
 }
 
-const selectSieve = createSelector(
-  [(tables: Tables) => tables.actionTypes],
-  (actions) => (events: readonly MatchEvent[]) =>
-    events.filter((event: MatchEvent) => isUnfinished(event, actions)),
+const selectSieve = createSelector([(tables: Tables) => tables.actionTypes], (actions) =>
+  sieve((event: MatchEvent) => isUnfinished(event, actions)),
 );
 
 /** What waits to be finished, oldest first. */
