@@ -1,4 +1,5 @@
 import { SECOND } from "@/rules/core/time";
+import { holdTimeAt } from "@/tests/support/clock";
 import { emptyMatch, KICKOFF } from "@/tests/support/matches";
 import { expect, test } from "@/tests/support/test";
 
@@ -7,7 +8,7 @@ const YELLOW_FOR_13 = ["quick-booking", "player-home-13", "card-yellow"];
 const SUB_18_FOR_9 = ["quick-substitution", "player-home-9", "player-home-18"];
 
 test.beforeEach(async ({ analyst, page }) => {
-  await page.clock.setFixedTime(KICKOFF);
+  await holdTimeAt(page, KICKOFF);
   await analyst.scout(emptyMatch());
 });
 
@@ -38,9 +39,9 @@ test("a substitute takes the place of the player he replaced, who may return", a
 
 test("a substitution in period 3 saves, timed at its first tap", async ({ analyst, page }) => {
   await analyst.tap("period", "period-3", "clock-toggle");
-  await page.clock.setFixedTime(KICKOFF + 5 * SECOND);
+  await holdTimeAt(page, KICKOFF + 5 * SECOND);
   await analyst.tap("quick-substitution");
-  await page.clock.setFixedTime(KICKOFF + 50 * SECOND);
+  await holdTimeAt(page, KICKOFF + 50 * SECOND);
   await analyst.tap("player-away-18", "player-away-9");
   await expect(analyst.find("minute")).toHaveText("91′");
   expect((await analyst.stored()).substitutions).toMatchObject([{ period: 3, clockMs: 5000 }]);
@@ -88,10 +89,10 @@ test("a half-typed note survives a restart, with the time of its first tap", asy
   page,
 }) => {
   await analyst.tap("clock-toggle");
-  await page.clock.setFixedTime(KICKOFF + 7 * SECOND);
+  await holdTimeAt(page, KICKOFF + 7 * SECOND);
   await analyst.tap("quick-note");
   await analyst.type("note-text", "Press <b>high</b>: {{now}} ⚽");
-  await page.clock.setFixedTime(KICKOFF + 90 * SECOND);
+  await holdTimeAt(page, KICKOFF + 90 * SECOND);
   await analyst.restart();
   await analyst.tap("tab-scouting", "quick-note", "confirm");
   await expect(analyst.find("recent-1")).toHaveText("00:07 1H 1′NotePress <b>high</b>: {{now}} ⚽");

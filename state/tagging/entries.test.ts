@@ -9,6 +9,7 @@ import { saveCorrection, startCorrection } from "@/state/log/corrections";
 import { openApp } from "@/state/startup";
 import { deletePlayer } from "@/state/teams/teams";
 import { createRepository } from "@/storage/repository";
+import { mockTimeAt } from "@/tests/support/clock";
 import { Disk } from "@/tests/support/disk";
 import { creation, emptyMatch, KICKOFF, member, toStored } from "@/tests/support/matches";
 import { faultsIn } from "@/tests/support/soundness";
@@ -38,7 +39,7 @@ function substitute(leaving: number, entering: number) {
 }
 
 beforeEach(async () => {
-  jest.spyOn(Date, "now").mockReturnValue(KICKOFF);
+  mockTimeAt(KICKOFF);
   const disk = new Disk("android", await toStored(match));
   await openApp(createRepository(disk.run()));
 });
@@ -64,7 +65,7 @@ test("undoing a shift of the clock takes back a card that was finished in betwee
   );
   startQuickEntry("booking");
   pick(credit(10));
-  jest.spyOn(Date, "now").mockReturnValue(KICKOFF + 500);
+  mockTimeAt(KICKOFF + 500);
   changeClock(
     settingTo(() => 12 * MINUTE, true),
     "set",

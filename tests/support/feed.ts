@@ -1,18 +1,36 @@
 import { readFileSync } from "node:fs";
 import { presets } from "@/i18n/en/library/presets";
 import type { Side, Tables } from "@/rules/core/model";
+import type { MatchTime } from "@/rules/core/time";
 import { PRESET_ACTIONS } from "@/rules/library/presets";
 import { emptyMatch, member } from "./matches";
 import { tagged } from "./tagged";
 
+export type Row = MatchTime & {
+  side: Side;
+  number: number;
+  action: string;
+  adjective: string | null;
+  x: number | null;
+  y: number | null;
+};
+
+export const presetNamed = (name: string) =>
+  PRESET_ACTIONS.find(({ id }) => presets.action[id] === name)!;
+
+export function readFeed(path: string) {
+  const feed = JSON.parse(readFileSync(path, "utf8"));
+  const events: Row[] = feed.events.map((values) =>
+    Object.fromEntries(feed.columns.map((column, at) => [column, values[at]])),
+  );
+  return { ...feed, events };
+}
+
 /** The sample's teams with a whole feed in storage, as if it had been tagged. */
 export function matchOfFeed(path: string): Tables {
-  const feed = JSON.parse(readFileSync(path, "utf8"));
-  const tags = feed.events.map((values) => {
-    const { action, adjective, ...row } = Object.fromEntries(
-      feed.columns.map((column, at) => [column, values[at]]),
-    );
-    const { id, adjectives } = PRESET_ACTIONS.find((each) => presets.action[each.id] === action)!;
+  const feed = readFeed(path);
+  const tags = feed.events.map(({ action, adjective, ...row }) => {
+    const { id, adjectives } = presetNamed(action);
     const key = adjectives.find((each) => presets.adjective[each.key] === adjective)?.key;
     return { ...row, actionTypeId: id, adjective: key ?? null };
   });
