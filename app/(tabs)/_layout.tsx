@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, useWindowDimensions } from "react-native";
 import { isTablet } from "@/component/tagging/taggingLayout";
 import { Layer } from "@/component/touch/Layer";
-import { Tappable } from "@/component/touch/Tappable";
+import { AnyFingerTappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { isFollowing } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
@@ -52,10 +52,11 @@ function TabButton({
   testID,
   "aria-selected": selected,
 }: BottomTabBarButtonProps): ReactElement {
+  // The navigator's own handler reads no event.
   return (
-    <Tappable role="tab" aria-selected={selected} onPress={onPress} style={style} testID={testID}>
+    <AnyFingerTappable role="tab" aria-selected={selected} onPress={onPress as () => void} style={style} testID={testID}>
       {children}
-    </Tappable>
+    </AnyFingerTappable>
   );
 }
 

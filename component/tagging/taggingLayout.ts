@@ -9,9 +9,12 @@ export type SheetLayout = {
   header: Box;
   /** Under the header: the adjectives and the menus. */
   body: Box;
-  /** The quick buttons and the last five. */
+  /** The last five, and the quick buttons if `quickInList`, for want of a row of their own. */
   list: Box;
+  quickInList: boolean;
   shirts: Box;
+  /** The part of `shirts` that they stand in, from its corner: clear of Android's back gesture. */
+  standing: Box;
   pitch: Box;
   /** Whether the shirts and the pitch are always open, as on a tablet. */
   showsBoth: boolean;
@@ -25,6 +28,8 @@ type Bars = {
 };
 
 export type TaggingLayout = Bars & {
+  /** The quick buttons. */
+  quick?: Box;
   grid: Box;
   /** It runs to the foot of the screen. */
   sheet: Box;
@@ -39,6 +44,8 @@ export type Room = {
   screen: Size;
   insets: EdgeInsets;
   footer: number;
+  /** How far in from each side edge the system takes a touch that slides. */
+  backGesture: number;
   video?: { gridRows: number };
 };
 
@@ -46,6 +53,7 @@ const SMALLEST_GRID = LIMITS.gridRows * TOUCH;
 const SMALLEST_SHEET = (1 + HALF.rows) * TOUCH;
 /** Taller cells and shirts would only lengthen the thumb's way between them. */
 const TALLEST = { grid: 288, sheet: 360 };
+const NARROWEST_BOARD = (2 * HALF.cols + 1) * TOUCH;
 const NARROWEST_BARS = 320;
 const PICTURE_SHAPE = 9 / 16;
 /** What a notice over the video leaves free on its right, for the video's controls. */
@@ -72,16 +80,32 @@ function noticeOver(media: Box): Pick<TaggingLayout, "media" | "notice" | "notic
 
 type Sheet = Pick<TaggingLayout, "sheet" | "inSheet">;
 
+/** `shirts` lies in `sheet`. They keep as far from the back gesture as their least width allows. */
+function standingIn(sheet: Box, shirts: Box, { screen, backGesture }: Room): Box {
+  const fromLeft = sheet.left + shirts.left;
+  const left = Math.max(0, backGesture - fromLeft);
+  const right = Math.max(0, backGesture - (screen.width - fromLeft - shirts.width));
+  const share = Math.min(1, Math.max(0, shirts.width - NARROWEST_BOARD) / (left + right || 1));
+  const width = shirts.width - (left + right) * share;
+  return { left: left * share, top: 0, width, height: shirts.height };
+}
+
 /** The tab bar lies over its foot at rest, and gives way to a question. */
-function phoneSheet(box: Box, { insets, footer }: Room): Sheet {
+function phoneSheet(box: Box, room: Room, quick?: Box): Sheet & Pick<TaggingLayout, "quick"> {
+  const { insets, footer } = room;
   const whole = { ...box, left: 0, top: 0 };
   const [header, body] = cutTop(whole, Math.min(TOUCH + 6, box.height / (1 + HALF.rows)));
   const list = { ...whole, height: box.height - Math.max(0, footer - insets.bottom) };
   const sheet = { ...box, height: box.height + insets.bottom };
-  return { sheet, inSheet: { header, body, list, shirts: body, pitch: body, showsBoth: false } };
+  const boards = { shirts: body, standing: standingIn(box, body, room), pitch: body };
+  return {
+    quick,
+    sheet,
+    inSheet: { header, body, list, quickInList: !quick, ...boards, showsBoth: false },
+  };
 }
 
-/** From the top down: the video, the bars, the grid, the sheet. */
+/** From the top down: the video, the bars, the quick buttons, the grid, the sheet. */
 function upright(safe: Box, room: Room): TaggingLayout {
   const smallestGrid = (room.video?.gridRows ?? LIMITS.gridRows) * TOUCH;
   const spare = safe.height - 3 * TOUCH - smallestGrid - SMALLEST_SHEET;
@@ -95,28 +119,32 @@ function upright(safe: Box, room: Room): TaggingLayout {
   const [media, belowMedia] = cutTop(safe, mediaHeight);
   const [bars, belowBars] = stackedBars(belowMedia);
   const free = overlies ? cutTop(belowMedia, 2 * TOUCH)[1] : belowBars;
+  const quickHeight = !room.video && spare >= TOUCH ? TOUCH : 0;
   const share = SMALLEST_SHEET / (smallestGrid + SMALLEST_SHEET);
   const [aboveSheet, sheet] = cutTop(
     free,
-    free.height - Math.min(TALLEST.sheet, Math.floor(free.height * share)),
+    free.height - Math.min(TALLEST.sheet, Math.floor((free.height - quickHeight) * share)),
   );
-  const [unused, grid] = cutTop(aboveSheet, Math.max(0, aboveSheet.height - TALLEST.grid));
+  const unused = Math.max(0, aboveSheet.height - quickHeight - TALLEST.grid);
+  const [quick, grid] = cutTop(cutTop(aboveSheet, unused)[1], quickHeight);
   return {
     ...bars,
-    notice: { ...bars.notice, height: TOUCH + unused.height },
+    notice: { ...bars.notice, height: TOUCH + unused },
     grid,
-    ...phoneSheet(sheet, room),
+    ...phoneSheet(sheet, room, quickHeight ? quick : undefined),
     ...(overlies ? noticeOver(media) : room.video && { media }),
   };
 }
 
-/** The grid on the left, under the bars or the video; the sheet on the right. */
+/** The grid on the left, under the bars or the video; the quick buttons and the sheet on the right. */
 function landscape(safe: Box, room: Room): TaggingLayout {
   const [left, right] = cutLeft(safe, Math.round(safe.width / 2));
   if (!room.video) {
     const [bars, below] = stackedBars(left);
     const grid = { ...below, height: below.height - Math.max(0, room.footer - room.insets.bottom) };
-    return { ...bars, grid, ...phoneSheet(right, room) };
+    const [quick, sheet] = cutTop(right, TOUCH);
+    const fits = sheet.height >= SMALLEST_SHEET;
+    return { ...bars, grid, ...(fits ? phoneSheet(sheet, room, quick) : phoneSheet(right, room)) };
   }
   const spare = left.height - room.video.gridRows * TOUCH;
   const [media, grid] = cutTop(
@@ -128,7 +156,8 @@ function landscape(safe: Box, room: Room): TaggingLayout {
 }
 
 /** The shirts and the pitch side by side, with the questions above them or, if it is wide, beside. */
-function tabletSheet(box: Box, { insets, footer }: Room, wide: boolean): Sheet {
+function tabletSheet(box: Box, room: Room, wide: boolean): Sheet {
+  const { insets, footer } = room;
   const whole = {
     ...box,
     left: 0,
@@ -141,7 +170,8 @@ function tabletSheet(box: Box, { insets, footer }: Room, wide: boolean): Sheet {
   const [header, body] = cutTop(panel, TOUCH + 6);
   const [shirts, pitch] = cutLeft(boards, Math.round(boards.width / 2));
   const sheet = { ...box, height: box.height + insets.bottom };
-  return { sheet, inSheet: { header, body, list: body, shirts, pitch, showsBoth: true } };
+  const open = { shirts, standing: standingIn(box, shirts, room), pitch, showsBoth: true };
+  return { sheet, inSheet: { header, body, list: body, quickInList: true, ...open } };
 }
 
 function tablet(safe: Box, room: Room): TaggingLayout {

@@ -5,8 +5,8 @@ import { endQuietly, type FingerRules } from "./fingers";
 import { useFingers } from "./useFingers";
 
 type Props = Pick<FingerRules, "onLand" | "buttonAt"> & {
-  /** It lies in a list that scrolls up and down. */
-  scrolls?: boolean;
+  /** It lies in a list that scrolls: up and down, or else `across`. */
+  scrolls?: boolean | "across";
   style?: StyleProp<ViewStyle>;
   testID: string;
   children: ReactNode;
@@ -27,7 +27,10 @@ export function Surface({
   const view = useRef<View>(null);
   const gesture = useFingers(view, { onLand, buttonAt }, testID);
   return (
-    <GestureDetector gesture={gesture} touchAction={scrolls ? "pan-y" : "none"}>
+    <GestureDetector
+      gesture={gesture}
+      touchAction={scrolls === "across" ? "pan-x" : scrolls ? "pan-y" : "none"}
+    >
       <View ref={view} collapsable={false} onTouchEnd={endQuietly} style={style} testID={testID}>
         {children}
       </View>

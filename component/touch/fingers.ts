@@ -1,4 +1,4 @@
-import { Platform, type GestureResponderEvent } from "react-native";
+import { Dimensions, Platform, type GestureResponderEvent } from "react-native";
 import {
   Gesture,
   PointerType,
@@ -28,6 +28,9 @@ const NEVER = 1e5;
 /** A finger that goes further than this from where it landed has left the button, in points. */
 const TAP_REACH = 24;
 
+/** How far in from each side edge a swipe is the system's way back, in points. */
+export const BACK_GESTURE = Platform.OS === "android" ? 30 : 0;
+
 const inWindow = (touch: TouchData): WindowPoint => ({ x: touch.absoluteX, y: touch.absoluteY });
 
 /**
@@ -38,7 +41,43 @@ function idleGesture(): GestureType {
   return Platform.OS === "web" ? Gesture.Manual() : Gesture.Pan().minDistance(NEVER);
 }
 
-/** Follows each finger on a view by itself. React Native's responder serves one finger at a time. */
+const hasStrayed = (from: Point, to: Point): boolean =>
+  Math.hypot(to.x - from.x, to.y - from.y) > TAP_REACH;
+
+function mayBeSwipeBack({ absoluteX }: TouchData): boolean {
+  const fromEdge = Math.min(absoluteX, Math.abs(Dimensions.get("window").width - absoluteX));
+  return BACK_GESTURE > 0 && fromEdge < BACK_GESTURE;
+}
+
+/** Lands the finger that is being held back, if there is one. */
+let landHeldBack: (() => void) | undefined;
+
+/**
+ * Android hands over the start of a back swipe as a touch, and then cancels it. So a finger at the
+ * edge lands only once it lifts or moves on, or another comes down.
+ */
+function heldBack(from: Point, land: () => Finger | void): Finger {
+  let finger: Finger | undefined;
+  function release(): void {
+    if (landHeldBack !== release) return;
+    landHeldBack = undefined;
+    finger = land() ?? undefined;
+  }
+  landHeldBack = release;
+  return {
+    move(to) {
+      if (hasStrayed(from, to)) release();
+      finger?.move?.(to);
+    },
+    lift(at) {
+      if (at) release();
+      else if (landHeldBack === release) landHeldBack = undefined;
+      finger?.lift?.(at);
+    },
+  };
+}
+
+/** Tracks each finger on a view by itself. React Native's responder serves one finger at a time. */
 export function trackFingers(current: () => FingerRules, testID: string): GestureType {
   const fingers = new Map<number, Finger>();
 
@@ -49,10 +88,12 @@ export function trackFingers(current: () => FingerRules, testID: string): Gestur
       (({ x, y }: WindowPoint) =>
         buttonAt({ x: x - touch.absoluteX + touch.x, y: y - touch.absoluteY + touch.y }));
     end(touch, null);
+    landHeldBack?.();
     if (!guard(inWindow(touch), repeats, buttonInWindow)) return;
     // A view that goes from under the finger never hears of its lift.
     noteLift(inWindow(touch));
-    fingers.set(touch.id, onLand(touch) ?? {});
+    const finger = mayBeSwipeBack(touch) ? heldBack(touch, () => onLand(touch)) : onLand(touch);
+    fingers.set(touch.id, finger ?? {});
   }
 
   function end(touch: TouchData, at: Point | null): void {
@@ -66,8 +107,9 @@ export function trackFingers(current: () => FingerRules, testID: string): Gestur
     .runOnJS(true)
     .withTestId(testID)
     .onTouchesDown(({ changedTouches, pointerType }) => {
-      // A key presses the button that has the focus, through `asButton`.
-      if (pointerType !== PointerType.KEY) changedTouches.forEach(land);
+      // A browser's key presses the button that has the focus, through `asButton`. Android gives
+      // the same type to any finger but the first on the screen.
+      if (Platform.OS !== "web" || pointerType !== PointerType.KEY) changedTouches.forEach(land);
     })
     .onTouchesMove(({ changedTouches }) =>
       changedTouches.forEach((touch) => fingers.get(touch.id)?.move?.(touch)),
@@ -78,7 +120,7 @@ export function trackFingers(current: () => FingerRules, testID: string): Gestur
     );
 }
 
-/** A view's `onTouchEnd`. Without it, a browser would follow the touch with a click on what it uncovered. */
+/** A view's `onTouchEnd`. Without it, a browser would then click on what the touch uncovered. */
 export function endQuietly(event: GestureResponderEvent): void {
   if (event.cancelable) event.preventDefault();
 }
@@ -88,7 +130,7 @@ export function onRelease(from: Point, act: () => void, settle?: () => void): Fi
   return {
     lift(at) {
       settle?.();
-      if (at && Math.hypot(at.x - from.x, at.y - from.y) <= TAP_REACH) act();
+      if (at && !hasStrayed(from, at)) act();
     },
   };
 }

@@ -4,7 +4,7 @@ import type { GestureType } from "react-native-gesture-handler";
 import { useBounceGuard } from "./bounce";
 import { trackFingers, type FingerRules } from "./fingers";
 
-/** The gesture that follows each finger on `view`, behind the bounce guard. It is made once. */
+/** The gesture that tracks each finger on `view`, behind the bounce guard. It is made once. */
 export function useFingers(
   view: RefObject<View | null>,
   rules: Omit<FingerRules, "guard">,

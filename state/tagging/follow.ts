@@ -1,69 +1,80 @@
 import { haptics } from "@/device/haptics";
 import { i18n } from "@/i18n";
 import { timedTitle } from "@/i18n/describe";
+import { findRow } from "@/rules/core/change";
 import { isEvent, latestEntries } from "@/rules/core/entries";
+import type { MatchEvent, Tables } from "@/rules/core/model";
 import { changeSettings, type Credit } from "@/rules/core/settings";
 import { selectScore } from "@/rules/match/score";
-import {
-  isFollowing,
-  oppositeOf,
-  selectFollowChoice,
-  selectFollowed,
-  type FollowChoice,
-} from "@/rules/tagging/follow";
-import { newEvent, openQuestions } from "@/rules/tagging/tagging";
+import { isFollowing, oppositeOf, selectFollowed, type Board } from "@/rules/tagging/follow";
+import { awaitingPlace, newEvent, openQuestions, type Tag } from "@/rules/tagging/tagging";
 import { perform, useTables } from "@/state/core/tables";
 import { offerUndo } from "@/state/core/undo";
 import { deleteEntry, ruleToSave } from "./entries";
 import { learn } from "./hints";
-import { ask } from "./questions";
-import { closeSheet, currentStep, toggleMenu } from "./sheet";
+import { ask, deadline } from "./questions";
+import { closeSheet, currentStep, isPassing } from "./sheet";
 import { recordEvent } from "./tagging";
 
-/** With nothing to follow, because its action is gone, it asks what to follow. */
 export function toggleFollow(): void {
-  const now = useTables.getState();
-  if (!selectFollowed(now)) return toggleMenu("follow");
-  const following = !isFollowing(now);
+  const following = !isFollowing(useTables.getState());
   perform((tables) => changeSettings(tables, { following }));
   learn("follow");
-  if (["rest", "follow"].includes(currentStep().kind)) closeSheet();
+  const step = currentStep();
+  if (following || isPassing(step) || ["rest", "follow"].includes(step.kind)) closeSheet();
 }
 
-export function chooseFollowed(choice: Partial<FollowChoice>): void {
-  perform((tables) =>
-    changeSettings(tables, {
-      following: true,
-      followed: { ...selectFollowChoice(tables), ...choice },
-    }),
-  );
+export function chooseBoard(board: Board): void {
+  const followBoard = board === "both" ? undefined : board;
+  perform((tables) => changeSettings(tables, { following: true, followBoard }));
+  learn("follow");
+  closeSheet();
+}
+
+/** With no tag, the shirts record receptions again. */
+export function chooseFollowed(followed: Tag | undefined): void {
+  perform((tables) => changeSettings(tables, { following: true, followed }));
   learn("follow");
 }
 
-/** A touch on a resting shirt is a whole event of the followed button. */
-export function follow(credit: Credit): void {
+/** In Follow a touch on a shirt is a whole event. Returns its id, if a slide may place it. */
+export function follow(credit: Credit): number | undefined {
   const followed = selectFollowed(useTables.getState());
-  if (!followed) return;
-  const { action, variant, asksPlace } = followed;
+  if (!followed) return undefined;
+  const { action, variant } = followed;
   const tag = { actionTypeId: action.id, adjective: variant?.key ?? null };
-  const event = recordEvent((tables, stamp) => newEvent(tables, tag, credit, stamp));
-  if (!event) return;
-  // The place comes first, since the thumb is already on its way there.
-  const adjective = openQuestions(event, action).filter((question) => question === "adjective");
-  ask({ id: event.id }, asksPlace ? ["location", ...adjective] : adjective);
+  const event = recordEvent((tables, stamp) =>
+    awaitingPlace(newEvent(tables, tag, credit, stamp), action),
+  );
+  if (!event) return undefined;
+  ask({ id: event.id, until: deadline() }, openQuestions(event, action));
+  return action.asksLocation ? event.id : undefined;
 }
 
-/** Turns the last entry into its failure, or back. If that changes the score, it offers Undo. */
+/** The event that a tap on a tablet's pitch places in Follow: the last entry, if it has no place. */
+export function eventToPlace(tables: Tables): MatchEvent | undefined {
+  const [last] = isFollowing(tables) ? latestEntries(tables, 1) : [];
+  if (!last || !isEvent(last) || last.x !== null) return undefined;
+  return findRow(tables.actionTypes, last.actionTypeId)?.asksLocation ? last : undefined;
+}
+
+/** Turns the last entry into its opposite. If that changes the score, it offers Undo. */
 export function failLastEntry(): void {
   const before = useTables.getState();
   const [last] = latestEntries(before, 1);
   const opposite = oppositeOf(last, before.actionTypes);
   if (!last || !isEvent(last) || !opposite) return;
-  const turned = { ...last, adjective: opposite.key };
+  const { tag, says } = opposite;
+  // A team's button may have been touched a minute ago, and the team had the ball until now.
+  if (says === "lost" && last.teamId !== null && last.playerId === null) {
+    const team = { teamId: last.teamId, playerId: null };
+    return void recordEvent((tables, stamp) => newEvent(tables, tag, team, stamp));
+  }
   const score = selectScore(before);
-  const change = perform(ruleToSave(turned));
+  const change = perform(ruleToSave({ ...last, ...tag }));
   if (!change) return;
-  haptics[opposite.outcome ?? "answered"]();
+  const failed = typeof says === "string" ? says === "lost" : says.outcome === "failure";
+  haptics[failed ? "failure" : "success"]();
   if (selectScore(useTables.getState()) === score) return;
   offerUndo(
     i18n.t("tagging.follow.noLongerGoal", { entry: timedTitle(i18n.t, last, before.actionTypes) }),

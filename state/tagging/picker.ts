@@ -1,7 +1,7 @@
 import { haptics } from "@/device/haptics";
 import { randomId } from "@/device/ids";
 import { i18n } from "@/i18n";
-import type { Side, Tables } from "@/rules/core/model";
+import type { Side } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import type { Credit } from "@/rules/core/settings";
 import { lineupAt, type Slot } from "@/rules/match/lineup";
@@ -14,7 +14,7 @@ import { perform, submit, useTables } from "@/state/core/tables";
 import { setDefault } from "./entries";
 import { follow } from "./follow";
 import { answerEntering, answerFirstPlayer } from "./quickEntries";
-import { closeSheet, currentStep, isOpen, openStep, useSheet, type Step } from "./sheet";
+import { closeSheet, currentStep, isOpen, isPassing, openStep, useSheet, type Step } from "./sheet";
 import { answerCredit } from "./tagging";
 
 /** What a touch on a shirt means. */
@@ -34,15 +34,11 @@ export function purposeOf(step: Step, following: boolean, alwaysShown: boolean):
       return following ? "follow" : null;
     case "adjective":
     case "location":
-      if (!alwaysShown) return null;
+      if (!alwaysShown && !isPassing(step)) return null;
       return isOpen(step, "player") ? "player" : following ? "follow" : null;
     default:
       return null;
   }
-}
-
-function currentPurpose(tables: Tables): Purpose | null {
-  return purposeOf(currentStep(), isFollowing(tables), true);
 }
 
 export function chooseDefault(credit: Credit | null): void {
@@ -50,24 +46,33 @@ export function chooseDefault(credit: Credit | null): void {
   closeSheet();
 }
 
-/** A touch on a player or a team, whichever question the picker is showing. */
-export function pick(credit: Credit): void {
-  const purpose = currentPurpose(useTables.getState());
+/**
+ * A touch on a player or a team, whichever question the picker is showing. Returns the id of the
+ * event that a slide from there may place.
+ */
+export function pick(credit: Credit): number | undefined {
+  // The strip's own timer may be late, as after a spell in the background.
+  const asked = currentStep();
+  if (isPassing(asked) && Date.now() >= asked.until) closeSheet();
+  const step = currentStep();
+  const purpose = purposeOf(step, isFollowing(useTables.getState()), true);
+  if (purpose === "follow") return follow(credit);
   if (purpose === "player") answerCredit(credit);
-  else if (purpose === "follow") follow(credit);
   else if (purpose === "default") chooseDefault(credit);
-  else if (credit.playerId === null) return;
+  else if (credit.playerId === null) return undefined;
   else if (purpose === "enters") answerEntering(credit.teamId, credit.playerId);
   else if (purpose === "leaves" || purpose === "booked") answerFirstPlayer(credit.playerId);
+  return purpose === "player" && isOpen(step, "location") ? step.id : undefined;
 }
 
-/** A touch on a shirt of the picker. */
-export function pickShirt({ id, teamId }: Member): void {
+/** As `pick`, for a shirt, which may also be one of two that are being swapped. */
+export function pickShirt({ id, teamId }: Member): number | undefined {
   if (currentStep().kind !== "move") return pick({ teamId, playerId: id });
   const slot = lineupAt(useTables.getState(), shownMoment()).slots.find(
     ({ member }) => member?.id === id,
   );
   if (slot) moveShirt(slot);
+  return undefined;
 }
 
 /** Adds a shirt number that the squad lacked, and picks him. */
@@ -84,7 +89,8 @@ export async function addAndPick(side: Side, number: number): Promise<Refusal | 
 /** Starts or stops swapping shirts. The question that was open comes back afterwards. */
 export function toggleMoving(): void {
   const step = currentStep();
-  openStep(step.kind === "move" ? step.resume : { kind: "move", resume: step });
+  const resume: Step = step.kind === "follow" ? { kind: "rest" } : step;
+  openStep(step.kind === "move" ? step.resume : { kind: "move", resume });
 }
 
 /** The first touch takes a shirt, and one on a teammate's place swaps the two. */

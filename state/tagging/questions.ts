@@ -1,10 +1,11 @@
 import { findRow } from "@/rules/core/change";
 import type { HalfEntry, MatchEvent } from "@/rules/core/model";
-import { compareMoments } from "@/rules/core/time";
+import { compareMoments, SECOND } from "@/rules/core/time";
 import { questionsFor, type Question } from "@/rules/library/library";
-import { openQuestions } from "@/rules/tagging/tagging";
+import { openQuestions, withPlace } from "@/rules/tagging/tagging";
 import { selectUnfinished, type Unfinished } from "@/rules/tagging/unfinished";
-import { useTables } from "@/state/core/tables";
+import { perform, useTables } from "@/state/core/tables";
+import { ruleToSave } from "./entries";
 import {
   closeSheet,
   currentStep,
@@ -15,12 +16,22 @@ import {
   type EventStep,
 } from "./sheet";
 
+/** How long a question stands in Follow. */
+const PATIENCE_MS = 10 * SECOND;
+
+/** When a question that Follow asks now gives way. */
+export function deadline(): number {
+  return Date.now() + PATIENCE_MS;
+}
+
 /** Asks the first of these questions about an event. With none left, the sheet moves on. */
 export function ask(
   about: Omit<EventStep, "kind" | "later">,
   [kind, ...later]: readonly Question[],
 ): void {
-  if (kind) openStep({ ...about, kind, later });
+  // In Follow the pitch never waits for a tap.
+  const waits = kind !== "location" || about.until === undefined;
+  if (kind && waits) openStep({ ...about, kind, later });
   else moveOn(about.walking, findRow(useTables.getState().events, about.id));
 }
 
@@ -60,9 +71,14 @@ export function catchUp(): void {
   );
 }
 
+/** Skipping the place settles it as unknown. */
 export function skipQuestion(): void {
   const step = currentStep();
-  if (isEventStep(step)) ask(step, step.later);
+  if (!isEventStep(step)) return;
+  const event = eventOfStep(useTables.getState(), step);
+  if (step.kind === "location" && event?.awaitsPlace && !perform(ruleToSave(withPlace(event))))
+    return;
+  ask(step, step.later);
 }
 
 /** Asks everything about an event again, with its present answers marked. */

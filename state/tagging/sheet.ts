@@ -6,13 +6,20 @@ import type { Question } from "@/rules/library/library";
 /** `walking` while the unfinished chip leads from one entry to the next. */
 type About = { id: number; walking?: boolean };
 
-/** A question about a saved event. `cellId` is the grid button that made it. */
-export type EventStep = About & { kind: Question; later: readonly Question[]; cellId?: string };
+/** A question about a saved event. */
+export type EventStep = About & {
+  kind: Question;
+  later: readonly Question[];
+  /** The grid button that made it. */
+  cellId?: string;
+  /** In Follow a question leaves the shirts in view, and gives way at this time of the phone's. */
+  until?: number;
+};
 /** A question about a half-entered substitution or booking. */
 export type HalfStep = About & { kind: "leaves" | "enters" | "booked" | "card" };
 export type Menu = "default" | "period" | "clock" | "grids" | "follow" | "plan" | "score";
 
-/** What the tagging sheet shows. At rest it holds the last five or, while following, the shirts. */
+/** What the tagging sheet shows. At rest it holds the last five or, in Follow, the shirts. */
 export type Step =
   | EventStep
   | HalfStep
@@ -25,7 +32,7 @@ type Sheet = {
   step: Step;
   /** The team whose whole squad is listed in place of the shirts. */
   tab: Side | null;
-  /** Whether the last five are showing, although the analyst is following. */
+  /** Whether the last five are showing in Follow, in place of the shirts. */
   listing: boolean;
 };
 
@@ -39,6 +46,11 @@ export function isEventStep(step: Step): step is EventStep {
 
 export function isHalfStep(step: Step): step is HalfStep {
   return ["leaves", "enters", "booked", "card"].includes(step.kind);
+}
+
+/** Whether the step is a question that Follow asks in passing. */
+export function isPassing(step: Step): step is EventStep & { until: number } {
+  return isEventStep(step) && step.until !== undefined;
 }
 
 /** Whether the step asks this now or will. A tablet takes the answers in any order. */
@@ -69,11 +81,17 @@ export function closeSheet(): void {
   if (step.kind !== "rest" || tab || listing) openStep(REST);
 }
 
-/** An undo or a failed write can take away the very entry that the sheet is asking about. */
+function isOrphaned(tables: Tables, step: Step): boolean {
+  if (isHalfStep(step)) return !halfEntryOfStep(tables, step);
+  return (isEventStep(step) || step.kind === "swap") && !eventOfStep(tables, step);
+}
+
+/** An undo or a failed write can take away the very entry that the sheet asks about, or is to again. */
 export function closeOrphanedStep(tables: Tables): void {
   const step = currentStep();
-  if (isEventStep(step) && !eventOfStep(tables, step)) closeSheet();
-  if (isHalfStep(step) && !halfEntryOfStep(tables, step)) closeSheet();
+  if (isOrphaned(tables, step)) closeSheet();
+  else if (step.kind === "move" && isOrphaned(tables, step.resume))
+    openStep({ ...step, resume: REST });
 }
 
 /** A second tap on a top-bar control closes its menu. */
@@ -86,5 +104,5 @@ export function showTeamTab(tab: Side | null): void {
 }
 
 export function showLastFive(): void {
-  useSheet.setState({ listing: true, tab: null });
+  useSheet.setState({ step: REST, listing: true, tab: null });
 }

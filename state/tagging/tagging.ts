@@ -7,11 +7,18 @@ import { required } from "@/rules/core/refusal";
 import type { Credit } from "@/rules/core/settings";
 import { adjectiveFor, type GridButton, type Question } from "@/rules/library/library";
 import { putEntries } from "@/rules/match/recording";
-import { eventFromTap, openQuestions, type Stamp } from "@/rules/tagging/tagging";
+import { isFollowing } from "@/rules/tagging/follow";
+import {
+  awaitingPlace,
+  eventFromTap,
+  openQuestions,
+  withPlace,
+  type Stamp,
+} from "@/rules/tagging/tagging";
 import { stampTime } from "@/state/clock/clock";
 import { perform, useTables } from "@/state/core/tables";
 import { deleteEntry, nextEntryId } from "./entries";
-import { ask, moveOn } from "./questions";
+import { ask, deadline, moveOn } from "./questions";
 import { currentStep, eventOfStep, isEventStep, isOpen } from "./sheet";
 
 /** The first touch is the event: it takes the time and saves. */
@@ -21,17 +28,16 @@ export function recordEvent(
   const time = stampTime();
   if (!time) return undefined;
   const stamp = { ...time, id: nextEntryId() };
-  // Made once, so that a Retry credits whoever was the default at the touch.
   let event: MatchEvent | undefined;
-  if (!perform((tables) => putEntries(tables, [(event ??= make(tables, stamp))]))) return undefined;
+  if (!perform((tables) => putEntries(tables, [(event = make(tables, stamp))]))) return undefined;
   haptics.tagged();
   return event;
 }
 
 /** Returns whether the event was amended. */
-function amendEvent(id: number, fields: Partial<MatchEvent>): boolean {
+function amendEvent(id: number, amend: (event: MatchEvent) => MatchEvent): boolean {
   const change = perform((tables) =>
-    putEntries(tables, [{ ...required(findRow(tables.events, id)), ...fields }]),
+    putEntries(tables, [amend(required(findRow(tables.events, id)))]),
   );
   return change !== null;
 }
@@ -41,10 +47,14 @@ export type Flick = (outcome: Outcome | null) => void;
 
 /** Records the button's event, and asks for the rest. Returns what a flick of that finger does. */
 export function tag(button: GridButton): Flick | undefined {
-  const event = recordEvent((tables, stamp) => eventFromTap(tables, button, stamp));
-  if (!event) return undefined;
   const { action, cell } = button;
-  const about = { id: event.id, cellId: cell.id };
+  const following = isFollowing(useTables.getState());
+  const event = recordEvent((tables, stamp) => {
+    const tapped = eventFromTap(tables, button, stamp);
+    return following && !cell.skipsLocation ? awaitingPlace(tapped, action) : tapped;
+  });
+  if (!event) return undefined;
+  const about = { id: event.id, cellId: cell.id, until: following ? deadline() : undefined };
   const questionsLeft = (now: MatchEvent): Question[] =>
     openQuestions(now, action).filter((question) => question !== "location" || !cell.skipsLocation);
   ask(about, questionsLeft(event));
@@ -52,7 +62,7 @@ export function tag(button: GridButton): Flick | undefined {
   // It answers as the thumb crosses over, not as it lifts, so the other thumb finds the shirts up.
   return (outcome) => {
     const adjective = (outcome && adjectiveFor(action, outcome)?.key) ?? event.adjective;
-    if (!amendEvent(event.id, { adjective })) return;
+    if (!amendEvent(event.id, (now) => ({ ...now, adjective }))) return;
     haptics[outcome ?? "answered"]();
     const { events } = useTables.getState();
     const latest = events.at(-1);
@@ -60,9 +70,9 @@ export function tag(button: GridButton): Flick | undefined {
   };
 }
 
-function answer(question: Question, fields: Partial<MatchEvent>): void {
+function answer(question: Question, amend: (event: MatchEvent) => MatchEvent): void {
   const step = currentStep();
-  if (!isOpen(step, question) || !amendEvent(step.id, fields)) return;
+  if (!isOpen(step, question) || !amendEvent(step.id, amend)) return;
   haptics.answered();
   ask(
     step,
@@ -71,11 +81,11 @@ function answer(question: Question, fields: Partial<MatchEvent>): void {
 }
 
 export function answerAdjective(adjective: string): void {
-  answer("adjective", { adjective });
+  answer("adjective", (event) => ({ ...event, adjective }));
 }
 
 export function answerCredit(credit: Credit): void {
-  answer("player", credit);
+  answer("player", (event) => ({ ...event, ...credit }));
 }
 
 /**
@@ -88,8 +98,9 @@ export function answerLocation(seen: Point, eventId?: number): void {
   const event = eventId === undefined ? asked : findRow(tables.events, eventId);
   if (!event) return;
   const place = orient(seen, requireMatch(tables).homeAttacksLeft.includes(event.period));
-  if (event === asked) answer("location", place);
-  else amendEvent(event.id, place);
+  const amend = (now: MatchEvent): MatchEvent => withPlace(now, place);
+  if (event === asked && isOpen(step, "location")) answer("location", amend);
+  else if (amendEvent(event.id, amend)) haptics.answered();
 }
 
 export function discardEvent(): void {

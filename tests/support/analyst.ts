@@ -148,6 +148,7 @@ export class Analyst {
   }
 
   async restart() {
+    await this.written();
     await this.page.reload();
     await this.find("tab-home").waitFor();
   }
@@ -158,8 +159,16 @@ export class Analyst {
     await this.tap("tab-scouting", "grid-switcher", `grid-${grid}`);
   }
 
+  /** A change is written once its frame has been painted. */
+  async written() {
+    await this.page.evaluate(
+      () => new Promise((done) => requestAnimationFrame(() => window.setTimeout(done))),
+    );
+  }
+
   /** What is on disk now, read with the app's own repository. */
   async stored() {
+    await this.written();
     return fromStored(await this.page.evaluate(() => ({ ...localStorage })));
   }
 

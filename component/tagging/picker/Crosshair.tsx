@@ -1,49 +1,39 @@
-import type { ReactElement } from "react";
-import { StyleSheet, Text, View } from "react-native";
-import type { Size } from "@/component/ui/box";
-import { colors, fonts, textSizes } from "@/theme/tokens";
-import { useSlide } from "./slide";
+import { memo, useLayoutEffect, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { MOVES_ALONE } from "@/component/touch/Layer";
+import type { Box } from "@/component/ui/box";
+import { colors } from "@/theme/tokens";
+import { dropSlides, slidingAt } from "./slide";
 
 const LINE = 2;
 /** Wider than a thumb, so that it shows all round one. */
 const RING = 64;
-const BADGE = 30;
-/** How far above the thumb the shirt's number rides. */
-const ABOVE = 62;
 
-/** Lines right across the pitch, which no thumb can hide. It moves as one piece, by a transform. */
-export function Crosshair({ width, height }: Size): ReactElement {
-  const slide = useSlide((state) => state.slide);
-  const { x, y } = slide?.at ?? { x: 0, y: 0 };
+/** Lines right across the pitch in `box`, which no thumb can hide. It moves as one piece. */
+export const Crosshair = memo(function Crosshair(box: Box): ReactElement {
+  const { left, top, width, height } = box;
+  useLayoutEffect(() => dropSlides, [left, top, width, height]);
+  const moved = useAnimatedStyle(() => {
+    const at = slidingAt.value;
+    const [translateX, translateY] = [at?.x ?? 0, at?.y ?? 0];
+    return { transform: [{ translateX }, { translateY }, { scale: at ? 1 : 0 }] };
+  });
   return (
-    <View aria-hidden style={styles.area}>
-      <View
-        style={{
-          width: 1,
-          height: 1,
-          opacity: slide ? 1 : 0,
-          transform: [{ translateX: x }, { translateY: y }],
-        }}
-        testID={slide ? "crosshair" : undefined}
-      >
-        <View
-          style={[styles.line, { left: -width, top: -LINE / 2, width: 2 * width, height: LINE }]}
-        />
-        <View
-          style={[styles.line, { left: -LINE / 2, top: -height, width: LINE, height: 2 * height }]}
-        />
-        <View style={styles.ring} />
-        <Text allowFontScaling={false} style={styles.badge}>
-          {slide?.shirt}
-        </Text>
-      </View>
+    <View aria-hidden style={[styles.area, box]}>
+      <Animated.View style={[styles.ring, moved]} testID="crosshair">
+        <View style={[styles.line, styles.across, { left: -width, right: -width }]} />
+        <View style={[styles.line, styles.down, { top: -height, bottom: -height }]} />
+      </Animated.View>
     </View>
   );
-}
+});
+
+/** From the inside of the ring's edge. */
+const CENTRED = (RING - 3 * LINE) / 2;
 
 const styles = StyleSheet.create({
-  area: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
-  line: { position: "absolute", backgroundColor: colors.amber },
+  area: { position: "absolute", overflow: "hidden", pointerEvents: "none" },
   ring: {
     position: "absolute",
     left: -RING / 2,
@@ -53,19 +43,9 @@ const styles = StyleSheet.create({
     borderRadius: RING / 2,
     borderWidth: LINE,
     borderColor: colors.amber,
+    ...MOVES_ALONE,
   },
-  badge: {
-    position: "absolute",
-    left: -BADGE / 2,
-    top: -ABOVE,
-    width: BADGE,
-    lineHeight: BADGE,
-    overflow: "hidden",
-    borderRadius: BADGE / 2,
-    backgroundColor: colors.amber,
-    fontFamily: fonts.condensed,
-    fontSize: textSizes.card,
-    color: colors.night,
-    textAlign: "center",
-  },
+  line: { position: "absolute", backgroundColor: colors.amber },
+  across: { top: CENTRED, height: LINE },
+  down: { left: CENTRED, width: LINE },
 });

@@ -11,7 +11,7 @@ export function NoStarters({ team, box }: { team: Team; box: Box }): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="absolute justify-center gap-3 p-2" style={box}>
+    <View className="absolute justify-center gap-3 bg-white p-2" style={box}>
       <Text maxFontSizeMultiplier={1.3} className="text-center text-body text-muted">
         {t("tagging.noStarters", { team: team.code })}
       </Text>

@@ -7,12 +7,19 @@ import type { Tables } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
 import { lineupAt } from "@/rules/match/lineup";
 import { findMember, type Squads } from "@/rules/match/squads";
-import { isFollowing } from "@/rules/tagging/follow";
+import { isFollowing, selectBoard } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import { purposeOf } from "@/state/tagging/picker";
-import { eventOfStep, halfEntryOfStep, useSheet, type Step } from "@/state/tagging/sheet";
+import {
+  eventOfStep,
+  halfEntryOfStep,
+  isPassing,
+  useSheet,
+  type Step,
+} from "@/state/tagging/sheet";
 import { useShownLineup, useTurned } from "@/state/tagging/shownLineup";
 import { colors } from "@/theme/tokens";
+import { Grass, Veil } from "./Grass";
 import { ShirtBoard } from "./ShirtBoard";
 import { SquadTab } from "./SquadTab";
 
@@ -29,7 +36,11 @@ type Props = { squads: Squads; layout: SheetLayout; covered: number };
 export function Picker({ squads, layout, covered }: Props): ReactElement {
   const { step, tab, listing } = useSheet();
   const { showsBoth, shirts } = layout;
-  const purpose = purposeOf(step, useTables(isFollowing) && !listing, showsBoth);
+  const following = useTables(isFollowing);
+  const purpose = purposeOf(step, following && !listing, showsBoth);
+  // Follow keeps its board for a question that it asks in passing, and while it is out of sight.
+  const inFollow = following && (purpose === "follow" || purpose === null || isPassing(step));
+  const board = useTables(selectBoard);
   const now = useShownLineup();
   // An entry is asked about as things stood at its own time.
   const {
@@ -54,16 +65,20 @@ export function Picker({ squads, layout, covered }: Props): ReactElement {
   const listed = purpose === "enters" ? findMember(squads, leaving)?.side : purpose && tab;
   return (
     <>
-      <Layer shown={(showsBoth || purpose !== null) && !listed} box={shirts}>
+      <Layer shown={(showsBoth || purpose !== null) && !listed} box={shirts} keepsFingers>
+        <Grass lined={showsBoth ? undefined : shirts} />
         <ShirtBoard
           squads={squads}
           lineup={lineup}
           turned={turned}
           // Resting and asking, the shirts are the same: only what is above and around them differs.
           purpose={purpose === null || purpose === "follow" ? "player" : purpose}
+          board={inFollow ? board : "both"}
           chosenId={chosenId}
+          rings={inFollow}
           layout={layout}
         />
+        {inFollow && !showsBoth && <Veil squads={squads} turned={turned} size={shirts} />}
         {showsBoth && (
           <View
             style={[
@@ -81,6 +96,7 @@ export function Picker({ squads, layout, covered }: Props): ReactElement {
             lineup={lineup}
             side={listed}
             benchOnly={purpose === "enters"}
+            swaps={purpose === "player" || purpose === "follow"}
           />
         </View>
       )}

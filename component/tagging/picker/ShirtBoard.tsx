@@ -6,132 +6,95 @@ import type { Finger } from "@/component/touch/fingers";
 import { Surface } from "@/component/touch/Surface";
 import { contains } from "@/component/ui/box";
 import { kitsOf } from "@/component/ui/kits";
-import { SIDES } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
-import { isGoal, type Lineup } from "@/rules/match/lineup";
-import type { Squads } from "@/rules/match/squads";
-import { HALF, halfOf } from "@/rules/tagging/picker";
+import { isGoal } from "@/rules/match/lineup";
 import { useTables } from "@/state/core/tables";
-import { moveShirt, pickShirt, type Purpose } from "@/state/tagging/picker";
-import { currentStep, showTeamTab } from "@/state/tagging/sheet";
-import { TOUCH } from "@/theme/tokens";
-import { middleButtons, type MiddleButton } from "./middleButtons";
+import { colors } from "@/theme/tokens";
+import { BallRing } from "./BallRing";
 import { NoStarters } from "./NoStarters";
 import { PickerButton } from "./PickerButton";
-import { halfBox, leftSide, shirtBox } from "./pickerLayout";
+import { piecesOf, touchPiece, type Piece, type Scene } from "./pieces";
 import { ShirtFace } from "./ShirtFace";
 import { slideFrom } from "./slide";
 
-type Props = {
-  squads: Squads;
-  lineup: Lineup;
-  turned: boolean;
-  purpose: Purpose;
+type Props = Omit<Scene, "players" | "room"> & {
   /** The present answer or, while shirts are being swapped, the starter whose place was touched. */
   chosenId: string | null;
+  /** Whether to ring whoever has the ball. */
+  rings: boolean;
   layout: SheetLayout;
 };
 
-/** Both teams, facing each other as the analyst sees them. One finger picks a shirt and slides on. */
+/** The teams, facing each other as the analyst sees them. Each finger picks a shirt and may slide on. */
 export const ShirtBoard = memo(function ShirtBoard(props: Props): ReactElement {
-  const { squads, lineup, turned, purpose, chosenId, layout } = props;
+  const { squads, lineup, turned, purpose, board, chosenId, rings, layout } = props;
   const { t } = useTranslation();
-  const size = layout.shirts;
   const players = useTables((tables) => tables.players);
   const kits = useMemo(() => kitsOf(squads), [squads]);
-  const halves = useMemo(() => {
-    const mostRows = Math.max(HALF.rows, Math.floor(size.height / TOUCH));
-    return SIDES.map((side) => ({
-      side,
-      onLeft: side === leftSide(turned),
-      ...halfOf(squads[side], lineup, players, mostRows),
-    }));
-  }, [squads, lineup, players, turned, size]);
-  // Only a team in formation has anyone to take off, or places to swap.
-  const needsPlaces = purpose === "leaves" || purpose === "move";
-  const placeless = halves.filter(
-    ({ side }) => needsPlaces && !lineup.slots.some((slot) => slot.side === side),
+  const room = layout.standing;
+  const pieces = useMemo(
+    () => piecesOf({ squads, lineup, players, turned, purpose, board, room }),
+    [squads, lineup, players, turned, purpose, board, room],
   );
-  const drawn = halves.filter((half) => !placeless.includes(half));
+  const pieceAt = (at: Point): Piece | undefined => pieces.find(({ box }) => contains(box, at));
 
-  const shirts = drawn.flatMap((half) =>
-    half.shirts.map((shirt) => ({ ...shirt, box: shirtBox(size, half, shirt, half.onLeft) })),
-  );
-  const gaps = shirts.flatMap(({ member, slot, box }): MiddleButton[] =>
-    purpose === "move" && slot && !member
-      ? [
-          {
-            testID: `gap-${slot.side}-${slot.starterId}`,
-            box,
-            label: t("tagging.emptyPlace"),
-            filled: slot.starterId === chosenId,
-            act: () => moveShirt(slot),
-          },
-        ]
-      : [],
-  );
-  const rests = drawn.flatMap((half): MiddleButton[] => {
-    const box = shirtBox(size, half, { col: HALF.cols - 1, row: half.rows - 1 }, half.onLeft);
-    const label = t("tagging.squad", { team: squads[half.side].team.code });
-    return half.unshown > 0
-      ? [
-          {
-            testID: `more-${half.side}`,
-            box,
-            label,
-            text: `+${half.unshown}`,
-            act: () => showTeamTab(half.side),
-          },
-        ]
-      : [];
-  });
-  const buttons = [...middleButtons(t, { squads, kits, turned, purpose, size }), ...gaps, ...rests];
+  function land(at: Point): Finger | undefined {
+    const piece = pieceAt(at);
+    const eventId = piece && touchPiece(piece);
+    return eventId === undefined ? undefined : slideFrom(at, eventId, layout);
+  }
 
-  const shirtAt = (at: Point): (typeof shirts)[number] | undefined =>
-    shirts.find(({ member, box }) => member && contains(box, at));
-  const buttonAt = (at: Point): MiddleButton | undefined =>
-    buttons.find(({ box }) => contains(box, at));
-
-  function land(at: Point): Finger | void {
-    const [shirt, button, before] = [shirtAt(at), buttonAt(at), currentStep()];
-    if (shirt?.member) pickShirt(shirt.member);
-    else button?.act();
-    const picked = currentStep() !== before && (shirt !== undefined || button?.credits);
-    if (picked && purpose !== "move")
-      return slideFrom(at, String(shirt?.member?.number ?? ""), layout);
+  function draw(piece: Piece): ReactElement | null {
+    const { id, side } = piece;
+    const { code } = squads[side].team;
+    const button = (label: string, text: string, fill: string): ReactElement => (
+      <PickerButton key={id} piece={piece} label={label} text={text} fill={fill} />
+    );
+    switch (piece.kind) {
+      case "shirt": {
+        const { member, slot } = piece;
+        return (
+          <ShirtFace
+            key={id}
+            member={member}
+            code={code}
+            kit={kits[side]}
+            keeper={slot ? isGoal(slot) : member.position === "GK"}
+            booked={lineup.cautioned.has(member.id)}
+            chosen={(purpose === "move" ? slot?.starterId : member.id) === chosenId}
+            testID={id}
+            {...piece.box}
+          />
+        );
+      }
+      case "team":
+        return button(t("tagging.teamOnly", { team: code }), code, kits[side]);
+      case "rest":
+        return button(t("tagging.squad", { team: code }), `+${piece.count}`, colors.field);
+      case "gap": {
+        const fill = piece.slot.starterId === chosenId ? colors.amber : colors.grass;
+        return button(t("tagging.emptyPlace"), "", fill);
+      }
+      case "noStarters":
+        return null;
+    }
   }
 
   return (
     <>
       <Surface
         onLand={land}
-        buttonAt={(at) => shirtAt(at)?.member?.id ?? buttonAt(at)?.testID}
+        buttonAt={(at) => pieceAt(at)?.id}
         style={styles.board}
         testID="shirts"
       >
-        {shirts.map(
-          ({ member, slot, box }) =>
-            member && (
-              <ShirtFace
-                key={member.id}
-                member={member}
-                code={squads[member.side].team.code}
-                kit={kits[member.side]}
-                keeper={slot ? isGoal(slot) : member.position === "GK"}
-                booked={lineup.cautioned.has(member.id)}
-                chosen={(purpose === "move" ? slot?.starterId : member.id) === chosenId}
-                onActivate={pickShirt}
-                {...box}
-              />
-            ),
-        )}
-        {buttons.map((button) => (
-          <PickerButton key={`${button.box.left} ${button.box.top}`} {...button} />
-        ))}
+        {pieces.map(draw)}
       </Surface>
-      {placeless.map(({ side, onLeft }) => (
-        <NoStarters key={side} team={squads[side].team} box={halfBox(size, onLeft)} />
-      ))}
+      {rings && <BallRing pieces={pieces} />}
+      {pieces.map(
+        ({ kind, id, side, box }) =>
+          kind === "noStarters" && <NoStarters key={id} team={squads[side].team} box={box} />,
+      )}
     </>
   );
 });

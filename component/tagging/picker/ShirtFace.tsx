@@ -5,8 +5,12 @@ import { asButton } from "@/component/touch/activation";
 import type { Box } from "@/component/ui/box";
 import { fitLabel } from "@/component/ui/fitLabel";
 import type { Member } from "@/rules/match/squads";
-import { edgeOn, textOn } from "@/theme/contrast";
+import { pickShirt } from "@/state/tagging/picker";
+import { textOn } from "@/theme/contrast";
 import { colors, fonts } from "@/theme/tokens";
+
+/** It keeps a green shirt apart from the grass. */
+const EDGE = `${colors.white}80`;
 
 type Props = Box & {
   member: Member;
@@ -16,12 +20,12 @@ type Props = Box & {
   booked: boolean;
   /** The present answer, or the shirt that is being moved. */
   chosen: boolean;
-  onActivate: (member: Member) => void;
+  testID: string;
 };
 
 /** One shirt of the picker. A keeper's is his team's the other way round. */
 export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
-  const { member, code, kit, keeper, booked, chosen, onActivate, ...box } = props;
+  const { member, code, kit, keeper, booked, chosen, testID, ...box } = props;
   const { t } = useTranslation();
   const { side, number, shirtName } = member;
   const [backgroundColor, color] = keeper ? [colors.field, colors.ink] : [kit, textOn(kit)];
@@ -31,15 +35,14 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
     .join(", ");
   return (
     <View
-      {...asButton(label, () => onActivate(member))}
-      aria-pressed={chosen || undefined}
+      {...asButton(label, () => pickShirt(member), chosen || undefined)}
       style={[styles.place, box]}
-      testID={`player-${side}-${number}`}
+      testID={testID}
     >
       <View
         style={[
           styles.face,
-          { backgroundColor, borderColor: edgeOn(kit) },
+          { backgroundColor, borderColor: keeper ? kit : EDGE },
           keeper && styles.keeper,
           chosen && styles.chosen,
         ]}
@@ -59,9 +62,9 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
               color,
               fontSize: fitLabel(
                 shirtName,
-                box.width - 7,
-                16,
-                Math.min(14, Math.round(box.height / 4)),
+                box.width - (keeper ? 11 : 7),
+                18,
+                Math.min(16, Math.round(box.height / 4)),
               ),
             },
           ]}
@@ -75,7 +78,7 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  place: { position: "absolute", padding: 1.5 },
+  place: { position: "absolute", padding: 2 },
   face: {
     flex: 1,
     alignItems: "center",

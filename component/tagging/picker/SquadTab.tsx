@@ -7,15 +7,17 @@ import { Badge } from "@/component/ui/Badge";
 import { EmptyNote } from "@/component/ui/EmptyNote";
 import { kitsOf } from "@/component/ui/kits";
 import { TouchIcon } from "@/component/ui/TouchIcon";
-import { TouchPill } from "@/component/ui/TouchPill";
 import { SIDES, type Side } from "@/rules/core/model";
 import { playersOnBench } from "@/rules/match/candidates";
 import { statusIn, type Lineup } from "@/rules/match/lineup";
 import type { Member, Squads } from "@/rules/match/squads";
-import { pickShirt } from "@/state/tagging/picker";
+import { pickShirt, toggleMoving } from "@/state/tagging/picker";
 import { showTeamTab } from "@/state/tagging/sheet";
 import { colors, textSizes, TOUCH } from "@/theme/tokens";
 import { NewShirtForm } from "./NewShirtForm";
+import { WordButton } from "./WordButton";
+
+const WORDS_WIDTH = 80;
 
 function stateOf(t: TFunction, lineup: Lineup, member: Member): string {
   if (lineup.sentOff.has(member.id)) return t("tagging.state.sentOff");
@@ -26,11 +28,18 @@ function stateOf(t: TFunction, lineup: Lineup, member: Member): string {
   return lineup.cautioned.has(member.id) ? `${where} · ${t("tagging.state.booked")}` : where;
 }
 
-/** `benchOnly` lists just those who can come on, and has no tabs. */
-type Props = { squads: Squads; lineup: Lineup; side: Side; benchOnly: boolean };
+type Props = {
+  squads: Squads;
+  lineup: Lineup;
+  side: Side;
+  /** It lists just those who can come on, and has no tabs. */
+  benchOnly: boolean;
+  /** It offers to swap two shirts. */
+  swaps: boolean;
+};
 
 /** A team's whole squad, with who is off or sent off, and a way to add a shirt that it lacks. */
-export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactElement {
+export function SquadTab({ squads, lineup, side, benchOnly, swaps }: Props): ReactElement {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
   const squad = squads[side];
@@ -49,9 +58,9 @@ export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactEleme
           />
         )}
         {(benchOnly ? [] : SIDES).map((tab) => (
-          <TouchPill
+          <WordButton
             key={tab}
-            grow
+            width={TOUCH + 8}
             label={squads[tab].team.code}
             filled={tab === side}
             waits
@@ -59,19 +68,33 @@ export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactEleme
             testID={`team-tab-${tab}`}
           />
         ))}
-        <TouchPill
+        <WordButton
+          width={WORDS_WIDTH}
           grow
-          icon="add"
           filled={adding}
           label={t("tagging.addShirt")}
           onTouch={() => setAdding(!adding)}
           testID="add-shirt"
         />
+        {swaps && (
+          <WordButton
+            width={WORDS_WIDTH}
+            grow
+            label={t("tagging.moveTitle")}
+            waits
+            onTouch={toggleMoving}
+            testID="move-shirts"
+          />
+        )}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      >
         {adding && <NewShirtForm side={side} />}
         {members.length === 0 && !adding && (
-          <EmptyNote text={t(benchOnly ? "tagging.noReserves" : "tagging.noPlayers")} />
+          <EmptyNote text={t(benchOnly ? "tagging.follow.nobodyLeft" : "tagging.noPlayers")} />
         )}
         {(adding ? [] : members).map((member) => {
           const state = stateOf(t, lineup, member);
@@ -102,7 +125,7 @@ export function SquadTab({ squads, lineup, side, benchOnly }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: "row", gap: 4, paddingHorizontal: 4, paddingVertical: 2 },
+  tabs: { flexDirection: "row", paddingHorizontal: 4, paddingVertical: 2 },
   list: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: 4 },
   player: {
     width: "50%",

@@ -1,4 +1,4 @@
-import { create } from "zustand";
+import { makeMutable } from "react-native-reanimated";
 import { fitPitch, type PitchFrame } from "@/component/pitch/PitchLines";
 import { pointIn, TAP_MARGIN } from "@/component/pitch/PitchView";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
@@ -7,13 +7,23 @@ import { contains, type Size } from "@/component/ui/box";
 import type { Point } from "@/rules/core/pitch";
 import { isSlide } from "@/rules/tagging/gestures";
 import { learn } from "@/state/tagging/hints";
-import { currentStep, isOpen } from "@/state/tagging/sheet";
 import { answerLocation } from "@/state/tagging/tagging";
 
-/** Where a sliding thumb is on the pitch's box, and the shirt that it came from. */
-export const useSlide = create<{ slide: { at: Point; shirt: string } | null }>(() => ({
-  slide: null,
-}));
+/** Where the sliding thumb is, in the pitch's box. Views move with it and are not drawn again. */
+export const slidingAt = makeMutable<Point | null>(null);
+
+/** The thumbs that are down on a shirt, in the order in which they landed, each with where it is. */
+const thumbs = new Map<Finger, Point | null>();
+
+function showLatest(): void {
+  slidingAt.set([...thumbs.values()].findLast((at) => at !== null) ?? null);
+}
+
+/** The thumbs that are down give no place. Call it when the pitch moves from under them. */
+export function dropSlides(): void {
+  thumbs.clear();
+  showLatest();
+}
 
 export function pitchFrameIn(box: Size): PitchFrame {
   return fitPitch(box, TAP_MARGIN);
@@ -29,16 +39,10 @@ export function seenAt(box: Size, { x, y }: Point): Point {
 }
 
 /**
- * Follows the thumb that has just picked a shirt at `from`, if the event still needs its place. The
- * place is where it lifts; if it never slid, or lifts off the pitch, the pitch stays open for a tap.
+ * Tracks the thumb that has just picked a shirt at `from`, for this event. The place is where it
+ * lifts. There is none if it never slid, lifts off the pitch, or is taken away by the system.
  */
-export function slideFrom(
-  from: Point,
-  shirt: string,
-  { shirts, pitch }: SheetLayout,
-): Finger | undefined {
-  const step = currentStep();
-  if (!isOpen(step, "location")) return undefined;
+export function slideFrom(from: Point, eventId: number, { shirts, pitch }: SheetLayout): Finger {
   let sliding = false;
 
   function onPitch(point: Point): Point | null {
@@ -49,17 +53,22 @@ export function slideFrom(
       : null;
   }
 
-  return {
+  const thumb: Finger = {
     move(to) {
       const at = onPitch(to);
-      if (sliding) useSlide.setState({ slide: at && { at, shirt } });
+      if (!sliding || !thumbs.has(thumb)) return;
+      thumbs.set(thumb, at);
+      showLatest();
     },
     lift(point) {
+      if (!thumbs.delete(thumb)) return;
       const at = point && onPitch(point);
-      if (sliding) useSlide.setState({ slide: null });
+      if (sliding) showLatest();
       if (!at) return;
-      answerLocation(seenAt(pitch, at), step.id);
+      answerLocation(seenAt(pitch, at), eventId);
       learn("slide");
     },
   };
+  thumbs.set(thumb, null);
+  return thumb;
 }

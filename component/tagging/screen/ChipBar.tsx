@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -5,12 +6,14 @@ import { useShallow } from "zustand/react/shallow";
 import { Chip } from "@/component/ui/Chip";
 import { creditName } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
+import type { ActionType } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
 import { selectActiveGrid } from "@/rules/library/library";
+import { RECEPTION } from "@/rules/library/presets";
 import { isOnPitch } from "@/rules/match/lineup";
 import { findMember, shirtLabel, type Squads } from "@/rules/match/squads";
 import { creditOf, defaultIn } from "@/rules/tagging/attribution";
-import { isFollowing, selectFollowed } from "@/rules/tagging/follow";
+import { isFollowing, selectBoard, selectFollowed, type Board } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import { toggleFollow } from "@/state/tagging/follow";
 import { toggleMenu } from "@/state/tagging/sheet";
@@ -56,15 +59,21 @@ function GridChip(): ReactElement {
   );
 }
 
-/** One pill in two parts: the first turns Follow on and off, and the caret chooses what is followed. */
-function FollowChip(): ReactElement {
+/** What the chip says of Follow while it is on: the action, if it is no reception, or the board. */
+function followDetail(t: TFunction, squads: Squads, board: Board, action?: ActionType): string {
+  if (action && action.id !== RECEPTION) return nameOf.action(t, action);
+  return board === "both" || board === "teams"
+    ? t(`tagging.follow.short.${board}`)
+    : squads[board].team.code;
+}
+
+/** One pill in two parts: the first turns Follow on and off, and the caret opens its menu. */
+function FollowChip({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const on = useTables(isFollowing);
-  const followed = useTables(selectFollowed);
-  const text =
-    on && followed
-      ? t("tagging.follow.following", { action: nameOf.action(t, followed.action) })
-      : t("tagging.follow.name");
+  const [followed, board] = [useTables(selectFollowed), useTables(selectBoard)];
+  const what = followDetail(t, squads, board, followed?.action);
+  const text = on ? t("tagging.follow.following", { what }) : t("tagging.follow.name");
   const fill = on ? colors.sky : undefined;
   return (
     <>
@@ -80,7 +89,7 @@ function FollowChip(): ReactElement {
         testID="follow-toggle"
       />
       <Chip
-        spoken={t("tagging.followTitle")}
+        spoken={t("tagging.follow.menu")}
         fill={fill}
         faceStyle={styles.secondPart}
         onPress={() => toggleMenu("follow")}
@@ -95,7 +104,7 @@ export const ChipBar = memo(function ChipBar({ squads }: { squads: Squads }): Re
     <View style={styles.bar}>
       <DefaultChip squads={squads} />
       <GridChip />
-      <FollowChip />
+      <FollowChip squads={squads} />
     </View>
   );
 });

@@ -5,8 +5,10 @@ import { BackHandler, StyleSheet, useWindowDimensions, View } from "react-native
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionGrid } from "@/component/tagging/grid/ActionGrid";
 import { FlickLabels } from "@/component/tagging/grid/FlickLabels";
+import { QuickButtons } from "@/component/tagging/sheet/QuickButtons";
 import { TaggingSheet } from "@/component/tagging/sheet/TaggingSheet";
 import { taggingLayout } from "@/component/tagging/taggingLayout";
+import { BACK_GESTURE } from "@/component/touch/fingers";
 import { Layer } from "@/component/touch/Layer";
 import { selectActiveGrid } from "@/rules/library/library";
 import type { Squads } from "@/rules/match/squads";
@@ -65,11 +67,12 @@ export function TaggingScreen({ squads, clockBar, footer, media, question }: Pro
         screen: { width, height },
         insets,
         footer,
+        backGesture: BACK_GESTURE,
         video: gridRows ? { gridRows } : undefined,
       }),
     [width, height, insets, footer, gridRows],
   );
-  const { clock, chips, notice, grid, sheet, inSheet } = layout;
+  const { clock, chips, notice, quick, grid, sheet, inSheet } = layout;
   useFocusEffect(useCallback(() => whileTagging(), []));
 
   return (
@@ -80,6 +83,11 @@ export function TaggingScreen({ squads, clockBar, footer, media, question }: Pro
         <ChipBar squads={squads} />
       </View>
       <NoticeRow box={notice} squads={squads} overlies={layout.noticeOverlies} />
+      {quick && (
+        <View style={[styles.placed, quick]}>
+          <QuickButtons width={quick.width} tone="night" />
+        </View>
+      )}
       <Layer shown={!question} box={grid}>
         <ActionGrid width={grid.width} height={grid.height} />
       </Layer>

@@ -1,42 +1,105 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CheckRow } from "@/component/form/CheckRow";
 import { ChoiceField } from "@/component/form/ChoiceField";
-import { ActionChoices } from "@/component/library/ActionChoices";
+import { ActionChoices, PillGroup } from "@/component/library/ActionChoices";
 import { Button } from "@/component/ui/Button";
+import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
-import type { ActionType } from "@/rules/core/model";
+import { SIDES, type ActionType } from "@/rules/core/model";
 import { adjectiveFor, offeredAdjectives } from "@/rules/library/library";
-import { selectFollowed } from "@/rules/tagging/follow";
+import { RECEPTION } from "@/rules/library/presets";
+import { selectSquads } from "@/rules/match/squads";
+import { isFollowing, selectBoard, selectFollowed, type Board } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
-import { chooseFollowed } from "@/state/tagging/follow";
-import { closeSheet } from "@/state/tagging/sheet";
+import { chooseBoard, chooseFollowed } from "@/state/tagging/follow";
+import { toggleMoving } from "@/state/tagging/picker";
+import { closeSheet, showTeamTab, toggleMenu } from "@/state/tagging/sheet";
 
-function chooseAction(action: ActionType): void {
-  chooseFollowed({
-    actionTypeId: action.id,
-    adjective: adjectiveFor(action, "success")?.key ?? null,
-  });
+function Boards(): ReactElement {
+  const { t } = useTranslation();
+  const squads = useTables(selectSquads);
+  const chosen = useTables((tables) => (isFollowing(tables) ? selectBoard(tables) : undefined));
+  const boards: [Board, string][] = [
+    ["both", t("tagging.follow.board.both")],
+    ...SIDES.map((side): [Board, string] => [
+      side,
+      t("tagging.follow.board.one", { team: squads?.[side].team.code }),
+    ]),
+    ["teams", t("tagging.follow.board.teams")],
+  ];
+  return (
+    <ChoiceField
+      label={t("tagging.follow.board.title")}
+      choices={boards.map(([value, label]) => ({ value, label, testID: `follow-${value}` }))}
+      value={chosen}
+      onChange={chooseBoard}
+    />
+  );
 }
 
-/** What a shirt records while following: any action, with any adjective, with or without a place. */
-export function FollowMenu(): ReactElement {
+function showSquads(): void {
+  const board = selectBoard(useTables.getState());
+  closeSheet();
+  showTeamTab(board === "away" ? "away" : "home");
+}
+
+function Links(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PillGroup>
+      {useTables(isFollowing) && (
+        <>
+          <Pill label={t("tagging.follow.squads")} onPress={showSquads} testID="player-more" />
+          <Pill label={t("tagging.moveTitle")} onPress={toggleMoving} testID="move-shirts" />
+        </>
+      )}
+      <Pill
+        label={t("tagging.planTitle")}
+        onPress={() => toggleMenu("plan")}
+        testID="follow-plan"
+      />
+    </PillGroup>
+  );
+}
+
+/** What a shirt records: who has the ball, or any action with any adjective. */
+function Recorded(): ReactElement {
   const { t } = useTranslation();
   const followed = useTables(selectFollowed);
-  const adjectives = followed ? offeredAdjectives(followed.action) : [];
+  const action = followed?.action.id === RECEPTION ? undefined : followed?.action;
+  const [choosing, setChoosing] = useState(false);
+  const adjectives = action ? offeredAdjectives(action) : [];
+
+  function choose(picked?: ActionType): void {
+    setChoosing(false);
+    const adjective = picked && adjectiveFor(picked, "success")?.key;
+    chooseFollowed(picked && { actionTypeId: picked.id, adjective: adjective ?? null });
+  }
 
   return (
-    <View className="gap-3 pb-2">
-      {followed?.action.asksLocation && (
-        <CheckRow
-          label={t("tagging.follow.place")}
-          value={followed.asksPlace}
-          onChange={(asks) => chooseFollowed({ skipsLocation: !asks })}
-          testID="follow-place"
+    <>
+      <ChoiceField
+        label={t("tagging.follow.records")}
+        choices={[
+          { value: false, label: t("tagging.follow.whoHasBall"), testID: "follow-receptions" },
+          {
+            value: true,
+            label: action ? nameOf.action(t, action) : t("tagging.follow.anAction"),
+            testID: "follow-action",
+          },
+        ]}
+        value={choosing || action !== undefined}
+        onChange={(other) => (other ? setChoosing(true) : choose())}
+      />
+      {choosing && (
+        <ActionChoices
+          offers={({ id, hidden }) => !hidden && id !== RECEPTION}
+          chosenId={action?.id ?? null}
+          onPick={choose}
         />
       )}
-      {adjectives.length > 0 && (
+      {action && adjectives.length > 0 && !choosing && (
         <ChoiceField<string | null>
           label={t("tagging.follow.adjective")}
           choices={[
@@ -47,15 +110,21 @@ export function FollowMenu(): ReactElement {
             { value: null, label: t("tagging.follow.asks"), testID: "follow-asks" },
           ]}
           value={followed?.variant?.key ?? null}
-          onChange={(adjective) => chooseFollowed({ adjective })}
+          onChange={(adjective) => chooseFollowed({ actionTypeId: action.id, adjective })}
         />
       )}
-      <ActionChoices
-        offers={({ hidden }) => !hidden}
-        chosenId={followed?.action.id ?? null}
-        onPick={chooseAction}
-      />
-      <Button compact label={t("tagging.done")} onPress={closeSheet} testID="confirm" />
+      {action && <Button compact label={t("tagging.done")} onPress={closeSheet} testID="confirm" />}
+    </>
+  );
+}
+
+/** The caret's menu. Any choice in it turns Follow on. */
+export function FollowMenu(): ReactElement {
+  return (
+    <View className="gap-3 pb-2">
+      <Boards />
+      <Recorded />
+      <Links />
     </View>
   );
 }

@@ -1,78 +1,109 @@
+import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
+import { WordButton } from "@/component/tagging/picker/WordButton";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import { Layer } from "@/component/touch/Layer";
-import { useWhenShown } from "@/component/touch/useLater";
-import { OUTCOME_LOOK } from "@/component/ui/OutcomeMark";
-import { TouchIcon } from "@/component/ui/TouchIcon";
-import { entryDetail, entryTitle } from "@/i18n/describe";
+import { creditName, entryDetail, entryTitle } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
-import { latestEntries } from "@/rules/core/entries";
-import type { Entry } from "@/rules/core/model";
+import { findRow } from "@/rules/core/change";
+import { isEvent, latestEntries } from "@/rules/core/entries";
+import type { Tables } from "@/rules/core/model";
+import type { Credit } from "@/rules/core/settings";
 import { formatClock } from "@/rules/core/time";
-import type { Squads } from "@/rules/match/squads";
-import { isFollowing, oppositeOf, selectFollowed } from "@/rules/tagging/follow";
+import { findMember, type Squads } from "@/rules/match/squads";
+import { cameBy, isFollowing, oppositeOf, selectFollowed } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import { failLastEntry, undoLastEntry } from "@/state/tagging/follow";
 import { showLastFive, useSheet } from "@/state/tagging/sheet";
 import { colors } from "@/theme/tokens";
-import { Heading } from "./Heading";
+import { Heading, type HeadingText } from "./Heading";
 
-type Props = { squads: Squads; last: Entry | undefined; showsBoth: boolean };
+const BUTTON_WIDTH = { roomy: 72, crowded: 56 };
 
-const Strip = memo(function Strip({ squads, last, showsBoth }: Props): ReactElement {
+function shortName(squads: Squads, { teamId, playerId }: Credit): string {
+  return findMember(squads, playerId)?.shirtName ?? creditName(squads, teamId, null);
+}
+
+function invitation(t: TFunction, tables: Tables): HeadingText {
+  const action = selectFollowed(tables)?.action;
+  if (!action || !isFollowing(tables)) return { title: "" };
+  return action.kind === "reception"
+    ? { title: t("tagging.follow.start") }
+    : { title: t("tagging.follow.eachShirt", { action: nameOf.action(t, action) }) };
+}
+
+/** Who has the ball and how it came to him, or else what the last entry is. */
+function lastInWords(t: TFunction, tables: Tables, squads: Squads): HeadingText {
+  const [last] = latestEntries(tables, 1);
+  if (!last) return invitation(t, tables);
+  const time = formatClock(last.clockMs);
+  const kind = isEvent(last) && findRow(tables.actionTypes, last.actionTypeId)?.kind;
+  if (!isEvent(last) || last.teamId === null || (kind !== "reception" && kind !== "loss")) {
+    const detail = [time, entryDetail(t, last, squads)].filter(Boolean).join(" · ");
+    return { title: entryTitle(t, last, tables.actionTypes), detail };
+  }
+  const who = shortName(squads, { teamId: last.teamId, playerId: last.playerId });
+  const says = kind === "loss" ? "lostBall" : last.playerId ? "hasBall" : "teamHasBall";
+  const came = cameBy(tables);
+  const how = came && t(`tagging.follow.by.${came.how}`, { who: shortName(squads, came) });
+  return { title: t(`tagging.follow.${says}`, { who }), detail: how ? `${how} · ${time}` : time };
+}
+
+function LastEntry({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
-  const actions = useTables((tables) => tables.actionTypes);
+  const words = useTables(useShallow((tables) => lastInWords(t, tables, squads)));
+  return <Heading {...words} testID="follow-last" />;
+}
+
+/** It says what it would make of the last entry. */
+function OppositeButton({ width }: { width: number }): ReactElement {
+  const { t } = useTranslation();
+  const says = useTables(
+    (tables) => oppositeOf(latestEntries(tables, 1)[0], tables.actionTypes)?.says,
+  );
+  const label =
+    typeof says === "object" ? nameOf.adjective(t, says) : t(`tagging.follow.${says ?? "lost"}`);
+  return (
+    <WordButton
+      label={label}
+      spoken={t("tagging.follow.mark", { as: label })}
+      width={width}
+      tone={says ? "light" : "idle"}
+      onTouch={failLastEntry}
+      testID="follow-fail"
+    />
+  );
+}
+
+type Props = { squads: Squads; layout: SheetLayout };
+
+const Strip = memo(function Strip({ squads, layout }: Props): ReactElement {
+  const { t } = useTranslation();
   const following = useTables(isFollowing);
-  const followed = useTables(selectFollowed)?.action;
-  const opposite = oppositeOf(last, actions);
-  const look = OUTCOME_LOOK[opposite?.outcome ?? "failure"];
-  const heading = last
-    ? {
-        title: entryTitle(t, last, actions),
-        detail: [formatClock(last.clockMs), entryDetail(t, last, squads)]
-          .filter(Boolean)
-          .join(" · "),
-      }
-    : {
-        title:
-          following && followed
-            ? t("tagging.follow.start", { action: nameOf.action(t, followed) })
-            : "",
-      };
+  const hasEntry = useTables((tables) => latestEntries(tables, 1).length > 0);
+  const lists = layout.quickInList && !layout.showsBoth;
+  const width = lists || layout.header.width < 360 ? BUTTON_WIDTH.crowded : BUTTON_WIDTH.roomy;
   return (
     <View style={[styles.strip, following && styles.following]}>
-      <Heading {...heading} testID="follow-last" />
-      <TouchIcon
-        icon={look.icon}
-        color={look.onLight}
-        label={t(
-          opposite?.outcome === "success"
-            ? "tagging.follow.makeSuccess"
-            : "tagging.follow.makeFailure",
-        )}
-        onTouch={failLastEntry}
-        style={opposite ? styles.button : styles.idle}
-        testID="follow-fail"
-      />
-      <TouchIcon
-        waits
-        icon="arrow-undo-outline"
-        color={colors.blue}
+      <LastEntry squads={squads} />
+      {following && <OppositeButton width={width} />}
+      <WordButton
         label={t("common.undo")}
+        width={width}
+        tone={hasEntry ? "light" : "idle"}
+        waits
         onTouch={undoLastEntry}
-        style={last ? styles.button : styles.idle}
         testID="follow-undo"
       />
-      {!showsBoth && (
-        <TouchIcon
-          icon="list"
-          color={colors.blue}
-          label={t("tagging.follow.showList")}
+      {lists && (
+        <WordButton
+          label={t("tagging.more")}
+          spoken={t("tagging.follow.showList")}
+          width={width}
           onTouch={showLastFive}
-          style={styles.button}
           testID="follow-list"
         />
       )}
@@ -80,38 +111,18 @@ const Strip = memo(function Strip({ squads, last, showsBoth }: Props): ReactElem
   );
 });
 
-function ShownStrip({ squads, layout }: { squads: Squads; layout: SheetLayout }): ReactElement {
-  const shown = useSheet(({ step, listing }) => step.kind === "rest" && !listing);
-  const [last] = useTables(useShallow((tables) => latestEntries(tables, 1)));
-  return (
-    <Layer shown={shown} box={layout.header}>
-      <Strip squads={squads} last={useWhenShown(shown, last)} showsBoth={layout.showsBoth} />
-    </Layer>
-  );
-}
-
 /** The last entry, and what mends it. It has the Follow chip's colour while the shirts rest. */
-export function FollowStrip(props: { squads: Squads; layout: SheetLayout }): ReactElement | null {
-  return useTables(isFollowing) || props.layout.showsBoth ? <ShownStrip {...props} /> : null;
+export function FollowStrip(props: Props): ReactElement | null {
+  const exists = useTables(isFollowing) || props.layout.showsBoth;
+  const shown = useSheet(({ step, listing }) => exists && step.kind === "rest" && !listing);
+  return exists ? (
+    <Layer shown={shown} box={props.layout.header}>
+      <Strip {...props} />
+    </Layer>
+  ) : null;
 }
-
-const button = {
-  width: 48,
-  borderRadius: 22,
-  borderWidth: 2,
-  borderColor: colors.sky,
-  backgroundColor: colors.white,
-};
 
 const styles = StyleSheet.create({
-  strip: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: 12,
-    paddingRight: 4,
-  },
+  strip: { flex: 1, flexDirection: "row", alignItems: "center", paddingLeft: 12, paddingRight: 2 },
   following: { backgroundColor: colors.sky },
-  button,
-  idle: { ...button, backgroundColor: "transparent" },
 });

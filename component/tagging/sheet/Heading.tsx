@@ -2,6 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from "react-native";
 import { colors, textSizes } from "@/theme/tokens";
 
+/** The width of a button beside a heading. */
+export const HEADING_BUTTON = 58;
+
 export type HeadingText = { title: string; detail?: string };
 
 type Props = HeadingText & { style?: StyleProp<ViewStyle>; testID?: string };

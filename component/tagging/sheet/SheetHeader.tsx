@@ -1,100 +1,63 @@
-import type { TFunction } from "i18next";
-import { memo, type ReactElement } from "react";
+import { memo, useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import type { Box } from "@/component/ui/box";
+import { WordButton } from "@/component/tagging/picker/WordButton";
+import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import { TouchIcon } from "@/component/ui/TouchIcon";
-import { TouchPill } from "@/component/ui/TouchPill";
-import { creditName, entryTitle } from "@/i18n/describe";
-import type { Tables } from "@/rules/core/model";
-import { formatClock } from "@/rules/core/time";
 import type { Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
-import { discardNote, selectNoteDraft } from "@/state/tagging/notes";
+import { discardNote } from "@/state/tagging/notes";
+import { chooseDefault, toggleMoving } from "@/state/tagging/picker";
 import { skipQuestion } from "@/state/tagging/questions";
 import { answerFirstPlayer, discardHalfEntry } from "@/state/tagging/quickEntries";
 import {
   closeSheet,
   currentStep,
-  eventOfStep,
-  halfEntryOfStep,
   isEventStep,
   isHalfStep,
+  isPassing,
+  showTeamTab,
   useSheet,
   type Step,
 } from "@/state/tagging/sheet";
 import { swapPitchEnds } from "@/state/tagging/swapEnds";
 import { discardEvent } from "@/state/tagging/tagging";
 import { colors, TOUCH } from "@/theme/tokens";
-import { Heading, type HeadingText } from "./Heading";
+import { Heading, HEADING_BUTTON } from "./Heading";
+import { headingOf } from "./HeadingOfStep";
 import { StepLayer } from "./StepLayer";
 
-const SKIP_WIDTH = 68;
+const isAsking = (step: Step): boolean => step.kind !== "rest";
+const hasEntry = (step: Step): boolean =>
+  isEventStep(step) || isHalfStep(step) || step.kind === "note";
+const isPlacing = (step: Step): boolean => step.kind === "location";
+const isDefault = (step: Step): boolean => step.kind === "default";
+const takesSquad = (step: Step): boolean => ["player", "default", "booked"].includes(step.kind);
+const goesBack = (step: Step): boolean => ["enters", "card", "move"].includes(step.kind);
 
-function headingOf(
-  t: TFunction,
-  tables: Tables,
-  step: Step,
-  squads: Squads,
-): HeadingText | undefined {
-  const event = eventOfStep(tables, step);
-  if (event) {
-    const who = creditName(squads, event.teamId, event.playerId);
-    const detail = [
-      formatClock(event.clockMs),
-      step.kind === "player" && !who ? t("tagging.who") : who,
-    ];
-    return {
-      title: entryTitle(t, event, tables.actionTypes),
-      detail: detail.filter(Boolean).join(" · "),
-    };
-  }
-  const half = halfEntryOfStep(tables, step);
-  const [time, who] = half
-    ? [formatClock(half.clockMs), creditName(squads, null, half.playerId)]
-    : [];
-  switch (step.kind) {
-    case "leaves":
-      return { title: t("tagging.whoLeaves"), detail: time };
-    case "enters":
-      return {
-        title: t("tagging.whoEnters"),
-        detail: `${time} · ${t("tagging.leaving", { who })}`,
-      };
-    case "booked":
-      return { title: t("tagging.whoIsBooked"), detail: time };
-    case "card":
-      return { title: who ?? "", detail: time };
-    case "note": {
-      const draft = selectNoteDraft(tables);
-      return { title: t("tagging.note"), detail: draft && formatClock(draft.clockMs) };
-    }
-    case "move":
-      return {
-        title: t("tagging.moveTitle"),
-        detail: t(step.from ? "tagging.moveTo" : "tagging.moveFrom"),
-      };
-    case "default":
-    case "period":
-    case "clock":
-    case "grids":
-    case "follow":
-      return { title: t(`tagging.${step.kind}Title`) };
-    default:
-      return undefined;
-  }
+/** The room that the step's buttons take on the right. */
+function buttonsWidth(step: Step): number {
+  const count =
+    takesSquad(step) || isPlacing(step) ? 2 : Number(isEventStep(step) || goesBack(step));
+  return TOUCH + count * HEADING_BUTTON;
 }
 
 function StepHeading({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const step = useSheet((sheet) => sheet.step);
   const heading = useTables(useShallow((tables) => headingOf(t, tables, step, squads)));
+  const until = isPassing(step) ? step.until : undefined;
+  useEffect(() => {
+    if (until === undefined) return;
+    const timer = setTimeout(closeSheet, until - Date.now());
+    return () => clearTimeout(timer);
+  }, [until]);
   const style = [
-    hasEntry(step) ? styles.besideButtons : styles.heading,
-    step.kind === "player" && styles.asksWho,
+    { paddingLeft: hasEntry(step) ? TOUCH : 12, paddingRight: buttonsWidth(step) },
+    (step.kind === "player" || isPassing(step)) && styles.asks,
   ];
-  return <Heading title="" {...heading} style={style} />;
+  return <Heading title="" {...heading} style={style} testID="sheet-heading" />;
 }
 
 function discard(): void {
@@ -104,25 +67,30 @@ function discard(): void {
   else discardEvent();
 }
 
-const askAgainWho = (): void => answerFirstPlayer(null);
+const goBack = (): void =>
+  currentStep().kind === "move" ? toggleMoving() : answerFirstPlayer(null);
+const toggleSquads = (): void => showTeamTab(useSheet.getState().tab ? null : "home");
+const clearDefault = (): void => chooseDefault(null);
 
-const isAsking = (step: Step): boolean => step.kind !== "rest";
-const hasEntry = (step: Step): boolean =>
-  isEventStep(step) || isHalfStep(step) || step.kind === "note";
-const isPlacing = (step: Step): boolean => step.kind === "location";
-const isSecondQuestion = (step: Step): boolean => step.kind === "enters" || step.kind === "card";
+type Props = { squads: Squads; layout: SheetLayout };
 
 /** Its buttons stay mounted and in place, so that a step only shows or hides them. */
-export const SheetHeader = memo(function SheetHeader({
-  squads,
-  box,
-}: {
-  squads: Squads;
-  box: Box;
-}): ReactElement {
+export const SheetHeader = memo(function SheetHeader({ squads, layout }: Props): ReactElement {
   const { t } = useTranslation();
+  // There the strip holds adjectives, and has a Skip of its own.
+  const isFull = (step: Step): boolean =>
+    !layout.showsBoth && isPassing(step) && step.kind === "adjective";
+  const button = (label: string, onTouch: () => void, testID: string, waits?: boolean) => (
+    <WordButton
+      label={label}
+      width={HEADING_BUTTON}
+      waits={waits}
+      onTouch={onTouch}
+      testID={testID}
+    />
+  );
   return (
-    <StepLayer when={isAsking} box={{ ...box, justifyContent: "center" }}>
+    <StepLayer when={isAsking} box={{ ...layout.header, justifyContent: "center" }}>
       <StepHeading squads={squads} />
       <StepLayer when={hasEntry} box={styles.bin}>
         <TouchIcon
@@ -134,40 +102,38 @@ export const SheetHeader = memo(function SheetHeader({
           testID="sheet-discard"
         />
       </StepLayer>
-      <StepLayer when={isPlacing} box={styles.swap}>
+      <StepLayer when={isPlacing} box={styles.second}>
+        {button(t("tagging.swapEnds"), swapPitchEnds, "swap-ends", true)}
+      </StepLayer>
+      <StepLayer when={takesSquad} box={styles.second}>
+        {button(t("tagging.follow.squads"), toggleSquads, "player-more")}
+      </StepLayer>
+      <StepLayer when={(step) => isEventStep(step) && !isFull(step)} box={styles.first}>
+        {button(t("tagging.skip"), skipQuestion, "sheet-skip")}
+      </StepLayer>
+      <StepLayer when={goesBack} box={styles.first}>
+        {button(t("common.back"), goBack, "sheet-back")}
+      </StepLayer>
+      <StepLayer when={isDefault} box={styles.first}>
+        {button(t("tagging.none"), clearDefault, "default-none")}
+      </StepLayer>
+      <StepLayer when={(step) => !isFull(step)} box={styles.close}>
         <TouchIcon
-          waits
-          icon="swap-horizontal"
-          color={colors.blue}
-          label={t("tagging.swapEnds")}
-          onTouch={swapPitchEnds}
-          testID="swap-ends"
+          icon="chevron-down"
+          label={t("common.close")}
+          onTouch={closeSheet}
+          testID="sheet-close"
         />
       </StepLayer>
-      <StepLayer when={isEventStep} box={styles.skip}>
-        <TouchPill label={t("tagging.skip")} onTouch={skipQuestion} testID="sheet-skip" />
-      </StepLayer>
-      <StepLayer when={isSecondQuestion} box={styles.skip}>
-        <TouchPill label={t("common.back")} onTouch={askAgainWho} testID="sheet-back" />
-      </StepLayer>
-      <TouchIcon
-        icon="chevron-down"
-        label={t("common.close")}
-        onTouch={closeSheet}
-        style={styles.close}
-        testID="sheet-close"
-      />
     </StepLayer>
   );
 });
 
 const styles = StyleSheet.create({
-  heading: { paddingLeft: 12, paddingRight: TOUCH },
-  besideButtons: { paddingLeft: TOUCH, paddingRight: SKIP_WIDTH + 2 * TOUCH },
   /** Amber, where the strip of resting shirts is sky. */
-  asksWho: { backgroundColor: colors.amber },
+  asks: { backgroundColor: colors.amber },
   bin: { left: 0, width: TOUCH, height: TOUCH },
-  swap: { right: SKIP_WIDTH + TOUCH, width: TOUCH, height: TOUCH },
-  skip: { right: TOUCH, width: SKIP_WIDTH, height: TOUCH },
-  close: { position: "absolute", right: 0 },
+  second: { right: TOUCH + HEADING_BUTTON, width: HEADING_BUTTON, height: TOUCH },
+  first: { right: TOUCH, width: HEADING_BUTTON, height: TOUCH },
+  close: { right: 0, width: TOUCH, height: TOUCH },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Crosshair } from "@/component/tagging/picker/Crosshair";
 import { Picker } from "@/component/tagging/picker/Picker";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import type { Box } from "@/component/ui/box";
@@ -56,11 +57,12 @@ function Sheet({ box, layout, squads }: Props): ReactElement {
         accessibilityLabel={null}
       >
         <View style={[styles.sheet, { height }]} testID="sheet">
-          <FollowStrip squads={squads} layout={layout} />
-          <SheetHeader squads={squads} box={layout.header} />
-          <AdjectiveStep box={layout.body} />
           <Picker squads={squads} layout={layout} covered={covered} />
+          <FollowStrip squads={squads} layout={layout} />
+          <SheetHeader squads={squads} layout={layout} />
+          <AdjectiveStep layout={layout} />
           <LocationStep squads={squads} layout={layout} />
+          <Crosshair {...layout.pitch} />
           <RestPanel squads={squads} layout={layout} />
           <MenuStep box={layout.body} covered={covered} />
         </View>

@@ -10,10 +10,8 @@ export const taggingSettings = {
   following: z.boolean().optional(),
   /** The shirts that Follow shows: one team's, or none but the two team buttons. Else both teams'. */
   followBoard: z.enum(["home", "away", "teams"]).optional(),
-  /** What a shirt then records. An accurate pass with its place, if this is left out. */
-  followed: z
-    .object({ actionTypeId: id, adjective: id.nullable(), skipsLocation: z.boolean() })
-    .optional(),
+  /** What a shirt then records, if not a reception. With no adjective, that is asked each time. */
+  followed: z.object({ actionTypeId: id, adjective: id.nullable() }).optional(),
   /** The gestures that have been used, and need no more hints. */
   learned: z.array(z.enum(GESTURES)).optional(),
 };
