@@ -54,7 +54,13 @@ function TabButton({
 }: BottomTabBarButtonProps): ReactElement {
   // The navigator's own handler reads no event.
   return (
-    <AnyFingerTappable role="tab" aria-selected={selected} onPress={onPress as () => void} style={style} testID={testID}>
+    <AnyFingerTappable
+      role="tab"
+      aria-selected={selected}
+      onPress={onPress as () => void}
+      style={style}
+      testID={testID}
+    >
       {children}
     </AnyFingerTappable>
   );

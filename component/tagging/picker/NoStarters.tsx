@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import type { Box } from "@/component/ui/box";
-import { TouchPill } from "@/component/ui/TouchPill";
+import { Pill } from "@/component/ui/Pill";
 import type { Team } from "@/rules/core/model";
 
 /** In place of a team's half of the picker, when the question needs its starters and it has none. */
@@ -15,7 +15,7 @@ export function NoStarters({ team, box }: { team: Team; box: Box }): ReactElemen
       <Text maxFontSizeMultiplier={1.3} className="text-center text-body text-muted">
         {t("tagging.noStarters", { team: team.code })}
       </Text>
-      <TouchPill
+      <Pill
         label={t("tagging.lineup")}
         onTouch={() => navigation.navigate("Lineup")}
         testID={`mark-starters-${team.code}`}

@@ -1,12 +1,13 @@
 import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { Badge } from "@/component/ui/Badge";
 import { EmptyNote } from "@/component/ui/EmptyNote";
+import { IconButton } from "@/component/ui/IconButton";
 import { kitsOf } from "@/component/ui/kits";
-import { TouchIcon } from "@/component/ui/TouchIcon";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { SIDES, type Side } from "@/rules/core/model";
 import { playersOnBench } from "@/rules/match/candidates";
 import { statusIn, type Lineup } from "@/rules/match/lineup";
@@ -49,7 +50,7 @@ export function SquadTab({ squads, lineup, side, benchOnly, swaps }: Props): Rea
     <>
       <View style={styles.tabs}>
         {!benchOnly && (
-          <TouchIcon
+          <IconButton
             icon="chevron-back"
             label={t("tagging.follow.showShirts")}
             waits

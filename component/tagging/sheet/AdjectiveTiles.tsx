@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { asButton } from "@/component/touch/activation";
 import { onRelease, type Finger } from "@/component/touch/fingers";
 import { Surface } from "@/component/touch/Surface";
 import { contains, type Box, type Size } from "@/component/ui/box";
 import { fitLabel, LINE_HEIGHT } from "@/component/ui/fitLabel";
 import { OUTCOME_LOOK, OutcomeMark } from "@/component/ui/OutcomeMark";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { nameOf } from "@/i18n/names";
 import type { ActionType, Adjective } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { WordButton } from "@/component/tagging/picker/WordButton";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
-import { TouchIcon } from "@/component/ui/TouchIcon";
+import { IconButton } from "@/component/ui/IconButton";
 import type { Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
 import { discardNote } from "@/state/tagging/notes";
@@ -93,7 +93,7 @@ export const SheetHeader = memo(function SheetHeader({ squads, layout }: Props):
     <StepLayer when={isAsking} box={{ ...layout.header, justifyContent: "center" }}>
       <StepHeading squads={squads} />
       <StepLayer when={hasEntry} box={styles.bin}>
-        <TouchIcon
+        <IconButton
           waits
           icon="trash-outline"
           color={colors.danger}
@@ -118,7 +118,7 @@ export const SheetHeader = memo(function SheetHeader({ squads, layout }: Props):
         {button(t("tagging.none"), clearDefault, "default-none")}
       </StepLayer>
       <StepLayer when={(step) => !isFull(step)} box={styles.close}>
-        <TouchIcon
+        <IconButton
           icon="chevron-down"
           label={t("common.close")}
           onTouch={closeSheet}
