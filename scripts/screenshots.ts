@@ -1,3 +1,4 @@
+import { holdTimeAt } from "@/tests/support/clock";
 import { changeMatch } from "@/rules/core/currentMatch";
 import type { Analyst } from "@/tests/support/analyst";
 import { after, KICKOFF, sampleMatch } from "@/tests/support/matches";
@@ -48,7 +49,7 @@ function inThe65thMinute() {
 }
 
 test("tagging", async ({ analyst, page }) => {
-  await page.clock.setFixedTime(KICKOFF);
+  await holdTimeAt(page, KICKOFF);
   await analyst.scout(inThe65thMinute());
   const thumb = await Thumb.of(analyst);
   const slide = async () => {

@@ -1,3 +1,4 @@
+import { holdTimeAt } from "@/tests/support/clock";
 import { MINUTE } from "@/rules/core/time";
 import { credits } from "@/tests/support/events";
 import { fillCells, finishGrid, refineButton, startGrid } from "@/tests/support/gridBuilding";
@@ -11,7 +12,7 @@ test("from a fresh install to the statistics of a match tagged on an own grid", 
   analyst,
   page,
 }) => {
-  const atMinute = (minute: number) => page.clock.setFixedTime(KICKOFF + minute * MINUTE);
+  const atMinute = (minute: number) => holdTimeAt(page, KICKOFF + minute * MINUTE);
   await atMinute(0);
   await analyst.open();
 

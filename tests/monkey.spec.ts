@@ -1,3 +1,4 @@
+import { holdTimeAt } from "@/tests/support/clock";
 // To hunt with other seeds: MONKEY_SEEDS=2,3,4 npx playwright test monkey --project screens
 import type { Tables } from "@/rules/core/model";
 import { makeClip } from "./support/clip";
@@ -54,7 +55,7 @@ for (const seed of SEEDS) {
       test.slow();
       const monkey = new Monkey(analyst, seed);
       page.on("pageerror", (error) => monkey.moves.push(`uncaught: ${error.message}`));
-      await page.clock.setFixedTime(KICKOFF);
+      await holdTimeAt(page, KICKOFF);
       await analyst.open(phone());
       const clip = await makeClip(page, { seconds: 90, width: 160, height: 90 });
       // A restart may overtake the picker.

@@ -9,6 +9,7 @@ import { useToast } from "@/state/core/toast";
 import { countUnsaved, discardUnsaved, keepRetrying, retryNow } from "@/state/safety/unsaved";
 import { WithBanner } from "./WithBanner";
 
+/** Over a tagging screen it offers to leave, not to discard: a thumb may still be tapping blind. */
 function Notice({ count, onLeave }: { count: number; onLeave?: () => void }): ReactElement {
   const { t } = useTranslation();
   useEffect(keepRetrying, []);
@@ -23,7 +24,7 @@ function Notice({ count, onLeave }: { count: number; onLeave?: () => void }): Re
         {t("safety.unsaved.title", { count })}
       </Text>
       <Text maxFontSizeMultiplier={1.3} className="text-caption text-white">
-        {t("safety.unsaved.hint")}
+        {t("safety.unsaved.hint")} {onLeave && t("safety.unsaved.discardAtHome")}
       </Text>
       <View className="flex-row gap-2">
         <Button
@@ -34,15 +35,8 @@ function Notice({ count, onLeave }: { count: number; onLeave?: () => void }): Re
           onPress={() => void retryNow()}
           testID="unsaved-retry"
         />
-        <Button
-          compact
-          grow
-          tone="outline"
-          label={t("common.discard")}
-          onPress={() => void discardUnsaved()}
-          testID="unsaved-discard"
-        />
-        {onLeave && (
+        
+        {onLeave ? (
           <Button
             compact
             grow
@@ -50,8 +44,14 @@ function Notice({ count, onLeave }: { count: number; onLeave?: () => void }): Re
             label={t("common.goHome")}
             onPress={onLeave}
             testID="unsaved-leave"
-          />
-        )}
+          />) : (<Button
+          compact
+          grow
+          tone="outline"
+          label={t("common.discard")}
+          onPress={() => void discardUnsaved()}
+          testID="unsaved-discard"
+        />)}
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { holdTimeAt } from "@/tests/support/clock";
 import type { JSHandle } from "@playwright/test";
 import { MINUTE, SECOND } from "@/rules/core/time";
 import { scrollByFinger, type Analyst } from "./analyst";
@@ -95,7 +96,7 @@ export class Monkey {
   private async wait(eyes: Eyes) {
     const ms = this.dice.any([SECOND, 4 * SECOND, MINUTE, 7 * MINUTE, 25 * MINUTE]);
     this.moves.push(`wait ${ms / SECOND} s`);
-    await this.analyst.page.clock.setFixedTime((this.now += ms));
+    await this.analyst.holdTimeAt(page, (this.now += ms));
     if (ms >= MINUTE) await eyes.evaluate((it) => it.runOutTimers());
   }
 
