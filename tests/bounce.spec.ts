@@ -71,3 +71,16 @@ test("a tagging run with every touch doubled stores what single touches store", 
     "paused",
   ]);
 });
+
+test("a pill takes a tap while a palm rests on the glass", async ({ analyst, page }) => {
+  await analyst.open();
+  await analyst.tap("open-library");
+  const palm = { id: 1, ...(await analyst.reach(analyst.find("action-Cross"))) };
+  const thumb = { id: 2, ...(await analyst.reach(analyst.find("filter-1"))) };
+  await analyst.outwaitBounce(palm);
+  const input = await page.context().newCDPSession(page);
+  await input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [palm] });
+  await input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [palm, thumb] });
+  await input.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [thumb] });
+  await expect(analyst.find("filter-1")).toBeChecked();
+});

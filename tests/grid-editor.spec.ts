@@ -59,7 +59,7 @@ test("a new grid is refused a bad name or 1×1, and keeps what was entered", asy
 });
 
 test("a 4×7 grid is filled from empty with one tap a cell", async ({ analyst }) => {
-  const actions = Object.values(presets.action).reverse();
+  const actions = Object.values(presets.action).slice(0, 28).reverse();
   await analyst.open(emptyMatch());
   await startGrid(analyst, "Mine", 4, 7);
   await fillCells(analyst, actions);

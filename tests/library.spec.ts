@@ -1,5 +1,6 @@
 import { findRow } from "@/rules/core/change";
 import { PRESET_ACTIONS } from "@/rules/library/presets";
+import { withReceptions } from "./libraryMatch";
 import { fillCells, finishGrid, startGrid } from "./support/gridBuilding";
 import { emptyMatch, sampleMatch } from "./support/matches";
 import { expect, test } from "./support/test";
@@ -238,7 +239,57 @@ test("Restore presets undoes deleting and reordering, and keeps the user's own",
   await analyst.tap("confirm", "restore-presets");
   await analyst.answer("confirm");
 
-  await expect(attack).toHaveCount(8);
+  await expect(attack).toHaveCount(9);
   await expect(attack).toContainText(["Shot", "Cross", "Dribble", "Counter"]);
   expect(findRow((await analyst.stored()).gridCells, "simple:1:2")?.actionTypeId).toBe("shot");
+});
+
+test("Restore presets, on Grids, names a category's name as going, and is undone", async ({
+  analyst,
+  page,
+}) => {
+  await analyst.open();
+  await analyst.tap("open-library", "edit-category-1");
+  await analyst.type("category-name", "Final third");
+  await analyst.tap("confirm", "filter-1", "back", "open-grids", "restore-presets");
+  await expect(page.getByRole("dialog")).toContainText("Attack: the name “Final third”");
+  await analyst.answer("confirm");
+  const name = async () => findRow((await analyst.stored()).categories, "attack")?.name;
+  await expect.poll(name).toBeNull();
+  await analyst.tap("toast-action");
+  await expect.poll(name).toBe("Final third");
+});
+
+test("a shot or a pass offers its narrower kinds, and an edit of marks is undone", async ({
+  analyst,
+}) => {
+  const tables = sampleMatch();
+  await analyst.open(tables);
+  await analyst.tap("open-library", "action-Penalty");
+  await expect(analyst.find("is-shot")).toBeChecked();
+  await expect(analyst.find("is-penalty")).toBeChecked();
+  await expect(analyst.find("is-cross")).toHaveCount(0);
+  await analyst.tap("is-pass", "is-cross", "confirm");
+  await analyst.answer("confirm");
+  const kind = async () => findRow((await analyst.stored()).actionTypes, "penalty")?.kind;
+  await expect.poll(kind).toBe("cross");
+  await analyst.find("filter-all").waitFor();
+  await analyst.tap("toast-action");
+  await expect.poll(kind).toBe("penalty");
+});
+
+test("Reception can only be renamed, and what it is read as cannot be deleted", async ({
+  analyst,
+  page,
+}) => {
+  await analyst.open(withReceptions());
+  await analyst.tap("open-library", "filter-2");
+  await expect(analyst.find("hide-Reception")).toHaveCount(0);
+  await analyst.tap("action-Reception");
+  await analyst.type("action-name", "On the ball");
+  await expect(analyst.find(/^(delete-action|hide-action|is-|goal-|add-adjective)/)).toHaveCount(0);
+  await analyst.tap("confirm");
+  await expect(analyst.find("action-On the ball")).toContainText("Follow records it");
+  await analyst.tap("action-Ball lost", "delete-action");
+  await expect(page.getByRole("dialog")).toContainText("receptions are read as this action");
 });

@@ -13,7 +13,7 @@ const CURVE: Spot[] = Array.from({ length: 12 }, (_, at) => [
 
 /** Chromium spends the first tap after a quick drag on stopping its fling, so it gets a spare one. */
 async function stopFling(analyst: Analyst) {
-  await analyst.press(analyst.page.getByRole("heading").filter({ visible: true }).first());
+  await analyst.tapAt({ x: 4, y: 4 });
 }
 
 /** One finger through these fractions of the board. */
@@ -132,7 +132,11 @@ test("a drawing in progress survives a restart, until it is discarded", async ({
   await analyst.answer("confirm");
   await expect(marks(analyst, "stroke")).toHaveCount(0);
   await expect(analyst.find("pattern-title")).toHaveValue("");
-  expect((await analyst.stored()).patternDrafts).toEqual([]);
+  await expect.poll(async () => (await analyst.stored()).patternDrafts).toEqual([]);
+
+  await analyst.tap("toast-action");
+  await expect(analyst.find("pattern-title")).toHaveValue("High pre");
+  expect(await picture(analyst)).toEqual(drawn);
 });
 
 test("a bad title loses nothing, and two taps on Save make one pattern", async ({ analyst }) => {

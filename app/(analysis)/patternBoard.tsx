@@ -23,8 +23,8 @@ export function PatternBoardScreen({ route }: Props): ReactElement {
   const { patternId: id } = route.params;
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const storedTitle = (): string => selectSketch(useTables.getState(), id).title;
-  const form = useTitleForm(storedTitle());
+  const stored = useTables((tables) => selectSketch(tables, id).title);
+  const form = useTitleForm(stored);
   const { save } = useDraft(form, {
     keep: ({ title }) => typeTitle(id, title),
     store: ({ title }) => saveBoard(id, title),
@@ -32,11 +32,13 @@ export function PatternBoardScreen({ route }: Props): ReactElement {
   });
 
   useEffect(() => resetBoard, [id]);
+  // Discarding the draft, or undoing that, changes the title from outside the field.
+  useEffect(() => {
+    if (stored !== form.getValues("title")) form.reset({ title: stored });
+  }, [stored, form]);
 
   async function discard(): Promise<void> {
-    if (!(await discardChanges(id))) return;
-    resetBoard();
-    form.reset({ title: storedTitle() });
+    if (await discardChanges(id)) resetBoard();
   }
 
   const title = (

@@ -3,11 +3,12 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Text } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { ActionTraits } from "@/component/library/ActionTraits";
+import { ActionTraits, CategoryField } from "@/component/library/ActionTraits";
 import { AdjectiveList } from "@/component/library/AdjectiveList";
 import { NameField } from "@/component/library/NameField";
 import { Button } from "@/component/ui/Button";
@@ -20,6 +21,7 @@ import {
   blankDraft,
   selectActionsByCategory,
 } from "@/rules/library/libraryEdits";
+import { isBuiltIn } from "@/rules/library/presets";
 import { useTables } from "@/state/core/tables";
 import { deleteAction, saveAction } from "@/state/library/library";
 import { shownNames } from "@/state/library/shownNames";
@@ -69,9 +71,16 @@ export function ActionEditorScreen({ route }: Props): ReactElement {
       action={<SaveButton onPress={save} />}
     >
       <NameField control={form.control} name="name" autoFocus={!actionId} testID="action-name" />
-      <ActionTraits control={form.control} />
-      <AdjectiveList control={form.control} saved={action} />
-      {action && (
+      <CategoryField control={form.control} />
+      {isBuiltIn(id) ? (
+        <Text className="text-body text-muted">{`${t(`library.builtIn.${id}`)}. ${t("library.builtIn.fixed")}`}</Text>
+      ) : (
+        <>
+          <ActionTraits control={form.control} />
+          <AdjectiveList control={form.control} saved={action} />
+        </>
+      )}
+      {action && !isBuiltIn(id) && (
         <>
           <CheckRow
             label={t("library.hiddenLabel")}

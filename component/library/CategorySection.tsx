@@ -9,6 +9,7 @@ import { nameOf } from "@/i18n/names";
 import type { ActionType } from "@/rules/core/model";
 import { offeredAdjectives } from "@/rules/library/library";
 import type { CategoryActions } from "@/rules/library/libraryEdits";
+import { isBuiltIn } from "@/rules/library/presets";
 import { reorderAction, toggleHidden } from "@/state/library/library";
 import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
@@ -16,6 +17,7 @@ import { CategoryBar } from "./CategoryBar";
 import { OrderButtons } from "./OrderButtons";
 
 function detailOf(t: TFunction, action: ActionType): string {
+  if (isBuiltIn(action.id)) return t(`library.builtIn.${action.id}`);
   if (action.hidden) return t("library.hidden");
   return offeredAdjectives(action)
     .map((adjective) => nameOf.adjective(t, adjective))
@@ -35,13 +37,15 @@ const ActionCard = memo(function ActionCard({ action, ...order }: CardProps): Re
       onPress={() => navigation.navigate("ActionEditor", { actionId: action.id })}
       testID={`action-${name}`}
     >
-      <IconButton
-        icon={action.hidden ? "eye-off" : "eye-outline"}
-        color={action.hidden ? colors.danger : colors.blue}
-        label={t(action.hidden ? "library.showNamed" : "library.hideNamed", { name })}
-        onPress={() => toggleHidden(action)}
-        testID={`hide-${name}`}
-      />
+      {!isBuiltIn(action.id) && (
+        <IconButton
+          icon={action.hidden ? "eye-off" : "eye-outline"}
+          color={action.hidden ? colors.danger : colors.blue}
+          label={t(action.hidden ? "library.showNamed" : "library.hideNamed", { name })}
+          onPress={() => toggleHidden(action)}
+          testID={`hide-${name}`}
+        />
+      )}
       <OrderButtons name={name} {...order} onShift={(shift) => reorderAction(action.id, shift)} />
     </ListCard>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import { Tappable } from "@/component/touch/Tappable";
-import { Icon } from "@/component/ui/Icon";
+import { Swatches } from "@/component/form/ColorField";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
 import { stepsTaken } from "@/rules/patterns/history";
@@ -10,7 +9,6 @@ import { hasChanges, selectSketch } from "@/rules/patterns/patterns";
 import { viewOf } from "@/rules/patterns/views";
 import { useTables } from "@/state/core/tables";
 import { chooseColor, chooseView, undoLastStep, useBoard } from "@/state/patterns/board";
-import { edgeOn, textOn } from "@/theme/contrast";
 import { colors, swatches } from "@/theme/tokens";
 import { ToolRow } from "./ToolRow";
 
@@ -23,32 +21,10 @@ const INKS = [
   ["black", swatches.black],
 ] as const;
 
-function Inks({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
-  const chosen = useBoard((board) => board.color);
-  return (
-    <View role="radiogroup" aria-label={t("patterns.color")} className="flex-row gap-1">
-      {INKS.map(([name, color]) => (
-        <Tappable
-          key={name}
-          role="radio"
-          aria-checked={color === chosen}
-          aria-label={t(`common.color.${name}`)}
-          testID={`color-${name}`}
-          onPress={() => chooseColor(id, color)}
-          className="h-11 w-11 items-center justify-center rounded-full border active:opacity-60"
-          style={{ backgroundColor: color, borderColor: edgeOn(color) }}
-        >
-          {color === chosen && <Icon name="checkmark" size={26} color={textOn(color)} />}
-        </Tappable>
-      ))}
-    </View>
-  );
-}
-
 export function BoardTools({ id, onDiscard }: { id: string; onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
   const chosen = useBoard((board) => board.tool);
+  const ink = useBoard((board) => board.color);
   const canUndo = useTables((tables) => stepsTaken(selectSketch(tables, id)) > 0);
   const inBox = useTables((tables) => viewOf(selectSketch(tables, id)) === "box");
   const unsaved = useTables((tables) => hasChanges(tables, id));
@@ -68,7 +44,12 @@ export function BoardTools({ id, onDiscard }: { id: string; onDiscard: () => voi
       </View>
       <ToolRow />
       <View className="flex-row flex-wrap justify-between">
-        <Inks id={id} />
+        <Swatches
+          label={t("patterns.color")}
+          offered={INKS}
+          value={ink}
+          onChange={(color) => chooseColor(id, color)}
+        />
         <View className="flex-row">
           <IconButton
             icon="arrow-undo"

@@ -14,6 +14,7 @@ export const patterns = {
   duplicateNamed: "Duplicate {{title}}",
   duplicated: "Copied as {{title}}",
   deleteNamed: "Delete {{title}}",
+  discarded: "Unsaved drawing discarded",
   deleted: "Deleted: {{title}}",
   boardHeading: "Pattern board",
   board: {

@@ -17,6 +17,7 @@ export const patterns = {
   duplicateNamed: "Duplicar {{title}}",
   duplicated: "Copiada como {{title}}",
   deleteNamed: "Eliminar {{title}}",
+  discarded: "Dibujo sin guardar descartado",
   deleted: "Eliminada: {{title}}",
   boardHeading: "Pizarra",
   board: {

@@ -17,6 +17,7 @@ export const patterns = {
   duplicateNamed: "Duplica {{title}}",
   duplicated: "Copiato come {{title}}",
   deleteNamed: "Elimina {{title}}",
+  discarded: "Disegno non salvato scartato",
   deleted: "Eliminato: {{title}}",
   boardHeading: "Lavagna",
   board: {

@@ -1,9 +1,10 @@
 import { findRow } from "@/rules/core/change";
-import type { ActionType, Adjective, GridCell, Tables } from "@/rules/core/model";
+import type { ActionType, Adjective, Tables } from "@/rules/core/model";
 import { checkNameFree, renamed, type Names } from "@/rules/core/naming";
 import { sameName } from "@/rules/core/text";
 import { findAdjective } from "./library";
 import { PRESET_ACTIONS } from "./presets";
+import { keysUsed, recordedUses } from "./uses";
 
 /** A line of the action's form. A new line comes with a fresh key. */
 export type AdjectiveDraft = Pick<Adjective, "key" | "outcome" | "goal"> & { name: string };
@@ -21,14 +22,6 @@ export function dormantAdjectives(
   return [...action.adjectives, ...removedPresets(action)].filter(
     ({ key }) => !drafts.some((draft) => draft.key === key),
   );
-}
-
-/** The adjective keys that these events or cells hold for an action, with `null` for none. */
-export function keysUsed(
-  uses: readonly Pick<GridCell, "actionTypeId" | "adjective">[],
-  actionId: string,
-): Set<string | null> {
-  return new Set(uses.filter((use) => use.actionTypeId === actionId).map((use) => use.adjective));
 }
 
 /**
@@ -51,7 +44,7 @@ export function editedAdjectives(
     return { ...named, outcome, goal, hidden: false };
   });
 
-  const used = keysUsed([...tables.events, ...tables.gridCells], action.id);
+  const used = keysUsed([...recordedUses(tables), ...tables.gridCells], action.id);
   const hidden = action.adjectives
     .filter(({ key }) => used.has(key) && !listed.some((adjective) => adjective.key === key))
     .map((adjective) => ({ ...adjective, hidden: true }));

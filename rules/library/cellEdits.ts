@@ -1,4 +1,4 @@
-import { applyChange, findRow, type Change } from "@/rules/core/change";
+import { findRow, type Change } from "@/rules/core/change";
 import type { GridCell, Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
 import type { Shape } from "./gridEdits";
@@ -74,13 +74,6 @@ export function moveCell(
   return other
     ? { gridCells: { put: [moved, placed(tables, gridId, from, other)] } }
     : { gridCells: { remove: [moving.id], put: [moved] } };
-}
-
-/** Refuses to put deleted buttons back once their grid has no room for them. */
-export function checkCellsFit(tables: Tables, change: Change): Change {
-  const after = applyChange(tables, change);
-  for (const cell of change.gridCells?.put ?? []) putCell(after, cell.gridId, cell, cell);
-  return change;
 }
 
 /** What a tap on this button leaves to be asked, when there is no default player or team. */

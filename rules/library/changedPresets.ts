@@ -2,10 +2,17 @@ import { findRow } from "@/rules/core/change";
 import type { ActionType, Category, Grid, Tables } from "@/rules/core/model";
 import { hasOwnName, type Names } from "@/rules/core/naming";
 import { cellsOf } from "./gridEdits";
+import { findAdjective } from "./library";
 import { restoredCategory, type PresetId } from "./presetRestoring";
 import { PRESET_ACTIONS, PRESET_CATEGORIES, PRESET_GRIDS } from "./presets";
-import { restoredAction } from "./restoredAction";
+import { restoredAction, staysAsOwn } from "./restoredAction";
 import { holdsOwnWork, ownGridName, presetCellsOf } from "./restoredGrid";
+
+/** One of the user's edits that restoring takes back. `name` is a name that he gave. */
+export type Edit = {
+  of: "name" | "color" | "category" | "marks" | "location" | "hidden" | "order";
+  name?: string;
+};
 
 export type ChangedPreset = PresetId & {
   name: string;
@@ -14,19 +21,57 @@ export type ChangedPreset = PresetId & {
   /** The name under which the user's version will stay beside the preset. */
   keptAs?: string;
   heldByEvents?: boolean;
+  loses?: Edit[];
 };
 
 /** Whether two rows hold the same values, in whatever order their fields were written. */
-function alike(a: unknown, b: unknown): boolean {
+export function alike(a: unknown, b: unknown): boolean {
   if (!a || !b || typeof a !== "object" || typeof b !== "object") return a === b;
   const fields = Object.keys({ ...a, ...b });
   return fields.every((field) => alike(Reflect.get(a, field), Reflect.get(b, field)));
 }
 
+function editIf(differs: boolean, of: Edit["of"], name?: string): Edit[] {
+  return differs ? [{ of, name }] : [];
+}
+
 function changedCategory(tables: Tables, preset: Category, names: Names): ChangedPreset[] {
-  const { id } = preset;
-  if (alike(findRow(tables.categories, id), restoredCategory(tables, preset, names))) return [];
-  return [{ of: "categories", id, name: names.category(preset), state: "edited" }];
+  const now = findRow(tables.categories, preset.id) ?? preset;
+  const loses = [
+    ...editIf(
+      now.name !== restoredCategory(tables, preset, names).name,
+      "name",
+      names.category(now),
+    ),
+    ...editIf(now.color !== preset.color, "color"),
+  ];
+  if (loses.length === 0) return [];
+  return [{ of: "categories", id: now.id, name: names.category(preset), state: "edited", loses }];
+}
+
+function editsLost(now: ActionType, restored: ActionType, names: Names): Edit[] {
+  const pairs = now.adjectives.map((was) => ({
+    was,
+    back: findAdjective(restored, was.key) ?? was,
+  }));
+  const remarked = pairs.some(
+    ({ was, back }) => was.outcome !== back.outcome || was.goal !== back.goal,
+  );
+  const order = restored.adjectives.filter(({ key }) => findAdjective(now, key));
+  return [
+    ...editIf(now.name !== restored.name, "name", names.action(now)),
+    ...pairs.flatMap(({ was, back }) =>
+      editIf(was.name !== back.name, "name", names.adjective(was)),
+    ),
+    ...editIf(now.categoryId !== restored.categoryId, "category"),
+    ...editIf(remarked || now.kind !== restored.kind || now.goal !== restored.goal, "marks"),
+    ...editIf(
+      order.some(({ key }, at) => key !== now.adjectives[at]?.key),
+      "order",
+    ),
+    ...editIf(now.asksLocation !== restored.asksLocation, "location"),
+    ...editIf(now.hidden, "hidden"),
+  ];
 }
 
 function changedAction(tables: Tables, preset: ActionType, names: Names): ChangedPreset[] {
@@ -34,13 +79,19 @@ function changedAction(tables: Tables, preset: ActionType, names: Names): Change
   const now = findRow(tables.actionTypes, preset.id);
   if (!now) return [{ ...row, state: "deleted" }];
   if (alike({ ...now, sortIndex: preset.sortIndex }, preset)) return [];
-  if (hasOwnName(now, names.action))
-    return [{ ...row, state: "renamed", keptAs: names.action(now) }];
+  if (staysAsOwn(now, names)) return [{ ...row, state: "renamed", keptAs: names.action(now) }];
   const installed = restoredAction(tables, preset, names, []);
   if (alike(now, installed)) return [];
-  const restored = restoredAction(tables, preset, names, tables.events);
+  const restored = restoredAction(tables, preset, names);
   const state = alike(now, restored) ? "held" : "edited";
-  return [{ ...row, state, heldByEvents: !alike(restored, installed) }];
+  return [
+    {
+      ...row,
+      state,
+      heldByEvents: !alike(restored, installed),
+      loses: editsLost(now, restored, names),
+    },
+  ];
 }
 
 function changedGrid(tables: Tables, preset: Grid, names: Names): ChangedPreset[] {

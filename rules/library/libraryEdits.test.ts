@@ -3,7 +3,9 @@ import { findRow } from "@/rules/core/change";
 import type { Adjective, Tables } from "@/rules/core/model";
 import { freeName } from "@/rules/core/naming";
 import { selectScore } from "@/rules/match/score";
+import { selectPlay } from "@/rules/tagging/play";
 import { shownNames as names } from "@/state/library/shownNames";
+import { withReceptions } from "@/tests/libraryMatch";
 import { after, freshInstall, sampleMatch } from "@/tests/support/matches";
 import { adjectiveFor, buttonsOf } from "./library";
 import {
@@ -18,6 +20,7 @@ import {
   shiftAction,
   type ActionDraft,
 } from "./libraryEdits";
+import { GOAL, RECEPTION } from "./presets";
 
 const action = (tables: Tables, id: string) => findRow(tables.actionTypes, id)!;
 
@@ -162,4 +165,32 @@ describe("actions", () => {
     const raised = after(moved, (now) => shiftAction(now, "shot", -1));
     expect(ids(raised).slice(-2)).toEqual(["shot", "looseBall"]);
   });
+});
+
+test.each([RECEPTION, GOAL])("%s is renamed, but not removed, hidden or marked anew", (id) => {
+  const tables = freshInstall();
+  expect(tables.gridCells.filter(({ actionTypeId }) => actionTypeId === id)).toEqual([]);
+  expect(() => removeAction(tables, id)).toThrow("library.refusal.builtIn");
+  expect(() => setActionHidden(tables, id, true)).toThrow("library.refusal.builtIn");
+  const edited = edit(tables, id, (draft) => {
+    Object.assign(draft, { name: "Mine", kind: "shot", goal: "against", hidden: true });
+    draft.adjectives.push({ key: "own", name: "header", ...SCORES });
+  });
+  expect(action(edited, id)).toEqual({ ...action(tables, id), name: "Mine" });
+});
+
+test("what receptions are read as counts as in use", () => {
+  const tables = withReceptions();
+  for (const id of ["pass", "ballLost"]) {
+    expect(() => removeAction(tables, id)).toThrow("library.refusal.actionRead");
+    expect(removeAction(freshInstall(), id).actionTypes).toEqual({ remove: [id] });
+  }
+  expect(removeAction(tables, "longBall").actionTypes).toEqual({ remove: ["longBall"] });
+
+  const trimmed = dropFirstAdjective({ ...tables, gridCells: [] }, "pass");
+  expect(action(trimmed, "pass").adjectives.at(-1)).toMatchObject({
+    key: "accurate",
+    hidden: true,
+  });
+  expect(selectPlay(trimmed).entries).toEqual(selectPlay(tables).entries);
 });

@@ -1,18 +1,14 @@
 import { createSelector } from "reselect";
 import { z } from "zod";
 import { findRow, type Change } from "@/rules/core/change";
-import {
-  schemas,
-  type ActionType,
-  type Category,
-  type GridCell,
-  type Tables,
-} from "@/rules/core/model";
+import { schemas, type ActionType, type Category, type Tables } from "@/rules/core/model";
 import { checkNameFree, renamed, typedName, type Names } from "@/rules/core/naming";
 import { bySortIndex, nextSortIndex, shifted, type Shift } from "@/rules/core/ordering";
 import { Refusal, required } from "@/rules/core/refusal";
 import { editedAdjectives } from "./adjectiveEdits";
 import { offeredAdjectives } from "./library";
+import { isBuiltIn } from "./presets";
+import { receptionUses, usesOf } from "./uses";
 
 const stored = schemas.actionTypes;
 
@@ -82,15 +78,7 @@ export function actionDraftOf(action: ActionType, names: Names): ActionDraft {
   return { name: names.action(action), categoryId, asksLocation, kind, goal, hidden, adjectives };
 }
 
-export function cellsUsing(tables: Tables, actionId: string): GridCell[] {
-  return tables.gridCells.filter((cell) => cell.actionTypeId === actionId);
-}
-
-export function countEventsUsing(tables: Tables, actionId: string): number {
-  return tables.events.filter((event) => event.actionTypeId === actionId).length;
-}
-
-/** Adds the action with this id, or edits it. */
+/** Adds the action with this id, or edits it. A built-in one takes only the name and the category. */
 export function putAction(tables: Tables, id: string, draft: ActionDraft, names: Names): Change {
   const { name, adjectives, ...traits } = draft;
   const known = findRow(tables.actionTypes, id);
@@ -105,6 +93,10 @@ export function putAction(tables: Tables, id: string, draft: ActionDraft, names:
   const base = known
     ? renamed(known, name, names.action)
     : { id, name, adjectives: [], preset: false };
+  if (known && isBuiltIn(id)) {
+    const { categoryId } = traits;
+    return { actionTypes: { put: [{ ...known, name: base.name, categoryId, sortIndex }] } };
+  }
   const edited: ActionType = { ...base, ...traits, sortIndex };
   const action = { ...edited, adjectives: editedAdjectives(tables, edited, adjectives, names) };
   return { actionTypes: { put: [action] } };
@@ -112,6 +104,7 @@ export function putAction(tables: Tables, id: string, draft: ActionDraft, names:
 
 /** A hidden action keeps its cells, so that showing it again puts its buttons back. */
 export function setActionHidden(tables: Tables, id: string, hidden: boolean): Change {
+  if (isBuiltIn(id)) throw new Refusal("library.refusal.builtIn");
   return { actionTypes: { put: [{ ...required(findRow(tables.actionTypes, id)), hidden }] } };
 }
 
@@ -122,10 +115,12 @@ export function shiftAction(tables: Tables, id: string, shift: Shift): Change {
 }
 
 export function removeAction(tables: Tables, id: string): Change {
-  const count = countEventsUsing(tables, id);
-  if (count > 0) throw new Refusal("library.refusal.actionInUse", { events: count });
+  if (isBuiltIn(id)) throw new Refusal("library.refusal.builtIn");
+  const events = usesOf(tables.events, id).length;
+  if (events > 0) throw new Refusal("library.refusal.actionInUse", { events });
+  if (usesOf(receptionUses(tables), id).length > 0) throw new Refusal("library.refusal.actionRead");
   return {
     actionTypes: { remove: [id] },
-    gridCells: { remove: cellsUsing(tables, id).map((cell) => cell.id) },
+    gridCells: { remove: usesOf(tables.gridCells, id).map((cell) => cell.id) },
   };
 }

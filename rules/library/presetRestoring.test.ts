@@ -1,8 +1,10 @@
 import { findRow, type Rule } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import { selectScore } from "@/rules/match/score";
+import { undoOf } from "@/rules/safety/undo";
 import { selectFollowChoice } from "@/rules/tagging/follow";
 import { shownNames as names } from "@/state/library/shownNames";
+import { withReceptions } from "@/tests/libraryMatch";
 import { after, creation, freshInstall, sampleMatch } from "@/tests/support/matches";
 import { clearCell, moveCell } from "./cellEdits";
 import { changedPresets } from "./changedPresets";
@@ -17,6 +19,7 @@ import {
   type ActionDraft,
 } from "./libraryEdits";
 import { restorePreset, restorePresets, type PresetId } from "./presetRestoring";
+import { GOAL, RECEPTION } from "./presets";
 
 const action = (tables: Tables, id: string) => findRow(tables.actionTypes, id)!;
 const edit =
@@ -124,4 +127,65 @@ test("a preset whose name one of the user's own has taken is numbered, once", ()
     "Goal",
   ]);
   expect(after(tables, all)).toEqual(tables);
+});
+
+test.each([
+  ["alone", only("actionTypes", RECEPTION), ["Goal: edited"]],
+  ["with the others", all, []],
+])("a renamed Reception gets its name back %s, and keeps its events", (_, restore, left) => {
+  const renamed = after(
+    withReceptions(),
+    edit(RECEPTION, (draft) => (draft.name = "On the ball")),
+    edit(GOAL, (draft) => (draft.name = "Scored")),
+  );
+  const tables = after(renamed, restore);
+  expect(changed(tables)).toEqual(left);
+  expect(tables.actionTypes).toHaveLength(renamed.actionTypes.length);
+  expect(tables.events).toEqual(renamed.events);
+});
+
+test("an adjective that receptions are read as keeps its name", () => {
+  const rename = edit("pass", ({ adjectives }) => (adjectives[0]!.name = "complete"));
+  expect(changed(after(withReceptions(), rename, all))).toEqual(["Pass: held"]);
+});
+
+test("every edit that restoring takes back is named, and undoing brings all of them back", () => {
+  const edited = after(
+    sampleMatch(),
+    (now) => putCategory(now, "attack", { name: "Front", color: "#000000" }, names),
+    edit("shot", (draft) => (draft.name = "Header")),
+    edit(GOAL, (draft) => (draft.name = "Scored")),
+    edit("save", (draft) => {
+      Object.assign(draft, {
+        categoryId: "attack",
+        kind: "duel",
+        asksLocation: true,
+        hidden: true,
+      });
+      draft.adjectives.reverse()[0]!.name = "easy";
+    }),
+    (now) => removeAction(now, "carry"),
+    (now) => renameGrid(now, "essentials", "Derby", names),
+  );
+  const lost = changedPresets(edited, names).flatMap(({ name, loses }) =>
+    loses ? `${name}: ${loses.map((each) => each.name ?? each.of).join(" ")}` : [],
+  );
+  expect(lost).toEqual([
+    "Attack: Front color",
+    "Save: easy category marks order location hidden",
+    "Goal: Scored",
+  ]);
+
+  const change = all(edited);
+  const undone = after(edited, () => change, undoOf(edited, change));
+  for (const part of [
+    "categories",
+    "actionTypes",
+    "grids",
+    "gridCells",
+    "events",
+    "settings",
+  ] as const) {
+    expect(new Set<unknown>(undone[part])).toEqual(new Set<unknown>(edited[part]));
+  }
 });

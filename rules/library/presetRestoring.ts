@@ -1,11 +1,11 @@
 import { findRow, inTurn, type Change, type Rule } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
 import type { ActionType, Category, Grid, Tables } from "@/rules/core/model";
-import { freelyNamed, hasOwnName, type Names } from "@/rules/core/naming";
+import { freelyNamed, type Names } from "@/rules/core/naming";
 import { required } from "@/rules/core/refusal";
 import { findAdjective } from "./library";
 import { PRESET_ACTIONS, PRESET_CATEGORIES, PRESET_GRIDS } from "./presets";
-import { keepActionAsOwn, restoredAction } from "./restoredAction";
+import { keepActionAsOwn, restoredAction, staysAsOwn } from "./restoredAction";
 import { holdsOwnWork, keepGridAsOwn, presetCellsOf } from "./restoredGrid";
 
 export type PresetId = { of: "categories" | "actionTypes" | "grids"; id: string };
@@ -23,7 +23,7 @@ function keeping({ of, id }: PresetId, names: Names, creation: Creation): Rule {
   return (tables) => {
     const ownId = newId(creation, `${of} ${id}`);
     const action = of === "actionTypes" && findRow(tables.actionTypes, id);
-    if (action && hasOwnName(action, names.action)) return keepActionAsOwn(tables, action, ownId);
+    if (action && staysAsOwn(action, names)) return keepActionAsOwn(tables, action, ownId);
     const grid = of === "grids" && findRow(tables.grids, id);
     if (grid && holdsOwnWork(tables, required(findRow(PRESET_GRIDS, id)), names)) {
       return keepGridAsOwn(tables, grid, ownId, names);
@@ -34,7 +34,7 @@ function keeping({ of, id }: PresetId, names: Names, creation: Creation): Rule {
 
 function puttingAction(preset: ActionType, names: Names): Rule {
   return (tables) => ({
-    actionTypes: { put: [restoredAction(tables, preset, names, tables.events)] },
+    actionTypes: { put: [restoredAction(tables, preset, names)] },
   });
 }
 

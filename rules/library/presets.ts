@@ -97,7 +97,7 @@ const BUILT_IN: Plan[] = [
   { id: GOAL, categoryId: "attack", traits: { goal: "for", asksLocation: false } },
 ];
 
-export function isBuiltIn(actionId: string): boolean {
+export function isBuiltIn(actionId: string): actionId is typeof RECEPTION | typeof GOAL {
   return BUILT_IN.some(({ id }) => id === actionId);
 }
 

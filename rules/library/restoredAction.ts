@@ -3,8 +3,14 @@ import type { ActionType, Adjective, Tables } from "@/rules/core/model";
 import { freelyNamed, hasOwnName, type Names } from "@/rules/core/naming";
 import { nextSortIndex } from "@/rules/core/ordering";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
-import { keysUsed } from "./adjectiveEdits";
 import { findAdjective } from "./library";
+import { isBuiltIn } from "./presets";
+import { keysUsed, recordedUses } from "./uses";
+
+/** Whether a preset stays as the user's own when it is restored. A built-in one only loses its name. */
+export function staysAsOwn(action: ActionType, names: Names): boolean {
+  return !isBuiltIn(action.id) && hasOwnName(action, names.action);
+}
 
 /**
  * A preset action as it was installed, but for the user's own adjectives and for whatever these
@@ -14,12 +20,13 @@ export function restoredAction(
   tables: Tables,
   preset: ActionType,
   names: Names,
-  events: Tables["events"],
+  events = recordedUses(tables),
 ): ActionType {
   const now = findRow(tables.actionTypes, preset.id);
   const others = tables.actionTypes.filter((other) => other !== now);
   const named = freelyNamed(preset, others, names.action);
-  if (!now || hasOwnName(now, names.action)) return named;
+  if (!now || staysAsOwn(now, names)) return named;
+  if (isBuiltIn(now.id)) return { ...named, sortIndex: now.sortIndex };
 
   const used = keysUsed(events, preset.id);
   const own = now.adjectives.filter(({ key }) => !findAdjective(preset, key));

@@ -1,13 +1,11 @@
 import { newCreation } from "@/device/ids";
 import { i18n } from "@/i18n";
-import type { Rule } from "@/rules/core/change";
+import { findRow, type Rule } from "@/rules/core/change";
 import type { ActionType } from "@/rules/core/model";
 import type { Shift } from "@/rules/core/ordering";
 import type { Refusal } from "@/rules/core/refusal";
-import { changedPresets, type ChangedPreset } from "@/rules/library/changedPresets";
+import { alike, changedPresets, type ChangedPreset } from "@/rules/library/changedPresets";
 import {
-  cellsUsing,
-  countEventsUsing,
   putAction,
   putCategory,
   removeAction,
@@ -17,11 +15,11 @@ import {
   type CategoryDraft,
 } from "@/rules/library/libraryEdits";
 import { restorePreset, restorePresets } from "@/rules/library/presetRestoring";
+import { receptionUses, usesOf } from "@/rules/library/uses";
 import { confirm } from "@/state/core/confirm";
-import { confirmConsequences, submitConfirmed } from "@/state/core/consequences";
+import { confirmConsequences } from "@/state/core/consequences";
 import { perform, submit, useTables } from "@/state/core/tables";
-import { showToast } from "@/state/core/toast";
-import { performWithUndo } from "@/state/core/undo";
+import { performWithUndo, submitWithUndo } from "@/state/core/undo";
 import { shownNames } from "./shownNames";
 
 export function saveCategory(id: string, draft: CategoryDraft): Promise<Refusal | null> {
@@ -29,11 +27,21 @@ export function saveCategory(id: string, draft: CategoryDraft): Promise<Refusal 
 }
 
 /** Asks first if the new marks change the score, or how events already tagged count. */
-export function saveAction(id: string, draft: ActionDraft): Promise<Refusal | "declined" | null> {
-  return submitConfirmed((tables) => putAction(tables, id, draft, shownNames), {
+export async function saveAction(
+  id: string,
+  draft: ActionDraft,
+): Promise<Refusal | "declined" | null> {
+  const put: Rule = (tables) => putAction(tables, id, draft, shownNames);
+  const agreed = await confirmConsequences(put, {
     title: i18n.t("library.saveTitle", { name: draft.name }),
     confirmLabel: i18n.t("common.save"),
     cancelLabel: i18n.t("common.keepEditing"),
+  });
+  if (!agreed) return "declined";
+  return submitWithUndo(put, (before, change) => {
+    const was = findRow(before.actionTypes, id);
+    const edited = was !== undefined && !alike(was, change.actionTypes?.put?.[0]);
+    return edited && i18n.t("library.changed", { name: draft.name });
   });
 }
 
@@ -45,10 +53,10 @@ export function toggleHidden({ id, hidden }: ActionType): void {
   perform((tables) => setActionHidden(tables, id, !hidden));
 }
 
-async function offerHiding({ id }: ActionType, name: string, count: number): Promise<boolean> {
+async function offerHiding({ id }: ActionType, name: string, message: string): Promise<boolean> {
   const agreed = await confirm({
     title: i18n.t("library.inUseTitle", { name }),
-    message: i18n.t("library.inUseMessage", { count }),
+    message,
     confirmLabel: i18n.t("library.hide"),
   });
   return agreed && perform((tables) => setActionHidden(tables, id, true)) !== null;
@@ -58,11 +66,16 @@ async function offerHiding({ id }: ActionType, name: string, count: number): Pro
 export async function deleteAction(action: ActionType): Promise<"deleted" | "hidden" | "kept"> {
   const tables = useTables.getState();
   const name = shownNames.action(action);
-  const events = countEventsUsing(tables, action.id);
-  if (events > 0 && !action.hidden) {
-    return (await offerHiding(action, name, events)) ? "hidden" : "kept";
+  const events = usesOf(tables.events, action.id).length;
+  const isRead = usesOf(receptionUses(tables), action.id).length > 0;
+  if ((events > 0 || isRead) && !action.hidden) {
+    const why =
+      events > 0
+        ? i18n.t("library.inUseMessage", { count: events })
+        : i18n.t("library.readMessage");
+    return (await offerHiding(action, name, why)) ? "hidden" : "kept";
   }
-  const count = cellsUsing(tables, action.id).length;
+  const count = usesOf(tables.gridCells, action.id).length;
   const remove: Rule = (now) => removeAction(now, action.id);
   const agreed = await confirmConsequences(remove, {
     title: i18n.t("library.deleteTitle", { name }),
@@ -74,34 +87,39 @@ export async function deleteAction(action: ActionType): Promise<"deleted" | "hid
   return deleted ? "deleted" : "kept";
 }
 
-/** Asks first, naming what is kept as the user's own. Without `only`, it restores every preset. */
+function lostLine({ name, loses = [] }: ChangedPreset): string | false {
+  const edits = loses.map((edit) => i18n.t(`library.lostEdit.${edit.of}`, edit));
+  return edits.length > 0 && `${name}: ${edits.join(", ")}`;
+}
+
+/** Asks first, naming what goes and what stays. Without `only`, it restores every preset. */
 export async function offerRestoringPresets(only?: ChangedPreset): Promise<void> {
+  const { t } = i18n;
   const creation = newCreation();
   const restore: Rule = (tables) =>
     only
       ? restorePreset(tables, only, shownNames, creation)
       : restorePresets(tables, shownNames, creation);
   const changed = only ? [only] : changedPresets(useTables.getState(), shownNames);
-  const list = (pick: (preset: ChangedPreset) => string | false | undefined): string =>
-    changed.map(pick).filter(Boolean).join(", ");
+  const list = (pick: (preset: ChangedPreset) => string | false | undefined, by = ", "): string =>
+    changed.map(pick).filter(Boolean).join(by);
+  const lost = list(lostLine, "\n");
   const own = list(({ keptAs }) => keptAs);
   const held = list(({ heldByEvents, name }) => heldByEvents && name);
+  const name = only?.name;
   const agreed = await confirmConsequences(restore, {
-    title: only
-      ? i18n.t("library.restoreOneTitle", { name: only.name })
-      : i18n.t("library.restoreTitle"),
+    title: name ? t("library.restoreOneTitle", { name }) : t("library.restoreTitle"),
     message: [
-      i18n.t(only ? "library.restoreOneMessage" : "library.restoreMessage"),
-      own && i18n.t(only ? "library.restoreOneKeeps" : "library.restoreKeeps", { list: own }),
-      held && i18n.t("library.restoreHolds", { list: held }),
+      t(only ? "library.restoreOneMessage" : "library.restoreMessage"),
+      lost && `${t("library.restoreLoses")}\n${lost}`,
+      own && t(only ? "library.restoreOneKeeps" : "library.restoreKeeps", { list: own }),
+      held && t("library.restoreHolds", { list: held }),
     ]
       .filter(Boolean)
       .join("\n\n"),
-    confirmLabel: i18n.t("common.restore"),
+    confirmLabel: t("common.restore"),
     always: true,
   });
-  if (!agreed || !perform(restore)) return;
-  showToast({
-    text: only ? i18n.t("library.restoredOne", { name: only.name }) : i18n.t("library.restored"),
-  });
+  if (agreed)
+    performWithUndo(restore, name ? t("library.restoredOne", { name }) : t("library.restored"));
 }

@@ -50,7 +50,7 @@ export async function discardChanges(id: string): Promise<boolean> {
     message: i18n.t("common.leaveMessage"),
     confirmLabel: i18n.t("common.discard"),
   });
-  return agreed && perform(() => discardDraft(id)) !== null;
+  return agreed && performWithUndo(() => discardDraft(id), i18n.t("patterns.discarded")) !== null;
 }
 
 /** Removes a pattern, with a toast that restores it and its unsaved changes. */

@@ -22,6 +22,12 @@ export const library = {
   hidden: "Hidden from grids",
   asksLocation: "Asks for the location",
   hiddenLabel: "Hidden from grids and menus. Its events still count.",
+  builtIn: {
+    reception: "Follow records it",
+    goal: "The score’s menu records it",
+    fixed: "Its marks are fixed, and it cannot be hidden or deleted.",
+  },
+  narrower: { label: "Which kind", shot: "Open play", pass: "Any other" },
   kind: {
     label: "Counts in the statistics as",
     none: "None",
@@ -69,6 +75,7 @@ export const library = {
   addAdjective: "Add adjective",
   hiddenAdjectives: "Removed. Tap one to bring it back, with its marks and its buttons.",
   saveTitle: "Save these changes to “{{name}}”?",
+  changed: "“{{name}}” changed",
   deleted: "“{{name}}” deleted",
   deleteTitle: "Delete “{{name}}”?",
   deleteMessage_one: "Its button leaves the grid too.",
@@ -78,10 +85,22 @@ export const library = {
     "{{count}} event uses it. Hide it instead? It leaves the grids, and stays in the log and the statistics.",
   inUseMessage_other:
     "{{count, number}} events use it. Hide it instead? It leaves the grids, and stays in the log and the statistics.",
+  readMessage:
+    "This match’s receptions are read as this action. Hide it instead? It leaves the grids, and stays in the log and the statistics.",
   restore: "Restore presets",
   restoreTitle: "Restore the presets?",
   restoreMessage:
-    "The four categories and the preset actions and grids come back as they were installed. What you added stays, and no event changes.",
+    "The four categories and the preset actions and grids come back as they were installed, in their first order. What you added stays.",
+  restoreLoses: "These changes of yours go:",
+  lostEdit: {
+    name: "the name “{{name}}”",
+    color: "the colour",
+    category: "the category",
+    marks: "the marks",
+    location: "whether it asks for the location",
+    hidden: "being hidden",
+    order: "the order of its adjectives",
+  },
   restored: "The presets are restored.",
   changedPresets: "Changed presets",
   presetState: {
@@ -92,7 +111,7 @@ export const library = {
   },
   restoreNamed: "Restore {{name}}",
   restoreOneTitle: "Restore “{{name}}”?",
-  restoreOneMessage: "It comes back as it was installed. No event changes.",
+  restoreOneMessage: "It comes back as it was installed.",
   restoreOneKeeps: "Your version stays beside it, as “{{list}}”.",
   restoreKeeps: "Kept beside the presets as your own: {{list}}.",
   restoreHolds:
@@ -107,6 +126,8 @@ export const library = {
     adjectiveTaken: "This action already has the adjective “{{name}}”.",
     adjectiveHidden:
       "Events or buttons still use a removed adjective called “{{name}}”. Choose another name, or add that one again.",
+    builtIn: "The app records this action itself, so it can be renamed but not hidden or deleted.",
+    actionRead: "Receptions are read as this action, so it cannot be deleted.",
     actionInUse: "Events use this action ({{events, number}}), so it cannot be deleted.",
   },
 };

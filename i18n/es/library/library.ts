@@ -23,6 +23,12 @@ export const library = {
   hidden: "Oculta en las cuadrículas",
   asksLocation: "Pide la ubicación",
   hiddenLabel: "Oculta en cuadrículas y menús. Sus eventos siguen contando.",
+  builtIn: {
+    reception: "La registra Seguir",
+    goal: "La registra el menú del marcador",
+    fixed: "Sus marcas son fijas y no se puede ocultar ni eliminar.",
+  },
+  narrower: { label: "De qué tipo", shot: "En jugada", pass: "Cualquier otro" },
   kind: {
     label: "En las estadísticas cuenta como",
     none: "Nada",
@@ -70,6 +76,7 @@ export const library = {
   addAdjective: "Añadir adjetivo",
   hiddenAdjectives: "Quitados. Toca uno para recuperarlo con sus marcas y sus botones.",
   saveTitle: "¿Guardar estos cambios en «{{name}}»?",
+  changed: "Se cambió «{{name}}»",
   deleted: "Se eliminó «{{name}}»",
   deleteTitle: "¿Eliminar «{{name}}»?",
   deleteMessage_one: "Su botón también sale de la cuadrícula.",
@@ -79,10 +86,22 @@ export const library = {
     "La usa {{count}} evento. ¿Quieres ocultarla? Sale de las cuadrículas y sigue en el registro y las estadísticas.",
   inUseMessage_other:
     "La usan {{count, number}} eventos. ¿Quieres ocultarla? Sale de las cuadrículas y sigue en el registro y las estadísticas.",
+  readMessage:
+    "Las recepciones de este partido se leen como esta acción. ¿Quieres ocultarla? Sale de las cuadrículas y sigue en el registro y las estadísticas.",
   restore: "Restaurar los valores de serie",
   restoreTitle: "¿Restaurar los valores de serie?",
   restoreMessage:
-    "Las cuatro categorías y las acciones y cuadrículas de serie vuelven a su estado inicial. Se conserva lo que añadiste y no cambia ningún evento.",
+    "Las cuatro categorías y las acciones y cuadrículas de serie vuelven a su estado y su orden iniciales. Se conserva lo que añadiste.",
+  restoreLoses: "Se pierden estos cambios tuyos:",
+  lostEdit: {
+    name: "el nombre «{{name}}»",
+    color: "el color",
+    category: "la categoría",
+    marks: "las marcas",
+    location: "si pide la ubicación",
+    hidden: "estar oculta",
+    order: "el orden de sus adjetivos",
+  },
   restored: "Valores de serie restaurados.",
   changedPresets: "Valores de serie cambiados",
   presetState: {
@@ -93,7 +112,7 @@ export const library = {
   },
   restoreNamed: "Restaurar {{name}}",
   restoreOneTitle: "¿Restaurar «{{name}}»?",
-  restoreOneMessage: "Vuelve a su estado inicial. No cambia ningún evento.",
+  restoreOneMessage: "Vuelve a su estado inicial.",
   restoreOneKeeps: "Tu versión se conserva al lado, como «{{list}}».",
   restoreKeeps: "Se conservan como tuyas, junto a las de serie: {{list}}.",
   restoreHolds:
@@ -109,6 +128,9 @@ export const library = {
     adjectiveTaken: "Esta acción ya tiene el adjetivo «{{name}}».",
     adjectiveHidden:
       "Aún hay eventos o botones con un adjetivo quitado que se llama «{{name}}». Elige otro nombre o vuelve a añadirlo.",
+    builtIn:
+      "La app registra esta acción por sí misma: se puede renombrar, pero no ocultar ni eliminar.",
+    actionRead: "Hay recepciones que se leen como esta acción, así que no se puede eliminar.",
     actionInUse: "Hay eventos con esta acción ({{events, number}}), así que no se puede eliminar.",
   },
 } satisfies typeof english;

@@ -23,6 +23,12 @@ export const library = {
   hidden: "Nascosta nelle griglie",
   asksLocation: "Chiede la posizione",
   hiddenLabel: "Nascosta in griglie e menu. I suoi eventi contano ancora.",
+  builtIn: {
+    reception: "La registra Segui",
+    goal: "La registra il menu del punteggio",
+    fixed: "I suoi contrassegni sono fissi e non si può nascondere né eliminare.",
+  },
+  narrower: { label: "Di che tipo", shot: "Su azione", pass: "Qualsiasi altro" },
   kind: {
     label: "Nelle statistiche conta come",
     none: "Niente",
@@ -70,6 +76,7 @@ export const library = {
   addAdjective: "Aggiungi aggettivo",
   hiddenAdjectives: "Rimossi. Toccane uno per recuperarlo con i suoi contrassegni e pulsanti.",
   saveTitle: "Salvare queste modifiche a «{{name}}»?",
+  changed: "«{{name}}» modificata",
   deleted: "«{{name}}» eliminata",
   deleteTitle: "Eliminare «{{name}}»?",
   deleteMessage_one: "Anche il suo pulsante esce dalla griglia.",
@@ -79,10 +86,22 @@ export const library = {
     "La usa {{count}} evento. Vuoi nasconderla? Esce dalle griglie e resta nel registro e nelle statistiche.",
   inUseMessage_other:
     "La usano {{count, number}} eventi. Vuoi nasconderla? Esce dalle griglie e resta nel registro e nelle statistiche.",
+  readMessage:
+    "Le ricezioni di questa partita sono lette come questa azione. Vuoi nasconderla? Esce dalle griglie e resta nel registro e nelle statistiche.",
   restore: "Ripristina i predefiniti",
   restoreTitle: "Ripristinare i predefiniti?",
   restoreMessage:
-    "Le quattro categorie e le azioni e le griglie predefinite tornano allo stato iniziale. Ciò che hai aggiunto resta e nessun evento cambia.",
+    "Le quattro categorie e le azioni e le griglie predefinite tornano allo stato e all’ordine iniziali. Ciò che hai aggiunto resta.",
+  restoreLoses: "Si perdono queste tue modifiche:",
+  lostEdit: {
+    name: "il nome «{{name}}»",
+    color: "il colore",
+    category: "la categoria",
+    marks: "i contrassegni",
+    location: "se chiede la posizione",
+    hidden: "l’essere nascosta",
+    order: "l’ordine degli aggettivi",
+  },
   restored: "Predefiniti ripristinati.",
   changedPresets: "Predefiniti modificati",
   presetState: {
@@ -93,7 +112,7 @@ export const library = {
   },
   restoreNamed: "Ripristina {{name}}",
   restoreOneTitle: "Ripristinare «{{name}}»?",
-  restoreOneMessage: "Torna allo stato iniziale. Nessun evento cambia.",
+  restoreOneMessage: "Torna allo stato iniziale.",
   restoreOneKeeps: "La tua versione resta accanto, come «{{list}}».",
   restoreKeeps: "Restano tue, accanto alle predefinite: {{list}}.",
   restoreHolds:
@@ -108,6 +127,9 @@ export const library = {
     adjectiveTaken: "Questa azione ha già l’aggettivo «{{name}}».",
     adjectiveHidden:
       "Alcuni eventi o pulsanti usano ancora un aggettivo rimosso chiamato «{{name}}». Scegli un altro nome o aggiungilo di nuovo.",
+    builtIn:
+      "L’app registra da sé questa azione: si può rinominare, ma non nascondere né eliminare.",
+    actionRead: "Ci sono ricezioni lette come questa azione, quindi non si può eliminare.",
     actionInUse:
       "Ci sono eventi con questa azione ({{events, number}}), quindi non si può eliminare.",
   },
