@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { SaveButton } from "@/component/form/SaveButton";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
@@ -9,53 +10,71 @@ import { PlayerHeading } from "@/component/match/player/PlayerHeading";
 import { PlayerNotes } from "@/component/match/player/PlayerNotes";
 import { PlayerRecord } from "@/component/match/player/PlayerRecord";
 import { useCardForm } from "@/component/match/player/useCardForm";
+import { PickedBar } from "@/component/statistics/PickedBar";
 import { PickingScope } from "@/component/statistics/picking";
 import { PlayerCounts } from "@/component/statistics/report/PlayerCounts";
-import { PlayerReport, ReportPick } from "@/component/statistics/report/PlayerReport";
+import { PlayerGoals } from "@/component/statistics/report/PlayerGoals";
+import { PlayerReport } from "@/component/statistics/report/PlayerReport";
+import { usePlayTables, useReview } from "@/component/statistics/review";
 import { Section } from "@/component/ui/Section";
 import { selectMatch } from "@/rules/core/currentMatch";
 import { lastEntryId } from "@/rules/core/entries";
 import type { Tables } from "@/rules/core/model";
 import { findMember, selectSquads, type Member, type Squads } from "@/rules/match/squads";
+import type { SpanChoice } from "@/rules/statistics/spans";
 import { useTables } from "@/state/core/tables";
 
 function hasBegun(tables: Tables): boolean {
   return selectMatch(tables)?.status !== "setup" || lastEntryId(tables) > 0;
 }
 
+type Props = { squads: Squads; member: Member; span: SpanChoice };
+
 /** It opens on the report or, before there is anything to report, on the role. */
-function MemberCard({ squads, member }: { squads: Squads; member: Member }): ReactElement {
+function MemberCard({ squads, member, span }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, finish } = useCardForm(member.id);
   const begun = useTables(hasBegun);
+  const [chosen, setChosen] = useState(span);
+  const review = useReview(usePlayTables(), squads, chosen);
   return (
     <PushedScreen
       title={t("match.card.title")}
       action={<SaveButton label={t("common.done")} onPress={finish} />}
-      footer={<ReportPick />}
+      footer={<PickedBar review={review} />}
     >
-      <PlayerHeading member={member} squads={squads} />
-      {begun ? <PlayerReport playerId={member.id} /> : <RoleFields control={control} />}
+      <View className="gap-2">
+        <PlayerHeading member={member} squads={squads} />
+        <PlayerGoals review={review} playerId={member.id} />
+        {begun && (
+          <PlayerReport review={review} member={member} offered={span} onSpan={setChosen} />
+        )}
+      </View>
+      {!begun && <RoleFields control={control} />}
       <PlayerRecord squads={squads} member={member} />
       <PlayerNotes playerId={member.id} />
       <VerdictFields control={control} />
-      {begun && <RoleFields control={control} />}
+      {begun && <RoleFields control={control} folded />}
       {begun && (
         <Section title={t("match.card.events")}>
-          <PlayerCounts playerId={member.id} />
+          <PlayerCounts review={review} playerId={member.id} />
         </Section>
       )}
     </PushedScreen>
   );
 }
 
-export function PlayerCardScreen({ route }: StaticScreenProps<{ playerId: string }>): ReactElement {
+type Params = { playerId: string; span?: SpanChoice };
+
+export function PlayerCardScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const { t } = useTranslation();
+  const { playerId, span = "match" } = route.params;
   const squads = useTables(selectSquads);
-  const member = squads && findMember(squads, route.params.playerId);
+  const events = useTables((tables) => tables.events);
+  const member = squads && findMember(squads, playerId);
   return squads && member ? (
-    <PickingScope scope={member.id}>
-      <MemberCard key={member.id} squads={squads} member={member} />
+    <PickingScope scope={events}>
+      <MemberCard key={member.id} {...{ squads, member, span }} />
     </PickingScope>
   ) : (
     <PushedScreen title={t("match.card.title")}>

@@ -1,12 +1,12 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { Report } from "@/component/statistics/report/Report";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { selectEntries } from "@/rules/core/entries";
 import { selectSquads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
@@ -35,15 +35,12 @@ export function StatisticsScreen(): ReactElement {
   const tables = useTables((live) => (isFocused ? live : null)) ?? useTables.getState();
   const squads = selectSquads(tables);
   const hasEntries = selectEntries(tables).length + tables.kicks.length > 0;
+  if (squads && hasEntries) return <Report tables={tables} squads={squads} />;
   return (
     <BandScreen title={t("common.tab.statistics")}>
-      {squads && hasEntries ? (
-        <Report tables={tables} squads={squads} />
-      ) : (
-        <ScrollView contentContainerClassName="grow">
-          {squads ? <NothingTagged /> : <NoMatch />}
-        </ScrollView>
-      )}
+      <ScrollView contentContainerClassName="grow">
+        {squads ? <NothingTagged /> : <NoMatch />}
+      </ScrollView>
     </BandScreen>
   );
 }

@@ -9,7 +9,7 @@ import { formatMinute, PERIOD_END, SECOND, type Range } from "@/rules/core/time"
 import { isShot } from "@/rules/library/kinds";
 import { findAdjective } from "@/rules/library/library";
 import { EVERYTHING, type Selection } from "@/rules/log/selection";
-import { LAST_MINUTES, type Span } from "@/rules/log/span";
+import { LAST_MINUTES, rangeOf, type Span } from "@/rules/log/span";
 import { NONE, type Figure } from "@/rules/log/subject";
 import type { Zone } from "@/rules/log/zones";
 import { selectSquads } from "@/rules/match/squads";
@@ -28,7 +28,7 @@ export function rangeName(t: TFunction, tables: Tables, { from, to }: Range): st
 
 export function spanName(t: TFunction, tables: Tables, span: Span): string {
   if (span.kind === "period") return periodName(t, span.period, selectFormat(tables));
-  if (span.kind === "range") return rangeName(t, tables, span);
+  if (span.kind !== "last") return rangeName(t, tables, rangeOf(tables, span));
   return t("statistics.lastMinutes", { minutes: LAST_MINUTES });
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import type { Selection } from "@/rules/log/selection";
+import { useTables } from "@/state/core/tables";
 import { setSelection } from "@/state/log/selection";
 import { usePicking } from "./picking";
 
@@ -13,6 +14,7 @@ type Props = { selection: Partial<Selection>; children?: ReactNode };
 export function ListAndWatch({ selection, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasVideo = useTables(({ videos }) => videos.length > 0);
 
   function list(): void {
     setSelection(selection);
@@ -30,7 +32,7 @@ export function ListAndWatch({ selection, children }: Props): ReactElement {
       <Button
         compact
         grow
-        tone="outline"
+        tone={hasVideo ? "outline" : "primary"}
         label={t("statistics.listThese")}
         onPress={list}
         testID="list-these"
@@ -38,6 +40,7 @@ export function ListAndWatch({ selection, children }: Props): ReactElement {
       <Button
         compact
         grow
+        tone={hasVideo ? "primary" : "outline"}
         label={t("statistics.watchThese")}
         onPress={watch}
         testID="watch-these"

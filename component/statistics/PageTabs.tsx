@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ViewTabs } from "@/component/ui/ViewTabs";
 import { PAGES, showInStatistics, type Page } from "@/state/statistics/statistics";
 
-type Props = { chosen: Page; className?: string };
+type Props = { chosen: Page };
 
 export const PageTabs = memo(function PageTabs(props: Props): ReactElement {
   const { t } = useTranslation();

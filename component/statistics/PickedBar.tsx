@@ -11,12 +11,14 @@ import { SIDES, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { OUTCOMES } from "@/rules/core/rows/library";
 import { select, selectionOf, type Selection } from "@/rules/log/selection";
+import { spanBefore } from "@/rules/log/span";
 import { selectSquads } from "@/rules/match/squads";
 import { isMappable, showOnMap } from "@/state/statistics/statistics";
 import { ListAndWatch } from "./ListAndWatch";
 import { selectionKey, usePicking } from "./picking";
+import type { Review } from "./review";
 
-type Props = { tables: Tables; offersMap?: boolean };
+type Props = { review: Review; offersMap?: boolean };
 type Split = { id: string; name: string; parts: Partial<Selection> };
 
 /** A rate is two numbers and so is a bin of the timeline: each can be had alone. */
@@ -33,12 +35,26 @@ function splitsOf(t: TFunction, tables: Tables, picked: Partial<Selection>): Spl
   return SIDES.map((side) => ({ id: side, name: squads[side].team.code, parts: { side } }));
 }
 
-function Bar({ tables, offersMap, picked }: Props & { picked: Partial<Selection> }): ReactElement {
+/** A number that is compared with the minutes before leads to their events too. */
+function earlierSplit(t: TFunction, tables: Tables, picked: Partial<Selection>): Split[] {
+  const span = spanBefore(tables, picked.span);
+  return span ? [{ id: "before", name: t("statistics.before"), parts: { span } }] : [];
+}
+
+function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
+  const {
+    review: { tables, now },
+    offersMap,
+    picked: tapped,
+  } = props;
   const { t } = useTranslation();
+  // The number on the page moves on with the clock, and so must its events.
+  const picked =
+    tapped.span && "now" in tapped.span ? { ...tapped, span: { ...tapped.span, now } } : tapped;
   const { pick } = usePicking();
   const [splitId, setSplitId] = useState<string | null>(null);
   const short = useIsShort();
-  const splits = splitsOf(t, tables, picked);
+  const splits = [...splitsOf(t, tables, picked), ...earlierSplit(t, tables, picked)];
   const selection = { ...picked, ...splits.find(({ id }) => id === splitId)?.parts };
   const lengthOf = (parts: Partial<Selection>): number => select(tables, selectionOf(parts)).length;
   return (

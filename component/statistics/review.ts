@@ -1,11 +1,12 @@
 import { useEffect, useMemo, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { shallow } from "zustand/shallow";
-import type { Kits } from "@/component/ui/kits";
+import { kitsOf, type Kits } from "@/component/ui/kits";
 import type { Tables } from "@/rules/core/model";
 import { SECOND, type MatchTime } from "@/rules/core/time";
 import type { Span } from "@/rules/log/span";
 import type { Squads } from "@/rules/match/squads";
+import { spanOf, type SpanChoice } from "@/rules/statistics/spans";
 import { useTables } from "@/state/core/tables";
 import { matchTimeNow } from "@/state/log/selection";
 
@@ -21,7 +22,7 @@ export type Review = {
 const REFRESH_MS = 20 * SECOND;
 
 /** The match clock's reading, renewed often enough for figures that count in minutes. */
-export function useMatchTime(): MatchTime {
+function useMatchTime(): MatchTime {
   const [now, setNow] = useState(matchTimeNow);
   useEffect(() => {
     const timer = setInterval(() => {
@@ -31,6 +32,15 @@ export function useMatchTime(): MatchTime {
     return () => clearInterval(timer);
   }, []);
   return now;
+}
+
+export function useReview(tables: Tables, squads: Squads, choice: SpanChoice): Review {
+  const now = useMatchTime();
+  const kits = useMemo(() => kitsOf(squads), [squads]);
+  return useMemo(
+    () => ({ tables, squads, kits, span: spanOf(tables, choice, now), now }),
+    [tables, squads, kits, choice, now],
+  );
 }
 
 /** The data, renewed only when the play changes: not at each key typed on a Player card. */

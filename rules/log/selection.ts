@@ -106,6 +106,17 @@ function testsOf(tables: Tables, squads: Squads, selection: Selection): Test[] {
   return tests;
 }
 
+/** Those of some entries, as they are read, that are selected. */
+export function selectAmong(
+  tables: Tables,
+  entries: readonly Entry[],
+  selection: Selection,
+): readonly Entry[] {
+  const squads = selectSquads(tables);
+  const tests = squads ? testsOf(tables, squads, selection) : [];
+  return tests.reduce((rest, test) => rest.filter(test), entries);
+}
+
 const lastResults = new WeakMap<Selection, { inputs: unknown[]; entries: readonly Entry[] }>();
 
 /**
@@ -119,7 +130,7 @@ export function select(tables: Tables, selection: Selection): readonly Entry[] {
   const inputs = [all, squads, tables.actionTypes, tables.matches];
   const last = lastResults.get(selection);
   if (last?.inputs.every((input, at) => input === inputs[at])) return last.entries;
-  const entries = testsOf(tables, squads, selection).reduce((rest, test) => rest.filter(test), all);
+  const entries = selectAmong(tables, all, selection);
   lastResults.set(selection, { inputs, entries });
   return entries;
 }

@@ -3,12 +3,17 @@ import {
   type ActionType,
   type Adjective,
   type Category,
+  type Side,
   type Tables,
 } from "@/rules/core/model";
+import { isShot } from "@/rules/library/kinds";
+import type { Span } from "@/rules/log/span";
 import type { Subject } from "@/rules/log/subject";
 import type { Owner } from "@/rules/match/owner";
 import type { Member, Squads } from "@/rules/match/squads";
+import { selectCoverage } from "./coverage";
 import { playerTally, type Statistics } from "./statistics";
+import { figureOf } from "./support";
 import { countedGroups, countOf, variantsOf, variantSubject, type Tally } from "./tally";
 
 type Counted = { key: string; subject: Partial<Subject> };
@@ -39,6 +44,14 @@ export function teamLines({ all }: Statistics, categories: Tables["categories"])
       ...actions.flatMap(linesOf),
     ]),
   ];
+}
+
+/** Whether a team's 0 on this line is a fact, and not a want of tagging. */
+export function isTrueZero(tables: Tables, line: TeamLine, side: Side, span: Span | null): boolean {
+  if (line.kind === "total" || line.kind === "category") return true;
+  if (selectCoverage(tables)[side].alone) return false;
+  const figure = isShot(line.action.kind) ? "shots" : null;
+  return figureOf(tables, { side, span, ...line.subject, figure }) !== null;
 }
 
 /** A line of the table by player: a team's total, a player, or a team's events with no player. */

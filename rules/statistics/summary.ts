@@ -1,125 +1,153 @@
+import { findRow, type Change } from "@/rules/core/change";
 import { SIDES, type ActionType, type Side, type Tables } from "@/rules/core/model";
-import { spanBefore, type Span } from "@/rules/log/span";
-import type { Figure } from "@/rules/log/subject";
-import { selectStatistics, type Statistics, type TeamTallies } from "./statistics";
-import { countOf, frequentActions, rateOf, type Reading } from "./tally";
+import { changeSettings, selectSettings } from "@/rules/core/settings";
+import { spanBefore } from "@/rules/log/span";
+import type { Subject } from "@/rules/log/subject";
+import { selectCoverage } from "./coverage";
+import { measure, MEASURES, type Measure, type Whose } from "./measures";
+import { selectStatistics } from "./statistics";
+import { figureOf, supportedPart } from "./support";
+import { countOf, frequentActions, variantsOf, variantSubject, type Reading } from "./tally";
 
-type Read = (tallies: TeamTallies) => Reading;
-/** A team's reading is left out unless it has, in the whole match, events that `needs` counts. */
-type Plan = { read: Read; needs: Read };
+/** A row of Summary: a figure, or the count or the rate of one action. */
+export type Row =
+  | { key: Measure }
+  | { key: "action" | "actionRate"; action: ActionType; subject: Partial<Subject> };
 
-/** `before` holds the readings of the minutes before, when the span is the last minutes. */
-export type Line = Record<Side, Reading | null> & { before?: Record<Side, Reading | null> };
-
-const total =
-  (figure: Figure): Read =>
-  ({ team }) =>
-    countOf(team, { figure });
-const rate =
-  (figure: Figure): Read =>
-  ({ team }) =>
-    rateOf(team, { figure });
-const placed =
-  (figure: Figure): Read =>
-  ({ thirds }) => ({
-    count: Object.values(thirds).reduce((sum, third) => sum + countOf(third, { figure }).count, 0),
-    selection: {},
-  });
-const plain = (read: Read): Plan => ({ read, needs: read });
-
-const PLANS = {
-  shots: plain(total("shots")),
-  onTarget: {
-    read: ({ team }) => countOf(team, { figure: "shots", outcome: "success" }),
-    needs: rate("shots"),
-  },
-  offTarget: {
-    read: ({ team }) => countOf(team, { figure: "shots", outcome: "failure" }),
-    needs: rate("shots"),
-  },
-  passes: plain(total("passes")),
-  passRate: plain(rate("passes")),
-  finalPasses: {
-    read: ({ thirds }) => countOf(thirds[3], { figure: "passes" }),
-    needs: placed("passes"),
-  },
-  duelRate: plain(rate("duels")),
-  duels: plain(total("duels")),
-  losses: plain(total("losses")),
-  ownLosses: {
-    read: ({ thirds }) => countOf(thirds[1], { figure: "losses" }),
-    needs: placed("losses"),
-  },
-} satisfies Record<string, Plan>;
-
-export type FigureKey = keyof typeof PLANS;
-
-/** A team that was followed may really have had no shot, but not no pass. */
-const MAY_BE_NIL: readonly FigureKey[] = ["shots", "onTarget", "offTarget"];
-const MOST_OWN_ACTIONS = 8;
-/** A summary with fewer lines is filled up with the most frequent of the other actions. */
-const FULL_PAGE = 9;
+/** A team's part of a row. With no reading, it was either not tagged or is an unsupported 0. */
+export type Cell = { reading: Reading | null; before: Reading | null; isTagged: boolean };
 
 export type Summary = {
-  /** The teams that have events in the match. */
+  /** The teams that have figures. */
   sides: Side[];
-  figures: (Line & { key: FigureKey })[];
-  others: (Line & { action: ActionType })[];
-  own: (Line & { action: ActionType })[];
+  /** xG comes first, if there is any. */
+  rows: Row[];
+  /** The user's own and pinned actions. */
+  own: Row[];
   /** How many of the user's own actions found no room. */
   moreOwn: number;
-  teamless: Reading;
-  spanBefore: Span | null;
 };
 
-function isOwn({ preset, name }: ActionType): boolean {
-  return !preset || name !== null;
+const LEADING: Measure[] = [
+  "xg",
+  "possession",
+  "shots",
+  "onTarget",
+  "offTarget",
+  "ballKept",
+  "ballsWon",
+];
+const ORIGINS: Measure[] = ["setPiece", "afterLoss", "openPlay"];
+const PASSING: Measure[] = ["passes", "passRate", "intoFinalThird", "finalPasses"];
+const CONTESTS: Measure[] = ["duels", "duelRate", "losses", "ownLosses"];
+const MOST_OWN_ACTIONS = 8;
+/** A summary with fewer rows is filled up with the most frequent of the other actions. */
+const FULL_PAGE = 9;
+
+function read(tables: Tables, row: Row, whose: Whose): Reading | null {
+  return "subject" in row
+    ? figureOf(tables, { ...whose, ...row.subject })
+    : measure(tables, row.key, whose);
 }
 
-/** The lines of the Summary. What was never tagged is left out, not shown as 0. */
-export function summarise(tables: Tables, span: Span | null): Summary {
+export function cellOf(tables: Tables, row: Row, whose: Whose): Cell {
+  const reading = read(tables, row, whose);
+  const earlier = reading && spanBefore(tables, whose.span);
+  const before = earlier && read(tables, row, { ...whose, span: earlier });
+  const subject = "subject" in row ? row.subject : MEASURES[row.key];
+  // A span that is cut to the followed periods is no longer as long as the other.
+  const isEven = !reading?.selection.periods && !before?.selection.periods;
+  return {
+    reading,
+    before: isEven ? before : null,
+    isTagged: reading !== null || supportedPart(tables, { ...whose, ...subject }) !== null,
+  };
+}
+
+export function pinnedActions(tables: Tables): ActionType[] {
+  const ids = selectSettings(tables).pinnedActions ?? [];
+  return ids.flatMap((id) => findRow(tables.actionTypes, id) ?? []);
+}
+
+export function togglePin(tables: Tables, actionId: string): Change {
+  const ids = pinnedActions(tables).map(({ id }) => id);
+  return changeSettings(tables, {
+    pinnedActions: ids.includes(actionId)
+      ? ids.filter((id) => id !== actionId)
+      : [...ids, actionId],
+  });
+}
+
+const isOwn = ({ preset, name }: ActionType): boolean => !preset || name !== null;
+
+/** Which rows Summary has. They are those of the whole match, and the same in every span. */
+export function summarise(tables: Tables): Summary {
   const whole = selectStatistics(tables, null);
-  const before = span?.kind === "last" ? spanBefore(tables, span) : null;
-  const [now, earlier] = [
-    selectStatistics(tables, span),
-    before && selectStatistics(tables, before),
-  ];
-  const sides = SIDES.filter((side) => whole[side].team.actions.size > 0);
-
-  function lineOf(read: Read, shown: readonly Side[]): Line {
-    const of = (statistics: Statistics, side: Side): Reading | null =>
-      shown.includes(side) ? read(statistics[side]) : null;
-    const both = (from: Statistics): Line => ({ home: of(from, "home"), away: of(from, "away") });
-    return { ...both(now), ...(earlier && { before: both(earlier) }) };
-  }
-
-  function actionLine(action: ActionType): Line & { action: ActionType } {
-    const subject = { actionId: action.id };
-    const reader = rateOf(whole.all, subject).count > 0 ? rateOf : countOf;
-    return { action, ...lineOf(({ team }) => reader(team, subject), sides) };
-  }
-
-  const tagged = (key: FigureKey): Side[] =>
-    sides.filter((side) => PLANS[key].needs(whole[side]).count > 0);
-  const figures = (Object.keys(PLANS) as FigureKey[])
-    .filter((key) => tagged(key).length > 0 && (key !== "duels" || tagged("duelRate").length === 0))
-    .map((key) => ({
-      key,
-      ...lineOf(PLANS[key].read, MAY_BE_NIL.includes(key) ? sides : tagged(key)),
-    }));
-
+  const coverage = selectCoverage(tables);
+  const sides = SIDES.filter(
+    (side) => coverage[side].isTagged || measure(tables, "shots", { side, span: null }),
+  );
+  const isShown = (row: Row): boolean =>
+    sides.some((side) => {
+      const question = "subject" in row ? row.subject : MEASURES[row.key];
+      const reading = figureOf(tables, { side, ...question });
+      const isNoShot = row.key === "shots" && coverage[side].timed.length > 0;
+      if (!reading || (reading.count === 0 && !isNoShot)) return false;
+      return row.key !== "xg" || read(tables, row, { side, span: null }) !== null;
+    });
+  const shown = (keys: Measure[]): Row[] => keys.map((key) => ({ key })).filter(isShown);
+  const counted = (action: ActionType): Row => ({
+    key: "action",
+    action,
+    subject: { actionId: action.id },
+  });
   const actions = frequentActions(whole.all).filter(({ id }) =>
     sides.some((side) => whole[side].team.actions.has(id)),
   );
-  const own = actions.filter(isOwn);
-  const others = actions.filter((action) => !isOwn(action) && !action.kind && !action.goal);
+  const always = (id: string): Row[] => actions.filter((each) => each.id === id).map(counted);
+
+  const hasOutcomes = sides.some((side) => measure(tables, "onTarget", { side, span: null }));
+  const hasShots = shown(["shots"]).length > 0 && countOf(whole.all, MEASURES.shots).count > 0;
+  const leading = LEADING.filter((key) =>
+    key === "onTarget" || key === "offTarget" ? hasShots && hasOutcomes : isShown({ key }),
+  );
+  const passing = shown(PASSING);
+  const hasInto = passing.some(({ key }) => key === "intoFinalThird");
+  /** An action with one adjective alone, such as passes that all failed, is named with it. */
+  const exactly = (action: ActionType): Row => {
+    const [only, ...others] = variantsOf(whole.all, action);
+    return only && others.length === 0
+      ? { key: "action", action, subject: variantSubject(action, only) }
+      : counted(action);
+  };
+  const pinned = pinnedActions(tables);
+  const unpinned = actions.filter((action) => !pinned.includes(action));
+  const isAlways = ({ id }: ActionType): boolean => id === "corner" || id === "foul";
+  const presets = unpinned.filter((action) => !isOwn(action) && !isAlways(action));
+  const rows = [
+    ...leading.map((key) => ({ key })),
+    ...always("corner"),
+    ...shown(["crosses"]),
+    ...always("foul"),
+    ...passing.filter(({ key }) => key !== "finalPasses" || !hasInto),
+    ...presets.filter(({ kind }) => kind === "pass" && passing.length === 0).map(exactly),
+    ...(shown(ORIGINS).length > 0 ? ORIGINS.map((key) => ({ key })) : []),
+    ...shown(CONTESTS),
+  ];
+
+  const mine = unpinned.filter((action) => isOwn(action) && !isAlways(action));
+  const own = [...pinned, ...mine.slice(0, MOST_OWN_ACTIONS)].flatMap((action): Row[] => {
+    const rate: Row = { key: "actionRate", action, subject: { actionId: action.id, rated: true } };
+    const isListed = isAlways(action) && actions.includes(action);
+    return [...(isListed ? [] : [counted(action)]), ...(isShown(rate) ? [rate] : [])];
+  });
+  const others = presets
+    .filter(({ kind, goal }) => (!kind || kind === "setPiece") && !goal)
+    .slice(0, Math.max(0, FULL_PAGE - rows.length - own.length));
   return {
     sides,
-    figures,
-    others: others.slice(0, Math.max(0, FULL_PAGE - figures.length - own.length)).map(actionLine),
-    own: own.slice(0, MOST_OWN_ACTIONS).map(actionLine),
-    moreOwn: Math.max(0, own.length - MOST_OWN_ACTIONS),
-    teamless: countOf(now.none.team, { figure: "events" }),
-    spanBefore: before,
+    rows: [...rows, ...others.map(counted)],
+    own,
+    moreOwn: Math.max(0, mine.length - MOST_OWN_ACTIONS),
   };
 }

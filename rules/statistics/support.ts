@@ -122,7 +122,7 @@ function countIn(tables: Tables, side: Side, selection: Partial<Selection>): num
 function supportsZero(tables: Tables, side: Side, selection: Partial<Selection>): boolean {
   const { followed, alone } = selectCoverage(tables)[side];
   const { figure, span, playerId } = selection;
-  if (playerId && !alone) {
+  if (playerId && (!alone || figure === "scored")) {
     const { team, noPlayer } = selectStatistics(tables, null)[side];
     const all = countOf(team, selection).count;
     const named = all - countOf(noPlayer, selection).count;

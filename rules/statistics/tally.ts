@@ -14,8 +14,20 @@ export type Tally = {
   played: Partial<Record<PlayFigure, ActionCounts>>;
 };
 
-/** A number on screen, and the selection that lists exactly that many. A rate also has `successes`. */
-export type Reading = { count: number; successes?: number; selection: Partial<Selection> };
+/** A number on screen, and the selection that lists exactly `count` events. */
+export type Reading = {
+  count: number;
+  selection: Partial<Selection>;
+  /** Of a rate. */
+  successes?: number;
+  /** Of possession, in whole per cent. */
+  share?: number;
+  /** Of shots. `unplaced` of them lack a place, and add nothing to it. */
+  xg?: { total: number; unplaced: number };
+};
+
+/** Fewer attempts say nothing about a player. */
+const FEWEST_ATTEMPTS = 5;
 
 export function emptyTally(parts: Partial<Selection>): Tally {
   return { parts, actions: new Map(), played: {} };
@@ -50,26 +62,18 @@ export function countOf(tally: Tally, subject: Partial<Subject>): Reading {
   return { count, selection: { ...tally.parts, ...subject } };
 }
 
-/** Successes over successes plus failures. */
-export function rateOf(tally: Tally, subject: Partial<Subject>): Reading {
-  const successes = countOf(tally, { ...subject, outcome: "success" }).count;
-  return { ...countOf(tally, { ...subject, rated: true }), successes };
+/** A share or a rate in whole per cent; `null` for a count, or a player's rate of too few. */
+export function percentOf({ count, successes, share, selection }: Reading): number | null {
+  if (successes === undefined) return share ?? null;
+  return count < (selection.playerId ? FEWEST_ATTEMPTS : 1)
+    ? null
+    : Math.round((100 * successes) / count);
 }
 
-/** The rate or, if no outcome was tagged, the plain count. */
-export function rateOrCount(tally: Tally, subject: Partial<Subject>): Reading {
-  const rate = rateOf(tally, subject);
-  return rate.count > 0 ? rate : countOf(tally, subject);
-}
-
-/** A rate in whole per cent; `null` for a count, or a rate of nothing. */
-export function percentOf({ count, successes }: Reading): number | null {
-  return successes === undefined || count === 0 ? null : Math.round((100 * successes) / count);
-}
-
-/** What a reading is compared and sorted by. */
-export function sizeOf(reading: Reading): number {
-  return percentOf(reading) ?? reading.count;
+/** What a reading is compared and sorted by; `null` for a rate of too few. */
+export function sizeOf(reading: Reading): number | null {
+  if (reading.successes !== undefined) return percentOf(reading);
+  return reading.share ?? reading.xg?.total ?? reading.count;
 }
 
 export function variantSubject(
@@ -86,19 +90,29 @@ export function variantsOf({ actions }: Tally, action: ActionType): (Adjective |
   return [...action.adjectives, undefined].filter((variant) => variants.has(variant));
 }
 
-/** The actions that have events, hidden ones too, under their categories in the library's order. */
-export function countedGroups(
-  { actions }: Tally,
+type Group = { category: Category; actions: ActionType[] };
+
+/** Some actions under their categories, in the library's order. */
+export function groupsOf(
+  actions: readonly ActionType[],
   categories: Tables["categories"],
-): { category: Category; actions: ActionType[] }[] {
-  const counted = [...actions.values()].map(({ action }) => action).sort(bySortIndex);
+): Group[] {
+  const ordered = [...actions].sort(bySortIndex);
   return [...categories]
     .sort((a, b) => a.index - b.index)
     .map((category) => ({
       category,
-      actions: counted.filter(({ categoryId }) => categoryId === category.id),
+      actions: ordered.filter(({ categoryId }) => categoryId === category.id),
     }))
     .filter((group) => group.actions.length > 0);
+}
+
+/** The actions that have events, hidden ones too. */
+export function countedGroups({ actions }: Tally, categories: Tables["categories"]): Group[] {
+  return groupsOf(
+    [...actions.values()].map(({ action }) => action),
+    categories,
+  );
 }
 
 export function countedActions(tally: Tally, categories: Tables["categories"]): ActionType[] {

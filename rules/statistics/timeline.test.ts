@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
 import { PERIODS } from "@/rules/core/model";
 import { formatMinute, halvesOf, MINUTE, SECOND, type MatchTime } from "@/rules/core/time";
-import { addToTimeline, emptyTimeline, trimTimeline } from "./timeline";
+import { binAt, emptyTimeline, trimTimeline } from "./timeline";
 
 function timelineWith(time: MatchTime, periodLengthMin = 45) {
   const timeline = emptyTimeline(halvesOf(periodLengthMin));
-  addToTimeline(timeline, time, "home");
+  binAt(timeline, time)!.counts.home += 1;
   return trimTimeline(timeline);
 }
 

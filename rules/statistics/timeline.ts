@@ -1,6 +1,6 @@
 import { createSelector } from "reselect";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { PERIODS, type Period, type Tables } from "@/rules/core/model";
+import { PERIODS, SIDES, type Period, type Side, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import {
   MINUTE,
@@ -13,6 +13,7 @@ import {
 import type { Span } from "@/rules/log/span";
 import { ownerOf, type Owner } from "@/rules/match/owner";
 import { selectSquads } from "@/rules/match/squads";
+import { selectIncidents } from "./incidents";
 
 const BIN_MINUTES = 5;
 /** The last of these is open-ended, so a clock that was left running adds no more. */
@@ -24,12 +25,14 @@ export type Bin = {
   to: number | null;
   added: boolean;
   counts: Record<Owner, number>;
+  /** The goals that count for each team. */
+  goals: Record<Side, number>;
 };
 /** `end` is the match minute at which the period's regular time ends. */
 export type PeriodBins = { period: Period; length: number; end: number; bins: Bin[] };
 
 function bin(from: number, to: number | null, added: boolean): Bin {
-  return { from, to, added, counts: { home: 0, away: 0, none: 0 } };
+  return { from, to, added, counts: { home: 0, away: 0, none: 0 }, goals: { home: 0, away: 0 } };
 }
 
 export function emptyTimeline(format: MatchFormat): PeriodBins[] {
@@ -50,17 +53,16 @@ function binsBefore(seconds: number): number {
   return Math.max(0, Math.ceil(seconds / (BIN_MINUTES * 60)) - 1);
 }
 
-export function addToTimeline(timeline: PeriodBins[], time: MatchTime, owner: Owner): void {
+export function binAt(timeline: PeriodBins[], time: MatchTime): Bin | undefined {
   const period = timeline[time.period - 1];
-  if (!period) return;
+  if (!period) return undefined;
   const seconds = Math.floor(time.clockMs / SECOND);
   const over = seconds - period.length * 60;
   const at =
     over > 0
       ? period.bins.length - ADDED_BINS + Math.min(ADDED_BINS - 1, binsBefore(over))
       : binsBefore(seconds);
-  const found = period.bins[at];
-  if (found) found.counts[owner] += 1;
+  return period.bins[at];
 }
 
 function isUsed({ counts }: Bin): boolean {
@@ -94,10 +96,20 @@ export const selectTimeline: (tables: Tables) => PeriodBins[] = createSelector(
     (tables: Tables) => tables.events,
     (tables: Tables) => required(selectSquads(tables)),
     selectFormat,
+    selectIncidents,
   ],
-  (events, squads, format) => {
+  (events, squads, format, incidents) => {
     const timeline = emptyTimeline(format);
-    for (const event of events) addToTimeline(timeline, event, ownerOf(event, squads));
+    for (const event of events) {
+      const found = binAt(timeline, event);
+      if (found) found.counts[ownerOf(event, squads)] += 1;
+    }
+    for (const side of SIDES) {
+      for (const goal of incidents[side].goals) {
+        const found = binAt(timeline, goal);
+        if (found) found.goals[side] += 1;
+      }
+    }
     return trimTimeline(timeline);
   },
 );

@@ -3,7 +3,7 @@ import { createSelector } from "reselect";
 import type { ActionKind, Side, Tables } from "@/rules/core/model";
 import { PITCH, type Point } from "@/rules/core/pitch";
 import { isShot } from "@/rules/library/kinds";
-import { select, selectionOf } from "@/rules/log/selection";
+import { selectAmong, selectionOf } from "@/rules/log/selection";
 import { isMost } from "./coverage";
 import { selectCounted } from "./statistics";
 import { figureOf, type Question } from "./support";
@@ -39,23 +39,23 @@ export const selectXg: (tables: Tables) => ReadonlyMap<number, number> = createS
   },
 );
 
-/** `count` is of the shots; `unplaced` of them lack a place, and add nothing to `xg`. */
-export type XgReading = Reading & { xg: number; unplaced: number };
+const selectShots = createSelector([selectCounted], (counted) =>
+  counted.filter(({ action }) => isShot(action.kind)).map(({ event }) => event),
+);
 
-function totalOf(tables: Tables, question: Question): XgReading | null {
+function totalOf(tables: Tables, question: Question): Reading | null {
   const shots = figureOf(tables, { ...question, figure: "shots" });
   if (!shots) return null;
   const chances = selectXg(tables);
-  const known = select(tables, selectionOf(shots.selection)).flatMap(
-    ({ id }) => chances.get(id) ?? [],
-  );
-  return { ...shots, xg: sum(known), unplaced: shots.count - known.length };
+  const listed = selectAmong(tables, selectShots(tables), selectionOf(shots.selection));
+  const known = listed.flatMap(({ id }) => chances.get(id) ?? []);
+  return { ...shots, xg: { total: sum(known), unplaced: shots.count - known.length } };
 }
 
 /** A team's or a player's xG, or `null` where the record does not support it. */
-export function xgTotal(tables: Tables, question: Question & { side: Side }): XgReading | null {
+export function xgTotal(tables: Tables, question: Question & { side: Side }): Reading | null {
   const team = totalOf(tables, { side: question.side });
-  if (!team || !isMost(team.count - team.unplaced, team.count)) return null;
+  if (!team?.xg || !isMost(team.count - team.xg.unplaced, team.count)) return null;
   const total = (question.span ?? question.playerId) ? totalOf(tables, question) : team;
-  return total && (total.count === 0 || total.unplaced < total.count) ? total : null;
+  return total && (total.count === 0 || total.xg?.unplaced !== total.count) ? total : null;
 }

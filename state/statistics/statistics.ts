@@ -1,11 +1,18 @@
 import { create } from "zustand";
 import { i18n } from "@/i18n";
-import type { Period, Side } from "@/rules/core/model";
+import type { Side } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
 import { NONE, type Subject } from "@/rules/log/subject";
 import type { Zone } from "@/rules/log/zones";
 import { findMember, selectSquads } from "@/rules/match/squads";
-import { ratePlayer, type Order, type PlayerLine } from "@/rules/statistics/players";
+import {
+  ratePlayer,
+  type ColumnGroup,
+  type Order,
+  type PlayerLine,
+} from "@/rules/statistics/players";
+import { choiceOf, type SpanChoice } from "@/rules/statistics/spans";
+import { togglePin } from "@/rules/statistics/summary";
 import { perform, useTables } from "@/state/core/tables";
 import { performWithUndo } from "@/state/core/undo";
 
@@ -16,7 +23,7 @@ export type Drawing = (typeof DRAWINGS)[number];
 
 export type StatisticsView = {
   page: Page;
-  span: "match" | Period | "last";
+  span: SpanChoice;
   /** The team on Pitch and Players; `null` until the analyst chooses one. */
   side: Side | null;
   /** What Pitch shows. `subject` is `null` until the analyst chooses one. */
@@ -26,7 +33,12 @@ export type StatisticsView = {
   /** The zone that a number brought with it to Pitch. */
   zone: Zone | null;
   drawing: Drawing;
+  /** Whether Pitch shows the shots of `subject` as Moves, and which one is drawn. */
+  moves: boolean;
+  shotId: number | null;
   order: Order;
+  /** The columns of Players, where not all of them fit. */
+  columns: ColumnGroup;
   /** Counts by player, of one action or of all; `null` counts by team. */
   byPlayer: { actionId: string | null } | null;
 };
@@ -40,7 +52,10 @@ const FIRST_VIEW: StatisticsView = {
   subject: null,
   zone: null,
   drawing: "zones",
+  moves: false,
+  shotId: null,
   order: { by: "number", descending: false },
+  columns: "attack",
   byPlayer: null,
 };
 
@@ -52,12 +67,12 @@ export function showInStatistics(parts: Partial<StatisticsView>): void {
 }
 
 export function showTeam(side: Side): void {
-  showInStatistics({ side, bothTeams: false, playerId: null });
+  showInStatistics({ side, bothTeams: false, playerId: null, shotId: null });
 }
 
 /** Whether Pitch's own controls can say this selection. */
-export function isMappable({ side, playerId, ids, span }: Partial<Selection>): boolean {
-  return side !== "none" && playerId !== NONE && !ids && span?.kind !== "range";
+export function isMappable({ side, playerId, ids }: Partial<Selection>): boolean {
+  return side !== "none" && playerId !== NONE && !ids;
 }
 
 export function showOnMap(selection: Partial<Selection>): void {
@@ -66,10 +81,12 @@ export function showOnMap(selection: Partial<Selection>): void {
   const side = (squads && findMember(squads, playerId)?.side) ?? selection.side;
   showInStatistics({
     page: "pitch",
+    span: choiceOf(useTables.getState(), selection.span),
     ...(side && side !== "none" ? { side, bothTeams: false } : { bothTeams: true }),
     playerId,
     subject: { figure, actionId, adjective, outcome },
     zone,
+    moves: false,
   });
 }
 
@@ -85,4 +102,8 @@ export function rate({ member, rating: was }: PlayerLine, mark: number): void {
     (tables) => ratePlayer(tables, member.id, rating),
     i18n.t("statistics.ratingWas", { player: member.shirtName, rating: was }),
   );
+}
+
+export function pinAction(actionId: string): void {
+  perform((tables) => togglePin(tables, actionId));
 }

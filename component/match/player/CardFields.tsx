@@ -8,11 +8,11 @@ import type { CardControl } from "./useCardForm";
 
 type Props = { control: CardControl };
 
-export function RoleFields({ control }: Props): ReactElement {
+export function RoleFields({ control, folded }: Props & { folded?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <RoleField control={control} />
+      <RoleField control={control} folded={folded} />
       <FormText
         multiline
         control={control}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,7 +9,14 @@ import { ROLE_CODES } from "@/rules/teams/roles";
 import type { CardControl } from "./useCardForm";
 
 /** Free text, which a tap on a listed role fills in and a second tap clears. */
-export function RoleField({ control }: { control: CardControl }): ReactElement {
+export function RoleField({
+  control,
+  folded,
+}: {
+  control: CardControl;
+  folded?: boolean;
+}): ReactElement {
+  const [open, setOpen] = useState(!folded);
   const { t } = useTranslation();
   const { field } = useController({ control, name: "role" });
   const chosen = listedRole(t, field.value);
@@ -22,18 +29,28 @@ export function RoleField({ control }: { control: CardControl }): ReactElement {
         placeholder={t("match.card.roleHint")}
         testID="player-role"
       />
+      {folded && (
+        <Pill
+          label={t("match.card.roles")}
+          icon={open ? "chevron-up" : "chevron-down"}
+          onPress={() => setOpen(!open)}
+          className="self-start"
+          testID="role-list"
+        />
+      )}
       <View className="flex-row flex-wrap justify-between gap-y-2">
-        {ROLE_CODES.map((code) => (
-          <Pill
-            key={code}
-            label={shortRole(t, code)}
-            spoken={`${shortRole(t, code)}, ${roleName(t, code)}`}
-            selected={code === chosen}
-            onPress={() => field.onChange(code === chosen ? "" : roleName(t, code))}
-            className="w-[23%]"
-            testID={`role-${code}`}
-          />
-        ))}
+        {open &&
+          ROLE_CODES.map((code) => (
+            <Pill
+              key={code}
+              label={shortRole(t, code)}
+              spoken={`${shortRole(t, code)}, ${roleName(t, code)}`}
+              selected={code === chosen}
+              onPress={() => field.onChange(code === chosen ? "" : roleName(t, code))}
+              className="w-[23%]"
+              testID={`role-${code}`}
+            />
+          ))}
       </View>
     </View>
   );

@@ -1,19 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useSave } from "@/component/form/useSave";
+import { useDraft } from "@/component/form/useDraft";
 import { listedRole, roleName } from "@/i18n/roles";
 import { matchPlayerOf } from "@/rules/match/lineupEdits";
 import {
   cardForm,
   cardSoFar,
+  changePlayerCard,
   typedCard,
   type Card,
   type TypedCard,
 } from "@/rules/match/playerCard";
-import { useTables } from "@/state/core/tables";
-import { dismissToast, showRefusal, showToast } from "@/state/core/toast";
+import { perform, useTables } from "@/state/core/tables";
+import { dismissToast, showToast } from "@/state/core/toast";
 import { savePlayerCard } from "@/state/match/playerCard";
 
 export type CardControl = Control<TypedCard, unknown, Card>;
@@ -28,38 +29,20 @@ type CardForm = {
 export function useCardForm(playerId: string): CardForm {
   const { t } = useTranslation();
   const [opened] = useState(() => matchPlayerOf(useTables.getState(), playerId));
-  const [failed, setFailed] = useState(false);
   const form = useForm({
     resolver: zodResolver(cardForm),
     mode: "onChange",
     defaultValues: { ...typedCard(opened), role: roleName(t, opened.role) },
   });
-  const { subscribe, control, formState } = form;
+  const coded = (card: Card): Card => ({ ...card, role: listedRole(t, card.role) ?? card.role });
 
-  const store = useCallback(
-    async (card: Card) => {
-      const role = listedRole(t, card.role) ?? card.role;
-      const refusal = await savePlayerCard(playerId, { ...card, role });
-      setFailed(refusal !== null);
-      return refusal;
-    },
-    [playerId, t],
-  );
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, type }) => {
-          if (type !== "change") return;
-          void store(cardSoFar(values, opened.rating)).then(
-            (refusal) => refusal && showRefusal(refusal),
-          );
-        },
-      }),
-    [subscribe, store, opened],
-  );
+  function keep(typed: TypedCard): boolean {
+    const card = coded(cardSoFar(typed, opened.rating));
+    const isStored = perform((tables) => changePlayerCard(tables, playerId, card)) !== null;
+    return isStored && cardForm.safeParse(typed).success;
+  }
 
-  const fault = Object.values(formState.errors)[0]?.message;
+  const fault = Object.values(form.formState.errors)[0]?.message;
   // The card is longer than the screen, so the field at fault may be out of view.
   function onInvalid(): void {
     if (fault) showToast({ text: t(fault, { defaultValue: fault }), isError: true });
@@ -67,6 +50,10 @@ export function useCardForm(playerId: string): CardForm {
 
   useEffect(() => (fault ? dismissToast : undefined), [fault]);
 
-  const keepsDraft = !failed && !fault;
-  return { control, finish: useSave(form, store, { keepsDraft, onInvalid }).save };
+  const { save } = useDraft(form, {
+    keep,
+    store: (card) => savePlayerCard(playerId, coded(card)),
+    onInvalid,
+  });
+  return { control: form.control, finish: save };
 }

@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
+import { AloneNote } from "@/component/statistics/CoverageNotes";
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
 import type { Review } from "@/component/statistics/review";
 import { EmptyNote } from "@/component/ui/EmptyNote";
@@ -9,7 +10,7 @@ import { Pill } from "@/component/ui/Pill";
 import { pillRow } from "@/component/ui/PillRow";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
-import type { ActionType } from "@/rules/core/model";
+import { SIDES, type ActionType } from "@/rules/core/model";
 import { playerCountLines, teamLines } from "@/rules/statistics/counts";
 import { selectStatistics } from "@/rules/statistics/statistics";
 import { countedActions } from "@/rules/statistics/tally";
@@ -81,11 +82,12 @@ export const CountsPage = memo(function CountsPage({ review }: { review: Review 
     </View>
   );
   return (
-    <View className="flex-1">
+    <View className="flex-1 pt-1.5">
       <Choices
         choices={["teams", "players", ...actions]}
         chosen={byPlayer ? (action ?? "players") : "teams"}
       />
+      <AloneNote review={review} sides={SIDES} />
       {byPlayer ? (
         <List
           {...LIST}
@@ -102,7 +104,7 @@ export const CountsPage = memo(function CountsPage({ review }: { review: Review 
           key="teams"
           data={lines}
           renderItem={({ item }) => (
-            <TeamCountRow squads={squads} statistics={statistics} line={item} />
+            <TeamCountRow review={review} statistics={statistics} line={item} />
           )}
           ListFooterComponent={footer}
           testID="count-list"

@@ -3,17 +3,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { variantId, variantName } from "@/component/log/selectionWords";
 import { Pickable } from "@/component/statistics/picking";
+import { NOTHING } from "@/component/statistics/readingWords";
+import type { Review } from "@/component/statistics/review";
 import { nameOf } from "@/i18n/names";
 import type { Category } from "@/rules/core/model";
 import type { Owner } from "@/rules/match/owner";
 import type { Squads } from "@/rules/match/squads";
-import type { TeamLine } from "@/rules/statistics/counts";
+import { isTrueZero, type TeamLine } from "@/rules/statistics/counts";
 import type { Statistics } from "@/rules/statistics/statistics";
 import { countOf } from "@/rules/statistics/tally";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { colors, fonts, GUTTER, textSizes } from "@/theme/tokens";
 
-type Props = { squads: Squads; statistics: Statistics; line: TeamLine };
+type Props = { review: Review; statistics: Statistics; line: TeamLine };
 
 function CategoryBand({ squads, category }: { squads: Squads; category: Category }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +33,8 @@ function CategoryBand({ squads, category }: { squads: Squads; category: Category
 }
 
 /** Home's number on the left and away's on the right; events with no team go under the label. */
-export function TeamCountRow({ squads, statistics, line }: Props): ReactElement {
+export function TeamCountRow({ review, statistics, line }: Props): ReactElement {
+  const { tables, squads, span } = review;
   const { t } = useTranslation();
   if (line.kind === "category") return <CategoryBand squads={squads} category={line.category} />;
   const name =
@@ -44,11 +47,12 @@ export function TeamCountRow({ squads, statistics, line }: Props): ReactElement 
     if (owner === "none" && count === 0) return null;
     const who = owner === "none" ? t("statistics.noTeam") : squads[owner].team.name;
     const id = line.kind === "variant" ? variantId(t, name, line.variant) : name;
+    const isKnown = count > 0 || owner === "none" || isTrueZero(tables, line, owner, span);
     const isUnsplit = line.kind === "action" && line.action.adjectives.length === 0;
     return (
       <Pickable
         selection={selection}
-        label={`${line.kind === "variant" ? `${name}, ${label}` : name}, ${who} ${count}`}
+        label={`${line.kind === "variant" ? `${name}, ${label}` : name}, ${who} ${isKnown ? count : t("statistics.notTagged")}`}
         style={[styles.cell, styles[owner]]}
         // An action with no adjectives has one number for its total and its events with none.
         testID={isUnsplit ? `count-${owner}-${variantId(t, name, undefined)}` : undefined}
@@ -58,7 +62,7 @@ export function TeamCountRow({ squads, statistics, line }: Props): ReactElement 
           testID={line.kind === "total" ? `total-${owner}` : `count-${owner}-${id}`}
           style={owner === "none" ? styles.minor : type}
         >
-          {count}
+          {isKnown ? count : NOTHING}
         </Text>
       </Pickable>
     );

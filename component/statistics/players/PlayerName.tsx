@@ -3,20 +3,25 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { CardIcon } from "@/component/statistics/CardIcon";
+import { NOTHING } from "@/component/statistics/readingWords";
 import { Tappable } from "@/component/touch/Tappable";
 import type { PlayerLine } from "@/rules/statistics/players";
+import type { SpanChoice } from "@/rules/statistics/spans";
 import { edgeOn, textOn } from "@/theme/contrast";
 import { fonts, TOUCH } from "@/theme/tokens";
 import { table, TIGHT } from "./table";
 
-/** His shirt, name, minutes and cards. It opens his card. */
-export function PlayerName({ line, kit }: { line: PlayerLine; kit: string }): ReactElement {
+type Props = { line: PlayerLine; kit: string; span?: SpanChoice };
+
+/** His shirt, name, minutes and cards. It opens his card, on the same span. */
+export function PlayerName({ line, kit, span }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, minutes, cards } = line;
   const id = `${member.side}-${member.number}`;
   const spoken = [
-    `${member.number} ${member.shirtName} ${minutes ?? 0} ${t("statistics.minutesPlayed")}`,
+    `${member.number} ${member.shirtName}`,
+    ...(minutes === null ? [] : [`${minutes} ${t("statistics.minutesPlayed")}`]),
     ...cards.map((card) => t(`common.card.${card}`)),
   ];
   return (
@@ -24,7 +29,7 @@ export function PlayerName({ line, kit }: { line: PlayerLine; kit: string }): Re
       role="button"
       aria-label={spoken.join(", ")}
       accessibilityHint={t("statistics.openCard")}
-      onPress={() => navigation.navigate("PlayerCard", { playerId: member.id })}
+      onPress={() => navigation.navigate("PlayerCard", { playerId: member.id, span })}
       testID={`player-row-${id}`}
       className="active:opacity-60"
       style={table.who}
@@ -44,7 +49,8 @@ export function PlayerName({ line, kit }: { line: PlayerLine; kit: string }): Re
         </Text>
         <View style={table.under}>
           <Text {...TIGHT} style={table.minutes}>
-            <Text testID={`minutes-${id}`}>{minutes ?? 0}</Text>′
+            <Text testID={`minutes-${id}`}>{minutes ?? NOTHING}</Text>
+            {minutes !== null && "′"}
           </Text>
           {cards.map((card, at) => (
             <CardIcon key={at} card={card} />

@@ -5,6 +5,7 @@ import { Pickable } from "@/component/statistics/picking";
 import { NOTHING, readingText, readingWords } from "@/component/statistics/readingWords";
 import { Tappable } from "@/component/touch/Tappable";
 import type { PlayerFigure, PlayerLine, Readings } from "@/rules/statistics/players";
+import type { SpanChoice } from "@/rules/statistics/spans";
 import { colors } from "@/theme/tokens";
 import { PlayerName } from "./PlayerName";
 import { table, TIGHT } from "./table";
@@ -21,22 +22,21 @@ function Cells({ figures, readings, name, id }: CellsProps): ReactElement[] {
   const { t } = useTranslation();
   return figures.map((figure) => {
     const reading = readings[figure];
-    const { main, detail } = readingWords(reading);
-    const label = `${name}, ${t(`statistics.figure.${figure}`)} ${readingText(reading)}`;
+    const { main, detail } = reading ? readingWords(reading) : { main: NOTHING, detail: "" };
+    const value = reading ? readingText(reading) : t("statistics.notTagged");
+    const label = `${name}, ${t(`statistics.row.${figure}`)} ${value}`;
     const testID = `${figure}-${id}`;
-    return reading.count === 0 ? (
-      <View
+    return !reading?.count ? (
+      <Text
         key={figure}
-        accessible
+        {...TIGHT}
         role="img"
         aria-label={label}
         testID={testID}
-        style={table.cell}
+        style={[table.main, table.nil]}
       >
-        <Text {...TIGHT} style={[table.main, table.nil]}>
-          {main}
-        </Text>
-      </View>
+        {main}
+      </Text>
     ) : (
       <Pickable
         key={figure}
@@ -74,25 +74,24 @@ type RowProps = {
   line: PlayerLine;
   kit: string;
   figures: readonly PlayerFigure[];
-  /** His place in the list of marks, which `onRate` opens there. */
-  place: number;
-  onRate: (place: number) => void;
+  span: SpanChoice;
+  onRate: (playerId: string) => void;
 };
 
 export const PlayerRow = memo(function PlayerRow(props: RowProps): ReactElement {
-  const { line, kit, figures, place, onRate } = props;
+  const { line, kit, figures, span, onRate } = props;
   const { t } = useTranslation();
   const { member, rating } = line;
   const id = `${member.side}-${member.number}`;
   return (
     <View style={table.row}>
-      <PlayerName line={line} kit={kit} />
-      <Cells figures={figures} readings={line} name={member.shirtName} id={id} />
+      <PlayerName line={line} kit={kit} span={span} />
+      <Cells figures={figures} readings={line.readings} name={member.shirtName} id={id} />
       <Tappable
         role="button"
         aria-label={`${member.shirtName}, ${t("statistics.column.rating")} ${rating ?? NOTHING}`}
         accessibilityHint={t("statistics.rate")}
-        onPress={() => onRate(place)}
+        onPress={() => onRate(member.id)}
         testID={`rating-${id}`}
         className="active:opacity-60"
         style={table.cell}

@@ -16,7 +16,8 @@ export function TableHead({ figures, order }: Props): ReactElement {
   function spokenName(by: Column): string {
     if (by === "number") return t("statistics.shirtNumber");
     if (by === "minutes") return t("statistics.minutesPlayed");
-    return by === "rating" ? t("statistics.column.rating") : t(`statistics.figure.${by}`);
+    if (by === "cards") return t("statistics.figure.cards");
+    return by === "rating" ? t("statistics.column.rating") : t(`statistics.row.${by}`);
   }
 
   function heading(by: Column, style: StyleProp<ViewStyle>): ReactElement {

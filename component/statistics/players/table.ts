@@ -23,6 +23,13 @@ export const table = StyleSheet.create({
     justifyContent: "center",
   },
   main: { fontFamily: fonts.condensed, fontSize: 18, lineHeight: 21, color: colors.ink },
-  nil: { color: colors.muted },
+  nil: {
+    flexGrow: 1,
+    flexBasis: TOUCH,
+    minWidth: TOUCH,
+    alignSelf: "center",
+    textAlign: "center",
+    color: colors.muted,
+  },
   detail: { fontFamily: fonts.condensed, fontSize: textSizes.fine, color: colors.muted },
 });

@@ -4,20 +4,25 @@ import { Text, View } from "react-native";
 import { variantId, variantName } from "@/component/log/selectionWords";
 import { PickedBar } from "@/component/statistics/PickedBar";
 import { Pickable, PickingScope, usePicking } from "@/component/statistics/picking";
-import { usePlayTables } from "@/component/statistics/review";
+import type { Review } from "@/component/statistics/review";
 import { nameOf } from "@/i18n/names";
-import type { Tables } from "@/rules/core/model";
 import type { Subject } from "@/rules/log/subject";
-import { selectSquads } from "@/rules/match/squads";
 import { playerTally, selectStatistics } from "@/rules/statistics/statistics";
 import { countedActions, countOf, variantsOf, variantSubject } from "@/rules/statistics/tally";
 
-function Lines({ tables, playerId }: { tables: Tables; playerId: string }): ReactElement {
+type Props = { review: Review; playerId: string };
+
+function Lines({ review, playerId }: Props): ReactElement {
+  const { tables, span } = review;
   const { t } = useTranslation();
   const { picked } = usePicking();
-  const tally = playerTally(selectStatistics(tables, null), playerId);
+  const tally = playerTally(selectStatistics(tables, span), playerId);
   if (tally.actions.size === 0) {
-    return <Text className="text-body text-muted">{t("statistics.noPlayerEvents")}</Text>;
+    return (
+      <Text className="text-body text-muted">
+        {t(span ? "statistics.nothingInSpan" : "statistics.noPlayerEvents")}
+      </Text>
+    );
   }
 
   function count(label: string, subject: Partial<Subject>, testID: string): ReactElement {
@@ -36,7 +41,7 @@ function Lines({ tables, playerId }: { tables: Tables; playerId: string }): Reac
   const line = (actionId: string | undefined, counts: ReactElement[]): ReactElement => (
     <View key={actionId ?? ""} className="border-b border-line">
       <View className="flex-row flex-wrap gap-x-1">{counts}</View>
-      {picked?.actionId === actionId && <PickedBar tables={tables} />}
+      {picked?.actionId === actionId && <PickedBar review={review} />}
     </View>
   );
 
@@ -63,15 +68,10 @@ function Lines({ tables, playerId }: { tables: Tables; playerId: string }): Reac
 }
 
 /** One player's events by action and adjective, kept up to date. */
-export const PlayerCounts = memo(function PlayerCounts(props: {
-  playerId: string;
-}): ReactElement | null {
-  const tables = usePlayTables();
+export const PlayerCounts = memo(function PlayerCounts(props: Props): ReactElement {
   return (
-    selectSquads(tables) && (
-      <PickingScope scope={props.playerId}>
-        <Lines tables={tables} playerId={props.playerId} />
-      </PickingScope>
-    )
+    <PickingScope scope={props.review.tables}>
+      <Lines {...props} />
+    </PickingScope>
   );
 });

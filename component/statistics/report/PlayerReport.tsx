@@ -1,19 +1,20 @@
 import { memo, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
+import { periodsName } from "@/component/log/selectionWords";
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
 import { SelectionMap } from "@/component/statistics/map/SelectionMap";
-import { PickedBar } from "@/component/statistics/PickedBar";
 import { usePicking } from "@/component/statistics/picking";
-import { readingWords } from "@/component/statistics/readingWords";
-import { useMatchTime, usePlayTables, type Review } from "@/component/statistics/review";
+import { NOTHING, readingWords, unplacedText } from "@/component/statistics/readingWords";
+import type { Review } from "@/component/statistics/review";
+import { spanTitle } from "@/component/statistics/SpanMenu";
 import { Tappable } from "@/component/touch/Tappable";
-import { kitsOf } from "@/component/ui/kits";
-import { minutesPlayed } from "@/rules/match/minutes";
-import { findMember, selectSquads, type Member } from "@/rules/match/squads";
-import { readingsOf, taggedFigures, type PlayerFigure } from "@/rules/statistics/players";
-import { playerTally, selectStatistics } from "@/rules/statistics/statistics";
-import { countOf } from "@/rules/statistics/tally";
+import { Pill } from "@/component/ui/Pill";
+import { rangeOf } from "@/rules/log/span";
+import { minutesOf, minutesPlayed } from "@/rules/match/minutes";
+import type { Member } from "@/rules/match/squads";
+import { cardFigures, type CardFigure } from "@/rules/statistics/players";
+import { spanOf, type SpanChoice } from "@/rules/statistics/spans";
 import type { Drawing } from "@/state/statistics/statistics";
 
 const TILE = "min-h-14 grow basis-[30%] items-center justify-center rounded-lg border-2 p-1";
@@ -37,80 +38,97 @@ function Face(props: { id: string; label: string; main: string; detail?: string 
   );
 }
 
-function Report({ review, member }: { review: Review; member: Member }): ReactElement {
+type Props = {
+  review: Review;
+  member: Member;
+  /** The span that the card was opened on, which is offered beside the whole match. */
+  offered: SpanChoice;
+  onSpan: (choice: SpanChoice) => void;
+};
+
+/** One player's minutes, figures and map. A figure puts its events on the map, to list or watch. */
+export const PlayerReport = memo(function PlayerReport(props: Props): ReactElement {
+  const { review, member, offered, onSpan } = props;
   const { t } = useTranslation();
-  const { tables, now } = review;
-  const [figure, setFigure] = useState<PlayerFigure | "events">("events");
+  const { tables, span, now } = review;
+  const [chosen, setChosen] = useState<CardFigure["key"]>("events");
   const [drawing, setDrawing] = useState<Drawing>("zones");
-  const readings = useMemo(() => {
-    const tally = playerTally(selectStatistics(tables, null), member.id);
-    return { events: countOf(tally, { figure: "events" }), ...readingsOf(tally) };
-  }, [tables, member.id]);
   const { pick } = usePicking();
-  const { selection } = readings[figure];
-  const hasEvents = readings.events.count > 0;
-  const minutes = minutesPlayed(tables, null, now).get(member.id) ?? 0;
-  const figures = hasEvents ? (["events", ...taggedFigures(tables, member.side)] as const) : [];
+  const figures = useMemo(() => cardFigures(tables, member, span), [tables, member, span]);
+  const shown = figures.find(({ key }) => key === chosen) ?? figures[0];
+  const minutes = minutesOf(
+    tables,
+    minutesPlayed(tables, span && rangeOf(tables, span), now),
+    member,
+  );
+  const part = spanOf(tables, offered, now);
 
   function redraw(change: () => void): void {
     pick(null);
     change();
   }
 
+  function labelOf({ key, reading }: CardFigure): string {
+    const { periods } = reading.selection;
+    const name = key === "events" ? t("statistics.figure.events") : t(`statistics.row.${key}`);
+    return [name, periods && periodsName(t, tables, periods), unplacedText(reading)]
+      .filter(Boolean)
+      .join("\n");
+  }
+
   return (
     <View className="gap-2">
+      {part && (
+        <View className="flex-row gap-1.5">
+          <Pill
+            fitted
+            label={spanTitle(t, tables, part)}
+            selected={span !== null}
+            onPress={() => redraw(() => onSpan(offered))}
+            testID="report-span"
+          />
+          <Pill
+            fitted
+            label={spanTitle(t, tables, null)}
+            selected={span === null}
+            onPress={() => redraw(() => onSpan("match"))}
+            testID="report-match"
+          />
+        </View>
+      )}
       <View className="flex-row flex-wrap gap-1.5">
         <View accessible className={`${TILE} border-field bg-field`}>
-          <Face id="minutes" label={t("statistics.minutesPlayed")} main={String(minutes)} />
+          <Face
+            id="minutes"
+            label={t("statistics.minutesPlayed")}
+            main={String(minutes ?? NOTHING)}
+          />
         </View>
-        {figures.map((each) => (
+        {figures.map((figure) => (
           <Tappable
-            key={each}
+            key={figure.key}
             role="radio"
-            aria-checked={each === figure}
+            aria-checked={figure === shown}
             accessibilityHint={t("statistics.pickHint")}
-            onPress={() => redraw(() => setFigure(each))}
-            className={`${TILE} active:opacity-60 ${each === figure ? "border-blue bg-field" : "border-line"}`}
+            onPress={() => redraw(() => setChosen(figure.key))}
+            className={`${TILE} active:opacity-60 ${figure === shown ? "border-blue bg-field" : "border-line"}`}
           >
-            <Face
-              id={each}
-              label={t(`statistics.figure.${each}`)}
-              {...readingWords(readings[each])}
-            />
+            <Face id={figure.key} label={labelOf(figure)} {...readingWords(figure.reading)} />
           </Tappable>
         ))}
       </View>
-      {hasEvents && (
+      {shown && (
         <SelectionMap
           review={review}
-          selection={selection}
+          selection={shown.reading.selection}
           side={member.side}
           drawing={drawing}
           drawings={["zones", "marks"]}
           onDrawing={(next) => redraw(() => setDrawing(next))}
         >
-          <PageListAndWatch selection={selection} />
+          <PageListAndWatch selection={shown.reading.selection} />
         </SelectionMap>
       )}
     </View>
   );
-}
-
-/** The bar of a zone or mark picked on the report, which shares a `PickingScope` with it. */
-export function ReportPick(): ReactElement {
-  return <PickedBar tables={usePlayTables()} />;
-}
-
-/** One player's minutes, figures and map. A figure puts its events on the map, to list or watch. */
-export const PlayerReport = memo(function PlayerReport(props: {
-  playerId: string;
-}): ReactElement | null {
-  const tables = usePlayTables();
-  const now = useMatchTime();
-  const review = useMemo((): Review | null => {
-    const squads = selectSquads(tables);
-    return squads && { tables, squads, kits: kitsOf(squads), span: null, now };
-  }, [tables, now]);
-  const member = review && findMember(review.squads, props.playerId);
-  return review && member ? <Report review={review} member={member} /> : null;
 });

@@ -1,19 +1,16 @@
 import { useMemo, type ComponentType, type ReactElement } from "react";
-import { View } from "react-native";
-import { useIsShort } from "@/component/frame/useIsShort";
+import { useTranslation } from "react-i18next";
+import { BandScreen } from "@/component/frame/BandScreen";
 import { CountsPage } from "@/component/statistics/counts/CountsPage";
 import { PitchPage } from "@/component/statistics/map/PitchPage";
 import { PageTabs } from "@/component/statistics/PageTabs";
 import { PickedBar } from "@/component/statistics/PickedBar";
 import { PickingScope } from "@/component/statistics/picking";
 import { PlayersPage } from "@/component/statistics/players/PlayersPage";
-import { useMatchTime, type Review } from "@/component/statistics/review";
-import { SpanPills } from "@/component/statistics/SpanPills";
+import { useReview, type Review } from "@/component/statistics/review";
+import { SpanMenu } from "@/component/statistics/SpanMenu";
 import { SummaryPage } from "@/component/statistics/summary/SummaryPage";
-import { kitsOf } from "@/component/ui/kits";
 import type { Tables } from "@/rules/core/model";
-import type { Span } from "@/rules/log/span";
-import { playedPeriods } from "@/rules/match/played";
 import type { Squads } from "@/rules/match/squads";
 import { useStatisticsView, type Page } from "@/state/statistics/statistics";
 
@@ -26,30 +23,18 @@ const PAGE_VIEWS: Record<Page, ComponentType<{ review: Review }>> = {
 
 /** The four pages of Statistics, over one span. */
 export function Report({ tables, squads }: { tables: Tables; squads: Squads }): ReactElement {
+  const { t } = useTranslation();
   const view = useStatisticsView();
-  const now = useMatchTime();
-  const short = useIsShort();
-  const isGone = typeof view.span === "number" && !playedPeriods(tables).includes(view.span);
-  const chosen = isGone ? "match" : view.span;
-  const kits = useMemo(() => kitsOf(squads), [squads]);
-  const review = useMemo((): Review => {
-    const span: Span | null =
-      typeof chosen === "number"
-        ? { kind: "period", period: chosen }
-        : chosen === "last"
-          ? { kind: "last", now }
-          : null;
-    return { tables, squads, kits, span, now };
-  }, [tables, squads, kits, chosen, now]);
+  const review = useReview(tables, squads, view.span);
+  const scope = useMemo(() => [view, tables.events], [view, tables.events]);
   const PageView = PAGE_VIEWS[view.page];
   return (
-    <PickingScope scope={view}>
-      <View className={short ? "flex-row items-center pl-4" : undefined}>
-        <PageTabs chosen={view.page} className={short ? "shrink grow" : undefined} />
-        <SpanPills tables={tables} chosen={chosen} />
-      </View>
-      <PageView review={review} />
-      <PickedBar tables={tables} offersMap={view.page !== "pitch"} />
-    </PickingScope>
+    <BandScreen title={t("common.tab.statistics")} action={<SpanMenu review={review} />}>
+      <PickingScope scope={scope}>
+        <PageTabs chosen={view.page} />
+        <PageView review={review} />
+        <PickedBar review={review} offersMap={view.page !== "pitch"} />
+      </PickingScope>
+    </BandScreen>
   );
 }

@@ -1,59 +1,80 @@
-import type { ReactElement } from "react";
+import type { TFunction } from "i18next";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { periodsName, variantName } from "@/component/log/selectionWords";
 import { Pickable } from "@/component/statistics/picking";
-import { NOTHING, readingText, readingWords } from "@/component/statistics/readingWords";
+import {
+  NOTHING,
+  readingText,
+  readingWords,
+  unplacedText,
+} from "@/component/statistics/readingWords";
 import type { Review } from "@/component/statistics/review";
-import { SIDES, type Side } from "@/rules/core/model";
-import type { Line } from "@/rules/statistics/summary";
-import { percentOf, sizeOf, type Reading } from "@/rules/statistics/tally";
-import { edgeOn } from "@/theme/contrast";
+import { nameOf } from "@/i18n/names";
+import type { Side } from "@/rules/core/model";
+import { findAdjective } from "@/rules/library/library";
+import { selectCoverage } from "@/rules/statistics/coverage";
+import { cellOf, type Row } from "@/rules/statistics/summary";
+import { sizeOf, type Reading } from "@/rules/statistics/tally";
 import { colors, textSizes } from "@/theme/tokens";
+import { INSET, ShareBar, type Part } from "./ShareBar";
 
-type Props = {
-  review: Review;
-  /** The teams that have events. With one, the line is a label and a value. */
-  sides: readonly Side[];
-  label: string;
-  line: Line;
-  /** Ends the values' testIDs. */
-  id: string;
-};
-
-function trendOf(now: Reading, before: Reading): string {
-  if (now.successes !== undefined && (now.count === 0 || before.count === 0)) return "";
-  return ["▼ ", "= ", "▲ "][Math.sign(sizeOf(now) - sizeOf(before)) + 1] ?? "";
+/** `id` ends the values' testIDs. */
+function namesOf(t: TFunction, row: Row): { label: string; id: string } {
+  if (!("action" in row)) return { label: t(`statistics.row.${row.key}`), id: row.key };
+  const { action, subject } = row;
+  const id = nameOf.action(t, action);
+  if (subject.rated) return { label: t("statistics.rateOf", { action: id }), id: `${id}-rate` };
+  if (subject.adjective) {
+    return { label: `${id} · ${variantName(t, findAdjective(action, subject.adjective))}`, id };
+  }
+  const plural =
+    action.name === null && (action.id === "corner" || action.id === "foul") && action.id;
+  return { label: plural ? t(`statistics.row.${plural}`) : id, id };
 }
 
-function Value({ review, sides, label, line, id, side }: Props & { side: Side }): ReactElement {
+function trendOf(now: Reading, before: Reading): string {
+  const [size, was] = [sizeOf(now), sizeOf(before)];
+  if (size === null || was === null) return "";
+  if (readingWords(now).main === readingWords(before).main) return "= ";
+  return size > was ? "▲ " : "▼ ";
+}
+
+type ValueProps = { part: Part; who: string; label: string; id: string; right: boolean };
+
+function Value({ part, who, label, id, right }: ValueProps): ReactElement {
   const { t } = useTranslation();
-  const [reading, before] = [line[side], line.before?.[side]];
-  const { name } = review.squads[side].team;
-  const place = [styles.value, (side === "away" || sides.length === 1) && styles.right];
+  const { reading, before, isTagged, side } = part;
+  const place = [styles.value, right && styles.right];
   if (!reading) {
+    const notTagged = t("statistics.notTagged");
     return (
-      <View
-        accessible
-        role="img"
-        aria-label={`${name}: ${t("statistics.notTagged")}`}
-        style={place}
-      >
-        <Text style={styles.detail}>{NOTHING}</Text>
+      <View accessible role="img" aria-label={`${label}, ${who}: ${notTagged}`} style={place}>
+        <Text maxFontSizeMultiplier={1.3} style={styles.detail}>
+          {isTagged ? NOTHING : notTagged}
+        </Text>
       </View>
     );
   }
   const { main, detail } = readingWords(reading);
   const was = before ? t("statistics.was", { value: readingText(before) }) : "";
+  const unplaced = unplacedText(reading);
   return (
     <Pickable
       selection={reading.selection}
-      label={[label, `${name} ${readingText(reading)}`, was].filter(Boolean).join(", ")}
+      label={[label, `${who} ${readingText(reading)}`, unplaced, was].filter(Boolean).join(", ")}
       style={place}
     >
       <Text testID={`summary-${side}-${id}`} maxFontSizeMultiplier={1.3} style={styles.main}>
         {main}
         {detail ? <Text style={styles.detail}>{` ${detail}`}</Text> : null}
       </Text>
+      {unplaced ? (
+        <Text testID={`unplaced-${side}`} maxFontSizeMultiplier={1.1} style={styles.before}>
+          {unplaced}
+        </Text>
+      ) : null}
       {before && (
         <Text testID={`before-${side}-${id}`} maxFontSizeMultiplier={1.3} style={styles.before}>
           {trendOf(reading, before) + was}
@@ -63,48 +84,55 @@ function Value({ review, sides, label, line, id, side }: Props & { side: Side })
   );
 }
 
-/** Two teams share the bar. A lone rate fills its per cent of it, and a lone count has none. */
-function Bar({ review: { kits }, line }: Props): ReactElement {
-  const shown = SIDES.flatMap((side) => {
-    const reading = line[side];
-    return reading ? [{ side, size: sizeOf(reading), percent: percentOf(reading) }] : [];
-  });
-  const lone = shown.length === 1 ? shown[0] : undefined;
-  if (lone?.percent === null) return <View style={styles.rule} />;
-  const parts = shown.filter(({ size }) => size > 0);
-  const rest = lone ? 100 - lone.size : Number(parts.length === 0);
-  return (
-    <View style={styles.bar}>
-      {parts.map(({ side, size }) => (
-        <View
-          key={side}
-          style={[
-            styles.part,
-            { flex: size, backgroundColor: kits[side], borderColor: edgeOn(kits[side]) },
-          ]}
-        />
-      ))}
-      {rest > 0 && <View style={[styles.part, styles.rest, { flex: rest }]} />}
-    </View>
-  );
-}
+type Props = {
+  review: Review;
+  /** With one team, the row is a label and a value. */
+  sides: readonly Side[];
+  row: Row;
+};
 
-export function PairedBar(props: Props): ReactElement {
-  const { sides, label } = props;
-  const isPair = sides.length > 1;
+export const PairedBar = memo(function PairedBar({ review, sides, row }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { tables, squads, kits, span } = review;
+  const coverage = selectCoverage(tables);
+  const { label, id } = namesOf(t, row);
+  const parts = sides.map((side) => ({ side, ...cellOf(tables, row, { side, span }) }));
+  const covered = parts.flatMap(({ side, reading }) => {
+    const periods = reading?.selection.periods;
+    return reading ? { side, text: periods ? periodsName(t, tables, periods) : "" } : [];
+  });
+  const isEven = covered.every(({ text }) => text === covered[0]?.text);
+  const periods = isEven
+    ? covered[0]?.text
+    : covered
+        .flatMap(({ side, text }) => (text ? `${squads[side].team.code}: ${text}` : []))
+        .join("\n");
+  const [first, second] = parts.map((part, at) => (
+    <Value
+      key={part.side}
+      {...{ part, label, id }}
+      who={coverage[part.side].alone?.name ?? squads[part.side].team.name}
+      right={at === parts.length - 1}
+    />
+  ));
+  const isComparable = isEven && !coverage.home.alone === !coverage.away.alone;
   return (
     <View style={styles.row}>
-      {isPair && <Value {...props} side="home" />}
-      <Text style={[styles.label, isPair && styles.centred]}>{label}</Text>
-      <Value {...props} side={sides.at(-1) ?? "away"} />
-      <Bar {...props} />
+      {second && first}
+      <Text style={[styles.label, second && styles.centred]}>
+        {label}
+        {periods ? (
+          <Text testID={`periods-${id}`} style={styles.periods}>{`\n${periods}`}</Text>
+        ) : null}
+      </Text>
+      {second ?? first}
+      <ShareBar {...{ kits, parts, isComparable }} />
     </View>
   );
-}
+});
 
 /** The bar lies in the foot of the values' targets, so that a line is no taller than a thumb. */
 const FOOT = 12;
-const INSET = 6;
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "stretch", marginHorizontal: -INSET },
@@ -121,24 +149,6 @@ const styles = StyleSheet.create({
     fontSize: textSizes.caption,
     color: colors.ink,
   },
+  periods: { fontSize: textSizes.fine, color: colors.muted },
   centred: { textAlign: "center", paddingHorizontal: 0 },
-  bar: {
-    position: "absolute",
-    left: INSET,
-    right: INSET,
-    bottom: 5,
-    flexDirection: "row",
-    gap: 3,
-    pointerEvents: "none",
-  },
-  part: { height: 8, minWidth: 8, borderRadius: 4, borderWidth: 1 },
-  rest: { backgroundColor: colors.line, borderColor: colors.line },
-  rule: {
-    position: "absolute",
-    left: INSET,
-    right: INSET,
-    bottom: 5,
-    height: 1,
-    backgroundColor: colors.line,
-  },
 });

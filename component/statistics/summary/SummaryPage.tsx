@@ -1,21 +1,29 @@
-import { memo, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, Text, View } from "react-native";
-import { rangeName } from "@/component/log/selectionWords";
+import { Text, View } from "react-native";
+import { MoreNote, Note } from "@/component/statistics/CoverageNotes";
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
 import { Pickable } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
 import { Pill } from "@/component/ui/Pill";
-import { entryDetail } from "@/i18n/describe";
-import { nameOf } from "@/i18n/names";
-import { selectFormat } from "@/rules/core/currentMatch";
-import { compareMoments, formatMinute, isWithin } from "@/rules/core/time";
-import { rangeOf } from "@/rules/log/span";
-import { summarise, type Summary } from "@/rules/statistics/summary";
+import { ScrollView } from "@/component/ui/ScrollView";
+import { SIDES } from "@/rules/core/model";
+import { selectStatistics } from "@/rules/statistics/statistics";
+import { summarise, type Row, type Summary } from "@/rules/statistics/summary";
+import { countOf } from "@/rules/statistics/tally";
 import { showInStatistics } from "@/state/statistics/statistics";
+import { Comparison, Whose } from "./Caption";
 import { PairedBar } from "./PairedBar";
+import { PinMenu } from "./PinMenu";
 import { ScoreCard } from "./ScoreCard";
+import { Standouts } from "./Standouts";
 import { Timeline } from "./Timeline";
+import { XgRun } from "./XgRun";
+
+/** The page opens with these, and draws what is under the fold just after. */
+const FIRST_ROWS = 5;
+
+type Props = { review: Review; summary: Summary };
 
 function Heading({ title }: { title: string }): ReactElement {
   return (
@@ -25,97 +33,73 @@ function Heading({ title }: { title: string }): ReactElement {
   );
 }
 
-/** Says what the figures are of, where the pills and the score do not. */
-function Caption({ review, summary }: { review: Review; summary: Summary }): ReactElement | null {
-  const { t } = useTranslation();
-  const { tables, squads, span } = review;
-  const [lone] = summary.sides.length === 1 ? summary.sides : [];
-  const minutes = span?.kind === "last" && rangeName(t, tables, rangeOf(tables, span));
-  const before = summary.spanBefore && rangeName(t, tables, rangeOf(tables, summary.spanBefore));
-  const text = [
-    lone && squads[lone].team.name,
-    minutes && before ? t("statistics.compared", { span: minutes, before }) : minutes,
-  ]
-    .filter(Boolean)
-    .join(" · ");
-  return text ? (
-    <Text testID="summary-caption" className="pt-1 text-center text-caption font-semibold text-ink">
-      {text}
-    </Text>
-  ) : null;
+function bars({ review, summary: { sides } }: Props, rows: readonly Row[]): ReactElement[] {
+  return rows.flatMap((row) => [
+    <PairedBar
+      key={"action" in row ? `${row.key} ${row.action.id}` : row.key}
+      {...{ review, sides, row }}
+    />,
+    ...(row.key === "xg" ? [<XgRun key="run" {...{ review, sides }} />] : []),
+  ]);
 }
 
-/** In the last minutes, who came on is part of what changed. */
-function Substitutions({
-  review: { tables, squads, span },
-}: {
-  review: Review;
-}): ReactElement | null {
+const UnderTheFold = memo(function UnderTheFold(props: Props): ReactElement {
+  const { review, summary } = props;
   const { t } = useTranslation();
-  if (span?.kind !== "last") return null;
-  const range = rangeOf(tables, span);
-  const told = tables.substitutions
-    .filter((made) => isWithin(made, range))
-    .sort(compareMoments)
-    .map((made) => `${formatMinute(made, selectFormat(tables))} ${entryDetail(t, made, squads)}`);
-  return told.length > 0 ? (
-    <Text testID="summary-substitutions" className="text-center text-caption text-muted">
-      {told.join("\n")}
-    </Text>
-  ) : null;
-}
+  const { tables, span } = review;
+  const teamless = countOf(selectStatistics(tables, span).none.team, { figure: "events" });
+  const teamlessText = t("statistics.teamless", { count: teamless.count });
+  return (
+    <>
+      {bars(props, summary.rows.slice(FIRST_ROWS))}
+      {summary.own.length > 0 && <Heading title={t("statistics.ownActions")} />}
+      {bars(props, summary.own)}
+      <View className="gap-1 pt-2">
+        <View className="flex-row flex-wrap justify-center gap-2">
+          {summary.moreOwn > 0 && (
+            <Pill
+              label={t("statistics.moreActions", { count: summary.moreOwn })}
+              onPress={() => showInStatistics({ page: "counts", byPlayer: null })}
+            />
+          )}
+          {summary.sides.length > 0 && <PinMenu tables={tables} />}
+        </View>
+        <MoreNote review={review} sides={SIDES} />
+        {teamless.count > 0 && (
+          <Pickable selection={teamless.selection} label={teamlessText} testID="summary-no-team">
+            <Text className="my-auto text-center text-caption font-medium text-blue">
+              {teamlessText}
+            </Text>
+          </Pickable>
+        )}
+        {tables.events.length > 0 && (
+          <>
+            <Heading title={t("statistics.timeline")} />
+            <Timeline review={review} />
+            <Note text={t("statistics.tapANumber")} />
+          </>
+        )}
+        <PageListAndWatch selection={{ span }} />
+      </View>
+    </>
+  );
+});
 
 export const SummaryPage = memo(function SummaryPage({ review }: { review: Review }): ReactElement {
-  const { t } = useTranslation();
-  const summary = summarise(review.tables, review.span);
-  const { sides, figures, others, own, moreOwn, teamless } = summary;
-  const teamlessText = t("statistics.teamless", { count: teamless.count });
-  const actionBars = (lines: Summary["own"]): ReactElement[] =>
-    lines.map((line) => {
-      const name = nameOf.action(t, line.action);
-      return <PairedBar key={line.action.id} {...{ review, sides, line }} label={name} id={name} />;
-    });
+  const { tables, squads, kits } = review;
+  const summary = useMemo(() => summarise(tables), [tables]);
+  const props = useMemo(() => ({ review, summary }), [review, summary]);
+  const later = useDeferredValue<Props | null>(props, null);
   return (
-    <ScrollView contentContainerClassName="gap-1 px-4 pb-4">
-      <ScoreCard tables={review.tables} squads={review.squads} kits={review.kits} />
-      <Caption review={review} summary={summary} />
-      <Substitutions review={review} />
-      <View>
-        {figures.map((line) => (
-          <PairedBar
-            key={line.key}
-            {...{ review, sides, line }}
-            label={t(`statistics.row.${line.key}`)}
-            id={line.key}
-          />
-        ))}
-        {actionBars(others)}
-        {own.length > 0 && <Heading title={t("statistics.ownActions")} />}
-        {actionBars(own)}
+    <ScrollView contentContainerClassName="px-4 pb-4 pt-2">
+      <View className="gap-1">
+        <ScoreCard {...{ tables, squads, kits }} />
+        <Whose review={review} sides={summary.sides} />
+        <Comparison review={review} />
+        <Standouts review={review} />
       </View>
-      {moreOwn > 0 && (
-        <Pill
-          label={t("statistics.moreActions", { count: moreOwn })}
-          onPress={() => showInStatistics({ page: "counts", byPlayer: null })}
-        />
-      )}
-      {teamless.count > 0 && (
-        <Pickable selection={teamless.selection} label={teamlessText} testID="summary-no-team">
-          <Text className="my-auto text-center text-caption font-medium text-blue">
-            {teamlessText}
-          </Text>
-        </Pickable>
-      )}
-      {review.tables.events.length > 0 && (
-        <>
-          <Heading title={t("statistics.timeline")} />
-          <Timeline review={review} />
-          <Text className="py-1 text-center text-caption text-muted">
-            {t("statistics.tapANumber")}
-          </Text>
-        </>
-      )}
-      <PageListAndWatch selection={{ span: review.span }} />
+      {bars(props, summary.rows.slice(0, FIRST_ROWS))}
+      {later && <UnderTheFold {...later} />}
     </ScrollView>
   );
 });

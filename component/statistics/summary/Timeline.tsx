@@ -6,7 +6,8 @@ import type { Review } from "@/component/statistics/review";
 import { useWidth } from "@/component/statistics/useWidth";
 import { periodName } from "@/i18n/periods";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { SIDES } from "@/rules/core/model";
+import { SIDES, type Side } from "@/rules/core/model";
+import { selectCoverage } from "@/rules/statistics/coverage";
 import { selectTimeline } from "@/rules/statistics/timeline";
 import { MOST_BINS, TimelineStrip } from "./TimelineStrip";
 
@@ -26,10 +27,12 @@ export function Timeline({ review }: { review: Review }): ReactElement {
   const lone = sides.length === 1 ? sides[0] : undefined;
   const longest = Math.max(1, ...timeline.map(({ bins }) => bins.length));
   const columns = longest <= SHORT_PERIOD ? 2 * longest + 1 : Math.min(MOST_BINS, longest);
+  const nameOf = (side: Side): string =>
+    selectCoverage(tables)[side].alone?.shirtName ?? squads[side].team.code;
   const hints = [
     lone
       ? t("statistics.timelineHintAlone")
-      : t("statistics.timelineHint", { home: squads.home.team.code, away: squads.away.team.code }),
+      : t("statistics.timelineHint", { home: nameOf("home"), away: nameOf("away") }),
     counts.some(({ none }) => none > 0) ? t("statistics.timelineNoTeam") : "",
   ];
   return (

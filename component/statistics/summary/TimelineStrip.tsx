@@ -6,9 +6,11 @@ import Svg, { Path, Rect } from "react-native-svg";
 import { usePicking } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
 import { TapSurface } from "@/component/statistics/TapSurface";
+import { Icon } from "@/component/ui/Icon";
 import { SIDES, type Side } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
 import { OWNERS, type Owner } from "@/rules/match/owner";
+import { otherSide } from "@/rules/match/squads";
 import { spanOfBin, type Bin, type PeriodBins } from "@/rules/statistics/timeline";
 import { edgeOn } from "@/theme/contrast";
 import { colors, fonts, textSizes } from "@/theme/tokens";
@@ -45,7 +47,9 @@ export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactEle
   const scale = scaleLinear([0, peak], [0, BAR]);
   const heightOf = (count: number): number => Math.ceil(scale(count));
   const upper = lone ?? "home";
-  const foot = lone ? HALF + LINE : 2 * HALF + LINE;
+  const hasGoals = (side: Side): boolean => bins.some(({ goals }) => goals[side] > 0);
+  const lower = otherSide(upper);
+  const foot = (lone ? HALF + LINE : 2 * HALF + LINE) + (hasGoals(lower) ? LINE : 0);
   const height = foot + (bins.some(({ counts }) => counts.none > 0) ? LINE : 0);
   const selectionOf = (bin: Bin): Partial<Selection> => ({
     span: spanOfBin(period, bin),
@@ -69,7 +73,13 @@ export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactEle
     return owner === upper ? BAR - heightOf(counts[owner]) : HALF + LINE + heightOf(counts[owner]);
   }
 
-  function spoken({ from, to, added, counts }: Bin): string {
+  /** Beyond the team's count. */
+  function goalTop(bin: Bin, side: Side): number {
+    const count = bin.counts[side] > 0 ? LINE : 0;
+    return topOf(bin, side) + (side === upper ? -count : count);
+  }
+
+  function spoken({ from, to, added, counts, goals }: Bin): string {
     const start = added ? `${period.end}+` : "";
     return [
       to === null
@@ -77,6 +87,9 @@ export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactEle
         : t("statistics.minutes", { from: start + from, to: start + to }),
       ...SIDES.map((side) => `${squads[side].team.name} ${counts[side]}`),
       ...(counts.none > 0 ? [`${t("statistics.noTeam")} ${counts.none}`] : []),
+      ...SIDES.filter((side) => goals[side] > 0).map(
+        (side) => `${t("statistics.figure.goals")} ${squads[side].team.name} ${goals[side]}`,
+      ),
     ].join(", ");
   }
 
@@ -86,7 +99,7 @@ export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactEle
   }
 
   return (
-    <TapSurface onTap={pickAt}>
+    <TapSurface onTap={pickAt} style={hasGoals(upper) && styles.headroom}>
       <Svg width={bins.length * binWidth} height={height} aria-hidden>
         {SIDES.map((side) => (
           <Path key={side} d={bars(side)} fill={kits[side]} stroke={edgeOn(kits[side])} />
@@ -125,6 +138,18 @@ export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactEle
               {owner === "none" ? `(${bin.counts.none})` : bin.counts[owner]}
             </Text>
           ))}
+          {SIDES.filter((side) => bin.goals[side] > 0).map((side) => (
+            <View
+              key={side}
+              testID={`bin-goal-${side}`}
+              style={[styles.goals, { top: goalTop(bin, side) }]}
+            >
+              <Icon name="football" size={14} />
+              {bin.goals[side] > 1 && (
+                <Text allowFontScaling={false} style={styles.times}>{`×${bin.goals[side]}`}</Text>
+              )}
+            </View>
+          ))}
         </View>
       ))}
     </TapSurface>
@@ -142,6 +167,17 @@ const figure = {
 
 const styles = StyleSheet.create({
   bin: { position: "absolute", top: 0, bottom: 0 },
+  headroom: { paddingTop: LINE },
+  goals: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    height: LINE,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  times: { fontFamily: fonts.condensed, fontSize: textSizes.fine, color: colors.ink },
   count: { ...figure, fontSize: textSizes.caption, color: colors.ink },
   minute: {
     ...figure,

@@ -5,6 +5,7 @@ export const card = {
   title: "Player card",
   role: "Role in this match",
   roleHint: "Type one, or pick below",
+  roles: "Listed roles",
   notes: "Match notes",
   record: "Match record",
   atKickoff: "At kickoff",

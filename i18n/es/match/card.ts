@@ -6,6 +6,7 @@ export const card = {
   title: "Ficha",
   role: "Rol en este partido",
   roleHint: "Escribe uno o elígelo abajo",
+  roles: "Lista de roles",
   notes: "Notas del partido",
   record: "Su partido",
   atKickoff: "Al inicio",

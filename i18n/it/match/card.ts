@@ -6,6 +6,7 @@ export const card = {
   title: "Scheda",
   role: "Ruolo in questa partita",
   roleHint: "Scrivilo o sceglilo qui sotto",
+  roles: "Elenco dei ruoli",
   notes: "Note sulla partita",
   record: "La sua partita",
   atKickoff: "Al calcio d’inizio",

@@ -1,1 +1,7 @@
-export const statisticsSettings = {};
+import { z } from "zod";
+import { id } from "@/rules/core/fields";
+
+export const statisticsSettings = {
+  /** The actions that Summary always shows. One that has been deleted is passed over. */
+  pinnedActions: z.array(id).optional(),
+};

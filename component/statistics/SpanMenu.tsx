@@ -1,0 +1,128 @@
+import type { TFunction } from "i18next";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { spanName } from "@/component/log/selectionWords";
+import { Tappable } from "@/component/touch/Tappable";
+import { ChoiceSheet } from "@/component/ui/ChoiceSheet";
+import { Icon } from "@/component/ui/Icon";
+import { Pill } from "@/component/ui/Pill";
+import { entryDetail, entryTitle } from "@/i18n/describe";
+import { selectFormat } from "@/rules/core/currentMatch";
+import type { Entry, Tables } from "@/rules/core/model";
+import { formatMinute } from "@/rules/core/time";
+import { playedPeriods } from "@/rules/match/played";
+import { spanOf, turnOf, turnsOf, type SpanChoice } from "@/rules/statistics/spans";
+import { showInStatistics, useStatisticsView } from "@/state/statistics/statistics";
+import { colors, textSizes, TOUCH } from "@/theme/tokens";
+import type { Review } from "./review";
+
+/** Such as `Substitution · FRA 15 Nzonzi for 13 Kanté`. */
+export function turnText(t: TFunction, { tables, squads }: Review, turn: Entry): string {
+  const isShot = turn.kind === "event" && turn.adjective !== null;
+  const title = isShot ? t("statistics.goal") : entryTitle(t, turn, tables.actionTypes);
+  return `${title} · ${entryDetail(t, turn, squads)}`;
+}
+
+export function spanTitle(t: TFunction, tables: Tables, span: Review["span"]): string {
+  if (span?.kind !== "after") return span ? spanName(t, tables, span) : t("statistics.wholeMatch");
+  return t("statistics.afterMinute", { minute: formatMinute(span.at, selectFormat(tables)) });
+}
+
+function Choices({ review, onClose }: { review: Review; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { tables, span, now } = review;
+  const chosen = useStatisticsView((view) => (span ? view.span : "match"));
+  const turns = turnsOf(tables);
+
+  function choose(choice: SpanChoice): void {
+    onClose();
+    showInStatistics({ span: choice });
+  }
+
+  return (
+    <ChoiceSheet title={t("statistics.span")} onClose={onClose}>
+      <View className="flex-row flex-wrap gap-2">
+        {(["match", ...playedPeriods(tables), "last"] as const).map((choice) => (
+          <Pill
+            key={choice}
+            label={spanTitle(t, tables, spanOf(tables, choice, now))}
+            selected={choice === chosen}
+            onPress={() => choose(choice)}
+            testID={`span-${choice}`}
+          />
+        ))}
+      </View>
+      {turns.length > 0 && (
+        <View>
+          <Text role="heading" className="pb-1 text-body font-semibold text-ink">
+            {t("statistics.beforeAndAfter")}
+          </Text>
+          {turns.map((turn, at) => {
+            const isChosen = turn.id === turnOf(tables, chosen)?.id;
+            return (
+              <Tappable
+                key={turn.id}
+                role="radio"
+                aria-checked={isChosen}
+                onPress={() => choose({ after: turn.id })}
+                testID={`span-turn-${at + 1}`}
+                className="min-h-11 flex-row items-center gap-3 border-t border-line py-1 active:opacity-60"
+              >
+                <Text className="min-w-9 font-condensed text-card text-ink">
+                  {formatMinute(turn, selectFormat(tables))}
+                </Text>
+                <Text className="flex-1 text-caption text-ink">{turnText(t, review, turn)}</Text>
+                {isChosen && <Icon name="checkmark" color={colors.blue} />}
+              </Tappable>
+            );
+          })}
+        </View>
+      )}
+    </ChoiceSheet>
+  );
+}
+
+/** The one menu that sets the span of every page. It stands on the black band. */
+export function SpanMenu({ review }: { review: Review }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const name = spanTitle(t, review.tables, review.span);
+  const color = review.span ? colors.band : colors.sky;
+  return (
+    <>
+      <Tappable
+        role="button"
+        aria-expanded={open}
+        aria-label={`${t("statistics.span")}: ${name}`}
+        onPress={() => setOpen(true)}
+        testID="span"
+        className="active:opacity-60"
+        style={[styles.menu, review.span && styles.narrowed]}
+      >
+        <Text numberOfLines={2} maxFontSizeMultiplier={1.1} style={[styles.name, { color }]}>
+          {name}
+        </Text>
+        <Icon name="chevron-down" size={16} color={color} />
+      </Tappable>
+      {open && <Choices review={review} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    minHeight: TOUCH,
+    maxWidth: "44%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+    paddingLeft: 12,
+    paddingRight: 8,
+    borderRadius: TOUCH / 2,
+    borderWidth: 2,
+    borderColor: colors.sky,
+  },
+  narrowed: { backgroundColor: colors.sky },
+  name: { flexShrink: 1, fontSize: textSizes.caption, fontWeight: "600", textAlign: "center" },
+});
