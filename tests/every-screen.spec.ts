@@ -33,7 +33,7 @@ function layoutFaults() {
 
 async function seriousViolations(page: Page) {
   // A control is dimmed for a moment after its tap, which is not its resting contrast.
-  await page.waitForTimeout(300);
+  await page.waitForFunction(() => !document.querySelector("button:active, [role]:active"));
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

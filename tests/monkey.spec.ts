@@ -1,8 +1,8 @@
-import { holdTimeAt } from "@/tests/support/clock";
 // To hunt with other seeds: MONKEY_SEEDS=2,3,4 npx playwright test monkey --project screens
 import type { Tables } from "@/rules/core/model";
+import { Analyst } from "./support/analyst";
 import { makeClip } from "./support/clip";
-import { running } from "./support/clock";
+import { holdTimeAt, running } from "./support/clock";
 import { KICKOFF, sampleMatch } from "./support/matches";
 import { Monkey } from "./support/monkey";
 import { expect, test } from "./support/test";
@@ -76,3 +76,21 @@ for (const seed of SEEDS) {
     });
   }
 }
+
+test("a seed gives the same moves on a quick phone and on a slow one", async ({ browser }) => {
+  test.slow();
+  const phone = running(wholePhone(40), { clockMs: 600_000 });
+  async function movesAt(rate: number) {
+    const analyst = new Analyst(await browser.newPage());
+    const device = await analyst.page.context().newCDPSession(analyst.page);
+    await holdTimeAt(analyst.page, KICKOFF);
+    await analyst.open(phone);
+    await analyst.tap("tab-scouting");
+    await device.send("Emulation.setCPUThrottlingRate", { rate });
+    const monkey = new Monkey(analyst, 3);
+    await monkey.roam(["tab-scouting"], "action-grid", 40);
+    await analyst.page.close();
+    return monkey.moves;
+  }
+  expect(await movesAt(3)).toEqual(await movesAt(1));
+});

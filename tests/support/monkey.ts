@@ -1,6 +1,6 @@
-import { holdTimeAt } from "@/tests/support/clock";
 import type { JSHandle } from "@playwright/test";
 import { MINUTE, SECOND } from "@/rules/core/time";
+import { holdTimeAt } from "@/tests/support/clock";
 import { scrollByFinger, type Analyst } from "./analyst";
 import { audit } from "./audit";
 import { PHONE } from "./browser";
@@ -23,7 +23,7 @@ const SCREENS = [
 /** How much the monkey likes some kinds of control, however often it has used them. */
 const LIKINGS: [kinds: RegExp, weight: number][] = [
   [/^(cell--|player--|pitch|adjective|board|card-yellow)$/, 3],
-  [/^(confirm|toast-action|quick-booking|quick-substitution|log-row)$/, 0.7],
+  [/^(confirm|toast-action|unsaved-retry|quick-booking|quick-substitution|log-row)$/, 0.7],
   // These lead away.
   [/^(back|tab-|unnamed|toast-dismiss|language-|reset-app|load-sample|retag-sample)/, 0.08],
 ];
@@ -96,8 +96,8 @@ export class Monkey {
   private async wait(eyes: Eyes) {
     const ms = this.dice.any([SECOND, 4 * SECOND, MINUTE, 7 * MINUTE, 25 * MINUTE]);
     this.moves.push(`wait ${ms / SECOND} s`);
-    await this.analyst.holdTimeAt(page, (this.now += ms));
-    if (ms >= MINUTE) await eyes.evaluate((it) => it.runOutTimers());
+    await holdTimeAt(this.analyst.page, (this.now += ms));
+    await eyes.evaluate((it, passed) => it.runOutTimers(passed), ms);
   }
 
   private async rotate() {
@@ -107,7 +107,7 @@ export class Monkey {
   }
 
   private wayBack(controls: Control[], way: readonly string[]) {
-    return [...way, "back", "tab-home", "follow-list", "sheet-close"]
+    return [...way, "unsaved-retry", "back", "tab-home", "follow-list", "sheet-close"]
       .map((name) => controls.find((control) => control.name === name))
       .find(Boolean);
   }

@@ -12,8 +12,8 @@ export function openEyes() {
   /** A number, a value or a message that was never filled in. */
   const GARBLED = /.*(\bNaN\b|\bundefined\b|\[object |\{\{\w|\b[a-z]{3,}(\.[a-z][a-zA-Z]+){2,}).*/;
   /** A playing video never lets the page rest. */
-  const MOST_FRAMES = 20;
-  const LONG_TIMER_MS = 5000;
+  const MOST_FRAMES = 40;
+  const LONG_TIMER_MS = 300;
   let touchable: HTMLElement[] = [];
   let changed = false;
   const all = { subtree: true, childList: true, attributes: true };
@@ -21,30 +21,51 @@ export function openEyes() {
   // A browser would leave the app on a swipe from the side.
   document.documentElement.style.overscrollBehavior = "none";
 
-  // Long timers, such as a toast's, run out when the monkey waits, so a slow machine sees the same.
-  const longTimers = new Map<number | undefined, () => void>();
+  // A slow machine must see the same. So a long timer, such as a toast's, runs out only when the
+  // monkey waits, and it does not look while a short one is running.
+  const longTimers = new Map<
+    number | undefined,
+    { run: () => void; left: number; every?: number }
+  >();
+  const shortTimers = new Set<number | undefined>();
   const [start, stop] = [window.setTimeout.bind(window), window.clearTimeout.bind(window)];
+  const repeat = window.setInterval.bind(window);
+  function hold(run: () => void, left: number, every?: number) {
+    const id = start(() => undefined);
+    longTimers.set(id, { run, left, every });
+    return id;
+  }
+  function clear(id?: number) {
+    shortTimers.delete(id);
+    if (!longTimers.delete(id)) stop(id);
+  }
   Object.assign(window, {
-    setTimeout(run: () => void, ms = 0, ...rest: unknown[]) {
-      if (ms < LONG_TIMER_MS) return start(run, ms, ...rest);
-      const id = start(() => undefined);
-      longTimers.set(id, run);
+    setTimeout(run: (...values: unknown[]) => void, ms = 0, ...rest: unknown[]) {
+      if (ms >= LONG_TIMER_MS) return hold(run, ms);
+      const id = start(() => shortTimers.delete(id) && run(...rest), ms);
+      shortTimers.add(id);
       return id;
     },
-    clearTimeout: (id?: number) => longTimers.delete(id) || stop(id),
+    setInterval: (run: () => void, ms = 0) =>
+      ms < LONG_TIMER_MS ? repeat(run, ms) : hold(run, ms, ms),
+    clearTimeout: clear,
+    clearInterval: clear,
   });
 
   async function settle() {
     for (let [frame, still] = [0, 0]; frame < MOST_FRAMES && still < 2; frame++) {
       changed = false;
       await new Promise(requestAnimationFrame);
-      still = changed ? 0 : still + 1;
+      still = changed || shortTimers.size > 0 ? 0 : still + 1;
     }
   }
 
   const shown = (root: Element, selector: string) =>
     [...root.querySelectorAll<HTMLElement>(selector)].filter(
-      (one) => one.checkVisibility({ visibilityProperty: true }) && one.offsetHeight !== 0,
+      (one) =>
+        one.checkVisibility({ visibilityProperty: true }) &&
+        one.offsetHeight !== 0 &&
+        !one.closest("[aria-hidden=true]"),
     );
 
   function describe(control: HTMLElement): Control {
@@ -69,8 +90,13 @@ export function openEyes() {
       };
     },
     control: (at: number) => touchable[at]!,
-    runOutTimers() {
-      for (const [id, run] of [...longTimers]) if (longTimers.delete(id)) run();
+    runOutTimers(passedMs: number) {
+      for (const [id, timer] of [...longTimers]) {
+        timer.left -= passedMs;
+        if (timer.left > 0 || !longTimers.delete(id)) continue;
+        if (timer.every) longTimers.set(id, { ...timer, left: timer.every });
+        timer.run();
+      }
     },
   };
 }
