@@ -26,8 +26,8 @@ test("a filter's sheet narrows the log, and only a long swipe deletes the row to
   await launch(loggedMatch());
   await tap("tab-log", "filter-action", "action-Shot");
   async function swipe(translationX: number) {
-    fireEvent(screen.getByTestId("log-swipe-row"), "startShouldSetResponderCapture");
-    await act(async () => fireGestureHandler(getByGestureTestId("log-swipe"), [{ translationX }]));
+    fireEvent(screen.getByTestId("swipe-row"), "startShouldSetResponderCapture");
+    await act(async () => fireGestureHandler(getByGestureTestId("swipe"), [{ translationX }]));
   }
   await swipe(-40);
   expect(screen.getByTestId("log-count")).toHaveTextContent("1");

@@ -1,5 +1,12 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { useRef, useState, type ComponentRef, type ReactElement } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -11,14 +18,22 @@ import { EntryFields } from "@/component/log/editor/EntryFields";
 import { useEntryForm } from "@/component/log/editor/useEntryForm";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { findRow } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";
 import { findEntry } from "@/rules/core/entries";
-import type { Entry, Match } from "@/rules/core/model";
-import { FieldRefusal, type Refusal } from "@/rules/core/refusal";
+import type { Match } from "@/rules/core/model";
+import { FieldRefusal, Refusal } from "@/rules/core/refusal";
+import type { Edit } from "@/rules/log/draftSchema";
+import type { Listed } from "@/rules/log/listed";
 import { selectSquads, type Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
-import { saveCorrection, startCorrection, type Correction } from "@/state/log/corrections";
-import { deleteEntry } from "@/state/tagging/entries";
+import {
+  deleteListed,
+  saveCorrection,
+  startCorrection,
+  type Correction,
+  type ToCorrect,
+} from "@/state/log/corrections";
 
 function Gone(): ReactElement {
   const { t } = useTranslation();
@@ -32,37 +47,52 @@ function Gone(): ReactElement {
   );
 }
 
-type EditorProps = Correction & { match: Match; squads: Squads };
+type EditorProps = { correction: Correction; match: Match; squads: Squads };
 
-function Editor({ origin, standsForRed, match, squads }: EditorProps): ReactElement {
+function Editor({ correction, match, squads }: EditorProps): ReactElement {
+  const { half, standsForRed } = correction;
   const { t } = useTranslation();
-  const form = useEntryForm(origin, match, squads);
+  const form = useEntryForm(correction, match, squads);
   const { stored } = form;
   const { isDirty, errors } = form.formState;
   const body = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-  const [deleted, setDeleted] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const listed = stored ?? half;
   const gone = useTables((tables) => stored !== undefined && !findEntry(tables, stored.id));
+  const deleted = useTables(
+    (tables) => deleting && (half ? !findRow(tables.halfEntries, half.id) : gone),
+  );
   const { save, leave } = useSave(form, store, {
-    onInvalid: () => body.current?.scrollTo({ y: 0 }),
+    onInvalid: showError,
     keepsDraft: gone,
   });
 
-  // A refusal names other entries and is long to read, so it stays above the form.
-  async function store(entry: Entry): Promise<Refusal | null> {
-    const refusal = stored && !isDirty ? null : await saveCorrection(entry, !stored);
-    return refusal && new FieldRefusal("root", refusal.key, refusal.values);
+  function showError(): void {
+    if (form.getFieldState("returnTime").invalid) body.current?.scrollToEnd();
+    else body.current?.scrollTo({ y: 0 });
   }
 
-  function remove(entry: Entry): void {
-    if (!deleteEntry(entry)) return;
-    setDeleted(true);
-    leave();
+  // A refusal names other entries and is long to read, so it stays above the form.
+  async function store(edit: Edit): Promise<Refusal | "declined" | null> {
+    const outcome = stored && !isDirty ? null : await saveCorrection(edit, correction);
+    return outcome instanceof Refusal
+      ? new FieldRefusal("root", outcome.key, outcome.values)
+      : outcome;
+  }
+
+  // Deleting may ask a question first, so the editor leaves only once the entry has gone.
+  const leaveNow = useEffectEvent(leave);
+  useEffect(() => void (deleted && leaveNow()), [deleted]);
+
+  function remove(row: Listed): void {
+    setDeleting(true);
+    deleteListed(row);
   }
 
   if (gone && !deleted) return <Gone />;
   return (
     <PushedScreen
-      title={t(stored ? `log.kind.${stored.kind}` : "log.addTitle")}
+      title={t(listed ? `log.kind.${listed.kind}` : "log.addTitle")}
       scrolls={false}
       action={<SaveButton onPress={save} />}
     >
@@ -74,13 +104,13 @@ function Editor({ origin, standsForRed, match, squads }: EditorProps): ReactElem
             </View>
           )}
           {standsForRed && <Text className="text-body text-muted">{t("log.secondYellow")}</Text>}
-          <EntryFields form={form} />
-          {stored && (
+          <EntryFields form={form} choosesKind={!listed} />
+          {listed && (
             <Button
               compact
               tone="danger"
               label={t("common.delete")}
-              onPress={() => remove(stored)}
+              onPress={() => remove(listed)}
               testID="entry-delete"
             />
           )}
@@ -90,13 +120,11 @@ function Editor({ origin, standsForRed, match, squads }: EditorProps): ReactElem
   );
 }
 
-/** Edits the entry with this id, of any kind; with no id, adds one that was missed. */
-export function EntryEditorScreen({
-  route,
-}: StaticScreenProps<{ entryId?: number }>): ReactElement {
-  const [correction] = useState(() => startCorrection(route.params.entryId));
+/** Edits an entry of any kind, finishes a half entry, or adds one that was missed. */
+export function EntryEditorScreen({ route }: StaticScreenProps<ToCorrect>): ReactElement {
+  const [correction] = useState(() => startCorrection(route.params));
   const match = useTables(selectMatch);
   const squads = useTables(selectSquads);
   if (!correction || !match || !squads) return <Gone />;
-  return <Editor {...correction} match={match} squads={squads} />;
+  return <Editor correction={correction} match={match} squads={squads} />;
 }

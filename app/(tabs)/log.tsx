@@ -6,9 +6,11 @@ import { NoMatch } from "@/component/frame/NoMatch";
 import { useIsShort } from "@/component/frame/useIsShort";
 import { NothingFound, NothingTagged } from "@/component/log/EmptyLog";
 import { FilterBar } from "@/component/log/filter/FilterBar";
+import { HistoryButton } from "@/component/log/HistoryButton";
 import { LogList } from "@/component/log/LogList";
 import { LogToolbar } from "@/component/log/LogToolbar";
 import { countEvents, selectEntries } from "@/rules/core/entries";
+import { withHalfEntries } from "@/rules/log/listed";
 import { select } from "@/rules/log/selection";
 import { selectSquads, type Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
@@ -16,14 +18,19 @@ import { useSelection } from "@/state/log/selection";
 
 function SelectedEntries({ squads }: { squads: Squads }): ReactElement {
   const selection = useSelection();
-  const entries = useTables((tables) => select(tables, selection));
-  const anyTagged = useTables((tables) => selectEntries(tables).length > 0);
+  const tables = useTables();
+  const entries = select(tables, selection);
+  const rows = useMemo(
+    () => withHalfEntries(tables, selection, entries),
+    [tables, selection, entries],
+  );
+  const anyTagged = selectEntries(tables).length + tables.halfEntries.length > 0;
   const count = useMemo(() => countEvents(entries), [entries]);
   const empty = anyTagged ? <NothingFound /> : <NothingTagged />;
   return (
     <>
       <LogToolbar count={count} listed={entries.length} />
-      {entries.length > 0 ? <LogList entries={entries} squads={squads} /> : empty}
+      {rows.length > 0 ? <LogList entries={rows} squads={squads} /> : empty}
     </>
   );
 }
@@ -37,7 +44,16 @@ export function LogScreen(): ReactElement {
       <View className={short ? "pt-2" : ""}>
         <FilterBar compact={short} />
       </View>
-      {squads ? <SelectedEntries squads={squads} /> : <NoMatch />}
+      {squads ? (
+        <SelectedEntries squads={squads} />
+      ) : (
+        <>
+          <View className="items-end px-4 py-2">
+            <HistoryButton />
+          </View>
+          <NoMatch />
+        </>
+      )}
     </BandScreen>
   );
 }

@@ -22,18 +22,23 @@ export function NothingTagged(): ReactElement {
   );
 }
 
+const NOTHING = {
+  unfinished: { icon: "checkmark-done", key: "allFinished" },
+  starred: { icon: "star-outline", key: "noneStarred" },
+  other: { icon: "funnel-outline", key: "noneFound" },
+} as const;
+
 export function NothingFound(): ReactElement {
   const { t } = useTranslation();
-  const allDone = useSelection(
-    (selection) => selection.unfinished && !isNarrowed({ ...selection, unfinished: false }),
+  const only = useSelection((selection) =>
+    (["unfinished", "starred"] as const).find(
+      (part) => selection[part] && !isNarrowed({ ...selection, [part]: false }),
+    ),
   );
+  const { icon, key } = NOTHING[only ?? "other"];
   return (
     <ScrollView contentContainerClassName="grow">
-      <EmptyState
-        icon={allDone ? "checkmark-done" : "funnel-outline"}
-        title={t(allDone ? "log.allFinished" : "log.noneFound")}
-        hint={t(allDone ? "log.allFinishedHint" : "log.noneFoundHint")}
-      >
+      <EmptyState icon={icon} title={t(`log.${key}`)} hint={t(`log.${key}Hint`)}>
         <Button tone="outline" label={t("log.showAll")} onPress={clearSelection} />
       </EmptyState>
     </ScrollView>

@@ -2,14 +2,13 @@ import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { List } from "@/component/ui/List";
-import type { Entry } from "@/rules/core/model";
+import { SwipeArea } from "@/component/ui/SwipeToDelete";
 import { compareMoments } from "@/rules/core/time";
+import { isHalf, type Listed } from "@/rules/log/listed";
 import type { Squads } from "@/rules/match/squads";
 import { keepLogPlace, logPlace, useLogOrder } from "@/state/log/logView";
 import { useSelection } from "@/state/log/selection";
-import { deleteEntry } from "@/state/tagging/entries";
 import { LogRow } from "./LogRow";
-import { SwipeArea } from "./swipe";
 
 /** FlashList lays out every row that it is given, so it gets more only as the user scrolls. */
 const PAGE = 100;
@@ -18,12 +17,12 @@ const FOOT = { paddingBottom: 72 };
 /** How far beyond the screen rows are drawn. A filter redraws them all. */
 const DRAW_DISTANCE = 120;
 
-const keyOf = (entry: Entry): string => String(entry.id);
+const keyOf = (entry: Listed): string => `${isHalf(entry) ? "half " : ""}${entry.id}`;
 
-type Props = { entries: readonly Entry[]; squads: Squads };
+type Props = { entries: readonly Listed[]; squads: Squads };
 
 /** The row at which the log was left or, if that entry has gone, the one after it. */
-function resumeIndex(entries: readonly Entry[], latestFirst: boolean): number {
+function resumeIndex(entries: readonly Listed[], latestFirst: boolean): number {
   const place = logPlace();
   if (!place) return 0;
   const direction = latestFirst ? -1 : 1;
@@ -35,7 +34,7 @@ function Rows({ entries, squads }: Props): ReactElement {
   const selection = useSelection();
   const { latestFirst } = useLogOrder();
   const view = useMemo(() => ({ selection, latestFirst }), [selection, latestFirst]);
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useRef<FlashListRef<Listed>>(null);
   const [start] = useState(() => ({ view, index: resumeIndex(entries, latestFirst) }));
   const [reached, setReached] = useState({ view, length: start.index + PAGE });
   const length = reached.view === view ? reached.length : PAGE;
@@ -49,7 +48,7 @@ function Rows({ entries, squads }: Props): ReactElement {
   }, [view, start]);
 
   const renderItem = useCallback(
-    ({ item, index }: ListRenderItemInfo<Entry>) => (
+    ({ item, index }: ListRenderItemInfo<Listed>) => (
       <LogRow entry={item} squads={squads} opensPeriod={rows[index - 1]?.period !== item.period} />
     ),
     [rows, squads],
@@ -84,7 +83,7 @@ export function LogList(props: Props): ReactElement {
   // Under another screen the list may have no room, and would measure its rows as empty.
   const [hasRoom, setHasRoom] = useState(true);
   return (
-    <SwipeArea onSwiped={deleteEntry}>
+    <SwipeArea>
       <View
         collapsable={false}
         className="flex-1"

@@ -6,7 +6,8 @@ import { USUAL_FORMAT } from "@/rules/core/time";
 import { lineupMetBy, playersOnBench, playersOnPitch } from "@/rules/match/candidates";
 import { selectSquads } from "@/rules/match/squads";
 import { member, sampleMatch } from "@/tests/support/matches";
-import { draftSchema, editsIn, entryDraftOf, readTime, withAction, withPlayer } from "./entryDraft";
+import { draftSchema } from "./draftSchema";
+import { editsIn, entryDraftOf, readTime, withAction, withPlayer } from "./entryDraft";
 
 const tables = sampleMatch();
 const squads = selectSquads(tables)!;
@@ -18,12 +19,12 @@ const draft = entryDraftOf(goal, squads);
 test("every entry comes back from its draft unchanged", () => {
   for (const stored of selectEntries(tables)) {
     const entry: Entry = { ...stored, createdAt: 12_345, timedBy: "video" };
-    expect(schemaOf(entry).parse(entryDraftOf(entry, squads))).toEqual(entry);
+    expect(schemaOf(entry).parse(entryDraftOf(entry, squads))).toEqual({ entry });
   }
 });
 
 test("only a change of time or period makes an entry timed by hand", () => {
-  const timedBy = (edits: object) => schemaOf(goal).parse({ ...draft, ...edits }).timedBy;
+  const timedBy = (edits: object) => schemaOf(goal).parse({ ...draft, ...edits }).entry.timedBy;
   expect(timedBy({ adjective: null })).toBeUndefined();
   expect(timedBy({ time: typed("0:01") })).toBe("hand");
   expect(timedBy({ period: 4 })).toBe("hand");
@@ -81,4 +82,16 @@ test("a substitution moved later is still offered its own two players", () => {
   const lineup = lineupMetBy(tables, { id, period, clockMs: clockMs + 60_000 });
   expect(playersOnPitch(squads.home, lineup).map((player) => player.id)).toContain(outPlayerId);
   expect(playersOnBench(squads.home, lineup).map((player) => player.id)).toContain(inPlayerId);
+});
+
+test("only a starred note may have no text", () => {
+  const note = { ...draft, kind: "note" as const, text: " " };
+  expect(schemaOf(goal).safeParse(note).error?.issues).toMatchObject([{ path: ["text"] }]);
+  expect(schemaOf(goal).parse({ ...note, starred: true }).entry).toMatchObject({ text: "" });
+});
+
+test("a shot waits for its place until it is given one", () => {
+  const waiting = schemaOf({ ...goal, x: null, y: null, awaitsPlace: true });
+  expect(waiting.parse({ ...draft, x: null, y: null }).entry).toMatchObject({ awaitsPlace: true });
+  expect(waiting.parse({ ...draft, x: 1, y: 0.5 }).entry).toEqual({ ...goal, x: 1, y: 0.5 });
 });

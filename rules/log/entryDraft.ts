@@ -1,21 +1,19 @@
 import { z } from "zod";
-import { readTypedTime, typedTime, typedTimeOf } from "@/rules/clock/typedTime";
+import { NO_TIME, readTypedTime, typedTime, typedTimeOf } from "@/rules/clock/typedTime";
 import { isEvent, playersIn } from "@/rules/core/entries";
-import type { MessageKey } from "@/rules/core/messages";
 import {
   PERIODS,
   type ActionType,
   type Entry,
+  type HalfEntry,
   type MatchEvent,
   type Tables,
 } from "@/rules/core/model";
-import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { formatClock, SECOND, type MatchFormat, type MatchTime } from "@/rules/core/time";
 import { UNBOUND } from "@/rules/library/cellEdits";
 import { offeredAdjectives } from "@/rules/library/library";
 import { teamOf } from "@/rules/match/owner";
-import { cleanNote } from "@/rules/match/recording";
-import type { Member, Squads } from "@/rules/match/squads";
+import { findMember, type Member, type Squads } from "@/rules/match/squads";
 import { attribute } from "@/rules/tagging/attribution";
 
 export const ENTRY_KINDS = ["event", "substitution", "booking", "note"] as const;
@@ -25,7 +23,7 @@ export type Origin =
   Entry | Pick<MatchEvent, "id" | "matchId" | "period" | "clockMs" | "createdAt" | "timedBy">;
 
 const choice = z.string().nullable();
-const fields = z.object({
+export const draftFields = z.object({
   kind: z.enum(ENTRY_KINDS),
   period: z.literal(PERIODS),
   time: typedTime,
@@ -39,28 +37,40 @@ const fields = z.object({
   y: z.number().nullable(),
   card: z.enum(["yellow", "red"]),
   text: z.string(),
+  starred: z.boolean(),
+  caption: z.string(),
+  /** Whether the two players of a missed substitution changed back later. */
+  returns: z.boolean(),
+  returnPeriod: z.literal(PERIODS),
+  returnTime: typedTime,
 });
 
 /** An entry as it stands in the editor. It has the fields of every kind, and may be incomplete. */
-export type Draft = z.infer<typeof fields>;
+export type Draft = z.infer<typeof draftFields>;
 
-export function entryDraftOf(origin: Origin, squads: Squads): Draft {
+/** `half` is what was entered so far of a substitution or booking that is being finished. */
+export function entryDraftOf(origin: Origin, squads: Squads, half?: HalfEntry): Draft {
   const entry = "kind" in origin ? origin : undefined;
   const event = entry && isEvent(entry) ? entry : undefined;
-  const [playerId = null, inPlayerId = null] = entry ? playersIn(entry) : [];
+  const [playerId = null, inPlayerId = null] = entry ? playersIn(entry) : [half?.playerId];
   return {
-    kind: entry?.kind ?? "event",
+    kind: (entry ?? half)?.kind ?? "event",
     period: origin.period,
     time: typedTimeOf(origin.clockMs),
     actionTypeId: event?.actionTypeId ?? null,
     adjective: event?.adjective ?? null,
-    teamId: entry ? teamOf(entry, squads) : null,
+    teamId: entry ? teamOf(entry, squads) : (findMember(squads, playerId)?.teamId ?? null),
     playerId,
     inPlayerId,
     x: event?.x ?? null,
     y: event?.y ?? null,
     card: entry?.kind === "booking" ? entry.card : "yellow",
     text: entry?.kind === "note" ? entry.text : "",
+    starred: entry?.starred ?? false,
+    caption: entry?.caption ?? "",
+    returns: false,
+    returnPeriod: origin.period,
+    returnTime: NO_TIME,
   };
 }
 
@@ -72,6 +82,8 @@ const GROUPS: readonly (readonly (keyof Draft)[])[] = [
   ["teamId", "playerId", "inPlayerId"],
   ["card"],
   ["text"],
+  ["starred"],
+  ["caption"],
 ];
 
 /** The parts of `draft` that the analyst has changed from `initial`. */
@@ -119,51 +131,4 @@ export function withTeam(draft: Draft, teamId: string | null): Partial<Draft> {
 
 export function withPlayer(draft: Draft, member: Member): Partial<Draft> {
   return { ...withTeam(draft, member.teamId), playerId: member.id };
-}
-
-/**
- * Turns a draft into the entry to save, which keeps whatever of `origin` the editor does not show.
- * `explain` words the error of each field that is wrong.
- */
-export function draftSchema(
-  origin: Origin,
-  format: MatchFormat,
-  explain: (refusal: Refusal) => string,
-): z.ZodType<Entry, Draft> {
-  return fields.transform((draft, context): Entry => {
-    function checked<Clean>(field: keyof Draft, read: () => Clean): Clean {
-      const clean = outcomeOf(read);
-      if (!(clean instanceof Refusal)) return clean;
-      context.addIssue({ code: "custom", path: [field], message: explain(clean) });
-      return z.NEVER;
-    }
-    function chosen(field: "actionTypeId" | "teamId" | "playerId" | "inPlayerId"): string {
-      const missing: MessageKey = field === "actionTypeId" ? "log.needsAction" : "log.needsPlayer";
-      return checked(field, () => {
-        if (draft[field] === null) throw new Refusal(missing);
-        return draft[field];
-      });
-    }
-
-    const { kind, period, adjective, teamId, playerId, x, y } = draft;
-    const clockMs = checked("time", () => readTime(draft, origin.clockMs, format));
-    const retimed = period !== origin.period || clockMs !== origin.clockMs;
-    const kept = { ...origin, period, clockMs, ...(retimed && { timedBy: "hand" as const }) };
-    switch (kind) {
-      case "event": {
-        const [actionTypeId, createdAt] = [chosen("actionTypeId"), origin.createdAt ?? 0];
-        return { ...kept, kind, actionTypeId, adjective, teamId, playerId, x, y, createdAt };
-      }
-      case "substitution": {
-        const [outPlayerId, inPlayerId] = [chosen("playerId"), chosen("inPlayerId")];
-        return { ...kept, kind, teamId: chosen("teamId"), outPlayerId, inPlayerId };
-      }
-      case "booking":
-        return { ...kept, kind, playerId: chosen("playerId"), card: draft.card, automatic: false };
-      case "note": {
-        const text = checked("text", () => cleanNote(draft.text));
-        return { ...kept, kind, playerId: playerId ?? undefined, text };
-      }
-    }
-  });
 }

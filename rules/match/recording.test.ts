@@ -308,3 +308,21 @@ describe("a player who is out", () => {
     expect(app.put(app.substitution(60_000, 10, 15))).toBe("refusal.notReserve");
   });
 });
+
+test("a note with no text is kept only while it is starred", () => {
+  const app = new Recorder();
+  const note = { kind: "note" as const, ...app.stamp(0), text: "" };
+  expect(app.put(note)).toBe("refusal.noteEmpty");
+  expect(app.put({ ...note, starred: true })).toBeNull();
+});
+
+test("an automatic red keeps its own star when its yellow moves", () => {
+  const app = new Recorder();
+  const mbappe = shirt("home", 10).id;
+  app.put(app.card(0, mbappe));
+  const second = app.card(60_000, mbappe);
+  app.put(second);
+  app.put({ ...app.tables.bookings[2]!, starred: true });
+  app.put({ ...second, clockMs: 90_000 });
+  expect(app.tables.bookings.map(({ starred }) => starred)).toEqual([undefined, undefined, true]);
+});

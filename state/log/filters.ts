@@ -27,3 +27,7 @@ export function toggleCategory(id: string): void {
 export function filterByAction(actionId: string | null): void {
   changeSelection(actionId ? { ...ANYTHING, actionId } : { actionId, adjective: null });
 }
+
+export function toggleStarred(): void {
+  changeSelection({ starred: !useSelection.getState().starred });
+}

@@ -1,16 +1,16 @@
 import { create } from "zustand";
-import type { Entry } from "@/rules/core/model";
+import type { Moment } from "@/rules/core/time";
 
 // The log unmounts whenever another tab is chosen, so its order and its place live here.
 export const useLogOrder = create(() => ({ latestFirst: false }));
-let topEntry: Entry | undefined;
+let topEntry: Moment | undefined;
 
 /** The entry at the top of the log as it was left; nothing if the log was at its very start. */
-export function logPlace(): Entry | undefined {
+export function logPlace(): Moment | undefined {
   return topEntry;
 }
 
-export function keepLogPlace(entry: Entry | undefined): void {
+export function keepLogPlace(entry: Moment | undefined): void {
   topEntry = entry;
 }
 

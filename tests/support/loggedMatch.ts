@@ -66,3 +66,21 @@ export function loggedMatch(): Tables {
     ],
   };
 }
+
+/** First-half substitutions of the home team, each as its minute, who leaves and who enters. */
+export function rollingMatch(
+  ...changes: [minute: number, leaves: number, enters: number][]
+): Tables {
+  const tables = emptyMatch();
+  const substitutions = changes.map(([minute, leaves, enters], at) => ({
+    kind: "substitution" as const,
+    id: at + 1,
+    matchId: tables.matches[0]!.id,
+    period: 1 as const,
+    clockMs: minute * 60_000,
+    teamId: member(tables, "home", leaves).teamId,
+    outPlayerId: member(tables, "home", leaves).id,
+    inPlayerId: member(tables, "home", enters).id,
+  }));
+  return { ...tables, substitutions };
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CheckRow } from "@/component/form/CheckRow";
 import { ChoiceField } from "@/component/form/ChoiceField";
 import { FormText } from "@/component/form/FormText";
 import { ENTRY_KINDS, withKind } from "@/rules/log/entryDraft";
@@ -8,17 +9,20 @@ import { ActionFields } from "./ActionFields";
 import { LocationField } from "./LocationField";
 import { AnyPlayerField, BookingFields, CreditFields } from "./PeopleFields";
 import { SubstitutionFields } from "./SubstitutionFields";
-import { TimeFields } from "./TimeFields";
+import { ReturnFields, TimeFields } from "./TimeFields";
 import type { EntryForm } from "./useEntryForm";
 
-/** When, then what, who and where. Only a missed entry can choose its kind. */
-export function EntryFields({ form }: { form: EntryForm }): ReactElement {
+/** Only a missed entry `choosesKind`. */
+type Props = { form: EntryForm; choosesKind: boolean };
+
+/** When, then what, who and where. */
+export function EntryFields({ form, choosesKind }: Props): ReactElement {
   const { t } = useTranslation();
   const { draft, time } = form;
   const { kind } = draft;
   return (
     <>
-      {!form.stored && (
+      {choosesKind && (
         <ChoiceField
           label={t("log.whatWasMissed")}
           choices={ENTRY_KINDS.map((value) => ({
@@ -39,6 +43,7 @@ export function EntryFields({ form }: { form: EntryForm }): ReactElement {
         </>
       )}
       {kind === "substitution" && <SubstitutionFields form={form} />}
+      {kind === "substitution" && !form.stored && <ReturnFields form={form} />}
       {kind === "booking" && <BookingFields form={form} />}
       {kind === "note" && (
         <>
@@ -51,6 +56,20 @@ export function EntryFields({ form }: { form: EntryForm }): ReactElement {
           />
           <AnyPlayerField form={form} optional startsOpen={false} />
         </>
+      )}
+      <CheckRow
+        label={t("common.star.filter")}
+        value={draft.starred}
+        onChange={(starred) => form.change({ starred })}
+        testID="entry-starred"
+      />
+      {draft.starred && kind !== "note" && (
+        <FormText
+          control={form.control}
+          name="caption"
+          label={t("log.caption")}
+          testID="entry-caption"
+        />
       )}
     </>
   );

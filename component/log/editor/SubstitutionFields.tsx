@@ -77,7 +77,7 @@ export function SubstitutionFields({ form }: { form: EntryForm }): ReactElement 
           squads={squads}
           playerId={draft.inPlayerId}
           offered={groups(squads[side], "inPlayerId", playersOnBench(squads[side], lineup))}
-          emptyHint={t("tagging.noReserves")}
+          emptyHint={t("log.nobodyToEnter")}
           onPick={({ id }) => form.change({ inPlayerId: id })}
           startsOpen={draft.inPlayerId === null}
           error={errors.inPlayerId?.message}

@@ -6,23 +6,20 @@ import { findEntry } from "@/rules/core/entries";
 import type { Entry, Match } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import type { MatchTime } from "@/rules/core/time";
-import {
-  draftSchema,
-  editsIn,
-  entryDraftOf,
-  readTime,
-  type Draft,
-  type Origin,
-} from "@/rules/log/entryDraft";
+import { draftSchema, type Edit } from "@/rules/log/draftSchema";
+import { editsIn, entryDraftOf, readTime, type Draft, type Origin } from "@/rules/log/entryDraft";
 import { lineupMetBy } from "@/rules/match/candidates";
 import type { Lineup } from "@/rules/match/lineup";
 import type { Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
+import type { Correction } from "@/state/log/corrections";
 
 /** What the editor's fields share. */
-export type EntryForm = UseFormReturn<Draft, unknown, Entry> & {
+export type EntryForm = UseFormReturn<Draft, unknown, Edit> & {
   /** The entry as it is stored; nothing for a missed one. */
   stored: Entry | undefined;
+  /** The id and stamp that the entry has, or will have. */
+  origin: Origin;
   draft: Draft;
   /** The draft of what is stored. */
   initial: Draft;
@@ -36,10 +33,14 @@ export type EntryForm = UseFormReturn<Draft, unknown, Entry> & {
 };
 
 /** The form follows the stored entry, which a toast's Undo may change, in all that is not edited. */
-export function useEntryForm(opened: Origin, match: Match, squads: Squads): EntryForm {
+export function useEntryForm(
+  { origin: opened, half }: Correction,
+  match: Match,
+  squads: Squads,
+): EntryForm {
   const tables = useTables();
   const [origin, setOrigin] = useState(opened);
-  const initial = useMemo(() => entryDraftOf(origin, squads), [origin, squads]);
+  const initial = useMemo(() => entryDraftOf(origin, squads, half), [origin, squads, half]);
   const resolver = useMemo(() => zodResolver(draftSchema(origin, match, explain)), [origin, match]);
   const form = useForm({ defaultValues: initial, resolver });
   const draft = useWatch({ control: form.control, compute: (values: Draft) => ({ ...values }) });
@@ -75,5 +76,5 @@ export function useEntryForm(opened: Origin, match: Match, squads: Squads): Entr
   useEffect(() => followed && restart(followed), [followed]);
 
   const time = { period, clockMs };
-  return { ...form, stored, draft, initial, change, time, match, squads, lineup };
+  return { ...form, stored, origin, draft, initial, change, time, match, squads, lineup };
 }

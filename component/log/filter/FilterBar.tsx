@@ -13,7 +13,14 @@ import { useTables } from "@/state/core/tables";
 import { changeSelection, useSelection } from "@/state/log/selection";
 import { colors } from "@/theme/tokens";
 import { ActionFilter, OutcomeFilter, PlayerFilter, TimeFilter } from "./filterChoices";
-import { CategoryPill, MenuPill, SidePill, UnfinishedPill, type Menu } from "./filterPills";
+import {
+  CategoryPill,
+  MenuPill,
+  SidePill,
+  StarredPill,
+  UnfinishedPill,
+  type Menu,
+} from "./filterPills";
 
 /** The filters that open a sheet of choices, and the parts of the selection that each shows. */
 const MENUS = {
@@ -29,6 +36,7 @@ function hasPill(part: string, { side }: Selection): boolean {
   return [
     "categoryIds",
     "unfinished",
+    "starred",
     ...Object.values(MENUS).flatMap(({ shows }) => shows),
   ].includes(part);
 }
@@ -92,6 +100,7 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
             <UnfinishedPill />
           </View>
           <View className="flex-row gap-1.5">
+            <StarredPill />
             {menu("action")}
             {menu("outcome")}
             {tables.categories.map((category) => (

@@ -5,9 +5,9 @@ import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import type { Category } from "@/rules/core/model";
 import type { Squad } from "@/rules/match/squads";
-import { toggleCategory, toggleSide, toggleUnfinished } from "@/state/log/filters";
+import { toggleCategory, toggleSide, toggleStarred, toggleUnfinished } from "@/state/log/filters";
 import { useSelection } from "@/state/log/selection";
-import { colors } from "@/theme/tokens";
+import { colors, swatches } from "@/theme/tokens";
 
 // Each watches its own part of the selection, so that a tap redraws only the pills that it changes.
 
@@ -35,6 +35,20 @@ export const UnfinishedPill = memo(function UnfinishedPill(): ReactElement {
       selected={useSelection(({ unfinished }) => unfinished)}
       onPress={toggleUnfinished}
       testID="filter-unfinished"
+    />
+  );
+});
+
+export const StarredPill = memo(function StarredPill(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pill
+      icon="star"
+      label={t("common.star.filter")}
+      color={swatches.orange}
+      selected={useSelection(({ starred }) => starred)}
+      onPress={toggleStarred}
+      testID="filter-starred"
     />
   );
 });

@@ -16,6 +16,9 @@ export const log = {
   noneFound: "Sin resultados",
   noneFoundHint: "Ningún registro cumple todos estos filtros.",
   allFinished: "Nada sin terminar",
+  noneStarred: "Nada destacado",
+  noneStarredHint:
+    "Toca la estrella de un registro, o la de Scouting, para guardar un momento para el equipo.",
   showAll: "Ver todos los registros",
   addTitle: "Añadir",
   whatWasMissed: "¿Qué falta?",
@@ -57,12 +60,12 @@ export const log = {
     madeAt: "Hecho a las {{time}}",
     undone: "Deshecho: {{text}}",
   },
+  addPlace: "Añadir lugar",
+  finishIt: "Termínalo",
   read: "deducido del juego",
   readAs:
     "Se etiquetó como recepción y se lee como {{reading}} porque después tuvo el balón {{who}}. Lo que elijas aquí sustituye esa lectura.",
-  starEntry: "Destacar {{entry}}, {{minute}}",
   caption: "Una línea para su clip",
-  finishTitle: "Terminar",
   cameBack: "Más tarde deshicieron el cambio",
   returnPeriod: "Periodo del regreso",
   returnTime: "Tiempo del regreso",
@@ -87,6 +90,6 @@ export const log = {
   savedBoth: "Guardados los dos cambios",
   entries_one: "{{count}} registro",
   entries_other: "{{count}} registros",
-  allFinishedHint: "Todos los eventos tienen jugador o equipo, y todos los tiros su resultado.",
+  allFinishedHint: "Todos los eventos, cambios y tarjetas están completos.",
   draftAtRisk: "Este borrador aún no está guardado. ¿Está lleno el almacenamiento?",
 } satisfies typeof english;

@@ -16,6 +16,9 @@ export const log = {
   noneFound: "Nessun risultato",
   noneFoundHint: "Nessuna voce soddisfa tutti questi filtri.",
   allFinished: "Niente di incompleto",
+  noneStarred: "Nessuna stella",
+  noneStarredHint:
+    "Tocca la stella di una voce, o quella in Scouting, per tenere un momento da mostrare alla squadra.",
   showAll: "Mostra tutte le voci",
   addTitle: "Aggiungi",
   whatWasMissed: "Che cosa manca?",
@@ -57,12 +60,12 @@ export const log = {
     madeAt: "Fatta alle {{time}}",
     undone: "Annullato: {{text}}",
   },
+  addPlace: "Aggiungi posizione",
+  finishIt: "Completalo",
   read: "dedotto dal gioco",
   readAs:
     "Taggato come ricezione e letto come {{reading}} perché poi la palla è andata a {{who}}. Ciò che scegli qui sostituisce questa lettura.",
-  starEntry: "Metti la stella a {{entry}}, {{minute}}",
   caption: "Una riga per la sua clip",
-  finishTitle: "Completa",
   cameBack: "Più tardi si sono ridati il cambio",
   returnPeriod: "Tempo del rientro",
   returnTime: "Momento del rientro",
@@ -87,6 +90,6 @@ export const log = {
   savedBoth: "Salvati entrambi i cambi",
   entries_one: "{{count}} voce",
   entries_other: "{{count}} voci",
-  allFinishedHint: "Ogni evento ha un giocatore o una squadra, e ogni tiro il suo esito.",
+  allFinishedHint: "Eventi, cambi e cartellini sono tutti completi.",
   draftAtRisk: "Questa bozza non è ancora salvata. La memoria è piena?",
 } satisfies typeof english;

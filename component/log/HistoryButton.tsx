@@ -1,0 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pill } from "@/component/ui/Pill";
+
+export function HistoryButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Pill
+      label={t("log.history.open")}
+      spoken={t("log.history.title")}
+      onPress={() => navigation.navigate("History")}
+      testID="open-history"
+    />
+  );
+}
