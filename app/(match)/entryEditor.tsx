@@ -18,6 +18,7 @@ import { EntryFields } from "@/component/log/editor/EntryFields";
 import { useEntryForm } from "@/component/log/editor/useEntryForm";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { STILL_IF_IT_FITS } from "@/component/ui/ScrollView";
 import { findRow } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";
 import { findEntry } from "@/rules/core/entries";
@@ -96,7 +97,12 @@ function Editor({ correction, match, squads }: EditorProps): ReactElement {
       scrolls={false}
       action={<SaveButton onPress={save} />}
     >
-      <KeyboardAwareScrollView ref={body} bottomOffset={96} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView
+        {...STILL_IF_IT_FITS}
+        ref={body}
+        bottomOffset={96}
+        keyboardShouldPersistTaps="handled"
+      >
         <View className="gap-4 px-4 pb-8 pt-2">
           {errors.root && (
             <View className="rounded-lg bg-blush p-3">

@@ -40,20 +40,11 @@ export function LogScreen(): ReactElement {
   const squads = useTables(selectSquads);
   const short = useIsShort();
   return (
-    <BandScreen title={t("common.tab.log")}>
+    <BandScreen title={t("common.tab.log")} action={<HistoryButton />}>
       <View className={short ? "pt-2" : ""}>
         <FilterBar compact={short} />
       </View>
-      {squads ? (
-        <SelectedEntries squads={squads} />
-      ) : (
-        <>
-          <View className="items-end px-4 py-2">
-            <HistoryButton />
-          </View>
-          <NoMatch />
-        </>
-      )}
+      {squads ? <SelectedEntries squads={squads} /> : <NoMatch />}
     </BandScreen>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { isNarrowed } from "@/rules/log/selection";
 import { clearSelection, useSelection } from "@/state/log/selection";
 

@@ -12,7 +12,7 @@ import { formatMinute } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 import type { Squads } from "@/rules/match/squads";
 import { selectPlay } from "@/rules/tagging/play";
-import { isUnfinished } from "@/rules/tagging/unfinished";
+import { missingFrom } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
 import { textSizes } from "@/theme/tokens";
 import { RowCard } from "./RowCard";
@@ -29,11 +29,6 @@ function markOf(actions: Tables["actionTypes"], entry: Entry): keyof typeof MARK
   if (!action) return null;
   const adjective = findAdjective(action, entry.adjective);
   return (adjective?.goal ?? action.goal) ? "goal" : (adjective?.outcome ?? null);
-}
-
-function missingFrom(entry: Entry): "tagging.addPlayer" | "tagging.addOutcome" | "log.addPlace" {
-  if (!isEvent(entry) || entry.teamId === null) return "tagging.addPlayer";
-  return entry.adjective === null ? "tagging.addOutcome" : "log.addPlace";
 }
 
 type Props = {
@@ -61,7 +56,8 @@ export function EntryRow(props: Props): ReactElement {
   const [title, minute] = [entryTitle(t, entry, actions), formatMinute(entry, format)];
   const about = entry.kind === "note" && creditName(squads, null, entry.playerId ?? null);
   const detail = entry.kind === "note" ? entry.text : entryDetail(t, entry, squads);
-  const missing = isUnfinished(entry, actions) && t(missingFrom(entry));
+  const lacks = missingFrom(entry, actions);
+  const missing = lacks && t(`tagging.missing.${lacks}`);
   const line = entry.starred && entry.caption;
   return (
     <RowCard

@@ -12,8 +12,6 @@ import { LogRow } from "./LogRow";
 
 /** FlashList lays out every row that it is given, so it gets more only as the user scrolls. */
 const PAGE = 100;
-/** Lets the last row scroll clear of a toast. */
-const FOOT = { paddingBottom: 72 };
 /** How far beyond the screen rows are drawn. A filter redraws them all. */
 const DRAW_DISTANCE = 120;
 
@@ -72,7 +70,6 @@ function Rows({ entries, squads }: Props): ReactElement {
       }}
       onEndReached={() => length < entries.length && setReached({ view, length: length * 2 })}
       onEndReachedThreshold={3}
-      contentContainerStyle={FOOT}
       testID="log-list"
     />
   );

@@ -10,7 +10,6 @@ import { isNarrowed } from "@/rules/log/selection";
 import { toggleOrder, useLogOrder } from "@/state/log/logView";
 import { clearSelection, useSelection } from "@/state/log/selection";
 import { colors } from "@/theme/tokens";
-import { HistoryButton } from "./HistoryButton";
 
 /** `count` is the number of events that match the filters, and `listed` that of all entries. */
 export function LogToolbar({ count, listed }: { count: number; listed: number }): ReactElement {
@@ -50,7 +49,6 @@ export function LogToolbar({ count, listed }: { count: number; listed: number })
           testID="filter-clear"
         />
       )}
-      <HistoryButton />
       <Pill
         icon="play"
         label={t("log.watch")}

@@ -18,8 +18,8 @@ import { displacedBy, returnOf } from "@/rules/match/recordingConflicts";
 import { withCredit } from "@/state/core/consequences";
 import { useTables } from "@/state/core/tables";
 import { performWithUndo, submitWithUndo } from "@/state/core/undo";
+import { confirmRemoval } from "@/state/tagging/conflicts";
 import { deleteEntry, nextEntryId, offerHeir } from "@/state/tagging/entries";
-import { confirmRemoval } from "./conflicts";
 
 /** An entry to edit, or a half entry to finish. With neither, a missed entry is added. */
 export type ToCorrect = { entryId?: number; halfId?: number };

@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { selectionParts } from "@/component/log/selectionWords";
 import { ChoiceSheet } from "@/component/ui/ChoiceSheet";
 import { Pill } from "@/component/ui/Pill";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { periodCode } from "@/i18n/periods";
 import { selectFormat } from "@/rules/core/currentMatch";
 import { SIDES } from "@/rules/core/model";

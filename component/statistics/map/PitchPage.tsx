@@ -1,6 +1,6 @@
 import { memo, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useIsShort } from "@/component/frame/useIsShort";
 import { selectionName } from "@/component/log/selectionWords";
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
@@ -10,6 +10,7 @@ import { TeamPills } from "@/component/statistics/TeamPills";
 import { useShownSide } from "@/component/statistics/useShownSide";
 import { Pill } from "@/component/ui/Pill";
 import { PillRow } from "@/component/ui/PillRow";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { ShirtList } from "@/component/ui/ShirtList";
 import { findRow } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";

@@ -57,7 +57,6 @@ export const log = {
     madeAt: "Made at {{time}}",
     undone: "Taken back: {{text}}",
   },
-  addPlace: "Add place",
   finishIt: "Finish it",
   read: "read from play",
   readAs:
@@ -88,5 +87,4 @@ export const log = {
   entries_one: "{{count}} entry",
   entries_other: "{{count}} entries",
   allFinishedHint: "Every event, substitution and booking has all that it needs.",
-  draftAtRisk: "This draft is not stored yet. Is the storage full?",
 };

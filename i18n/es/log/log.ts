@@ -60,7 +60,6 @@ export const log = {
     madeAt: "Hecho a las {{time}}",
     undone: "Deshecho: {{text}}",
   },
-  addPlace: "Añadir lugar",
   finishIt: "Termínalo",
   read: "deducido del juego",
   readAs:
@@ -91,5 +90,4 @@ export const log = {
   entries_one: "{{count}} registro",
   entries_other: "{{count}} registros",
   allFinishedHint: "Todos los eventos, cambios y tarjetas están completos.",
-  draftAtRisk: "Este borrador aún no está guardado. ¿Está lleno el almacenamiento?",
 } satisfies typeof english;

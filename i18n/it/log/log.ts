@@ -60,7 +60,6 @@ export const log = {
     madeAt: "Fatta alle {{time}}",
     undone: "Annullato: {{text}}",
   },
-  addPlace: "Aggiungi posizione",
   finishIt: "Completalo",
   read: "dedotto dal gioco",
   readAs:
@@ -91,5 +90,4 @@ export const log = {
   entries_one: "{{count}} voce",
   entries_other: "{{count}} voci",
   allFinishedHint: "Eventi, cambi e cartellini sono tutti completi.",
-  draftAtRisk: "Questa bozza non è ancora salvata. La memoria è piena?",
 } satisfies typeof english;
