@@ -51,11 +51,11 @@ test("a player who was sent off cannot be replaced, and a reserve can be booked"
   analyst,
 }) => {
   await analyst.tap("quick-booking", "player-home-9", "card-red");
-  await analyst.tap("quick-booking", "team-tab-home", "player-home-18", "card-yellow");
+  await analyst.tap("quick-booking", "player-more", "player-home-18", "card-yellow");
   await analyst.tap("quick-substitution");
   await expect(analyst.find("player-home-7")).toBeVisible();
   await expect(analyst.find("player-home-9")).toHaveCount(0);
-  await expect(analyst.find("team-tab-home")).toHaveCount(0);
+  await expect(analyst.find("player-more")).toHaveCount(0);
   expect((await analyst.stored()).bookings).toMatchObject([{ card: "red" }, { card: "yellow" }]);
 });
 

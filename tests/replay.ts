@@ -60,7 +60,7 @@ test("with its passes on the shirts it is stored the same, in half the touches",
   analyst,
 }) => {
   const { touches, points } = await replayInFull(analyst, {
-    setUp: ["plan-both", "follow-menu", "action-Pass", "confirm"],
+    setUp: ["plan-both", "follow-menu", "follow-action", "action-Pass", "confirm"],
     onShirts: ({ action, adjective }) => action === "Pass" && adjective === "accurate",
   });
   expect(touches).toBeLessThanOrEqual(1.8);

@@ -1,7 +1,7 @@
 import { i18n } from "@/i18n";
 import { creditName, timedTitle } from "@/i18n/describe";
 import type { Change, Rule } from "@/rules/core/change";
-import { findEntry, lastEntryId, playersIn } from "@/rules/core/entries";
+import { lastEntryId, playersIn } from "@/rules/core/entries";
 import type { Entry, Substitution, Tables } from "@/rules/core/model";
 import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/core/settings";
 import { hasLeft, lineupAt } from "@/rules/match/lineup";
@@ -88,8 +88,3 @@ export function deleteEntry(entry: Entry): Change | null {
   return null;
 }
 
-/** Removes, with no toast, an entry whose touch turned out to be the system's back gesture. */
-export function withdrawEntry(id: number): void {
-  const entry = findEntry(useTables.getState(), id);
-  if (entry) perform((tables) => removeEntry(tables, entry));
-}
