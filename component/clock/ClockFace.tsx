@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { formatClock, formatMinute, type MatchFormat } from "@/rules/core/time";
+import { scoreText } from "@/rules/match/score";
 import { useShownTime } from "@/state/clock/clock";
+import { useTables } from "@/state/core/tables";
+import { toggleMenu } from "@/state/tagging/sheet";
 import { colors, fonts, STEADY_DIGITS, textSizes, TOUCH } from "@/theme/tokens";
 
 type Props = {
@@ -12,7 +15,7 @@ type Props = {
   halted: string | null;
   /** Makes the digits a button that sets the clock. */
   onTouch?: () => void;
-  /** The score, which goes under the minute and takes the rest of the row. */
+  /** The score, which goes under the minute and takes the rest of the row. It opens its menu. */
   children?: ReactNode;
 };
 
@@ -21,10 +24,24 @@ export function ClockFace({ format, halted, onTouch, children }: Props): ReactEl
   const { t } = useTranslation();
   const time = useShownTime();
   const reading = formatClock(time.clockMs);
+  const minute = formatMinute(time, format);
+  const score = useTables(scoreText);
   const digits = (
     <Text testID="clock" allowFontScaling={false} style={[styles.digits, !!halted && styles.amber]}>
       {reading}
     </Text>
+  );
+  const state = (
+    <>
+      <Text testID="minute" allowFontScaling={false} style={styles.minute}>
+        {minute}
+      </Text>
+      {halted && (
+        <Text allowFontScaling={false} numberOfLines={1} style={[styles.minute, styles.amber]}>
+          {halted}
+        </Text>
+      )}
+    </>
   );
   return (
     <View style={[styles.face, !!children && styles.wide]}>
@@ -39,19 +56,19 @@ export function ClockFace({ format, halted, onTouch, children }: Props): ReactEl
       ) : (
         digits
       )}
-      <View style={!!children && styles.wide}>
-        <View style={!!children && styles.line}>
-          <Text testID="minute" allowFontScaling={false} style={styles.minute}>
-            {formatMinute(time, format)}
-          </Text>
-          {halted && (
-            <Text allowFontScaling={false} numberOfLines={1} style={[styles.minute, styles.amber]}>
-              {halted}
-            </Text>
-          )}
-        </View>
-        {children}
-      </View>
+      {children ? (
+        <TouchDown
+          label={`${minute}, ${score}, ${t("tagging.scoreTitle")}`}
+          onTouch={() => toggleMenu("score")}
+          style={styles.score}
+          testID="score-button"
+        >
+          <View style={styles.line}>{state}</View>
+          {children}
+        </TouchDown>
+      ) : (
+        <View>{state}</View>
+      )}
     </View>
   );
 }
@@ -59,6 +76,7 @@ export function ClockFace({ format, halted, onTouch, children }: Props): ReactEl
 const styles = StyleSheet.create({
   face: { flexDirection: "row", alignItems: "center", gap: 6 },
   wide: { flex: 1 },
+  score: { flex: 1, height: TOUCH, justifyContent: "center" },
   line: { flexDirection: "row", gap: 6 },
   digits: {
     ...STEADY_DIGITS,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { fitLabel, LINE_HEIGHT } from "@/component/ui/fitLabel";
-import { TouchIcon } from "@/component/ui/TouchIcon";
+import { IconButton } from "@/component/ui/IconButton";
 import { useSize } from "@/component/ui/useSize";
 import { periodCode, periodName } from "@/i18n/periods";
 import { promptsFor, type Prompt } from "@/rules/clock/prompts";
@@ -90,7 +90,7 @@ export function ClockPrompt(): ReactElement | null {
           {answer}
         </Text>
       </TouchDown>
-      <TouchIcon
+      <IconButton
         waits
         icon="close"
         color={colors.night}

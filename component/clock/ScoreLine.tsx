@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { Icon } from "@/component/ui/Icon";
 import { useSize } from "@/component/ui/useSize";
 import { scoreText } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
@@ -8,12 +9,13 @@ import { colors, fonts, textSizes } from "@/theme/tokens";
 
 /** The width of a character of a score in the condensed font, as a share of its size. */
 const CHARACTER_WIDTH = 0.42;
+const CARET = 12;
 
 /** The score on one line, in type as large as fits. */
 export function ScoreLine({ squads }: { squads: Squads }): ReactElement {
   const [room, onLayout] = useSize();
   const text = `${squads.home.team.code} ${useTables(scoreText)} ${squads.away.team.code}`;
-  const fits = Math.floor((room?.width ?? Infinity) / (text.length * CHARACTER_WIDTH));
+  const fits = Math.floor(((room?.width ?? Infinity) - CARET) / (text.length * CHARACTER_WIDTH));
   const fontSize = Math.max(textSizes.fine, Math.min(textSizes.card, fits));
   return (
     <View style={styles.room} onLayout={onLayout}>
@@ -25,11 +27,12 @@ export function ScoreLine({ squads }: { squads: Squads }): ReactElement {
       >
         {text}
       </Text>
+      <Icon name="caret-down" size={CARET} color={colors.white} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, flexShrink: 1 },
-  score: { fontFamily: fonts.condensed, lineHeight: 22, color: colors.white },
+  room: { flexDirection: "row", alignItems: "center" },
+  score: { flexShrink: 1, fontFamily: fonts.condensed, lineHeight: 22, color: colors.white },
 });

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { shootoutWinner, sideToKick, type Taker } from "@/rules/clock/shootout";
 import { findRow } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";

@@ -24,13 +24,18 @@ export function firstEnds(format: MatchFormat): Period[] {
   return endsAfter(1, [], format);
 }
 
-/** Turns the view for this period and the later ones. */
-export function swapEnds(tables: Tables, from: Period): Change {
-  const { homeAttacksLeft } = requireMatch(tables);
+/** `homeAttacksLeft`, turned for this period and the later ones. */
+export function turnedFrom(homeAttacksLeft: readonly Period[], from: Period): Period[] {
+  return PERIODS.filter((period) => homeAttacksLeft.includes(period) !== period >= from);
+}
+
+/** Turns the view from this period on. `turned`: the places entered so far are turned with it. */
+export function swapEnds(tables: Tables, from: Period, turned = false): Change {
+  const { homeAttacksLeft, swaps = [] } = requireMatch(tables);
+  const afterId = tables.events.findLast(({ x }) => x !== null)?.id ?? 0;
   return changeMatch(tables, {
-    homeAttacksLeft: PERIODS.filter(
-      (period) => homeAttacksLeft.includes(period) !== period >= from,
-    ),
+    homeAttacksLeft: turnedFrom(homeAttacksLeft, from),
+    swaps: [...swaps, { period: from, afterId, turned }],
   });
 }
 

@@ -35,6 +35,8 @@ export const matchRows = {
       .optional(),
     /** The periods in which the analyst sees the home team attack to the left. */
     homeAttacksLeft: z.array(period),
+    /** Each Swap ends: its period, the last event with a place by then, and whether it `turned` those. */
+    swaps: z.array(z.object({ period, afterId: z.int(), turned: z.boolean() })).optional(),
     isSample: z.boolean(),
   }),
   /** The kicks of a shoot-out, in the order taken. They count in no other figure. */
