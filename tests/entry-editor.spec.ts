@@ -134,7 +134,7 @@ test("a reception shows as read, is stored as tagged, and what the analyst says 
     actionTypeId: RECEPTION,
     adjective: null,
   });
-  await expect(row(analyst, "01:00")).toContainText(/Pass · accurate.*Griezmann · read from play/);
+  await expect(row(analyst, "01:00")).toContainText(/Pass · accurate.*Griezmann · as read/);
   await analyst.press(row(analyst, "01:00"));
   await analyst.tap("adjective-inaccurate");
   await expect(analyst.find("entry-reading")).toBeHidden();
@@ -142,7 +142,7 @@ test("a reception shows as read, is stored as tagged, and what the analyst says 
     actionTypeId: "pass",
     adjective: "inaccurate",
   });
-  await expect(row(analyst, "01:00")).not.toContainText("read from play");
+  await expect(row(analyst, "01:00")).not.toContainText("as read");
 });
 
 test("an automatic red is edited through its second yellow", async ({ analyst }) => {

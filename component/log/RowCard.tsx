@@ -11,7 +11,9 @@ type Props = {
   title: ReactNode;
   detail: string;
   /** Whether the detail says what is still missing. */
-  unfinished: boolean;
+  unfinished?: boolean;
+  /** Given where a tap chooses one row of a list. */
+  chosen?: boolean;
   /** Lets the detail take all the lines that it needs, in place of one. */
   whole?: boolean;
   hint?: string;
@@ -23,11 +25,12 @@ type Props = {
 
 /** The look of anything that is listed by its time in the match. */
 export function RowCard(props: Props): ReactElement {
-  const { clockMs, minute, stripe, title, detail, unfinished, whole, hint } = props;
+  const { clockMs, minute, stripe, title, detail, unfinished, chosen, whole, hint } = props;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, chosen && styles.chosen]}>
       <Tappable
-        role="button"
+        role={chosen === undefined ? "button" : "radio"}
+        aria-checked={chosen}
         accessibilityHint={hint}
         onPress={props.onPress}
         className="active:opacity-60"
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     borderColor: colors.edge,
     backgroundColor: colors.white,
   },
+  chosen: { borderWidth: 3, borderColor: colors.blue, backgroundColor: colors.field },
   face: {
     flex: 1,
     alignSelf: "stretch",

@@ -1,8 +1,10 @@
+import { rollingMatch } from "@/tests/support/loggedMatch";
 import * as fc from "fast-check";
 import { SECOND } from "@/rules/core/time";
 import { emptyMatch } from "@/tests/support/matches";
 import { tagged } from "@/tests/support/tagged";
-import { mapOf, networkOf, zonesOf } from "./map";
+import { hasZones, mapOf, zonesOf } from "./map";
+import { mainEleven, networkOf } from "./mapLinks";
 import { gather, placeApart } from "./overlap";
 
 const match = emptyMatch();
@@ -30,7 +32,7 @@ test.each([
     { side: "away", number: 10, clockMs: 1 },
     { side: "home", ...next },
   );
-  expect(networkOf(tables, mapOf(tables, { side: "home" })).linked).toBe(linked);
+  expect(networkOf(tables, mapOf(tables, { side: "home" }), "home").linked).toBe(linked);
 });
 
 test("no mark hides another or leaves the pitch, and gathering loses none", () => {
@@ -50,4 +52,50 @@ test("no mark hides another or leaves the pitch, and gathering loses none", () =
     }),
     { seed: 3, numRuns: 20, examples: [[Array(80).fill({ x: 1, y: 1 })]] },
   );
+});
+
+const pass = (number: number, second: number, x: number | null = 0.5) =>
+  ({ side: "home", number, clockMs: second * SECOND, actionTypeId: "pass", adjective: "accurate", x, y: x }) as const;
+
+test("an own goal is not its team's goal", () => {
+  const place = { side: "home", x: 0.05, y: 0.5 } as const;
+  const tables = tagged(match, { ...place, actionTypeId: "ownGoal" }, { ...place, adjective: "goal" });
+  expect(mapOf(tables, { side: "home" }).marks.map(({ kind }) => kind)).toEqual(["ownGoal", "goal"]);
+});
+
+test("a map of one third has only its zones, and zones need three places in four", () => {
+  const tables = tagged(match, pass(6, 1, 0.1), pass(7, 2, 0.1), pass(6, 3, 0.9), pass(7, 4, null));
+  const own = zonesOf(mapOf(tables, { side: "home", zone: { third: 1, lane: null } }));
+  expect(own.map(({ third, count }) => [third, count])).toEqual([[1, 2], [1, 0], [1, 0]]);
+  expect(hasZones(tables, {}, "home")).toBe(true);
+  expect(hasZones({ ...tables, events: tables.events.slice(1) }, {}, "home")).toBe(false);
+});
+
+test("a mark points to where its pass went, only if the team was followed", () => {
+  const ends = (...more: ReturnType<typeof pass>[]) =>
+    mapOf(tagged(match, pass(6, 1, 0.2), pass(7, 2, 0.7), ...more), { side: "home" }).marks[0]?.to;
+  expect(ends()).toEqual({ x: 0.7, y: 0.7 });
+  expect(ends(pass(6, 2400))).toBeNull();
+});
+
+describe("pass links draw eleven players at a time", () => {
+  const passes = [pass(13, 1, null), pass(6, 2, null), pass(15, 70, null), pass(6, 71, null), pass(15, 72, null)];
+  const networkIn = (tables: typeof match) => networkOf(tables, mapOf(tables, { side: "home" }), "home");
+
+  test("those on the pitch together, in formation if the passes have no places", () => {
+    const network = networkIn(tagged({ ...rollingMatch([1, 13, 15]) }, ...passes));
+    const shirts = network.elevens.map(({ stations }) => stations.map(({ member }) => member.number));
+    expect(shirts.map((eleven) => [eleven.length, eleven.includes(13), eleven.includes(15)])).toEqual([
+      [11, true, false],
+      [11, false, true],
+    ]);
+    expect(network).toMatchObject({ isPlaced: false, linked: 3, passes: 5 });
+    expect(mainEleven(network)).toBe(network.elevens[1]);
+  });
+
+  test("or the busiest, for a team with no lineup", () => {
+    const all = Array.from({ length: 16 }, (_, at) => pass(at + 1, at));
+    const { elevens } = networkIn({ ...tagged(match, ...all), matchPlayers: [] });
+    expect(elevens.map(({ stations }) => stations.length)).toEqual([11]);
+  });
 });

@@ -1,103 +1,87 @@
-import { mean, rollups, sum } from "d3-array";
+import { findRow } from "@/rules/core/change";
 import { isEvent } from "@/rules/core/entries";
-import type { MatchEvent, Outcome, Tables } from "@/rules/core/model";
+import type { ActionType, MatchEvent, Outcome, Period, Side, Tables } from "@/rules/core/model";
 import { locationOf, type Point } from "@/rules/core/pitch";
 import { required } from "@/rules/core/refusal";
 import { findAdjective } from "@/rules/library/library";
 import { select, selectionOf, type Selection } from "@/rules/log/selection";
-import { subjectTest } from "@/rules/log/subject";
+import type { Figure } from "@/rules/log/subject";
 import { attackingPlace, thirdOf, THIRDS, type Third } from "@/rules/log/zones";
 import { ownerOf, type Owner } from "@/rules/match/owner";
 import { goalOf } from "@/rules/match/score";
-import { findMember, selectSquads, type Member } from "@/rules/match/squads";
+import { selectSquads } from "@/rules/match/squads";
 import { selectPlay } from "@/rules/tagging/play";
+import { supportedPart } from "./support";
 import type { Reading } from "./tally";
 
-export type MarkKind = "goal" | Outcome | "plain";
-export type Mark = Point & { id: number; owner: Owner; kind: MarkKind };
+export type MarkKind = "goal" | "ownGoal" | Outcome | "plain";
+/** `to` is where a linked pass went. */
+export type Mark = Point & { id: number; owner: Owner; kind: MarkKind; to: Point | null };
 export type EventMap = { selection: Partial<Selection>; events: MatchEvent[]; marks: Mark[] };
+
+/** Figures whose marks are all alike: what a player did next says nothing of the ball that he won. */
+export const ONE_KIND: Partial<Record<Figure, MarkKind>> = {
+  losses: "failure",
+  lossesToShots: "failure",
+  ballsWon: "success",
+  passesReceived: "success",
+};
+
+export function markKindOf(event: MatchEvent, action: ActionType | undefined): MarkKind {
+  const goal = action && goalOf(event, action);
+  if (goal) return goal === "for" ? "goal" : "ownGoal";
+  return (action && findAdjective(action, event.adjective)?.outcome) ?? "plain";
+}
+
+/** Whether the record supports a team's pass links in a period. */
+export function linkSupport(tables: Tables, side: Side): (period: Period) => boolean {
+  const part = supportedPart(tables, { side, figure: "passesReceived" });
+  return (period) => part !== null && (part.periods?.includes(period) ?? true);
+}
 
 /** A map of one team or player shows them attacking to the right. Of both teams, home does. */
 export function mapOf(tables: Tables, selection: Partial<Selection>): EventMap {
   const squads = required(selectSquads(tables));
-  const actions = new Map(tables.actionTypes.map((action) => [action.id, action]));
-  const isOneTeam = Boolean(selection.side ?? selection.playerId);
+  const { links } = selectPlay(tables);
+  const isLinked = { home: linkSupport(tables, "home"), away: linkSupport(tables, "away") };
+  const placeOf = (selection.side ?? selection.playerId) ? attackingPlace : locationOf;
+  const sameKind = selection.figure && ONE_KIND[selection.figure];
   const events = select(tables, selectionOf(selection)).filter(isEvent);
-  const marks: Mark[] = [];
-  for (const event of events) {
+  const marks = events.flatMap((event): Mark | [] => {
     const owner = ownerOf(event, squads);
-    const place = isOneTeam ? attackingPlace(event, owner) : locationOf(event);
-    const action = actions.get(event.actionTypeId);
-    if (!place || !action) continue;
-    const outcome = findAdjective(action, event.adjective)?.outcome;
-    const kind = goalOf(event, action) ? "goal" : (outcome ?? "plain");
-    marks.push({ x: place.x, y: place.y, id: event.id, owner, kind });
-  }
+    const place = placeOf(event, owner);
+    if (!place) return [];
+    const taken =
+      !sameKind && owner !== "none" && isLinked[owner](event.period) && links.get(event.id);
+    const kind = sameKind ?? markKindOf(event, findRow(tables.actionTypes, event.actionTypeId));
+    return {
+      x: place.x,
+      y: place.y,
+      id: event.id,
+      owner,
+      kind,
+      to: taken ? placeOf(taken, owner) : null,
+    };
+  });
   return { selection, events, marks };
 }
 
 export type ZoneReading = Reading & { third: Third; lane: Third };
 
-/** The nine zones of one team's map: own third first, left lane first. */
+/** The zones of one team's map, own third first and left lane first: all nine, or those selected. */
 export function zonesOf({ selection, marks }: EventMap): ZoneReading[] {
-  const zones = THIRDS.flatMap((third) =>
-    THIRDS.map((lane) => ({
+  const { zone } = selection;
+  return (zone ? [zone.third] : THIRDS).flatMap((third) =>
+    (zone?.lane ? [zone.lane] : THIRDS).map((lane) => ({
       third,
       lane,
-      count: 0,
+      count: marks.filter(({ x, y }) => thirdOf(x) === third && thirdOf(y) === lane).length,
       selection: { ...selection, zone: { third, lane } },
     })),
   );
-  for (const { x, y } of marks) {
-    const zone = zones[(thirdOf(x) - 1) * THIRDS.length + thirdOf(y) - 1];
-    if (zone) zone.count += 1;
-  }
-  return zones;
 }
 
-export type Link = Reading & { from: Member; to: Member };
-/** A player at the average of the places where he passed and received. */
-export type Station = Point & { member: Member };
-/** `links` starts with the most frequent. `passes` counts the successful ones, linked or not. */
-export type Network = { links: Link[]; stations: Station[]; passes: number; linked: number };
-
-export function networkOf(tables: Tables, { selection, events }: EventMap): Network {
-  const squads = required(selectSquads(tables));
-  const receptions = selectPlay(tables).links;
-  const passes = events.filter(
-    subjectTest({ figure: "passes", outcome: "success" }, tables.actionTypes),
-  );
-  const pairs = passes.flatMap((pass) => {
-    const reception = receptions.get(pass.id);
-    return reception ? [{ pass, reception }] : [];
-  });
-
-  const links = rollups(
-    pairs,
-    (group) => group.length,
-    ({ pass }) => pass.playerId,
-    ({ reception }) => reception.playerId,
-  )
-    .flatMap(([playerId, receivers]) =>
-      receivers.flatMap(([receiverId, count]): Link[] => {
-        const [from, to] = [findMember(squads, playerId), findMember(squads, receiverId)];
-        const listed = { ...selection, side: null, playerId, receiverId };
-        return from && to ? [{ from, to, count, selection: listed }] : [];
-      }),
-    )
-    .sort(
-      (a, b) => b.count - a.count || a.from.number - b.from.number || a.to.number - b.to.number,
-    );
-
-  const stations = rollups(
-    pairs.flatMap(({ pass, reception }) => [pass, reception]),
-    (touches) => touches.flatMap((touch) => attackingPlace(touch, ownerOf(touch, squads)) ?? []),
-    ({ playerId }) => playerId,
-  ).flatMap(([playerId, places]): Station[] => {
-    const member = findMember(squads, playerId);
-    const [x, y] = [mean(places, (place) => place.x), mean(places, (place) => place.y)];
-    return member && x !== undefined && y !== undefined ? [{ member, x, y }] : [];
-  });
-
-  return { links, stations, passes: passes.length, linked: sum(links, ({ count }) => count) };
+/** Zones compare places, so they need most events to have one. */
+export function hasZones(tables: Tables, selection: Partial<Selection>, side: Side): boolean {
+  return supportedPart(tables, { ...selection, side, zone: { third: 1, lane: null } }) !== null;
 }

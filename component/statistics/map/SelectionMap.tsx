@@ -1,26 +1,26 @@
-import { sum } from "d3-array";
 import type { TFunction } from "i18next";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, useWindowDimensions, View } from "react-native";
-import { useIsShort } from "@/component/frame/useIsShort";
-import { selectionName } from "@/component/log/selectionWords";
-import { fitPitch, PitchLines } from "@/component/pitch/PitchLines";
+import { View } from "react-native";
+import { periodsName, selectionName } from "@/component/log/selectionWords";
+import { PitchLines } from "@/component/pitch/PitchLines";
 import type { Review } from "@/component/statistics/review";
-import { useWidth } from "@/component/statistics/useWidth";
 import { Pill } from "@/component/ui/Pill";
+import { selectFormat } from "@/rules/core/currentMatch";
 import type { Side } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
-import { THIRDS } from "@/rules/log/zones";
-import { mapOf, networkOf, zonesOf, type EventMap, type ZoneReading } from "@/rules/statistics/map";
+import { hasZones, mapOf, zonesOf, type EventMap } from "@/rules/statistics/map";
+import { mainEleven, networkOf } from "@/rules/statistics/mapLinks";
 import type { Drawing } from "@/state/statistics/statistics";
-import { LinkLayer, LinkList } from "./LinkLayer";
-import { MarkKey, MarkLayer } from "./MarkLayer";
-import { shareOf, ZoneLayer } from "./ZoneLayer";
+import { ElevenStepper, LinkLayer } from "./LinkLayer";
+import { LinkList } from "./LinkList";
+import { MarkKey } from "./MarkKey";
+import { MarkLayer } from "./MarkLayer";
+import { MapNote } from "./pitchParts";
+import { useMapFrame } from "./useMapFrame";
+import { sharesText, ZoneLayer } from "./ZoneLayer";
 
-const MARGIN = 10;
-/** The pitch leaves room for the controls: under it or, on a phone on its side, beside it. */
-const [MOST_OF_HEIGHT, MOST_OF_WIDTH] = [0.6, 0.48];
+const MOST_OF_HEIGHT = 0.55;
 
 type Props = {
   review: Review;
@@ -28,113 +28,121 @@ type Props = {
   selection: Partial<Selection>;
   /** The team of the selection; `null` for both, which only marks can show. */
   side: Side | null;
+  /** If it is not on offer, or has too few places, the first that can be drawn is. */
   drawing: Drawing;
   drawings: readonly Drawing[];
   onDrawing: (drawing: Drawing) => void;
-  /** Goes first among the controls. */
-  filters?: ReactNode;
+  /** Goes first among the controls: above the pitch, or beside it. */
+  menus?: ReactNode;
   /** Goes under the choice of drawing. */
   children?: ReactNode;
 };
 
-function placedText(t: TFunction, { events, marks }: EventMap): string {
-  const [count, unplaced] = [events.length, events.length - marks.length];
-  if (count === 0) return t("statistics.noEvents");
-  return t(unplaced > 0 ? "statistics.someUnplaced" : "statistics.allPlaced", { count, unplaced });
-}
-
-/** The lanes of the third that matters: where a team attacks or, for losses, where it has most. */
-function lanesText(t: TFunction, zones: ZoneReading[], isLosses: boolean): string {
-  const totalOf = (some: ZoneReading[]): number => sum(some, ({ count }) => count);
-  const thirds = THIRDS.map((third) => zones.filter((zone) => zone.third === third));
-  const placed = totalOf(zones);
-  if (isLosses) {
-    return THIRDS.map((third) => {
-      const share = shareOf(totalOf(thirds[third - 1] ?? []), placed);
-      return `${t(`statistics.third.t${third}`)}\u00a0${share}`;
-    }).join(" · ");
-  }
-  const final = thirds.at(-1) ?? [];
-  if (totalOf(final) === 0) return "";
-  const lanes = final.map(
-    ({ lane, count }) => `${t(`statistics.lane.l${lane}`)}\u00a0${shareOf(count, totalOf(final))}`,
-  );
-  return `${t("statistics.third.t3")}: ${lanes.join(" · ")}`;
-}
-
-function Note({ text, testID }: { text: string; testID: string }): ReactElement | null {
-  return text ? (
-    <Text testID={testID} className="text-center text-caption font-medium text-ink">
-      {text}
-    </Text>
-  ) : null;
-}
-
-/** A selection's events on the pitch, as zones, marks or pass links. */
-export function SelectionMap(props: Props): ReactElement {
-  const { review, selection, side, drawing, drawings, onDrawing, filters, children } = props;
-  const { tables, squads, kits } = review;
-  const { t } = useTranslation();
-  const short = useIsShort();
-  const [room, onLayout] = useWidth();
-  const width = short ? room * MOST_OF_WIDTH : room;
-  const height = useWindowDimensions().height * MOST_OF_HEIGHT;
-  const frame = useMemo(() => fitPitch({ width, height }, MARGIN), [width, height]);
-  const map = useMemo(() => mapOf(tables, selection), [tables, selection]);
-  const zones = drawing === "zones" && zonesOf(map);
-  const network = useMemo(
-    () => drawing === "links" && networkOf(tables, map),
-    [drawing, tables, map],
-  );
+function captionOf(t: TFunction, review: Review, map: EventMap, side: Side | null): string {
+  const { home, away } = review.squads;
+  const { periods } = map.selection;
+  const [count, unplaced] = [map.events.length, map.events.length - map.marks.length];
+  const key = count === 0 ? "noEvents" : unplaced > 0 ? "someUnplaced" : "allPlaced";
   const direction = side
-    ? t("statistics.attacks", { team: squads[side].team.code })
-    : t("statistics.directions", { home: squads.home.team.code, away: squads.away.team.code });
-  const drawingPills = drawings.length > 1 && (
-    <View className="flex-row gap-1.5">
-      {drawings.map((each) => (
-        <Pill
-          key={each}
-          label={t(`statistics.drawing.${each}`)}
-          selected={each === drawing}
-          onPress={() => onDrawing(each)}
-          fitted
-          testID={`map-${each}`}
-        />
-      ))}
-    </View>
+    ? t("statistics.pitchView.attacks", { team: review.squads[side].team.code })
+    : t("statistics.pitchView.directions", { home: home.team.code, away: away.team.code });
+  const only = periods && periodsName(t, review.tables, periods);
+  return [t(`statistics.pitchView.${key}`, { count, unplaced }), only, direction]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+/** A selection's events on the pitch, as zones, marks or pass links. It spans the gutters. */
+export function SelectionMap(props: Props): ReactElement {
+  const { review, selection, side, onDrawing, menus, children } = props;
+  const { tables, kits } = review;
+  const { t } = useTranslation();
+  const { frame, beside, onLayout } = useMapFrame(MOST_OF_HEIGHT);
+  const map = useMemo(() => mapOf(tables, selection), [tables, selection]);
+  const lacksPlaces = side !== null && !hasZones(tables, selection, side);
+  const drawings = props.drawings.filter((each) => each !== "zones" || !lacksPlaces);
+  const fallback = map.marks.length === 0 && drawings.includes("links") ? "links" : drawings[0];
+  const drawing = drawings.includes(props.drawing) ? props.drawing : fallback;
+  const zones = drawing === "zones" && zonesOf(map);
+  const linksOf = drawing === "links" ? side : null;
+  const network = useMemo(
+    () => linksOf && networkOf(tables, map, linksOf),
+    [linksOf, tables, map],
   );
+  const [stepped, setStepped] = useState<{ selection: unknown; index: number }>();
+  const index = stepped?.selection === selection ? stepped.index : -1;
+  const eleven = network && (network.elevens[index] ?? mainEleven(network));
   return (
-    <View className={short ? "flex-row items-start gap-4" : "gap-2"} onLayout={onLayout}>
+    <View className={beside ? "flex-row items-start gap-4" : "gap-2"} onLayout={onLayout}>
+      {!beside && menus}
       <View
         testID={selection.figure === "shots" ? "shot-map" : "event-map"}
         role="group"
         aria-label={selectionName(t, tables, selection)}
-        className={short ? undefined : "self-center"}
+        className={beside ? undefined : "-mx-4 self-center"}
       >
         <PitchLines {...frame} />
         {zones && <ZoneLayer zones={zones} placed={map.marks.length} frame={frame} />}
         {drawing === "marks" && <MarkLayer map={map} frame={frame} kits={kits} />}
-        {network && <LinkLayer network={network} frame={frame} kit={kits[side ?? "none"]} />}
+        {eleven && (
+          <LinkLayer
+            links={network.links}
+            eleven={eleven}
+            frame={frame}
+            kit={kits[side ?? "none"]}
+          />
+        )}
       </View>
-      <View className={short ? "min-w-0 flex-1 gap-2" : "gap-2"}>
-        {filters}
-        {short && drawingPills}
+      <View className={beside ? "min-w-0 flex-1 gap-2" : "gap-2"}>
+        {beside && menus}
+        {drawings.length > 1 && (
+          <View className="flex-row gap-1.5">
+            {drawings.map((each) => (
+              <Pill
+                key={each}
+                label={t(`statistics.pitchView.drawing.${each}`)}
+                selected={each === drawing}
+                onPress={() => onDrawing(each)}
+                fitted
+                testID={`map-${each}`}
+              />
+            ))}
+          </View>
+        )}
+        {eleven && network.elevens.length > 1 && (
+          <ElevenStepper
+            elevens={network.elevens}
+            shown={eleven}
+            format={selectFormat(tables)}
+            onShow={(to) => setStepped({ selection, index: to })}
+          />
+        )}
         <View>
-          <Text testID="map-caption" className="text-center text-caption text-muted">
-            {`${placedText(t, map)} · ${direction}`}
-          </Text>
-          {zones && map.marks.length > 0 && (
-            <Note testID="map-shares" text={lanesText(t, zones, selection.figure === "losses")} />
-          )}
+          <MapNote testID="map-caption" text={captionOf(t, review, map, side)} />
+          {zones && <MapNote testID="map-shares" text={sharesText(t, zones, selection.figure)} />}
           {drawing === "marks" && <MarkKey map={map} review={review} />}
+          {drawing === "marks" && lacksPlaces && (
+            <MapNote testID="map-hint" text={t("statistics.pitchView.needsPlaces")} />
+          )}
           {network && (
-            <Note
+            <MapNote
               testID="map-linked"
-              text={t("statistics.linked", { linked: network.linked, passes: network.passes })}
+              text={t("statistics.pitchView.linked", {
+                linked: network.linked,
+                passes: network.passes,
+              })}
+            />
+          )}
+          {eleven && (
+            <MapNote
+              text={t(
+                network.isPlaced
+                  ? "statistics.pitchView.atAverage"
+                  : "statistics.pitchView.inFormation",
+              )}
             />
           )}
         </View>
-        {!short && drawingPills}
         {children}
         {network && <LinkList links={network.links} />}
       </View>

@@ -1,92 +1,100 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { outcomeName, variantName } from "@/component/log/selectionWords";
 import { selectionKey } from "@/component/statistics/picking";
-import { List } from "@/component/ui/List";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import type { ActionType, Tables } from "@/rules/core/model";
 import { OUTCOMES } from "@/rules/core/rows/library";
 import type { Figure, Subject } from "@/rules/log/subject";
-import {
-  countedActions,
-  countOf,
-  variantsOf,
-  variantSubject,
-  type Tally,
-} from "@/rules/statistics/tally";
-import { colors, GUTTER } from "@/theme/tokens";
+import { mappable } from "@/rules/statistics/mapSubjects";
+import { playerTally, selectStatistics } from "@/rules/statistics/statistics";
+import type { Question } from "@/rules/statistics/support";
+import { countedActions, countOf, variantsOf, variantSubject } from "@/rules/statistics/tally";
+import { showSubject } from "@/state/statistics/pitchView";
+import { colors } from "@/theme/tokens";
 
 type Props = {
   tables: Tables;
-  /** The events of the team or player on the map. */
-  tally: Tally;
-  chosen: Partial<Subject>;
-  onChoose: (subject: Partial<Subject>) => void;
+  /** The team or player on the map, and the span. */
+  whose: Question;
+  chosen: Partial<Subject> | "moves";
 };
-type Choice = { id: string; name: string; subject: Partial<Subject> };
+/** `count` is left out for what was not tagged. */
+type Choice = { id: string; name: string; subject: Partial<Subject> | "moves"; count?: number };
 
-const FIGURES: readonly Figure[] = ["events", "passes", "shots", "duels"];
+const FIGURES: readonly Figure[] = ["shots", "passes", "losses", "ballsWon", "duels", "events"];
+const WITH_OUTCOMES: readonly Figure[] = ["shots", "passes", "duels"];
+const SHOTS = { figure: "shots" } as const;
 
-/** A line for each figure and each action, with its outcomes or adjectives beside it. */
-export function SubjectChooser({ tables, tally, chosen, onChoose }: Props): ReactElement {
+const keyOf = (subject: Choice["subject"]): string =>
+  subject === "moves" ? subject : selectionKey(subject);
+
+/** A line for each figure with its outcomes and, when asked for, each action with its adjectives. */
+export function SubjectChooser({ tables, whose, chosen }: Props): ReactElement {
   const { t } = useTranslation();
-  const lines = [
-    ...FIGURES.filter((figure) => figure === "events" || countOf(tally, { figure }).count > 0),
-    ...countedActions(tally, tables.categories),
-  ];
+  const [byAction, setByAction] = useState(chosen !== "moves" && Boolean(chosen.actionId));
+  const statistics = selectStatistics(tables, whose.span ?? null);
+  const ofTeam = whose.side ? statistics[whose.side].team : statistics.all;
+  const tally = whose.playerId ? playerTally(statistics, whose.playerId) : ofTeam;
+  const countFor = (subject: Partial<Subject>): number | undefined =>
+    mappable(tables, { ...whose, ...subject })?.count;
 
-  function choicesOf(line: Figure | ActionType): Choice[] {
-    if (typeof line === "string") {
-      const outcomes = OUTCOMES.map((outcome) => ({
-        id: `${line}:${outcome}`,
-        name: outcomeName(t, outcome, line),
-        subject: { figure: line, outcome },
-      })).filter(({ subject }) => countOf(tally, subject).count > 0);
-      const name = t(`statistics.figure.${line}`);
-      return [{ id: line, name, subject: { figure: line } }, ...outcomes];
-    }
-    const name = nameOf.action(t, line);
-    const variants = variantsOf(tally, line).map((variant) => ({
-      id: `${name}:${variantName(t, variant)}`,
-      name: variantName(t, variant),
-      subject: variantSubject(line, variant),
+  function figureLine(figure: Figure): Choice[] {
+    const count = countFor({ figure });
+    const outcomes = (count && WITH_OUTCOMES.includes(figure) ? OUTCOMES : []).map((outcome) => ({
+      id: `subject-${figure}:${outcome}`,
+      name: outcomeName(t, outcome, figure),
+      subject: { figure, outcome },
+      count: countFor({ figure, outcome }),
     }));
-    return [{ id: name, name, subject: { actionId: line.id } }, ...variants];
+    const whole = { id: `map-${figure}`, name: t(`statistics.figure.${figure}`), count };
+    return [{ ...whole, subject: { figure } }, ...outcomes.filter((each) => each.count)];
   }
 
+  function actionLine(action: ActionType): Choice[] {
+    const name = nameOf.action(t, action);
+    const variants = variantsOf(tally, action).map((variant) => ({
+      id: `subject-${name}:${variantName(t, variant)}`,
+      name: variantName(t, variant),
+      subject: variantSubject(action, variant),
+    }));
+    return [{ id: `subject-${name}`, name, subject: { actionId: action.id } }, ...variants].map(
+      (choice) => ({ ...choice, count: countOf(tally, choice.subject).count }),
+    );
+  }
+
+  const line = (choices: Choice[]): ReactElement => (
+    <View key={choices[0]?.id} className="flex-row flex-wrap gap-1.5">
+      {choices.map(({ id, name, subject, count }, at) => (
+        <Pill
+          key={id}
+          label={`${name} ${count ?? `· ${t("statistics.notTagged")}`}`}
+          color={at === 0 && count !== undefined ? colors.blue : colors.muted}
+          selected={keyOf(subject) === keyOf(chosen)}
+          onPress={() => (subject === "moves" ? showSubject(SHOTS, true) : showSubject(subject))}
+          testID={id}
+        />
+      ))}
+    </View>
+  );
+
+  const name = t("statistics.pitchView.moves");
   return (
-    <List
-      data={lines}
-      keyExtractor={(line) => (typeof line === "string" ? line : `action ${line.id}`)}
-      renderItem={({ item }) => (
-        <View style={styles.line}>
-          {choicesOf(item).map(({ id, name, subject }, at) => (
-            <Pill
-              key={at}
-              label={`${name} ${countOf(tally, subject).count}`}
-              color={at === 0 ? colors.blue : colors.muted}
-              selected={selectionKey(subject) === selectionKey(chosen)}
-              onPress={() => onChoose(subject)}
-              testID={`subject-${id}`}
-            />
-          ))}
-        </View>
+    <View className="gap-2" testID="subject-list">
+      {line([{ id: "map-moves", name, subject: "moves", count: countFor(SHOTS) }])}
+      {FIGURES.map(figureLine).map(line)}
+      {byAction ? (
+        countedActions(tally, tables.categories).map(actionLine).map(line)
+      ) : (
+        <Pill
+          icon="chevron-down"
+          label={t("statistics.pitchView.byAction")}
+          onPress={() => setByAction(true)}
+          testID="map-action"
+        />
       )}
-      testID="subject-list"
-    />
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: 6,
-    marginHorizontal: GUTTER,
-    paddingVertical: 6,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-});

@@ -1,18 +1,44 @@
 import { colord } from "colord";
+import { sum } from "d3-array";
 import { scaleLinear } from "d3-scale";
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { zoneName } from "@/component/log/selectionWords";
 import type { PitchFrame } from "@/component/pitch/PitchLines";
 import { Pickable } from "@/component/statistics/picking";
+import type { Figure } from "@/rules/log/subject";
+import { THIRDS, type Third } from "@/rules/log/zones";
 import type { ZoneReading } from "@/rules/statistics/map";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 
 type Props = { zones: ZoneReading[]; placed: number; frame: PitchFrame };
 
-export function shareOf(count: number, total: number): string {
-  return `${total === 0 ? 0 : Math.round((100 * count) / total)}%`;
+/** A share of fewer events says little. */
+const FEWEST_FOR_SHARE = 10;
+
+function shareOf(count: number, total: number): string {
+  return total < FEWEST_FOR_SHARE ? "" : `${Math.round((100 * count) / total)}%`;
+}
+
+/** The shares of the lanes in the furthest third or, for a ball lost or won, of the thirds. */
+export function sharesText(t: TFunction, zones: ZoneReading[], figure?: Figure | null): string {
+  const totalOf = (some: ZoneReading[]): number => sum(some, ({ count }) => count);
+  const inThird = (third: Third): ZoneReading[] => zones.filter((zone) => zone.third === third);
+  const last = zones.at(-1)?.third ?? 3;
+  const byThirds =
+    inThird(last).length < zones.length && (figure === "losses" || figure === "ballsWon");
+  const parts = byThirds
+    ? THIRDS.map((third) => ({
+        name: t(`statistics.third.t${third}`),
+        count: totalOf(inThird(third)),
+      }))
+    : inThird(last).map(({ lane, count }) => ({ name: t(`statistics.lane.l${lane}`), count }));
+  const total = sum(parts, ({ count }) => count);
+  if (total < FEWEST_FOR_SHARE || parts.length === 1) return "";
+  const text = parts.map(({ name, count }) => `${name}\u00a0${shareOf(count, total)}`).join(" · ");
+  return byThirds ? text : `${t(`statistics.third.t${last}`)}: ${text}`;
 }
 
 /** Nine zones, the busier the brighter. Numbers sit on plates, clear of the tint and the lines. */
@@ -26,7 +52,7 @@ export function ZoneLayer({ zones, placed, frame }: Props): ReactElement {
         <Pickable
           key={`${third}-${lane}`}
           selection={selection}
-          label={`${zoneName(t, { third, lane })}: ${count}, ${shareOf(count, placed)}`}
+          label={`${zoneName(t, { third, lane })}: ${count} ${shareOf(count, placed)}`}
           pickedStyle={styles.picked}
           style={[
             styles.zone,
@@ -43,7 +69,7 @@ export function ZoneLayer({ zones, placed, frame }: Props): ReactElement {
             <Text testID={`zone-${third}-${lane}`} allowFontScaling={false} style={styles.count}>
               {count}
             </Text>
-            {count > 0 && (
+            {count > 0 && placed >= FEWEST_FOR_SHARE && (
               <Text allowFontScaling={false} style={styles.share}>
                 {shareOf(count, placed)}
               </Text>

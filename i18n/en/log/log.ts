@@ -58,7 +58,7 @@ export const log = {
     undone: "Taken back: {{text}}",
   },
   finishIt: "Finish it",
-  read: "read from play",
+  read: "as read",
   readAs:
     "Tagged as a reception, and read as {{reading}} because {{who}} had the ball next. What you choose here replaces that reading.",
   caption: "A line for its clip",

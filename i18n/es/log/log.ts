@@ -61,7 +61,7 @@ export const log = {
     undone: "Deshecho: {{text}}",
   },
   finishIt: "Termínalo",
-  read: "deducido del juego",
+  read: "deducido",
   readAs:
     "Se etiquetó como recepción y se lee como {{reading}} porque después tuvo el balón {{who}}. Lo que elijas aquí sustituye esa lectura.",
   caption: "Una línea para su clip",

@@ -61,7 +61,7 @@ export const log = {
     undone: "Annullato: {{text}}",
   },
   finishIt: "Completalo",
-  read: "dedotto dal gioco",
+  read: "dedotto",
   readAs:
     "Taggato come ricezione e letto come {{reading}} perché poi la palla è andata a {{who}}. Ciò che scegli qui sostituisce questa lettura.",
   caption: "Una riga per la sua clip",

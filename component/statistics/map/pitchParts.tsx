@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, Text } from "react-native";
+import Svg, { G } from "react-native-svg";
+import type { PitchFrame } from "@/component/pitch/PitchLines";
+import type { Point } from "@/rules/core/pitch";
+import { textOn } from "@/theme/contrast";
+import { fonts, textSizes } from "@/theme/tokens";
+
+export const SHIRT = 24;
+/** For a view that lies over the pitch and takes no touches. */
+export const LAYER = { position: "absolute", top: 0, left: 0, pointerEvents: "none" } as const;
+
+/** A drawing over the pitch, in points from the corner of the field of play. */
+export function OverPitch({
+  frame,
+  children,
+}: {
+  frame: PitchFrame;
+  children: ReactNode;
+}): ReactElement {
+  const { width, height, margin } = frame;
+  return (
+    <Svg width={width + 2 * margin} height={height + 2 * margin} aria-hidden>
+      <G transform={`translate(${margin} ${margin})`}>{children}</G>
+    </Svg>
+  );
+}
+
+type ShirtProps = { at: Point; frame: PitchFrame; kit: string; number?: number };
+
+export function PitchShirt({ at, frame: { margin }, kit, number }: ShirtProps): ReactElement {
+  const ink = textOn(kit);
+  const box = { left: margin + at.x - SHIRT / 2, top: margin + at.y - SHIRT / 2 };
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[styles.shirt, box, { backgroundColor: kit, borderColor: ink, color: ink }]}
+      testID="pitch-shirt"
+    >
+      {number ?? ""}
+    </Text>
+  );
+}
+
+/** A line of text under the pitch. */
+export function MapNote({ text, testID }: { text: string; testID?: string }): ReactElement | null {
+  return text ? (
+    <Text testID={testID} className="text-center text-caption text-muted">
+      {text}
+    </Text>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  shirt: {
+    position: "absolute",
+    width: SHIRT,
+    height: SHIRT,
+    overflow: "hidden",
+    borderRadius: SHIRT / 2,
+    borderWidth: 1.5,
+    fontFamily: fonts.condensed,
+    fontSize: textSizes.caption,
+    lineHeight: SHIRT - 4,
+    textAlign: "center",
+  },
+});
