@@ -20,6 +20,7 @@ import {
 import { cellId, findAdjective, selectActiveGrid } from "./library";
 import { actionDraftOf, blankDraft, putAction, removeAction, shiftAction } from "./libraryEdits";
 import { restorePreset, restorePresets } from "./presetRestoring";
+import { PRESET_ACTIONS } from "./presets";
 
 test("exactly 27 shapes are allowed, and a refusal names its cause", () => {
   const sizes = [0, 1, 2, 3, 4, 5, 6, 7, 8];
@@ -173,7 +174,9 @@ describe("any series of edits to the library and the grids", () => {
       const restored = after(tables, (now) => restorePresets(now, names, creation()));
       expect(own(restored)).toEqual(expect.arrayContaining(own(tables)));
       expect(events(restored)).toEqual(events(tables));
-      expect(restored.actionTypes.filter(({ preset }) => preset)).toHaveLength(28);
+      expect(restored.actionTypes.filter(({ preset }) => preset)).toHaveLength(
+        PRESET_ACTIONS.length,
+      );
       expect(restored.gridCells).toEqual(expect.arrayContaining([...start.gridCells]));
       expect(changedPresets(restored, names).filter(({ state }) => state !== "held")).toEqual([]);
     });

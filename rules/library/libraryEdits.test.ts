@@ -163,7 +163,7 @@ describe("actions", () => {
     const moved = edit(tables, "shot", (draft) => (draft.categoryId = "possession"));
     expect(ids(moved).at(-1)).toBe("shot");
     const raised = after(moved, (now) => shiftAction(now, "shot", -1));
-    expect(ids(raised).slice(-2)).toEqual(["shot", "looseBall"]);
+    expect(ids(raised).slice(-2)).toEqual(["shot", RECEPTION]);
   });
 });
 

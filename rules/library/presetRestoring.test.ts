@@ -1,8 +1,9 @@
 import { findRow, type Rule } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
+import { changeSettings } from "@/rules/core/settings";
 import { selectScore } from "@/rules/match/score";
 import { undoOf } from "@/rules/safety/undo";
-import { selectFollowChoice } from "@/rules/tagging/follow";
+import { selectFollowed } from "@/rules/tagging/follow";
 import { shownNames as names } from "@/state/library/shownNames";
 import { withReceptions } from "@/tests/libraryMatch";
 import { after, creation, freshInstall, sampleMatch } from "@/tests/support/matches";
@@ -62,8 +63,9 @@ test.each([
 
 test("Follow stays with a renamed action", () => {
   const rename = edit("pass", (draft) => (draft.name = "Kick"));
-  const tables = after(freshInstall(), rename, all);
-  expect(action(tables, selectFollowChoice(tables).actionTypeId).name).toBe("Kick");
+  const followed = { actionTypeId: "pass", adjective: null };
+  const tables = after(freshInstall(), (now) => changeSettings(now, { followed }), rename, all);
+  expect(selectFollowed(tables)?.action.name).toBe("Kick");
 });
 
 test("marks that events use stay, and the others go back", () => {
@@ -155,11 +157,11 @@ test("every edit that restoring takes back is named, and undoing brings all of t
     (now) => putCategory(now, "attack", { name: "Front", color: "#000000" }, names),
     edit("shot", (draft) => (draft.name = "Header")),
     edit(GOAL, (draft) => (draft.name = "Scored")),
-    edit("save", (draft) => {
+    edit("looseBall", (draft) => {
       Object.assign(draft, {
         categoryId: "attack",
-        kind: "duel",
-        asksLocation: true,
+        kind: "loss",
+        asksLocation: false,
         hidden: true,
       });
       draft.adjectives.reverse()[0]!.name = "easy";
@@ -172,7 +174,7 @@ test("every edit that restoring takes back is named, and undoing brings all of t
   );
   expect(lost).toEqual([
     "Attack: Front color",
-    "Save: easy category marks order location hidden",
+    "Loose ball: easy category marks order location hidden",
     "Goal: Scored",
   ]);
 

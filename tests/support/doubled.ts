@@ -1,5 +1,6 @@
 import type { Tables } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
+import { holdTimeAt } from "./clock";
 import { KICKOFF, seeded } from "./matches";
 import { expect } from "./test";
 
@@ -35,7 +36,7 @@ async function play(analyst: Analyst, tables: Tables, moves: Move[], doubled: bo
 }
 
 export async function expectSameWhenDoubled(analyst: Analyst, tables: Tables, moves: Move[]) {
-  await analyst.page.clock.setFixedTime(KICKOFF);
+  await holdTimeAt(analyst.page, KICKOFF);
   const single = await play(analyst, tables, moves, false);
   expect(await play(analyst, tables, moves, true)).toEqual(single);
   return single;
