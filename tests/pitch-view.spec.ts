@@ -6,8 +6,14 @@ import { syncedVideo } from "./support/syncedVideo";
 import { tagged } from "./support/tagged";
 import { expect, test } from "./support/test";
 
-const touch = (side: Side, number: number, second: number, x: number, y = 0.5) =>
-  ({ side, number, clockMs: second * 1000, actionTypeId: "reception", x, y });
+const touch = (side: Side, number: number, second: number, x: number, y = 0.5) => ({
+  side,
+  number,
+  clockMs: second * 1000,
+  actionTypeId: "reception",
+  x,
+  y,
+});
 
 /** France score after Modrić's loss, lose the ball twice, head a corner wide, and shoot in open play. */
 const followed = tagged(
@@ -35,13 +41,22 @@ async function openPitch(analyst: Analyst, tables: Tables) {
   await analyst.tap("tab-statistics", "view-pitch");
 }
 
-const moveRow = (analyst: Analyst, text: string) => analyst.find("move-row").filter({ hasText: text });
+const moveRow = (analyst: Analyst, text: string) =>
+  analyst.find("move-row").filter({ hasText: text });
 
-test("Moves lists each shot with its origin, draws its move, and stars it", async ({ analyst, page }) => {
+test("Moves lists each shot with its origin, draws its move, and stars it", async ({
+  analyst,
+  page,
+}) => {
   await openPitch(analyst, { ...followed, videos: [syncedVideo(followed.matches[0]!.id)] });
   await analyst.tap("map-subject", "map-moves");
-  expect(await analyst.find("move-map").boundingBox()).toMatchObject({ x: 0, width: page.viewportSize()!.width });
-  await expect(moveRow(analyst, "Mbappé · goal")).toContainText(/After a loss by CRO 10 Modrić · xG.0\.\d\d\sKanté → Griezmann → Mbappé/);
+  expect(await analyst.find("move-map").boundingBox()).toMatchObject({
+    x: 0,
+    width: page.viewportSize()!.width,
+  });
+  await expect(moveRow(analyst, "Mbappé · goal")).toContainText(
+    /After a loss by CRO 10 Modrić · xG.0\.\d\d\sKanté → Griezmann → Mbappé/,
+  );
   await expect(analyst.find("pitch-shirt")).toHaveText(["10", "13", "7", "10"]);
   await expect(moveRow(analyst, "Giroud")).toContainText("Open play");
   await analyst.press(moveRow(analyst, "Corner"));
@@ -55,14 +70,17 @@ test("Moves lists each shot with its origin, draws its move, and stars it", asyn
   await expect(analyst.find("log-row")).toHaveText([/off target.*Varane/]);
 });
 
-test("the map shows passes with their ends, balls won, and one eleven's links at a time", async ({ analyst, page }) => {
+test("the map shows passes with their ends, balls won, and one eleven's links at a time", async ({
+  analyst,
+  page,
+}) => {
   await openPitch(analyst, followed);
   await expect(analyst.find("zone-2-2")).toHaveText("2");
   await analyst.tap("map-marks");
   await expect(page.getByTestId("mark-arrows")).toHaveAttribute("d", /^(M[^M]+){15}$/);
   await analyst.tap("map-links");
   await expect(analyst.find("map-linked")).toHaveText("Accurate passes with a link: 5 of 5");
-  await expect(analyst.find("pitch-shirt")).toHaveText(["6", "9", "15"]);
+  await expect(analyst.find("pitch-shirt")).toHaveText(["6", "7", "9", "10", "15"]);
   await analyst.tap("eleven-earlier");
   await expect(analyst.find("pitch-shirt")).toContainText(["13"]);
   await expect(analyst.find("pitch-shirt").filter({ hasText: "15" })).toHaveCount(0);
@@ -71,12 +89,20 @@ test("the map shows passes with their ends, balls won, and one eleven's links at
 
   await analyst.tap("tab-statistics", "map-subject", "map-ballsWon");
   await expect(analyst.find("zone-2-1")).toHaveText("1");
-  await analyst.tap("map-player", "player-home-15", "map-subject", "map-action", "subject-Pass:accurate");
+  await analyst.tap(
+    "map-player",
+    "player-home-15",
+    "map-subject",
+    "map-action",
+    "subject-Pass:accurate",
+  );
   await expect(analyst.find("map-subject")).toContainText("Pass · accurate");
   await expect(analyst.find("map-caption")).toContainText("2 events");
 });
 
-test("Map from the losses in the own third shows only those, until that is taken away", async ({ analyst }) => {
+test("Map from the losses in the own third shows only those, until that is taken away", async ({
+  analyst,
+}) => {
   await analyst.open(followed);
   await analyst.tap("tab-statistics", "summary-home-ownLosses", "map-these");
   await expect(analyst.find("map-caption")).toContainText("1 event,");
@@ -86,7 +112,10 @@ test("Map from the losses in the own third shows only those, until that is taken
   await expect(analyst.find(/^zone-/)).toHaveCount(9);
 });
 
-test("marks stand apart, tell the teams and an own goal, and open their events", async ({ analyst, page }) => {
+test("marks stand apart, tell the teams and an own goal, and open their events", async ({
+  analyst,
+  page,
+}) => {
   const match = emptyMatch();
   const spot = { x: 0.9, y: 0.5 };
   await openPitch(
@@ -111,7 +140,9 @@ test("marks stand apart, tell the teams and an own goal, and open their events",
   await expect(analyst.find("log-row")).toHaveText([/Griezmann/]);
 });
 
-test("what the record does not support is not drawn, and says how to get it", async ({ analyst }) => {
+test("what the record does not support is not drawn, and says how to get it", async ({
+  analyst,
+}) => {
   await openPitch(analyst, sampleMatch());
   await expect(analyst.find("shot-map")).toBeVisible();
   await analyst.tap("map-subject");

@@ -20,7 +20,7 @@ test("either half of a pair takes the other with it, and leaves the later change
 test("a missed pair fits only together", () => {
   const missed = { ...rolling, substitutions: [last!] };
   expect(displacedBy(missed, [off!])).toEqual([last]);
-  const pair = [off!, returnOf(off!, 2, { period: 1, clockMs: back!.clockMs })];
+  const pair = [off!, returnOf(off!, back!.id, { period: 1, clockMs: back!.clockMs })];
   expect(applyChange(missed, putEntries(missed, pair))).toMatchObject({
     substitutions: rolling.substitutions,
   });

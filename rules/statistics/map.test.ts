@@ -1,11 +1,11 @@
-import { rollingMatch } from "@/tests/support/loggedMatch";
 import * as fc from "fast-check";
 import { SECOND } from "@/rules/core/time";
+import { rollingMatch } from "@/tests/support/loggedMatch";
 import { emptyMatch } from "@/tests/support/matches";
 import { tagged } from "@/tests/support/tagged";
 import { hasZones, mapOf, zonesOf } from "./map";
 import { mainEleven, networkOf } from "./mapLinks";
-import { gather, placeApart } from "./overlap";
+import { closeUp, gather, placeApart } from "./overlap";
 
 const match = emptyMatch();
 
@@ -55,18 +55,37 @@ test("no mark hides another or leaves the pitch, and gathering loses none", () =
 });
 
 const pass = (number: number, second: number, x: number | null = 0.5) =>
-  ({ side: "home", number, clockMs: second * SECOND, actionTypeId: "pass", adjective: "accurate", x, y: x }) as const;
+  ({
+    side: "home",
+    number,
+    clockMs: second * SECOND,
+    actionTypeId: "pass",
+    adjective: "accurate",
+    x,
+    y: x,
+  }) as const;
 
 test("an own goal is not its team's goal", () => {
   const place = { side: "home", x: 0.05, y: 0.5 } as const;
-  const tables = tagged(match, { ...place, actionTypeId: "ownGoal" }, { ...place, adjective: "goal" });
-  expect(mapOf(tables, { side: "home" }).marks.map(({ kind }) => kind)).toEqual(["ownGoal", "goal"]);
+  const tables = tagged(
+    match,
+    { ...place, actionTypeId: "ownGoal" },
+    { ...place, adjective: "goal" },
+  );
+  expect(mapOf(tables, { side: "home" }).marks.map(({ kind }) => kind)).toEqual([
+    "ownGoal",
+    "goal",
+  ]);
 });
 
 test("a map of one third has only its zones, and zones need three places in four", () => {
   const tables = tagged(match, pass(6, 1, 0.1), pass(7, 2, 0.1), pass(6, 3, 0.9), pass(7, 4, null));
   const own = zonesOf(mapOf(tables, { side: "home", zone: { third: 1, lane: null } }));
-  expect(own.map(({ third, count }) => [third, count])).toEqual([[1, 2], [1, 0], [1, 0]]);
+  expect(own.map(({ third, count }) => [third, count])).toEqual([
+    [1, 2],
+    [1, 0],
+    [1, 0],
+  ]);
   expect(hasZones(tables, {}, "home")).toBe(true);
   expect(hasZones({ ...tables, events: tables.events.slice(1) }, {}, "home")).toBe(false);
 });
@@ -79,13 +98,24 @@ test("a mark points to where its pass went, only if the team was followed", () =
 });
 
 describe("pass links draw eleven players at a time", () => {
-  const passes = [pass(13, 1, null), pass(6, 2, null), pass(15, 70, null), pass(6, 71, null), pass(15, 72, null)];
-  const networkIn = (tables: typeof match) => networkOf(tables, mapOf(tables, { side: "home" }), "home");
+  const passes = [
+    pass(13, 1, null),
+    pass(6, 2, null),
+    pass(15, 70, null),
+    pass(6, 71, null),
+    pass(15, 72, null),
+  ];
+  const networkIn = (tables: typeof match) =>
+    networkOf(tables, mapOf(tables, { side: "home" }), "home");
 
   test("those on the pitch together, in formation if the passes have no places", () => {
     const network = networkIn(tagged({ ...rollingMatch([1, 13, 15]) }, ...passes));
-    const shirts = network.elevens.map(({ stations }) => stations.map(({ member }) => member.number));
-    expect(shirts.map((eleven) => [eleven.length, eleven.includes(13), eleven.includes(15)])).toEqual([
+    const shirts = network.elevens.map(({ stations }) =>
+      stations.map(({ member }) => member.number),
+    );
+    expect(
+      shirts.map((eleven) => [eleven.length, eleven.includes(13), eleven.includes(15)]),
+    ).toEqual([
       [11, true, false],
       [11, false, true],
     ]);
@@ -98,4 +128,16 @@ describe("pass links draw eleven players at a time", () => {
     const { elevens } = networkIn({ ...tagged(match, ...all), matchPlayers: [] });
     expect(elevens.map(({ stations }) => stations.length)).toEqual([11]);
   });
+});
+
+test("a close-up leaves no step out, nor the goal", () => {
+  const fraction = fc.integer({ min: 0, max: 100 }).map((at) => at / 100);
+  const paths = fc.array(fc.record({ x: fraction, y: fraction }), { minLength: 1, maxLength: 3 });
+  const holds = fc.property(paths, (steps) => {
+    const path = [...steps, steps.at(-1)!];
+    const { zoom, top } = closeUp(path, { width: 300, height: 194 }, 30);
+    const isShown = ({ x, y }) => x >= 1 - 1 / zoom && y >= top - 1e-9 && y <= top + 1 / zoom + 1e-9;
+    return [...path, { x: 1, y: 0.5 }].every(isShown);
+  });
+  fc.assert(holds, { seed: 22, numRuns: 300 });
 });

@@ -5,13 +5,29 @@ import { mappable } from "./mapSubjects";
 import { movesOf, ORIGINS, pathOf } from "./moves";
 
 const match = emptyMatch();
-const at = (side: Side, number: number, second: number, actionTypeId: string, x: number | null = 0.5) => ({
-  side, number, actionTypeId, clockMs: second * 1000, x, y: x === null ? null : 0.25,
+const at = (
+  side: Side,
+  number: number,
+  second: number,
+  actionTypeId: string,
+  x: number | null = 0.5,
+) => ({
+  side,
+  number,
+  actionTypeId,
+  clockMs: second * 1000,
+  x,
+  y: x === null ? null : 0.25,
 });
 const SHOTS = { side: "home", figure: "shots" } as const;
 
 test("with key moments alone, a shot names its corner but is never called open play", () => {
-  const tables = tagged(match, at("home", 7, 10, "corner"), at("home", 4, 14, "shot"), at("home", 10, 300, "shot"));
+  const tables = tagged(
+    match,
+    at("home", 7, 10, "corner"),
+    at("home", 4, 14, "shot"),
+    at("home", 10, 300, "shot"),
+  );
   expect(movesOf(tables, SHOTS).map(({ origin, cause }) => [origin, cause?.id])).toEqual([
     ["setPiece", 1],
     [null, undefined],
@@ -30,7 +46,9 @@ test("a move is drawn from the loss before it, with a gap for each touch that ha
   const [move] = movesOf(tables, { side: "away", figure: "shots" });
   const { steps, ...counts } = pathOf(tables, move!);
   expect(counts).toEqual({ shown: 5, touches: 5 });
-  expect(steps.map(({ owner, member, x, y, direct }) => [owner, member?.number, x, y, direct])).toEqual([
+  expect(
+    steps.map(({ owner, member, x, y, direct }) => [owner, member?.number, x, y, direct]),
+  ).toEqual([
     ["home", 6, 0.7, 0.75, false],
     ["away", 7, 0.75, 0.75, false],
     ["away", 4, 0.8, 0.75, false],

@@ -1,4 +1,5 @@
-import { groups } from "d3-array";
+
+import { extent, groups, pairs } from "d3-array";
 import type { Point } from "@/rules/core/pitch";
 
 /** In points, as are the results. What goes in is in fractions of it. */
@@ -54,4 +55,21 @@ export function gather<T extends Point>(
       items: inside,
     }),
   );
+}
+
+const MOST_ZOOM = 2;
+/** How much of a close-up its places may fill. */
+const FILLED = 0.8;
+
+/**
+ * The part of the field to show, for a path that ends at the goal on the right. That is all of it,
+ * unless two steps in a row are closer than `gap`. `top` is a fraction of the field's height.
+ */
+export function closeUp(path: readonly Point[], { width, height }: Field, gap: number): { zoom: number; top: number } {
+  const isCrowded = pairs(path).some(([a, b]) => Math.hypot((a.x - b.x) * width, (a.y - b.y) * height) < gap);
+  if (!isCrowded) return { zoom: 1, top: 0 };
+  const left = Math.min(...path.map(({ x }) => x));
+  const [high = 0, low = 1] = extent([0.5, ...path.map(({ y }) => y)]);
+  const zoom = Math.max(1, Math.min(MOST_ZOOM, FILLED / Math.max(1 - left, low - high)));
+  return { zoom, top: Math.max(0, Math.min(1 - 1 / zoom, (high + low - 1 / zoom) / 2)) };
 }

@@ -74,7 +74,7 @@ export function rollingMatch(
   const tables = emptyMatch();
   const substitutions = changes.map(([minute, leaves, enters], at) => ({
     kind: "substitution" as const,
-    id: at + 1,
+    id: 100 + at,
     matchId: tables.matches[0]!.id,
     period: 1 as const,
     clockMs: minute * 60_000,

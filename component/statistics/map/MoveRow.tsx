@@ -1,4 +1,3 @@
-import { xgText } from "@/component/statistics/readingWords";
 import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RowCard } from "@/component/log/RowCard";
 import { StarButton } from "@/component/log/StarButton";
+import { xgText } from "@/component/statistics/readingWords";
 import type { Review } from "@/component/statistics/review";
 import { IconButton } from "@/component/ui/IconButton";
 import { entryDetail, entryTitle } from "@/i18n/describe";
@@ -62,7 +62,9 @@ export const MoveRow = memo(function MoveRow({ review, move, chosen }: Props): R
   const title = [whoMade(review, shot), result].filter(Boolean).join(" · ");
   const minute = formatMinute(shot, selectFormat(tables));
   const xg = selectXg(tables).get(shot.id);
-  const facts = [originText(t, review, move), xg !== undefined && `xG\u00a0${xgText(xg)}`].filter(Boolean).join(" · ");
+  const facts = [originText(t, review, move), xg !== undefined && `xG\u00a0${xgText(xg)}`]
+    .filter(Boolean)
+    .join(" · ");
 
   function watch(): void {
     setSelection({ ids: [shot.id] });

@@ -1,20 +1,20 @@
-import { MoreNote } from "@/component/statistics/CoverageNotes";
-import { SIDES } from "@/rules/core/model";
 import type { TFunction } from "i18next";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PitchLines } from "@/component/pitch/PitchLines";
+import { MoreNote } from "@/component/statistics/CoverageNotes";
 import { ListAndWatch } from "@/component/statistics/ListAndWatch";
 import { selectionKey } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
 import { EmptyNote } from "@/component/ui/EmptyNote";
 import { List } from "@/component/ui/List";
+import { SIDES } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
 import { movesOf, pathOf, type Move, type MovePath } from "@/rules/statistics/moves";
 import type { Question } from "@/rules/statistics/support";
 import { useStatisticsView } from "@/state/statistics/statistics";
-import { MoveLayer } from "./MoveLayer";
+import { MovePitch } from "./MovePitch";
 import { MoveRow } from "./MoveRow";
 import { OriginPills } from "./OriginPills";
 import { MapNote } from "./pitchParts";
@@ -54,8 +54,8 @@ function MoveList({ review, question, selection, moves, chosen }: ListProps): Re
       ListFooterComponent={
         moves.length > 0 ? (
           <View className="gap-2 pb-4">
-                        <ListAndWatch selection={selection} />
-<MoreNote review={review} sides={question.side ? [question.side] : SIDES} />
+            <ListAndWatch selection={selection} />
+            <MoreNote review={review} sides={question.side ? [question.side] : SIDES} />
           </View>
         ) : null
       }
@@ -94,8 +94,7 @@ export function MovesView({ menus, ...props }: Props): ReactElement {
     >
       {!beside && menus}
       <View testID="move-map" className={beside ? undefined : "-mx-4 self-center"}>
-        <PitchLines {...frame} />
-        {path && <MoveLayer move={move} path={path} frame={frame} kits={kits} />}
+        {path ? <MovePitch move={move} path={path} frame={frame} kits={kits} /> : <PitchLines {...frame} />}
       </View>
       <View className="min-w-0 flex-1 gap-1.5">
         {beside && menus}

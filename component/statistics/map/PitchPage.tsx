@@ -1,8 +1,8 @@
-import { AloneNote, MoreNote } from "@/component/statistics/CoverageNotes";
 import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { zoneName } from "@/component/log/selectionWords";
+import { AloneNote, MoreNote } from "@/component/statistics/CoverageNotes";
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
 import type { Review } from "@/component/statistics/review";
 import { useShownSide } from "@/component/statistics/useShownSide";

@@ -65,10 +65,7 @@ export function SelectionMap(props: Props): ReactElement {
   const drawing = drawings.includes(props.drawing) ? props.drawing : fallback;
   const zones = drawing === "zones" && zonesOf(map);
   const linksOf = drawing === "links" ? side : null;
-  const network = useMemo(
-    () => linksOf && networkOf(tables, map, linksOf),
-    [linksOf, tables, map],
-  );
+  const network = useMemo(() => linksOf && networkOf(tables, map, linksOf), [linksOf, tables, map]);
   const [stepped, setStepped] = useState<{ selection: unknown; index: number }>();
   const index = stepped?.selection === selection ? stepped.index : -1;
   const eleven = network && (network.elevens[index] ?? mainEleven(network));

@@ -24,12 +24,14 @@ type Props = {
 /** `count` is left out for what was not tagged. */
 type Choice = { id: string; name: string; subject: Partial<Subject> | "moves"; count?: number };
 
-const FIGURES: readonly Figure[] = ["shots", "passes", "losses", "ballsWon", "duels", "events"];
+const LINES: readonly Figure[][] = [["passes"], ["losses", "ballsWon"], ["duels"], ["events"]];
 const WITH_OUTCOMES: readonly Figure[] = ["shots", "passes", "duels"];
 const SHOTS = { figure: "shots" } as const;
 
 const keyOf = (subject: Choice["subject"]): string =>
   subject === "moves" ? subject : selectionKey(subject);
+
+const isPart = (subject: Choice["subject"]): boolean => subject !== "moves" && Boolean(subject.outcome ?? subject.adjective);
 
 /** A line for each figure with its outcomes and, when asked for, each action with its adjectives. */
 export function SubjectChooser({ tables, whose, chosen }: Props): ReactElement {
@@ -41,7 +43,7 @@ export function SubjectChooser({ tables, whose, chosen }: Props): ReactElement {
   const countFor = (subject: Partial<Subject>): number | undefined =>
     mappable(tables, { ...whose, ...subject })?.count;
 
-  function figureLine(figure: Figure): Choice[] {
+  function figureChoices(figure: Figure): Choice[] {
     const count = countFor({ figure });
     const outcomes = (count && WITH_OUTCOMES.includes(figure) ? OUTCOMES : []).map((outcome) => ({
       id: `subject-${figure}:${outcome}`,
@@ -53,7 +55,7 @@ export function SubjectChooser({ tables, whose, chosen }: Props): ReactElement {
     return [{ ...whole, subject: { figure } }, ...outcomes.filter((each) => each.count)];
   }
 
-  function actionLine(action: ActionType): Choice[] {
+  function actionChoices(action: ActionType): Choice[] {
     const name = nameOf.action(t, action);
     const variants = variantsOf(tally, action).map((variant) => ({
       id: `subject-${name}:${variantName(t, variant)}`,
@@ -67,11 +69,11 @@ export function SubjectChooser({ tables, whose, chosen }: Props): ReactElement {
 
   const line = (choices: Choice[]): ReactElement => (
     <View key={choices[0]?.id} className="flex-row flex-wrap gap-1.5">
-      {choices.map(({ id, name, subject, count }, at) => (
+      {choices.map(({ id, name, subject, count }) => (
         <Pill
           key={id}
           label={`${name} ${count ?? `· ${t("statistics.notTagged")}`}`}
-          color={at === 0 && count !== undefined ? colors.blue : colors.muted}
+          color={count === undefined || isPart(subject) ? colors.muted : colors.blue}
           selected={keyOf(subject) === keyOf(chosen)}
           onPress={() => (subject === "moves" ? showSubject(SHOTS, true) : showSubject(subject))}
           testID={id}
@@ -81,12 +83,13 @@ export function SubjectChooser({ tables, whose, chosen }: Props): ReactElement {
   );
 
   const name = t("statistics.pitchView.moves");
+  const moves: Choice = { id: "map-moves", name, subject: "moves", count: countFor(SHOTS) };
   return (
     <View className="gap-2" testID="subject-list">
-      {line([{ id: "map-moves", name, subject: "moves", count: countFor(SHOTS) }])}
-      {FIGURES.map(figureLine).map(line)}
+      {line([moves, ...figureChoices("shots")])}
+{LINES.map((figures) => line(figures.flatMap(figureChoices)))}
       {byAction ? (
-        countedActions(tally, tables.categories).map(actionLine).map(line)
+        countedActions(tally, tables.categories).map(actionChoices).map(line)
       ) : (
         <Pill
           icon="chevron-down"

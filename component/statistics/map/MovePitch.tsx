@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Circle, Path } from "react-native-svg";
-import type { PitchFrame } from "@/component/pitch/PitchLines";
+import { PitchLines, type PitchFrame } from "@/component/pitch/PitchLines";
 import type { Kits } from "@/component/ui/kits";
 import type { Move, MovePath } from "@/rules/statistics/moves";
-import { placeApart } from "@/rules/statistics/overlap";
+import { closeUp, placeApart } from "@/rules/statistics/overlap";
 import { colors } from "@/theme/tokens";
 import { arrow } from "./markShapes";
 import { LAYER, OverPitch, PitchShirt, SHIRT } from "./pitchParts";
@@ -17,9 +17,9 @@ type Props = { move: Move; path: MovePath; frame: PitchFrame; kits: Kits };
  * A shirt for each touch, and a ring round the shot. An arrow is dashed where the record has a gap.
  * Only a shot on target points at the goal.
  */
-export function MoveLayer({ move, path, frame, kits }: Props): ReactElement {
+function MoveLayer({ move, path, frame, kits }: Props): ReactElement {
   // From the shot backwards, so that it keeps its exact place.
-  const shirts = placeApart([...path.steps].reverse(), frame, SHIRT + 2).reverse();
+  const shirts = placeApart([...path.steps].reverse(), frame, SHIRT + 6).reverse();
   const arrows = (direct: boolean): string =>
     shirts
       .map((to, at) => {
@@ -49,6 +49,21 @@ export function MoveLayer({ move, path, frame, kits }: Props): ReactElement {
       {shirts.map(({ item: { id, owner, member }, ...at }) => (
         <PitchShirt key={id} at={at} frame={frame} kit={kits[owner]} number={member?.number} />
       ))}
+    </View>
+  );
+}
+
+/** The pitch with a move on it, from closer up if its shirts would crowd each other. */
+export function MovePitch({ frame, ...drawn }: Props): ReactElement {
+  const { width, height, margin } = frame;
+  const { zoom, top } = closeUp(drawn.path.steps, frame, SHIRT + 12);
+  const near = { width: width * zoom, height: height * zoom, margin };
+  return (
+    <View className="overflow-hidden rounded-lg" style={{ width: width + 2 * margin, height: height + 2 * margin }}>
+      <View className="absolute" style={{ right: 0, top: -top * near.height, width: near.width + 2 * margin }}>
+        <PitchLines {...near} />
+        <MoveLayer frame={near} {...drawn} />
+      </View>
     </View>
   );
 }
