@@ -66,7 +66,7 @@ test("a screen reader hears which button is on, and can step a slider", () => {
   const step = jest.fn();
   render(
     <GestureHandlerRootView>
-      <Chip spoken="Follow" pressed onPress={jest.fn()} testID="on" />
+      <Chip spoken="Follow" pressed onTouch={jest.fn()} testID="on" />
       <Pill label="Reserves" selected={false} onTouch={jest.fn()} testID="off" />
       <View {...asSlider("Position", step)} />
     </GestureHandlerRootView>,

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { fitLabel, LINE_HEIGHT, wordWidths } from "@/component/ui/fitLabel";
 import { IconButton } from "@/component/ui/IconButton";
 import { dismissToast, showToastInFull, takeToastAction, type Toast } from "@/state/core/toast";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
-const [SMALLEST, LARGEST] = [12, 18];
+const LARGEST = 18;
 const GUTTER = 6;
 /** A toast narrower than this gives the room of its cross to its text. */
 const ROOMY = 300;
@@ -26,12 +26,13 @@ type Props = { toast: Toast; width: number; height?: number };
 export function ToastBar({ toast, width, height = TOUCH }: Props): ReactElement {
   const { t } = useTranslation();
   const { text, isError, action } = toast;
+  const smallest = textSizes.fine * Math.min(useWindowDimensions().fontScale, 1.3);
   const actionRoom = action ? actionWidth(action.label) : 0;
   const room = width - 2 * GUTTER - actionRoom;
   const fit = (across: number): number => fitLabel(text, across, height - 2, LARGEST);
-  const cut = fit(room) < SMALLEST;
-  const crossed = (cut && !action) || (width >= ROOMY && (cut || fit(room - TOUCH) >= SMALLEST));
-  const fontSize = cut ? SMALLEST : fit(room - (crossed ? TOUCH : 0));
+  const cut = fit(room) < smallest;
+  const crossed = (cut && !action) || (width >= ROOMY && (cut || fit(room - TOUCH) >= smallest));
+  const fontSize = cut ? smallest : fit(room - (crossed ? TOUCH : 0));
   const lineHeight = fontSize * LINE_HEIGHT;
   return (
     <View testID="toast" role="alert" style={[styles.toast, { height }, isError && styles.error]}>

@@ -59,7 +59,7 @@ export function AdjectiveLine(props: Props): ReactElement {
             spoken={`${name}: ${outcomeName(t, kind, mark)}`}
             selected={outcome.value === mark}
             onPress={() => outcome.onChange(outcome.value === mark ? null : mark)}
-            className="grow"
+            grow
             testID={`adjective-${mark}-${at + 1}`}
           />
         ))}

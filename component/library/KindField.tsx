@@ -26,7 +26,7 @@ export function KindField(props: { value: Kind; onChange: (kind: Kind) => void }
     testID: `is-${kind ?? "none"}`,
   });
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       <ChoiceField
         label={t("library.kind.label")}
         choices={FAMILIES.map(choice)}

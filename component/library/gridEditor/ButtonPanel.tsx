@@ -10,10 +10,10 @@ import { nameOf } from "@/i18n/names";
 import type { GridCell } from "@/rules/core/model";
 import { questionsLeft, type CellContent } from "@/rules/library/cellEdits";
 import { offeredAdjectives, type GridButton } from "@/rules/library/library";
-import { removeButton, saveButton } from "@/state/library/grids";
-import { colors } from "@/theme/tokens";
+import { saveButton } from "@/state/library/grids";
 import { ActionPalette } from "./ActionPalette";
 import { BindingField } from "./BindingField";
+import { ClearPill } from "./HiddenCellPills";
 
 /** What a tap on the button will do in Scouting. */
 function TapSummary({ button }: { button: GridButton }): ReactElement {
@@ -80,22 +80,11 @@ export function ButtonPanel({ width, button, cells, onMove }: Props): ReactEleme
           label={t("library.grids.changeAction")}
           selected={changing}
           onPress={() => setChanging(!changing)}
-          className="grow"
+          grow
           testID="change-action"
         />
-        <Pill
-          label={t("library.grids.move")}
-          onPress={onMove}
-          className="grow"
-          testID="move-button"
-        />
-        <Pill
-          label={t("library.grids.clear")}
-          color={colors.danger}
-          onPress={() => removeButton(cell.gridId, cell)}
-          className="grow"
-          testID="clear-button"
-        />
+        <Pill label={t("library.grids.move")} onPress={onMove} grow testID="move-button" />
+        <ClearPill cell={cell} />
       </View>
       {changing ? (
         <ActionPalette

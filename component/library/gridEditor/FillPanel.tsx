@@ -43,7 +43,7 @@ export function FillPanel({ width, cells, brush, onBrush, onFill }: Props): Reac
           label={t("library.grids.variants")}
           selected={variants}
           onPress={() => onBrush({ ...brush, variants: !variants })}
-          className="grow"
+          grow
           testID="fill-variants"
         />
         <Pill
@@ -51,14 +51,14 @@ export function FillPanel({ width, cells, brush, onBrush, onFill }: Props): Reac
           label={who}
           spoken={t("library.grids.whoOfNew", { who })}
           onPress={() => setChoosingWho(!choosingWho)}
-          className="grow"
+          grow
           testID="fill-who"
         />
         <Pill
           label={t("library.grids.noLocation")}
           selected={skipsLocation}
           onPress={() => onBrush({ ...brush, skipsLocation: !skipsLocation })}
-          className="grow"
+          grow
           testID="fill-no-location"
         />
       </View>

@@ -17,16 +17,23 @@ export function HiddenCellPills({ cell, action }: Props): ReactElement {
       <Pill
         label={t("library.show")}
         onPress={() => toggleHidden(action)}
-        className="grow"
+        grow
         testID="show-action"
       />
-      <Pill
-        label={t("library.grids.clear")}
-        color={colors.danger}
-        onPress={() => removeButton(cell.gridId, cell)}
-        className="grow"
-        testID="clear-button"
-      />
+      <ClearPill cell={cell} />{" "}
     </View>
+  );
+}
+
+export function ClearPill({ cell }: { cell: GridCell }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pill
+      label={t("library.grids.clear")}
+      color={colors.danger}
+      onPress={() => removeButton(cell.gridId, cell)}
+      grow
+      testID="clear-button"
+    />
   );
 }
