@@ -6,11 +6,11 @@ import type { Copy } from "@/rules/video/files";
  * Takes over the copy that the picker made. It stays in the cache, which no system backs up, and is
  * known by its name alone, because iOS moves the app's folders when it is updated.
  */
-export async function keepCopy({ uri, duration }: ImagePickerAsset): Promise<Copy> {
+export async function keepCopy({ uri, fileName, duration }: ImagePickerAsset): Promise<Copy> {
   const copy = new File(uri);
   const localUri = `match-${copy.name}`;
   await copy.move(new File(Paths.cache, localUri));
-  return { localUri, durationMs: duration ?? 0 };
+  return { localUri, name: fileName ?? undefined, durationMs: duration ?? 0 };
 }
 
 /** The address to play, or `null` once the system has purged the copy. */

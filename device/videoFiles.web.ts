@@ -6,9 +6,9 @@ import type { Copy } from "@/rules/video/files";
 const alive = new Set<string>();
 
 /** Here the picker counts in seconds. */
-export async function keepCopy({ uri, duration }: ImagePickerAsset): Promise<Copy> {
+export async function keepCopy({ uri, fileName, duration }: ImagePickerAsset): Promise<Copy> {
   alive.add(uri);
-  return { localUri: uri, durationMs: (duration ?? 0) * SECOND };
+  return { localUri: uri, name: fileName ?? undefined, durationMs: (duration ?? 0) * SECOND };
 }
 
 export function locateCopy(localUri: string): string | null {

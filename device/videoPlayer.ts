@@ -13,8 +13,10 @@ export type Playback = {
 
 export type PlayerListener = {
   onProgress(positionMs: number): void;
-  /** It started or stopped, perhaps unasked: at the file's end, or for a phone call. */
+  /** It started or stopped, perhaps unasked, as for a phone call. */
   onPlaying(playing: boolean): void;
+  /** It has played to the end of its file, and is paused there. */
+  onEnded(): void;
   onFailure(): void;
 };
 
@@ -22,6 +24,8 @@ const PROGRESS_INTERVAL_S = 0.2;
 /** Android multiplies the seconds by 1000 and truncates, which can land a millisecond short. */
 const SEEK_BIAS_MS = Platform.OS === "android" ? 0.5 : 0;
 const LONGEST_SEEK_MS = 2 * SECOND;
+/** A player may land on the frame next to the one that it was sent to. */
+const SEEK_TOLERANCE_MS = 50;
 
 // A browser rejects a play that a pause overtakes, and expo-video leaves that promise unhandled.
 if (Platform.OS === "web") {
@@ -39,34 +43,46 @@ export function drivePlayer(
   // Until the file has loaded, the player reads 0 and may drop a seek.
   let waiting: { atMs: number; speed: number | null } | null = { atMs: startAtMs, speed: null };
   // A phone's player goes on reading the old position for a moment after a seek.
-  let seeking: { fromMs: number; toMs: number; until: number } | null = null;
+  let seeking: { toMs: number; since: number; plays: boolean } | null = null;
   let buffering = false;
   let paused = true;
+  let rate = 1;
 
-  const read = (): number => Math.round(native.currentTime * SECOND);
+  /** Whether the player can have got to `ms` by playing on from the last seek. */
+  function isAfterSeek(ms: number): boolean {
+    if (!seeking) return true;
+    const takenMs = performance.now() - seeking.since;
+    const [aheadMs, playedMs] = [ms - seeking.toMs, seeking.plays ? takenMs * rate : 0];
+    const isInReach = aheadMs >= -SEEK_TOLERANCE_MS && aheadMs <= playedMs + SEEK_TOLERANCE_MS;
+    return isInReach || takenMs > LONGEST_SEEK_MS;
+  }
 
+  /** On Android this waits for the UI thread, so it is for touches, and progress comes by events. */
   function position(): number {
     if (waiting) return waiting.atMs;
-    const ms = read();
-    if (seeking && performance.now() < seeking.until) {
-      if (Math.abs(ms - seeking.fromMs) < Math.abs(ms - seeking.toMs)) return seeking.toMs;
-    }
+    const ms = Math.round(native.currentTime * SECOND);
+    return seeking && !isAfterSeek(ms) ? seeking.toMs : ms;
+  }
+
+  function onTime({ currentTime }: { currentTime: number }): void {
+    const ms = Math.round(currentTime * SECOND);
+    if (waiting || !isAfterSeek(ms)) return;
     seeking = null;
-    return ms;
+    listener.onProgress(ms);
   }
 
   function seekTo(toMs: number): void {
     if (waiting) return void (waiting.atMs = toMs);
-    const fromMs = read();
+    seeking = { toMs, since: performance.now(), plays: !paused };
     native.currentTime = (toMs + SEEK_BIAS_MS) / SECOND;
-    seeking = read() === toMs ? null : { fromMs, toMs, until: performance.now() + LONGEST_SEEK_MS };
   }
 
   function play(speed: number): void {
     if (waiting) return void (waiting.speed = speed);
     // Set only here, because on iOS setting the rate starts a paused player.
-    native.playbackRate = speed;
+    native.playbackRate = rate = speed;
     paused = false;
+    if (seeking) seeking.plays = true;
     native.play();
   }
 
@@ -74,6 +90,13 @@ export function drivePlayer(
     paused = true;
     if (waiting) waiting.speed = null;
     else native.pause();
+  }
+
+  /** Android's player is not paused by the end of its file, and would play after the next seek. */
+  function onEnd(): void {
+    if (paused) return;
+    pause();
+    listener.onEnded();
   }
 
   function onStatus({ status }: Pick<VideoPlayer, "status">): void {
@@ -88,7 +111,8 @@ export function drivePlayer(
 
   const subscriptions = [
     native.addListener("statusChange", onStatus),
-    native.addListener("timeUpdate", () => listener.onProgress(position())),
+    native.addListener("timeUpdate", onTime),
+    native.addListener("playToEnd", onEnd),
     native.addListener("playingChange", ({ isPlaying }) => {
       // A phone's player also says that it has stopped while it fills its buffer after a seek.
       if (isPlaying || paused || !buffering) listener.onPlaying(isPlaying);

@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { selectMatch } from "@/rules/core/currentMatch";
 import type { Tables } from "@/rules/core/model";
 import { keepTimeShown } from "@/state/clock/clock";
@@ -10,7 +11,7 @@ import { keepLanguage } from "@/state/settings/language";
 import { resetStatisticsView } from "@/state/statistics/statistics";
 import { closeOrphanedStep, closeSheet } from "@/state/tagging/sheet";
 import { advanceClips, stopWatching } from "@/state/video/clips";
-import { resetPlayback, usePlayback } from "@/state/video/playback";
+import { rememberOnLeaving, resetPlayback, usePlayback } from "@/state/video/playback";
 import { deleteUnlinkedVideo } from "@/state/video/video";
 import { keepVideoClock } from "@/state/video/videoClock";
 
@@ -40,3 +41,4 @@ for (const effect of EFFECTS) useTables.subscribe(effect);
 useSelection.subscribe(() => keepLogPlace(undefined));
 useSelection.subscribe(stopWatching);
 usePlayback.subscribe(advanceClips);
+AppState.addEventListener("change", rememberOnLeaving);

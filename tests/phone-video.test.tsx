@@ -2,12 +2,25 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { openSettings } from "expo-linking";
-import type { VideoAttachment } from "@/rules/core/model";
+import { Modal, Platform } from "react-native";
+import { ScreenStackItem } from "react-native-screens";
+import { MINUTE } from "@/rules/core/time";
 import { FakePlayer } from "./support/fakePlayer";
 import { emptyMatch } from "./support/matches";
-import { launch, stored, tap } from "./support/phone";
+import { launch, tap } from "./support/phone";
 import { tagged } from "./support/tagged";
-import { kickoff, videoFile, withVideo } from "./support/video";
+import { chapters, kickoff, videoFile } from "./support/video";
+import {
+  answer,
+  cached,
+  loaded,
+  openVideo,
+  playTo,
+  playToEnd,
+  record,
+  saved,
+  showing,
+} from "./support/videoPhone";
 
 jest.mock("expo-image-picker", () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
@@ -17,23 +30,23 @@ jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 
 const askPermission = ImagePicker.requestMediaLibraryPermissionsAsync as jest.Mock;
 const picker = ImagePicker.launchImageLibraryAsync as jest.Mock;
-const cached = (name: string) => new File(Paths.cache, name);
 
-/** What the picker hands over on a phone: its copy in the cache, and milliseconds. */
-function picked(name: string) {
-  cached(name).create();
-  return { canceled: false, assets: [{ uri: cached(name).uri, duration: 7_200_000.5 }] };
+/** What the picker hands over on a phone: its copies in the cache, and milliseconds. */
+function picked(names: string[], duration = 7_200_000.5) {
+  const assets = names.map((fileName) => {
+    cached(fileName).create();
+    return { uri: cached(fileName).uri, fileName, duration };
+  });
+  return { canceled: false, assets };
 }
 
-async function openVideo(fields?: Partial<VideoAttachment>, tables = emptyMatch()) {
-  for (const name of ["match-1.mp4", "match-2.mp4"]) cached(name).create({ overwrite: true });
-  await launch(withVideo(tables, fields));
-  await tap("open-video");
+/** Only iOS says when a dialog has closed. */
+async function closeDialog() {
+  if (Platform.OS !== "ios") return;
+  await act(async () =>
+    screen.UNSAFE_getAllByType(Modal).forEach(({ props }) => props.onDismiss?.()),
+  );
 }
-
-const loaded = () => act(async () => FakePlayer.latest.finishLoading());
-const playTo = (ms: number) => act(async () => FakePlayer.latest.playTo(ms));
-const playing = (positionMs: number) => ({ positionMs, playing: true });
 
 beforeEach(() => {
   picker.mockReset();
@@ -48,19 +61,23 @@ test("acceptance 12: Video permission denied", async () => {
   await tap("video-settings");
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(picker).not.toHaveBeenCalled();
-  expect((await stored()).videos).toEqual([]);
+  expect((await saved()).videos).toEqual([]);
 });
 
-test("attaching is busy until the copy is made, and stores its name alone", async () => {
+test("attaching is busy until the copies are made, and stores their names alone, in order", async () => {
   let copied = (_result: unknown) => {};
   picker.mockReturnValue(new Promise((resolve) => (copied = resolve)));
   await launch(emptyMatch());
   await tap("open-video", "video-attach");
   expect(screen.getByTestId("video-busy")).toBeTruthy();
-  await act(async () => copied(picked("new.mov")));
+  expect(picker.mock.lastCall).toMatchObject([
+    { allowsMultipleSelection: true, orderedSelection: true },
+  ]);
+  await act(async () => copied(picked(["b.mov", "a.mov"])));
   await screen.findByTestId("kickoff-here");
-  expect((await stored()).videos).toMatchObject([
-    { files: [{ localUri: "match-new.mov", durationMs: 7_200_001 }], syncs: [] },
+  expect((await saved()).videos[0]?.files).toMatchObject([
+    { localUri: "match-b.mov", name: "b.mov", durationMs: 7_200_001 },
+    { localUri: "match-a.mov", name: "a.mov" },
   ]);
 });
 
@@ -80,132 +97,128 @@ test("a long copy shows how far it is, and one that fails leaves nothing on the 
   expect(partial.exists).toBe(false);
 });
 
-test("a cancelled picker changes nothing, and a replacement deletes the old copy", async () => {
-  await openVideo();
-  const before = (await stored()).videos;
+test("Replace opens the picker only once its question has closed, and deletes the old copy", async () => {
+  const { videos } = await openVideo();
   picker.mockResolvedValueOnce({ canceled: true, assets: null });
   await tap("video-replace", "confirm");
-  expect((await stored()).videos).toEqual(before);
+  expect(picker).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1);
+  await closeDialog();
+  expect(picker).toHaveBeenCalledTimes(1);
+  expect((await saved()).videos).toEqual(videos);
   expect(cached("match-1.mp4").exists).toBe(true);
 
-  picker.mockResolvedValueOnce(picked("other.mp4"));
+  picker.mockResolvedValueOnce(picked(["other.mp4"]));
   await tap("video-replace", "confirm");
+  await closeDialog();
   await screen.findByTestId("kickoff-here");
   expect(cached("match-1.mp4").exists).toBe(false);
   expect(cached("match-other.mp4").exists).toBe(true);
 });
 
-test("a purged copy asks to be reattached, and one that will not play says so", async () => {
-  await openVideo({ files: [videoFile(1, { localUri: "match-purged.mp4" })] });
+test("purged copies are reattached in one go, and one that will not play says so", async () => {
+  const files = [1, 2].map((id) => videoFile(id, { localUri: `purged-${id}`, name: `${id}.mp4` }));
+  await openVideo({ files, leftAt: { fileId: 2, atMs: 5000 } });
   expect(screen.getByText("Video unavailable – reattach")).toBeTruthy();
-  picker.mockResolvedValueOnce(picked("again.mp4"));
+  picker.mockResolvedValueOnce(picked(["2.mp4", "1.mp4"]));
   await tap("video-reattach");
   await screen.findByTestId("video-toggle");
-  expect((await stored()).videos).toMatchObject([{ syncs: [kickoff(1, 60_000)] }]);
+  expect(await showing()).toEqual(["match-2.mp4", 5000, false]);
+  expect((await saved()).videos).toMatchObject([{ syncs: [kickoff(1, 60_000)] }]);
   await act(async () => FakePlayer.latest.finishLoading("error"));
   expect(screen.getByText("This video cannot be played")).toBeTruthy();
+});
+
+test("reattaching the other half's file, 7 minutes longer, asks first", async () => {
+  const files = [videoFile(1, { localUri: "purged", durationMs: 48 * MINUTE }), videoFile(2)];
+  const tags = [1, 2].map((period) => ({ period, clockMs: 9000, timedBy: "video" }) as const);
+  await openVideo(
+    { files, syncs: [kickoff(1, 0), kickoff(2, 0, 2)], leftAt: { fileId: 1, atMs: 70_000 } },
+    tagged(emptyMatch(), ...tags),
+  );
+  const before = await record();
+  picker.mockResolvedValueOnce(picked(["second.mp4"], 55 * MINUTE));
+  await tap("video-reattach");
+  await screen.findByText(/Before: 48:00\. Now: second\.mp4 · 55:00/);
+  await answer("cancel");
+  expect((await saved()).videos[0]?.files).toEqual(files);
+  expect(cached("match-second.mp4").exists).toBe(false);
+
+  picker.mockResolvedValueOnce(picked(["longer.mp4"], 55 * MINUTE));
+  await tap("video-reattach");
+  await answer("confirm");
+  await screen.findByTestId("video-toggle");
+  expect(await record()).toEqual(before);
+  expect(await showing()).toEqual(["match-longer.mp4", 70_000, false]);
 });
 
 test("a tag takes the position at the tap, and its marker seeks back to it", async () => {
   await openVideo();
   await tap("video-scout");
-  await loaded();
   await playTo(63_900);
   expect(screen.getByTestId("clock")).toHaveTextContent("00:03");
   // In floating point, 64.002 × 1000 falls just short of 64,002.
   FakePlayer.latest.seekTo(64_002);
   await tap("cell-1-1", "sheet-close");
-  expect((await stored()).events).toMatchObject([{ period: 1, clockMs: 4002, timedBy: "video" }]);
+  expect((await saved()).events).toMatchObject([{ period: 1, clockMs: 4002, timedBy: "video" }]);
 
   await playTo(200_000);
   await tap("back");
-  await loaded();
-  expect(FakePlayer.latest.position()).toBe(200_000);
+  expect(await showing()).toEqual(["match-1.mp4", 200_000, false]);
   await tap("video-marker");
   expect(FakePlayer.latest.position()).toBe(64_002);
 });
 
-test("a team's clips play in order across two files, though the player is slow to seek", async () => {
-  const [home, away] = [{ side: "home" }, { side: "away" }] as const;
-  await openVideo(
-    {
-      files: [videoFile(1, { durationMs: 162_000 }), videoFile(2)],
-      syncs: [kickoff(1, 60_000), kickoff(2, 0, 2)],
-      leftAt: { fileId: 1, atMs: 150_000 },
-    },
-    tagged(
-      emptyMatch(),
-      { ...home, clockMs: 20_000 },
-      { ...away, clockMs: 50_000 },
-      { ...home, clockMs: 100_000 },
-      { ...home, period: 2, clockMs: 30_000 },
-    ),
-  );
-  await loaded();
-  const first = FakePlayer.latest;
-  await tap("video-speed", "video-speed-0.5");
-  expect(first.playing).toBe(false);
-
-  // A seek is waited for only so long, so time stands still meanwhile.
-  const uptime = jest.spyOn(performance, "now").mockReturnValue(performance.now());
-  first.slowToSeek = true;
-  await tap("filter-home", "video-watch");
-  await playTo(150_200);
-  first.finishSeeking();
-  first.slowToSeek = false;
-  uptime.mockRestore();
-  expect(first).toMatchObject({ ...playing(75_000), playbackRate: 0.5 });
-  await playTo(82_900);
-  expect(first.positionMs).toBe(82_900);
-  await playTo(83_000);
-  expect(first).toMatchObject(playing(155_000));
-
-  // The file ends before the clip would, and the player stops by itself.
-  first.seekTo(161_960);
-  await act(async () => first.pause());
-  await loaded();
-  expect(FakePlayer.latest).not.toBe(first);
-  expect(FakePlayer.latest).toMatchObject({ ...playing(25_000), playbackRate: 0.5 });
-  expect(screen.getByTestId("clip-number")).toHaveTextContent("3/3");
-
-  await tap("clip-repeat");
-  await playTo(33_100);
-  expect(FakePlayer.latest).toMatchObject(playing(25_000));
-  await tap("clip-repeat");
-  await playTo(33_100);
-  expect(FakePlayer.latest.playing).toBe(false);
-
-  await tap("back");
-  expect((await stored()).videos[0]?.leftAt).toEqual({ fileId: 1, atMs: 150_000 });
-});
-
-test("a late recording syncs by any frame, and the player pauses while the sheet asks", async () => {
-  await openVideo({ syncs: [] });
-  await loaded();
-  await playTo(10_000);
-  await tap("kickoff-late");
-  fireEvent.changeText(screen.getByTestId("frame-text"), "3:10");
-  await tap("video-scout");
-  await screen.findByTestId("video-options");
-  await loaded();
-  await tap("video-options", "video-pauses", "video-options-close", "video-toggle");
-  await playTo(12_000);
-  await tap("cell-1-1");
-  expect(FakePlayer.latest.playing).toBe(false);
-  await tap("sheet-close");
-  expect(FakePlayer.latest.playing).toBe(true);
-  expect((await stored()).events).toMatchObject([{ period: 1, clockMs: 192_000 }]);
-});
-
-test("the kickoff question pauses the video, and takes no tap that was already on its way", async () => {
-  await openVideo();
+test("a period runs on into the next file, and playing never asks the player where it is", async () => {
+  await openVideo({ files: chapters(2) });
   await tap("video-scout");
   await loaded();
   await tap("video-toggle");
-  // With no pause between, so that no timer can run however slow the machine is.
-  act(() => FakePlayer.latest.playTo(3_500_000));
-  fireEvent.press(screen.getByTestId("kickoff-here"));
-  expect(FakePlayer.latest.playing).toBe(false);
-  await act(async () => {});
-  expect((await stored()).videos[0]?.syncs).toHaveLength(1);
+  const first = Object.assign(FakePlayer.latest, { reads: 0 });
+  for (const ms of [719_400, 719_600, 719_800]) await playTo(ms);
+  await playToEnd(719_960);
+  expect(first.reads).toBe(0);
+  expect(await showing()).toEqual(["match-2.mp4", 0, true]);
+  await playTo(3000);
+  await tap("cell-1-1", "sheet-close", "video-back");
+  expect(await record()).toEqual([[1, 663_000, 2, 3000]]);
+  expect(await showing()).toEqual(["match-1.mp4", 718_000, true]);
+});
+
+test("a seek after the end of the reel does not start it playing", async () => {
+  await openVideo({ files: chapters(1) });
+  await loaded();
+  await tap("video-toggle");
+  await playToEnd(720_000);
+  await tap("video-back");
+  expect(await showing()).toEqual(["match-1.mp4", 715_000, false]);
+  expect(screen.getByTestId("video-toggle")).toHaveAccessibleName("Play");
+});
+
+test("files are put in another order, and the player and every tag keep their frames", async () => {
+  await openVideo(
+    { files: chapters(3), leftAt: { fileId: 3, atMs: 8000 } },
+    tagged(emptyMatch(), { clockMs: 24 * MINUTE, timedBy: "video" }),
+  );
+  await loaded();
+  await tap("video-tab-files", "up-File 3");
+  await screen.findByText(/1 entry moved/);
+  expect(await record()).toEqual([[1, 12 * MINUTE, 3, MINUTE]]);
+  expect(await showing()).toEqual(["match-3.mp4", 8000, false]);
+  expect(screen.getByTestId("video-match-time")).toHaveTextContent("1H 11:08");
+  await tap("toast-action");
+  expect(await record()).toEqual([[1, 24 * MINUTE, 3, MINUTE]]);
+  expect(screen.getByTestId("video-match-time")).toHaveTextContent("1H 23:08");
+});
+
+test("the picture stays centred when it shrinks, and no scrub can swipe Scout away", async () => {
+  await openVideo();
+  expect(screen.getByTestId("video-stage")).toHaveStyle({
+    alignSelf: "center",
+  });
+  await tap("video-scout");
+  // Too little room for a scrubber beside the picture.
+  const box = { nativeEvent: { layout: { width: 360, height: 100 } } };
+  fireEvent(screen.getByTestId("video-picture"), "layout", box);
+  expect(screen.queryByTestId("video-scrubber")).toBeNull();
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)?.props.gestureEnabled).toBe(false);
 });

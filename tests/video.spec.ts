@@ -100,7 +100,7 @@ test("each half's markers seek by its own kickoff, and the match clock never mov
   expect((await analyst.stored()).matches).toEqual(tables.matches);
 });
 
-test("the clock follows playback, and asks for a kickoff well past the period's end", async ({
+test("the clock takes its time from playback, and asks for a kickoff well past the period's end", async ({
   analyst,
 }) => {
   const tables = after(emptyMatch(), (now) => changeMatch(now, { periodLengthMin: 1 }));

@@ -3,11 +3,11 @@ import { useEffect, type ReactElement } from "react";
 import { Review, type Purpose } from "@/component/video/Review";
 import { usePlayable } from "@/component/video/usePlayable";
 import { VideoFrame } from "@/component/video/VideoFrame";
-import { leaveClips } from "@/state/video/clips";
+import { stopWatching } from "@/state/video/clips";
 
 export function VideoScreen({ route }: StaticScreenProps<Purpose | undefined>): ReactElement {
   const playable = usePlayable();
-  useEffect(() => leaveClips, []);
+  useEffect(() => stopWatching, []);
   if (typeof playable === "string") return <VideoFrame problem={playable} />;
   return (
     <VideoFrame problem={null}>

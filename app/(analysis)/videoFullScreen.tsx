@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -7,8 +7,11 @@ import { usePlayable } from "@/component/video/usePlayable";
 import { VideoFrame } from "@/component/video/VideoFrame";
 import { keepPlaying } from "@/state/video/playback";
 
+/** Opened for the `playlist`, it closes with the clips. */
+type Props = StaticScreenProps<{ playlist: boolean } | undefined>;
+
 /** Not the system's full screen, whose controls know nothing of clips and steps. */
-export function VideoFullScreen(): ReactElement {
+export function VideoFullScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
   const playable = usePlayable();
   useEffect(() => navigation.addListener("beforeRemove", keepPlaying), [navigation]);
@@ -16,7 +19,11 @@ export function VideoFullScreen(): ReactElement {
   return (
     <SafeAreaView className="flex-1 bg-night">
       <StatusBar hidden />
-      <ReviewPlayer full {...playable} />
+      <ReviewPlayer
+        full
+        {...playable}
+        onStop={route.params?.playlist ? navigation.goBack : undefined}
+      />
     </SafeAreaView>
   );
 }

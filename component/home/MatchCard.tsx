@@ -13,6 +13,7 @@ import { formatClock } from "@/rules/core/time";
 import { scoreText } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
 import { continuesOnVideo } from "@/rules/video/continuing";
+import { countStars } from "@/rules/video/playlist";
 import { useShownTime } from "@/state/clock/clock";
 import { useTables } from "@/state/core/tables";
 import { tagSampleAgain } from "@/state/match/match";
@@ -37,6 +38,7 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const score = useTables(scoreText);
+  const stars = useTables(countStars);
   // Tagging from video never starts the clock.
   const tagged = useTables((tables) => tables.events.length > 0);
   const status = match.status === "setup" && tagged ? "paused" : match.status;
@@ -89,6 +91,16 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
           className="grow"
           testID="edit-match"
         />
+        {stars > 0 && (
+          <Pill
+            icon="star"
+            label={String(stars)}
+            spoken={t("video.playlist.open", { count: stars })}
+            onPress={() => navigation.navigate("Starred")}
+            className="grow"
+            testID="open-starred"
+          />
+        )}
         {match.isSample && status !== "finished" && (
           <Pill label={t("home.retag")} onPress={retag} className="grow" testID="retag-sample" />
         )}

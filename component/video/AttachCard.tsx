@@ -9,10 +9,8 @@ import { bytesCopied } from "@/device/videoFiles";
 import { openSettings } from "@/device/videoLibrary";
 import { explain } from "@/i18n";
 import { formatClock, SECOND } from "@/rules/core/time";
-import { readSpot } from "@/state/video/playback";
-import { attachVideo, reattachFile, useAttaching } from "@/state/video/video";
+import { attachVideo, reattach, useAttaching } from "@/state/video/video";
 import { colors, STEADY_DIGITS } from "@/theme/tokens";
-import { FilePills } from "./FilePills";
 import type { VideoProblem } from "./usePlayable";
 
 const MEGABYTE = 1_000_000;
@@ -84,14 +82,9 @@ export function AttachCard({ problem }: { problem: VideoProblem }): ReactElement
     >
       <Button
         label={t(first ? "video.attach" : "video.reattach")}
-        onPress={() => void (first ? attachVideo() : reattachFile(readSpot().fileId))}
+        onPress={() => void (first ? attachVideo() : reattach())}
         testID={first ? "video-attach" : "video-reattach"}
       />
-      {!first && (
-        <View className="flex-row flex-wrap justify-center gap-2">
-          <FilePills />
-        </View>
-      )}
     </EmptyState>
   );
 }

@@ -6,17 +6,10 @@ import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { entryDetail, entryTitle } from "@/i18n/describe";
 import { formatMinute } from "@/rules/core/time";
-import type { Clip } from "@/rules/video/clips";
-import { nearestMarker } from "@/rules/video/markers";
+import { clipWith, entryAt, type Clip } from "@/rules/video/clips";
 import { useTables } from "@/state/core/tables";
-import { useSelection } from "@/state/log/selection";
-import {
-  goToClip,
-  selectClips,
-  stopWatching,
-  toggleRepeat,
-  useWatching,
-} from "@/state/video/clips";
+import { toggleStar } from "@/state/tagging/stars";
+import { goToClip, selectClips, toggleRepeat, useWatching } from "@/state/video/clips";
 import { usePlayback } from "@/state/video/playback";
 import { colors } from "@/theme/tokens";
 import { PlayerButton } from "./PlayerButton";
@@ -28,12 +21,12 @@ type Props = Pick<Playable, "footage" | "squads"> & { clip: Clip };
 function Caption({ clip, footage, squads }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const selection = useSelection();
+  const selection = useWatching((watching) => watching.selection);
   const clips = useTables((tables) => selectClips(tables, selection));
   const actions = useTables((tables) => tables.actionTypes);
-  const nearest = usePlayback((spot) => nearestMarker(footage, clip.entries, spot)?.index);
-  const entry = clip.entries[nearest ?? 0] ?? clip.entries[0];
-  const number = clips.findIndex(({ entries }) => entries[0].id === clip.entries[0].id) + 1;
+  const entry = usePlayback(({ atMs }) => entryAt(footage, clip, atMs));
+  const listed = clipWith(clips, entry.id);
+  const number = listed && clips.indexOf(listed) + 1;
   return (
     <Tappable
       role="button"
@@ -51,7 +44,7 @@ function Caption({ clip, footage, squads }: Props): ReactElement {
           <Text
             className="text-sky"
             testID="clip-number"
-          >{`${number || "–"}/${clips.length}`}</Text>
+          >{`${number ?? "–"}/${clips.length}`}</Text>
           {` ${entryTitle(t, entry, actions)}`}
         </Text>
         <Text numberOfLines={1} maxFontSizeMultiplier={1.1} className="text-fine text-white">
@@ -63,8 +56,40 @@ function Caption({ clip, footage, squads }: Props): ReactElement {
   );
 }
 
+/** Over the picture: the star of the entry at the playhead, and its line of text. */
+export function ClipOverlay({ clip, footage, large }: Props & { large?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const entry = usePlayback(({ atMs }) => entryAt(footage, clip, atMs));
+  return (
+    <>
+      {entry.caption && (
+        <View pointerEvents="none" className="absolute inset-x-3 bottom-2 items-center">
+          <Text
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+            className={`rounded-lg bg-black/70 px-3 py-1 text-center font-semibold text-white ${large ? "text-card" : "text-caption"}`}
+            testID="clip-line"
+          >
+            {entry.caption}
+          </Text>
+        </View>
+      )}
+      <View className="absolute right-1 top-1">
+        <PlayerButton
+          icon={entry.starred ? "star" : "star-outline"}
+          tone={entry.starred ? "stopped" : "plain"}
+          label={t(entry.starred ? "common.star.remove" : "common.star.add")}
+          waits
+          onTouch={() => toggleStar(entry.id)}
+          testID="clip-star"
+        />
+      </View>
+    </>
+  );
+}
+
 /** The controls of the clips being watched, to go in a row. */
-export function ClipBar(props: Props): ReactElement {
+export function ClipBar({ onStop, ...props }: Props & { onStop: () => void }): ReactElement {
   const { t } = useTranslation();
   const repeats = useWatching((watching) => watching.repeats);
   return (
@@ -95,7 +120,8 @@ export function ClipBar(props: Props): ReactElement {
       <PlayerButton
         icon="close"
         label={t("video.stopClips")}
-        onTouch={stopWatching}
+        waits
+        onTouch={onStop}
         testID="clip-stop"
       />
     </>

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Pill } from "@/component/ui/Pill";
+import { STILL_IF_IT_FITS } from "@/component/ui/ScrollView";
 import { periodCode, periodName } from "@/i18n/periods";
 import { PERIODS, type Period } from "@/rules/core/model";
 import { formatClock } from "@/rules/core/time";
-import { MOST_FILES } from "@/rules/video/files";
 import { stretchOf, type Footage } from "@/rules/video/footage";
-import { FilePills } from "./FilePills";
+import { AddFilesPill } from "./FileList";
 import { SyncFields, type SyncFieldsHandle } from "./SyncFields";
 
 type Props = {
@@ -25,20 +25,14 @@ function PeriodPill({
   ...pill
 }: Pick<Props, "footage" | "period"> & { selected: boolean; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { files, format } = footage;
+  const { format } = footage;
   const stretch = stretchOf(footage, period);
   const time =
     stretch && (stretch.kickoffMs < 0 ? "−" : "") + formatClock(Math.abs(stretch.kickoffMs));
-  const number = stretch && files.length > 1 && files.indexOf(stretch.file) + 1;
-  const where = number ? [t("video.fileShort", { number })] : [];
   return (
     <Pill
-      label={`${[periodCode(t, period, format), ...where].join(" · ")}\n${time ?? "–"}`}
-      spoken={[
-        periodName(t, period, format),
-        ...(number ? [t("video.fileNumber", { number })] : []),
-        time ?? t("video.notSynced"),
-      ].join(", ")}
+      label={`${periodCode(t, period, format)}\n${time ?? "–"}`}
+      spoken={`${periodName(t, period, format)}, ${time ?? t("video.notSynced")}`}
       fitted
       testID={`kickoff-${period}`}
       {...pill}
@@ -46,11 +40,15 @@ function PeriodPill({
   );
 }
 
-/** Where each period is in the files, and the files themselves. */
+/** Where each period is on the reel. */
 export function KickoffForm({ footage, period, onPeriod, onAddFile, ref }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView
+      {...STILL_IF_IT_FITS}
+      bottomOffset={48}
+      keyboardShouldPersistTaps="handled"
+    >
       <View className="gap-2 pb-32">
         <View className="flex-row gap-1.5">
           {PERIODS.map((choice) => (
@@ -65,17 +63,7 @@ export function KickoffForm({ footage, period, onPeriod, onAddFile, ref }: Props
         </View>
         <SyncFields key={period} ref={ref} footage={footage} period={period} />
         <Text className="pt-2 text-caption text-muted">{t("video.filesHint")}</Text>
-        <View className="flex-row flex-wrap gap-1.5">
-          {footage.files.length < MOST_FILES && (
-            <Pill
-              icon="add"
-              label={t("video.addFile")}
-              onPress={onAddFile}
-              testID="video-add-file"
-            />
-          )}
-          <FilePills />
-        </View>
+        <AddFilesPill onPress={onAddFile} />
       </View>
     </KeyboardAwareScrollView>
   );

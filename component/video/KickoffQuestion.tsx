@@ -1,28 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { periodName } from "@/i18n/periods";
-import { selectFormat } from "@/rules/core/currentMatch";
 import { SECOND } from "@/rules/core/time";
-import { useTables } from "@/state/core/tables";
+import { isInAddedTime } from "@/rules/video/missingSync";
+import { usePlayback } from "@/state/video/playback";
 import { dismissKickoffQuestion, type KickoffWanted } from "@/state/video/videoClock";
-import { markKickoff } from "@/state/video/videoSync";
+import { markKickoff, markStart } from "@/state/video/videoSync";
 import { colors } from "@/theme/tokens";
 import { FrameFinder, type FinderProps } from "./PlayerOptions";
 
 /** The question takes the grid's place, so a thumb may be on its way to a button that has gone. */
 const DEAF_MS = SECOND;
 
+const HINTS = {
+  chosen: "video.kickoffHint",
+  unsynced: "video.kickoffHint",
+  beforeLater: "video.beforeLaterHint",
+  newFile: "video.overrunHint",
+  overrun: "video.overrunHint",
+  lateStart: "video.startHint",
+} as const;
+
 type Props = KickoffWanted & { finder: FinderProps };
 
 /** It has the controls that the answer is found with, and needs the height of three buttons. */
-export function KickoffQuestion({ period, overrun, chosen, finder }: Props): ReactElement {
+export function KickoffQuestion({ period, sign, finder }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useTables(selectFormat);
+  const { footage } = finder;
+  const late = sign === "lateStart";
+  const ranLong = usePlayback(({ atMs }) => sign !== "chosen" && isInAddedTime(footage, atMs));
+  const otherwise = sign === "beforeLater" ? "video.notInVideo" : "common.cancel";
   const [deaf, setDeaf] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setDeaf(false), DEAF_MS);
@@ -31,11 +44,11 @@ export function KickoffQuestion({ period, overrun, chosen, finder }: Props): Rea
   const text = (
     <ScrollView className="flex-1" contentContainerClassName="grow justify-center">
       <Text role="alert" className="text-center text-body font-bold text-amber">
-        {t("video.question", { period: periodName(t, period, format) })}
+        {t(late ? "video.startQuestion" : "video.question", {
+          period: periodName(t, period, footage.format),
+        })}
       </Text>
-      <Text className="text-center text-caption text-white">
-        {t(overrun ? "video.overrunHint" : "video.kickoffHint")}
-      </Text>
+      <Text className="text-center text-caption text-white">{t(HINTS[sign])}</Text>
     </ScrollView>
   );
   return (
@@ -56,12 +69,12 @@ export function KickoffQuestion({ period, overrun, chosen, finder }: Props): Rea
           className="rounded-lg bg-dusk"
           testID="kickoff-other"
         />
-        {(chosen || overrun !== null) && (
+        {sign !== "unsynced" && (
           <Button
             compact
             grow
             tone="quiet"
-            label={t(overrun ? "video.stillAddedTime" : "common.cancel")}
+            label={t(ranLong ? "video.stillAddedTime" : otherwise)}
             disabled={deaf}
             onPress={dismissKickoffQuestion}
             testID="kickoff-dismiss"
@@ -70,9 +83,9 @@ export function KickoffQuestion({ period, overrun, chosen, finder }: Props): Rea
         <Button
           compact
           grow
-          label={t("video.kickoffHere")}
+          label={t(late ? "video.startsHere" : "video.kickoffHere")}
           disabled={deaf}
-          onPress={() => void markKickoff(period)}
+          onPress={() => void (late ? markStart : markKickoff)(period)}
           testID="kickoff-here"
         />
       </View>

@@ -11,12 +11,12 @@ import { List } from "@/component/ui/List";
 import type { Entry, Period } from "@/rules/core/model";
 import { SECOND } from "@/rules/core/time";
 import { isNarrowed, select } from "@/rules/log/selection";
-import { spotOf } from "@/rules/video/footage";
+import { frameOf } from "@/rules/video/footage";
 import { nearestMarker } from "@/rules/video/markers";
 import { useTables } from "@/state/core/tables";
 import { useSelection } from "@/state/log/selection";
 import { showEntry, useWatching } from "@/state/video/clips";
-import { readSpot, usePlayback } from "@/state/video/playback";
+import { readPosition, usePlayback } from "@/state/video/playback";
 import { colors } from "@/theme/tokens";
 import type { Playable } from "./usePlayable";
 
@@ -29,18 +29,14 @@ const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElem
   const { entry, footage, squads, onUnsynced } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const spot = spotOf(footage, entry);
+  const frame = frameOf(footage, entry);
   const current = usePlayback(
-    ({ fileId, atMs }) =>
-      typeof spot !== "string" &&
-      fileId === spot.fileId &&
-      atMs >= spot.atMs &&
-      atMs < spot.atMs + CURRENT_MS,
+    ({ atMs }) => typeof frame !== "string" && atMs >= frame && atMs < frame + CURRENT_MS,
   );
   const watched = useWatching(({ clip }) => clip?.entries.includes(entry));
   function show(): void {
     showEntry(entry);
-    if (spot === "unsynced") onUnsynced(entry.period);
+    if (frame === "unsynced") onUnsynced(entry.period);
   }
   return (
     <View style={styles.row}>
@@ -48,8 +44,8 @@ const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElem
         entry={entry}
         squads={squads}
         caption={
-          typeof spot === "string"
-            ? t(spot === "unsynced" ? "video.notSynced" : "video.notInVideo")
+          typeof frame === "string"
+            ? t(frame === "unsynced" ? "video.notSynced" : "video.notInVideo")
             : undefined
         }
         onPress={show}
@@ -84,7 +80,7 @@ export function MarkerList({
   const list = useRef<FlashListRef<Entry>>(null);
 
   function showPlayhead(): void {
-    const nearest = nearestMarker(shared.footage, entries, readSpot());
+    const nearest = nearestMarker(shared.footage, entries, readPosition());
     if (nearest) void list.current?.scrollToIndex({ index: nearest.index, viewPosition: 0.3 });
   }
   useImperativeHandle(ref, () => ({ showPlayhead }));
@@ -102,7 +98,7 @@ export function MarkerList({
       data={entries}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <Marker entry={item} {...shared} />}
-      onLoad={() => readSpot().atMs > 0 && showPlayhead()}
+      onLoad={() => readPosition() > 0 && showPlayhead()}
     />
   );
 }

@@ -6,28 +6,35 @@ import { StyleSheet, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { drivePlayer } from "@/device/videoPlayer";
 import { togglePlaying } from "@/state/video/clips";
-import { connectPlayer, readSpot, reportPlaying, reportProgress } from "@/state/video/playback";
+import {
+  connectPlayer,
+  reportEnd,
+  reportPlaying,
+  reportProgress,
+  timeInFile,
+} from "@/state/video/playback";
 import { colors } from "@/theme/tokens";
 import type { Playable } from "./usePlayable";
 
-type Props = Pick<Playable, "file" | "uri" | "onFailure">;
+type Props = Pick<Playable, "localUri" | "uri" | "onFailure">;
 
-const Surface = memo(function Surface({ file: { id }, uri, onFailure }: Props): ReactElement {
+const Surface = memo(function Surface({ localUri, uri, onFailure }: Props): ReactElement {
   const native = useVideoPlayer(uri);
 
   // A layout effect, because it must end before the hook above releases the player.
   useLayoutEffect(() => {
-    const player = drivePlayer(native, readSpot().atMs, {
-      onProgress: (atMs) => reportProgress(id, atMs),
-      onPlaying: (playing) => reportPlaying(id, playing),
+    const player = drivePlayer(native, timeInFile(), {
+      onProgress: (ms) => reportProgress(localUri, ms),
+      onPlaying: (playing) => reportPlaying(localUri, playing),
+      onEnded: () => reportEnd(localUri),
       onFailure: () => onFailure(uri),
     });
-    const disconnect = connectPlayer(id, player);
+    const disconnect = connectPlayer(localUri, player);
     return () => {
       disconnect();
       player.stop();
     };
-  }, [native, id, uri, onFailure]);
+  }, [native, localUri, uri, onFailure]);
 
   return (
     <VideoView
@@ -45,7 +52,7 @@ const Surface = memo(function Surface({ file: { id }, uri, onFailure }: Props): 
  * The video, in the room that it is given. A tap anywhere on it plays or pauses. Only the screen in
  * front holds a player.
  */
-export function Picture({ file, uri, onFailure }: Props): ReactElement {
+export function Picture({ localUri, uri, onFailure }: Props): ReactElement {
   const { t } = useTranslation();
   const focused = useIsFocused();
   return (
@@ -56,7 +63,7 @@ export function Picture({ file, uri, onFailure }: Props): ReactElement {
       testID="video-picture"
     >
       <View pointerEvents="none" style={styles.fill}>
-        {focused && <Surface key={uri} file={file} uri={uri} onFailure={onFailure} />}
+        {focused && <Surface key={uri} localUri={localUri} uri={uri} onFailure={onFailure} />}
       </View>
     </TouchDown>
   );

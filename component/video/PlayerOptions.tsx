@@ -6,7 +6,6 @@ import { Button } from "@/component/ui/Button";
 import { useTables } from "@/state/core/tables";
 import { selectPausesToAsk, setPausesToAsk } from "@/state/video/videoClock";
 import { Scrubber } from "./Scrubber";
-import { FileButton } from "./SeekBar";
 import { SpeedButtons, StepButton } from "./Transport";
 import type { Playable } from "./usePlayable";
 
@@ -21,7 +20,6 @@ export function FrameFinder({
 }: PropsWithChildren<FinderProps>): ReactElement {
   return (
     <View className="shrink flex-row items-center justify-center gap-1">
-      <FileButton {...playable} />
       <StepButton way="back" />
       {scrubber && <Scrubber {...playable} />}
       {children}

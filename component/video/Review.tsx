@@ -6,14 +6,17 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { useIsShort } from "@/component/frame/useIsShort";
 import { FilterBar } from "@/component/log/filter/FilterBar";
 import { Pill } from "@/component/ui/Pill";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { ViewTabs } from "@/component/ui/ViewTabs";
 import type { Period } from "@/rules/core/model";
-import { likelyPeriod, stretchAt, stretchOf } from "@/rules/video/footage";
+import { stretchAt } from "@/rules/video/footage";
+import { periodToSync } from "@/rules/video/missingSync";
 import { stopWatching, watchClips } from "@/state/video/clips";
-import { readSpot, showFile } from "@/state/video/playback";
-import { addFile } from "@/state/video/video";
+import { readPosition } from "@/state/video/playback";
+import { addFiles } from "@/state/video/video";
 import { confirmTaggingFromVideo } from "@/state/video/videoClock";
 import { colors } from "@/theme/tokens";
+import { FileList } from "./FileList";
 import { KickoffForm } from "./KickoffForm";
 import { MarkerList, type MarkerListHandle } from "./MarkerList";
 import { ReviewPlayer } from "./ReviewPlayer";
@@ -24,16 +27,15 @@ import { WatchRow } from "./WatchRow";
 /** `watch` plays the clips of the selection at once; `sync` opens on a period's kickoff. */
 export type Purpose = { watch?: boolean; sync?: Period };
 
-const TABS = ["markers", "kickoffs"] as const;
+const TABS = ["markers", "kickoffs", "files"] as const;
 
-/** The markers, or the kickoff of a period. */
-type Panel = "markers" | Period;
+/** The markers, the files, or the kickoff of a period. */
+type Panel = "markers" | "files" | Period;
 
-/** A file with no kickoff needs one before anything else. */
-function firstPanel({ footage, file }: Playable, purpose?: Purpose): Panel {
-  const canWatch = purpose?.watch && footage.stretches.length > 0;
-  const isSynced = stretchAt(footage, readSpot()) !== undefined;
-  return purpose?.sync ?? (canWatch || isSynced ? "markers" : likelyPeriod(footage, file.id));
+/** A frame that seems to show a period with no kickoff needs one before anything else. */
+function firstPanel({ footage }: Playable, purpose?: Purpose): Panel {
+  if (purpose?.watch && footage.stretches.length > 0) return "markers";
+  return purpose?.sync ?? periodToSync(footage, readPosition()) ?? "markers";
 }
 
 /** Does what the screen was opened for, once, and holds the panel that shows. */
@@ -53,7 +55,7 @@ function usePanel(playable: Playable, purpose?: Purpose): [Panel, (panel: Panel)
   return [panel, setPanel];
 }
 
-/** The player, and under it (or beside it, in landscape) the markers or the kickoffs. */
+/** The player, and under it (or beside it, in landscape) the markers, kickoffs or files. */
 export function Review({
   playable,
   purpose,
@@ -61,7 +63,7 @@ export function Review({
   playable: Playable;
   purpose?: Purpose;
 }): ReactElement {
-  const { footage, file, squads } = playable;
+  const { footage, squads } = playable;
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Hidden behind the tagging screen, the markers would still be sorted and redrawn at every tag.
@@ -82,17 +84,16 @@ export function Review({
 
   function showKickoff(period: Period): void {
     if (period === panel) return;
-    const synced = stretchOf(footage, period);
     afterSaving(() => {
       stopWatching();
-      if (synced) showFile(synced.file.id);
       setPanel(period);
     });
   }
 
   function showTab(tab: (typeof TABS)[number]): void {
-    if (tab === "markers") return afterSaving(() => setPanel(tab));
-    showKickoff(stretchAt(footage, readSpot())?.sync.period ?? likelyPeriod(footage, file.id));
+    if (tab !== "kickoffs") return afterSaving(() => setPanel(tab));
+    const atMs = readPosition();
+    showKickoff(periodToSync(footage, atMs) ?? stretchAt(footage, atMs)?.period ?? 1);
   }
 
   async function scout(): Promise<void> {
@@ -115,7 +116,7 @@ export function Review({
               label: t(`video.${value}`),
               testID: `video-tab-${value}`,
             }))}
-            chosen={panel === "markers" ? panel : "kickoffs"}
+            chosen={typeof panel === "string" ? panel : "kickoffs"}
             onChoose={showTab}
             className="flex-1"
           />
@@ -128,13 +129,18 @@ export function Review({
             testID="video-scout"
           />
         </View>
-        {panel !== "markers" && (
+        {panel === "files" && (
+          <ScrollView contentContainerClassName="pb-24">
+            <FileList />
+          </ScrollView>
+        )}
+        {typeof panel === "number" && (
           <KickoffForm
             ref={fields}
             footage={footage}
             period={panel}
             onPeriod={showKickoff}
-            onAddFile={() => afterSaving(() => void addFile())}
+            onAddFile={() => afterSaving(() => void addFiles())}
           />
         )}
         {panel === "markers" && focused && (

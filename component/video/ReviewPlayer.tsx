@@ -2,21 +2,23 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ToastPlace } from "@/component/frame/ToastPlace";
 import { select } from "@/rules/log/selection";
 import { useSelection } from "@/state/log/selection";
-import { useWatching } from "@/state/video/clips";
+import { stopWatching, useWatching } from "@/state/video/clips";
 import { keepPlaying } from "@/state/video/playback";
-import { ClipBar } from "./ClipBar";
+import { ClipBar, ClipOverlay } from "./ClipBar";
 import { Picture } from "./Picture";
 import { PlayerButton } from "./PlayerButton";
 import { SeekBar } from "./SeekBar";
 import { Transport } from "./Transport";
 import type { Playable } from "./usePlayable";
 
-type Props = Playable & { full?: boolean; onScrubbed?: () => void };
+type Props = Playable & { full?: boolean; onScrubbed?: () => void; onStop?: () => void };
 
 /** The picture with its controls under it, in one row or two. It gives up height before they do. */
-export function ReviewPlayer({ full, onScrubbed, ...playable }: Props): ReactElement {
+export function ReviewPlayer(props: Props): ReactElement {
+  const { full, onScrubbed, onStop = stopWatching, ...playable } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const selection = useSelection();
@@ -30,13 +32,22 @@ export function ReviewPlayer({ full, onScrubbed, ...playable }: Props): ReactEle
 
   return (
     <View className={`bg-night ${full ? "flex-1" : "shrink"}`}>
-      <View className={full ? "flex-1" : "aspect-video w-full shrink"}>
+      <View
+        className={full ? "flex-1" : "aspect-video w-full shrink self-center"}
+        testID="video-stage"
+      >
         <Picture {...playable} />
+        {clip && <ClipOverlay {...playable} clip={clip} large={full} />}
+        {full && (
+          <View pointerEvents="box-none" className="absolute left-2 right-14 top-1 h-11">
+            <ToastPlace />
+          </View>
+        )}
       </View>
       <View className="flex-row flex-wrap px-1">
         <View className="grow-[4] basis-[308px] flex-row items-center">
           {clip ? (
-            <ClipBar {...playable} clip={clip} />
+            <ClipBar {...playable} clip={clip} onStop={onStop} />
           ) : (
             <SeekBar
               {...playable}

@@ -1,15 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
+import { asSlider } from "@/component/touch/activation";
 import type { Tables } from "@/rules/core/model";
 import { formatClock, MINUTE, SECOND } from "@/rules/core/time";
 import type { Marked } from "@/rules/video/footage";
 import { markedSlices, nearestMarker } from "@/rules/video/markers";
 import { useTables } from "@/state/core/tables";
-import { seekInFile, skipBy, usePlayback } from "@/state/video/playback";
+import { seekTo, skipBy, usePlayback } from "@/state/video/playback";
 import { colors, TOUCH } from "@/theme/tokens";
 import { SKIP_MS } from "./Transport";
 import type { Playable } from "./usePlayable";
@@ -19,17 +19,22 @@ const LULL_MS = 800;
 const KNOB = { width: 12, height: 20 };
 /** How far from a marker a tap still means it. */
 const REACH = 12;
-const STEPS = [{ name: "increment" }, { name: "decrement" }];
 
-type Shown = Pick<Playable, "footage" | "file">;
+type Shown = Pick<Playable, "footage">;
 
-/** All the markers as one path, which is no longer for 10,000 of them than for 360. */
+/** The seams of the files, and all the markers as one path, no longer for 10,000 than for 360. */
 const Markers = memo(function Markers(props: Shown & { moments: readonly Marked[] }): ReactElement {
-  const path = markedSlices(props.footage, props.file, props.moments, SLICES)
+  const path = markedSlices(props.footage, props.moments, SLICES)
     .map((slice) => `M${slice + 0.5} 0v1`)
+    .join("");
+  const { files, durationMs } = props.footage;
+  const seams = files
+    .slice(1)
+    .map(({ startMs }) => `M${(startMs / durationMs) * SLICES} 0v1`)
     .join("");
   return (
     <Svg width="100%" height={12} viewBox={`0 0 ${SLICES} 1`} preserveAspectRatio="none">
+      <Path d={seams} stroke={colors.night} strokeWidth={3} />
       <Path d={path} stroke={colors.amber} strokeWidth={2} testID="video-markers" />
     </Svg>
   );
@@ -54,17 +59,11 @@ function Playhead({ durationMs, width }: { durationMs: number; width: number }):
   const left = Math.min(1, positionMs / durationMs) * width;
   return (
     <View
-      accessible
-      role="slider"
-      aria-label={t("video.position")}
+      {...asSlider(t("video.position"), (way) => skipBy(way * SKIP_MS))}
       aria-valuemin={0}
       aria-valuemax={Math.ceil(durationMs / SECOND)}
       aria-valuenow={Math.floor(positionMs / SECOND)}
       aria-valuetext={formatClock(positionMs)}
-      accessibilityActions={STEPS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        skipBy(nativeEvent.actionName === "increment" ? SKIP_MS : -SKIP_MS)
-      }
       style={StyleSheet.absoluteFill}
     >
       <View style={[styles.knob, { transform: [{ translateX: left - KNOB.width / 2 }] }]} />
@@ -80,29 +79,25 @@ type Props = Shown & {
 
 const allEvents: Props["marks"] = (tables) => tables.events;
 
-/** One file with its markers. A drag goes anywhere; a tap goes to the marker that it is near. */
+/** The whole reel with its markers. A drag goes anywhere; a tap goes to the marker that it is near. */
 export function Scrubber(props: Shown & Partial<Props>): ReactElement {
-  const { footage, file, marks = allEvents, onScrubbed } = props;
-  const navigation = useNavigation();
+  const { footage, marks = allEvents, onScrubbed } = props;
   const [width, setWidth] = useState(1);
-  const timeAcross = (points: number): number => (points / width) * file.durationMs;
-
-  // On iOS a drag to the right would otherwise swipe the screen away.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  const timeAcross = (points: number): number => (points / width) * footage.durationMs;
 
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .onUpdate(({ x }) => seekInFile(timeAcross(x)))
+    .onUpdate(({ x }) => seekTo(timeAcross(x)))
     .onEnd(() => onScrubbed?.());
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId("video-scrubber")
     .maxDuration(MINUTE)
     .onStart(({ x }) => {
-      const spot = { fileId: file.id, atMs: timeAcross(x) };
-      const marker = nearestMarker(footage, marks(useTables.getState()), spot);
-      const isNear = marker && Math.abs(marker.atMs - spot.atMs) <= timeAcross(REACH);
-      seekInFile(isNear ? marker.atMs : spot.atMs);
+      const atMs = timeAcross(x);
+      const marker = nearestMarker(footage, marks(useTables.getState()), atMs);
+      const isNear = marker && Math.abs(marker.atMs - atMs) <= timeAcross(REACH);
+      seekTo(isNear ? marker.atMs : atMs);
       onScrubbed?.();
     });
 
@@ -117,9 +112,9 @@ export function Scrubber(props: Shown & Partial<Props>): ReactElement {
       >
         <View style={styles.line}>
           <View aria-hidden style={styles.track}>
-            <SettledMarkers footage={footage} file={file} marks={marks} />
+            <SettledMarkers footage={footage} marks={marks} />
           </View>
-          <Playhead durationMs={file.durationMs} width={width} />
+          <Playhead durationMs={footage.durationMs} width={width} />
         </View>
       </View>
     </GestureDetector>

@@ -1,5 +1,5 @@
-import { useImperativeHandle, useState, type ReactElement, type Ref } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
+import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { TimeField } from "@/component/clock/TimeField";
@@ -13,10 +13,11 @@ import { NO_TIME, readTypedTime, type TypedTime } from "@/rules/clock/typedTime"
 import type { Period } from "@/rules/core/model";
 import { FieldRefusal, outcomeOf, Refusal } from "@/rules/core/refusal";
 import { formatClock } from "@/rules/core/time";
-import { stretchOf, type Footage, type Sync } from "@/rules/video/footage";
-import { parseOffset } from "@/rules/video/syncing";
-import { readSpot } from "@/state/video/playback";
-import { clearKickoff, markKickoff, saveSync } from "@/state/video/videoSync";
+import { stretchOf, timeIn, type Footage, type Sync } from "@/rules/video/footage";
+import { fileMeant, parseOffset, syncAt } from "@/rules/video/syncing";
+import { pause, readPosition, usePlayback } from "@/state/video/playback";
+import { clearKickoff, markKickoff, markStart, saveSync } from "@/state/video/videoSync";
+import { OffsetReadings, type OffsetReading } from "./OffsetReadings";
 
 const LONGEST_OFFSET = 12;
 
@@ -36,12 +37,28 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
   // Only the field that shows is saved. The other keeps its text, in case the way is changed back.
   const isDirty = Boolean(form.formState.dirtyFields[late ? "frame" : "offset"]);
 
+  const typedOffset = useWatch({ control: form.control, name: "offset" });
+  const [chosen, choose] = useState<{ text: string; reading: OffsetReading }>();
+  const reading = chosen?.text === typedOffset ? chosen.reading : null;
+  const typedAtMs = useRef(0);
+
+  /** The frame that is being named holds still. */
+  function holdFrame(): void {
+    pause();
+    typedAtMs.current = readPosition();
+  }
+
   function syncOf(typed: Typed): Sync {
-    const spot = { period, ...readSpot() };
-    if (late) return { ...spot, clockMs: readTypedTime(typed.frame, period, footage.format) };
+    if (late) {
+      const atMs = usePlayback.getState().playing ? typedAtMs.current : readPosition();
+      return syncAt(footage, period, atMs, readTypedTime(typed.frame, period, footage.format));
+    }
     // The field shows whole seconds, so saving it untouched must not round a kickoff set by eye.
-    const untouched = !isDirty && offset !== "" && stretch;
-    return { ...spot, atMs: untouched ? stretch.kickoffMs : parseOffset(typed.offset), clockMs: 0 };
+    if (!isDirty && offset !== "" && stretch) return syncAt(footage, period, stretch.kickoffMs);
+    const typedMs = parseOffset(typed.offset);
+    const file = fileMeant(footage, period, typedMs);
+    if (file && !reading) throw new Refusal("video.whichOffset");
+    return syncAt(footage, period, typedMs + (file && reading === "file" ? file.startMs : 0));
   }
 
   const { saveAndStay } = useSave(form, async (typed) => {
@@ -59,6 +76,7 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
 
   function chooseWay(isLate: boolean): void {
     form.clearErrors();
+    if (isLate) holdFrame();
     setLate(isLate);
   }
 
@@ -88,7 +106,11 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
               period={period}
               label={t("video.frameField")}
               value={field.value}
-              onChange={field.onChange}
+              onFocus={holdFrame}
+              onChange={(value) => {
+                if (value.text !== field.value.text) holdFrame();
+                field.onChange(value);
+              }}
               error={fieldState.error?.message}
               onSubmitEditing={() => saveAndStay()}
               testID="frame-text"
@@ -113,6 +135,18 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
             onSubmitEditing={() => saveAndStay()}
             testID="kickoff-text"
           />
+          {isDirty && (
+            <OffsetReadings
+              footage={footage}
+              period={period}
+              typed={typedOffset}
+              reading={reading}
+              onChoose={(meant) => {
+                form.clearErrors();
+                choose({ text: typedOffset, reading: meant });
+              }}
+            />
+          )}
         </>
       )}
       <View className="flex-row gap-2">
@@ -122,7 +156,7 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
             grow
             tone="quiet"
             label={t("video.clear")}
-            onPress={() => clearKickoff(period)}
+            onPress={() => void clearKickoff(period)}
             testID="kickoff-clear"
           />
         )}
@@ -135,6 +169,20 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
           testID="confirm"
         />
       </View>
+      {late && stretch && stretch.sync.clockMs > 0 && (
+        <>
+          <Text className="text-caption text-muted" testID="kickoff-shown-from">
+            {t("video.shownFrom", { clock: formatClock(timeIn(stretch, stretch.fromMs).clockMs) })}
+          </Text>
+          <Button
+            compact
+            tone="outline"
+            label={t("video.startsHere")}
+            onPress={() => void markStart(period)}
+            testID="kickoff-start"
+          />
+        </>
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Button } from "@/component/ui/Button";
 import { attachVideo, forgetAttachProblem, useAttaching } from "@/state/video/video";
 import { AttachBusy, AttachCard, AttachProblem } from "./AttachCard";
+import { FileList } from "./FileList";
 import type { VideoProblem } from "./usePlayable";
 
 /** `children` is shown while nothing is lacking and no video is being attached. */
@@ -38,6 +39,7 @@ export function VideoFrame({ problem, children }: Props): ReactElement {
       <View className={ready ? "px-4" : ""}>
         <AttachProblem />
       </View>
+      {replaceable && !ready && <FileList />}
       {ready && children}
     </PushedScreen>
   );

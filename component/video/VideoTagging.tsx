@@ -35,7 +35,7 @@ function VideoClockBar({ footage, squads }: Playable): ReactElement {
   );
 }
 
-/** The tagging screen with the video on it, and the clock following playback. */
+/** The tagging screen with the video on it, and the clock taking its time from playback. */
 export function VideoTagging(playable: Playable): ReactElement {
   const asked = useKickoffQuestion(({ question }) => question);
   const [optionsShown, showOptions] = useState(false);

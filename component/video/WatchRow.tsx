@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
@@ -5,7 +6,8 @@ import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
 import { SECOND } from "@/rules/core/time";
 import { select } from "@/rules/log/selection";
-import { CLIP_SIDE_MS, type ClipLength } from "@/rules/video/clips";
+import { BUILD_UP_MS, CLIP_SIDE_MS, type ClipLength } from "@/rules/video/clips";
+import { countStars } from "@/rules/video/playlist";
 import { useTables } from "@/state/core/tables";
 import { useSelection } from "@/state/log/selection";
 import {
@@ -47,7 +49,9 @@ function LengthStepper({ side }: { side: keyof ClipLength }): ReactElement {
 /** Starts the selection's clips, sets their length, and says how many entries have none. */
 export function WatchRow(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const selection = useSelection();
+  const stars = useTables(countStars);
   const selected = useTables((tables) => select(tables, selection).length);
   const clips = useTables((tables) => selectClips(tables, selection));
   const { beforeMs, afterMs } = useTables(selectClipLength);
@@ -64,7 +68,7 @@ export function WatchRow(): ReactElement {
             color={colors.primary}
             label={watching ? t("video.watchAgain") : t("video.watch", { count: clips.length })}
             disabled={clips.length === 0}
-            onPress={watchClips}
+            onPress={() => watchClips()}
             fitted
             testID="video-watch"
           />
@@ -76,13 +80,27 @@ export function WatchRow(): ReactElement {
             onPress={() => setAdjusting(!adjusting)}
             testID="clip-length"
           />
+          {stars > 0 && (
+            <Pill
+              icon="star"
+              label={String(stars)}
+              spoken={t("video.playlist.open", { count: stars })}
+              onPress={() => navigation.navigate("Starred", undefined, { pop: true })}
+              testID="open-starred"
+            />
+          )}
         </View>
       )}
       {selected > 0 && adjusting && (
-        <View className="flex-row gap-3">
-          <LengthStepper side="beforeMs" />
-          <LengthStepper side="afterMs" />
-        </View>
+        <>
+          <View className="flex-row gap-3">
+            <LengthStepper side="beforeMs" />
+            <LengthStepper side="afterMs" />
+          </View>
+          <Text maxFontSizeMultiplier={1.2} className="text-caption text-muted">
+            {t("video.buildUp", { seconds: BUILD_UP_MS.least / SECOND })}
+          </Text>
+        </>
       )}
       {absent > 0 && (
         <Text maxFontSizeMultiplier={1.2} className="text-caption text-muted" testID="clips-absent">

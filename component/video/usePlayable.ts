@@ -1,15 +1,16 @@
 import { useState } from "react";
 import { locateCopy } from "@/device/videoFiles";
 import { selectSquads, type Squads } from "@/rules/match/squads";
-import { findFile, selectFootage, type Footage, type VideoFile } from "@/rules/video/footage";
+import { selectFootage, type Footage } from "@/rules/video/footage";
+import { fileAt } from "@/rules/video/reel";
 import { useTables } from "@/state/core/tables";
 import { usePlayback } from "@/state/video/playback";
 
-/** The file that the player is in, and the address to play it from. */
+/** The reel, the copy that is at the playhead, and the address to play that from. */
 export type Playable = {
   squads: Squads;
   footage: Footage;
-  file: VideoFile;
+  localUri: string;
   uri: string;
   onFailure: (uri: string) => void;
 };
@@ -21,15 +22,12 @@ export type VideoProblem = "noMatch" | "none" | "missing" | "broken";
 export function usePlayable(): Playable | VideoProblem {
   const squads = useTables(selectSquads);
   const footage = useTables(selectFootage);
-  const file = findFile(
-    footage,
-    usePlayback((playback) => playback.fileId),
-  );
+  const localUri = usePlayback(({ atMs }) => fileAt(footage, atMs)?.localUri);
   const [failedUri, onFailure] = useState<string>();
   if (!squads) return "noMatch";
-  if (!file) return "none";
+  if (!localUri) return "none";
   // Looked up on every render, as the system may purge the cache at any time.
-  const uri = locateCopy(file.localUri);
+  const uri = locateCopy(localUri);
   if (uri === null) return "missing";
-  return uri === failedUri ? "broken" : { squads, footage, file, uri, onFailure };
+  return uri === failedUri ? "broken" : { squads, footage, localUri, uri, onFailure };
 }

@@ -5,9 +5,9 @@ export const video = {
     broken: "This video cannot be played",
   },
   lackHint: {
-    none: "Attach the match from your library to jump to any event, or to tag while it plays.",
+    none: "Attach the match from your library, as one file or several, to jump to any event or to tag while it plays.",
     missing:
-      "The app’s copy is gone. Choose the same video again: its kickoffs and your events are kept.",
+      "The app’s copy is gone. Choose the same files again: the kickoffs and your events are kept.",
     broken:
       "The file is damaged, or the phone cannot read its format. Reattach it as an MP4 to keep its kickoffs.",
   },
@@ -52,7 +52,7 @@ export const video = {
   stillAddedTime: "Still added time",
   liveTitle: "The match clock is running",
   liveMessage: "Beside the video, events take the video’s time instead. The match clock runs on.",
-  follow: "Use the video",
+  useVideo: "Use the video",
   replaceTitle_one: "Replace the video?",
   replaceTitle_other: "Replace all {{count}} files?",
   copied: "{{megabytes, number}} MB copied",
@@ -94,7 +94,8 @@ export const video = {
   },
   showsKickoff: "From kickoff",
   beganLate: "Began late",
-  lateHint: "Pause on any frame whose time you know, such as a goal or the clock on screen.",
+  lateHint:
+    "Pause on the earliest frame whose time you know, such as one with the clock on screen.",
   frameField: "Match time in this frame",
   frameSaved: "{{period}}: {{clock}} is at {{time}} in the video.",
   kickoffCleared: "{{period}} is no longer synced.",
@@ -113,15 +114,47 @@ export const video = {
   earlier: "The kickoff will be {{seconds, number}} s earlier in the video.",
   shiftMessage:
     "Entries tagged from the video keep their frames, so their times change. All others keep their times.",
-  filesHint: "Is a period in a file of its own? Add it, then set its kickoff.",
-  addFile: "Add file",
-  file: "File {{number}} · {{length}}",
-  fileNumber: "file {{number}}",
-  fileShort: "F{{number}}",
-  nextFile: "File {{number}} of {{total}}: go to the next",
-  tooManyFiles: "A match can have {{limit}} files, one for each period. Remove one first.",
-  removeFile: "Remove this file",
-  removeTitle: "Remove this file?",
-  removeMessage: "The app’s copy and its kickoffs are deleted. Your events stay.",
+  filesHint: "Does the recording go on in other files? Add them: they all play as one video.",
+  files: "Files",
+  addFiles: "Add files",
+  file: "File {{number}}",
+  fileGone: "Unavailable · {{length}}",
+  tooManyFiles: "A match can have {{limit}} files. Choose fewer, or remove some first.",
+  removeFile: "Remove file {{number}}",
+  removeTitle: "Remove file {{number}}?",
+  removeMessage: "The app’s copy is deleted, and the files after it close up. Your events stay.",
   remove: "Remove",
+  fileInUse_one:
+    "{{count}} entry was tagged from this file, and play runs on after it. Without it, the later times would be wrong.",
+  fileInUse_other:
+    "{{count, number}} entries were tagged from this file, and play runs on after it. Without it, the later times would be wrong.",
+  willMove_one: "{{count}} entry tagged from the video keeps its frame, so its time changes.",
+  willMove_other:
+    "{{count, number}} entries tagged from the video keep their frames, so their times change.",
+  reordered: "The files are in a new order.",
+  otherFileTitle: "Is it the same video?",
+  otherFileLine: "Before: {{was}}. Now: {{now}}.",
+  otherFileMessage:
+    "The kickoffs are kept, so in another video the markers would show the wrong play.",
+  useAnyway: "Use it",
+  whichOffset: "Choose which of these times you mean.",
+  offsetIn: { file: "{{time}} in file {{number}}", reel: "{{time}} in the whole video" },
+  beforeLaterHint: "This frame is before the next period, so it has no time yet.",
+  startQuestion: "{{period}}: where does its recording start?",
+  startHint: "It began late. Find its first frame.",
+  startsHere: "It starts here",
+  startTooEarly: "That frame is before the kickoff, which would be at {{time}}.",
+  shownFrom:
+    "The video shows this period from {{clock}}. If that is wrong, pause on its first frame.",
+  buildUp:
+    "A shot or a starred entry starts at least {{seconds}} s before, and a shot shows its move.",
+  playlist: {
+    open_one: "{{count}} starred entry",
+    open_other: "{{count, number}} starred entries",
+    line: "Line shown with the clip",
+    sync: "Set the kickoff",
+    empty: "Nothing is starred",
+    emptyHint:
+      "Tap the star in Scouting, in the Event log or on a playing clip. The starred entries play here in turn.",
+  },
 };

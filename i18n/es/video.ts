@@ -7,9 +7,9 @@ export const video = {
     broken: "No se puede reproducir este vídeo",
   },
   lackHint: {
-    none: "Adjunta el partido desde tu galería para saltar a cualquier evento o etiquetar mientras se reproduce.",
+    none: "Adjunta el partido desde tu galería, en uno o varios archivos, para saltar a cualquier evento o etiquetar mientras se reproduce.",
     missing:
-      "La copia de la app ya no está. Elige el mismo vídeo: se conservan sus inicios y tus eventos.",
+      "La copia de la app ya no está. Elige los mismos archivos: se conservan los inicios y tus eventos.",
     broken:
       "El archivo está dañado o el teléfono no lee su formato. Vuelve a adjuntarlo en MP4 para conservar sus inicios.",
   },
@@ -57,7 +57,7 @@ export const video = {
   liveTitle: "El reloj del partido está en marcha",
   liveMessage:
     "Junto al vídeo, los eventos toman el tiempo del vídeo. El reloj del partido sigue corriendo.",
-  follow: "Usar el vídeo",
+  useVideo: "Usar el vídeo",
   replaceTitle_one: "¿Cambiar el vídeo?",
   replaceTitle_other: "¿Cambiar los {{count}} archivos?",
   copied: "{{megabytes, number}} MB copiados",
@@ -99,7 +99,7 @@ export const video = {
   },
   showsKickoff: "Desde el inicio",
   beganLate: "Empezó tarde",
-  lateHint: "Pausa en una imagen cuyo tiempo conozcas, como un gol o el reloj en pantalla.",
+  lateHint: "Pausa en la primera imagen cuyo tiempo conozcas, como una con el reloj en pantalla.",
   frameField: "Tiempo de partido en esta imagen",
   frameSaved: "{{period}}: {{clock}} está en {{time}} del vídeo.",
   kickoffCleared: "{{period}}: ya no hay sincronización.",
@@ -118,15 +118,49 @@ export const video = {
   earlier: "El inicio quedará {{seconds, number}} s antes en el vídeo.",
   shiftMessage:
     "Lo etiquetado desde el vídeo conserva su imagen, así que su tiempo cambia. Lo demás conserva su tiempo.",
-  filesHint: "¿Un periodo está en su propio archivo? Añádelo y marca su inicio.",
-  addFile: "Añadir archivo",
-  file: "Archivo {{number}} · {{length}}",
-  fileNumber: "archivo {{number}}",
-  fileShort: "A{{number}}",
-  nextFile: "Archivo {{number}} de {{total}}: ir al siguiente",
-  tooManyFiles: "Un partido admite {{limit}} archivos, uno por periodo. Quita uno antes.",
-  removeFile: "Quitar este archivo",
-  removeTitle: "¿Quitar este archivo?",
-  removeMessage: "Se borran la copia de la app y sus inicios. Tus eventos se conservan.",
+  filesHint: "¿La grabación sigue en otros archivos? Añádelos: se reproducen como un solo vídeo.",
+  files: "Archivos",
+  addFiles: "Añadir archivos",
+  file: "Archivo {{number}}",
+  fileGone: "No disponible · {{length}}",
+  tooManyFiles: "Un partido admite {{limit}} archivos. Elige menos o quita alguno antes.",
+  removeFile: "Quitar el archivo {{number}}",
+  removeTitle: "¿Quitar el archivo {{number}}?",
+  removeMessage:
+    "Se borra la copia de la app y los archivos siguientes se adelantan. Tus eventos se conservan.",
   remove: "Quitar",
+  fileInUse_one:
+    "Hay {{count}} registro etiquetado en este archivo y el juego sigue después. Sin él, los tiempos posteriores serían incorrectos.",
+  fileInUse_other:
+    "Hay {{count, number}} registros etiquetados en este archivo y el juego sigue después. Sin él, los tiempos posteriores serían incorrectos.",
+  willMove_one:
+    "{{count}} registro etiquetado desde el vídeo conserva su imagen, así que su tiempo cambia.",
+  willMove_other:
+    "{{count, number}} registros etiquetados desde el vídeo conservan su imagen, así que sus tiempos cambian.",
+  reordered: "Los archivos tienen un nuevo orden.",
+  otherFileTitle: "¿Es el mismo vídeo?",
+  otherFileLine: "Antes: {{was}}. Ahora: {{now}}.",
+  otherFileMessage:
+    "Los inicios se conservan, así que en otro vídeo las marcas mostrarían otras jugadas.",
+  useAnyway: "Usarlo",
+  whichOffset: "Elige a cuál de estos tiempos te refieres.",
+  offsetIn: { file: "{{time}} del archivo {{number}}", reel: "{{time}} de todo el vídeo" },
+  beforeLaterHint: "Esta imagen es anterior al periodo siguiente y aún no tiene tiempo.",
+  startQuestion: "{{period}}: ¿dónde empieza su grabación?",
+  startHint: "Empezó tarde. Busca su primera imagen.",
+  startsHere: "Empieza aquí",
+  startTooEarly: "Esa imagen es anterior al inicio, que estaría en {{time}}.",
+  shownFrom:
+    "El vídeo muestra este periodo desde {{clock}}. Si no es así, pausa en su primera imagen.",
+  buildUp:
+    "Un tiro o un destacado empieza al menos {{seconds}} s antes, y un tiro muestra su jugada.",
+  playlist: {
+    open_one: "{{count}} registro destacado",
+    open_other: "{{count, number}} registros destacados",
+    line: "Texto que acompaña al clip",
+    sync: "Marcar el inicio",
+    empty: "No hay destacados",
+    emptyHint:
+      "Toca la estrella al etiquetar, en la lista de eventos o sobre un clip. Los destacados se reproducen aquí uno tras otro.",
+  },
 } satisfies typeof english;

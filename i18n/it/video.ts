@@ -7,9 +7,9 @@ export const video = {
     broken: "Impossibile riprodurre questo video",
   },
   lackHint: {
-    none: "Allega la partita dalla galleria per saltare a ogni evento o per taggare durante la riproduzione.",
+    none: "Allega la partita dalla galleria, in uno o più file, per saltare a ogni evento o per taggare durante la riproduzione.",
     missing:
-      "La copia dell’app non c’è più. Scegli lo stesso video: i calci d’inizio e i tuoi eventi restano.",
+      "La copia dell’app non c’è più. Scegli gli stessi file: i calci d’inizio e i tuoi eventi restano.",
     broken:
       "Il file è danneggiato o il telefono non ne legge il formato. Allegalo di nuovo in MP4 per conservare i calci d’inizio.",
   },
@@ -56,7 +56,7 @@ export const video = {
   liveTitle: "Il cronometro della partita è in funzione",
   liveMessage:
     "Accanto al video, gli eventi prendono il tempo del video. Il cronometro continua a correre.",
-  follow: "Usa il video",
+  useVideo: "Usa il video",
   replaceTitle_one: "Cambiare il video?",
   replaceTitle_other: "Cambiare tutti i {{count}} file?",
   copied: "{{megabytes, number}} MB copiati",
@@ -99,7 +99,7 @@ export const video = {
   showsKickoff: "Dall’inizio",
   beganLate: "Iniziato tardi",
   lateHint:
-    "Fermati su un fotogramma di cui sai il tempo, come un gol o il cronometro sullo schermo.",
+    "Fermati sul primo fotogramma di cui sai il tempo, per esempio uno con il cronometro sullo schermo.",
   frameField: "Tempo di gioco in questo fotogramma",
   frameSaved: "{{period}}: {{clock}} è a {{time}} del video.",
   kickoffCleared: "{{period}}: sincronizzazione tolta.",
@@ -118,16 +118,49 @@ export const video = {
   earlier: "Il calcio d’inizio sarà {{seconds, number}} s più indietro nel video.",
   shiftMessage:
     "Le voci taggate dal video tengono il loro fotogramma, quindi il loro tempo cambia. Le altre tengono il loro tempo.",
-  filesHint: "Un tempo è in un file a parte? Aggiungilo, poi segna il calcio d’inizio.",
-  addFile: "Aggiungi file",
-  file: "File {{number}} · {{length}}",
-  fileNumber: "file {{number}}",
-  fileShort: "F{{number}}",
-  nextFile: "File {{number}} di {{total}}: vai al successivo",
-  tooManyFiles: "Una partita può avere {{limit}} file, uno per tempo. Prima rimuovine uno.",
-  removeFile: "Rimuovi questo file",
-  removeTitle: "Rimuovere questo file?",
+  filesHint: "La registrazione continua in altri file? Aggiungili: scorrono come un solo video.",
+  files: "File",
+  addFiles: "Aggiungi file",
+  file: "File {{number}}",
+  fileGone: "Non disponibile · {{length}}",
+  tooManyFiles: "Una partita può avere {{limit}} file. Scegline meno, o prima rimuovine qualcuno.",
+  removeFile: "Rimuovi il file {{number}}",
+  removeTitle: "Rimuovere il file {{number}}?",
   removeMessage:
-    "La copia dell’app e i suoi calci d’inizio vengono eliminati. I tuoi eventi restano.",
+    "La copia dell’app viene eliminata e i file successivi scalano. I tuoi eventi restano.",
   remove: "Rimuovi",
+  fileInUse_one:
+    "{{count}} voce è stata taggata in questo file e il gioco continua dopo. Senza, i tempi successivi sarebbero sbagliati.",
+  fileInUse_other:
+    "{{count, number}} voci sono state taggate in questo file e il gioco continua dopo. Senza, i tempi successivi sarebbero sbagliati.",
+  willMove_one:
+    "{{count}} voce taggata dal video tiene il suo fotogramma, quindi il suo tempo cambia.",
+  willMove_other:
+    "{{count, number}} voci taggate dal video tengono il loro fotogramma, quindi il loro tempo cambia.",
+  reordered: "I file hanno un nuovo ordine.",
+  otherFileTitle: "È lo stesso video?",
+  otherFileLine: "Prima: {{was}}. Ora: {{now}}.",
+  otherFileMessage:
+    "I calci d’inizio restano, quindi in un altro video gli eventi mostrerebbero azioni sbagliate.",
+  useAnyway: "Usalo",
+  whichOffset: "Scegli quale di questi tempi intendi.",
+  offsetIn: { file: "{{time}} del file {{number}}", reel: "{{time}} di tutto il video" },
+  beforeLaterHint: "Questo fotogramma precede il tempo successivo e non ha ancora un minuto.",
+  startQuestion: "{{period}}: dove inizia la registrazione?",
+  startHint: "È iniziata tardi. Cerca il primo fotogramma.",
+  startsHere: "Inizia qui",
+  startTooEarly: "Quel fotogramma precede il calcio d’inizio, che sarebbe a {{time}}.",
+  shownFrom:
+    "Il video mostra questo tempo da {{clock}}. Se non è così, fermati sul suo primo fotogramma.",
+  buildUp:
+    "Un tiro o una voce con stella parte almeno {{seconds}} s prima, e un tiro mostra la sua azione.",
+  playlist: {
+    open_one: "{{count}} voce con stella",
+    open_other: "{{count, number}} voci con stella",
+    line: "Testo mostrato con la clip",
+    sync: "Segna l’inizio",
+    empty: "Nessuna voce con stella",
+    emptyHint:
+      "Tocca la stella mentre tagghi, nell’elenco degli eventi o su una clip. Qui le voci con stella scorrono una dopo l’altra.",
+  },
 } satisfies typeof english;

@@ -1,84 +1,97 @@
+import { entriesMovedBy } from "@/rules/clock/retiming";
 import { findRow, type Change } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";
-import { PERIODS, type Tables, type VideoAttachment } from "@/rules/core/model";
+import { selectEntries } from "@/rules/core/entries";
+import type { Tables } from "@/rules/core/model";
+import type { Shift } from "@/rules/core/ordering";
 import { Refusal, required } from "@/rules/core/refusal";
-import { formatClock } from "@/rules/core/time";
-import { selectVideo, type Spot, type VideoFile } from "./footage";
+import { isWellPastEnd } from "@/rules/core/time";
+import { selectFootage, selectVideo, timeIn, type Footage, type Sync } from "./footage";
+import { changeVideo, rearrange, taggedAt } from "./keepingFrames";
+import { fileAt, findFile, positionOf, type ReelFile, type Spot, type VideoFile } from "./reel";
+import { startAt } from "./syncing";
 
 /** The app's copy of a video. */
-export type Copy = Pick<VideoFile, "localUri" | "durationMs">;
+export type Copy = Pick<VideoFile, "localUri" | "name" | "durationMs">;
 
-/** A copy, with when it was made and the match that it was chosen for. */
-export type Picked = Copy & { matchId: string; attachedAt: number };
+/** Copies in the order chosen, with when they were made and the match that they were chosen for. */
+export type Picked = { copies: readonly Copy[]; matchId: string; attachedAt: number };
 
-/** One for each period. */
-export const MOST_FILES = PERIODS.length;
+export const MOST_FILES = 99;
 
-export function changeVideo(video: VideoAttachment, fields: Partial<VideoAttachment>): Change {
-  return { videos: { put: [{ ...video, ...fields }] } };
-}
-
-function playable({ localUri, durationMs }: Copy): Copy {
+export function playable({ localUri, name, durationMs }: Copy): Copy {
   if (!Number.isFinite(durationMs) || durationMs < 1) throw new Refusal("video.notPlayable");
-  return { localUri, durationMs: Math.round(durationMs) };
+  return { localUri, ...(name && { name }), durationMs: Math.round(durationMs) };
 }
 
-function newFile(tables: Tables, picked: Picked): VideoFile {
-  const id = (selectVideo(tables)?.files.at(-1)?.id ?? 0) + 1;
-  return { id, ...playable(picked), attachedAt: picked.attachedAt };
+function newFiles(tables: Tables, { copies, attachedAt }: Picked): VideoFile[] {
+  const lastId = Math.max(0, ...selectFootage(tables).files.map(({ id }) => id));
+  return copies.map((copy, at) => ({ id: lastId + 1 + at, ...playable(copy), attachedAt }));
 }
 
-/** A new video in place of any that the match had, whose kickoffs mean nothing in it. */
+function withinLimit(files: VideoFile[]): VideoFile[] {
+  if (files.length > MOST_FILES) throw new Refusal("video.tooManyFiles", { limit: MOST_FILES });
+  return files;
+}
+
+/** A new reel in place of any that the match had, whose kickoffs mean nothing in it. */
 export function attachVideo(tables: Tables, picked: Picked): Change {
   if (selectMatch(tables)?.id !== picked.matchId) throw new Refusal("refusal.gone");
-  return { videos: { put: [{ id: picked.matchId, files: [newFile(tables, picked)], syncs: [] }] } };
+  const files = withinLimit(newFiles(tables, picked));
+  return { videos: { put: [{ id: picked.matchId, files, syncs: [] }] } };
 }
 
-/** One more file, for a period that was recorded apart. The player goes on from its start. */
-export function addFile(tables: Tables, picked: Picked): Change {
+/** More files at the end of the reel. The player goes on from the first of them. */
+export function addFiles(tables: Tables, picked: Picked): Change {
   const video = required(findRow(tables.videos, picked.matchId));
-  if (video.files.length >= MOST_FILES) {
-    throw new Refusal("video.tooManyFiles", { limit: MOST_FILES });
-  }
-  const file = newFile(tables, picked);
+  const added = newFiles(tables, picked);
   return changeVideo(video, {
-    files: [...video.files, file],
-    leftAt: { fileId: file.id, atMs: 0 },
+    files: withinLimit([...video.files, ...added]),
+    leftAt: { fileId: required(added[0]).id, atMs: 0 },
   });
 }
 
-/** Another copy of the same file, which keeps its kickoffs. */
-export function reattachFile(tables: Tables, picked: Picked, fileId: number): Change {
-  const video = required(findRow(tables.videos, picked.matchId));
-  const file = { ...required(findRow(video.files, fileId)), ...playable(picked) };
-  const outside = video.syncs.find(
-    (sync) => sync.fileId === fileId && sync.atMs >= file.durationMs,
-  );
-  if (outside) {
-    throw new Refusal("video.tooShort", {
-      end: formatClock(file.durationMs),
-      time: formatClock(outside.atMs),
-    });
-  }
-  return changeVideo(video, { files: video.files.map((old) => (old.id === fileId ? file : old)) });
+/** Has a file change places with its neighbour. Its kickoffs go with it. */
+export function shiftFile(tables: Tables, fileId: number, shift: Shift): Change {
+  const files = [...required(selectVideo(tables)).files];
+  const at = files.findIndex(({ id }) => id === fileId);
+  [files[at], files[at + shift]] = [required(files[at + shift]), required(files[at])];
+  return rearrange(tables, { files });
 }
 
-/** Takes a file away with its kickoffs, and the video with its last file. Entries keep their times. */
+/** The syncs without a file. A period that runs on out of it stays synced in the next. */
+function syncsWithout(footage: Footage, { id, endMs }: ReelFile): Sync[] {
+  return footage.anchors.flatMap(({ sync }) => {
+    if (sync.fileId !== id) return sync;
+    const stretch = footage.stretches.find((other) => other.sync === sync);
+    const runsOn =
+      stretch && stretch.toMs > endMs && !isWellPastEnd(timeIn(stretch, endMs), footage.format);
+    return runsOn ? startAt(footage, sync.period, endMs) : [];
+  });
+}
+
+/** Takes a file out of the reel, which closes up, and the video with its last file. */
 export function removeFile(tables: Tables, fileId: number): Change {
-  const video = required(selectVideo(tables));
+  const [video, footage] = [required(selectVideo(tables)), selectFootage(tables)];
+  const file = required(findFile(footage, fileId));
   const files = video.files.filter(({ id }) => id !== fileId);
   if (files.length === 0) return { videos: { remove: [video.id] } };
-  return changeVideo(video, { files, syncs: video.syncs.filter((sync) => sync.fileId !== fileId) });
+  const change = rearrange(tables, { files, syncs: syncsWithout(footage, file) });
+  const count = selectEntries(tables).filter((entry) => {
+    const atMs = taggedAt(footage, entry);
+    return atMs !== undefined && fileAt(footage, atMs) === file;
+  }).length;
+  // The file shows play, so closing up would give the entries after it times that are wrong.
+  if (count > 0 && entriesMovedBy(change) > 0) throw new Refusal("video.fileInUse", { count });
+  return change;
 }
 
-/** Where the player opens: where it was left, if that is still in the video. */
-export function resumeSpot({ files, leftAt }: VideoAttachment): Spot {
-  const file = findRow(files, leftAt?.fileId ?? null);
-  if (!file || !leftAt) return { fileId: files[0]?.id ?? 1, atMs: 0 };
-  return { fileId: file.id, atMs: Math.min(leftAt.atMs, file.durationMs) };
+/** Where the player opens: where it was left, if that is still on the reel. */
+export function resumePosition(tables: Tables): number {
+  const leftAt = selectVideo(tables)?.leftAt;
+  return (leftAt && positionOf(selectFootage(tables), leftAt)) ?? 0;
 }
 
 export function rememberSpot(tables: Tables, leftAt: Spot): Change {
-  const video = selectVideo(tables);
-  return video && findRow(video.files, leftAt.fileId) ? changeVideo(video, { leftAt }) : {};
+  return changeVideo(required(selectVideo(tables)), { leftAt });
 }

@@ -1,12 +1,6 @@
 import { createSelector } from "reselect";
 import { selectFormat } from "@/rules/core/currentMatch";
-import {
-  PERIODS,
-  type Entry,
-  type Period,
-  type Tables,
-  type VideoAttachment,
-} from "@/rules/core/model";
+import type { Entry, Period, Tables, VideoAttachment } from "@/rules/core/model";
 import {
   isWellPastEnd,
   MINUTE,
@@ -14,39 +8,80 @@ import {
   type MatchFormat,
   type MatchTime,
 } from "@/rules/core/time";
+import { positionOf, reelOf, type Reel, type VideoFile } from "./reel";
 
-export type VideoFile = VideoAttachment["files"][number];
 export type Sync = VideoAttachment["syncs"][number];
-/** A frame of one of the files. */
-export type Spot = Pick<Sync, "fileId" | "atMs">;
 
-/** The part of a file that shows one period. Its kickoff is before 0 if the recording began late. */
-export type Stretch = {
-  sync: Sync;
-  file: VideoFile;
-  kickoffMs: number;
+/** A sync on the reel. Its kickoff is before any frame of the period if the recording began late. */
+export type Anchor = { sync: Sync; period: Period; syncMs: number; kickoffMs: number };
+
+type Start = {
+  /** From here on, frames are read as this period's. */
   fromMs: number;
-  toMs: number;
+  /** Its recording may begin as early as this, so its markers are looked for from here. */
+  earliestMs: number;
+  /** Whether the frames between the two may show either period. */
+  guessed?: boolean;
 };
 
-/** The files, and the periods that have been found in them, in order. */
-export type Footage = {
-  files: readonly VideoFile[];
+/** The part of the reel that shows one period. */
+export type Stretch = Anchor & Start & { toMs: number };
+
+/** The reel, and the periods that have been found on it, in the order in which they play. */
+export type Footage = Reel & {
   stretches: readonly Stretch[];
+  /** Also those of the syncs that were cleared. */
+  anchors: readonly Anchor[];
   format: MatchFormat;
 };
 
-/** A file that runs this share of a period before a kickoff holds more than the break. */
-const LONGEST_BREAK_SHARE = 1 / 2;
 /** The end of a break, when the teams line up, belongs to the period about to start. */
 const LINING_UP_MS = MINUTE;
+/** The most that a period is taken to last, added time included. */
+const LONGEST_PERIOD_SHARE = 1.25;
 
 export function selectVideo(tables: Tables): VideoAttachment | undefined {
   return tables.videos[0];
 }
 
-function lengthOf(period: Period, format: MatchFormat): number {
+export function lengthOf(period: Period, format: MatchFormat): number {
   return periodSpan(period, format).length * MINUTE;
+}
+
+/** Where the regular time of a period ends on the reel. */
+export function regularEnd({ period, kickoffMs }: Anchor, format: MatchFormat): number {
+  return kickoffMs + lengthOf(period, format);
+}
+
+const startingAt = (fromMs: number): Start => ({ fromMs, earliestMs: fromMs });
+
+/**
+ * A camera that was restarted late puts a kickoff among the frames of the period before. The cut is
+ * where two files meet, if just one such place fits; else that period keeps its added time.
+ */
+function startOf(
+  reel: Reel,
+  own: Anchor,
+  previous: Anchor | undefined,
+  format: MatchFormat,
+): Start {
+  const { sync, syncMs, kickoffMs } = own;
+  if (sync.first || sync.clockMs === 0) return startingAt(syncMs);
+  const least = Math.max(0, kickoffMs, (previous?.syncMs ?? -1) + 1);
+  const seams = reel.files
+    .map(({ startMs }) => startMs)
+    .filter((ms) => ms >= least && ms <= syncMs);
+  if (!previous) return startingAt(own.period === 1 ? least : (seams[0] ?? least));
+
+  const latestMs = previous.kickoffMs + lengthOf(previous.period, format) * LONGEST_PERIOD_SHARE;
+  const fits = (ms: number): boolean => ms <= latestMs;
+  if (!fits(least)) return startingAt(least);
+  const cuts = seams.filter(fits);
+  const [cut] = cuts;
+  if (cut !== undefined && cuts.length === 1) return startingAt(cut);
+  const earliestMs = Math.min(syncMs, cut ?? Math.max(least, regularEnd(previous, format)));
+  if (cut === undefined && fits(syncMs)) return { fromMs: syncMs, earliestMs };
+  return { fromMs: cuts.at(-1) ?? latestMs, earliestMs, guessed: true };
 }
 
 export function footageOf(
@@ -54,22 +89,22 @@ export function footageOf(
   syncs: readonly Sync[] = [],
   format: MatchFormat,
 ): Footage {
+  const reel = reelOf(files);
+  const anchors = syncs
+    .flatMap((sync) => {
+      const syncMs = positionOf(reel, sync);
+      if (syncMs === undefined) return [];
+      return { sync, period: sync.period, syncMs, kickoffMs: syncMs - sync.clockMs };
+    })
+    .sort((a, b) => a.syncMs - b.syncMs);
   const stretches: Stretch[] = [];
-  for (const sync of [...syncs].sort((a, b) => a.period - b.period)) {
-    const file = files.find(({ id }) => id === sync.fileId);
-    if (!file) continue;
-    const kickoffMs = sync.atMs - sync.clockMs;
-    let fromMs = Math.max(0, kickoffMs);
-    const previous = stretches.findLast((stretch) => stretch.file === file);
-    if (previous) {
-      // A camera that was restarted late puts this kickoff among the frames of the period before.
-      const previousEnd = previous.kickoffMs + lengthOf(previous.sync.period, format);
-      fromMs = Math.min(sync.atMs, Math.max(kickoffMs, previousEnd, previous.sync.atMs + 1));
-      previous.toMs = fromMs - 1;
-    }
-    stretches.push({ sync, file, kickoffMs, fromMs, toMs: file.durationMs });
+  for (const anchor of anchors.filter(({ sync }) => !sync.cleared)) {
+    const previous = stretches.at(-1);
+    const start = startOf(reel, anchor, previous, format);
+    if (previous) previous.toMs = start.fromMs - 1;
+    stretches.push({ ...anchor, ...start, toMs: reel.durationMs });
   }
-  return { files, stretches, format };
+  return { ...reel, stretches, anchors, format };
 }
 
 /** It stays the same object while only the remembered position changes. */
@@ -82,31 +117,30 @@ export const selectFootage: (tables: Tables) => Footage = createSelector(
   footageOf,
 );
 
-export function findFile({ files }: Footage, fileId: number): VideoFile | undefined {
-  return files.find(({ id }) => id === fileId);
-}
-
-/** The id of the next file, which after the last is the first. */
-export function fileAfter({ files }: Footage, fileId: number): number {
-  return (files.find(({ id }) => id > fileId) ?? files[0])?.id ?? fileId;
-}
-
 export function stretchOf({ stretches }: Footage, period: Period): Stretch | undefined {
-  return stretches.find(({ sync }) => sync.period === period);
+  return stretches.find((stretch) => stretch.period === period);
 }
 
-export function stretchesIn({ stretches }: Footage, fileId: number): Stretch[] {
-  return stretches.filter(({ file }) => file.id === fileId);
+export function anchorOf({ anchors }: Footage, period: Period): Anchor | undefined {
+  return anchors.find((anchor) => anchor.period === period);
 }
 
-/** The period that a frame is in. What comes before a file's first period counts with it. */
-export function stretchAt(footage: Footage, { fileId, atMs }: Spot): Stretch | undefined {
-  const inFile = stretchesIn(footage, fileId);
-  return inFile.findLast(({ fromMs }) => fromMs <= atMs) ?? inFile[0];
+/** The period that a frame is in. What comes before the first period counts with it. */
+export function stretchAt({ stretches }: Footage, atMs: number): Stretch | undefined {
+  return stretches.findLast(({ fromMs }) => fromMs <= atMs) ?? stretches[0];
 }
 
-export function timeIn({ sync, kickoffMs }: Stretch, atMs: number): MatchTime {
-  return { period: sync.period, clockMs: Math.max(0, atMs - kickoffMs) };
+export function timeIn({ period, kickoffMs }: Anchor, atMs: number): MatchTime {
+  return { period, clockMs: Math.max(0, atMs - kickoffMs) };
+}
+
+/** The match time in a frame, which is 0 before kickoff; `null` while nothing is synced. */
+export function timeAt(footage: Footage, atMs: number): MatchTime | null {
+  const stretch = stretchAt(footage, atMs);
+  if (!stretch) return null;
+  const time = timeIn(stretch, atMs);
+  if (!isWellPastEnd(time, footage.format)) return time;
+  return timeIn(stretchAt(footage, atMs + LINING_UP_MS) ?? stretch, atMs);
 }
 
 export type Marked = MatchTime & Pick<Entry, "timedBy">;
@@ -114,53 +148,16 @@ export type Marked = MatchTime & Pick<Entry, "timedBy">;
 /** Why a moment of the match has no frame. */
 export type Absence = "unsynced" | "before" | "after";
 
-/** The frame that shows a moment. One tagged from the video may lie past its period's part of it. */
-export function spotOf(footage: Footage, { period, clockMs, timedBy }: Marked): Spot | Absence {
+/**
+ * The position that shows a moment. One tagged from the video may lie past its period's part of the
+ * reel, and outlasts the clearing of its kickoff.
+ */
+export function frameOf(footage: Footage, { period, clockMs, timedBy }: Marked): number | Absence {
+  const wasSeen = timedBy === "video";
   const stretch = stretchOf(footage, period);
-  if (!stretch) return "unsynced";
-  const { file, kickoffMs, fromMs, toMs } = stretch;
-  const atMs = kickoffMs + clockMs;
-  if (atMs < fromMs) return "before";
-  return atMs > (timedBy === "video" ? file.durationMs : toMs)
-    ? "after"
-    : { fileId: file.id, atMs };
-}
-
-/** The match time in a frame, which is 0 before kickoff; `null` in a file with nothing synced. */
-export function timeAt(footage: Footage, spot: Spot): MatchTime | null {
-  const stretch = stretchAt(footage, spot);
-  if (!stretch) return null;
-  const time = timeIn(stretch, spot.atMs);
-  if (!isWellPastEnd(time, footage.format)) return time;
-  const next = stretchAt(footage, { ...spot, atMs: spot.atMs + LINING_UP_MS });
-  return timeIn(next ?? stretch, spot.atMs);
-}
-
-/** The period that a file most likely starts with, going by the files before it. */
-export function likelyPeriod(footage: Footage, fileId: number): Period {
-  const place = footage.files.findIndex(({ id }) => id === fileId);
-  const earlier = footage.stretches.filter(({ file }) => footage.files.indexOf(file) < place);
-  const after = Math.max(place, ...earlier.map(({ sync }) => sync.period));
-  const open = PERIODS.filter((period) => !stretchOf(footage, period));
-  return open.find((period) => period > after) ?? open[0] ?? 1;
-}
-
-/** A period that must be synced before tagging. `overrun` is the one that seems to run on into it. */
-export type MissingSync = { period: Period; overrun: Period | null };
-
-/** The period that a frame seems to show, if that has not been synced. */
-export function missingSync(footage: Footage, spot: Spot): MissingSync | null {
-  const stretch = stretchAt(footage, spot);
-  if (!stretch) return { period: likelyPeriod(footage, spot.fileId), overrun: null };
-  const time = timeIn(stretch, spot.atMs);
-  const unsynced = (step: number): Period | undefined =>
-    PERIODS.find((period) => period === time.period + step && !stretchOf(footage, period));
-  const [previous, next] = [unsynced(-1), unsynced(1)];
-  const longestBreak = lengthOf(time.period, footage.format) * LONGEST_BREAK_SHARE;
-  if (previous && stretch.kickoffMs - spot.atMs > longestBreak) {
-    return { period: previous, overrun: null };
-  }
-  return next && isWellPastEnd(time, footage.format)
-    ? { period: next, overrun: time.period }
-    : null;
+  const anchor = wasSeen ? anchorOf(footage, period) : stretch;
+  if (!anchor) return "unsynced";
+  const atMs = anchor.kickoffMs + clockMs;
+  if (atMs < (stretch?.earliestMs ?? 0)) return "before";
+  return atMs > (stretch && !wasSeen ? stretch.toMs : footage.durationMs) ? "after" : atMs;
 }

@@ -1,39 +1,60 @@
-import { entriesMovedBy, retime, type Move } from "@/rules/clock/retiming";
-import { mergeChanges, type Change } from "@/rules/core/change";
+import type { Change } from "@/rules/core/change";
 import type { Period, Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
 import { formatClock, parseClock } from "@/rules/core/time";
-import { changeVideo } from "./files";
 import {
-  findFile,
-  footageOf,
+  lengthOf,
+  regularEnd,
   selectFootage,
   selectVideo,
-  stretchAt,
   stretchOf,
-  timeAt,
   type Footage,
   type Sync,
 } from "./footage";
+import { changeVideo, rearrange } from "./keepingFrames";
+import { findFile, spotAt, type ReelFile } from "./reel";
 
 /** Reads `60`, `60 s`, `1:00` or `1:02:30` as a time in the video. */
 export function parseOffset(typed: string): number {
   return parseClock(typed.replace(/s\s*$/i, ""), { bareSeconds: true });
 }
 
-function syncsBut(tables: Tables, period: Period): Sync[] {
-  return required(selectVideo(tables)).syncs.filter((sync) => sync.period !== period);
+/**
+ * The file whose own time a typed kickoff may be: as a time of the reel it would cut the period
+ * before it short, and this file starts nearest to that period's end.
+ */
+export function fileMeant(footage: Footage, period: Period, typedMs: number): ReelFile | undefined {
+  if (period === 1) return undefined;
+  const { files, stretches, format } = footage;
+  const previous = stretches.findLast((stretch) => stretch.period < period);
+  const endMs = previous ? regularEnd(previous, format) : lengthOf(1, format);
+  const [file] = files
+    .filter(({ startMs }) => startMs > (previous?.syncMs ?? 0))
+    .sort((a, b) => Math.abs(a.startMs - endMs) - Math.abs(b.startMs - endMs));
+  return file && typedMs < Math.min(endMs, file.startMs, file.durationMs) ? file : undefined;
+}
+
+/** The sync that says "at this position, the period's clock reads `clockMs`". */
+export function syncAt(footage: Footage, period: Period, atMs: number, clockMs = 0): Sync {
+  return { period, ...required(spotAt(footage, atMs)), clockMs };
+}
+
+/** The sync that says "the period's recording starts at this position", and leaves its kickoff. */
+export function startAt(footage: Footage, period: Period, atMs: number): Sync {
+  const { kickoffMs } = required(stretchOf(footage, period));
+  if (atMs < kickoffMs) throw new Refusal("video.startTooEarly", { time: formatClock(kickoffMs) });
+  return { ...syncAt(footage, period, atMs, atMs - kickoffMs), first: true };
 }
 
 /** The syncs with this one. Those of one file lie within it, in the order of their periods. */
 function syncsWith(tables: Tables, sync: Sync): Sync[] {
-  const { durationMs } = required(findFile(selectFootage(tables), sync.fileId));
-  if (sync.atMs >= durationMs) {
-    throw new Refusal("video.kickoffPastEnd", { end: formatClock(durationMs) });
+  const footage = selectFootage(tables);
+  if (sync.atMs >= required(findFile(footage, sync.fileId)).durationMs) {
+    throw new Refusal("video.kickoffPastEnd", { end: formatClock(footage.durationMs) });
   }
-  const others = syncsBut(tables, sync.period);
-  for (const other of others.filter(({ fileId }) => fileId === sync.fileId)) {
-    const values = { time: formatClock(other.atMs) };
+  for (const { sync: other, syncMs } of footage.stretches) {
+    if (other.fileId !== sync.fileId) continue;
+    const values = { time: formatClock(syncMs) };
     if (other.period < sync.period && other.atMs >= sync.atMs) {
       throw new Refusal("video.kickoffTooEarly", values);
     }
@@ -41,6 +62,7 @@ function syncsWith(tables: Tables, sync: Sync): Sync[] {
       throw new Refusal("video.kickoffTooLate", values);
     }
   }
+  const others = required(selectVideo(tables)).syncs.filter(({ period }) => period !== sync.period);
   return [...others, sync].sort((a, b) => a.period - b.period);
 }
 
@@ -49,39 +71,15 @@ export function setSync(tables: Tables, sync: Sync): Change {
   return changeVideo(required(selectVideo(tables)), { syncs: syncsWith(tables, sync) });
 }
 
-export function clearSync(tables: Tables, period: Period): Change {
-  return changeVideo(required(selectVideo(tables)), { syncs: syncsBut(tables, period) });
-}
-
-/** Gives each entry that was tagged from a file the time that its frame has now. */
-function keepingFrames(before: Footage, after: Footage): Move {
-  return ({ period, clockMs, timedBy, createdAt = Infinity }) => {
-    const [was, own] = [stretchOf(before, period), stretchOf(after, period)];
-    if (timedBy !== "video" || !was || was.file !== own?.file) return null;
-    if (createdAt < was.file.attachedAt) return null;
-    const frame = { fileId: was.file.id, atMs: was.kickoffMs + clockMs };
-    const holder = stretchAt(after, frame) ?? own;
-    const sameHolder = holder.sync.period === stretchAt(before, frame)?.sync.period;
-    if (sameHolder && own.kickoffMs === was.kickoffMs) return null;
-    const home = timeAt(after, frame)?.period === period ? own : holder;
-    const time = { period: home.sync.period, clockMs: frame.atMs - home.kickoffMs };
-    // A tag made before kickoff was saved as 0, and stays there.
-    return clockMs === 0 && (home !== own || time.clockMs < 0) ? null : time;
-  };
-}
-
-function retiming(tables: Tables, sync: Sync): Change {
-  const before = selectFootage(tables);
-  const after = footageOf(before.files, syncsWith(tables, sync), before.format);
-  return retime(tables, keepingFrames(before, after));
-}
-
 /** Syncs a period. Entries tagged from the video keep their frames, and all others their times. */
 export function resync(tables: Tables, sync: Sync): Change {
-  return mergeChanges(retiming(tables, sync), setSync(tables, sync));
+  return rearrange(tables, { syncs: syncsWith(tables, sync) });
 }
 
-/** How many entries `resync` moves. */
-export function movedByResync(tables: Tables, sync: Sync): number {
-  return entriesMovedBy(retiming(tables, sync));
+export function clearSync(tables: Tables, period: Period): Change {
+  const video = required(selectVideo(tables));
+  const syncs = video.syncs.map((sync) =>
+    sync.period === period ? { ...sync, cleared: true as const } : sync,
+  );
+  return changeVideo(video, { syncs });
 }

@@ -4,27 +4,29 @@ import type { Entry, Tables } from "@/rules/core/model";
 import { Refusal } from "@/rules/core/refusal";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
 import { formatClock } from "@/rules/core/time";
-import { select, type Selection } from "@/rules/log/selection";
+import { EVERYTHING, select, type Selection } from "@/rules/log/selection";
 import {
   clipBeside,
   clipLengthOf,
+  clipOf,
   clipsOf,
   clipWith,
+  entryAt,
   type Clip,
   type ClipLength,
 } from "@/rules/video/clips";
-import { selectFootage, spotOf, stretchOf, timeIn } from "@/rules/video/footage";
+import { frameOf, selectFootage, stretchOf, timeIn } from "@/rules/video/footage";
+import { setCaption } from "@/rules/video/playlist";
 import { perform, useTables } from "@/state/core/tables";
 import { showRefusal } from "@/state/core/toast";
 import { useSelection } from "@/state/log/selection";
 import * as playback from "./playback";
 import { askForKickoff } from "./videoSync";
 
-/** The clip that is showing, while the selection's clips are being watched. */
-export const useWatching = create<{ clip: Clip | null; repeats: boolean }>(() => ({
-  clip: null,
-  repeats: false,
-}));
+/** The clip that is showing, while those of a selection are being watched. */
+export const useWatching = create<{ clip: Clip | null; selection: Selection; repeats: boolean }>(
+  () => ({ clip: null, selection: EVERYTHING, repeats: false }),
+);
 
 export const selectClipLength: (tables: Tables) => ClipLength = createSelector(
   [selectSettings],
@@ -32,27 +34,38 @@ export const selectClipLength: (tables: Tables) => ClipLength = createSelector(
 );
 
 export const selectClips: (tables: Tables, selection: Selection) => Clip[] = createSelector(
-  [selectFootage, select, selectClipLength],
+  [(tables: Tables) => tables, select],
   clipsOf,
 );
 
 function currentClips(): Clip[] {
-  return selectClips(useTables.getState(), useSelection.getState());
+  return selectClips(useTables.getState(), useWatching.getState().selection);
+}
+
+/** Whether the seek under way is this module's own, which must not count as a clip's end. */
+let seeking = false;
+
+function showClip(clip: Clip): void {
+  playback.setBookmark();
+  seeking = true;
+  playback.seekTo(clip.fromMs);
+  seeking = false;
+  useWatching.setState({ clip });
 }
 
 function playClip(clip: Clip): void {
-  playback.setBookmark();
-  // In this order, or the position that is being left could pass for the new clip's end.
-  playback.seekTo({ fileId: clip.fileId, atMs: clip.fromMs });
-  useWatching.setState({ clip });
+  showClip(clip);
   playback.play();
 }
 
-/** Plays the selection's clips in turn, and tells whether there are any. */
-export function watchClips(): boolean {
-  const [first] = currentClips();
-  if (first) playClip(first);
-  return first !== undefined;
+/** Plays a selection's clips in turn, from the first or an entry's. Tells whether there is one. */
+export function watchClips(selection = useSelection.getState(), from?: Entry): boolean {
+  const clips = selectClips(useTables.getState(), selection);
+  const first = from ? clipWith(clips, from.id) : clips[0];
+  if (!first) return false;
+  useWatching.setState({ selection });
+  playClip(first);
+  return true;
 }
 
 /** Before the first clip it starts that one again, and after the last it stops. */
@@ -68,23 +81,14 @@ export function toggleRepeat(): void {
   useWatching.setState(({ repeats }) => ({ repeats: !repeats }));
 }
 
-/** The player stays where it is. */
-export function stopWatching(): void {
-  playback.takeBookmark();
-  if (useWatching.getState().clip) useWatching.setState({ clip: null, repeats: false });
-}
-
 /** The player goes back to where it was before the clips, since tagging goes on from there. */
-export function leaveClips(): void {
-  const spot = playback.takeBookmark();
-  stopWatching();
-  if (!spot) return;
-  playback.pause();
-  playback.seekTo(spot);
+export function stopWatching(): void {
+  if (useWatching.getState().clip) useWatching.setState({ clip: null, repeats: false });
+  playback.returnToBookmark();
 }
 
 function isOver(clip: Clip, atMs: number): boolean {
-  return atMs >= Math.min(clip.toMs, playback.endOf(clip.fileId));
+  return atMs >= Math.min(clip.toMs, playback.lastPosition());
 }
 
 /** Play and pause. After the last clip, play starts from the first again. */
@@ -96,48 +100,60 @@ export function togglePlaying(): void {
   playClip(next ?? clip);
 }
 
-/** Whether the seek under way is this module's own, which must not count as a clip's end. */
-let advancing = false;
-
 type Position = ReturnType<typeof playback.usePlayback.getState>;
 
-export function advanceClips({ fileId, atMs, playing }: Position, before: Position): void {
+export function advanceClips({ atMs, playing }: Position, before: Position): void {
   const { clip, repeats } = useWatching.getState();
-  if (!clip || advancing || !playing || atMs === before.atMs) return;
-  if (fileId !== clip.fileId || !isOver(clip, atMs)) return;
-  advancing = true;
+  if (!clip || seeking || !playing || atMs === before.atMs || !isOver(clip, atMs)) return;
   if (repeats) playClip(clip);
   else goToClip("next");
-  advancing = false;
 }
 
-/** The clip that is showing follows a correction to its entries, and goes with its file. */
+/**
+ * The clip that is showing takes up a correction to the entry at the playhead, even one that takes
+ * the entry out of the selection. If that entry is deleted, a neighbour takes its place.
+ */
 export function keepClipShown(tables: Tables, before: Tables): void {
-  const { clip } = useWatching.getState();
+  const { clip, selection } = useWatching.getState();
   if (!clip) return;
-  if (selectFootage(tables).files !== selectFootage(before).files) return stopWatching();
-  const clips = selectClips(tables, useSelection.getState());
-  if (clips === selectClips(before, useSelection.getState())) return;
-  const [corrected] = clip.entries.flatMap(({ id }) => clipWith(clips, id) ?? []);
-  if (corrected) useWatching.setState({ clip: corrected });
+  if (tables.videos[0]?.files !== before.videos[0]?.files) return stopWatching();
+  const [footage, old] = [selectFootage(tables), selectFootage(before)];
+  const was = entryAt(old, clip, playback.usePlayback.getState().atMs);
+  const now = select(tables, EVERYTHING).find(({ id }) => id === was.id);
+  const clips = selectClips(tables, selection);
+  const own = now && (clipWith(clips, now.id) ?? clipOf(tables, now));
+  if (own && frameOf(footage, now) === frameOf(old, was))
+    return useWatching.setState({ clip: own });
+  const [rest] = clip.entries.flatMap(({ id }) => clipWith(clips, id) ?? []);
+  const next = own ?? rest ?? clipBeside(clips, clip, "next") ?? clips.at(-1);
+  if (next) showClip(next);
+  else stopWatching();
+}
+
+/** Says why an entry has no frame. */
+export function explainAbsence(entry: Entry): void {
+  const footage = selectFootage(useTables.getState());
+  const stretch = stretchOf(footage, entry.period);
+  if (!stretch) return askForKickoff(entry.period);
+  const side = frameOf(footage, entry) === "before" ? "before" : "after";
+  const edgeMs = side === "before" ? stretch.earliestMs : stretch.toMs;
+  const time = formatClock(timeIn(stretch, edgeMs).clockMs);
+  showRefusal(new Refusal(`video.outside.${side}`, { time }));
 }
 
 /** Seeks to an entry's exact moment, or plays its clip while clips are being watched. */
 export function showEntry(entry: Entry): void {
-  const footage = selectFootage(useTables.getState());
-  const [spot, stretch] = [spotOf(footage, entry), stretchOf(footage, entry.period)];
-  const clip = useWatching.getState().clip && clipWith(currentClips(), entry.id);
-  if (clip) return playClip(clip);
-  if (typeof spot !== "string") return playback.seekTo(spot);
-  if (!stretch) return askForKickoff(entry.period);
-  const edge = timeIn(stretch, spot === "before" ? stretch.fromMs : stretch.toMs);
-  showRefusal(
-    new Refusal(`video.outside.${spot === "before" ? "before" : "after"}`, {
-      time: formatClock(edge.clockMs),
-    }),
-  );
+  const { clip, selection } = useWatching.getState();
+  if (clip && watchClips(selection, entry)) return;
+  const atMs = frameOf(selectFootage(useTables.getState()), entry);
+  if (typeof atMs === "string") explainAbsence(entry);
+  else playback.seekTo(atMs);
 }
 
 export function setClipLength({ beforeMs, afterMs }: ClipLength): void {
   perform((tables) => changeSettings(tables, { clipBeforeMs: beforeMs, clipAfterMs: afterMs }));
+}
+
+export function saveCaption(entryId: number, typed: string): void {
+  perform((tables) => setCaption(tables, entryId, typed));
 }

@@ -1,54 +1,65 @@
-import { AppState } from "react-native";
+import type { AppStateStatus } from "react-native";
 import { create } from "zustand";
 import type { Playback } from "@/device/videoPlayer";
 import type { Tables } from "@/rules/core/model";
 import { SECOND } from "@/rules/core/time";
-import { rememberSpot, resumeSpot } from "@/rules/video/files";
-import {
-  fileAfter,
-  findFile,
-  selectFootage,
-  selectVideo,
-  stretchesIn,
-  type Spot,
-} from "@/rules/video/footage";
-import { perform, useTables } from "@/state/core/tables";
+import { rememberSpot, resumePosition } from "@/rules/video/files";
+import { selectFootage, selectVideo } from "@/rules/video/footage";
+import { carriedOver, fileAt, spotAt, type Reel, type ReelFile } from "@/rules/video/reel";
+import { perform, useTables, useUnsaved } from "@/state/core/tables";
 
 export const SPEEDS = [0.25, 0.5, 1, 1.5, 2] as const;
 
-/** It outlives each screen's player, so the next one carries on from it. */
-export const usePlayback = create(() => ({ fileId: 1, atMs: 0, playing: false, speed: 1 }));
+/** `atMs` is the position on the reel. It outlives each player, so the next one carries on from it. */
+export const usePlayback = create(() => ({ atMs: 0, playing: false, speed: 1 }));
 
 /** A player stops a frame or two short of the length that the picker measured. */
 const END_MARGIN_MS = 250;
 const REMEMBER_EVERY_MS = 10 * SECOND;
 
-let player: (Playback & { fileId: number }) | null = null;
+/** The player of one copy, on the screen in front. */
+let player: (Playback & { localUri: string }) | null = null;
 /** Whether the next player to be connected plays at once. */
 let startsPlaying = false;
 /** Whether it was paused by `holdPlayback`, and not by the analyst. */
 let held = false;
 /** The position to remember while the player is away from it, showing clips. */
-let bookmark: Spot | null = null;
+let bookmark: number | null = null;
 let remembering: ReturnType<typeof setTimeout> | undefined;
+
+const reel = (): Reel => selectFootage(useTables.getState());
+const shownFile = (): ReelFile | undefined => fileAt(reel(), usePlayback.getState().atMs);
+const isShown = (localUri: string): boolean => shownFile()?.localUri === localUri;
 
 /** The player, unless it is about to make way for another file's. */
 function current(): Playback | null {
-  return player?.fileId === usePlayback.getState().fileId ? player : null;
+  return player && isShown(player.localUri) ? player : null;
 }
 
-/** The frame at this instant, which is ahead of the one in the store while the video plays. */
-export function readSpot(): Spot {
-  const { fileId, atMs } = usePlayback.getState();
-  return { fileId, atMs: current()?.position() ?? atMs };
+/** A time in the file that is showing, as a position. Only `reportEnd` leaves the file. */
+function inShownFile(ms: number): number {
+  const { startMs = 0, endMs = 0 } = shownFile() ?? {};
+  return Math.min(startMs + ms, endMs < reel().durationMs ? endMs - 1 : endMs);
+}
+
+/** The position at this instant, which is ahead of the one in the store while the video plays. */
+export function readPosition(): number {
+  const ms = current()?.position();
+  return ms === undefined ? usePlayback.getState().atMs : inShownFile(ms);
+}
+
+/** The time in its file at which a new player starts. */
+export function timeInFile(): number {
+  return readPosition() - (shownFile()?.startMs ?? 0);
 }
 
 function remember(): void {
   clearTimeout(remembering);
   remembering = undefined;
-  const [video, spot] = [selectVideo(useTables.getState()), bookmark ?? readSpot()];
-  const stored = video && resumeSpot(video);
-  if (!stored || (stored.fileId === spot.fileId && stored.atMs === spot.atMs)) return;
+  const atMs = bookmark ?? usePlayback.getState().atMs;
+  const spot = spotAt(reel(), atMs);
+  if (useUnsaved.getState().changes.length > 0) return;
+  if (!spot || atMs === resumePosition(useTables.getState())) return;
   perform((tables) => rememberSpot(tables, spot));
 }
 
@@ -58,80 +69,83 @@ function moveTo(atMs: number): void {
   usePlayback.setState({ atMs });
 }
 
-AppState.addEventListener("change", (state) => state !== "active" && player && remember());
+export function rememberOnLeaving(state: AppStateStatus): void {
+  if (state !== "active" && player) remember();
+}
 
-/** When the files change, or the data opens, a player with no file goes to where the video was left. */
+/** When the files change the player keeps its frame, unless that has gone or the change names one. */
 export function resetPlayback(tables: Tables, before: Tables): void {
-  const video = selectVideo(tables);
-  const [files, old] = [video?.files ?? [], selectVideo(before)?.files ?? []];
-  if (tables.videos === before.videos || files === old) return;
-  if (files.some((file) => file.id === player?.fileId && old.includes(file))) return;
-  [player, bookmark, startsPlaying] = [null, null, false];
-  usePlayback.setState({ ...(video && resumeSpot(video)), playing: false });
+  const [video, old] = [selectVideo(tables), selectVideo(before)];
+  if (video?.files === old?.files) return;
+  const keeps = video?.id === old?.id && video?.leftAt === old?.leftAt;
+  const wasMs = bookmark ?? usePlayback.getState().atMs;
+  const keptMs = keeps ? carriedOver(selectFootage(before), selectFootage(tables), wasMs) : null;
+  player?.pause();
+  [bookmark, startsPlaying] = [null, false];
+  usePlayback.setState({ atMs: keptMs ?? resumePosition(tables), playing: false });
+  current()?.seekTo(usePlayback.getState().atMs - (shownFile()?.startMs ?? 0));
 }
 
 /** Makes the commands below act on `next`, until the returned function is called. */
-export function connectPlayer(fileId: number, next: Playback): () => void {
-  const connected = (player = { ...next, fileId });
+export function connectPlayer(localUri: string, next: Playback): () => void {
+  const connected = (player = { ...next, localUri });
   if (startsPlaying) play();
   else usePlayback.setState({ playing: false });
   return () => {
     if (player !== connected) return;
-    const spot = readSpot();
+    const atMs = readPosition();
     player = null;
-    usePlayback.setState({ ...spot, playing: startsPlaying });
+    usePlayback.setState({ atMs, playing: startsPlaying });
     remember();
   };
 }
 
-export function reportProgress(fileId: number, atMs: number): void {
-  if (fileId === usePlayback.getState().fileId) moveTo(atMs);
+export function reportProgress(localUri: string, ms: number): void {
+  if (isShown(localUri)) moveTo(inShownFile(ms));
 }
 
-export function reportPlaying(fileId: number, playing: boolean): void {
-  if (fileId !== usePlayback.getState().fileId) return;
-  // The position first, so that a clip that ran to the file's end is seen to have been playing.
-  const { atMs } = readSpot();
-  moveTo(atMs);
-  const now = usePlayback.getState();
-  const movedOn = now.fileId !== fileId || now.atMs !== atMs;
-  if (!movedOn && now.playing !== playing) usePlayback.setState({ playing });
-}
-
-/** The last position that playing can be counted on to reach in a file. */
-export function endOf(fileId: number): number {
-  return (findFile(selectFootage(useTables.getState()), fileId)?.durationMs ?? 0) - END_MARGIN_MS;
-}
-
-export function seekTo(spot: Spot): void {
-  const file = findFile(selectFootage(useTables.getState()), spot.fileId);
-  if (!file) return;
-  const atMs = Math.round(Math.min(file.durationMs, Math.max(0, spot.atMs)));
-  if (file.id === usePlayback.getState().fileId) {
-    current()?.seekTo(atMs);
-    return moveTo(atMs);
+export function reportPlaying(localUri: string, playing: boolean): void {
+  if (isShown(localUri) && playing !== usePlayback.getState().playing) {
+    usePlayback.setState({ playing });
   }
-  keepPlaying();
-  current()?.pause();
-  usePlayback.setState({ fileId: file.id, atMs });
-  // It may have been left and come back to before its player was taken down.
-  current()?.seekTo(atMs);
-  if (startsPlaying) play();
+}
+
+/** A file has played to its end, so the next one takes over. */
+export function reportEnd(localUri: string): void {
+  const endMs = shownFile()?.endMs;
+  if (endMs === undefined || !isShown(localUri)) return;
+  // A player may already have said that it stopped.
+  usePlayback.setState({ playing: true });
+  if (endMs < reel().durationMs) return seekTo(endMs);
+  moveTo(endMs);
+  if (usePlayback.getState().atMs === endMs) pause();
+}
+
+/** The last position that playing can be counted on to report. */
+export function lastPosition(): number {
+  return reel().durationMs - END_MARGIN_MS;
+}
+
+export function seekTo(toMs: number): void {
+  const atMs = Math.round(Math.min(reel().durationMs, Math.max(0, toMs)));
+  const file = fileAt(reel(), atMs);
+  if (!file) return;
+  const changesFile = !isShown(file.localUri);
+  // A file may be left and come back to before its player has been taken down.
+  const itsPlayer = player?.localUri === file.localUri ? player : null;
+  const { playing, speed } = usePlayback.getState();
+  if (changesFile) startsPlaying = playing && !itsPlayer;
+  itsPlayer?.seekTo(atMs - file.startMs);
+  const left = changesFile && current();
+  moveTo(atMs);
+  if (!changesFile || !isShown(file.localUri)) return;
+  if (left) left.pause();
+  if (playing && usePlayback.getState().playing) itsPlayer?.play(speed);
   if (!player) remember();
 }
 
-export function seekInFile(atMs: number): void {
-  seekTo({ fileId: usePlayback.getState().fileId, atMs });
-}
-
-/** Goes to where a file's first period begins. */
-export function showFile(fileId: number): void {
-  const [first] = stretchesIn(selectFootage(useTables.getState()), fileId);
-  if (fileId !== usePlayback.getState().fileId) seekTo({ fileId, atMs: first?.fromMs ?? 0 });
-}
-
 export function skipBy(ms: number): void {
-  seekInFile(readSpot().atMs + ms);
+  seekTo(readPosition() + ms);
 }
 
 /** A step is for finding one frame, so it pauses. */
@@ -153,12 +167,10 @@ export function pause(): void {
   if (usePlayback.getState().playing) usePlayback.setState({ playing: false });
 }
 
-/** At the end of a file it goes on to the next, and after the last to the first. */
+/** At the end of the reel it starts again. */
 export function togglePlayback(): void {
   if (usePlayback.getState().playing) return pause();
-  const { fileId, atMs } = readSpot();
-  const next = fileAfter(selectFootage(useTables.getState()), fileId);
-  if (atMs >= endOf(fileId)) seekTo({ fileId: next, atMs: 0 });
+  if (readPosition() >= lastPosition()) seekTo(0);
   play();
 }
 
@@ -182,12 +194,14 @@ export function holdPlayback(hold: boolean): void {
 
 /** Keeps the present position as the remembered one, wherever the player goes from here. */
 export function setBookmark(): void {
-  bookmark ??= readSpot();
+  bookmark ??= readPosition();
 }
 
-/** Gives up the bookmark, and returns it. */
-export function takeBookmark(): Spot | null {
-  const spot = bookmark;
+/** Gives up the bookmark, and pauses there. */
+export function returnToBookmark(): void {
+  const atMs = bookmark;
+  if (atMs === null) return;
   bookmark = null;
-  return spot;
+  pause();
+  seekTo(atMs);
 }

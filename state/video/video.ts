@@ -1,18 +1,25 @@
 import { create } from "zustand";
-import { deleteCopy, deletePartialCopies } from "@/device/videoFiles";
-import { pickVideo } from "@/device/videoLibrary";
+import { deleteCopy, deletePartialCopies, locateCopy } from "@/device/videoFiles";
+import { pickVideos } from "@/device/videoLibrary";
 import { i18n } from "@/i18n";
-import { EMPTY_TABLES, type Change } from "@/rules/core/change";
+import { entriesMovedBy } from "@/rules/clock/retiming";
+import { EMPTY_TABLES, type Rule } from "@/rules/core/change";
 import { requireMatch } from "@/rules/core/currentMatch";
 import type { Tables } from "@/rules/core/model";
-import { Refusal } from "@/rules/core/refusal";
+import type { Shift } from "@/rules/core/ordering";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { formatClock } from "@/rules/core/time";
 import * as rules from "@/rules/video/files";
-import { selectVideo } from "@/rules/video/footage";
-import { confirm } from "@/state/core/confirm";
-import { perform, submit, useTables } from "@/state/core/tables";
-import { pause } from "./playback";
+import { selectFootage, selectVideo } from "@/rules/video/footage";
+import { isDoubtful, pairUp, reattachFiles, type Pair } from "@/rules/video/reattaching";
+import { fileAt } from "@/rules/video/reel";
+import { confirm, whenDialogGone } from "@/state/core/confirm";
+import { perform, submit, useTables, whenWritten } from "@/state/core/tables";
+import { showRefusal } from "@/state/core/toast";
+import { pause, readPosition } from "./playback";
+import { submitKeepingFrames } from "./videoSync";
 
-/** `busy` from the picker's opening until its copy is made, which for a full match takes long. */
+/** `busy` from the picker's opening until its copies are made, which for a full match takes long. */
 type Attaching = { busy: boolean; problem: Refusal | "denied" | null };
 
 export const useAttaching = create<Attaching>(() => ({ busy: false, problem: null }));
@@ -21,15 +28,10 @@ function links(tables: Tables, localUri: string): boolean {
   return selectVideo(tables)?.files.some((file) => file.localUri === localUri) ?? false;
 }
 
-/** Deletes a copy once the writes under way have left the stored data with no link to it. */
+/** Deletes a copy once the data on disk has no link to it. */
 async function deleteIfUnlinked(localUri: string): Promise<void> {
-  let linked = true;
-  // An empty change waits its turn, and is worked out again if an earlier write is taken back.
-  const refusal = await submit((tables) => {
-    linked = links(tables, localUri);
-    return {};
-  });
-  if (!refusal && !linked) deleteCopy(localUri);
+  const isOnDisk = await whenWritten();
+  if (isOnDisk && !links(useTables.getState(), localUri)) deleteCopy(localUri);
 }
 
 export function deleteUnlinkedVideo(tables: Tables, before: Tables): void {
@@ -37,13 +39,12 @@ export function deleteUnlinkedVideo(tables: Tables, before: Tables): void {
   if (before === EMPTY_TABLES) deletePartialCopies();
   if (tables.videos === before.videos) return;
   for (const { localUri } of selectVideo(before)?.files ?? []) {
-    // The store is in the middle of a change, and must finish it before it takes another.
-    if (!links(tables, localUri)) queueMicrotask(() => void deleteIfUnlinked(localUri));
+    if (!links(tables, localUri)) void deleteIfUnlinked(localUri);
   }
 }
 
-/** Has the user pick a video, and links it by `rule`. */
-async function link(rule: (tables: Tables, picked: rules.Picked) => Change): Promise<void> {
+/** Has the user pick videos, and hands them to `link`. The copies that it leaves out are deleted. */
+async function pick(link: (picked: rules.Picked) => Promise<Refusal | null>): Promise<void> {
   if (useAttaching.getState().busy) return;
   const matchId = requireMatch(useTables.getState()).id;
   const finish = (problem: Attaching["problem"]): void =>
@@ -51,45 +52,95 @@ async function link(rule: (tables: Tables, picked: rules.Picked) => Change): Pro
 
   pause();
   useAttaching.setState({ busy: true, problem: null });
-  const copy = await pickVideo().catch(() => new Refusal("video.notCopied"));
-  if (typeof copy === "string" || copy instanceof Refusal) {
-    return finish(copy === "cancelled" ? null : copy);
+  const copies = await pickVideos().catch(() => new Refusal("video.notCopied"));
+  if (!Array.isArray(copies)) return finish(copies);
+  finish(copies.length > 0 ? await link({ copies, matchId, attachedAt: Date.now() }) : null);
+  for (const { localUri } of copies) {
+    if (!links(useTables.getState(), localUri)) deleteCopy(localUri);
   }
-  const picked = { ...copy, matchId, attachedAt: Date.now() };
-  const refusal = await submit((tables) => rule(tables, picked));
-  finish(refusal);
-  if (refusal) deleteCopy(copy.localUri);
 }
 
-/** Attaches the first video or, after asking, one in place of all the present files. */
+/** Attaches the first reel or, after asking, one in place of all the present files. */
 export async function attachVideo(): Promise<void> {
   const count = selectVideo(useTables.getState())?.files.length;
-  const agreed =
-    !count ||
-    (await confirm({
+  if (count) {
+    const agreed = await confirm({
       title: i18n.t("video.replaceTitle", { count }),
       message: i18n.t("video.replaceMessage"),
       confirmLabel: i18n.t("video.choose"),
-    }));
-  if (agreed) await link(rules.attachVideo);
+    });
+    if (!agreed) return;
+    // On iOS, a picker that is opened over a closing dialog never answers.
+    await whenDialogGone();
+  }
+  await pick((picked) => submit((tables) => rules.attachVideo(tables, picked)));
 }
 
-export function addFile(): Promise<void> {
-  return link(rules.addFile);
+export function addFiles(): Promise<void> {
+  return pick((picked) => submit((tables) => rules.addFiles(tables, picked)));
 }
 
-export function reattachFile(fileId: number): Promise<void> {
-  return link((tables, picked) => rules.reattachFile(tables, picked, fileId));
+/** How many entries a rule would give other times. */
+function movedBy(rule: Rule): number | Refusal {
+  return outcomeOf(() => entriesMovedBy(rule(useTables.getState())));
+}
+
+function withMoved(sentences: string[], count: number): string {
+  return [...sentences, ...(count > 0 ? [i18n.t("video.willMove", { count })] : [])].join("\n");
+}
+
+function differenceOf({ file, copy }: Pair): string {
+  const [was, now] = [file, copy].map(({ name, durationMs }) =>
+    [name, formatClock(durationMs)].filter(Boolean).join(" · "),
+  );
+  return i18n.t("video.otherFileLine", { was, now });
+}
+
+/** New copies for the file at the playhead and any that have gone. It asks if one seems another video. */
+export function reattach(): Promise<void> {
+  return pick(async ({ copies }) => {
+    const footage = selectFootage(useTables.getState());
+    const { files } = footage;
+    const gone = files.filter(({ localUri }) => locateCopy(localUri) === null);
+    const lacking = [fileAt(footage, readPosition()) ?? [], gone].flat().map(({ id }) => id);
+    const pairs = outcomeOf(() => pairUp(files, lacking, copies));
+    if (pairs instanceof Refusal) return pairs;
+    const rule: Rule = (tables) => reattachFiles(tables, pairs);
+    const count = movedBy(rule);
+    if (count instanceof Refusal) return count;
+    const doubts = pairs.filter((pair) => isDoubtful(files, pair)).map(differenceOf);
+    const agreed =
+      doubts.length === 0 ||
+      (await confirm({
+        title: i18n.t("video.otherFileTitle"),
+        message: withMoved([...doubts, i18n.t("video.otherFileMessage")], count),
+        confirmLabel: i18n.t("video.useAnyway"),
+      }));
+    return agreed ? submit(rule) : null;
+  });
 }
 
 /** It asks, because the copy is deleted and no Undo could bring it back. */
 export async function removeFile(fileId: number): Promise<void> {
+  const rule: Rule = (tables) => rules.removeFile(tables, fileId);
+  const count = movedBy(rule);
+  if (count instanceof Refusal) return showRefusal(count);
+  const number = selectFootage(useTables.getState()).files.findIndex(({ id }) => id === fileId) + 1;
   const agreed = await confirm({
-    title: i18n.t("video.removeTitle"),
-    message: i18n.t("video.removeMessage"),
+    title: i18n.t("video.removeTitle", { number }),
+    message: withMoved([i18n.t("video.removeMessage")], count),
     confirmLabel: i18n.t("video.remove"),
   });
-  if (agreed) perform((tables) => rules.removeFile(tables, fileId));
+  if (agreed) perform(rule);
+}
+
+/** The way back is the other arrow, unless entries move: then a toast counts them, and undoes it. */
+export async function shiftFile(fileId: number, shift: Shift): Promise<void> {
+  const refusal = await submitKeepingFrames(
+    (tables) => rules.shiftFile(tables, fileId, shift),
+    (count) => count > 0 && i18n.t("video.reordered"),
+  );
+  if (refusal) showRefusal(refusal);
 }
 
 export function forgetAttachProblem(): void {

@@ -4,53 +4,47 @@ import { i18n } from "@/i18n";
 import { selectMatch } from "@/rules/core/currentMatch";
 import type { Period, Tables } from "@/rules/core/model";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
-import type { MatchTime } from "@/rules/core/time";
-import {
-  likelyPeriod,
-  missingSync,
-  selectFootage,
-  stretchesIn,
-  stretchOf,
-  timeAt,
-  type MissingSync,
-  type Spot,
-} from "@/rules/video/footage";
+import { KICKOFF, type MatchTime } from "@/rules/core/time";
+import { selectFootage, stretchOf, timeAt } from "@/rules/video/footage";
+import { isInAddedTime, missingSync, type MissingSync } from "@/rules/video/missingSync";
 import { takeTimeFrom, tick, type TimeSource } from "@/state/clock/clock";
 import { confirm } from "@/state/core/confirm";
 import { perform, useTables } from "@/state/core/tables";
 import { useSheet } from "@/state/tagging/sheet";
 import { keepClipShown } from "./clips";
-import { holdPlayback, pause, readSpot, seekTo, showFile, usePlayback } from "./playback";
+import { holdPlayback, pause, readPosition, seekTo, usePlayback } from "./playback";
 import { askForKickoff } from "./videoSync";
 
-/** The kickoff that must be found before tagging goes on. `chosen` if the selector led to it. */
-export type KickoffWanted = MissingSync & { chosen: boolean };
+/** The kickoff that must be found before tagging goes on. It is `chosen` in the period selector. */
+export type KickoffWanted = { period: Period; sign: MissingSync["sign"] | "chosen" };
 
 export const useKickoffQuestion = create<{ question: KickoffWanted | null }>(() => ({
   question: null,
 }));
 
 let timesTags = false;
-/** A period chosen in the selector that has no kickoff yet. */
-let chosen: Period | null = null;
-/** The periods that the analyst says really ran that long. */
-const ranLong = new Set<Period | null>();
+/** A question that stands wherever the player goes in search of its answer. */
+let standing: KickoffWanted | null = null;
+/** The signs that the analyst says mean nothing. */
+const dismissed = new Set<string>();
 
-function questionAt(spot: Spot): KickoffWanted | null {
-  const footage = selectFootage(useTables.getState());
-  if (chosen && !stretchOf(footage, chosen)) return { period: chosen, overrun: null, chosen: true };
-  const missing = missingSync(footage, spot);
-  return missing && !ranLong.has(missing.overrun) ? { ...missing, chosen: false } : null;
+const keyOf = ({ period, sign }: KickoffWanted): string => `${period} ${sign}`;
+
+function questionAt(atMs: number): KickoffWanted | null {
+  if (standing) return standing;
+  const missing = missingSync(selectFootage(useTables.getState()), atMs);
+  return missing && !dismissed.has(keyOf(missing)) ? missing : null;
 }
 
-function timeShownAt(spot: Spot): MatchTime {
-  const question = questionAt(spot);
-  if (question && !question.overrun) return { period: question.period, clockMs: 0 };
-  return timeAt(selectFootage(useTables.getState()), spot) ?? { period: 1, clockMs: 0 };
+function timeShownAt(atMs: number): MatchTime {
+  const { period, sign } = questionAt(atMs) ?? {};
+  if (period && (sign === "chosen" || sign === "beforeLater")) return { period, clockMs: 0 };
+  return timeAt(selectFootage(useTables.getState()), atMs) ?? KICKOFF;
 }
 
 function refresh(): void {
-  const question = questionAt(usePlayback.getState());
+  const question = questionAt(usePlayback.getState().atMs);
+  if (question?.sign !== "beforeLater") standing = question;
   if (!shallow(question, useKickoffQuestion.getState().question)) {
     useKickoffQuestion.setState({ question });
     if (question) pause();
@@ -59,36 +53,35 @@ function refresh(): void {
 }
 
 const VIDEO: TimeSource = {
-  show: () => timeShownAt(usePlayback.getState()),
+  show: () => timeShownAt(usePlayback.getState().atMs),
 
   stamp() {
-    const spot = readSpot();
-    const question = questionAt(spot);
-    if (!question) return timeShownAt(spot);
+    const atMs = readPosition();
+    const question = questionAt(atMs);
+    if (!question) return timeShownAt(atMs);
     askForKickoff(question.period);
     return null;
   },
 
   switchPeriod(period) {
     if (period === VIDEO.show().period) return;
-    const footage = selectFootage(useTables.getState());
-    const stretch = stretchOf(footage, period);
-    const itsFile = footage.files.find(
-      ({ id }) => stretchesIn(footage, id).length === 0 && likelyPeriod(footage, id) === period,
-    );
-    chosen = stretch ? null : period;
+    const stretch = stretchOf(selectFootage(useTables.getState()), period);
     pause();
-    if (stretch) seekTo({ fileId: stretch.file.id, atMs: stretch.fromMs });
-    else if (itsFile) showFile(itsFile.id);
+    if (stretch && !stretch.guessed) seekTo(stretch.fromMs);
+    else if (stretch)
+      seekTo(Math.min(stretch.fromMs, Math.max(stretch.earliestMs, readPosition())));
+    standing =
+      stretch && !stretch.guessed ? null : { period, sign: stretch ? "lateStart" : "chosen" };
     refresh();
   },
 };
 
 export function keepVideoClock(tables: Tables, before: Tables): void {
   keepClipShown(tables, before);
-  const [footage, old] = [selectFootage(tables), selectFootage(before)];
-  if (footage.files !== old.files) ranLong.clear();
-  if (timesTags && footage !== old) refresh();
+  if (selectFootage(tables) === selectFootage(before)) return;
+  if (tables.videos[0]?.files !== before.videos[0]?.files) dismissed.clear();
+  standing = null;
+  if (timesTags) refresh();
 }
 
 export function selectPausesToAsk(tables: Tables): boolean {
@@ -105,7 +98,7 @@ export async function confirmTaggingFromVideo(): Promise<boolean> {
   return confirm({
     title: i18n.t("video.liveTitle"),
     message: i18n.t("video.liveMessage"),
-    confirmLabel: i18n.t("video.follow"),
+    confirmLabel: i18n.t("video.useVideo"),
   });
 }
 
@@ -126,15 +119,20 @@ export function tagFromVideo(): () => void {
     stops.forEach((stop) => stop());
     pause();
     timesTags = false;
-    chosen = null;
+    standing = null;
     useKickoffQuestion.setState({ question: null });
   };
 }
 
-/** Takes back the chosen period, or lets the one that overran go on. */
+/** Takes back the chosen period, or says that the sign of another one was false. */
 export function dismissKickoffQuestion(): void {
-  const overrun = useKickoffQuestion.getState().question?.overrun;
-  if (overrun) ranLong.add(overrun);
-  chosen = null;
+  const { question } = useKickoffQuestion.getState();
+  if (!question) return;
+  const { period, sign } = question;
+  // Back in regular time, the analyst has said nothing of what comes after it.
+  const ranLong = isInAddedTime(selectFootage(useTables.getState()), readPosition());
+  if (sign === "beforeLater" || ranLong) dismissed.add(keyOf(question));
+  if (sign === "overrun" && ranLong) dismissed.add(keyOf({ period, sign: "newFile" }));
+  standing = null;
   refresh();
 }

@@ -1,17 +1,20 @@
 import { i18n } from "@/i18n";
 import { periodName } from "@/i18n/periods";
-import type { Rule } from "@/rules/core/change";
+import { entriesMovedBy } from "@/rules/clock/retiming";
+import type { Change, Rule } from "@/rules/core/change";
 import { selectFormat } from "@/rules/core/currentMatch";
 import type { Period } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { formatClock, SECOND } from "@/rules/core/time";
-import { selectFootage, stretchOf, type Sync } from "@/rules/video/footage";
-import { clearSync, movedByResync, resync, setSync } from "@/rules/video/syncing";
+import { anchorOf, selectFootage, type Footage, type Sync } from "@/rules/video/footage";
+import { keepingLaterFrames } from "@/rules/video/keepingFrames";
+import { positionOf } from "@/rules/video/reel";
+import { clearSync, resync, setSync, startAt, syncAt } from "@/rules/video/syncing";
 import { confirm } from "@/state/core/confirm";
-import { useTables } from "@/state/core/tables";
+import { submit, useTables } from "@/state/core/tables";
 import { showRefusal } from "@/state/core/toast";
-import { performWithUndo, submitWithUndo } from "@/state/core/undo";
-import { pause, readSpot } from "./playback";
+import { offerUndo } from "@/state/core/undo";
+import { pause, readPosition } from "./playback";
 
 function nameOf(period: Period): string {
   return periodName(i18n.t, period, selectFormat(useTables.getState()));
@@ -22,61 +25,93 @@ export function askForKickoff(period: Period): void {
   showRefusal(new Refusal("video.needsKickoff", { period: nameOf(period) }));
 }
 
-function store(rule: Rule, { period, atMs, clockMs }: Sync, count = 0): Promise<Refusal | null> {
-  const values = { period: nameOf(period), time: formatClock(atMs), clock: formatClock(clockMs) };
-  const saved = i18n.t(clockMs === 0 ? "video.kickoffSaved" : "video.frameSaved", values);
-  return submitWithUndo(rule, () =>
-    count > 0 ? `${saved} ${i18n.t("video.moved", { count })}` : saved,
-  );
+/**
+ * Saves a change to the syncs or the order of the files. Its toast counts the entries that moved,
+ * and its Undo keeps the frames of those tagged since.
+ */
+export async function submitKeepingFrames(
+  rule: Rule,
+  say: (moved: number) => string | false,
+): Promise<Refusal | null> {
+  const before = useTables.getState();
+  let change: Change = {};
+  const refusal = await submit((tables) => (change = rule(tables)));
+  const count = entriesMovedBy(change);
+  const said = !refusal && say(count);
+  if (said) {
+    const text = count > 0 ? `${said} ${i18n.t("video.moved", { count })}` : said;
+    offerUndo(text, before, change, keepingLaterFrames(before, change));
+  }
+  return refusal;
 }
 
 /** Syncs a period, and first asks if that moves entries. The toast takes it all back. */
 export async function saveSync(sync: Sync): Promise<Refusal | "declined" | null> {
   const tables = useTables.getState();
-  const old = stretchOf(selectFootage(tables), sync.period);
-  const count = outcomeOf(() => movedByResync(tables, sync));
-  const alone = (): Promise<Refusal | null> => store((now) => setSync(now, sync), sync);
-  const moving = (moved: number): Promise<Refusal | null> =>
-    store((now) => resync(now, sync), sync, moved);
-  if (count === 0) return alone();
+  const footage = selectFootage(tables);
+  const [period, syncMs] = [nameOf(sync.period), positionOf(footage, sync) ?? 0];
+  const values = { period, time: formatClock(syncMs), clock: formatClock(sync.clockMs) };
+  const saved = i18n.t(sync.clockMs === 0 ? "video.kickoffSaved" : "video.frameSaved", values);
+  const save = (rule: typeof setSync): Promise<Refusal | null> =>
+    submitKeepingFrames(
+      (now) => rule(now, sync),
+      () => saved,
+    );
+
+  const old = anchorOf(footage, sync.period);
+  const byMs = old ? syncMs - sync.clockMs - old.kickoffMs : 0;
+  const count = outcomeOf(() => entriesMovedBy(resync(tables, sync)));
+  if (count === 0) return save(setSync);
   if (count instanceof Refusal) {
-    // A first sync needs no entry to move, so it is saved, and the toast says why none did.
-    const refusal = old ? count : await alone();
+    // A kickoff that stays where it was needs no entry to move, so the toast only says why none did.
+    const refusal = byMs === 0 ? await save(setSync) : count;
     if (!refusal) showRefusal(count);
     return refusal;
   }
   pause();
-  const period = nameOf(sync.period);
   const confirmLabel = i18n.t("video.move");
-  if (old?.file.id !== sync.fileId) {
+  if (byMs === 0) {
     const agreed = await confirm({
       title: i18n.t("video.crossTitle", { count, period }),
       message: i18n.t("video.crossMessage"),
       confirmLabel,
       cancelLabel: i18n.t("video.leave"),
     });
-    return agreed ? moving(count) : alone();
+    return save(agreed ? resync : setSync);
   }
-  const byMs = sync.atMs - sync.clockMs - old.kickoffMs;
-  const way = i18n.t(byMs > 0 ? "video.later" : "video.earlier", {
-    seconds: Math.abs(byMs) / SECOND,
-  });
+  const seconds = Math.abs(byMs) / SECOND;
+  const way = i18n.t(byMs > 0 ? "video.later" : "video.earlier", { seconds });
   const agreed = await confirm({
     title: i18n.t("video.shiftTitle", { count }),
     message: `${way} ${i18n.t("video.shiftMessage")}`,
     confirmLabel,
   });
-  return agreed ? moving(count) : "declined";
+  return agreed ? save(resync) : "declined";
 }
 
-/** Takes the frame that is showing as the period's kickoff. Resolves to whether it was saved. */
-export async function markKickoff(period: Period): Promise<boolean> {
-  const outcome = await saveSync({ period, ...readSpot(), clockMs: 0 });
+type SyncOf = (footage: Footage, period: Period, atMs: number) => Sync;
+
+async function markFrame(period: Period, syncOf: SyncOf): Promise<boolean> {
+  const sync = outcomeOf(() => syncOf(selectFootage(useTables.getState()), period, readPosition()));
+  const outcome = sync instanceof Refusal ? sync : await saveSync(sync);
   if (outcome instanceof Refusal) showRefusal(outcome);
   return outcome === null;
 }
 
-export function clearKickoff(period: Period): void {
-  const text = i18n.t("video.kickoffCleared", { period: nameOf(period) });
-  performWithUndo((tables) => clearSync(tables, period), text);
+/** Takes the frame that is showing as the period's kickoff. Resolves to whether it was saved. */
+export function markKickoff(period: Period): Promise<boolean> {
+  return markFrame(period, syncAt);
+}
+
+/** Takes the frame that is showing as the first of a period whose recording began late. */
+export function markStart(period: Period): Promise<boolean> {
+  return markFrame(period, startAt);
+}
+
+export async function clearKickoff(period: Period): Promise<void> {
+  const refusal = await submitKeepingFrames(
+    (tables) => clearSync(tables, period),
+    () => i18n.t("video.kickoffCleared", { period: nameOf(period) }),
+  );
+  if (refusal) showRefusal(refusal);
 }

@@ -1,5 +1,5 @@
 import { schemas } from "@/rules/core/model";
-import { selectFootage, spotOf } from "@/rules/video/footage";
+import { selectFootage, frameOf } from "@/rules/video/footage";
 import { createRepository } from "@/storage/repository";
 import version1 from "@/tests/fixtures/format-1.json";
 import { Disk } from "@/tests/support/disk";
@@ -15,10 +15,7 @@ test("a video of format 1 opens with the same file and kickoffs", async () => {
       syncs: [kickoff(1, 60_000), kickoff(2, 3_700_000)],
     },
   ]);
-  expect(spotOf(selectFootage(tables), { period: 2, clockMs: 5000 })).toEqual({
-    fileId: 1,
-    atMs: 3_705_000,
-  });
+  expect(frameOf(selectFootage(tables), { period: 2, clockMs: 5000 })).toBe(3_705_000);
 });
 
 test("a first kickoff of 0, which may never have been set, still counts as one", () => {

@@ -96,7 +96,7 @@ export async function makeClip(page: Page, wanted: Shape): Promise<Clip> {
 }
 
 /** Taps the control that opens the picker, and picks `clip` in it. */
-export async function pickClip(analyst: Analyst, clip: Clip, testId = "video-attach") {
+export async function pickClip(analyst: Analyst, clip: Clip | Clip[], testId = "video-attach") {
   const chooser = analyst.page.waitForEvent("filechooser");
   await analyst.tap(testId);
   await (await chooser).setFiles(clip);

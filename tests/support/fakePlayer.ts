@@ -16,11 +16,15 @@ export class FakePlayer implements Playback {
   timeUpdateEventInterval = 0;
   /** Set it to have a seek take effect only at `finishSeeking`, as on a phone. */
   slowToSeek = false;
+  /** How often the position has been asked for, which on Android waits for the UI thread. */
+  reads = 0;
+  /** Android's player still means to play at the end of its file, and does after a seek. */
+  private resumes = false;
   private soughtMs = 0;
   private rate = 1;
   private readonly events = new EventEmitter();
 
-  constructor() {
+  constructor(readonly uri = "") {
     FakePlayer.latest = this;
   }
 
@@ -37,10 +41,12 @@ export class FakePlayer implements Playback {
   }
 
   pause() {
+    this.resumes = false;
     this.events.emit("playingChange", { isPlaying: (this.playing = false) });
   }
 
   get currentTime() {
+    this.reads += 1;
     return this.positionMs / 1000;
   }
 
@@ -52,6 +58,7 @@ export class FakePlayer implements Playback {
 
   finishSeeking() {
     this.seekTo(this.soughtMs);
+    if (this.resumes) this.play();
   }
 
   get playbackRate() {
@@ -73,11 +80,27 @@ export class FakePlayer implements Playback {
     this.events.emit("statusChange", { status: (this.status = status) });
   }
 
-  /** Plays on to `ms`, and reports it if time events were asked for. */
+  /** Plays on to `ms`, and reports where it set out from and where it got to, if asked to. */
   playTo(ms: number) {
+    const [fromMs, soughtMs] = [this.positionMs, this.soughtMs];
+    this.report(fromMs);
+    if (this.soughtMs === soughtMs) this.report((this.positionMs = ms));
+  }
+
+  /** Plays on to the end of its file, at `ms`, and stops as each phone's player does. */
+  playToEnd(ms: number) {
+    this.report(this.positionMs);
     this.positionMs = ms;
-    if (this.timeUpdateEventInterval > 0) {
-      this.events.emit("timeUpdate", { currentTime: this.currentTime });
+    this.playing = false;
+    this.resumes = Platform.OS === "android";
+    const events = [["playingChange", { isPlaying: false }], ["playToEnd"]] as const;
+    for (const [name, payload] of this.resumes ? events.toReversed() : events) {
+      if (name === "playToEnd" || !this.playing) this.events.emit(name, payload);
     }
+  }
+
+  private report(ms: number) {
+    if (this.timeUpdateEventInterval > 0)
+      this.events.emit("timeUpdate", { currentTime: ms / 1000 });
   }
 }

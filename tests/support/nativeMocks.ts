@@ -12,6 +12,6 @@ jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID 
 jest.mock("@/app/global.css", () => require("./nativeStyles"));
 jest.mock("expo-video", () => ({
   VideoView: require("react-native").View,
-  useVideoPlayer: () =>
-    require("react").useState(() => new (require("./fakePlayer").FakePlayer)())[0],
+  useVideoPlayer: (uri: string) =>
+    require("react").useState(() => new (require("./fakePlayer").FakePlayer)(uri))[0],
 }));

@@ -1,5 +1,6 @@
 import type { Period, Tables, VideoAttachment } from "@/rules/core/model";
-import type { Sync, VideoFile } from "@/rules/video/footage";
+import { frameOf, selectFootage, type Sync } from "@/rules/video/footage";
+import { spotAt, type VideoFile } from "@/rules/video/reel";
 
 export function videoFile(id: number, fields: Partial<VideoFile> = {}): VideoFile {
   return { id, localUri: `match-${id}.mp4`, durationMs: 7_200_000, attachedAt: 0, ...fields };
@@ -14,4 +15,21 @@ export function kickoff(period: Period, atMs: number, fileId = 1): Sync {
 export function withVideo(tables: Tables, fields: Partial<VideoAttachment> = {}): Tables {
   const video = { files: [videoFile(1)], syncs: [kickoff(1, 60_000)], ...fields };
   return { ...tables, videos: [{ id: tables.matches[0]!.id, ...video }] };
+}
+
+/** A camera's chapters of 12 minutes, with ids from 1. */
+export function chapters(count = 8): VideoFile[] {
+  return Array.from({ length: count }, (_, at) => videoFile(at + 1, { durationMs: 720_000 }));
+}
+
+export const timesOf = ({ events }: Tables) =>
+  events.map(({ period, clockMs }) => [period, clockMs]);
+
+/** For each event, the file and the time in it that its marker seeks to, or why there is none. */
+export function framesOf(tables: Tables) {
+  const footage = selectFootage(tables);
+  return tables.events.map((event) => {
+    const atMs = frameOf(footage, event);
+    return typeof atMs === "string" ? atMs : spotAt(footage, atMs);
+  });
 }

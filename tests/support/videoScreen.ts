@@ -3,6 +3,7 @@ import type { Tables } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
 import { makeClip, pickClip } from "./clip";
 import { emptyMatch } from "./matches";
+import { timesOf } from "./video";
 
 export const picture = (analyst: Analyst) => analyst.find("video-picture").locator("video");
 
@@ -14,7 +15,7 @@ export async function loaded(analyst: Analyst) {
 }
 
 /** Puts the real player at an exact position, which a finger on the scrubber cannot. */
-export async function moveTo(analyst: Analyst, seconds: number) {
+export async function moveTo(analyst: Analyst, seconds: number, fileStartsAt = 0) {
   await loaded(analyst);
   await picture(analyst).evaluate(
     (video: HTMLVideoElement, to) => (video.currentTime = to),
@@ -22,7 +23,7 @@ export async function moveTo(analyst: Analyst, seconds: number) {
   );
   await expect(analyst.page.getByRole("slider")).toHaveAttribute(
     "aria-valuenow",
-    String(Math.floor(seconds)),
+    String(Math.floor(fileStartsAt + seconds)),
   );
 }
 
@@ -48,5 +49,4 @@ export async function tagAt(analyst: Analyst, seconds: number) {
   await analyst.tap("cell-1-1", "sheet-close");
 }
 
-export const times = async (analyst: Analyst) =>
-  (await analyst.stored()).events.map(({ period, clockMs }) => [period, clockMs]);
+export const times = async (analyst: Analyst) => timesOf(await analyst.stored());

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TextField } from "@/component/form/TextField";
+import { EntryRow } from "@/component/log/EntryRow";
+import { LIMITS, type Entry } from "@/rules/core/model";
+import type { Squads } from "@/rules/match/squads";
+import { frameOf, selectFootage } from "@/rules/video/footage";
+import { useTables } from "@/state/core/tables";
+import { saveCaption } from "@/state/video/clips";
+
+type Props = { entry: Entry; squads: Squads; onPlay: () => void };
+
+/** One entry of the playlist, and its line of text, which is saved as it is typed. */
+export function StarredRow({ entry, squads, onPlay }: Props): ReactElement {
+  const { t } = useTranslation();
+  const footage = useTables(selectFootage);
+  const { caption = "", ...bare } = entry;
+  const [typed, setTyped] = useState(caption);
+  const frame = footage.files.length > 0 && frameOf(footage, entry);
+  const absence = frame === "unsynced" ? "video.notSynced" : "video.notInVideo";
+  return (
+    <View className="gap-1">
+      <EntryRow
+        entry={bare}
+        squads={squads}
+        caption={typeof frame === "string" ? t(absence) : undefined}
+        onPress={onPlay}
+        testID="starred-row"
+      />
+      <TextField
+        label={t("video.playlist.line")}
+        // What is stored has no spaces at its ends.
+        value={typed.trim() === caption ? typed : caption}
+        maxLength={LIMITS.noteLength}
+        returnKeyType="done"
+        onChangeText={(text) => {
+          setTyped(text);
+          saveCaption(entry.id, text);
+        }}
+        testID="starred-line"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { retime, type Move } from "@/rules/clock/retiming";
+import { fieldsChanged, mergeChanges, type Change, type Rule } from "@/rules/core/change";
+import { selectFormat } from "@/rules/core/currentMatch";
+import { findEntry } from "@/rules/core/entries";
+import type { Entry, Tables, VideoAttachment } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
+import {
+  anchorOf,
+  footageOf,
+  frameOf,
+  selectFootage,
+  selectVideo,
+  stretchAt,
+  timeAt,
+  type Footage,
+  type Marked,
+} from "./footage";
+import { carriedOver, fileAt } from "./reel";
+
+/** What says where a moment of the match is. */
+export type Layout = Pick<VideoAttachment, "files" | "syncs">;
+
+export function changeVideo(video: VideoAttachment, fields: Partial<VideoAttachment>): Change {
+  return { videos: { put: [{ ...video, ...fields }] } };
+}
+
+/** The position at which an entry was tagged, if that was from a file that is on this reel. */
+export function taggedAt(
+  footage: Footage,
+  timed: Marked & Pick<Entry, "createdAt">,
+): number | undefined {
+  const atMs = timed.timedBy === "video" && frameOf(footage, timed);
+  if (typeof atMs !== "number") return undefined;
+  const attachedAt = fileAt(footage, atMs)?.attachedAt ?? 0;
+  return (timed.createdAt ?? Infinity) >= attachedAt ? atMs : undefined;
+}
+
+/** Gives each entry that was tagged from the reel the time that its frame has now. */
+function keepingFrames(before: Footage, after: Footage): Move {
+  return (timed) => {
+    const { period, clockMs } = timed;
+    const wasMs = taggedAt(before, timed);
+    const atMs = wasMs === undefined ? undefined : carriedOver(before, after, wasMs);
+    const own = anchorOf(after, period);
+    if (wasMs === undefined || atMs === undefined || !own) return null;
+    const holder = stretchAt(after, atMs) ?? own;
+    const staysOwn = own.sync.cleared || timeAt(after, atMs)?.period === period;
+    const sameHolder = holder.period === stretchAt(before, wasMs)?.period;
+    const sameKickoff = atMs - own.kickoffMs === clockMs;
+    if (sameHolder && sameKickoff) return null;
+    const home = staysOwn || atMs < holder.kickoffMs ? own : holder;
+    const time = { period: home.period, clockMs: atMs - home.kickoffMs };
+    // A tag made before kickoff was saved as 0, and stays there.
+    return clockMs === 0 && (home !== own || time.clockMs < 0) ? null : time;
+  };
+}
+
+function footageWith(tables: Tables, layout: Partial<Layout>): Footage {
+  const { files, syncs } = { ...required(selectVideo(tables)), ...layout };
+  return footageOf(files, syncs, selectFormat(tables));
+}
+
+/** Changes the files or the syncs. Entries tagged from the video keep their frames, others their times. */
+export function rearrange(tables: Tables, layout: Partial<Layout>): Change {
+  const move = keepingFrames(selectFootage(tables), footageWith(tables, layout));
+  return mergeChanges(retime(tables, move), changeVideo(required(selectVideo(tables)), layout));
+}
+
+/** For the undo of `change`, which was made to `before`: what was tagged since keeps its frame too. */
+export function keepingLaterFrames(before: Tables, change: Change): Rule {
+  const made = required(change.videos?.put?.[0]);
+  const altered = fieldsChanged(selectVideo(before), made);
+  const undone = altered.includes("files") ? { files: made.files } : { syncs: made.syncs };
+  return (tables) => {
+    const video = required(selectVideo(tables));
+    const from = footageWith(tables, undone);
+    const isLater = ({ id }: { id: number | string }): boolean =>
+      typeof id === "string" ? !change.noteDrafts : !findEntry(before, id) && !wasBegun(before, id);
+    // A first sync that is undone is cleared, so that its entries can still be found.
+    const cleared = from.anchors
+      .filter(({ period }) => !video.syncs.some((sync) => sync.period === period))
+      .map(({ sync }) => ({ ...sync, cleared: true as const }));
+    const syncs = [...video.syncs, ...cleared];
+    const move = keepingFrames(from, footageWith(tables, { syncs }));
+    let isNeeded = false;
+    const moved = retime(tables, (timed) => {
+      if (!isLater(timed) || timed.timedBy !== "video") return null;
+      isNeeded ||= cleared.some(({ period }) => period === timed.period);
+      return move(timed);
+    });
+    return isNeeded ? mergeChanges(moved, changeVideo(video, { syncs })) : moved;
+  };
+}
+
+function wasBegun({ halfEntries }: Tables, entryId: number): boolean {
+  return halfEntries.some(({ id }) => id === entryId);
+}
