@@ -6,6 +6,7 @@ import { rangeOf, type Span } from "@/rules/log/span";
 import { matchPlayerOf } from "@/rules/match/lineupEdits";
 import { minutesOf, minutesPlayed } from "@/rules/match/minutes";
 import { selectSquads, type Member } from "@/rules/match/squads";
+import { selectCoverage } from "./coverage";
 import { measure, type Measure, type Whose } from "./measures";
 import { playerTally, selectStatistics } from "./statistics";
 import { countOf, sizeOf, type Reading } from "./tally";
@@ -72,7 +73,8 @@ export function readingsOf(
 
 /** The figures that the record supports for a team, and that it has events of. */
 function taggedFigures(tables: Tables, side: Side): PlayerFigure[] {
-  return PLAYER_FIGURES.filter((figure) => measure(tables, figure, { side, span: null })?.count);
+  const playerId = selectCoverage(tables)[side].alone?.id;
+  return PLAYER_FIGURES.filter((figure) => measure(tables, figure, { side, span: null, playerId })?.count);
 }
 
 /** The table has room for one rate of passing: accuracy or, where that is unknown, Ball kept. */

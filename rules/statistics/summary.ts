@@ -91,7 +91,7 @@ export function summarise(tables: Tables): Summary {
     sides.some((side) => {
       const question = "subject" in row ? row.subject : MEASURES[row.key];
       const reading = figureOf(tables, { side, ...question });
-      const isNoShot = row.key === "shots" && coverage[side].timed.length > 0;
+      const isNoShot = row.key === "shots" && coverage[side].timed.length + coverage[side].followed.length > 0;
       if (!reading || (reading.count === 0 && !isNoShot)) return false;
       return row.key !== "xg" || read(tables, row, { side, span: null }) !== null;
     });
@@ -120,6 +120,12 @@ export function summarise(tables: Tables): Summary {
       ? { key: "action", action, subject: variantSubject(action, only) }
       : counted(action);
   };
+  // Failed dribbles alone were tagged as losses, and say nothing of duels.
+  const hasContests = actions.some(
+    ({ id, kind }) =>
+      kind === "duel" ||
+      (kind === "dribble" && countOf(whole.all, { actionId: id, figure: "losses" }).count < countOf(whole.all, { actionId: id }).count),
+  );
   const pinned = pinnedActions(tables);
   const unpinned = actions.filter((action) => !pinned.includes(action));
   const isAlways = ({ id }: ActionType): boolean => id === "corner" || id === "foul";
@@ -132,7 +138,7 @@ export function summarise(tables: Tables): Summary {
     ...passing.filter(({ key }) => key !== "finalPasses" || !hasInto),
     ...presets.filter(({ kind }) => kind === "pass" && passing.length === 0).map(exactly),
     ...(shown(ORIGINS).length > 0 ? ORIGINS.map((key) => ({ key })) : []),
-    ...shown(CONTESTS),
+    ...shown(CONTESTS).filter(({ key }) => key !== "duels" || hasContests),
   ];
 
   const mine = unpinned.filter((action) => isOwn(action) && !isAlways(action));

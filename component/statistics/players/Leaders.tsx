@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
@@ -15,11 +16,13 @@ function selectionOfAll(tables: Tables, { leaders }: Lead): Partial<Selection> {
   return { ids: entries.map(({ id }) => id) };
 }
 
-function namesOf({ leaders }: Lead): string {
+function namesOf(t: TFunction, { leaders }: Lead): string {
   const [first] = leaders;
   if (!first) return "";
   if (first.reading.successes === undefined) {
-    return `${leaders.map(({ member }) => member.shirtName).join(", ")} ${readingWords(first.reading).main}`;
+    const names = leaders.map(({ member }) => member.shirtName).join(", ");
+    const { main } = readingWords(first.reading);
+    return leaders.length > 1 ? t("statistics.each", { names, value: main }) : `${names} ${main}`;
   }
   return leaders
     .map(({ member, reading }) => `${member.shirtName} ${readingText(reading)}`)
@@ -33,14 +36,14 @@ export function Leaders({ tables, leads }: { tables: Tables; leads: Leads }): Re
     <Pickable
       key={testID}
       selection={selectionOfAll(tables, lead)}
-      label={`${title}: ${namesOf(lead)}`}
+      label={`${title}: ${namesOf(t, lead)}`}
       style={styles.card}
     >
       <Text maxFontSizeMultiplier={1.2} style={styles.title}>
         {title}
       </Text>
       <Text testID={testID} maxFontSizeMultiplier={1.2} style={styles.names}>
-        {namesOf(lead)}
+        {namesOf(t, lead)}
       </Text>
     </Pickable>
   );

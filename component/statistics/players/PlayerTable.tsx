@@ -1,3 +1,4 @@
+import { groups as grouped } from "d3-array";
 import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -45,10 +46,10 @@ export function PlayerTable({ review, side, onRate }: Props): ReactElement {
     const [figures, whose] = [tableFigures(tables, side), { side, span }];
     return {
       all: figures,
-      players: playerLines(tables, whose, now, figures),
+      players: playerLines(tables, whose, now, figures).filter(({ member }) => !alone || member.id === alone.id),
       team: readingsOf(tables, figures, whose),
     };
-  }, [tables, side, span, now]);
+  }, [tables, side, span, now, alone]);
   const groups = columnGroups(all, Math.floor((width + 2 * GUTTER) / TOUCH) - FIXED_COLUMNS);
   const group = groups.find(({ name }) => name === view.columns) ?? groups[0];
   const figures = group?.figures ?? all;
@@ -60,10 +61,12 @@ export function PlayerTable({ review, side, onRate }: Props): ReactElement {
     return <EmptyNote text={t("statistics.nobodyPlayed")} />;
   const namesNobody =
     hasNoPlayer && [...tallies.players.values()].every(({ actions }) => actions.size === 0);
-  const partial = all.flatMap((figure) => {
+  const partial = grouped(all, (figure) => {
     const periods = team[figure]?.selection.periods;
-    return periods ? `${t(`statistics.row.${figure}`)}: ${periodsName(t, tables, periods)}.` : [];
-  });
+    return periods && periodsName(t, tables, periods);
+  }).flatMap(([periods, some]) =>
+    periods ? `${periods}: ${some.map((figure) => t(`statistics.row.${figure}`)).join(", ")}.` : [],
+  );
   return (
     <ScrollView testID="player-figures" stickyHeaderIndices={[1]}>
       <View>

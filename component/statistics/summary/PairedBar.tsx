@@ -132,7 +132,7 @@ export const PairedBar = memo(function PairedBar({ review, sides, row }: Props):
 });
 
 /** The bar lies in the foot of the values' targets, so that a line is no taller than a thumb. */
-const FOOT = 12;
+const FOOT = 14;
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "stretch", marginHorizontal: -INSET },

@@ -176,6 +176,7 @@ export const statistics = {
   rateAs: "{{player}}: {{rating}} out of 10",
   ratingWas: "{{player}}’s rating was {{rating}}",
   nobodyPlayed: "Nobody played for this team in this part of the match.",
+  each: "{{names}}: {{value}} each",
   best: {
     scored: "Most goals",
     chancesCreated: "Most chances created",

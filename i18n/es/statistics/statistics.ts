@@ -32,7 +32,7 @@ export const statistics = {
     afterLoss: "Tiros tras pérdida",
     openPlay: "Tiros en jugada",
   },
-  periodsOnly: "Solo: {{periods}}",
+  periodsOnly: "Solo {{periods}}",
   outcome: {
     ballKept: { success: "Conservados", failure: "Perdidos" },
     any: { success: "Aciertos", failure: "Fallos" },
@@ -180,6 +180,7 @@ export const statistics = {
   rateAs: "{{player}}: {{rating}} sobre 10",
   ratingWas: "La puntuación de {{player}} era {{rating}}",
   nobodyPlayed: "Nadie jugó con este equipo en esta parte del partido.",
+  each: "{{names}}: {{value}} cada uno",
   best: {
     scored: "Más goles",
     chancesCreated: "Más ocasiones creadas",

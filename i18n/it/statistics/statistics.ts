@@ -32,7 +32,7 @@ export const statistics = {
     afterLoss: "Tiri dopo una palla persa",
     openPlay: "Tiri su azione",
   },
-  periodsOnly: "Solo: {{periods}}",
+  periodsOnly: "Solo {{periods}}",
   outcome: {
     ballKept: { success: "Mantenute", failure: "Perse" },
     any: { success: "Riusciti", failure: "Falliti" },
@@ -180,6 +180,7 @@ export const statistics = {
   rateAs: "{{player}}: {{rating}} su 10",
   ratingWas: "Il voto di {{player}} era {{rating}}",
   nobodyPlayed: "Nessuno ha giocato per questa squadra in questa parte della partita.",
+  each: "{{names}}: {{value}} a testa",
   best: {
     scored: "Più gol",
     chancesCreated: "Più occasioni create",
