@@ -16,8 +16,11 @@ test("every page of Statistics draws a player's shots, and a tap rates him", asy
   await launch(tagged(emptyMatch(), shot, shot, { ...shot, adjective: "goal" }));
   await tap("tab-statistics", "summary-home-onTarget");
   expect(screen.getByTestId("picked-count")).toHaveTextContent("3");
-  expect(screen.getByLabelText("Minutes 1 to 5, France 3, Croatia 0")).toBeTruthy();
-  await tap("map-these");
+  expect(
+    await screen.findByLabelText("Minutes 1 to 5, France 3, Croatia 0, Goals France 1"),
+  ).toBeTruthy();
+  expect(screen.getByLabelText("Chances (xG) through the match, FRA 0.57")).toBeTruthy();
+  await tap("span", "span-1", "summary-home-onTarget", "map-these");
   expect(screen.getByTestId("zone-3-2")).toHaveTextContent("3");
   await tap("map-marks");
   expect(screen.getByTestId("mark-key-home")).toHaveTextContent("GoalOn target");

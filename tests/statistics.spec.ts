@@ -1,8 +1,14 @@
 import { PERIODS, type Tables } from "@/rules/core/model";
-import { MINUTE } from "@/rules/core/time";
+import { MINUTE, SECOND } from "@/rules/core/time";
+import { inTurn, partialRecords, playedMatch, times } from "@/tests/statistics/records";
 import type { Analyst } from "@/tests/support/analyst";
-import { emptyMatch, longMatch, member, sampleMatch } from "@/tests/support/matches";
-import { expectCounts, expectTexts, expectTotalsToAddUp } from "@/tests/support/readStatistics";
+import { emptyMatch, KICKOFF, longMatch, member, sampleMatch } from "@/tests/support/matches";
+import {
+  expectCounts,
+  expectNoFigure,
+  expectTexts,
+  expectTotalsToAddUp,
+} from "@/tests/support/readStatistics";
 import { tagged } from "@/tests/support/tagged";
 import { expect, test } from "@/tests/support/test";
 
@@ -16,16 +22,6 @@ async function expectListed(analyst: Analyst, count: number) {
   await analyst.tap("list-these");
   await expect(analyst.find("log-count")).toHaveText(String(count));
   await analyst.tap("tab-statistics");
-}
-
-function times<T>(count: number, tag: T) {
-  return Array<T>(count).fill(tag);
-}
-
-/** Where a path's marks are centred, in points from the corner of the field. */
-async function marksOf(analyst: Analyst, testId: string) {
-  const path = (await analyst.page.getByTestId(testId).getAttribute("d")) ?? "";
-  return [...path.matchAll(/M([\d.]+) ([\d.]+)/g)].map(([, x, y]) => ({ x: +x, y: +y }));
 }
 
 test("acceptance 7: Adjective statistics", async ({ analyst }) => {
@@ -54,8 +50,8 @@ test("acceptance 7: Adjective statistics", async ({ analyst }) => {
     "count-home-Shot": 3,
     "count-home-Shot:on target": 2,
     "count-home-Shot:off target": 1,
-    "count-away-Shot": 0,
   });
+  await expectTexts(analyst, { "count-away-Shot": "–" });
 
   await analyst.tap("tab-scouting", "undo-1", "tab-statistics");
   await expectTexts(analyst, { "count-home-Shot": 2 });
@@ -112,7 +108,7 @@ test("the summary answers for any span, and its numbers lead to their events", a
   const match = emptyMatch();
   const press = { ...match.actionTypes.find(({ id }) => id === "tackle")! };
   Object.assign(press, { id: "press", name: "Press", kind: null, preset: false });
-  const pass = { side: "away", number: 10, actionTypeId: "pass", x: 0.9, y: 0.1 } as const;
+  const pass = { side: "away", actionTypeId: "pass", x: 0.9, y: 0.1 } as const;
   const late = { period: 2, clockMs: 40 * MINUTE } as const;
   await review(
     analyst,
@@ -120,38 +116,42 @@ test("the summary answers for any span, and its numbers lead to their events", a
       { ...match, actionTypes: [...match.actionTypes, press] },
       ...times(9, { side: "home", actionTypeId: "press", adjective: "won" } as const),
       ...times(5, { side: "home", actionTypeId: "press", adjective: "lost" } as const),
-      ...times(3, { ...pass, adjective: "accurate", period: 2, clockMs: 20 * MINUTE } as const),
+      ...times(9, { ...pass, adjective: "accurate", period: 2, clockMs: 20 * MINUTE } as const),
+      { ...pass, adjective: "inaccurate", x: 0.5, period: 2, clockMs: 20 * MINUTE },
+      { ...pass, ...late, adjective: "inaccurate", x: 0.5 },
       { ...pass, ...late, adjective: "accurate" },
       ...times(2, { ...pass, ...late, adjective: "inaccurate" }),
       { ...pass, ...late },
     ),
   );
   await expectTexts(analyst, {
-    "summary-home-Press": "64% 9/14",
-    "summary-away-passes": 7,
-    "summary-away-passRate": "67% 4/6",
+    "summary-home-Press": 14,
+    "summary-home-Press-rate": "64% 9/14",
+    "summary-away-passes": 15,
+    "summary-away-passRate": "71% 10/14",
     "summary-away-ownLosses": 2,
+    "periods-passes": "Second half only",
   });
-  await expect(analyst.find("summary-home-passes"), "never tagged").toHaveCount(0);
+  await expect(analyst.page.getByRole("img", { name: "Passes, France: not tagged" })).toBeVisible();
 
   await analyst.tapAt(await binCentre(analyst));
   await expectTexts(analyst, { "picked-count": 14, "picked-name": "All events · 1′–5′" });
 
-  await analyst.tap("span-last", "summary-away-passRate");
+  await analyst.tap("span", "span-last", "summary-away-passRate");
   await expectTexts(analyst, {
     "summary-caption": "71′–85′, compared with 56′–70′",
-    "summary-away-passRate": "33% 1/3",
-    "before-away-passRate": "▼ was 100% 3/3",
-    "picked-count": 3,
+    "summary-away-passRate": "25% 1/4",
+    "before-away-passRate": "▼ was 90% 9/10",
+    "picked-count": 4,
+    "picked-before": "Before 10",
   });
   await analyst.tap("picked-failure");
-  await expectListed(analyst, 2);
+  await expectListed(analyst, 3);
 
-  await expect(analyst.find("span-last"), "the span outlives the tab").toBeChecked();
-  await analyst.tap("summary-away-losses", "map-these");
-  await expectTexts(analyst, { "zone-1-3": 2, "zone-3-1": 0 });
-  await analyst.tap("map-passes", "zone-1-3");
-  await expectListed(analyst, 4);
+  await expect(analyst.find("span"), "the span outlives the tab").toContainText("Last 15′");
+  await analyst.tap("summary-away-ownLosses", "map-these");
+  await expectTexts(analyst, { "zone-1-3": 2, "zone-2-3": 0 });
+  await expectListed(analyst, 2);
   await analyst.tap("watch-these");
   await expect(analyst.find("view-pitch")).toHaveCount(0);
 });
@@ -163,55 +163,82 @@ async function binCentre(analyst: Analyst) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test("the pitch draws marks apart, links passes, and counts what has no place", async ({
+test("a picked number of the last minutes moves on with the clock", async ({ analyst, page }) => {
+  const tables = tagged(
+    emptyMatch(),
+    { side: "home", clockMs: MINUTE },
+    { side: "home", clockMs: 14 * MINUTE },
+  );
+  const clock = { status: "live", clockMs: 14 * MINUTE, runningSince: KICKOFF } as const;
+  await page.clock.install({ time: KICKOFF });
+  await review(analyst, { ...tables, matches: [{ ...tables.matches[0]!, ...clock }] });
+  await analyst.tap("span", "span-last", "summary-home-shots");
+  await expectTexts(analyst, { "picked-count": 2 });
+  await page.clock.runFor(3 * MINUTE);
+  await expectTexts(analyst, { "summary-home-shots": 1, "picked-count": 1 });
+  await expect(analyst.find("before-home-shots"), "no trend against two minutes").toHaveCount(0);
+});
+
+test("the story: what stands out, a goal's move, before and after, and a pin", async ({
   analyst,
 }) => {
-  const match = emptyMatch();
-  const teams = match.teams.map((team) => ({ ...team, color: "#FFFFFF" }));
-  const pass = {
-    side: "home",
-    actionTypeId: "pass",
-    adjective: "accurate",
-    x: 0.5,
-    y: 0.5,
-  } as const;
-  await review(
-    analyst,
-    tagged(
-      { ...match, teams },
-      { ...pass, number: 6 },
-      { ...pass, number: 10 },
-      ...times(2, { side: "home", number: 10, adjective: "onTarget", x: 0.9, y: 0.5 } as const),
-      { side: "home", number: 7, adjective: "goal", x: 0.9, y: 0.5 },
-      { side: "away", actionTypeId: "penalty", adjective: "saved", x: 0.1, y: 0.5 },
-      { side: "away", adjective: "goal" },
-    ),
+  const home = { side: "home", x: 0.9, y: 0.5 } as const;
+  const passes = (["home", "away"] as const).flatMap((side) =>
+    inTurn(times(40, { side, actionTypeId: "pass", adjective: "accurate" }), MINUTE, 40 * SECOND),
   );
-  await analyst.tap("view-pitch", "map-links");
+  const attacks = [2, 21, 22, 23, 24].flatMap((minute) => [
+    { ...home, number: 7, actionTypeId: "corner", clockMs: minute * MINUTE },
+    { ...home, number: 9, adjective: "offTarget", clockMs: minute * MINUTE + 3 * SECOND },
+  ]);
+  const goal = {
+    side: "away",
+    number: 4,
+    adjective: "goal",
+    x: 0.1,
+    y: 0.5,
+    clockMs: 20 * MINUTE,
+  } as const;
+  await review(analyst, tagged(emptyMatch(), ...passes, ...attacks, goal));
+  await expect(analyst.find(/^standout-/)).toHaveText([
+    "France had 5 of their 5 shots from set pieces.",
+    "France had 4 shots in the 15′ after the last goal, and 0 in the 15′ before.",
+  ]);
+  await expect(analyst.find("bin-goal-away")).toHaveCount(1);
+  await analyst.tap("standout-home-sinceGoal");
+  await expectListed(analyst, 4);
+
+  const mark = (await analyst.find("xg-goals-away").boundingBox())!;
+  await analyst.tapAt({ x: mark.x + mark.width / 2, y: mark.y + mark.height / 2 });
+  await expectTexts(analyst, { "picked-name": "20′ · Shot · goal · CRO 4 Perišić" });
+  await analyst.tap("show-move");
+  await expect(analyst.find("move-row")).toHaveText([/Perišić/]);
+
+  await analyst.tap("view-summary", "span", "span-turn-1");
   await expectTexts(analyst, {
-    "link-6-10": 1,
-    "map-linked": "Accurate passes with a link: 1 of 2",
+    span: /After 20′/,
+    "summary-caption": "21′–35′, compared with 6′–20′",
+    "summary-home-shots": 4,
+    "before-home-shots": "▲ was 0",
+    "before-away-shots": "▼ was 1",
   });
-  await analyst.tap("link-6-10");
-  await expectListed(analyst, 1);
+  await analyst.tap("summary-pin", "pin-Pass", "cancel");
+  await expectTexts(analyst, { "summary-home-Pass": 15 });
+  await expect
+    .poll(async () => (await analyst.stored()).settings[0]!.pinnedActions)
+    .toEqual(["pass"]);
+});
 
-  await analyst.tap("map-shots", "map-team-both");
-  await expect(analyst.find("map-caption")).toContainText("5 events, 1 with no place");
-  await expect(analyst.find("marks-home-success")).toHaveAttribute("fill", "#FFFFFF");
-  await expect(analyst.find("marks-away-success")).toHaveAttribute("fill", "#000000");
-  const [goal] = await marksOf(analyst, "marks-home-goal");
-  const [saved] = await marksOf(analyst, "marks-away-success");
-  expect(goal.x / saved.x).toBeCloseTo(9, 1);
-  const shots = await marksOf(analyst, "marks-home-success");
-  expect(shots.map(({ x, y }) => Math.hypot(x - goal.x, y - goal.y) > 14)).toEqual([true, true]);
-  const map = (await analyst.find("shot-map").boundingBox())!;
-  await analyst.tapAt({ x: map.x + 10 + goal.x, y: map.y + 10 + goal.y });
-  await analyst.tap("list-these");
-  await expect(analyst.find("log-row")).toHaveText([/Griezmann/]);
-
-  await analyst.tap("tab-statistics", "map-player", "player-home-10", "map-zones");
-  await analyst.tap("map-action", "subject-Shot:on target");
-  await expectTexts(analyst, { "zone-3-2": 2, "map-action": /Shot · on target/ });
+test("a record of one player is his on every page", async ({ analyst }) => {
+  const tables = partialRecords(playedMatch(22)).onePlayer;
+  await review(analyst, tables);
+  await expectTexts(analyst, { "summary-heading": "Luka Modrić", timeline: /Modrić below/ });
+  await expectNoFigure(analyst, /^summary-home-|possession/);
+  const passes = (await analyst.find("summary-away-passes").textContent())!;
+  await analyst.tap("view-players", "columns-passing");
+  await expectTexts(analyst, { "passes-away-10": passes, "alone-note": /only Luka Modrić/ });
+  await expect(analyst.find(/^passes-/)).toHaveCount(1);
+  await analyst.tap("view-counts");
+  await expectTexts(analyst, { "alone-note": /only Luka Modrić/, "count-home-Cross": "–" });
 });
 
 test("the sample shows its scorers, cards and players, who take one tap to rate", async ({
@@ -226,17 +253,19 @@ test("the sample shows its scorers, cards and players, who take one tap to rate"
     "yellow-home": "Kanté 27′, Hernandez 41′",
   });
   await expect(analyst.find("goal-home").first()).toHaveText("Mandžukić 18′ (own goal)");
+  await expectTexts(analyst, { "more-note": /The sample has only key moments.*Tag it yourself/ });
 
   await analyst.tap("view-players", "sort-minutes", "sort-minutes");
   await expect(analyst.find(/^player-row-/)).toHaveCount(14);
   await expect(analyst.find(/^player-row-/).first()).toContainText("Fekir");
   await expectTexts(analyst, { "minutes-home-1": 90 });
 
-  await analyst.tap("players-rate", "rate-home-1-4", "rate-home-2-7");
+  await analyst.tap("span", "span-last", "players-rate", "rate-home-1-4", "rate-home-2-7");
+  await analyst.reach(analyst.find("rate-home-13-6"));
   await analyst.bounce(analyst.find("rate-home-4-8"));
   await analyst.tap("rate-home-1-6");
   await analyst.press(analyst.find("toast").getByRole("button", { name: "Undo" }));
-  await analyst.tap("players-rate", "sort-rating");
+  await analyst.tap("players-rate", "span", "span-1", "sort-rating");
   await expect(analyst.find(/^rating-home-/).first()).toHaveText("8");
   await expect
     .poll(async () => {
@@ -247,28 +276,36 @@ test("the sample shows its scorers, cards and players, who take one tap to rate"
     })
     .toEqual([4, 7, 8]);
 
-  const shots = await analyst.find("shots-home-10").textContent();
-  await analyst.tap("player-row-home-10");
-  await expectTexts(analyst, { "report-shots": shots!, "report-minutes": 90 });
-  await analyst.tap("report-shots");
-  await expectListed(analyst, Number(shots));
+  await analyst.tap("player-row-home-7");
+  await expect(analyst.find("report-span")).toBeChecked();
+  await expectTexts(analyst, {
+    "report-span": "First half",
+    "report-shots": 1,
+    "report-minutes": 45,
+  });
+  await analyst.tap("report-match", "report-shots");
+  await expectTexts(analyst, {
+    "report-goals": "Goal 38′",
+    "report-shots": 2,
+    "report-minutes": 90,
+  });
+  await expectListed(analyst, 2);
 });
 
-test("four periods' pills fit a small phone, and on its side so does the whole pitch", async ({
+test("the span's menu has all four periods on a small phone, and on its side", async ({
   analyst,
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 740 });
   const shots = PERIODS.map((period) => ({ period, side: "home", x: 0.9, y: 0.5 }) as const);
   await review(analyst, tagged(emptyMatch(), ...shots));
+  await analyst.tap("span");
   for (const span of ["match", ...PERIODS, "last"]) {
     await expect(analyst.find(`span-${span}`)).toBeInViewport({ ratio: 1 });
   }
   await page.setViewportSize({ width: 844, height: 390 });
-  await analyst.tap("view-pitch");
-  for (const part of ["span-last", "shot-map", "map-team-away", "map-marks"]) {
-    await expect(analyst.find(part)).toBeInViewport({ ratio: 0.99 });
-  }
+  await analyst.tap("span-3");
+  await expectTexts(analyst, { "summary-home-shots": 1 });
 });
 
 test("10,000 events of 300 actions add up, in a list that draws few of them", async ({

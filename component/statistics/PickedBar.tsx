@@ -7,13 +7,18 @@ import { outcomeName, selectionName } from "@/component/log/selectionWords";
 import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
+import { entryDetail, entryTitle } from "@/i18n/describe";
+import { selectFormat } from "@/rules/core/currentMatch";
 import { SIDES, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { OUTCOMES } from "@/rules/core/rows/library";
+import { formatMinute } from "@/rules/core/time";
 import { select, selectionOf, type Selection } from "@/rules/log/selection";
 import { spanBefore } from "@/rules/log/span";
 import { selectSquads } from "@/rules/match/squads";
-import { isMappable, showOnMap } from "@/state/statistics/statistics";
+import { selectPlay } from "@/rules/tagging/play";
+import { showMove } from "@/state/statistics/pitchView";
+import { isMappable, showInStatistics, showOnMap } from "@/state/statistics/statistics";
 import { ListAndWatch } from "./ListAndWatch";
 import { selectionKey, usePicking } from "./picking";
 import type { Review } from "./review";
@@ -41,6 +46,16 @@ function earlierSplit(t: TFunction, tables: Tables, picked: Partial<Selection>):
   return span ? [{ id: "before", name: t("statistics.before"), parts: { span } }] : [];
 }
 
+/** One chosen entry is named as the log names it. */
+function nameOf(t: TFunction, { tables, squads }: Review, selection: Partial<Selection>): string {
+  const [entry] = selection.ids?.length === 1 ? select(tables, selectionOf(selection)) : [];
+  if (!entry) return selectionName(t, tables, { ...selection, rated: false });
+  const minute = formatMinute(entry, selectFormat(tables));
+  return [minute, entryTitle(t, entry, tables.actionTypes), entryDetail(t, entry, squads)].join(
+    " · ",
+  );
+}
+
 function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
   const {
     review: { tables, now },
@@ -56,7 +71,17 @@ function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
   const short = useIsShort();
   const splits = [...splitsOf(t, tables, picked), ...earlierSplit(t, tables, picked)];
   const selection = { ...picked, ...splits.find(({ id }) => id === splitId)?.parts };
+  const [only, ...others] = selection.ids ?? [];
+  const shotId =
+    others.length === 0 && only !== undefined && selectPlay(tables).shots.has(only) && only;
   const lengthOf = (parts: Partial<Selection>): number => select(tables, selectionOf(parts)).length;
+
+  /** The score names the goals of the whole match, whatever the span. */
+  function openMove(id: number): void {
+    if (lengthOf({ ids: [id], span: props.review.span }) === 0) showInStatistics({ span: "match" });
+    showMove(id);
+  }
+
   return (
     <View testID="picked" className="gap-2 border-t-2 border-blue bg-field px-4 pb-2">
       <View className="-mb-2 -mr-3 flex-row items-center gap-2">
@@ -69,7 +94,7 @@ function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
           numberOfLines={2}
           className="flex-1 text-caption font-medium text-ink"
         >
-          {selectionName(t, tables, { ...selection, rated: false })}
+          {nameOf(t, props.review, selection)}
         </Text>
         <IconButton
           icon="close"
@@ -102,6 +127,15 @@ function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
                 label={t("statistics.showMap")}
                 onPress={() => showOnMap(selection)}
                 testID="map-these"
+              />
+            )}
+            {offersMap && shotId && (
+              <Button
+                compact
+                tone="outline"
+                label={t("statistics.showMove")}
+                onPress={() => openMove(shotId)}
+                testID="show-move"
               />
             )}
           </ListAndWatch>

@@ -1,7 +1,7 @@
 import type { Side } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
 import { findMember, otherSide, sideOfTeam } from "@/rules/match/squads";
-import { selectStatistics } from "@/rules/statistics/statistics";
+import { selectCoverage } from "@/rules/statistics/coverage";
 import { useStatisticsView } from "@/state/statistics/statistics";
 import type { Review } from "./review";
 
@@ -12,7 +12,6 @@ export function useShownSide({ tables, squads }: Review): Side {
   const { defaultTeamId, defaultPlayerId } = selectSettings(tables);
   const side =
     sideOfTeam(squads, defaultTeamId) ?? findMember(squads, defaultPlayerId)?.side ?? "home";
-  const isTagged = (each: Side): boolean =>
-    selectStatistics(tables, null)[each].team.actions.size > 0;
+  const isTagged = (each: Side): boolean => selectCoverage(tables)[each].isTagged;
   return isTagged(side) || !isTagged(otherSide(side)) ? side : otherSide(side);
 }

@@ -29,6 +29,19 @@ test("the minutes before the last ones end just before them, and a young match h
     to: { period: 1, clockMs: 25 * MINUTE - 1 },
   });
   expect(spanBefore(match, { kind: "last", now: at(1, 10) })).toBeNull();
+  expect(spanBefore(match, { kind: "last", now: at(1, 17) })).toBeNull();
+});
+
+test.each([
+  ["are 15", at(1, 20), at(2, 40), at(1, 5), at(1, 35)],
+  ["run on over the break", at(1, 40), at(2, 40), at(1, 25), at(2, 10)],
+  ["reach back over the break", at(2, 5), at(2, 40), at(1, 35), at(2, 20)],
+  ["are as few as were played before", at(1, 4), at(2, 40), at(1, 0), at(1, 8)],
+  ["are as few as were played since", at(2, 30), at(2, 33), at(2, 27), at(2, 33)],
+])("the minutes on each side of a moment %s", (_, moment, now, from, to) => {
+  const after = { kind: "after", at: moment, now } as const;
+  expect(rangeOf(match, after)).toEqual({ from: { ...moment, clockMs: moment.clockMs + 1 }, to });
+  expect(spanBefore(match, after)).toEqual({ kind: "range", from, to: moment });
 });
 
 test("extra time is offered once it has an entry, and all four quarters always", () => {

@@ -74,7 +74,9 @@ export function readingsOf(
 /** The figures that the record supports for a team, and that it has events of. */
 function taggedFigures(tables: Tables, side: Side): PlayerFigure[] {
   const playerId = selectCoverage(tables)[side].alone?.id;
-  return PLAYER_FIGURES.filter((figure) => measure(tables, figure, { side, span: null, playerId })?.count);
+  return PLAYER_FIGURES.filter(
+    (figure) => measure(tables, figure, { side, span: null, playerId })?.count,
+  );
 }
 
 /** The table has room for one rate of passing: accuracy or, where that is unknown, Ball kept. */

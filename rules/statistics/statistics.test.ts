@@ -4,16 +4,20 @@ import { KICKOFF, MINUTE, SECOND } from "@/rules/core/time";
 import { PRESET_ACTIONS } from "@/rules/library/presets";
 import { select, selectionOf } from "@/rules/log/selection";
 import type { Span } from "@/rules/log/span";
+import { NONE } from "@/rules/log/subject";
 import { OWNERS } from "@/rules/match/owner";
 import { selectSquads } from "@/rules/match/squads";
+import { selectPlay } from "@/rules/tagging/play";
+import { playedMatch } from "@/tests/statistics/records";
+import { Dice } from "@/tests/support/dice";
 import { emptyMatch } from "@/tests/support/matches";
 import { tagged } from "@/tests/support/tagged";
 import { playerCountLines, teamLines } from "./counts";
 import { selectIncidents } from "./incidents";
-import { mapOf, networkOf, zonesOf } from "./map";
-import { PLAYER_FIGURES, squadFigures } from "./players";
+import { PLAYER_FIGURES, playerLines, readingsOf } from "./players";
+import { standoutsOf } from "./standouts";
 import { selectStatistics } from "./statistics";
-import { summarise } from "./summary";
+import { cellOf, summarise } from "./summary";
 import { countOf, variantsOf, type Reading } from "./tally";
 import { selectTimeline, spanOfBin } from "./timeline";
 
@@ -47,6 +51,8 @@ const tag = fc
       { actionTypeId: "corner", adjective: "accurate" },
       { actionTypeId: "ballLost" },
       { actionTypeId: "foul" },
+      { actionTypeId: "reception" },
+      { actionTypeId: "reception" },
     ),
     fc.option(fc.record({ x: place, y: place })),
   )
@@ -61,17 +67,67 @@ const anySpan = fc.oneof(
   fc.constant(null),
   time.map(({ period }): Span => ({ kind: "period", period })),
   time.map((now): Span => ({ kind: "last", now })),
+  time.map((at): Span => ({ kind: "after", at, now: KICKOFF })),
 );
 
-/** Every number that the four pages show. */
+const full = playedMatch(22);
+
+/** Some of a whole match: by team, period, action and player, and at random, with details left out. */
+function anyPart(seed: number): Tables {
+  const dice = new Dice(seed);
+  const kept = new Map<string, boolean>();
+  const keeps = (key: string, share: number) =>
+    kept.get(key) ?? kept.set(key, dice.chance(share)).get(key);
+  const [tagging, naming, placing] = [
+    dice.any([1, 1, 0.3, 0.03]),
+    dice.any([1, 1, 0.5]),
+    dice.any([1, 1, 0.5]),
+  ];
+  const events = full.events
+    .filter(({ teamId, period, actionTypeId, adjective, playerId }) =>
+      keeps("one player", 0.1)
+        ? playerId === full.events[0]!.playerId
+        : keeps(`${teamId} ${period}`, 0.85) &&
+          keeps(`${teamId} ${actionTypeId} ${adjective}`, 0.8) &&
+          dice.chance(tagging),
+    )
+    .map((event) => ({
+      ...event,
+      ...(!dice.chance(naming) && { playerId: null }),
+      ...(!dice.chance(placing) && { x: null, y: null }),
+    }));
+  return { ...full, events };
+}
+
+/** The figures of Summary and Players, by the team that they are shown for. */
+function figuresOn(tables: Tables, span: Span | null) {
+  const { sides, rows, own } = summarise(tables);
+  const standouts = standoutsOf(tables, span, KICKOFF);
+  return SIDES.flatMap((side) => {
+    const whose = { side, span };
+    const cells = sides.includes(side)
+      ? [...rows, ...own].map((row) => cellOf(tables, row, whose))
+      : [];
+    const lines = [
+      ...playerLines(tables, whose, KICKOFF, PLAYER_FIGURES)
+        .slice(0, 3)
+        .map(({ readings }) => readings),
+      readingsOf(tables, PLAYER_FIGURES, { ...whose, playerId: NONE }),
+      readingsOf(tables, PLAYER_FIGURES, whose),
+    ];
+    return [
+      ...cells.flatMap(({ reading, before }) => [reading, before]),
+      ...standouts.filter((it) => it.side === side).map(({ reading }) => reading),
+      ...lines.flatMap((readings) => Object.values(readings)),
+    ].flatMap((reading) => (reading ? { side, reading } : []));
+  });
+}
+
+/** Every number that Summary, Players and Counts show. */
 function readingsOn(tables: Tables, span: Span | null): Reading[] {
   const statistics = selectStatistics(tables, span);
-  const { figures, others, own, teamless } = summarise(tables, span);
   return [
-    teamless,
-    ...[...figures, ...others, ...own].flatMap(({ home, away, before }) =>
-      [home, away, before?.home, before?.away].flatMap((reading) => reading ?? []),
-    ),
+    ...figuresOn(tables, span).map(({ reading }) => reading),
     ...selectTimeline(tables).flatMap((period) =>
       period.bins.flatMap((bin) =>
         OWNERS.map((side) => ({
@@ -80,20 +136,6 @@ function readingsOn(tables: Tables, span: Span | null): Reading[] {
         })),
       ),
     ),
-    ...SIDES.flatMap((side) => {
-      const { players, noPlayer, team } = squadFigures(tables, side, span, KICKOFF);
-      const passes = mapOf(tables, { span, side, figure: "passes" });
-      return [
-        ...[...players, noPlayer ?? team, team].flatMap((line) =>
-          PLAYER_FIGURES.map((it) => line[it]),
-        ),
-        ...zonesOf(passes),
-        ...zonesOf(
-          mapOf(tables, { span, playerId: players[0]?.member.id, side, figure: "losses" }),
-        ),
-        ...networkOf(tables, passes).links,
-      ];
-    }),
     ...teamLines(statistics, tables.categories).flatMap((line) =>
       "subject" in line ? OWNERS.map((owner) => countOf(statistics[owner].team, line.subject)) : [],
     ),
@@ -103,13 +145,15 @@ function readingsOn(tables: Tables, span: Span | null): Reading[] {
   ];
 }
 
+const someOfAMatch = fc.integer({ min: 1, max: 10_000 }).map(anyPart);
+
 test("each number equals the length of the list that it opens", () => {
-  let links = 0;
+  const seen = new Set<unknown>();
   fc.assert(
-    fc.property(anyMatch, anySpan, (tables, span) => {
+    fc.property(fc.oneof(anyMatch, someOfAMatch), anySpan, (tables, span) => {
       const lengthOf = (parts: Reading["selection"]) => select(tables, selectionOf(parts)).length;
       const readings = readingsOn(tables, span);
-      links += readings.filter(({ selection }) => selection.receiverId).length;
+      for (const { count, selection } of readings) if (count > 0) seen.add(selection.figure);
       const wrong = readings.filter(
         ({ count, successes, selection }) =>
           lengthOf(selection) !== count ||
@@ -117,9 +161,85 @@ test("each number equals the length of the list that it opens", () => {
       );
       expect(wrong).toEqual([]);
     }),
-    { seed: 14, numRuns: 40 },
+    { seed: 14, numRuns: 40, endOnFailure: true },
   );
-  expect(links).toBeGreaterThan(0);
+  expect([...seen]).toEqual(
+    expect.arrayContaining(["possession", "ballsWon", "setPiece", "passesReceived"]),
+  );
+});
+
+test("in any part of a match, no figure appears without its support", () => {
+  const needed = new Set<string>();
+  for (let seed = 1; seed <= 60; seed += 1) {
+    const tables = anyPart(seed);
+    const squads = selectSquads(tables)!;
+    const all = selectPlay(tables).entries.filter((entry) => entry.kind === "event");
+    // The rules are worked out again here, from the events alone.
+    const [home, away] = SIDES.map((side) => {
+      const events = all.filter(({ teamId }) => teamId === squads[side].team.id);
+      const others = events.filter(({ adjective }) => adjective !== "goal");
+      const players = [...new Set(others.map(({ playerId }) => playerId))];
+      const alone = others.length >= 10 && players.length === 1 ? players[0] : null;
+      const isFollowed = (period: number) => {
+        const own = events.filter((event) => event.period === period);
+        const accurate = own.filter(
+          (it) => it.actionTypeId === "pass" && it.adjective === "accurate",
+        ).length;
+        return accurate > 0 && (accurate + 1) * 2 * MINUTE > own.at(-1)!.clockMs - own[0]!.clockMs;
+      };
+      return { events, others, alone, isFollowed };
+    });
+    for (const { side, reading } of figuresOn(tables, null)) {
+      const [own, other] = side === "home" ? [home!, away!] : [away!, home!];
+      const { figure, zone, rated, playerId, periods } = reading.selection;
+      const covered = periods ?? [...new Set(all.map(({ period }) => period))];
+      const listed = (parts: Reading["selection"]) =>
+        select(
+          tables,
+          selectionOf({ side, figure, actionId: reading.selection.actionId, ...parts }),
+        );
+      const needs = (rule: string, applies: unknown, holds: () => unknown) => {
+        if (!applies) return;
+        needed.add(rule);
+        if (!holds()) throw new Error(`Seed ${seed}: ${JSON.stringify(reading)} lacks ${rule}`);
+      };
+      const isOneOf = (...figures: string[]) => figures.includes(figure ?? "");
+      const followed = () => own.alone || covered.every(own.isFollowed);
+      needs(
+        "more than goals",
+        isOneOf("shots"),
+        () => own.others.length > 0 || other.events.length === 0,
+      );
+      needs(
+        "following",
+        isOneOf("passes", "ballKept", "chancesCreated", "passesReceived", "intoFinalThird"),
+        followed,
+      );
+      needs(
+        "both followed",
+        isOneOf("possession", "ballsWon", "setPiece", "afterLoss", "openPlay", "lossesToShots"),
+        () => [own, other].every((team) => !team.alone && covered.every(team.isFollowed)),
+      );
+      needs("a corner", isOneOf("setPiece", "openPlay"), () =>
+        all.some((it) => it.actionTypeId === "corner"),
+      );
+      needs("a true loss", isOneOf("losses"), () =>
+        own.events.some((it) => it.actionTypeId === "pass" && it.adjective === "inaccurate"),
+      );
+      needs(
+        "both outcomes",
+        rated,
+        () => listed({ outcome: "success" })[0] && listed({ outcome: "failure" })[0],
+      );
+      needs("following, for a 0", reading.count === 0 && !isOneOf("shots"), followed);
+      needs("places", zone ?? reading.xg, () => {
+        const events = listed({});
+        return events.filter((it) => "x" in it && it.x !== null).length >= 0.75 * events.length;
+      });
+      needs("his name", own.alone && figure !== "scored", () => playerId === own.alone);
+    }
+  }
+  expect(needed.size).toBe(9);
 });
 
 test("actions, adjectives, players and the timeline each add up to the team's events", () => {
@@ -156,26 +276,6 @@ test("actions, adjectives, players and the timeline each add up to the team's ev
 test("only adjectives that have events are listed, and then the events with none", () => {
   const { all } = selectStatistics(tagged(match, {}, { adjective: "blocked" }), null);
   expect(variantsOf(all, shot).map((variant) => variant?.key)).toEqual(["blocked", undefined]);
-});
-
-test("what was never tagged is left out of the summary, but no shot is a 0", () => {
-  const { sides, figures, others } = summarise(
-    tagged(
-      match,
-      { side: "home" },
-      { side: "home", actionTypeId: "pass", adjective: "inaccurate" },
-      { side: "away", actionTypeId: "foul" },
-    ),
-    null,
-  );
-  expect(sides).toEqual(["home", "away"]);
-  expect(figures.map(({ key, home, away }) => [key, home?.count, away?.count])).toEqual([
-    ["shots", 1, 0],
-    ["passes", 1, undefined],
-    ["passRate", 1, undefined],
-    ["losses", 1, undefined],
-  ]);
-  expect(others.map(({ action }) => action.id)).toEqual(["foul"]);
 });
 
 test("an own goal is no shot, and is listed for the side that it counts for", () => {

@@ -89,11 +89,10 @@ export function summarise(tables: Tables): Summary {
   );
   const isShown = (row: Row): boolean =>
     sides.some((side) => {
-      const question = "subject" in row ? row.subject : MEASURES[row.key];
-      const reading = figureOf(tables, { side, ...question });
-      const isNoShot = row.key === "shots" && coverage[side].timed.length + coverage[side].followed.length > 0;
-      if (!reading || (reading.count === 0 && !isNoShot)) return false;
-      return row.key !== "xg" || read(tables, row, { side, span: null }) !== null;
+      const reading = read(tables, row, { side, span: null });
+      const { timed, followed } = coverage[side];
+      const mayBeNil = row.key === "shots" && timed.length + followed.length > 0;
+      return reading !== null && (reading.count > 0 || mayBeNil);
     });
   const shown = (keys: Measure[]): Row[] => keys.map((key) => ({ key })).filter(isShown);
   const counted = (action: ActionType): Row => ({
@@ -106,10 +105,13 @@ export function summarise(tables: Tables): Summary {
   );
   const always = (id: string): Row[] => actions.filter((each) => each.id === id).map(counted);
 
-  const hasOutcomes = sides.some((side) => measure(tables, "onTarget", { side, span: null }));
-  const hasShots = shown(["shots"]).length > 0 && countOf(whole.all, MEASURES.shots).count > 0;
+  const hasOutcomes = sides.some(
+    (side) =>
+      countOf(whole[side].team, MEASURES.shots).count > 0 &&
+      measure(tables, "onTarget", { side, span: null }),
+  );
   const leading = LEADING.filter((key) =>
-    key === "onTarget" || key === "offTarget" ? hasShots && hasOutcomes : isShown({ key }),
+    key === "onTarget" || key === "offTarget" ? hasOutcomes : isShown({ key }),
   );
   const passing = shown(PASSING);
   const hasInto = passing.some(({ key }) => key === "intoFinalThird");
@@ -124,7 +126,9 @@ export function summarise(tables: Tables): Summary {
   const hasContests = actions.some(
     ({ id, kind }) =>
       kind === "duel" ||
-      (kind === "dribble" && countOf(whole.all, { actionId: id, figure: "losses" }).count < countOf(whole.all, { actionId: id }).count),
+      (kind === "dribble" &&
+        countOf(whole.all, { actionId: id, figure: "losses" }).count <
+          countOf(whole.all, { actionId: id }).count),
   );
   const pinned = pinnedActions(tables);
   const unpinned = actions.filter((action) => !pinned.includes(action));

@@ -35,7 +35,12 @@ export function playedMatch(seed: number): Tables {
     while (clockMs < 45 * MINUTE) {
       if (depth > 0.8 && dice.chance(0.25)) {
         if (dice.chance(0.3)) add("corner");
-        const outcome = dice.any(["goal", "blocked", ...times(3, "onTarget"), ...times(5, "offTarget")]);
+        const outcome = dice.any([
+          "goal",
+          "blocked",
+          ...times(3, "onTarget"),
+          ...times(5, "offTarget"),
+        ]);
         add("shot", outcome);
         if (outcome === "onTarget") add("save", "routine", otherSide(side));
         turn();
@@ -64,7 +69,9 @@ const isKeyMoment = (event: MatchEvent) =>
   isShot(event) || ["cross", "corner"].includes(event.actionTypeId);
 const isLoss = ({ actionTypeId, adjective }: MatchEvent) =>
   actionTypeId === "ballLost" ||
-  (actionTypeId === "dribble" ? adjective === "lost" : adjective === "inaccurate" && actionTypeId !== "corner");
+  (actionTypeId === "dribble"
+    ? adjective === "lost"
+    : adjective === "inaccurate" && actionTypeId !== "corner");
 
 /** Five ways in which people tag only a part of a match. */
 export function partialRecords(full: Tables) {
@@ -94,6 +101,8 @@ export function partialRecords(full: Tables) {
       ),
     },
     firstHalf: only((event) => event.period === 1 || isShot(event)),
-    shotsAndLosses: only((event) => isGoal(event) || (isHome(event) && (isShot(event) || isLoss(event)))),
+    shotsAndLosses: only(
+      (event) => isGoal(event) || (isHome(event) && (isShot(event) || isLoss(event))),
+    ),
   };
 }

@@ -14,6 +14,11 @@ export async function expectTexts(
   }
 }
 
+/** None of these shows a digit, if it is there at all. Call it once the page is drawn whole. */
+export async function expectNoFigure(analyst: Analyst, testIds: RegExp) {
+  await expect(analyst.find(testIds).filter({ hasText: /\d/ }), String(testIds)).toHaveCount(0);
+}
+
 /** In the page: scrolls a recycled list from top to foot, and gathers the numbers that come by. */
 async function gatherNumbers(list: Element, prefix: string) {
   const frames = async () => {
@@ -43,6 +48,13 @@ function numbersIn(analyst: Analyst, listId: string, prefix: string) {
 export async function expectCounts(analyst: Analyst, counts: Record<string, number>) {
   await analyst.tap("view-counts", "counts-teams");
   await expect.poll(() => numbersIn(analyst, "count-list", "count-")).toMatchObject(counts);
+}
+
+/** With Statistics open: a team's numbers in Counts, by testID. A dash is `NaN`. */
+export async function countsOf(analyst: Analyst, side: Side) {
+  await analyst.tap("view-counts", "counts-teams");
+  await expect(analyst.find(`total-${side}`)).toBeVisible();
+  return numbersIn(analyst, "count-list", `count-${side}-`);
 }
 
 const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);

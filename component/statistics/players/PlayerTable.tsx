@@ -46,7 +46,9 @@ export function PlayerTable({ review, side, onRate }: Props): ReactElement {
     const [figures, whose] = [tableFigures(tables, side), { side, span }];
     return {
       all: figures,
-      players: playerLines(tables, whose, now, figures).filter(({ member }) => !alone || member.id === alone.id),
+      players: playerLines(tables, whose, now, figures).filter(
+        ({ member }) => !alone || member.id === alone.id,
+      ),
       team: readingsOf(tables, figures, whose),
     };
   }, [tables, side, span, now, alone]);
