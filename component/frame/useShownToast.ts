@@ -5,7 +5,7 @@ import { dismissToast, useToast, type Toast } from "@/state/core/toast";
 const SHOWN_MS = 8000;
 
 /** The toast, for as long as the caller's screen is the one in front. */
-export function useShownToast(_docked?: boolean): Toast | null {
+export function useShownToast(): Toast | null {
   const focused = useIsFocused();
   return useToast(({ toast }) => (focused ? toast : null));
 }

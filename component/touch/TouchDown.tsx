@@ -8,7 +8,7 @@ import { useFingers } from "./useFingers";
 
 const PRESSED = 0.6;
 
-export type TouchDownProps = Pick<ViewProps, "accessibilityHint"> & {
+type Props = Pick<ViewProps, "accessibilityHint"> & {
   /** Given for a button that is on or off. */
   chosen?: boolean;
   onTouch: () => void;
@@ -26,7 +26,7 @@ export type TouchDownProps = Pick<ViewProps, "accessibilityHint"> & {
  * A button of a tagging screen. It acts as the finger lands, so a sliding or lingering tap still
  * counts, and it works whatever other fingers are doing.
  */
-export function TouchDown(props: TouchDownProps): ReactElement {
+export function TouchDown(props: Props): ReactElement {
   const { onTouch, label, chosen, waits, repeats, style, ...rest } = props;
   const view = useRef<View>(null);
   const [opacity] = useState(() => new Animated.Value(1));

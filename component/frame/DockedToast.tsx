@@ -1,1 +1,0 @@
-export { ToastBar as DockedToast } from "./ToastBar";

@@ -1,1 +1,0 @@
-export { IconButton as TouchIcon } from "./IconButton";

@@ -1,1 +1,0 @@
-export { Pill as TouchPill } from "./Pill";
