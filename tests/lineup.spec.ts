@@ -59,6 +59,19 @@ test("a status that a substitution needs is refused, and mended through it", asy
   await expect(analyst.find("lineup-home-9")).toHaveText(/Reserve · ST$/);
 });
 
+test("after kickoff, a tap or a smaller side says whose minutes go, and can be undone", async ({
+  analyst,
+}) => {
+  const before = { ...sampleMatch(), substitutions: [] };
+  await analyst.open(before);
+  await analyst.tap("open-lineup", "lineup-home-10");
+  await expect(analyst.find("toast")).toContainText(/Mbappé 0 instead of 90.*events? by Mbappé/);
+  await analyst.tap("toast-action", "open-pitch", "shape", "size-10", "shape-4-4-1");
+  await expect(analyst.find("toast")).toContainText(/4-4-1.*0 instead of 90/);
+  await analyst.tap("toast-action");
+  await expect.poll(() => analyst.stored()).toEqual(before);
+});
+
 test("a formation is saved for the ticked team only, and opens its next match", async ({
   analyst,
 }) => {

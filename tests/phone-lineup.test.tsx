@@ -39,6 +39,8 @@ test("a pasted sheet sets a lineup, whose shirts swap on the pitch", async () =>
   await tap("open-lineup", "paste-away");
   fireEvent.changeText(screen.getByTestId("sheet-text"), CROATIA);
   expect(screen.getByTestId("sheet-summary")).toHaveTextContent(/14 players · 11 starters/);
+  await tap("sheet-player-20", "sheet-who-12", "sheet-is-new");
+  expect(screen.getByTestId("sheet-summary")).toHaveTextContent(/13 players.*New: Kalinić/);
   await tap("confirm", "open-pitch", "pitch-team-away", "spot-away-17", "spot-away-9");
   expect(member(await stored(), "away", 9)).toMatchObject({ status: "starter", role: "ST" });
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { emptyMatch, member } from "./support/matches";
+import { emptyMatch, member, sampleMatch } from "./support/matches";
 import { launch, stored, tap } from "./support/phone";
 
 test("a club is imported, and one of its players renamed", async () => {
@@ -28,4 +28,28 @@ test("Settings sets the default player", async () => {
   expect((await stored()).settings).toMatchObject([
     { defaultPlayerId: member(tables, "away", 10).id },
   ]);
+});
+
+test("a player is added by his number alone, and is called after the next one", async () => {
+  await launch();
+  await tap("open-teams", "add-team");
+  fireEvent.changeText(screen.getByTestId("team-name"), "Visitors");
+  await tap("add-player");
+  await tap("confirm");
+  expect((await stored()).players).toMatchObject([{ number: 1, name: "Player 1" }]);
+  await tap("shirt-1");
+  fireEvent.changeText(screen.getByTestId("player-number"), "40");
+  await tap("confirm");
+  expect((await stored()).players).toMatchObject([{ number: 40, name: "Player 40" }]);
+});
+
+test("another name for a player with entries says whose they become, and can be undone", async () => {
+  const before = sampleMatch();
+  await launch(before);
+  await tap("open-teams", "team-France", "shirt-6");
+  fireEvent.changeText(screen.getByTestId("player-name"), "Ada Quill");
+  await tap("confirm");
+  expect(await screen.findByTestId("toast")).toHaveTextContent(/from Pogba to Quill/);
+  await tap("toast-action");
+  expect((await stored()).players).toEqual(before.players);
 });

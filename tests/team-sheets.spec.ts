@@ -1,6 +1,6 @@
 import { countTaps, kickOff } from "./support/kickoff";
-import { emptyMatch, member } from "./support/matches";
-import { CROATIA, FRANCE } from "./support/sheets";
+import { emptyMatch, member, sampleMatch } from "./support/matches";
+import { CROATIA, FRANCE, NEXT_WEEK } from "./support/sheets";
 import { expect, test } from "./support/test";
 
 test("from a fresh install, two pasted sheets reach kickoff within 18 taps", async ({
@@ -51,17 +51,77 @@ test("a sheet pasted into a lineup shows its faults, updates the squad, and can 
 
   await analyst.type("sheet-text", "1 Lloris\nVarane\n1 Areola\n100 Pogba\n7 Mbappé\n30 De Bruyne");
   await expect(analyst.find("sheet-fault")).toContainText([
-    "no shirt number",
-    "used twice, first by Lloris",
+    "used twice, first by 1 Lloris",
     "from 1 to 99",
   ]);
   await expect(analyst.page.getByRole("alert")).toHaveCount(0);
-  await expect(analyst.find("sheet-player-7")).toContainText("Wore 10 until now");
-  await expect(analyst.text("Antoine Griezmann is not on the sheet")).toBeVisible();
+  await expect(analyst.find("sheet-summary")).toContainText(
+    "New: De BruyneRenumbered: Mbappé from 10 to 7, Griezmann from 7 to 10",
+  );
+  await expect(analyst.find("sheet-player-7")).toContainText(
+    "Antoine Griezmann is not on the sheet",
+  );
   await analyst.tap("confirm");
-  await expect(analyst.find("starters-home")).toHaveText("3/11");
-  await expect(analyst.find("lineup-home-30")).toContainText("De BruyneStarter");
+  await expect(analyst.find("starters-home")).toHaveText("11/11");
+  await expect(analyst.find("lineup-home-30")).toContainText("De BruyneOut");
   expect(member(await analyst.stored(), "home", 7).id).toBe(member(before, "home", 10).id);
   await analyst.tap("toast-action");
   await expect.poll(() => analyst.stored()).toEqual(before);
+});
+
+test("in the preview, lines are ticked and unticked, and a misspelt scorer is said to be himself", async ({
+  analyst,
+}) => {
+  const before = sampleMatch();
+  await analyst.open(before);
+  await analyst.tap("open-lineup", "paste-home");
+  await analyst.type("sheet-text", "Meet 15 mins before kick off\n10 Mbape\n30 Quill\nRenner");
+  await expect(analyst.find("sheet-summary")).toContainText("New: Mbape, Quill");
+  await analyst.tap("sheet-player-30", "sheet-who-10", "sheet-is-10");
+  await analyst.press(analyst.find("sheet-fault").filter({ hasText: "Renner" }));
+  await expect(analyst.find("sheet-summary")).toContainText(
+    "New: RennerRenamed: Kylian Mbappé to Mbape",
+  );
+  await analyst.tap("confirm");
+  await expect(analyst.find("lineup-home-24")).toContainText("Renner");
+  const tables = await analyst.stored();
+  expect(member(tables, "home", 10)).toMatchObject({
+    id: member(before, "home", 10).id,
+    name: "Mbape",
+  });
+  expect(tables.players).toHaveLength(before.players.length + 1);
+});
+
+test("the opponent's sheet is named at the top, asked about, and can go to him instead", async ({
+  analyst,
+}) => {
+  const before = emptyMatch();
+  await analyst.open(before);
+  await analyst.tap("open-lineup", "paste-home");
+  await analyst.type("sheet-text", CROATIA);
+  await expect(analyst.find("sheet-warning")).toContainText("looks like the sheet of Croatia");
+  await analyst.tap("confirm");
+  await expect(analyst.page.getByRole("dialog")).toContainText("Add these players to France?");
+  await analyst.answer("cancel");
+  await analyst.tap("sheet-other-team");
+  await expect(analyst.find("sheet-warning")).toBeHidden();
+  await analyst.tap("confirm");
+  await expect(analyst.find("toast")).toContainText("Saved 14 players");
+  expect((await analyst.stored()).players).toEqual(before.players);
+});
+
+test("after kickoff a sheet changes the lineup only if asked, and says whose minutes go", async ({
+  analyst,
+}) => {
+  await analyst.open({ ...sampleMatch(), substitutions: [] });
+  await analyst.tap("open-lineup", "paste-home");
+  await analyst.type("sheet-text", NEXT_WEEK);
+  await expect(analyst.find("sheet-summary")).toHaveText("11 players");
+  await analyst.tap("first-eleven");
+  await expect(analyst.find("sheet-summary")).toContainText(
+    "Into the side: FekirOut of the side: Giroud",
+  );
+  await expect(analyst.find("sheet-warning")).toContainText(
+    "Giroud 0 instead of 90; Fekir 90 instead of 0",
+  );
 });

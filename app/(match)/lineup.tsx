@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { LineupFooter } from "@/component/match/lineup/LineupFooter";
@@ -9,6 +9,7 @@ import { SquadColumn } from "@/component/match/lineup/SquadColumn";
 import { SquadHeading } from "@/component/match/lineup/SquadHeading";
 import { Button } from "@/component/ui/Button";
 import { kitsOf } from "@/component/ui/kits";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { selectMatch } from "@/rules/core/currentMatch";
 import { SIDES } from "@/rules/core/model";
 import { selectSquads } from "@/rules/match/squads";

@@ -16,6 +16,7 @@ import { TeamDetails } from "@/component/teams/TeamDetails";
 import { useTeamForm } from "@/component/teams/useTeamForm";
 import { Button } from "@/component/ui/Button";
 import { List } from "@/component/ui/List";
+import { STILL_IF_IT_FITS } from "@/component/ui/ScrollView";
 import { Section } from "@/component/ui/Section";
 import { findRow } from "@/rules/core/change";
 import type { Player, Side } from "@/rules/core/model";
@@ -24,7 +25,7 @@ import { useTables } from "@/state/core/tables";
 import { saveTeamWithSheet } from "@/state/teams/teamSheet";
 
 function Scroller(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={48} {...props} />;
+  return <KeyboardAwareScrollView {...STILL_IF_IT_FITS} bottomOffset={48} {...props} />;
 }
 
 /** With `chosenFor`, the new team is that side's in Match setup as soon as it is saved. */
@@ -41,7 +42,10 @@ export function TeamEditorScreen({ route: { params } }: Props): ReactElement {
     next: picked && (() => navigation.dispatch(StackActions.popTo("MatchSetup", { picked }))),
     onInvalid: () => list.current?.scrollToTop(),
   });
-  const [color, sheet] = useWatch({ control: form.control, name: ["color", "sheet"] });
+  const [name, color, sheet] = useWatch({
+    control: form.control,
+    name: ["name", "color", "sheet"],
+  });
   const squad = useTables(useShallow((tables) => playersOf(tables, teamId)));
   const exists = useTables((tables) => findRow(tables.teams, teamId) !== undefined);
   const previewing = sheet.trim() !== "";
@@ -54,7 +58,7 @@ export function TeamEditorScreen({ route: { params } }: Props): ReactElement {
       >
         {pasting ? (
           <FormProvider {...form}>
-            <SheetFields squad={squad} color={color} />
+            <SheetFields teamId={teamId} teamName={name} into="team" color={color} />
           </FormProvider>
         ) : (
           <Button

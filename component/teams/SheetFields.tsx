@@ -1,26 +1,40 @@
 import { useMemo, type ReactElement } from "react";
-import { useController, useFormContext, useWatch } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { FormText } from "@/component/form/FormText";
-import type { Player } from "@/rules/core/model";
-import type { PastedSheet } from "@/rules/teams/sheet/form";
-import { LONGEST_SHEET, readSheet, USUAL_STARTERS } from "@/rules/teams/sheet/sheet";
-import { SheetPreview } from "./SheetPreview";
+import { withChoice, type PastedSheet } from "@/rules/teams/sheet/form";
+import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
+import { useTables } from "@/state/core/tables";
+import { previewSheet, type SheetTarget } from "@/state/teams/teamSheet";
+import { SheetRows } from "./SheetRows";
+import { SheetSummary } from "./SheetSummary";
 
 /** Room for the whole example, in large text too. */
 const ROOMY = { minHeight: 140 };
 
-type Props = { squad: readonly Player[]; color: string };
+type Props = SheetTarget & {
+  color: string;
+  /** Given where the sheet can go to the opponent instead. */
+  onOtherTeam?: (teamId: string) => void;
+};
 
-/** The text of a team sheet and what it will do to `squad`. It stands in a `FormProvider`. */
-export function SheetFields({ squad, color }: Props): ReactElement {
+/** The text of a team sheet, and what it will do to the team. It stands in a `FormProvider`. */
+export function SheetFields({ teamId, teamName, into, color, onOtherTeam }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control } = useFormContext<PastedSheet>();
-  const text = useWatch({ control, name: "sheet" });
-  const { field: firstEleven } = useController({ control, name: "firstElevenStart" });
-  const sheet = useMemo(() => readSheet(text, firstEleven.value), [text, firstEleven.value]);
+  const { control, setValue } = useFormContext<PastedSheet>();
+  const [sheet, choices, setsLineup] = useWatch({
+    control,
+    name: ["sheet", "choices", "setsLineup"],
+  });
+  const tables = useTables();
+  const preview = useMemo(
+    () => previewSheet(tables, { teamId, teamName, into }, { sheet, choices, setsLineup }),
+    [tables, teamId, teamName, into, sheet, choices, setsLineup],
+  );
+  const { plan } = preview;
+  const lineupLabel = plan.isLate ? "late" : plan.side?.byHeadings ? "named" : "first";
   return (
     <View className="gap-2">
       <FormText
@@ -33,17 +47,27 @@ export function SheetFields({ squad, color }: Props): ReactElement {
         autoFocus
         autoCorrect={false}
         testID="sheet-text"
-        {...(text.length > LONGEST_SHEET && { error: t("teams.sheet.tooLong") })}
+        {...(sheet.length > LONGEST_SHEET && { error: t("teams.sheet.tooLong") })}
       />
-      {sheet.players.length > 0 && !sheet.namesStarters && (
-        <CheckRow
-          label={t("teams.sheet.firstStart", { starters: USUAL_STARTERS })}
-          value={firstEleven.value}
-          onChange={firstEleven.onChange}
-          testID="first-eleven"
-        />
+      {plan.rows.length > 0 && (
+        <View className="gap-2" testID="sheet-preview">
+          <SheetSummary preview={preview} onOtherTeam={onOtherTeam} />
+          {plan.side && (
+            <CheckRow
+              label={t(`teams.sheet.lineup.${lineupLabel}`, { starters: plan.side.size })}
+              value={plan.setsLineup}
+              onChange={(value) => setValue("setsLineup", value)}
+              testID="first-eleven"
+            />
+          )}
+          <SheetRows
+            plan={plan}
+            teamId={teamId}
+            color={color}
+            onChoose={(choice) => setValue("choices", withChoice(choices, choice))}
+          />
+        </View>
       )}
-      {sheet.lines.length > 0 && <SheetPreview sheet={sheet} squad={squad} color={color} />}
     </View>
   );
 }

@@ -5,13 +5,13 @@ import { unusedKit } from "@/component/ui/kits";
 import { randomId } from "@/device/ids";
 import { findRow } from "@/rules/core/change";
 import { suggestCode } from "@/rules/teams/codes";
-import { teamEditorForm, type EditedTeam } from "@/rules/teams/sheet/form";
+import { NO_SHEET, teamEditorForm, type EditedTeam } from "@/rules/teams/sheet/form";
 import { useTables } from "@/state/core/tables";
 
 function startingValues(teamId: string): EditedTeam {
   const { teams } = useTables.getState();
   const { name = "", code = "", color = unusedKit(teams) } = findRow(teams, teamId) ?? {};
-  return { name, code, color, sheet: "", firstElevenStart: false };
+  return { name, code, color, ...NO_SHEET };
 }
 
 /** The form of an existing team, or of a new one, which has its id before it is first saved. */

@@ -1,5 +1,6 @@
 import { LIMITS } from "@/rules/core/model";
 import { LONGEST_SHIRT_NAME } from "@/rules/teams/players";
+import { MOST_LINES } from "@/rules/teams/sheet/scan";
 import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
 
 export const teams = {
@@ -54,7 +55,33 @@ export const teams = {
     paste: "Paste a team sheet",
     label: "Team sheet",
     example: "1 Hugo Lloris GK\n4 Raphaël Varane DF\nSubstitutes\n12 Corentin Tolisso",
-    firstStart: "The first {{starters}} start",
+    lineup: {
+      first: "The first {{starters}} start",
+      named: "Take who starts from the sheet",
+      late: "Also change who started the match",
+    },
+    change: {
+      added: "New: {{list}}",
+      renumbered: "Renumbered: {{list}}",
+      renamed: "Renamed: {{list}}",
+      comeIn: "Into the side: {{list}}",
+      goOut: "Out of the side: {{list}}",
+      number: "{{name}} from {{from}} to {{to}}",
+      name: "{{from}} to {{to}}",
+      andMore: "{{list}} and {{more}} more",
+    },
+    opponents:
+      "This looks like the sheet of {{team}}: {{known}} of its {{names}} names are in that squad.",
+    strangers:
+      "This may be another team’s sheet: the squad of {{team}} has {{known}} of its {{names}} names.",
+    useFor: "Use it for {{team}}",
+    mistakeTitle: "Add these players to {{team}}?",
+    ask: "Who?",
+    who: "Who is {{name}}?",
+    whoHint:
+      "A player of the squad keeps his notes and entries, and takes this line’s name and number.",
+    unshown_one: "{{count, number}} more line is left out.",
+    unshown_other: "{{count, number}} more lines are left out.",
     starters_one: "{{count}} starter",
     starters_other: "{{count}} starters",
     leftOut_one: "{{count}} line left out",
@@ -68,9 +95,15 @@ export const teams = {
       "A new player with no position gets the usual one for his number or his place in the formation. You can move him on the pitch.",
     saved_one: "Saved {{count}} player from the sheet",
     saved_other: "Saved {{count}} players from the sheet",
-    noPlayers: "No player was found. Give each a shirt number and a name, such as 7 Saka.",
+    noPlayers: "No player was found. Write one to a line, such as 7 Saka, or tick a line below.",
+    cut: `Only the first ${MOST_LINES} lines or names were read. Paste just the team sheet.`,
     tooLong: `That is too long for a team sheet. Paste at most ${LONGEST_SHEET.toLocaleString("en")} characters.`,
     fault: {
+      unticked: "Left out",
+      remark: "Left out: it reads like a remark",
+      repeated: "Left out: already listed as {{name}}",
+      namesakes: "Left out: the name fits more than one player. Say who it is",
+      noRoom: "Left out: the squad has no shirt left",
       notPlayer: "Left out: not a player",
       noNumber: "Left out: no shirt number",
       manyNumbers: "Left out: more than one number",

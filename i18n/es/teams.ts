@@ -1,6 +1,7 @@
 import type { teams as english } from "@/i18n/en/teams";
 import { LIMITS } from "@/rules/core/model";
 import { LONGEST_SHIRT_NAME } from "@/rules/teams/players";
+import { MOST_LINES } from "@/rules/teams/sheet/scan";
 import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
 
 export const teams = {
@@ -56,7 +57,33 @@ export const teams = {
     paste: "Pegar lista de jugadores",
     label: "Lista de jugadores",
     example: "1 Hugo Lloris POR\n4 Raphaël Varane DEF\nSuplentes\n12 Corentin Tolisso",
-    firstStart: "Los {{starters}} primeros son titulares",
+    lineup: {
+      first: "Los {{starters}} primeros son titulares",
+      named: "Tomar los titulares de la lista",
+      late: "Cambiar también quién empezó el partido",
+    },
+    change: {
+      added: "Nuevos: {{list}}",
+      renumbered: "Cambian de dorsal: {{list}}",
+      renamed: "Cambian de nombre: {{list}}",
+      comeIn: "Entran de titulares: {{list}}",
+      goOut: "Dejan de ser titulares: {{list}}",
+      number: "{{name}} del {{from}} al {{to}}",
+      name: "de {{from}} a {{to}}",
+      andMore: "{{list}} y {{more}} más",
+    },
+    opponents:
+      "Parece la lista de {{team}}: {{known}} de sus {{names}} nombres están en esa plantilla.",
+    strangers:
+      "Puede ser la lista de otro equipo: la plantilla de {{team}} tiene {{known}} de sus {{names}} nombres.",
+    useFor: "Usarla para {{team}}",
+    mistakeTitle: "¿Añadir estos jugadores a {{team}}?",
+    ask: "¿Quién?",
+    who: "¿Quién es {{name}}?",
+    whoHint:
+      "Un jugador de la plantilla conserva sus notas y entradas, y toma el nombre y el dorsal de esta línea.",
+    unshown_one: "Se omite {{count, number}} línea más.",
+    unshown_other: "Se omiten {{count, number}} líneas más.",
     starters_one: "{{count}} titular",
     starters_other: "{{count}} titulares",
     leftOut_one: "{{count}} línea omitida",
@@ -70,9 +97,16 @@ export const teams = {
       "Un jugador nuevo sin posición recibe la habitual de su dorsal o de su puesto en la formación. Puedes moverlo en el campo.",
     saved_one: "{{count}} jugador guardado de la lista",
     saved_other: "{{count}} jugadores guardados de la lista",
-    noPlayers: "No se encontró ningún jugador. Pon a cada uno dorsal y nombre, como 7 Saka.",
+    noPlayers:
+      "No se encontró ningún jugador. Escribe uno por línea, como 7 Saka, o marca una línea de abajo.",
+    cut: `Solo se leyeron las primeras ${MOST_LINES} líneas o nombres. Pega solo la lista.`,
     tooLong: `Es demasiado largo para una lista de jugadores. Pega como máximo ${LONGEST_SHEET.toLocaleString("es")} caracteres.`,
     fault: {
+      unticked: "Omitida",
+      remark: "Omitida: parece un comentario",
+      repeated: "Omitida: ya aparece como {{name}}",
+      namesakes: "Omitida: el nombre vale para más de un jugador. Indica quién es",
+      noRoom: "Omitida: no quedan dorsales en la plantilla",
       notPlayer: "Omitida: no es un jugador",
       noNumber: "Omitida: falta el dorsal",
       manyNumbers: "Omitida: hay más de un número",

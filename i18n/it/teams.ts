@@ -1,6 +1,7 @@
 import type { teams as english } from "@/i18n/en/teams";
 import { LIMITS } from "@/rules/core/model";
 import { LONGEST_SHIRT_NAME } from "@/rules/teams/players";
+import { MOST_LINES } from "@/rules/teams/sheet/scan";
 import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
 
 export const teams = {
@@ -56,7 +57,33 @@ export const teams = {
     paste: "Incolla una distinta",
     label: "Distinta",
     example: "1 Hugo Lloris POR\n4 Raphaël Varane DIF\nPanchina\n12 Corentin Tolisso",
-    firstStart: "I primi {{starters}} sono titolari",
+    lineup: {
+      first: "I primi {{starters}} sono titolari",
+      named: "Prendi i titolari dalla distinta",
+      late: "Cambia anche chi ha iniziato la partita",
+    },
+    change: {
+      added: "Nuovi: {{list}}",
+      renumbered: "Cambiano numero: {{list}}",
+      renamed: "Cambiano nome: {{list}}",
+      comeIn: "Entrano tra i titolari: {{list}}",
+      goOut: "Escono dai titolari: {{list}}",
+      number: "{{name}} da {{from}} a {{to}}",
+      name: "da {{from}} a {{to}}",
+      andMore: "{{list}} e altri {{more}}",
+    },
+    opponents:
+      "Sembra la distinta di {{team}}: {{known}} dei suoi {{names}} nomi sono in quella rosa.",
+    strangers:
+      "Forse è la distinta di un’altra squadra: la rosa di {{team}} ha {{known}} dei suoi {{names}} nomi.",
+    useFor: "Usala per {{team}}",
+    mistakeTitle: "Aggiungere questi giocatori a {{team}}?",
+    ask: "Chi?",
+    who: "Chi è {{name}}?",
+    whoHint:
+      "Un giocatore della rosa conserva note e voci, e prende il nome e il numero di questa riga.",
+    unshown_one: "È esclusa ancora {{count, number}} riga.",
+    unshown_other: "Sono escluse altre {{count, number}} righe.",
     starters_one: "{{count}} titolare",
     starters_other: "{{count}} titolari",
     leftOut_one: "{{count}} riga esclusa",
@@ -70,9 +97,16 @@ export const teams = {
       "Un nuovo giocatore senza ruolo riceve quello abituale del suo numero o del suo posto nel modulo. Puoi spostarlo in campo.",
     saved_one: "Salvato {{count}} giocatore dalla distinta",
     saved_other: "Salvati {{count}} giocatori dalla distinta",
-    noPlayers: "Nessun giocatore trovato. Dai a ognuno numero e nome, come 7 Saka.",
+    noPlayers:
+      "Nessun giocatore trovato. Scrivine uno per riga, come 7 Saka, o spunta una riga qui sotto.",
+    cut: `Sono state lette solo le prime ${MOST_LINES} righe o nomi. Incolla solo la distinta.`,
     tooLong: `È troppo lungo per una distinta. Incolla al massimo ${LONGEST_SHEET.toLocaleString("it")} caratteri.`,
     fault: {
+      unticked: "Esclusa",
+      remark: "Esclusa: sembra un commento",
+      repeated: "Esclusa: compare già come {{name}}",
+      namesakes: "Esclusa: il nome vale per più di un giocatore. Indica chi è",
+      noRoom: "Esclusa: la rosa non ha più maglie libere",
       notPlayer: "Esclusa: non è un giocatore",
       noNumber: "Esclusa: manca il numero di maglia",
       manyNumbers: "Esclusa: c’è più di un numero",

@@ -85,6 +85,7 @@ export type Consequences = Credit & {
 
 function meaningsIn(tables: Tables, { entriesOf }: Reading): Map<number, string> {
   const actions = new Map(tables.actionTypes.map((action) => [action.id, action]));
+  const asTagged = new Set(tables.events);
   return new Map(
     entriesOf(tables)
       .filter(isEvent)
@@ -92,7 +93,8 @@ function meaningsIn(tables: Tables, { entriesOf }: Reading): Map<number, string>
         const action = actions.get(event.actionTypeId);
         const outcome = action && findAdjective(action, event.adjective)?.outcome;
         const goal = action && goalOf(event, action);
-        return [event.id, [action?.id, action?.kind, outcome, goal].join()];
+        const readAs = asTagged.has(event) ? "" : action?.id;
+        return [event.id, [readAs, action?.kind, outcome, goal].join()];
       }),
   );
 }

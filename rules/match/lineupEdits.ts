@@ -21,7 +21,7 @@ import { required } from "@/rules/core/refusal";
 import { compareMoments, type MatchTime } from "@/rules/core/time";
 import { roleCodeOf, stationOf } from "@/rules/teams/roles";
 import { checkHistory, lineupAt, statusIn } from "./lineup";
-import { blankMatchPlayer, type LineupChoice } from "./match";
+import { blankMatchPlayer } from "./match";
 import { placesOf } from "./places";
 import { findMember, selectSquads, type Member, type Squad } from "./squads";
 
@@ -103,32 +103,6 @@ export function cycleStatus(tables: Tables, playerId: string): Change {
   const stepped = { matchPlayers: { put: [{ ...matchPlayerOf(tables, playerId), status }] } };
   const change = mergeChanges(stepped, handOverPlace(tables, { ...member, status }));
   return checkHistory(tables, keepingShirts(tables, change));
-}
-
-/**
- * Sets a team's whole kickoff lineup: whoever it leaves out is out. If the same players start and
- * it gives them no places, they keep those that they have.
- */
-export function changeLineup(
-  tables: Tables,
-  teamId: string,
-  lineup: readonly LineupChoice[],
-): Change {
-  const rows = tables.players
-    .filter((player) => player.teamId === teamId)
-    .map(({ id }) => ({
-      row: matchPlayerOf(tables, id),
-      choice: lineup.find(({ playerId }) => playerId === id),
-    }));
-  const sameStarters = rows.every(
-    ({ row, choice }) => (row.status === "starter") === (choice?.status === "starter"),
-  );
-  const put = rows.map(({ row: { place: had, ...row }, choice }): MatchPlayer => {
-    const role = choice?.role || row.role;
-    const place = choice?.place ?? (sameStarters && role === row.role ? had : undefined);
-    return { ...row, status: choice?.status ?? "out", role, ...(place && { place }) };
-  });
-  return checkHistory(tables, { matchPlayers: { put } });
 }
 
 /** Makes reserves of all who are out. */

@@ -1,105 +1,67 @@
 import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
-import { newId, type Creation } from "@/rules/core/creation";
 import { selectMatch } from "@/rules/core/currentMatch";
-import type { Player, Position, Tables } from "@/rules/core/model";
+import type { MatchPlayer, Tables, Team } from "@/rules/core/model";
 import { FieldRefusal, required } from "@/rules/core/refusal";
-import { playersOf, usualPosition } from "@/rules/teams/players";
-import { ROLES } from "@/rules/teams/roles";
-import { linesOf, type Spot } from "@/rules/teams/shapes";
-import { matchSquad } from "@/rules/teams/sheet/matching";
-import type { Sheet, SheetPlayer } from "@/rules/teams/sheet/sheet";
+import { isUnnamed } from "@/rules/teams/names";
+import { playersOf } from "@/rules/teams/players";
+import { goesBy, knownAs } from "@/rules/teams/sheet/matching";
 import { isInMatch } from "@/rules/teams/teams";
-import { changeLineup } from "./lineupEdits";
-import type { LineupChoice } from "./match";
-import { spotsFor } from "./shaping";
+import { checkHistory } from "./lineup";
+import { keepingShirts, matchPlayerOf } from "./lineupEdits";
+import { choiceOf } from "./match";
+import { shapeOf } from "./shaping";
+import { startersOf, type Picked } from "./sheetLineup";
+import type { LineupChange, Plan } from "./sheetPlan";
 
-/** A line of the sheet, and the player that it makes or updates. */
-type Entry = { line: SheetPlayer; player: Player };
-
-/** The sheet's formation, if it has as many players as start. */
-export function shapeOfSheet({ shape, players }: Sheet): string | undefined {
-  const starters = players.filter(({ status }) => status === "starter");
-  return shape && linesOf(shape).flat().length === starters.length ? shape : undefined;
+function inMatchRow(tables: Tables, { id, status, role, place }: Picked): MatchPlayer {
+  const { place: _had, ...row } = matchPlayerOf(tables, id);
+  return { ...row, status, role, ...(place && { place }) };
 }
 
-/** A report gives a formation and no positions, and lists each line from right to left. */
-function reportedSpots(sheet: Sheet): Map<SheetPlayer, Spot> {
-  const shape = shapeOfSheet(sheet);
-  const starters = sheet.players.filter(({ status }) => status === "starter");
-  const byNumber = starters.every(({ number }, at) => number > (starters[at - 1]?.number ?? 0));
-  if (!shape || byNumber || starters.slice(1).some(({ position }) => position)) return new Map();
-  const spots = linesOf(shape).flatMap((line) => line.reverse());
-  return new Map(starters.map((line, at) => [line, required(spots[at])]));
+/** A formation keeps the name that it was saved under, unless the sheet names another shape. */
+function withSaved(team: Team, { before, after }: LineupChange, shape?: string): Team {
+  const keepsName = !shape || (team.formation !== "" && shape === shapeOf(startersOf(before)));
+  const savedLineup = after.filter(({ status, role }) => status !== "out" || role !== "");
+  return {
+    ...team,
+    formation: keepsName ? team.formation : shape,
+    savedLineup: savedLineup.map(choiceOf),
+  };
 }
 
-/** For a new player of whose position the sheet says nothing. It makes no second keeper. */
-function assumedPosition({ players }: Sheet, { number }: SheetPlayer): Position {
-  const usual = usualPosition(number);
-  const inGoal = number === 1 && !players.some(({ position }) => position === "GK");
-  return usual === "GK" && !inGoal ? "MF" : usual;
-}
-
-function lineupOf(sheet: Sheet, entries: readonly Entry[], reported: Map<SheetPlayer, Spot>) {
-  const shape = shapeOfSheet(sheet);
-  const starters = entries
-    .filter(({ line }) => line.status === "starter")
-    .map(({ line, player }) => ({ ...player, role: line.role ?? "" }));
-  const spots = shape ? spotsFor(starters, shape) : undefined;
-  return entries.flatMap(({ line, player }): LineupChoice[] => {
-    const spot = reported.get(line) ?? spots?.get(player.id);
-    const role = line.role ?? spot?.role ?? "";
-    return line.status ? [{ playerId: player.id, status: line.status, ...spot, role }] : [];
-  });
-}
-
-function readInto(tables: Tables, teamId: string, sheet: Sheet, creation: Creation) {
-  if (sheet.players.length === 0) throw new FieldRefusal("sheet", "teams.sheet.noPlayers");
-  const { found, displaced } = matchSquad(playersOf(tables, teamId), sheet.players);
-  const reported = reportedSpots(sheet);
-  const entries = [...found].map(([line, { was, name, renames }]): Entry => {
-    const { number } = line;
-    const blank = { id: newId(creation, `shirt ${number}`), teamId, notes: "", bundledId: null };
-    const { shirtName, ...kept }: Omit<Player, "number" | "name" | "position"> = was ?? blank;
-    const role = reported.get(line)?.role;
-    const position =
-      line.position ??
-      (renames ? undefined : was?.position) ??
-      (role ? ROLES[role].line : (was?.position ?? assumedPosition(sheet, line)));
-    const player = { ...kept, ...(shirtName && !renames && { shirtName }), number, name, position };
-    return { line, player };
-  });
-  const put = [
-    ...entries.map(({ player }) => player),
-    ...displaced.map(({ player, number }) => ({ ...player, number })),
-  ];
-  return { squad: { players: { put } }, lineup: lineupOf(sheet, entries, reported) };
-}
-
-/** Adds or updates a team's players and, if the sheet says who starts, its lineup in the match. */
-export function pasteIntoLineup(
-  tables: Tables,
-  teamId: string,
-  sheet: Sheet,
-  creation: Creation,
-): Change {
-  const { squad, lineup } = readInto(tables, teamId, sheet, creation);
-  if (lineup.length === 0) return squad;
-  return mergeChanges(squad, changeLineup(applyChange(tables, squad), teamId, lineup));
-}
-
-/** The same in the team editor. The lineup is saved for the next match, or one that has not begun. */
-export function pasteIntoTeam(
-  tables: Tables,
-  teamId: string,
-  sheet: Sheet,
-  creation: Creation,
-): Change {
+/** Carries out a plan that was made for this team. */
+export function pasteSheet(tables: Tables, teamId: string, plan: Plan): Change {
+  const { players, displaced, inMatch, saved, side } = plan;
+  if (players.size === 0) throw new FieldRefusal("sheet", "teams.sheet.noPlayers");
   const team = required(findRow(tables.teams, teamId));
-  const { squad, lineup } = readInto(tables, teamId, sheet, creation);
-  if (lineup.length === 0) return squad;
-  const entries = tables.events.length + tables.substitutions.length + tables.bookings.length;
-  const waiting = isInMatch(tables, teamId) && selectMatch(tables)?.status === "setup" && !entries;
-  return mergeChanges(waiting ? pasteIntoLineup(tables, teamId, sheet, creation) : squad, {
-    teams: { put: [{ ...team, formation: shapeOfSheet(sheet) ?? "", savedLineup: lineup }] },
+  const squad: Change = { players: { put: [...players.values(), ...displaced] } };
+  const withSquad = applyChange(tables, squad);
+  const change = mergeChanges(squad, {
+    matchPlayers: { put: inMatch?.after.map((one) => inMatchRow(withSquad, one)) },
+    teams: { put: saved && [withSaved(team, saved, side?.shape)] },
   });
+  return checkHistory(tables, keepingShirts(tables, change));
+}
+
+/** Fewer strangers than this are only new signings. */
+const MANY = 5;
+
+/** Of the sheet's `names`, `known` are in the squad: the `opponent`'s if it is given, else the team's. */
+export type Mistake = { opponent?: Team; names: number; known: number };
+
+/** Why the sheet seems to be another team's, if it does. */
+export function mistakeIn(tables: Tables, teamId: string, plan: Plan): Mistake | null {
+  const listed = [...plan.players.keys()].filter(({ words }) => words.length > 0);
+  const knownTo = (id: string): number => {
+    const squad = playersOf(tables, id).map(knownAs);
+    return listed.filter(({ words }) => squad.some((known) => goesBy(known, words))).length;
+  };
+  const [names, known] = [listed.length, knownTo(teamId)];
+  const match = isInMatch(tables, teamId) ? selectMatch(tables) : undefined;
+  const opponentId = match?.homeTeamId === teamId ? match.awayTeamId : match?.homeTeamId;
+  const opponent = findRow(tables.teams, opponentId ?? null);
+  const theirs = opponent ? knownTo(opponent.id) : 0;
+  if (theirs > Math.max(1, known, names / 2)) return { opponent, names, known: theirs };
+  const ousts = plan.displaced.some((player) => !isUnnamed(player));
+  return ousts && names >= MANY && known < names / 4 ? { names, known } : null;
 }

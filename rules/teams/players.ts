@@ -74,7 +74,7 @@ export function startingValues(tables: Tables, teamId: string, playerId?: string
   const position = player?.position ?? usualPosition(free);
   return {
     number: String(number),
-    name: isUnnamed({ name }) ? "" : name,
+    name: isUnnamed({ name }) && name.endsWith(` ${number}`) ? "" : name,
     shirtName,
     position,
     notes,

@@ -1,10 +1,8 @@
 import { i18n } from "@/i18n";
-import { readingAt } from "@/rules/clock/reading";
+import { liveTime } from "@/rules/clock/clock";
 import type { Change, Rule } from "@/rules/core/change";
-import { selectMatch } from "@/rules/core/currentMatch";
 import type { Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
-import { KICKOFF } from "@/rules/core/time";
 import { consequencesOf, isHarmless, type Consequences } from "@/rules/match/consequences";
 import type { Credit } from "@/rules/match/credit";
 import { formatScore } from "@/rules/match/score";
@@ -19,10 +17,7 @@ type Asking = Confirmation & { always?: boolean };
 const MOST_NAMED = 4;
 
 function compare(before: Tables, change: Change): Consequences {
-  const match = selectMatch(before);
-  const now = match
-    ? { period: match.currentPeriod, clockMs: readingAt(match, Date.now()) }
-    : KICKOFF;
+  const now = liveTime(before, Date.now());
   return consequencesOf(before, change, { now, entriesOf: (tables) => selectPlay(tables).entries });
 }
 

@@ -1,35 +1,82 @@
 import { newCreation } from "@/device/ids";
-import { i18n } from "@/i18n";
+import { explain, i18n } from "@/i18n";
 import { findRow, inTurn, type Rule } from "@/rules/core/change";
-import type { Refusal } from "@/rules/core/refusal";
-import { pasteIntoLineup, pasteIntoTeam } from "@/rules/match/pasting";
+import type { Tables } from "@/rules/core/model";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import { mistakeIn, pasteSheet, type Mistake } from "@/rules/match/pasting";
+import { planSheet, type Paste, type Plan } from "@/rules/match/sheetPlan";
 import type { EditedTeam, PastedSheet } from "@/rules/teams/sheet/form";
-import { readSheet } from "@/rules/teams/sheet/sheet";
 import { putTeam } from "@/rules/teams/teams";
-import { submit } from "@/state/core/tables";
+import { confirm } from "@/state/core/confirm";
+import { tellCredit, withCredit } from "@/state/core/consequences";
+import { submit, useTables } from "@/state/core/tables";
 import { submitWithUndo } from "@/state/core/undo";
+import { nameForShirt } from "./teams";
 
-/** A sheet that makes a new team overwrites nothing, so only the others offer Undo. */
-function submitSheet(teamId: string, count: number, rule: Rule): Promise<Refusal | null> {
-  const text = i18n.t("teams.sheet.saved", { count });
-  return submitWithUndo(rule, (before) => findRow(before.teams, teamId) !== undefined && text);
+export type SheetTarget = Pick<Paste, "teamId" | "teamName" | "into">;
+
+export type Preview = {
+  plan: Plan;
+  /** Why it seems to be another team's sheet, with the opponent if it is theirs. */
+  mistake: (Mistake & { text: string }) | null;
+  /** What it does to the record of the match, or why it cannot be saved. */
+  warnings: string[];
+};
+
+type Saved = Refusal | "declined" | null;
+
+export function previewSheet(tables: Tables, target: SheetTarget, pasted: PastedSheet): Preview {
+  const { teamId, teamName } = target;
+  const plan = planSheet(tables, {
+    ...target,
+    ...pasted,
+    nameFor: nameForShirt,
+    creation: newCreation(),
+  });
+  const found = mistakeIn(tables, teamId, plan);
+  const mistake = found && {
+    ...found,
+    text: i18n.t(found.opponent ? "teams.sheet.opponents" : "teams.sheet.strangers", {
+      names: found.names,
+      known: found.known,
+      team: found.opponent?.name ?? teamName,
+    }),
+  };
+  if (plan.players.size === 0 || !findRow(tables.teams, teamId))
+    return { plan, mistake, warnings: [] };
+  const change = outcomeOf(() => pasteSheet(tables, teamId, plan));
+  const warnings = change instanceof Refusal ? [explain(change)] : tellCredit(tables, change);
+  return { plan, mistake, warnings };
 }
 
-export function saveTeamWithSheet(teamId: string, edited: EditedTeam): Promise<Refusal | null> {
-  const { sheet: text, firstElevenStart, ...fields } = edited;
-  const sheet = readSheet(text, firstElevenStart);
-  const creation = newCreation();
-  const details: Rule = (tables) => putTeam(tables, teamId, fields, creation.now);
-  if (text.trim() === "") return submit(details);
-  return submitSheet(teamId, sheet.players.length, (tables) =>
-    inTurn(tables, [details, (now) => pasteIntoTeam(now, teamId, sheet, creation)]),
+/** It asks about another team's sheet. One that makes a new team overwrites nothing, so has no Undo. */
+async function submitSheet(
+  target: SheetTarget,
+  pasted: PastedSheet,
+  first: Rule[],
+): Promise<Saved> {
+  const { teamId, teamName: team } = target;
+  const { plan, mistake } = previewSheet(useTables.getState(), target, pasted);
+  if (mistake) {
+    const title = i18n.t("teams.sheet.mistakeTitle", { team });
+    const confirmLabel = i18n.t("common.save");
+    if (!(await confirm({ title, message: mistake.text, confirmLabel }))) return "declined";
+  }
+  const say = withCredit(i18n.t("teams.sheet.saved", { count: plan.players.size }));
+  return submitWithUndo(
+    (tables) => inTurn(tables, [...first, (now) => pasteSheet(now, teamId, plan)]),
+    (before, change) => findRow(before.teams, teamId) !== undefined && say(before, change),
   );
 }
 
-export function saveLineupSheet(teamId: string, pasted: PastedSheet): Promise<Refusal | null> {
-  const sheet = readSheet(pasted.sheet, pasted.firstElevenStart);
-  const creation = newCreation();
-  return submitSheet(teamId, sheet.players.length, (tables) =>
-    pasteIntoLineup(tables, teamId, sheet, creation),
-  );
+export function saveTeamWithSheet(teamId: string, edited: EditedTeam): Promise<Saved> {
+  const { name, code, color, ...pasted } = edited;
+  const { now } = newCreation();
+  const details: Rule = (tables) => putTeam(tables, teamId, { name, code, color }, now);
+  if (pasted.sheet.trim() === "") return submit(details);
+  return submitSheet({ teamId, teamName: name, into: "team" }, pasted, [details]);
+}
+
+export function saveLineupSheet(target: SheetTarget, pasted: PastedSheet): Promise<Saved> {
+  return submitSheet(target, pasted, []);
 }

@@ -24,3 +24,9 @@ export const CROATIA =
   "Croatia (4-1-4-1): 23 Subašić; 2 Vrsaljko, 6 Lovren, 21 Vida, 3 Strinić; 11 Brozović; " +
   "18 Rebić, 10 Modrić, 7 Rakitić, 4 Perišić; 17 Mandžukić. Subs: 12 Kalinić, 9 Kramarić, " +
   "20 Pjaca. Coach: Dalić";
+
+/** The sample's France of a week later, as a bare list: Fekir plays for Giroud. */
+export const NEXT_WEEK = [
+  ...["1 Lloris", "2 Pavard", "4 Varane", "5 Umtiti", "6 Pogba", "7 Griezmann", "10 Mbappé"],
+  ...["13 Kanté", "14 Matuidi", "18 Fekir", "21 Hernandez"],
+].join("\n");

@@ -41,8 +41,7 @@ export const match = {
     addPlayers: "Add players",
     editSquad: "Edit squad",
     paste: "Paste sheet",
-    sheetHint:
-      "The squad is updated from the sheet. If it says who starts, players who are not on it are out.",
+    sheetHint: "Only the players on the sheet change. A whole side also sets the lineup.",
     toScouting: "Go to Scouting",
   },
   pitch: {

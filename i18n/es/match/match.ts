@@ -43,7 +43,7 @@ export const match = {
     editSquad: "Editar plantilla",
     paste: "Pegar lista",
     sheetHint:
-      "La plantilla se actualiza con la lista. Si dice quién es titular, los que no aparecen quedan fuera.",
+      "Solo cambian los jugadores de la lista. Un equipo completo fija también la alineación.",
     toScouting: "Ir a Scouting",
   },
   pitch: {

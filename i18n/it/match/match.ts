@@ -43,7 +43,7 @@ export const match = {
     editSquad: "Modifica rosa",
     paste: "Incolla distinta",
     sheetHint:
-      "La rosa si aggiorna con la distinta. Se indica i titolari, chi non compare resta fuori.",
+      "Cambiano solo i giocatori in distinta. Una squadra intera imposta anche la formazione.",
     toScouting: "Vai a Scouting",
   },
   pitch: {

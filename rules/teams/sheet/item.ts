@@ -1,5 +1,5 @@
 import { tidy } from "@/rules/core/text";
-import { firstPostOf, groupOf, isAlsoName, isCaptainMark, postOf } from "./words";
+import { firstPostOf, groupOf, isAlsoName, isCaptainMark, isRemarkWord, postOf } from "./words";
 import type { Group, Post } from "./words";
 
 /** What a sheet says of one person, before it is checked. `numbers` are as they were written. */
@@ -11,11 +11,19 @@ export type Item = {
   group?: Group;
   /** In free text, whether the number came after the name. */
   numberLast?: boolean;
+  /** It reads like a sentence or a title. */
+  isRemark?: boolean;
 };
 
 const BRACKETS = /[([{]([^()[\]{}]*)[)\]}]/g;
-/** A number that stands by itself, with what may announce it: `#7`, `No. 7`, `n°7`. */
-const NUMBER = /(?:\b(?:no|nr|num)\.? ?|\bn[.°] ?|#)?(\d+(?:[.,]\d+)?)/gi;
+/** A number that stands by itself, with what may announce it: `#7`, `No. 7`, `n°7`. Not `1st`. */
+const NUMBER =
+  /(?:\b(?:no|nr|num)\.? ?|\bn[.°] ?|#)?(\d+(?:\.\d+|,0\b)?)(?!\d|(?:st|nd|rd|th|er|o|a)(?:\W|$))/gi;
+const FIRST_NUMBER = new RegExp(NUMBER.source, "i");
+/** What sets a name off from what else is said of him: a dash, a colon, or the gap between columns. */
+const BREAK = /\s-+\s|:\s|\n/;
+const GAP = /(\p{L} \p{L}+)(?:\t| {3})/u;
+const LONGEST_NAME = 5;
 const LONGEST_POST = 3;
 
 function trimmed(text: string): string {
@@ -51,54 +59,55 @@ function splitPost(words: string[]): { post?: Post; rest: string[] } {
   return { rest: words };
 }
 
+/** The text without its brackets, and what they held. `(7)` is the shirt, if nothing else is. */
+function unbracket(text: string): { open: string; asides: string[] } {
+  const asides: string[] = [];
+  const numbered = numbersIn(text.replace(BRACKETS, " ")).length > 0;
+  const open = text.replace(BRACKETS, (_, inside: string, at: number) => {
+    const isShirt = /^\W*(n[or]?\W*)?\d+[.)]?$/i.test(inside.trim());
+    if (isShirt && (!numbered || text.slice(0, at).trim() === "")) return ` ${inside} `;
+    asides.push(inside, ...inside.split(/[\s,/]+/).filter((part) => !groupOf(part)));
+    return " ";
+  });
+  return { open, asides: asides.map((aside) => (/^[gp]$/i.test(aside) ? "gk" : aside)) };
+}
+
+const isDetail = (part: string): boolean =>
+  Boolean(postOf(part) ?? postOf(part.split("/")[0] ?? "") ?? groupOf(part)) || isCaptainMark(part);
+
 /** Reads free text about one person, such as `1. LLORIS (gk) (c)` or `Varane, CB, #4`. */
 export function readItem(text: string): Item {
-  let post: Post | undefined;
-  let group: Group | undefined;
-  const open = text.replace(BRACKETS, (_, inside: string) => {
-    const parts = [inside, ...inside.split(/[\s,/]+/)];
-    post ??= parts
-      .map((part) => (/^[gp]$/i.test(part) ? postOf("gk") : postOf(part)))
-      .find(Boolean);
-    group ??= groupOf(inside);
-    return /^\W*(n[or]?\W*)?\d+\W*$/i.test(inside) ? ` ${inside} ` : " ";
-  });
-  const [before = "", ...after] = open.replace(NUMBER, "\n").split("\n");
-  // Before the number, even "DEL" and "POR" can only be positions.
-  const announced = trimmed(after.join(" ")) === "" ? undefined : postOf(before);
-  const words = trimmed([announced ? "" : before, ...after].join(" ")).split(" ");
-  const uncapped = words.filter((word, at) => at === 0 || word.length < 3 || !isCaptainMark(word));
-  const found = splitPost(uncapped);
+  const { open, asides } = unbracket(text.replace(GAP, "$1\n"));
+  const shirt = FIRST_NUMBER.exec(open);
+  const partsOf = (side: string): string[] => side.split(BREAK).map(trimmed).filter(Boolean);
+  const before = partsOf(open.slice(0, shirt?.index));
+  const after = shirt ? partsOf(open.slice(shirt.index + shirt[0].length)) : [];
+  const parts = [...before, ...after];
+  const named = parts.find((part) => !isDetail(part)) ?? parts.find(isAlsoName) ?? "";
+  const details = [...asides, ...parts.filter((part) => part !== named)];
+  const numberLast = shirt !== null && before.includes(named);
+
+  const all = named.split(" ");
+  const remarkAt = all.findIndex((word) => /^[\p{Ll}\d]/u.test(word) && isRemarkWord(word));
+  const words = all
+    .slice(0, remarkAt > 0 ? remarkAt : undefined)
+    .filter((word, at) => at === 0 || word.length < 3 || !isCaptainMark(word));
+  const found = splitPost(words);
+  const name = trimmed(found.rest.join(" ").replace(NUMBER, ""));
+  // With no number before it, only its words tell a name from a sentence.
+  const isSentence =
+    all.some(isRemarkWord) ||
+    found.rest.length > LONGEST_NAME ||
+    /[?!]|:\s*$/.test(open) ||
+    (numberLast ? !after.every(isDetail) : open.includes(":"));
+  const others = numberLast ? parts.join(" ") : words.join(" ");
   return {
     text,
-    numbers: numbersIn(open),
-    name: trimmed(found.rest.join(" ")),
-    post: post ?? announced ?? found.post,
-    group,
-    numberLast: !announced && trimmed(before) !== "",
+    numbers: shirt ? [shirt[1] ?? "", ...numbersIn(others)] : [],
+    name,
+    post: details.map(firstPostOf).find(Boolean) ?? found.post,
+    group: details.map(groupOf).find(Boolean),
+    numberLast,
+    isRemark: shirt && !numberLast ? remarkAt === 0 : isSentence,
   };
-}
-
-/** Whether a piece of a list only adds to the person before it, as `GK` does in `1 Lloris, GK`. */
-function isAddition(piece: string): boolean {
-  return numbersIn(piece).length === 0 && (postOf(piece) !== undefined || isCaptainMark(piece));
-}
-
-const SEPARATOR = /[;,|•·](?![^([]*[)\]])|\s(?:and|y|e|&|\/)\s(?=#?\d)/;
-
-/** The people on one line. A lone `1 Lloris, Hugo` is one person, unless the line `isList`. */
-export function splitPeople(line: string, isList: boolean): string[] {
-  const count = numbersIn(line).length;
-  if (count < 2 && !isList) return [line];
-  const pieces = line.split(SEPARATOR).filter((piece) => /[\p{L}\d]/u.test(piece));
-  // With no separators, it takes three numbers to tell a list from a player and his age.
-  if (pieces.length === 1 && count > 2 && /^\W*\d/.test(line) && !/\d\W+\d|\d\W*$/.test(line)) {
-    return line.split(/\s(?=#?\d)/);
-  }
-  const people: string[] = [];
-  for (const piece of pieces) {
-    const addsTo = isAddition(piece) ? people.pop() : undefined;
-    people.push(addsTo === undefined ? piece.trim() : `${addsTo} (${piece.trim()})`);
-  }
-  return people;
 }

@@ -1,73 +1,69 @@
 import type { Player } from "@/rules/core/model";
-import { fold } from "@/rules/core/text";
-import { freeShirts } from "@/rules/teams/players";
-import type { SheetPlayer } from "./sheet";
+import { areAlike, isPartOf, isUnnamed, wordsOf, type Words } from "@/rules/teams/names";
 
-const wordsOf = (name: string): string[] => fold(name.replaceAll(".", " ")).split(/[ ,-]+/);
+/** A line as it is looked for. `playerId` is who the analyst says it is, or `null` for nobody. */
+export type Sought = { number?: number; words: Words; playerId?: string | null };
 
-/** Whether `short` is `full` or a part of it, as "K. Mbappé" is of "Mbappé, Kylian". */
-function isPartOf(short: readonly string[], full: readonly string[]): boolean {
-  const isInitial = (word: string): boolean => /^\D?$/.test(word);
-  return (
-    !short.every(isInitial) &&
-    short.every((word) =>
-      full.some((own) => (isInitial(word) ? own.startsWith(word) : own === word)),
-    )
-  );
+/** A player with the names that he goes by: his own, and the one on his shirt. */
+export type Known = { player: Player; names: Words[] };
+
+export function knownAs(player: Player): Known {
+  const names = isUnnamed(player) ? [] : [player.name, player.shirtName ?? ""];
+  return { player, names: names.map(wordsOf).filter((words) => words.length > 0) };
 }
 
-function areAlike(one: readonly string[], other: readonly string[]): boolean {
-  return isPartOf(one, other) || isPartOf(other, one);
+/** A name on a shirt is short, so only a line that says no more than it does can be known by it. */
+export function goesBy({ names: [name, onShirt] }: Known, words: Words): boolean {
+  return (!!name && areAlike(words, name)) || (!!onShirt && isPartOf(words, onShirt));
 }
 
-export type Found = {
-  /** The squad's player whom this line updates. A new player has none. */
-  was?: Player;
-  /** The name to store: the sheet's, unless the squad has more of it. */
-  name: string;
-  /** Whether that is another person's name altogether, on the same shirt. */
-  renames: boolean;
+type Test = (line: Sought, known: Known) => boolean;
+
+const sameShirt: Test = ({ number }, { player }) => number === player.number;
+const alike: Test = ({ words }, known) => goesBy(known, words);
+
+/** From the surest sign to the least sure. A number alone tells only where a name is missing. */
+const TESTS: Test[] = [
+  (line, known) => sameShirt(line, known) && alike(line, known),
+  ({ words }, { names: [name = []] }) => isPartOf(words, name) && isPartOf(name, words),
+  alike,
+];
+const byNumberAlone: Test = (line, known) =>
+  sameShirt(line, known) && (line.words.length === 0 || known.names.length === 0);
+
+export type Matching<Line> = {
+  /** The squad's player whom each line names. A new player has none. */
+  found: Map<Line, Player>;
+  /** Lines that fit several players, or one whom another line fits as well. */
+  unsure: Set<Line>;
 };
 
-export type Matching = {
-  found: Map<SheetPlayer, Found>;
-  /** Players who are not on the sheet, and lose their number to a teammate who is. */
-  displaced: { player: Player; number: number }[];
-};
-
-/** Finds the sheet's players in the squad: by name and number, then by name, then by number. */
-export function matchSquad(squad: readonly Player[], listed: readonly SheetPlayer[]): Matching {
-  const words = new Map([...squad, ...listed].map((each) => [each, wordsOf(each.name)]));
-  const of = (each: Player | SheetPlayer): string[] => words.get(each) ?? [];
-  const alike = (line: SheetPlayer, player: Player): boolean => areAlike(of(line), of(player));
-  const sameShirt = (line: SheetPlayer, player: Player): boolean => line.number === player.number;
-
-  const pairs = new Map<SheetPlayer, Player>();
+/** Finds the lines' players in the squad. A player is his name, not his shirt. */
+export function matchSquad<Line extends Sought>(
+  squad: readonly Known[],
+  lines: readonly Line[],
+): Matching<Line> {
+  const found = new Map<Line, Player>();
   const left = new Set(squad);
-  const both: typeof alike = (line, player) => sameShirt(line, player) && alike(line, player);
-  for (const fits of [both, alike, sameShirt]) {
-    const open = listed.filter((line) => !pairs.has(line));
-    for (const line of open) {
-      const [player, rival] = [...left].filter((each) => fits(line, each));
-      if (!player || rival || open.some((other) => other !== line && fits(other, player))) continue;
-      pairs.set(line, player);
-      left.delete(player);
+  const open = (): Line[] => lines.filter((line) => !found.has(line) && line.playerId !== null);
+
+  function pair(fits: Test, among: readonly Line[]): void {
+    for (const line of among) {
+      const [known, rival] = [...left].filter((each) => fits(line, each));
+      if (!known || rival) continue;
+      if (among.some((other) => other !== line && !found.has(other) && fits(other, known)))
+        continue;
+      found.set(line, known.player);
+      left.delete(known);
     }
   }
 
-  const matchOf = (line: SheetPlayer): Found => {
-    const was = pairs.get(line);
-    const fuller = was && isPartOf(of(line), of(was)) && !isPartOf(of(was), of(line));
-    return { was, name: fuller ? was.name : line.name, renames: !!was && !alike(line, was) };
-  };
-  const vacated = [...pairs.values()].map(({ number }) => number);
-  const free = freeShirts([...listed, ...left]).sort(
-    (a, b) => Number(vacated.includes(b)) - Number(vacated.includes(a)),
+  pair(({ playerId }, { player }) => playerId === player.id, open());
+  for (const fits of TESTS) pair(fits, open());
+  const unsure = new Set(open().filter((line) => [...left].some((known) => alike(line, known))));
+  pair(
+    byNumberAlone,
+    open().filter((line) => !unsure.has(line)),
   );
-  return {
-    found: new Map(listed.map((line) => [line, matchOf(line)])),
-    displaced: [...left]
-      .filter((player) => listed.some((line) => sameShirt(line, player)))
-      .map((player, at) => ({ player, number: free[at] ?? player.number })),
-  };
+  return { found, unsure };
 }

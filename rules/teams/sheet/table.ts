@@ -14,7 +14,7 @@ function cellsOf(line: string, delimiter: string): string[] {
   return cells.map(tidy);
 }
 
-const isNumber = (cell: string): boolean => /^(#|n[or]?\W*)?-?\d+([.,]\d+)?[.)]?$/i.test(cell);
+const isNumber = (cell: string): boolean => /^([#(]|n[or]?\W*)?-?\d+([.,]\d+)?[.)]?$/i.test(cell);
 
 /** The header of a table, if this line names a column of names and one of numbers or positions. */
 export function readHeader(line: string): Header | undefined {
@@ -48,22 +48,29 @@ export function readRow(line: string, { delimiter, columns }: Header): Item | un
 
 /** A row of a table with no header: a number has a cell to itself, and the rest tell what they are. */
 export function readBareRow(line: string): Item | undefined {
-  const cells = DELIMITERS.map((delimiter) => cellsOf(line, delimiter).filter(Boolean)).find(
+  const spaced = line.trim().split(/ {2,}/);
+  const rows = DELIMITERS.map((delimiter) => cellsOf(line, delimiter).filter(Boolean));
+  const cells = [...rows, spaced.length > 2 ? spaced : []].find(
     (row) => row.length > 1 && row.some(isNumber),
   );
-  if (!cells) return undefined;
-  const words = cells.filter((cell) => !isNumber(cell));
-  const post = words.map(firstPostOf).find(Boolean);
-  const names = words.filter(
-    (cell) => !firstPostOf(cell) && !groupOf(cell) && !isCaptainMark(cell),
-  );
+  const isName = (cell: string): boolean =>
+    !isNumber(cell) && !firstPostOf(cell) && !groupOf(cell) && !isCaptainMark(cell);
+  const at = cells?.findIndex(isName) ?? -1;
+  if (!cells || at < 0) return undefined;
   // A name may be split over two cells, but a full name is followed by something else.
-  const named = readItem(textOf(names.slice(0, names[0]?.includes(" ") ? 1 : 2)));
+  const [first = "", second = ""] = cells.slice(at);
+  const goesOn = !first.includes(" ") && isName(second) && !/\d/.test(second);
+  const named = readItem(goesOn ? `${first} ${second}` : first);
+  // Numbers after the name are ages or caps, unless they take turns with names.
+  const takeTurns = cells.length > 3 && cells.every((cell, to) => isName(cell) === (to % 2 === 1));
+  const leading = cells.slice(0, at).filter(isNumber);
+  const numbers = leading.length > 0 && !takeTurns ? leading : cells.filter(isNumber);
+  const details = cells.filter((cell) => !isName(cell) && !isCaptainMark(cell));
   return {
     text: textOf(cells),
-    numbers: [...cells.filter(isNumber).flatMap(numbersIn), ...named.numbers],
+    numbers: [...numbers.flatMap(numbersIn), ...named.numbers],
     name: named.name,
-    post: post ?? named.post,
-    group: words.map(groupOf).find(Boolean),
+    post: details.map(firstPostOf).find(Boolean) ?? named.post,
+    group: details.map(groupOf).find(Boolean) ?? named.group,
   };
 }

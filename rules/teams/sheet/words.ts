@@ -11,6 +11,8 @@ function keyOf(text: string): string {
     .trim();
 }
 
+const LONGEST_PHRASE = 80;
+
 /** Looks text up among phrases that `|` separates, and gives the name of its list. */
 function lookUp<Name extends string>(
   lists: Partial<Record<Name, string>>,
@@ -19,7 +21,7 @@ function lookUp<Name extends string>(
     phrases.split("|").map((phrase): [string, Name] => [phrase, name]),
   );
   const names = new Map(entries);
-  return (text) => names.get(keyOf(text));
+  return (text) => (text.length > LONGEST_PHRASE ? undefined : names.get(keyOf(text)));
 }
 
 /** `unclear`: DC is a striker in Spanish and a centre back in Italian; ED a winger or a midfielder. */
@@ -75,16 +77,16 @@ export type Group = "starter" | "reserve" | "others";
 
 const groupWord = lookUp<Group>({
   starter:
-    "starting xi|starting 11|starting eleven|starting lineup|starting line up|starting team|starting|starters|starter|start|xi|first xi|first 11|first eleven|lineup|line up|titulares|titular|once|once inicial|once titular|xi inicial|xi titular|11 inicial|11 titular|equipo titular|alineacion|titolari|titolare|formazione|formazione titolare|formazione ufficiale|undici|undici titolare|11 titolare|xi titolare",
+    "starting xi|starting 11|starting eleven|starting lineup|starting line up|starting team|starting|starters|starter|start|xi|first xi|1st xi|1st 11|first 11|first eleven|lineup|line up|titulares|titular|once|once inicial|once titular|xi inicial|xi titular|11 inicial|11 titular|equipo titular|alineacion|titolari|titolare|formazione|formazione titolare|formazione ufficiale|undici|undici titolare|11 titolare|xi titolare",
   reserve:
-    "substitutes|substitute|subs|sub|subs bench|bench|on the bench|reserves|reserve|replacements|suplentes|suplente|banquillo|en el banquillo|banca|reservas|reserva|sustitutos|riserve|riserva|panchina|in panchina|a disposizione|a disp|sostituti",
+    "substitutes|substitute|subs|sub|subs bench|subs used|used subs|subs not used|unused subs|substitutes not used|unused substitutes|bench|on the bench|reserves|reserve|replacements|suplentes|suplente|banquillo|en el banquillo|banca|reservas|reserva|sustitutos|riserve|riserva|panchina|in panchina|a disposizione|a disp|sostituti",
   others:
-    "coach|head coach|manager|staff|physio|referee|officials|injured|suspended|unavailable|absent|out|entrenador|entrenadora|dt|cuerpo tecnico|arbitro|bajas|lesionados|sancionados|allenatore|allenatrice|all|ct|mister|indisponibili|squalificati|infortunati",
+    "coach|head coach|manager|staff|physio|referee|officials|injured|suspended|unavailable|not available|not playing|missing|ref|scorers|booked|no disponibles|no convocados|ausentes|non disponibili|assenti|absent|out|entrenador|entrenadora|dt|cuerpo tecnico|arbitro|bajas|lesionados|sancionados|allenatore|allenatrice|all|ct|mister|indisponibili|squalificati|infortunati",
 });
 
 /** Also for a heading that counts its players, as in `Subs (7)`. */
 export function groupOf(text: string): Group | undefined {
-  return groupWord(text.replace(/[([].*[)\]]/, ""));
+  return groupWord(text.replace(/[([][^([]*[)\]]/, ""));
 }
 
 export type Column = "number" | "name" | "firstName" | "surname" | "post" | "group";
@@ -103,6 +105,19 @@ export function isCaptainMark(text: string): boolean {
   return /^(c|k|vc|cap|capt|captain|vice captain|capitan|capitana|capitano)$/.test(keyOf(text));
 }
 
+/** Whether a word belongs in a sentence or a title, and in no name. */
+export function isRemarkWord(word: string): boolean {
+  return /^\d+(st|nd|rd|th)$/.test(keyOf(word)) || remarkWord(word) !== undefined;
+}
+
+const remarkWord = lookUp({
+  remark: [
+    "the|for|at|in|on|to|if|is|are|be|we|you|all|not|only|from|until|after|before|with|has|maybe|first|second|half|late|min|mins|minutes|meet|kick|kickoff|ko|bring|please|thanks|cheers|hi|hello|team|squad|match|game|today|tomorrow|tonight|saturday|sunday|injured|lads",
+    "para|en|si|solo|llega|tarde|minutos|antes|parte|primera|segunda|equipo|partido|convocatoria|convocados|plantilla|quedamos|hola|gracias|hoy|manana|sabado",
+    "per|alle|ore|se|arriva|ritardo|minuti|prima|primo|secondo|tempo|squadra|partita|convocati|ritrovo|ciao|grazie|oggi|domani|sabato|domenica",
+  ].join("|"),
+});
+
 const MONTHS =
   "january|february|march|april|may|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sep|sept|oct|nov|dec|enero|febrero|marzo|abril|mayo|junio|julio|agosto|septiembre|octubre|noviembre|diciembre|gennaio|febbraio|aprile|maggio|giugno|luglio|settembre|ottobre|dicembre";
 const DAY = new RegExp(`\\b\\d{1,2}(st|nd|rd|th)? (de )?(${MONTHS})\\b( (de )?\\d{4})?$`);
@@ -112,10 +127,11 @@ export function endsInDay(text: string): boolean {
   return DAY.test(keyOf(text));
 }
 
-/** Whether a line is about the occasion: the fixture, the round, a date or a time. */
+/** Whether a line is about the occasion: the fixture, the score, the round, a date or a time. */
 export function isAboutMatch(text: string): boolean {
   return (
     /\d[:/]\d\d|\d\.\d\d?\.\d|\d{4}-\d\d|\d ?[ap]m\b/i.test(text) ||
+    /\p{L} \d\d? ?- ?\d\d? \p{L}/u.test(text) ||
     /\p{L} (v|vs\.?|Vs\.?|VS\.?) \p{L}/u.test(text) ||
     /^(matchday|match day|round|week|pitch|kick off|ko|jornada|giornata) \d/.test(keyOf(text))
   );
