@@ -66,10 +66,12 @@ export function StarredScreen(): ReactElement {
           hint={t("video.playlist.emptyHint")}
         />
       )}
-      {squads &&
-        entries.map((entry) => (
-          <StarredRow key={entry.id} entry={entry} squads={squads} onPlay={() => play(entry)} />
-        ))}
+      <View className="gap-2.5">
+        {squads &&
+          entries.map((entry) => (
+            <StarredRow key={entry.id} entry={entry} squads={squads} onPlay={() => play(entry)} />
+          ))}
+      </View>
     </PushedScreen>
   );
 }

@@ -94,8 +94,7 @@ export function MatchCard({ match, squads }: { match: Match; squads: Squads }): 
         {stars > 0 && (
           <Pill
             icon="star"
-            label={String(stars)}
-            spoken={t("video.playlist.open", { count: stars })}
+            label={t("video.playlist.open", { count: stars })}
             onPress={() => navigation.navigate("Starred")}
             className="grow"
             testID="open-starred"

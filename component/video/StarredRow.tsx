@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { TextField } from "@/component/form/TextField";
+import { TextInput, View } from "react-native";
 import { EntryRow } from "@/component/log/EntryRow";
 import { LIMITS, type Entry } from "@/rules/core/model";
 import type { Squads } from "@/rules/match/squads";
 import { frameOf, selectFootage } from "@/rules/video/footage";
 import { useTables } from "@/state/core/tables";
 import { saveCaption } from "@/state/video/clips";
+import { colors } from "@/theme/tokens";
 
 type Props = { entry: Entry; squads: Squads; onPlay: () => void };
 
@@ -20,7 +20,7 @@ export function StarredRow({ entry, squads, onPlay }: Props): ReactElement {
   const frame = footage.files.length > 0 && frameOf(footage, entry);
   const absence = frame === "unsynced" ? "video.notSynced" : "video.notInVideo";
   return (
-    <View className="gap-1">
+    <View className="rounded-lg bg-field">
       <EntryRow
         entry={bare}
         squads={squads}
@@ -28,8 +28,11 @@ export function StarredRow({ entry, squads, onPlay }: Props): ReactElement {
         onPress={onPlay}
         testID="starred-row"
       />
-      <TextField
-        label={t("video.playlist.line")}
+      <TextInput
+        aria-label={t("video.playlist.line")}
+        placeholder={t("video.playlist.line")}
+        placeholderTextColor={colors.muted}
+        className="min-h-11 px-4 text-body text-ink"
         // What is stored has no spaces at its ends.
         value={typed.trim() === caption ? typed : caption}
         maxLength={LIMITS.noteLength}

@@ -149,9 +149,9 @@ export const video = {
   buildUp:
     "A shot or a starred entry starts at least {{seconds}} s before, and a shot shows its move.",
   playlist: {
-    open_one: "{{count}} starred entry",
-    open_other: "{{count, number}} starred entries",
-    line: "Line shown with the clip",
+    open_one: "{{count}} starred",
+    open_other: "{{count, number}} starred",
+    line: "Add a line to show with the clip",
     sync: "Set the kickoff",
     empty: "Nothing is starred",
     emptyHint:

@@ -155,9 +155,9 @@ export const video = {
   buildUp:
     "Un tiro o un destacado empieza al menos {{seconds}} s antes, y un tiro muestra su jugada.",
   playlist: {
-    open_one: "{{count}} registro destacado",
-    open_other: "{{count, number}} registros destacados",
-    line: "Texto que acompaña al clip",
+    open_one: "{{count}} destacado",
+    open_other: "{{count, number}} destacados",
+    line: "Añade un texto para el clip",
     sync: "Marcar el inicio",
     empty: "No hay destacados",
     emptyHint:

@@ -155,9 +155,9 @@ export const video = {
   buildUp:
     "Un tiro o una voce con stella parte almeno {{seconds}} s prima, e un tiro mostra la sua azione.",
   playlist: {
-    open_one: "{{count}} voce con stella",
-    open_other: "{{count, number}} voci con stella",
-    line: "Testo mostrato con la clip",
+    open_one: "{{count}} con stella",
+    open_other: "{{count, number}} con stella",
+    line: "Aggiungi un testo per la clip",
     sync: "Segna l’inizio",
     empty: "Nessuna voce con stella",
     emptyHint:

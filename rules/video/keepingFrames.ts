@@ -36,7 +36,7 @@ export function taggedAt(
 }
 
 /** Gives each entry that was tagged from the reel the time that its frame has now. */
-function keepingFrames(before: Footage, after: Footage): Move {
+export function keepingFrames(before: Footage, after: Footage): Move {
   return (timed) => {
     const { period, clockMs } = timed;
     const wasMs = taggedAt(before, timed);
