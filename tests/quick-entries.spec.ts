@@ -125,9 +125,12 @@ test("every kind of entry can be undone and restored, clear of the grid", async 
 });
 
 test("nothing of a replaced match can be restored", async ({ analyst }) => {
-  await analyst.tap(CARRY, "sheet-discard", "tab-home");
+  await analyst.tap(CARRY, "sheet-discard");
   await expect(analyst.find("toast-action")).toBeVisible();
-  await analyst.tap("load-sample", "confirm");
+  await analyst.tap("tab-home", "load-sample", "confirm");
   await expect(analyst.find("match-card")).toContainText("4–2");
+  await analyst.tap("tab-log", "open-history");
+  await expect(analyst.find("back")).toBeVisible();
+  await expect(analyst.find("history-undo-1")).toHaveCount(0);
   await expect(analyst.find("toast-action")).toHaveCount(0);
 });

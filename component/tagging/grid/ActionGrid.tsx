@@ -1,4 +1,4 @@
-import { memo, useSyncExternalStore, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { CellFace } from "@/component/library/cell/CellFace";
@@ -11,43 +11,16 @@ import { contains, type Box, type Size } from "@/component/ui/box";
 import type { Point } from "@/rules/core/pitch";
 import { selectActiveButtons, selectActiveGrid, type GridButton } from "@/rules/library/library";
 import { useTables } from "@/state/core/tables";
-import { currentStep, isEventStep, useSheet } from "@/state/tagging/sheet";
 import { tag } from "@/state/tagging/tagging";
-import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
-import { holdCell, useHeldCell } from "./heldCell";
+import { CellRing } from "./CellRing";
+import { holdCell } from "./heldCell";
 
 /** The gap between cells is their border, so no tap can fall between two. */
 const BORDER = 1;
 const INSET = 2 * BORDER + 3;
 
 type Placed = { button: GridButton; box: Box };
-
-function subscribeToMarks(onChange: () => void): () => void {
-  const stops = [useSheet.subscribe(onChange), useHeldCell.subscribe(onChange)];
-  return () => stops.forEach((stop) => stop());
-}
-
-/** The cell under a thumb, or else the one whose event the sheet is asking about. */
-function markedCellId(): string | undefined {
-  const step = currentStep();
-  return (
-    useHeldCell.getState().held?.button.cell.id ?? (isEventStep(step) ? step.cellId : undefined)
-  );
-}
-
-function Ring({ cells }: { cells: readonly Placed[] }): ReactElement {
-  const id = useSyncExternalStore(subscribeToMarks, markedCellId);
-  const marked = cells.find(({ button }) => button.cell.id === id);
-  const { left = 0, top = 0, width, height } = (marked ?? cells[0])?.box ?? {};
-  // It moves by transform, which needs no layout.
-  const look = marked && {
-    opacity: 1,
-    borderColor: textOn(marked.button.category.color),
-    transform: [{ translateX: left }, { translateY: top }],
-  };
-  return <View style={[styles.ring, { width, height }, look]} />;
-}
 
 type CellProps = Box & CellText & { button: GridButton };
 
@@ -106,7 +79,7 @@ export const ActionGrid = memo(function ActionGrid(size: Size): ReactElement {
       {cells.map(({ button, box }) => (
         <Cell key={button.cell.id} button={button} {...box} {...cellText(t, button, context)} />
       ))}
-      <Ring cells={cells} />
+      <CellRing width={width} height={height} />
     </Surface>
   );
 });
@@ -123,13 +96,4 @@ const styles = StyleSheet.create({
   },
   /** Frames a bound button in its team's colour. */
   kit: { position: "absolute", inset: 0, borderRadius: 8, borderWidth: 3 },
-  ring: {
-    position: "absolute",
-    left: 0,
-    top: 0,
-    opacity: 0,
-    borderRadius: 9,
-    borderWidth: 3,
-    pointerEvents: "none",
-  },
 });

@@ -4,6 +4,7 @@ import { Text, View } from "react-native";
 import { PlayerChoices } from "@/component/match/PlayerChoices";
 import { Pill } from "@/component/ui/Pill";
 import { SIDES, type Side } from "@/rules/core/model";
+import { selectSettings } from "@/rules/core/settings";
 import { selectSquads } from "@/rules/match/squads";
 import { selectPlan, type Plan } from "@/rules/tagging/plan";
 import { useTables } from "@/state/core/tables";
@@ -14,6 +15,7 @@ export function PlanMenu(): ReactElement | null {
   const { t } = useTranslation();
   const squads = useTables(selectSquads);
   const current = useTables(selectPlan);
+  const { defaultPlayerId } = useTables(selectSettings);
   const [naming, setNaming] = useState(false);
   if (!squads) return null;
 
@@ -21,7 +23,7 @@ export function PlanMenu(): ReactElement | null {
     return (
       <PlayerChoices
         squads={squads}
-        chosenId={null}
+        chosenId={defaultPlayerId ?? ""}
         nobody={{ label: t("common.back"), testID: "plan-back" }}
         onPick={(member) =>
           member
