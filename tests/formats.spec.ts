@@ -61,7 +61,9 @@ test("ten minutes into the third of four quarters is Q3, 40′, after one change
   await expect(analyst.find("log-row").filter({ hasText: "40′" })).toBeVisible();
   await expect(analyst.text(/Third quarter|Q3/).first()).toBeVisible();
   await analyst.tap("tab-statistics");
+  await analyst.tap("span");
   await expect(analyst.find("span-3")).toHaveText(/Third quarter|Q3/);
+  await analyst.tap("cancel");
   await expect(analyst.find("timeline-3")).toContainText("Third quarter");
   await expect(analyst.find("timeline-3").getByRole("img").first()).toHaveAccessibleName(
     /^Minutes 31 to 35/,
@@ -90,11 +92,13 @@ test("a shoot-out reads 2–2 (3–4), can be corrected, and counts in nothing e
   const sides = ["home", "away", "home", "away"] as const;
   const tables = tagged(emptyMatch(), ...sides.map((side) => ({ side, adjective: "goal" })));
   await page.setViewportSize({ width: 320, height: 640 });
-  await analyst.open(tables);
+  await atMinute(analyst, 20);
+  await analyst.open(running(tables, { currentPeriod: 4 }));
   await analyst.tap("tab-scouting", "period", "period-shootout");
   await expect(analyst.find("kick-scored")).toBeDisabled();
   await analyst.tap("player-home-10", "kick-scored", "player-away-10", "kick-missed");
   await expect(analyst.find("shootout-status")).toContainText("France to kick");
+  expect((await analyst.stored()).matches).toMatchObject([{ status: "paused" }]);
   for (const [at, scored] of [1, 1, 1, 1, 0, 1, 0].entries()) {
     await analyst.tap(`team-only-${sides[at % 2]}`, scored ? "kick-scored" : "kick-missed");
   }

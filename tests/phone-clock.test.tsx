@@ -1,3 +1,7 @@
+import { format } from "date-fns";
+import { MINUTE } from "@/rules/core/time";
+import { running } from "./support/clock";
+import { tagged } from "./support/tagged";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { emptyMatch } from "./support/matches";
 import { launch, stored, tap, touch } from "./support/phone";
@@ -16,4 +20,16 @@ test("the clock is set by touch and undone, and a kick joins the score", async (
   await tap("period", "period-shootout", "player-away-10", "kick-scored", "back");
   expect(await screen.findByTestId("score")).toHaveTextContent("FRA 0–0 (0–1) CRO");
   expect((await stored()).kicks).toMatchObject([{ side: "away", scored: true }]);
+});
+
+test("a start time typed with Android's full stops moves the entries", async () => {
+  const runningSince = Math.floor(Date.now() / MINUTE - 10) * MINUTE;
+  const tables = tagged(emptyMatch(), { clockMs: MINUTE, createdAt: runningSince + MINUTE });
+  await launch(running(tables, { runningSince }));
+  await tap("tab-scouting", "period", "open-start-times");
+  const typed = format(runningSince - 5 * MINUTE, "HH.mm");
+  fireEvent.changeText(await screen.findByTestId("began-1"), typed);
+  expect(screen.getByTestId("began-1-shifted")).toHaveTextContent("1 entry moves by 05:00.");
+  await tap("confirm");
+  expect((await stored()).events).toMatchObject([{ clockMs: 6 * MINUTE }]);
 });

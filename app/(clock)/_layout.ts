@@ -1,3 +1,4 @@
 import { ShootoutScreen } from "./shootout";
+import { StartTimesScreen } from "./startTimes";
 
-export const clockScreens = { Shootout: ShootoutScreen };
+export const clockScreens = { Shootout: ShootoutScreen, StartTimes: StartTimesScreen };

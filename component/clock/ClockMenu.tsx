@@ -4,12 +4,17 @@ import { View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
-import { NO_TIME } from "@/rules/clock/typedTime";
+import { explain } from "@/i18n";
+import { entriesMovedBy } from "@/rules/clock/retiming";
+import { NO_TIME, readTypedTime, type TypedTime } from "@/rules/clock/typedTime";
+import { selectFormat } from "@/rules/core/currentMatch";
+import { Refusal } from "@/rules/core/refusal";
 import { SECOND } from "@/rules/core/time";
 import { useShownTime } from "@/state/clock/clock";
-import { changeClock, settingTo } from "@/state/clock/clockChanges";
+import { changeClock, previewClock, settingTo, type ClockRule } from "@/state/clock/clockChanges";
+import { useTables } from "@/state/core/tables";
+import { closeSheet } from "@/state/tagging/sheet";
 import { TimeField } from "./TimeField";
-import { useTypedChange } from "./useTypedChange";
 
 const NUDGES = [-10, -1, 1, 10];
 
@@ -17,11 +22,19 @@ export function ClockMenu(): ReactElement {
   const { t } = useTranslation();
   const period = useShownTime((time) => time.period);
   const [shift, setShift] = useState(false);
-  const { typed, setTyped, preview, error, save } = useTypedChange(
-    () => NO_TIME,
-    period,
-    (typedMs) => settingTo(() => typedMs, shift),
-  );
+  const [typed, setTyped] = useState(NO_TIME);
+  const [tried, setTried] = useState(false);
+  const format = useTables(selectFormat);
+  const ruleOf = (time: TypedTime): ClockRule =>
+    settingTo(() => readTypedTime(time, period, format), shift);
+  const preview = previewClock(ruleOf(typed));
+  const count = preview instanceof Refusal ? 0 : entriesMovedBy(preview);
+
+  function save(time = typed): void {
+    setTried(true);
+    if (previewClock(ruleOf(time)) instanceof Refusal) return;
+    if (changeClock(ruleOf(time), "set")) closeSheet();
+  }
 
   function nudge(seconds: number): void {
     changeClock(
@@ -49,21 +62,18 @@ export function ClockMenu(): ReactElement {
         value={typed}
         onChange={(time) => {
           setTyped(time);
+          setTried(false);
           // Choosing a reading says all there is to say.
           if (time.reading) save(time);
         }}
         onSubmitEditing={() => save()}
-        error={error}
+        error={tried && preview instanceof Refusal ? explain(preview) : undefined}
         testID="clock-text"
       />
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <CheckRow
-            label={
-              preview?.count
-                ? t("clock.shiftCount", { count: preview.count })
-                : t("clock.shiftEntries")
-            }
+            label={count > 0 ? t("clock.shiftCount", { count }) : t("clock.shiftEntries")}
             value={shift}
             onChange={setShift}
             testID="shift-entries"

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
@@ -5,43 +6,31 @@ import { TouchDown } from "@/component/touch/TouchDown";
 import { fitLabel, LINE_HEIGHT } from "@/component/ui/fitLabel";
 import { IconButton } from "@/component/ui/IconButton";
 import { useSize } from "@/component/ui/useSize";
-import { periodCode, periodName } from "@/i18n/periods";
-import { promptsFor, type Prompt } from "@/rules/clock/prompts";
-import { countCovered } from "@/rules/clock/trueTimes";
+import { periodName } from "@/i18n/periods";
+import type { Prompt } from "@/rules/clock/prompts";
 import { selectFormat, selectMatch } from "@/rules/core/currentMatch";
-import { isWellPastEnd, nextPeriod } from "@/rules/core/time";
+import { isWellPastEnd } from "@/rules/core/time";
 import { finishMatch, startClock, useIsLive, useShownTime } from "@/state/clock/clock";
-import { giveTrueTimes } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
-import {
-  askForMissedKickoff,
-  dismissPrompt,
-  promptKey,
-  useDismissed,
-} from "@/state/tagging/clockPrompt";
+import { dismissPrompt, promptToShow, useDismissed } from "@/state/tagging/clockPrompt";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
 /** The question's width until it has been measured. */
 const USUAL_ROOM = 140;
 
-const ANSWERS: Record<Prompt, () => unknown> = {
-  missedKickoff: askForMissedKickoff,
-  missedEnd: finishMatch,
-  trueTimes: giveTrueTimes,
-  break: startClock,
-  fullTime: finishMatch,
-};
+/** Every other prompt opens Start times. */
+const ANSWERS = { missedEnd: finishMatch, break: startClock, fullTime: finishMatch };
+
+function hasAnswer(prompt: Prompt): prompt is keyof typeof ANSWERS {
+  return prompt in ANSWERS;
+}
 
 function usePrompt(): Prompt | undefined {
   const live = useIsLive();
   const format = useTables(selectFormat);
   const overrun = useShownTime((time) => isWellPastEnd(time, format));
   const dismissed = useDismissed(({ keys }) => keys);
-  return useTables((tables) => {
-    const match = selectMatch(tables);
-    if (!live || !match) return undefined;
-    return promptsFor(tables, overrun).find((one) => !dismissed.includes(promptKey(match, one)));
-  });
+  return useTables((tables) => (live ? promptToShow(tables, overrun, dismissed) : undefined));
 }
 
 /** Whether `ClockPrompt` has something to show. */
@@ -55,19 +44,13 @@ export function ClockPrompt(): ReactElement | null {
   const [room, onLayout] = useSize();
   const prompt = usePrompt();
   const match = useTables(selectMatch);
-  const count = useTables((tables) =>
-    match?.trueTimes ? countCovered(tables, match.trueTimes) : 0,
-  );
+  const navigation = useNavigation();
   if (!prompt || !match) return null;
-  const period = match.currentPeriod;
-  const values = {
-    count,
-    period: periodName(t, period, match),
-    next: periodCode(t, nextPeriod(period) ?? period, match),
-  };
-  const question = t(`clock.prompt.${prompt}`, values);
+  const question = t(`clock.prompt.${prompt}`, {
+    period: periodName(t, match.currentPeriod, match),
+  });
   const fontSize = fitLabel(question, room?.width ?? USUAL_ROOM, TOUCH - 2, textSizes.body);
-  const answer = t(`clock.answer.${prompt}`, values);
+  const answer = t(hasAnswer(prompt) ? `clock.answer.${prompt}` : "clock.starts.title");
   return (
     // The key makes a new prompt's buttons new to the bounce guard.
     <View key={prompt} role="alert" style={styles.row} testID="clock-prompt">
@@ -82,7 +65,11 @@ export function ClockPrompt(): ReactElement | null {
       <TouchDown
         waits
         label={answer}
-        onTouch={() => void ANSWERS[prompt]()}
+        onTouch={() =>
+          hasAnswer(prompt)
+            ? void ANSWERS[prompt]()
+            : navigation.navigate("StartTimes", { prompted: true })
+        }
         style={styles.answer}
         testID="clock-prompt-answer"
       >

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
-import { periodCode, periodName } from "@/i18n/periods";
+import { periodName } from "@/i18n/periods";
 import { periodToStart } from "@/rules/clock/clock";
-import { hasLateEvents } from "@/rules/clock/missedKickoff";
+import { guessMend } from "@/rules/clock/guess";
 import { selectFormat, selectMatch } from "@/rules/core/currentMatch";
 import { PERIODS, type Period } from "@/rules/core/model";
-import { MINUTE, nextPeriod, periodSpan } from "@/rules/core/time";
 import {
   finishMatch,
   reopenMatch,
@@ -18,14 +17,9 @@ import {
   useIsLive,
   useShownTime,
 } from "@/state/clock/clock";
+import { timeToDraw } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
-import {
-  askForMissedKickoff,
-  stopAskingForKickoff,
-  useKickoffAsked,
-} from "@/state/tagging/clockPrompt";
 import { closeSheet } from "@/state/tagging/sheet";
-import { MissedKickoffForm } from "./MissedKickoffForm";
 
 function closing(command: () => unknown): () => void {
   return () => {
@@ -41,20 +35,16 @@ export function PeriodMenu(): ReactElement | null {
   const match = useTables(selectMatch);
   const format = useTables(selectFormat);
   const current = useShownTime((time) => time.period);
-  const pastEnd = useShownTime(
-    ({ clockMs }) => clockMs > periodSpan(current, format).length * MINUTE,
-  );
-  const asked = useKickoffAsked((kickoff) => kickoff.asked);
-  useEffect(() => stopAskingForKickoff, []);
   if (!match) return null;
-
   const finished = match.status === "finished";
-  const missable = live && pastEnd && !finished ? nextPeriod(current) : undefined;
-  if (asked && missable) return <MissedKickoffForm next={missable} />;
+  const openStartTimes = closing(() => navigation.navigate("StartTimes", {}));
 
+  /** Moving on to a period that seems to have begun long ago asks when it did. */
   function choose(period: Period): void {
-    if (period === missable && hasLateEvents(useTables.getState())) askForMissedKickoff();
-    else closing(() => switchPeriod(period))();
+    const guess = live && period > current ? guessMend(useTables.getState(), timeToDraw()) : null;
+    switchPeriod(period);
+    if (guess?.slip === "missedKickoff" && guess.starts[period]) openStartTimes();
+    else closeSheet();
   }
 
   return (
@@ -84,14 +74,13 @@ export function PeriodMenu(): ReactElement | null {
           className="grow basis-2/5"
           testID="open-lineup"
         />
-        {missable && (
-          <Pill
-            label={t("clock.kickoff.open", { next: periodCode(t, missable, format) })}
-            onPress={askForMissedKickoff}
-            className="grow basis-2/5"
-            testID="missed-kickoff"
-          />
-        )}
+        <Pill
+          label={t("clock.starts.title")}
+          icon="time-outline"
+          onPress={openStartTimes}
+          className="grow basis-2/5"
+          testID="open-start-times"
+        />
         {live && periodToStart(match) && (
           <Pill
             label={t("clock.answer.break")}

@@ -19,15 +19,13 @@ type Props = Omit<TextFieldProps, "value" | "onChange" | "onChangeText" | "label
   value: TypedTime;
   onChange: (value: TypedTime) => void;
   label?: string;
-  /** Shown under a time that can be read, in place of its period and minute. */
-  caption?: string | null;
-  /** The id of that line. */
+  /** The id of the line that gives its period and minute. */
   minuteTestID?: string;
 };
 
 /** A typed match time. One that could be television's or the period's own is offered both ways. */
 export function TimeField(props: Props): ReactElement {
-  const { period, value, onChange, label, caption, minuteTestID, ...input } = props;
+  const { period, value, onChange, label, minuteTestID, ...input } = props;
   const { t } = useTranslation();
   const format = useTables(selectFormat);
   const outcome = outcomeOf(() => readingsOf(value.text, period, format));
@@ -65,7 +63,7 @@ export function TimeField(props: Props): ReactElement {
       )}
       {clockMs !== null && !input.error && (
         <Text testID={minuteTestID} className="text-caption text-muted">
-          {caption ?? `${periodName(t, period, format)} · ${minuteAt(clockMs)}`}
+          {`${periodName(t, period, format)} · ${minuteAt(clockMs)}`}
         </Text>
       )}
     </View>

@@ -1,47 +1,77 @@
 import type { Change } from "@/rules/core/change";
 import { changeMatch, requireMatch, selectMatch } from "@/rules/core/currentMatch";
 import type { Match, Period, Tables } from "@/rules/core/model";
-import { MINUTE, nextPeriod, periodSpan, SECOND, type MatchTime } from "@/rules/core/time";
-import { clockOf, leftAt, readingAt, withLeft } from "./reading";
-import { offerOnReturn, offerOnStart } from "./trueTimes";
+import { lengthOf, nextPeriod, SECOND, type MatchTime } from "@/rules/core/time";
+import { wasPlayed } from "@/rules/match/played";
+import { leftAt, readingAt, steadyAt } from "./reading";
+import { ended, startFrom, startOf, withStarts, type Starts } from "./timeline";
+import { timelineOf } from "./witnessed";
 
-export { readingAt } from "./reading";
-
-/** What the match clock reads at the phone's time `now`. */
-export function liveTime(tables: Tables, now: number): MatchTime {
+/** What the match clock reads at the phone's time `wall`. Every other `now` here is steady time. */
+export function liveTime(tables: Tables, wall: number): MatchTime {
   const match = selectMatch(tables);
-  return { period: match?.currentPeriod ?? 1, clockMs: match ? readingAt(match, now) : 0 };
+  const clockMs = match ? readingAt(match, steadyAt(match, wall)) : 0;
+  return { period: match?.currentPeriod ?? 1, clockMs };
 }
 
 function stop(tables: Tables, status: Match["status"], now: number): Change {
-  const clockMs = readingAt(requireMatch(tables), now);
-  return changeMatch(tables, { status, clockMs, runningSince: null, trueTimes: undefined });
+  const [match, timeline] = [requireMatch(tables), timelineOf(tables)];
+  const stops = [...ended(timeline.stops, now), { period: match.currentPeriod, from: now }];
+  const clockMs = readingAt(match, now);
+  const clock = { status, clockMs, runningSince: null, timeline: { ...timeline, stops } };
+  return changeMatch(tables, clock);
 }
 
 function started(tables: Tables, match: Match, now: number): Change {
+  const { currentPeriod: period, timeline = timelineOf(tables) } = match;
+  const clockMs = readingAt(match, now);
+  const last = timeline.stops.at(-1);
+  // Coming back to a period shows that it was left by mistake.
+  const kept = timeline.stops
+    .filter((stop) => !stop.switched || stop.period < period)
+    .map((stop) =>
+      stop.to !== undefined || stop.period === period ? stop : { ...stop, switched: true },
+    );
+  const start = startOf(timeline, period) ?? Infinity;
+  const resumes = last && last.period >= period && last.from >= start;
+  const pauses = kept.filter((stop) => stop.period === period && stop.from >= start);
+  const starts: Starts = { [period]: resumes ? start : startFrom(pauses, period, clockMs, now) };
+  // While this period is not over, a later one cannot have begun.
+  if (clockMs < lengthOf(period, match)) {
+    for (const later of timeline.starts) if (later.period > period) starts[later.period] = null;
+  }
   return changeMatch(tables, {
-    ...clockOf(match),
+    ...match,
+    periodsLeft: match.periodsLeft?.filter(
+      (left) => starts[left.period] !== null || wasPlayed(tables, { ...left, clockMs: 0 }),
+    ),
     status: "live",
-    clockMs: readingAt(match, now),
+    clockMs,
     runningSince: now,
-    trueTimes: match.trueTimes ?? offerOnStart(tables, match, now),
+    timeline: withStarts({ ...timeline, stops: ended(kept, now) }, starts),
   });
 }
 
 /** The match in another period, stopped where that period was left, or at 00:00. */
 function switched(tables: Tables, period: Period, now: number): Match {
   const match = requireMatch(tables);
-  const clockMs = readingAt(match, now);
-  const runningAt = match.runningSince === null ? undefined : now;
-  return {
-    ...match,
-    status: "paused",
-    currentPeriod: period,
-    clockMs: leftAt(match, period)?.clockMs ?? 0,
-    runningSince: null,
-    periodsLeft: withLeft(match, { period: match.currentPeriod, clockMs, runningAt }),
-    trueTimes: offerOnReturn(tables, period),
-  };
+  const left = { period: match.currentPeriod, clockMs: readingAt(match, now) };
+  const periodsLeft = (match.periodsLeft ?? []).filter((each) => each.period !== left.period);
+  let timeline = timelineOf(tables);
+  if (wasPlayed(tables, left)) {
+    periodsLeft.push(left);
+    const stop = { period: left.period, from: now, switched: true };
+    if (match.runningSince !== null) timeline = { ...timeline, stops: [...timeline.stops, stop] };
+  } else {
+    // It is as if the clock had stood all the while.
+    const stops = timeline.stops
+      .filter((stop) => stop.period !== left.period)
+      .map((stop, at, all) => (at < all.length - 1 ? stop : { ...stop, to: undefined }));
+    timeline = withStarts({ ...timeline, stops }, { [left.period]: null });
+  }
+  const clockMs = leftAt(match, period)?.clockMs ?? 0;
+  const clock = { currentPeriod: period, clockMs, runningSince: null, periodsLeft, timeline };
+  return { ...match, ...clock, status: "paused" };
 }
 
 export function startClock(tables: Tables, now: number): Change {
@@ -66,7 +96,7 @@ export function startPeriod(tables: Tables, period: Period, now: number): Change
 
 /** Whether the clock is paused at or past its period's length. */
 export function isAtBreak(match: Match): boolean {
-  const lengthMs = periodSpan(match.currentPeriod, match).length * MINUTE;
+  const lengthMs = lengthOf(match.currentPeriod, match);
   return match.status !== "finished" && match.runningSince === null && match.clockMs >= lengthMs;
 }
 
@@ -75,9 +105,9 @@ export function periodToStart(match: Match): Period | undefined {
   return isAtBreak(match) ? nextPeriod(match.currentPeriod) : undefined;
 }
 
-/** The latest wall-clock time that the stored data proves the running clock to have reached. */
+/** The latest steady time that the stored data proves the clock to have reached. */
 export function lastWitnessed({ matches: [match], events }: Tables): number {
-  if (!match || match.runningSince === null) return 0;
+  if (!match || match.runningSince === null) return match?.timeline?.stops.at(-1)?.from ?? 0;
   // An event that was edited since proves nothing.
   const witness = events.findLast(
     ({ period, clockMs, createdAt }) =>

@@ -3,13 +3,13 @@ import type { Match, Period } from "@/rules/core/model";
 /** The fields of a match that make up its clock. */
 export type Clock = Pick<
   Match,
-  "status" | "currentPeriod" | "clockMs" | "runningSince" | "periodsLeft" | "trueTimes"
+  "status" | "currentPeriod" | "clockMs" | "runningSince" | "periodsLeft" | "timeline"
 >;
 type PeriodLeft = NonNullable<Match["periodsLeft"]>[number];
 
 export function clockOf(match: Clock): Clock {
-  const { status, currentPeriod, clockMs, runningSince, periodsLeft, trueTimes } = match;
-  return { status, currentPeriod, clockMs, runningSince, periodsLeft, trueTimes };
+  const { status, currentPeriod, clockMs, runningSince, periodsLeft, timeline } = match;
+  return { status, currentPeriod, clockMs, runningSince, periodsLeft, timeline };
 }
 
 export function readingAt({ clockMs, runningSince }: Clock, now: number): number {
@@ -29,6 +29,7 @@ export function leftAt({ periodsLeft }: Clock, period: Period): PeriodLeft | und
   return periodsLeft?.find((left) => left.period === period);
 }
 
-export function withLeft({ periodsLeft = [] }: Clock, left: PeriodLeft): PeriodLeft[] {
-  return [...periodsLeft.filter(({ period }) => period !== left.period), left];
+/** The phone's time `wall`, less its jumps. The clock and its entries go by this. */
+export function steadyAt(match: Match | undefined, wall: number): number {
+  return wall - (match?.jumpedMs ?? 0);
 }

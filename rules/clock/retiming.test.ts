@@ -10,11 +10,10 @@ import { putEntries } from "@/rules/match/recording";
 import { undoOf } from "@/rules/safety/undo";
 import { after, KICKOFF, longMatch, member } from "@/tests/support/matches";
 import { finishMatch, pauseClock, startClock, startPeriod, switchPeriod } from "./clock";
-import { giveMissedKickoff } from "./missedKickoff";
-import { behindItsSecond, previewRetiming, retime, shiftOf, type Move } from "./retiming";
+import { behindItsSecond, entriesMovedBy, retime, type Move } from "./retiming";
 import { setClock } from "./setting";
-import { acceptTrueTimes } from "./trueTimes";
-import { undoClockChange } from "./undoing";
+import { giveStartTimes } from "./startTimes";
+import { realignWithClock } from "./undoing";
 
 const base = longMatch(30);
 const matchId = base.matches[0].id;
@@ -75,6 +74,13 @@ const seen = ({ events, matches: [match] }: Tables) =>
     orient({ x: x!, y: y! }, match.homeAttacksLeft.includes(period)),
   );
 
+const shiftOf =
+  (from: number, byMs: number): Move =>
+  ({ period, clockMs }) =>
+    period === from ? { period, clockMs: clockMs + byMs } : null;
+const previewRetiming = (tables: Tables, move: Move) =>
+  outcomeOf(() => entriesMovedBy(retime(tables, move)));
+
 const period = fc.constantFrom(...PERIODS);
 const time = fc.integer({ min: 0, max: 70 * MINUTE });
 const SEEDED = { seed: 13, numRuns: 200 };
@@ -106,7 +112,7 @@ test("any retiming keeps the lineup possible and places as seen, and its undo is
 test("every change in any run of changes to the clock is undone exactly", () => {
   type Rule = (tables: Tables, now: number) => Change;
   const rules = fc.oneof(
-    fc.constantFrom<Rule>(startClock, pauseClock, finishMatch, acceptTrueTimes),
+    fc.constantFrom<Rule>(startClock, pauseClock, finishMatch),
     period.map(
       (to): Rule =>
         (tables, now) =>
@@ -120,7 +126,7 @@ test("every change in any run of changes to the clock is undone exactly", () => 
     time.map(
       (ms): Rule =>
         (tables, now) =>
-          giveMissedKickoff(tables, ms, now),
+          giveStartTimes(tables, { starts: { 2: KICKOFF + ms } }, now),
     ),
     fc.tuple(time, fc.boolean()).map(
       ([ms, shift]): Rule =>
@@ -138,9 +144,10 @@ test("every change in any run of changes to the clock is undone exactly", () => 
         if (change instanceof Refusal) continue;
         const changed = applyChange(before, change);
         expectSound(changed);
-        const passed = { now: at + SECOND, elapsedMs: SECOND };
-        const undo = undoClockChange(changed, { before, change, at }, passed);
-        expect(applyChange(changed, undo)).toEqual(before);
+        const undo = undoOf(before, change, (back) =>
+          realignWithClock(back, { before, change, at }),
+        );
+        expect(after(changed, undo)).toEqual(before);
         before = changed;
       }
     }),

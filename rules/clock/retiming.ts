@@ -1,8 +1,8 @@
 import { mergeChanges, type Change } from "@/rules/core/change";
 import { requireMatch } from "@/rules/core/currentMatch";
-import type { Entry, HalfEntry, Match, Period, Row, Tables } from "@/rules/core/model";
-import { orient, type Point } from "@/rules/core/pitch";
-import { outcomeOf, Refusal } from "@/rules/core/refusal";
+import type { Entry, HalfEntry, Match, MatchEvent, Period, Row, Tables } from "@/rules/core/model";
+import { orient } from "@/rules/core/pitch";
+import { Refusal } from "@/rules/core/refusal";
 import { formatClock, SECOND, type MatchTime } from "@/rules/core/time";
 import { checkHistory } from "@/rules/match/lineup";
 import { fit, putEntries } from "@/rules/match/recording";
@@ -13,23 +13,21 @@ export type Timed = Entry | HalfEntry | Row<"noteDrafts">;
 export type Move = (timed: Timed) => MatchTime | null;
 
 /** One moment may fall this far before kickoff and become 00:00, as the kickoff itself often does. */
-const LEEWAY_MS = 10 * SECOND;
-
-/** A stored place after a move between periods, such that it is drawn where it was tapped. */
-function placeAsSeen(point: Point, from: Period, to: Period, match: Match): Point {
-  const turns = match.homeAttacksLeft.includes(from) !== match.homeAttacksLeft.includes(to);
-  return turns ? orient(point, true) : point;
-}
+export const LEEWAY_MS = 10 * SECOND;
 
 /** `row` in another period. If it has a place, that stays where the analyst saw it. */
 export function inPeriod<R extends { period: Period; x?: number | null; y?: number | null }>(
   row: R,
   period: Period,
-  match: Match,
+  { homeAttacksLeft }: Match,
+  sawLeft = homeAttacksLeft.includes(row.period),
 ): R {
   const { x, y } = row;
-  const located = typeof x === "number" && typeof y === "number";
-  return { ...row, period, ...(located && placeAsSeen({ x, y }, row.period, period, match)) };
+  const turns = sawLeft !== homeAttacksLeft.includes(period);
+  if (turns && typeof x === "number" && typeof y === "number") {
+    return { ...row, period, ...orient({ x, y }, true) };
+  }
+  return period === row.period ? row : { ...row, period };
 }
 
 type Early = { from: MatchTime; byMs: number };
@@ -45,20 +43,25 @@ function refusePileUp(early: readonly Early[]): void {
 
 /**
  * The one way to move what is recorded in time: period, time and place together. It refuses a move
- * that piles entries up at 00:00, or that makes a substitution or a card impossible.
+ * that piles entries up at 00:00, or that makes a substitution or a card impossible. `sawLeft` is
+ * the view in which a place was tapped, if the ends have changed since.
  */
-export function retime(tables: Tables, move: Move): Change {
+export function retime(
+  tables: Tables,
+  move: Move,
+  sawLeft?: (event: MatchEvent) => boolean,
+): Change {
   const match = requireMatch(tables);
   const early: Early[] = [];
 
   function moved<R extends Timed>(rows: readonly R[]): R[] {
     return rows.flatMap((row) => {
-      const to = move(row);
-      if (!to) return [];
+      const to = move(row) ?? row;
       const clockMs = Math.max(0, Math.round(to.clockMs));
-      if (to.period === row.period && clockMs === row.clockMs) return [];
+      const placed = inPeriod(row, to.period, match, "x" in row ? sawLeft?.(row) : undefined);
+      if (placed === row && clockMs === row.clockMs) return [];
       if (to.clockMs < 0) early.push({ from: row, byMs: -to.clockMs });
-      return [{ ...inPeriod(row, to.period, match), clockMs }];
+      return [{ ...placed, clockMs }];
     });
   }
 
@@ -82,16 +85,6 @@ export function entriesMovedBy(change: Change): number {
     (count, patch) => count + (patch?.put?.length ?? 0),
     0,
   );
-}
-
-/** How many entries `move` would move, or why it would be refused. */
-export function previewRetiming(tables: Tables, move: Move): number | Refusal {
-  return outcomeOf(() => entriesMovedBy(retime(tables, move)));
-}
-
-/** Moves all of one period by the same amount. */
-export function shiftOf(period: Period, byMs: number): Move {
-  return (timed) => (timed.period === period ? { period, clockMs: timed.clockMs + byMs } : null);
 }
 
 /**

@@ -1,23 +1,43 @@
-import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
+import { mergeChanges, type Change } from "@/rules/core/change";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import type { Tables } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
 import { reading, readingAt } from "./reading";
-import { previewRetiming, retime, shiftOf, type Move } from "./retiming";
-import { offerOnSet, toTrueTimes } from "./trueTimes";
+import { retime } from "./retiming";
+import { timeIn, whenMade } from "./startTimes";
+import { eventsIn, spansOf, startFrom, withStarts, type Stop } from "./timeline";
+import { timelineOf } from "./witnessed";
+
+/** Time that is put on the clock comes out of its last pause, if it covers play tagged in that. */
+function shortened(tables: Tables, stops: Stop[], byMs: number, now: number): Stop[] {
+  const last = stops.at(-1);
+  if (last?.period !== requireMatch(tables).currentPeriod) return stops;
+  const to = Math.max(last.from, (last.to ?? now) - byMs);
+  if (to > (eventsIn(tables, last)[0]?.createdAt ?? 0)) return stops;
+  const standing = last.to === undefined ? [{ ...last, from: now }] : [];
+  return [...stops.slice(0, -1), { ...last, to }, ...standing];
+}
 
 /**
- * Makes the clock read `targetMs` at `now`. With `shift`, this period's entries move by as much as
- * the clock does, but for those tagged before it was started: they take their true times.
+ * Makes the clock read `targetMs` at `now`, which says when the period began. With `shift`, the
+ * entries that it timed in this period take their times from that.
  */
 export function setClock(tables: Tables, targetMs: number, shift: boolean, now: number): Change {
   const match = requireMatch(tables);
+  const period = match.currentPeriod;
   const clock = reading(match, targetMs, now);
-  const offer = offerOnSet(tables, clock.clockMs, now);
-  const toTrue = offer && toTrueTimes(offer, match.currentPeriod);
-  const byAsMuch = shiftOf(match.currentPeriod, clock.clockMs - readingAt(match, now));
-  const move: Move = (timed) => (timed.clockMs === 0 && toTrue?.(timed)) || byAsMuch(timed);
-  const moved = shift ? retime(tables, move) : {};
-  const stillOff = toTrue && (!shift || previewRetiming(applyChange(tables, moved), toTrue) !== 0);
-  const trueTimes = stillOff ? offer : undefined;
-  return mergeChanges(moved, changeMatch(tables, { ...clock, trueTimes }));
+  const byMs = clock.clockMs - readingAt(match, now);
+  const { starts, stops } = timelineOf(tables);
+  const known = { starts, stops: shortened(tables, stops, byMs, now) };
+  const was = spansOf(tables, known).find((span) => span.period === period);
+  const isOver = was && was.to < Infinity;
+  const at = isOver ? was.from - byMs : startFrom(was?.stops ?? [], period, clock.clockMs, now);
+  const timeline = withStarts(known, { [period]: at });
+  const span = required(spansOf(tables, timeline).find((each) => each.period === period));
+  const madeAt = whenMade(tables);
+  const moved = retime(tables, (timed) => {
+    const made = shift && timed.period === period ? madeAt(timed) : null;
+    return made === null ? null : timeIn(span, timed, made);
+  });
+  return mergeChanges(moved, changeMatch(tables, { ...clock, timeline }));
 }

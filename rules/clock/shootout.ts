@@ -1,4 +1,4 @@
-import type { Change } from "@/rules/core/change";
+import { findRow, type Change } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";
 import { SIDES, type Row, type Side, type Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
@@ -10,8 +10,11 @@ export type Taker = Pick<Kick, "side" | "playerId">;
 /** Each side's kicks before sudden death. */
 export const ROUNDS = 5;
 
-/** Adds a kick, or replaces the one with its id. */
+/** Adds a kick, unless the shoot-out is decided, or replaces the one with its id. */
 export function putKick(tables: Tables, kick: Kick): Change {
+  if (!findRow(tables.kicks, kick.id) && shootoutWinner(tables.kicks)) {
+    throw new Refusal("clock.shootout.decided");
+  }
   if (kick.matchId !== selectMatch(tables)?.id) throw new Refusal("refusal.gone");
   if (kick.playerId) required(findMember(required(selectSquads(tables)), kick.playerId));
   return { kicks: { put: [kick] } };
@@ -22,13 +25,18 @@ export function kicksOf(kicks: readonly Kick[], side: Side): Kick[] {
 }
 
 /** The side that the other can no longer catch. */
-export function shootoutWinner(kicks: readonly Kick[]): Side | undefined {
+function outOfReach(kicks: readonly Kick[]): Side | undefined {
   const taken = (side: Side): number => kicksOf(kicks, side).length;
   const goals = (side: Side): number => kicksOf(kicks, side).filter(({ scored }) => scored).length;
   const rounds = Math.max(ROUNDS, ...SIDES.map(taken));
   return SIDES.find(
     (side) => goals(side) > goals(otherSide(side)) + rounds - taken(otherSide(side)),
   );
+}
+
+/** The side that was first out of reach. A correction can leave kicks after that. */
+export function shootoutWinner(kicks: readonly Kick[]): Side | undefined {
+  return kicks.map((_, at) => outOfReach(kicks.slice(0, at + 1))).find(Boolean);
 }
 
 /** Whose turn it is, if the teams alternate. Either may take the first kick. */

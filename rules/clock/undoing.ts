@@ -1,12 +1,13 @@
-import { mergeChanges, type Change } from "@/rules/core/change";
+import { fieldsChanged, findRow, mergeChanges, type Change } from "@/rules/core/change";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import { findEntry } from "@/rules/core/entries";
-import type { Tables } from "@/rules/core/model";
-import { clockOf, reading, readingAt } from "./reading";
-import { retime, type Timed } from "./retiming";
+import type { MatchEvent, Tables } from "@/rules/core/model";
+import { Refusal } from "@/rules/core/refusal";
+import { clockOf, readingAt } from "./reading";
+import { retime, type Move, type Timed } from "./retiming";
 
-/** The data that a change to the clock was made to, and the phone's time then. */
-export type ClockChange = { before: Tables; at: number };
+/** A change to the clock, the data that it was made to, and the steady time then. */
+export type ClockChange = { before: Tables; change: Change; at: number };
 
 /** The half entry or note draft that an entry was, before the change. */
 function begunAs(before: Tables, timed: Timed): Timed | undefined {
@@ -20,26 +21,29 @@ function begunAs(before: Tables, timed: Timed): Timed | undefined {
 }
 
 /**
- * Follows the undoing of a change to the clock: the clock reads what it would have, and what was
- * entered since takes the time that it would have had. `elapsedMs` have passed by `now`.
+ * Completes the undoing of a change to the clock: the clock reads what it would have, and what was
+ * entered since takes the time that it would have had. It is refused while a later change stands.
  */
-export function realignWithClock(
-  reverted: Tables,
-  { before, at }: ClockChange,
-  { now, elapsedMs }: { now: number; elapsedMs: number },
-): Change {
-  const was = requireMatch(before);
-  const entered = retime(reverted, (timed) => {
+export function realignWithClock(reverted: Tables, { before, change, at }: ClockChange): Change {
+  const [was, is] = [requireMatch(before), requireMatch(reverted)];
+  const { clockMs, runningSince } = was;
+  if (fieldsChanged(clockOf(was), { ...clockOf(is), clockMs, runningSince }).length > 0) {
+    throw new Refusal("refusal.changedSince", { part: "matches" });
+  }
+  const move: Move = (timed) => {
     if ("kind" in timed && findEntry(before, timed.id)) return null;
     const begun = begunAs(before, timed);
     if (begun) return begun;
-    if (timed.timedBy !== undefined || timed.createdAt === undefined) return null;
     // One from before the change was deleted then, and has been restored.
-    if (timed.createdAt < Math.min(at, now - elapsedMs)) return null;
-    const madeAt = Math.min(Math.max(timed.createdAt, at), at + elapsedMs);
-    return { period: was.currentPeriod, clockMs: readingAt(was, madeAt) };
-  });
-  const jumped = now !== at + elapsedMs;
-  const anchor = jumped && reading(was, readingAt(was, at + elapsedMs), now);
-  return mergeChanges(entered, changeMatch(reverted, { ...clockOf(was), ...anchor }));
+    if (timed.timedBy || timed.createdAt === undefined || timed.createdAt < at) return null;
+    return { period: was.currentPeriod, clockMs: readingAt(was, timed.createdAt) };
+  };
+  const then = (change.matches?.put?.[0] ?? was).homeAttacksLeft;
+  const ends = then.join() === was.homeAttacksLeft.join() ? is.homeAttacksLeft : then;
+  const sawLeft = ({ id, period, x }: MatchEvent): boolean => {
+    if (findRow(before.events, id)?.x === x) return is.homeAttacksLeft.includes(period);
+    const moved = findRow(change.events?.put ?? [], id);
+    return ends.includes(moved?.period ?? period);
+  };
+  return mergeChanges(retime(reverted, move, sawLeft), changeMatch(reverted, clockOf(was)));
 }

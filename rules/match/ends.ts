@@ -1,7 +1,7 @@
 import type { Change } from "@/rules/core/change";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import { PERIODS } from "@/rules/core/fields";
-import type { MatchEvent, Period, Tables } from "@/rules/core/model";
+import type { Match, MatchEvent, Period, Tables } from "@/rules/core/model";
 import { locationOf, orient } from "@/rules/core/pitch";
 import type { MatchFormat } from "@/rules/core/time";
 
@@ -51,4 +51,34 @@ export function turnLocations(events: readonly MatchEvent[]): Change {
     return { ...event, ...(location && orient(location, true)) };
   });
   return { events: { put } };
+}
+
+type Ends = Pick<Match, "homeAttacksLeft" | "swaps">;
+
+/**
+ * The ends once events have moved to `periodOf` each: a swap belongs to the period of the first place
+ * tapped after it. `sawLeft` is the view in which an event's place was tapped.
+ */
+export function endsOnceMoved(
+  tables: Tables,
+  periodOf: (event: MatchEvent) => Period,
+): Ends & { sawLeft: (event: Pick<MatchEvent, "id" | "period">) => boolean } {
+  const { homeAttacksLeft: seen, swaps } = requireMatch(tables);
+  const moved = (swaps ?? []).flatMap((swap) => {
+    const { events } = tables;
+    const next = events.find(({ id, x }) => id > swap.afterId && x !== null) ?? events.at(-1);
+    const to = next?.period === swap.period ? periodOf(next) : swap.period;
+    return to === swap.period ? [] : { swap, to };
+  });
+  const sawLeft = ({ id, period }: Pick<MatchEvent, "id" | "period">): boolean =>
+    moved
+      .filter(({ swap }) => !swap.turned && id <= swap.afterId && swap.period <= period)
+      .reduce((left) => !left, seen.includes(period));
+  let homeAttacksLeft = moved.reduce((ends, { swap }) => turnedFrom(ends, swap.period), seen);
+  for (const { swap, to } of moved) {
+    const left = sawLeft({ id: swap.afterId + 1, period: swap.period });
+    if (homeAttacksLeft.includes(to) !== left) homeAttacksLeft = turnedFrom(homeAttacksLeft, to);
+  }
+  const stay = swaps?.filter((swap) => !moved.some((each) => each.swap === swap));
+  return { homeAttacksLeft, ...(stay && { swaps: stay }), sawLeft };
 }

@@ -3,12 +3,13 @@ import { create } from "zustand";
 import { shallow } from "zustand/shallow";
 import { haptics } from "@/device/haptics";
 import * as rules from "@/rules/clock/clock";
+import { readingAt } from "@/rules/clock/reading";
 import { changeMatch, requireMatch, selectMatch } from "@/rules/core/currentMatch";
 import type { Period, Tables } from "@/rules/core/model";
-import { SECOND, type MatchTime, type Stamp } from "@/rules/core/time";
+import { KICKOFF, SECOND, type MatchTime, type Stamp } from "@/rules/core/time";
 import { perform, useTables } from "@/state/core/tables";
-import { changeClock, showNewOffer } from "./clockChanges";
-import { noteAppState, phoneTime, timeOfChange, watchPhoneTime } from "./phoneTime";
+import { changeClock } from "./clockChanges";
+import { noteAppState, steadyTime, timeOfChange, watchPhoneTime } from "./phoneTime";
 
 /** Where tags take their time from: the match clock, or a video being scouted. */
 export type TimeSource = {
@@ -32,7 +33,8 @@ export function useIsLive(): boolean {
 }
 
 function liveTime(now: number): MatchTime {
-  return rules.liveTime(useTables.getState(), now);
+  const match = selectMatch(useTables.getState());
+  return match ? { period: match.currentPeriod, clockMs: readingAt(match, now) } : KICKOFF;
 }
 
 /** Takes the time from `source` until the returned function is called. */
@@ -48,15 +50,17 @@ export function takeTimeFrom(source: TimeSource): () => void {
 /** The stamp of an entry made now; `null` if the source must first ask the user something. */
 export function stampTime(): Stamp | null {
   const { source } = useTimeSource.getState();
-  const createdAt = phoneTime();
-  if (!source) return { ...liveTime(createdAt), createdAt };
-  const time = source.stamp();
+  if (!source) {
+    const now = steadyTime();
+    return { ...liveTime(now), createdAt: now };
+  }
+  const [time, createdAt] = [source.stamp(), Date.now()];
   return time && { period: time.period, clockMs: time.clockMs, createdAt, timedBy: "video" };
 }
 
 /** Brings the time on screen up to date, and returns the milliseconds until its next second. */
 export function tick(): number {
-  const { period, clockMs } = useTimeSource.getState().source?.show() ?? liveTime(phoneTime());
+  const { period, clockMs } = useTimeSource.getState().source?.show() ?? liveTime(steadyTime());
   const time = { period, clockMs: clockMs - (clockMs % SECOND) };
   if (!shallow(time, useShownTime.getState())) useShownTime.setState(time);
   return SECOND - (clockMs % SECOND);
@@ -77,13 +81,13 @@ AppState.addEventListener("change", (state) => {
   tick();
 });
 
-/** Starts this period's clock. It needs no toast: nothing is lost by it. */
+/** Starts this period's clock. The kickoff takes nothing away, so it needs no way back. */
 export function startClock(): boolean {
-  const { at } = timeOfChange();
-  const before = useTables.getState();
-  const started = perform((tables) => rules.startClock(tables, at)) !== null;
-  showNewOffer(before);
-  return started;
+  if (requireMatch(useTables.getState()).status !== "setup") {
+    return changeClock(rules.startClock, "resumed");
+  }
+  const at = timeOfChange();
+  return perform((tables) => rules.startClock(tables, at)) !== null;
 }
 
 function pressMainButton(): boolean {

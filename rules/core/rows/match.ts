@@ -19,19 +19,31 @@ export const matchRows = {
     currentPeriod: period,
     /** The clock's reading at `runningSince`, or where it stopped. */
     clockMs: millis,
-    /** Wall-clock time from which the clock runs on; `null` while it is stopped. */
+    /** The steady time from which the clock runs on; `null` while it is stopped. */
     runningSince: z.int().nullable(),
-    /** Where the clock stood when each period was left, the latest last. */
+    /** How far the phone's time has jumped. Less this, it is the steady time that the clock keeps. */
+    jumpedMs: z.int().optional(),
+    /** Where the clock stood when each period was left. */
     periodsLeft: z
-      // `runningAt` is the phone's time then, if the clock was running.
+      // Only format 2 stored `runningAt`, a time at which the clock read that.
       .array(z.object({ period, clockMs: millis, runningAt: z.int().optional() }))
       .optional(),
-    /**
-     * An open offer to time the entries made `since` from a kickoff at `kickoffAt`, both by the
-     * phone's time. It `restarts` a clock that was stopped by mistake.
-     */
-    trueTimes: z
-      .object({ since: z.int(), kickoffAt: z.int(), restarts: z.boolean().optional() })
+    /** What the clock did, in steady time. Until its first change, the entries tell it. */
+    timeline: z
+      .object({
+        starts: z.array(z.object({ period, at: z.int() })),
+        stops: z.array(
+          z.object({
+            period,
+            from: z.int(),
+            to: z.int().optional(),
+            /** It came with a change of period. */
+            switched: z.boolean().optional(),
+          }),
+        ),
+        /** Nothing is guessed from the entries made before this. */
+        mendedAt: z.int().optional(),
+      })
       .optional(),
     /** The periods in which the analyst sees the home team attack to the left. */
     homeAttacksLeft: z.array(period),

@@ -1,0 +1,60 @@
+import type { Booking, Match } from "@/rules/core/model";
+import { schemas } from "@/rules/core/model";
+import { MINUTE } from "@/rules/core/time";
+import { migrate } from "@/storage/migrations/migrate";
+import { minute, Scout } from "@/tests/support/clockPlay";
+import { member } from "@/tests/support/matches";
+
+/** The same match as an earlier format stored it, opened today. */
+function storedBy(version: 1 | 2, scout: Scout, fields: object = {}) {
+  const { timeline, periodsLeft, ...match } = scout.match;
+  const row = { ...match, ...(version === 2 && { periodsLeft }), ...fields };
+  const matches: Match[] = [schemas.matches.parse(migrate("matches", row, version))];
+  return Object.assign(new Scout({ ...scout.tables, matches }), { now: scout.now });
+}
+
+test.each([1, 2] as const)("a match of format %d is mended mid-match, and keeps its pause", (v) => {
+  const scout = new Scout().at(5).press().tagAt(10).at(20).press().tagAt(21).at(23).press();
+  scout.tagAt(24, 49).at(50).press().at(67).choose(2).press().tagAt(68);
+  const old = storedBy(v, scout).at(69).began(0, 65);
+  expect(old.times().join(" ")).toBe("1,10 1,20 1,21 1,46 2,3");
+  expect([old.reading(), old.minutes()]).toEqual([[2, 4], 49]);
+});
+
+test("a card of format 1, which has no phone's time, moves with the events around it", () => {
+  const scout = new Scout().press().tagAt(10, 62, 70).at(110).finish();
+  const card: Booking = {
+    kind: "booking",
+    id: 9,
+    matchId: scout.match.id,
+    period: 1,
+    clockMs: 65 * MINUTE,
+    playerId: member(scout.tables, "home", 7).id,
+    card: "yellow",
+    automatic: false,
+  };
+  const old = storedBy(1, scout.apply({ bookings: { put: [card] } })).at(5000);
+  old.mend(old.guess()!);
+  expect(old.tables.bookings).toEqual([{ ...card, period: 2, clockMs: 3 * MINUTE }]);
+  expect([old.reading(), old.minutes()]).toEqual([[2, 48], 90]);
+});
+
+test.each<[string, (scout: Scout) => Scout, number]>([
+  ["started", (scout) => scout.press(), 2],
+  ["set and left stopped", (scout) => scout.set(6), 0],
+])("format 2's open offer, for a clock that was %s, comes back as a guess", (_, act, kickoff) => {
+  const trueTimes = { since: minute(2), kickoffAt: minute(kickoff) };
+  const old = storedBy(2, act(new Scout().tagAt(2, 4).at(6)), { trueTimes }).at(30);
+  expect(old.guess()).toEqual({ slip: "lateStart", starts: { 1: minute(kickoff) } });
+  expect(old.mend(old.guess()!).times()[1]).toEqual([1, 4 - kickoff]);
+});
+
+test("format 2's open offer after going back from a wrong period comes back as a guess", () => {
+  const scout = new Scout().press().at(20).choose(2).tagAt(21).at(22).choose(1);
+  const old = storedBy(2, scout, {
+    periodsLeft: [{ period: 1, clockMs: 20 * MINUTE, runningAt: minute(20) }],
+    trueTimes: { since: minute(20), kickoffAt: minute(0), restarts: true },
+  });
+  old.mend(old.guess()!);
+  expect([old.times(), old.at(23).reading()]).toEqual([[[1, 21]], [1, 23]]);
+});
