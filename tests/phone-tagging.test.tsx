@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { BackHandler, StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { centreOf } from "./support/followOnPhone";
 import { emptyMatch, member } from "./support/matches";
 import { launch, stored, tap, touch } from "./support/phone";
 
@@ -64,11 +65,6 @@ test("neither a tag nor a tick of the clock redraws the grid", async () => {
   const redrawn = drawn().filter((children, at) => children !== before[at]);
   expect(redrawn).toHaveLength(0);
 });
-
-const centreOf = (testId: string) => {
-  const { left, top, width, height } = StyleSheet.flatten(screen.getByTestId(testId).props.style);
-  return { x: left + width / 2, y: top + height / 2 };
-};
 
 test("a flick and a slide are a whole event, and each of their answers feels different", async () => {
   await launch(emptyMatch());

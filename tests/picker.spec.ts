@@ -1,6 +1,7 @@
 import type { Side } from "@/rules/core/model";
 import { changeSettings } from "@/rules/core/settings";
 import type { Analyst } from "./support/analyst";
+import { holdTimeAt } from "./support/clock";
 import { credits } from "./support/events";
 import { after, emptyMatch, KICKOFF, member } from "./support/matches";
 import { expect, test } from "./support/test";
@@ -12,7 +13,7 @@ const SUB_18_FOR_9 = ["quick-substitution", "player-home-9", "player-home-18"];
 async function shirts(analyst: Analyst) {
   await analyst.find("player-home-1").waitFor();
   const found = await analyst
-    .find(/^player-/)
+    .find(/^player-(home|away)/)
     .evaluateAll((all) =>
       all.map((shirt) => [
         shirt.dataset.testid,
@@ -51,7 +52,7 @@ test("shirts stand still until the analyst swaps two, or the teams change ends",
   expect(await shirts(analyst)).toEqual(first);
   await expect(analyst.find("booked-home-13")).toBeVisible();
 
-  await analyst.tap("move-shirts", "player-home-10", "player-home-14");
+  await analyst.tap("player-more", "move-shirts", "player-home-10", "player-home-14");
   const swapped = {
     ...first,
     "player-home-10": first["player-home-14"],
@@ -67,7 +68,7 @@ test("a team's tab says who is off, and adds an unknown shirt", async ({ analyst
   await analyst.scout(withNoLineup("away"));
   await analyst.tap(...SUB_18_FOR_9, "quick-booking", "player-home-13", "card-red", CARRY);
   const before = await shirts(analyst);
-  await analyst.tap("team-tab-home");
+  await analyst.tap("player-more");
   await expect(analyst.find("player-home-9")).toContainText("Substituted");
   await expect(analyst.find("player-home-13")).toContainText("Sent off");
   await analyst.tap("team-tab-away", "add-shirt");
@@ -84,11 +85,35 @@ test("a team's tab says who is off, and adds an unknown shirt", async ({ analyst
   await expect(analyst.find("player-home-7")).toBeVisible();
 });
 
+test("a squad member who is out can be brought on", async ({ analyst }) => {
+  const tables = emptyMatch();
+  const { id } = member(tables, "home", 18);
+  const rows = tables.matchPlayers.map((row) => (row.id === id ? { ...row, status: "out" } : row));
+  await analyst.scout({ ...tables, matchPlayers: rows as typeof tables.matchPlayers });
+  await analyst.tap("quick-substitution", "player-home-9");
+  await expect(analyst.find("player-home-18")).toContainText("Not in the lineup");
+  await analyst.tap("player-home-18", CARRY, "player-home-18");
+  const stored = await analyst.stored();
+  expect([stored.substitutions[0].inPlayerId, credits(stored)]).toEqual([id, ["FRA 18"]]);
+});
+
+test("on a tablet, an event that is undone while shirts are swapped leaves no question", async ({
+  analyst,
+  page,
+}) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await analyst.scout(emptyMatch());
+  await analyst.tap(CARRY, "player-more", "move-shirts", "undo-1");
+  await expect(analyst.find("sheet-heading")).toContainText("Swap two shirts");
+  await analyst.tap("player-home-10", "player-home-14");
+  await expect(analyst.find("sheet-heading")).toHaveCount(0);
+});
+
 test("after a scramble, the unfinished chip walks through it, oldest first", async ({
   analyst,
   page,
 }) => {
-  await page.clock.setFixedTime(KICKOFF);
+  await holdTimeAt(page, KICKOFF);
   await analyst.scout(emptyMatch());
   await analyst.tap("clock-toggle");
   const scramble = [
@@ -97,10 +122,10 @@ test("after a scramble, the unfinished chip walks through it, oldest first", asy
     [SHOT, "sheet-skip", "player-away-17", "sheet-skip"],
   ];
   for (const [second, taps] of scramble.entries()) {
-    await page.clock.setFixedTime(KICKOFF + 1000 * (second + 1));
+    await holdTimeAt(page, KICKOFF + 1000 * (second + 1));
     await analyst.tap(...taps);
   }
-  await page.clock.setFixedTime(KICKOFF + 60_000);
+  await holdTimeAt(page, KICKOFF + 60_000);
   await analyst.restart();
   await analyst.tap("tab-scouting");
   await expect(analyst.find("finish-queue")).toHaveText(/^3 to finish/);
@@ -207,7 +232,7 @@ for (const [width, height] of [
     for (let opening = 0; opening < 50; opening++) {
       if (opening % 5 === 3) await analyst.restart();
       await analyst.tap("tab-scouting");
-      await expect(analyst.find("quick-note")).toBeInViewport({ ratio: 0.99 });
+      await expect(analyst.find("sheet")).toBeInViewport({ ratio: 0.99 });
       await analyst.tap("tab-home");
       if (opening % 10 === 4) await analyst.tap("open-settings", "back");
     }

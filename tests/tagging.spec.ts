@@ -145,7 +145,7 @@ test("acceptance 5: Bound button", async ({ analyst }) => {
   await analyst.scout(withBoundCarry());
   await analyst.tap("default-chip", "team-only-away", CARRY);
   await expect(analyst.find("pitch")).toBeVisible();
-  await expect(analyst.find("team-tab-home")).toHaveCount(0);
+  await expect(analyst.find("player-home-7")).toHaveCount(0);
   await analyst.tap(PASS, "adjective-accurate");
   await expect(analyst.find("pitch")).toBeVisible();
   expect(credits(await analyst.stored())).toEqual(["FRA 9", "CRO"]);
@@ -156,7 +156,7 @@ test("acceptance 6: Default player", async ({ analyst }) => {
   await analyst.tap("default-chip", "player-away-10", PASS, "sheet-skip");
   await expect(analyst.find("pitch")).toBeVisible();
   await analyst.tap("default-chip", "default-none", CARRY);
-  await expect(analyst.find("team-tab-home")).toBeVisible();
+  await expect(analyst.find("player-home-7")).toBeVisible();
   expect(credits(await analyst.stored())).toEqual(["CRO 10", ""]);
 });
 

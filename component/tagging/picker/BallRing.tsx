@@ -52,11 +52,11 @@ const styles = StyleSheet.create({
     left: 0,
     top: 0,
     borderRadius: 10,
-    borderWidth: 3,
+    borderWidth: 4,
     borderColor: colors.amber,
     pointerEvents: "none",
     ...MOVES_ALONE,
   },
   /** It keeps the ring apart from a yellow shirt. */
-  lining: { flex: 1, borderRadius: 7, borderWidth: 1, borderColor: colors.night },
+  lining: { flex: 1, borderRadius: 6, borderWidth: 1, borderColor: colors.night },
 });
