@@ -204,7 +204,9 @@ test("a rotation ends a slide with no place, and leaves an open note whole", asy
     [844, 390],
   ]) {
     await page.setViewportSize({ width, height });
-    await expect.poll(async () => (await analyst.find("sheet").boundingBox())?.x).toBe(width > height ? 422 : 0);
+    await expect
+      .poll(async () => (await analyst.find("sheet").boundingBox())?.x)
+      .toBe(width > height ? 422 : 0);
     await expect(analyst.find("sheet-close")).toBeInViewport({ ratio: 0.99 });
     await expect(analyst.find("note-text")).toHaveValue("Press higher");
   }

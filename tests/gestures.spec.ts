@@ -99,7 +99,10 @@ test("a kill in mid-gesture keeps the event as far as it got", async ({ analyst 
   await kill();
   const stored = await analyst.stored();
   expect(credits(stored)).toEqual(["", "FRA 6"]);
-  expect(stored.events).toMatchObject([{ adjective: "lost" }, { actionTypeId: "reception", x: null }]);
+  expect(stored.events).toMatchObject([
+    { adjective: "lost" },
+    { actionTypeId: "reception", x: null },
+  ]);
 });
 
 test("a finger that rests on the screen swallows no tap", async ({ analyst, page }) => {
