@@ -88,6 +88,17 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXAttribute[name.name='aria-pressed']",
+          message: "Phones ignore it: use asButton's `chosen`.",
+        },
+        {
+          selector: "JSXAttribute[name.name='role'][value.value='slider']",
+          message: "Phones ignore it: use asSlider.",
+        },
+      ],
     },
   },
   ...FOLDERS.map(([folder, group]) => ({
@@ -107,6 +118,11 @@ module.exports = defineConfig([
               name: "react-native",
               importNames: ["Pressable", "TouchableOpacity"],
               message: "Use Tappable, which ignores a bounced tap.",
+            },
+            {
+              name: "react-native",
+              importNames: ["ScrollView"],
+              message: "Use the kit's, which keeps a rolling tap on iOS.",
             },
           ],
           patterns: [

@@ -17,6 +17,7 @@ import { checkReferences } from "@/rules/core/references";
 import { Refusal, required } from "@/rules/core/refusal";
 import { withConsequences } from "@/rules/match/recording";
 import { wearerOf } from "@/rules/teams/players";
+import { keepingFramesOnUndo } from "@/rules/video/undoing";
 
 /** A running clock rewrites these by itself, so they are no sign of a later change. */
 const CLOCK_ANCHOR = ["clockMs", "runningSince"];
@@ -107,7 +108,7 @@ export function undoOf(before: Tables, change: Change, realign?: Rule): Rule {
     if (patchesOf(change).length > 0 && patchesOf(back).length === 0)
       throw new Refusal("refusal.gone");
     const whole = realign ? mergeChanges(back, realign(applyChange(tables, back))) : back;
-    return checked(tables, whole, before);
+    return checked(tables, keepingFramesOnUndo(before, tables, whole), before);
   };
 }
 
