@@ -9,6 +9,7 @@ import { FilterBar } from "@/component/log/filter/FilterBar";
 import { HistoryButton } from "@/component/log/HistoryButton";
 import { LogList } from "@/component/log/LogList";
 import { LogToolbar } from "@/component/log/LogToolbar";
+import { useWhileFocused } from "@/component/log/useWhileFocused";
 import { countEvents, selectEntries } from "@/rules/core/entries";
 import { withHalfEntries } from "@/rules/log/listed";
 import { select } from "@/rules/log/selection";
@@ -17,8 +18,8 @@ import { useTables } from "@/state/core/tables";
 import { useSelection } from "@/state/log/selection";
 
 function SelectedEntries({ squads }: { squads: Squads }): ReactElement {
-  const selection = useSelection();
-  const tables = useTables();
+  const selection = useWhileFocused(useSelection);
+  const tables = useWhileFocused(useTables);
   const entries = select(tables, selection);
   const rows = useMemo(
     () => withHalfEntries(tables, selection, entries),

@@ -11,7 +11,6 @@ import type { Entry, Tables } from "@/rules/core/model";
 import { formatMinute } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 import type { Squads } from "@/rules/match/squads";
-import { selectPlay } from "@/rules/tagging/play";
 import { missingFrom } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
 import { textSizes } from "@/theme/tokens";
@@ -52,7 +51,11 @@ export function EntryRow(props: Props): ReactElement {
   const stripe = useTables((tables) => stripeOf(tables, entry));
   const format = useTables(selectFormat);
   const mark = markOf(actions, entry);
-  const isRead = useTables((tables) => selectPlay(tables).readFrom.has(entry.id));
+  // A reception comes as it is read, and is stored as it was tagged.
+  const isRead = useTables(
+    ({ events }) =>
+      isEvent(entry) && findRow(events, entry.id)?.actionTypeId !== entry.actionTypeId,
+  );
   const [title, minute] = [entryTitle(t, entry, actions), formatMinute(entry, format)];
   const about = entry.kind === "note" && creditName(squads, null, entry.playerId ?? null);
   const detail = entry.kind === "note" ? entry.text : entryDetail(t, entry, squads);

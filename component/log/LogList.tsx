@@ -1,6 +1,15 @@
 import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from "react";
 import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { List } from "@/component/ui/List";
 import { SwipeArea } from "@/component/ui/SwipeToDelete";
 import { compareMoments } from "@/rules/core/time";
@@ -36,10 +45,10 @@ function Rows({ entries, squads }: Props): ReactElement {
   const [start] = useState(() => ({ view, index: resumeIndex(entries, latestFirst) }));
   const [reached, setReached] = useState({ view, length: start.index + PAGE });
   const length = reached.view === view ? reached.length : PAGE;
-  const rows = useMemo(
-    () => (latestFirst ? entries.slice(-length).reverse() : entries.slice(0, length)),
-    [entries, length, latestFirst],
-  );
+  // The same array while the rows are, as after a tag that lies beyond them.
+  const rows = useShallow((all: readonly Listed[]) =>
+    latestFirst ? all.slice(-length).reverse() : all.slice(0, length),
+  )(entries);
 
   useLayoutEffect(() => {
     if (view !== start.view) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -76,7 +85,7 @@ function Rows({ entries, squads }: Props): ReactElement {
 }
 
 /** `entries` is in match order. A change of filter or order starts again from the top. */
-export function LogList(props: Props): ReactElement {
+export const LogList = memo(function LogList(props: Props): ReactElement {
   // Under another screen the list may have no room, and would measure its rows as empty.
   const [hasRoom, setHasRoom] = useState(true);
   return (
@@ -90,4 +99,4 @@ export function LogList(props: Props): ReactElement {
       </View>
     </SwipeArea>
   );
-}
+});

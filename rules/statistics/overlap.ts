@@ -1,4 +1,3 @@
-
 import { extent, groups, pairs } from "d3-array";
 import type { Point } from "@/rules/core/pitch";
 
@@ -57,7 +56,7 @@ export function gather<T extends Point>(
   );
 }
 
-const MOST_ZOOM = 2;
+const [LEAST_ZOOM, MOST_ZOOM] = [1.3, 2];
 /** How much of a close-up its places may fill. */
 const FILLED = 0.8;
 
@@ -65,11 +64,17 @@ const FILLED = 0.8;
  * The part of the field to show, for a path that ends at the goal on the right. That is all of it,
  * unless two steps in a row are closer than `gap`. `top` is a fraction of the field's height.
  */
-export function closeUp(path: readonly Point[], { width, height }: Field, gap: number): { zoom: number; top: number } {
-  const isCrowded = pairs(path).some(([a, b]) => Math.hypot((a.x - b.x) * width, (a.y - b.y) * height) < gap);
-  if (!isCrowded) return { zoom: 1, top: 0 };
+export function closeUp(
+  path: readonly Point[],
+  { width, height }: Field,
+  gap: number,
+): { zoom: number; top: number } {
+  const isCrowded = pairs(path).some(
+    ([a, b]) => Math.hypot((a.x - b.x) * width, (a.y - b.y) * height) < gap,
+  );
   const left = Math.min(...path.map(({ x }) => x));
   const [high = 0, low = 1] = extent([0.5, ...path.map(({ y }) => y)]);
-  const zoom = Math.max(1, Math.min(MOST_ZOOM, FILLED / Math.max(1 - left, low - high)));
+  const zoom = Math.min(MOST_ZOOM, FILLED / Math.max(1 - left, low - high));
+  if (!isCrowded || zoom < LEAST_ZOOM) return { zoom: 1, top: 0 };
   return { zoom, top: Math.max(0, Math.min(1 - 1 / zoom, (high + low - 1 / zoom) / 2)) };
 }

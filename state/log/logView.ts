@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import type { Moment } from "@/rules/core/time";
 
-// The log unmounts whenever another tab is chosen, so its order and its place live here.
+// The list is drawn anew after another screen has covered it, so its order and place live here.
 export const useLogOrder = create(() => ({ latestFirst: false }));
 let topEntry: Moment | undefined;
 

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { selectionParts } from "@/component/log/selectionWords";
+import { useWhileFocused } from "@/component/log/useWhileFocused";
 import { ChoiceSheet } from "@/component/ui/ChoiceSheet";
 import { Pill } from "@/component/ui/Pill";
 import { ScrollView } from "@/component/ui/ScrollView";
@@ -45,7 +46,7 @@ function hasPill(part: string, { side }: Selection): boolean {
 /** The filters over the one selection. `compact` puts them on one line, for where height is short. */
 export function FilterBar({ compact }: { compact?: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const tables = useTables();
+  const tables = useWhileFocused(useTables);
   const selection = useSelection();
   const [open, setOpen] = useState<Menu | null>(null);
   // Any choice answers the open sheet.
