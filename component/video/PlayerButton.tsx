@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, View } from "react-native";
-import { TouchDown } from "@/component/touch/TouchDown";
-import { Icon, type IconName } from "@/component/ui/Icon";
-import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
+import { Chip } from "@/component/ui/Chip";
+import type { IconName } from "@/component/ui/Icon";
+import { colors, TOUCH } from "@/theme/tokens";
 
 const TONES = {
   plain: { fill: colors.dusk, ink: colors.white },
@@ -25,32 +24,17 @@ type Props = {
 /** A control on the player's dark ground. It works while another finger rests on the screen. */
 export function PlayerButton(props: Props): ReactElement {
   const { icon, text, label, tone = "plain", ...touch } = props;
-  const { fill, ink } = TONES[tone];
   // Voice control finds a button by the words that it shows.
   const spoken = text ? `${text}, ${label}` : label;
   return (
-    <TouchDown {...touch} label={spoken} style={styles.target}>
-      <View style={[styles.face, { backgroundColor: fill }]}>
-        {icon && <Icon name={icon} size={text ? 14 : 22} color={ink} />}
-        {text && (
-          <Text allowFontScaling={false} style={[styles.text, { color: ink }]}>
-            {text}
-          </Text>
-        )}
-      </View>
-    </TouchDown>
+    <Chip
+      {...touch}
+      {...TONES[tone]}
+      text={text}
+      spoken={spoken}
+      lead={icon}
+      icon={null}
+      width={TOUCH}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  target: { width: TOUCH, height: TOUCH, padding: 2 },
-  face: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    borderRadius: TOUCH / 2,
-  },
-  text: { fontFamily: fonts.condensed, fontSize: textSizes.body },
-});

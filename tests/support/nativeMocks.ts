@@ -15,3 +15,11 @@ jest.mock("expo-video", () => ({
   useVideoPlayer: (uri: string) =>
     require("react").useState(() => new (require("./fakePlayer").FakePlayer)(uri))[0],
 }));
+
+// Nothing is laid out here, so every view lies under every point.
+require("@react-native/jest-preset/jest/MockNativeMethods").default.getBoundingClientRect = () => ({
+  left: -Infinity,
+  top: -Infinity,
+  right: Infinity,
+  bottom: Infinity,
+});
