@@ -16,7 +16,7 @@ const CLUBS = [
   "Liverpool",
 ];
 
-/** The sample, with lists that reach down under a toast. */
+/** The sample, with lists whose rows move up under the finger. */
 function phone() {
   const put = ["A", "B", "C", "D", "E", "F", "G"].map((title, at) => ({
     id: title,

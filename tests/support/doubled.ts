@@ -1,3 +1,4 @@
+import type { Locator } from "@playwright/test";
 import type { Tables } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
 import { holdTimeAt } from "./clock";
@@ -6,6 +7,16 @@ import { expect } from "./test";
 
 /** A control to touch, or text to type into one. `dialog ID` is a button of the open dialog. */
 export type Move = string | [testId: string, text: string];
+
+/** A form may still be growing as its parts are measured, which moves its controls. */
+async function restingPoint(analyst: Analyst, control: Locator, x: number, y: number) {
+  const point = await analyst.reach(control, x, y);
+  await analyst.page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
+  });
+  const later = await analyst.reach(control, x, y);
+  return later.x === point.x && later.y === point.y ? point : restingPoint(analyst, control, x, y);
+}
 
 /** Plays the moves with each touch once or doubled, at a seeded spot and gap. Gives what is stored. */
 async function play(analyst: Analyst, tables: Tables, moves: Move[], doubled: boolean) {
@@ -21,7 +32,7 @@ async function play(analyst: Analyst, tables: Tables, moves: Move[], doubled: bo
     const control = answer
       ? analyst.page.getByRole("dialog").getByTestId(answer)
       : analyst.find(move);
-    const point = await analyst.reach(control.first(), x, y);
+    const point = await restingPoint(analyst, control.first(), x, y);
     await (doubled ? analyst.bounceAt(point, gap) : analyst.tapAt(point));
   }
   await analyst.restart();
