@@ -10,9 +10,10 @@ export function useSettled<T>(read: () => T): T {
   const [value, setValue] = useState(read);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    const show = (): void => void (read() !== value && setValue(read));
     function readSoon(): void {
       clearTimeout(timer);
-      timer = setTimeout(() => setValue(read), AFTER_FRAME_MS);
+      timer = setTimeout(show, AFTER_FRAME_MS);
     }
     const stops = [useTables.subscribe(readSoon), useSheet.subscribe(readSoon)];
     readSoon();
@@ -20,6 +21,6 @@ export function useSettled<T>(read: () => T): T {
       clearTimeout(timer);
       stops.forEach((stop) => stop());
     };
-  }, [read]);
+  }, [read, value]);
   return value;
 }

@@ -25,7 +25,6 @@ export const tagging = {
   whoIsBooked: "Per chi è?",
   secondYellow: "Rosso · doppio giallo",
   replaces: "{{entering}} per {{leaving}}",
-  addPlayer: "Aggiungi giocatore",
   nothingYet:
     "Avvia il cronometro e tocca ogni azione quando accade. Qui vedrai le ultime cinque voci.",
   undoEntry: "Annulla {{entry}}",
@@ -34,7 +33,6 @@ export const tagging = {
   useAsDefault: "Usa {{who}}",
   periodTitle: "Tempo",
   lineup: "Formazione",
-  followTitle: "Che cosa registra una maglia",
   planTitle: "Che cosa registrerai?",
   scoreTitle: "Aggiungi un gol",
   gridsTitle: "Griglia",
@@ -42,7 +40,6 @@ export const tagging = {
   done: "Fatto",
   who: "Chi?",
   toFinish: "{{number}} da finire",
-  addOutcome: "Aggiungi esito",
   notOnPitch: "{{who}}, non in campo",
   squad: "Rosa {{team}}",
   moveTitle: "Scambia due maglie",
@@ -54,8 +51,6 @@ export const tagging = {
   addAndPick: "Aggiungi e scegli",
   noPlayers: "Questa squadra non ha ancora giocatori. Aggiungi un numero quando lo vedi.",
   noStarters: "{{team}} non ha ancora titolari.",
-  noReserves:
-    "Questa squadra non ha riserve. Aggiungi il numero che entra o indicale in Formazione.",
   defaultLeft: "{{who}}, il predefinito, è uscito.",
   removedSeveral: "Rimosse {{number}}: {{entry}}",
   swapped: "Campi invertiti.",
