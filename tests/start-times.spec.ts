@@ -23,7 +23,7 @@ test("a late start and a forgotten half time are mended after the final whistle"
   await analyst.tapPitch(0.9, 0.5);
   await tapAt(analyst, 30, "clock-toggle");
   await tapAt(analyst, 33, "clock-toggle");
-  await tapAt(analyst, 70, CARRY, "team-only-home", "swap-ends", "swap-keep");
+  await tapAt(analyst, 70, CARRY, "team-only-home", "swap-ends", "cancel");
   await analyst.tapPitch(0.1, 0.5);
   await tapAt(analyst, 113, "period", "finish-match");
   await atMinute(analyst, 200);

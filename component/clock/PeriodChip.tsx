@@ -15,7 +15,7 @@ export function PeriodChip({ period }: { period: Period }): ReactElement {
     <Chip
       text={text}
       spoken={`${text}, ${periodName(t, period, format)}`}
-      onPress={() => toggleMenu("period")}
+      onTouch={() => toggleMenu("period")}
       testID="period"
     />
   );

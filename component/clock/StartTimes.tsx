@@ -41,8 +41,9 @@ export function StartTimes({ match, prompted }: Props): ReactElement {
   const leave = useLeaveGuard(typo !== undefined || mend !== guess);
 
   const rule: ClockRule = (current, now) => giveStartTimes(current, mend, now);
-  const preview = typo ?? previewClock(rule);
+  const preview = previewClock(rule);
   const change = preview instanceof Refusal ? null : preview;
+  const problem = typo ?? (preview instanceof Refusal ? preview : undefined);
   const clock = change?.matches?.put?.[0];
   const spans = spansOf(tables, mendedTimeline(tables, mend));
   const wrong = (period: Period): Refusal | undefined =>
@@ -57,7 +58,7 @@ export function StartTimes({ match, prompted }: Props): ReactElement {
   function save(): void {
     setTried(true);
     const isSaid = Object.keys({ ...mend.starts, ...mend.resumed }).length > 0;
-    if (change && (!isSaid || changeClock(rule, "set"))) leave();
+    if (!problem && (!isSaid || changeClock(rule, "set"))) leave();
   }
 
   return (
@@ -66,7 +67,7 @@ export function StartTimes({ match, prompted }: Props): ReactElement {
       action={<SaveButton onPress={save} />}
       footer={
         <View className="border-t border-line px-4 py-2" testID="start-times-preview">
-          {change && clock ? (
+          {!problem && change && clock ? (
             <Text aria-live="polite" className="text-body font-medium text-ink">
               {t("clock.starts.preview", {
                 count: entriesMovedBy(change),
@@ -75,7 +76,7 @@ export function StartTimes({ match, prompted }: Props): ReactElement {
               })}
             </Text>
           ) : (
-            <FieldError error={preview instanceof Refusal ? explain(preview) : undefined} />
+            <FieldError error={problem && explain(problem)} />
           )}
         </View>
       }

@@ -76,7 +76,7 @@ export const clock = {
     byNow: "By the time now",
     byEntry: "By an entry",
     nowField: "Its clock should now read",
-    whichEntry: "Whose true time do you know?",
+    whichEntry: "Which one’s time do you know?",
     entryField: "The true time of {{entry}}",
     entriesListed:
       "Listed are goals, substitutions, cards, notes and each first event after a lull, if the live clock timed them.",
