@@ -35,3 +35,19 @@ test("a filter's sheet narrows the log, and only a long swipe deletes the row to
   expect(await screen.findByText("Nothing matches")).toBeTruthy();
   expect((await stored()).events.map(({ id }) => id)).toEqual([1, 2, 4, 5]);
 });
+
+test("an entry is starred, and a deleted one comes back from the recent changes", async () => {
+  const tables = loggedMatch();
+  await launch(tables);
+  await tap("tab-log", "filter-action", "action-Shot", "entry-star", "log-delete");
+  await tap("open-history", "history-undo-1");
+  expect(await screen.findByText("Nothing to undo")).toBeTruthy();
+  expect((await stored()).events[2]).toEqual({ ...tables.events[2], starred: true });
+});
+
+test("Moves draws the chosen shot's move", async () => {
+  await launch(loggedMatch());
+  await tap("tab-statistics", "view-pitch", "map-subject", "map-moves", "move-row");
+  expect(screen.getByTestId("move-row")).toHaveTextContent(/Mbappé · goal/);
+  expect(screen.getByTestId("pitch-shirt", { includeHiddenElements: true })).toHaveTextContent("10");
+});

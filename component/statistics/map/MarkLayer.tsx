@@ -101,7 +101,7 @@ export function MarkLayer({ map, frame, kits }: Props): ReactElement {
           <Path
             testID="mark-arrows"
             d={arrows}
-            stroke={picked ? colors.night : colors.amber}
+            stroke={picked ? colors.white : colors.amber}
             strokeWidth={picked ? 2.5 : 1.5}
           />
         ) : null}

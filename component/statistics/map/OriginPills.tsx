@@ -40,7 +40,7 @@ export function OriginPills({
           );
         })}
       </View>
-      {part.periods && <MapNote text={periodsName(t, tables, part.periods)} />}
+      {part.periods && <MapNote text={t("statistics.pitchView.originsOf", { periods: periodsName(t, tables, part.periods) })} />}
     </View>
   );
 }

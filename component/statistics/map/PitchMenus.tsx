@@ -15,6 +15,7 @@ import { SubjectChooser } from "./SubjectChooser";
 
 /** A team with a longer name goes by its code, so that three menus fit one row. */
 const LONGEST_NAME = 10;
+const UNSQUEEZED = { flexShrink: 0, paddingLeft: 10 };
 
 type Menu = "team" | "subject" | "player";
 type Props = {
@@ -98,6 +99,7 @@ export function PitchMenus(props: Props): ReactElement {
           spoken={`${t(`statistics.pitchView.menu.${menu}`)}: ${labels[menu]}`}
           filled={menu !== "player" || member !== undefined}
           fitted
+          style={menu === "team" && UNSQUEEZED}
           onPress={() => setOpen(menu)}
           testID={`map-${menu}`}
         />

@@ -1,3 +1,4 @@
+import { selectionKey } from "@/component/statistics/picking";
 import type { TFunction } from "i18next";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -66,8 +67,8 @@ export function SelectionMap(props: Props): ReactElement {
   const zones = drawing === "zones" && zonesOf(map);
   const linksOf = drawing === "links" ? side : null;
   const network = useMemo(() => linksOf && networkOf(tables, map, linksOf), [linksOf, tables, map]);
-  const [stepped, setStepped] = useState<{ selection: unknown; index: number }>();
-  const index = stepped?.selection === selection ? stepped.index : -1;
+  const [stepped, setStepped] = useState<{ key: string; index: number }>();
+  const index = stepped?.key === selectionKey(selection) ? stepped.index : -1;
   const eleven = network && (network.elevens[index] ?? mainEleven(network));
   return (
     <View className={beside ? "flex-row items-start gap-4" : "gap-2"} onLayout={onLayout}>
@@ -111,7 +112,7 @@ export function SelectionMap(props: Props): ReactElement {
             elevens={network.elevens}
             shown={eleven}
             format={selectFormat(tables)}
-            onShow={(to) => setStepped({ selection, index: to })}
+            onShow={(to) => setStepped({ key: selectionKey(selection), index: to })}
           />
         )}
         <View>

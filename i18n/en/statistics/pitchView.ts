@@ -31,6 +31,7 @@ export const pitchView = {
   earlier: "The players before",
   later: "The players after",
   origin: { setPiece: "Set pieces", afterLoss: "After a loss", openPlay: "Open play" },
+  originsOf: "Totals by origin: {{periods}}",
   lostBy: "After a loss by {{who}}",
   touches_one: "The shot alone",
   touches_other: "{{count}} touches",

@@ -33,6 +33,7 @@ export const pitchView = {
   earlier: "Los jugadores de antes",
   later: "Los jugadores de después",
   origin: { setPiece: "Balón parado", afterLoss: "Tras pérdida", openPlay: "En juego" },
+  originsOf: "Totales por origen: {{periods}}",
   lostBy: "Tras pérdida de {{who}}",
   touches_one: "Solo el tiro",
   touches_other: "{{count}} toques",

@@ -35,6 +35,7 @@ export const pitchView = {
   earlier: "I giocatori di prima",
   later: "I giocatori di dopo",
   origin: { setPiece: "Da fermo", afterLoss: "Su palla persa", openPlay: "Su azione" },
+  originsOf: "Totali per origine: {{periods}}",
   lostBy: "Su palla persa da {{who}}",
   touches_one: "Solo il tiro",
   touches_other: "{{count}} tocchi",
