@@ -11,7 +11,7 @@ import { attackingPlace, thirdOf, type Third } from "@/rules/log/zones";
 import { ownerOf, type Owner } from "@/rules/match/owner";
 import { selectSquads, type Squad } from "@/rules/match/squads";
 import { selectPlay } from "@/rules/tagging/play";
-import { addToTally, emptyTally, type Tally } from "./tally";
+import { tallyOf, type Tally } from "./tally";
 
 /** `players` has every member of the squad; with `noPlayer` they add up to `team`. */
 export type TeamTallies = {
@@ -21,17 +21,6 @@ export type TeamTallies = {
   noPlayer: Tally;
 };
 export type Statistics = Record<Owner, TeamTallies> & { all: Tally };
-
-function emptyTeam(when: Partial<Selection>, side: Owner, members: Squad["members"]): TeamTallies {
-  const third = (at: Third): Tally =>
-    emptyTally({ ...when, side, zone: { third: at, lane: null } });
-  return {
-    team: emptyTally({ ...when, side }),
-    thirds: { 1: third(1), 2: third(2), 3: third(3) },
-    players: new Map(members.map(({ id }) => [id, emptyTally({ ...when, playerId: id })])),
-    noPlayer: emptyTally({ ...when, side, playerId: NONE }),
-  };
-}
 
 /** The events as they are read, in match order, each with what the counts ask about it. */
 export const selectCounted = createSelector(
@@ -55,9 +44,36 @@ export const selectCounted = createSelector(
 );
 export type Counted = ReturnType<typeof selectCounted>[number];
 
+function teamTallies(
+  when: Partial<Selection>,
+  side: Owner,
+  events: readonly Counted[],
+  members: Squad["members"],
+): TeamTallies {
+  const byPlayer = new Map(members.map(({ id }): [string, Counted[]] => [id, []]));
+  const byThird: Record<Third, Counted[]> = { 1: [], 2: [], 3: [] };
+  const [own, unnamed]: [Counted[], Counted[]] = [[], []];
+  for (const one of events) {
+    if (one.owner !== side) continue;
+    own.push(one);
+    (byPlayer.get(one.event.playerId ?? NONE) ?? unnamed).push(one);
+    if (one.place) byThird[thirdOf(one.place.x)].push(one);
+  }
+  const third = (at: Third): Tally =>
+    tallyOf({ ...when, side, zone: { third: at, lane: null } }, byThird[at]);
+  return {
+    team: tallyOf({ ...when, side }, own),
+    thirds: { 1: third(1), 2: third(2), 3: third(3) },
+    players: new Map(
+      [...byPlayer].map(([playerId, his]) => [playerId, tallyOf({ ...when, playerId }, his)]),
+    ),
+    noPlayer: tallyOf({ ...when, side, playerId: NONE }, unnamed),
+  };
+}
+
 const selectKnown = createSelector([selectCounted], () => new Map<string, Statistics>());
 
-/** The tallies behind every figure of a span, from one pass over the events. There must be a match. */
+/** The tallies behind every figure of a span. There must be a match. */
 export function selectStatistics(
   tables: Tables,
   span: Span | null,
@@ -71,25 +87,21 @@ export function selectStatistics(
 
   const squads = required(selectSquads(tables));
   const when = { span, ...(periods && { periods }) };
+  const events = selectCounted(tables).filter(
+    ({ event }) =>
+      (!range || isWithin(event, range)) && (!periods || periods.includes(event.period)),
+  );
   const statistics: Statistics = {
-    all: emptyTally(when),
-    home: emptyTeam(when, "home", squads.home.members),
-    away: emptyTeam(when, "away", squads.away.members),
-    none: emptyTeam(when, "none", []),
+    all: tallyOf(when, events),
+    home: teamTallies(when, "home", events, squads.home.members),
+    away: teamTallies(when, "away", events, squads.away.members),
+    none: teamTallies(when, "none", events, []),
   };
-  for (const { event, action, variant, owner, place, figures } of selectCounted(tables)) {
-    if ((range && !isWithin(event, range)) || periods?.includes(event.period) === false) continue;
-    const { team, thirds, players, noPlayer } = statistics[owner];
-    addToTally(statistics.all, action, variant, figures);
-    addToTally(team, action, variant, figures);
-    addToTally(players.get(event.playerId ?? NONE) ?? noPlayer, action, variant, figures);
-    if (place) addToTally(thirds[thirdOf(place.x)], action, variant, figures);
-  }
   known.set(key, statistics);
   return statistics;
 }
 
 /** One player's events. */
 export function playerTally({ home, away }: Statistics, playerId: string): Tally {
-  return home.players.get(playerId) ?? away.players.get(playerId) ?? emptyTally({ playerId });
+  return home.players.get(playerId) ?? away.players.get(playerId) ?? tallyOf({ playerId });
 }

@@ -6,12 +6,19 @@ import { covers, isPlayFigure, NONE, type PlayFigure, type Subject } from "@/rul
 type ActionCount = { action: ActionType; variants: Map<Adjective | undefined, number> };
 type ActionCounts = Map<string, ActionCount>;
 
+/** An event, by all that a tally asks about it. */
+type Marks = {
+  action: ActionType;
+  variant: Adjective | undefined;
+  figures: readonly PlayFigure[];
+};
+
 /** The events of `parts` (a span, a team, a player), counted by action id and then by adjective. */
 export type Tally = {
   parts: Partial<Selection>;
-  actions: ActionCounts;
-  /** The same, for the events of each figure of the play. */
-  played: Partial<Record<PlayFigure, ActionCounts>>;
+  readonly actions: ActionCounts;
+  /** The same, for the events of one figure of the play. */
+  within: (figure: PlayFigure) => ActionCounts;
 };
 
 /** A number on screen, and the selection that lists exactly `count` events. */
@@ -29,32 +36,36 @@ export type Reading = {
 /** Fewer attempts say nothing about a player. */
 const FEWEST_ATTEMPTS = 5;
 
-export function emptyTally(parts: Partial<Selection>): Tally {
-  return { parts, actions: new Map(), played: {} };
+function countActions(events: readonly Marks[]): ActionCounts {
+  const actions: ActionCounts = new Map();
+  for (const { action, variant } of events) {
+    let counted = actions.get(action.id);
+    if (!counted) actions.set(action.id, (counted = { action, variants: new Map() }));
+    counted.variants.set(variant, (counted.variants.get(variant) ?? 0) + 1);
+  }
+  return actions;
 }
 
-function addTo(actions: ActionCounts, action: ActionType, variant: Adjective | undefined): void {
-  let counted = actions.get(action.id);
-  if (!counted) actions.set(action.id, (counted = { action, variants: new Map() }));
-  counted.variants.set(variant, (counted.variants.get(variant) ?? 0) + 1);
-}
-
-export function addToTally(
-  { actions, played }: Tally,
-  action: ActionType,
-  variant: Adjective | undefined,
-  figures: readonly PlayFigure[],
-): void {
-  addTo(actions, action, variant);
-  for (const figure of figures) addTo((played[figure] ??= new Map()), action, variant);
+/** It counts when it is first asked, since a page asks only a few of a span's tallies. */
+export function tallyOf(parts: Partial<Selection>, events: readonly Marks[] = []): Tally {
+  let actions: ActionCounts | undefined;
+  const played: Partial<Record<PlayFigure, ActionCounts>> = {};
+  return {
+    parts,
+    get actions() {
+      return (actions ??= countActions(events));
+    },
+    within: (figure) =>
+      (played[figure] ??= countActions(events.filter(({ figures }) => figures.includes(figure)))),
+  };
 }
 
 /** What was tagged, whether or not the record supports it as a figure: for that, `figureOf`. */
 export function countOf(tally: Tally, subject: Partial<Subject>): Reading {
   const { figure, actionId } = subject;
-  const actions = isPlayFigure(figure) ? tally.played[figure] : tally.actions;
+  const actions = isPlayFigure(figure) ? tally.within(figure) : tally.actions;
   let count = 0;
-  for (const counted of actionId ? [actions?.get(actionId)] : (actions?.values() ?? [])) {
+  for (const counted of actionId ? [actions.get(actionId)] : actions.values()) {
     counted?.variants.forEach((events, variant) => {
       if (covers(subject, counted.action, variant)) count += events;
     });

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { AloneNote } from "@/component/statistics/CoverageNotes";
@@ -25,6 +25,9 @@ const LIST = {
   getItemType: kindOf,
   drawDistance: 60,
 };
+
+/** The page opens with these as plain rows, since a recycled list lays itself out several times. */
+const FIRST_LINES = 8;
 
 type Choice = "teams" | "players" | ActionType;
 
@@ -76,6 +79,7 @@ export const CountsPage = memo(function CountsPage({ review }: { review: Review 
   const actions = countedActions(selectStatistics(tables, null).all, tables.categories);
   const action = findRow(actions, byPlayer?.actionId ?? null);
   const lines = useMemo(() => teamLines(statistics, tables.categories), [statistics, tables]);
+  const isOpening = useDeferredValue(false, !byPlayer);
   const footer = (
     <View className="p-4">
       <PageListAndWatch selection={{ span, figure: "events", actionId: action?.id ?? null }} />
@@ -84,11 +88,15 @@ export const CountsPage = memo(function CountsPage({ review }: { review: Review 
   return (
     <View className="flex-1 pt-1.5">
       <Choices
-        choices={["teams", "players", ...actions]}
+        choices={["teams", "players", ...actions.slice(0, isOpening ? 2 : undefined)]}
         chosen={byPlayer ? (action ?? "players") : "teams"}
       />
       <AloneNote review={review} sides={SIDES} />
-      {byPlayer ? (
+      {isOpening ? (
+        lines
+          .slice(0, FIRST_LINES)
+          .map((line) => <TeamCountRow key={line.key} {...{ review, statistics, line }} />)
+      ) : byPlayer ? (
         <List
           {...LIST}
           key={action?.id ?? "players"}

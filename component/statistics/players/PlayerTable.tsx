@@ -29,7 +29,7 @@ import { PlayerRow, TotalRow } from "./PlayerRow";
 import { TableHead } from "./TableHead";
 
 /** The page opens with these, and draws the rows under the fold just after. */
-const FIRST_ROWS = 7;
+const FIRST_ROWS = 4;
 /** The name takes the width of three columns, and the rating that of one. */
 const FIXED_COLUMNS = 4;
 

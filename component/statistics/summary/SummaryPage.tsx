@@ -21,7 +21,7 @@ import { Timeline } from "./Timeline";
 import { XgRun } from "./XgRun";
 
 /** The page opens with these, and draws what is under the fold just after. */
-const FIRST_ROWS = 5;
+const FIRST_ROWS = 3;
 
 type Props = { review: Review; summary: Summary };
 
