@@ -142,6 +142,11 @@ test.each<[string, Tag[], object]>([
     { pass: [23], losses: [1] },
   ],
   [
+    "failed dribbles alone are losses, and no count of duels",
+    times(3, { ...home, actionTypeId: "dribble", adjective: "lost" }),
+    { losses: [3] },
+  ],
+  [
     "the two team buttons give possession, and nothing of passes",
     inTurn(
       times(6, [touch("home"), touch("home"), touch("home"), touch("away")]).flat(),

@@ -122,14 +122,6 @@ export function summarise(tables: Tables): Summary {
       ? { key: "action", action, subject: variantSubject(action, only) }
       : counted(action);
   };
-  // Failed dribbles alone were tagged as losses, and say nothing of duels.
-  const hasContests = actions.some(
-    ({ id, kind }) =>
-      kind === "duel" ||
-      (kind === "dribble" &&
-        countOf(whole.all, { actionId: id, figure: "losses" }).count <
-          countOf(whole.all, { actionId: id }).count),
-  );
   const pinned = pinnedActions(tables);
   const unpinned = actions.filter((action) => !pinned.includes(action));
   const isAlways = ({ id }: ActionType): boolean => id === "corner" || id === "foul";
@@ -142,7 +134,7 @@ export function summarise(tables: Tables): Summary {
     ...passing.filter(({ key }) => key !== "finalPasses" || !hasInto),
     ...presets.filter(({ kind }) => kind === "pass" && passing.length === 0).map(exactly),
     ...(shown(ORIGINS).length > 0 ? ORIGINS.map((key) => ({ key })) : []),
-    ...shown(CONTESTS).filter(({ key }) => key !== "duels" || hasContests),
+    ...shown(CONTESTS),
   ];
 
   const mine = unpinned.filter((action) => isOwn(action) && !isAlways(action));

@@ -41,6 +41,13 @@ function periodsFor(tables: Tables, side: Side, question: Question): readonly Pe
         : own.followed;
     case "losses":
       return hasLosses() ? "all" : [];
+    case "duels": {
+      // Failed dribbles alone were tagged as losses, and say nothing of duels.
+      const failed = sum(team.actions.values(), ({ action }) =>
+        action.kind === "dribble" ? count({ actionId: action.id, figure: "losses" }) : 0,
+      );
+      return failed > 0 && failed === count({ figure: "duels" }) ? [] : "all";
+    }
     case "ballKept":
       return hasLosses() ? own.followed : [];
     case "chancesCreated":

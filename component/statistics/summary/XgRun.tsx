@@ -90,6 +90,8 @@ export const XgRun = memo(function XgRun(props: {
               stroke={edgeOn(kits[side])}
               strokeWidth={2.5}
               strokeLinejoin="round"
+              // A pale kit is drawn in grey, which may look like the other team's.
+              strokeDasharray={edgeOn(kits[side]) === kits[side] ? undefined : "5 3"}
             />
           ))}
           {lines.map(({ side, steps: own }) => (
