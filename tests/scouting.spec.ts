@@ -2,22 +2,33 @@ import type { Tables } from "@/rules/core/model";
 import { SECOND } from "@/rules/core/time";
 import { RECEPTION } from "@/rules/library/presets";
 import { credits } from "./support/events";
-import { emptyMatch } from "./support/matches";
+import { emptyMatch, sampleMatch } from "./support/matches";
 import { tagged } from "./support/tagged";
 import { expect, test } from "./support/test";
+import { distance } from "./support/thumb";
 
 const received = (...shirts: ["home" | "away", number][]): Tables =>
   tagged(
     emptyMatch(),
-    ...shirts.map(([side, number], at) => ({ side, number, actionTypeId: RECEPTION, clockMs: 2 * at * SECOND })),
+    ...shirts.map(([side, number], at) => ({
+      side,
+      number,
+      actionTypeId: RECEPTION,
+      clockMs: 2 * at * SECOND,
+    })),
   );
 
 test("What will you tag? can be ignored, and answered later", async ({ analyst }) => {
   await analyst.open(emptyMatch());
   await analyst.tap("tab-scouting");
   await expect(analyst.find("plan-question")).toContainText("What will you tag?");
-  await analyst.tap("cell-1-1", "sheet-close");
-  await expect(analyst.find("recent-1")).toContainText("Shot");
+  await analyst.tap("cell-2-3");
+  const ringed = async () =>
+    distance(await analyst.pointOn("grid-ring"), await analyst.pointOn("cell-2-3"));
+  await expect.poll(ringed).toBeLessThan(1);
+  await expect(analyst.find("grid-ring")).toHaveCSS("opacity", "1");
+  await analyst.tap("sheet-close");
+  await expect(analyst.find("recent-1")).toContainText("Ball lost");
   await expect(analyst.find("plan-question")).toHaveCount(0);
 
   await analyst.tap("grid-switcher", "open-plan", "plan-away");
@@ -52,6 +63,16 @@ test("whoever tags one player keeps the score from the score", async ({ analyst 
   await expect(analyst.find("score")).toHaveText("FRA 1–0 CRO");
 });
 
+test("the score's menu lists an own goal for the side that it counts for", async ({ analyst }) => {
+  await analyst.open(sampleMatch());
+  await analyst.tap("tab-scouting", "score");
+  await expect(analyst.find("goals-home").first()).toHaveText("18′ CRO 17 Mandžukić · Own goal");
+  await expect(analyst.find("goals-away")).toHaveText([
+    "28′ CRO 4 Perišić",
+    "69′ CRO 17 Mandžukić",
+  ]);
+});
+
 test("the last five read receptions, and a star stores nothing as read", async ({ analyst }) => {
   await analyst.open(received(["home", 6], ["home", 10], ["away", 4]));
   await analyst.tap("tab-scouting");
@@ -59,10 +80,16 @@ test("the last five read receptions, and a star stores nothing as read", async (
   await analyst.tap("star-2", "undo-1");
   await expect(analyst.find("recent-1")).toContainText("Reception");
   await expect(analyst.find("star-1")).toHaveAccessibleName("Remove the star: Reception");
-  expect((await analyst.stored()).events[1]).toMatchObject({ actionTypeId: RECEPTION, starred: true });
+  expect((await analyst.stored()).events[1]).toMatchObject({
+    actionTypeId: RECEPTION,
+    starred: true,
+  });
 });
 
-test("a new entry is in view at the top, however the list was scrolled", async ({ analyst, page }) => {
+test("a new entry is in view at the top, however the list was scrolled", async ({
+  analyst,
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await analyst.scout(received(["home", 6], ["home", 7], ["home", 9], ["home", 2], ["home", 4]));
   await analyst.reach(analyst.find("recent-5"));

@@ -5,7 +5,7 @@ import { TouchDown } from "@/component/touch/TouchDown";
 import { kitsOf } from "@/component/ui/kits";
 import { creditName, entryTitle } from "@/i18n/describe";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { SIDES, type Side } from "@/rules/core/model";
+import { SIDES, type MatchEvent, type Side } from "@/rules/core/model";
 import { formatMinute } from "@/rules/core/time";
 import { selectGoals } from "@/rules/match/score";
 import { selectSquads, type Squads } from "@/rules/match/squads";
@@ -23,6 +23,12 @@ function SideGoals({ squads, side }: { squads: Squads; side: Side }): ReactEleme
   const { team } = squads[side];
   const kit = kitsOf(squads)[side];
   const label = t("tagging.goalFor", { team: team.name });
+  function describe(event: MatchEvent): string {
+    const scorer = creditName(squads, null, event.playerId);
+    const isPlain = scorer !== "" && event.teamId === team.id;
+    const parts = [scorer, !isPlain && entryTitle(t, event, actions)].filter(Boolean);
+    return `${formatMinute(event, format)} ${parts.join(" · ")}`;
+  }
   return (
     <View className="flex-1 gap-1">
       <TouchDown
@@ -43,8 +49,7 @@ function SideGoals({ squads, side }: { squads: Squads; side: Side }): ReactEleme
       </TouchDown>
       {goals.map(({ event }) => (
         <Text key={event.id} className="text-caption text-ink" testID={`goals-${side}`}>
-          {`${formatMinute(event, format)} `}
-          {creditName(squads, null, event.playerId) || entryTitle(t, event, actions)}
+          {describe(event)}
         </Text>
       ))}
     </View>
