@@ -38,7 +38,7 @@ function DefaultChip({ squads }: { squads: Squads }): ReactElement {
       text={who}
       spoken={t("tagging.defaultLabel", { who })}
       fill={credits ? (isOff ? colors.amber : colors.sky) : undefined}
-      onPress={() => toggleMenu("default")}
+      onTouch={() => toggleMenu("default")}
       testID="default-chip"
     />
   );
@@ -53,7 +53,7 @@ function GridChip(): ReactElement {
       grow
       text={name}
       spoken={t("tagging.gridLabel", { name })}
-      onPress={() => toggleMenu("grids")}
+      onTouch={() => toggleMenu("grids")}
       testID="grid-switcher"
     />
   );
@@ -85,14 +85,14 @@ function FollowChip({ squads }: { squads: Squads }): ReactElement {
         pressed={on}
         fill={fill}
         faceStyle={styles.firstPart}
-        onPress={toggleFollow}
+        onTouch={toggleFollow}
         testID="follow-toggle"
       />
       <Chip
         spoken={t("tagging.follow.menu")}
         fill={fill}
         faceStyle={styles.secondPart}
-        onPress={() => toggleMenu("follow")}
+        onTouch={() => toggleMenu("follow")}
         testID="follow-menu"
       />
     </>
