@@ -5,7 +5,7 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, useWindowDimensions } from "react-native";
@@ -106,7 +106,7 @@ type TabProps = { route: { key: string; name: string }; children: ReactNode };
 
 /**
  * Only the chosen tab is mounted, so that no hidden screen works while the analyst tags. Scouting
- * alone waits behind the others, to be back at once; except behind tagging from the video.
+ * and the log wait behind the others, to be back at once; Scouting not behind tagging from the video.
  */
 function WhileChosen({ route, children }: TabProps): ReactNode {
   const navigation = useNavigation();
@@ -124,10 +124,12 @@ function WhileChosen({ route, children }: TabProps): ReactNode {
     const state = navigation.getState();
     if (state?.routes[state.index]?.key === route.key) return "chosen";
     const onVideo = navigation.getParent()?.getState().routes.at(-1)?.name === "VideoScouting";
-    return route.name === "Scouting" && !onVideo ? "waiting" : "gone";
+    return route.name === "Log" || (route.name === "Scouting" && !onVideo) ? "waiting" : "gone";
   });
+  // `place` comes a commit later, and a list that measures itself while hidden is slow.
+  const focused = useIsFocused();
   return (
-    <Layer shown={place === "chosen"} box={StyleSheet.absoluteFill}>
+    <Layer shown={focused || place === "chosen"} box={StyleSheet.absoluteFill}>
       {place !== "gone" && children}
     </Layer>
   );

@@ -1,10 +1,6 @@
-import { Dimensions, Platform, type GestureResponderEvent } from "react-native";
-import {
-  Gesture,
-  PointerType,
-  type GestureType,
-  type TouchData,
-} from "react-native-gesture-handler";
+import type { ReactElement, RefObject } from "react";
+import { Dimensions, Platform, type GestureResponderEvent, type View } from "react-native";
+import { Gesture, PointerType, type GestureType } from "react-native-gesture-handler";
 import type { Point } from "@/rules/core/pitch";
 import { noteLift, type BounceGuard, type WindowPoint } from "./bounce";
 
@@ -20,7 +16,22 @@ export type FingerRules = {
   /** Names the button at a point, in a view that holds many. */
   buttonAt?(at: Point): unknown;
   repeats?: boolean;
-  guard: BounceGuard;
+};
+
+/** Where a finger is, in its view and in the window. */
+export type Touch = Point & { id: number; absoluteX: number; absoluteY: number };
+
+/** What a view is told of its fingers. One that the system takes away is cancelled. */
+export type Tracker = Record<"land" | "move" | "lift" | "cancel", (touch: Touch) => void>;
+
+export type DetectorProps = {
+  /** The child's. */
+  view: RefObject<View | null>;
+  rules: FingerRules;
+  /** Which ways a browser may scroll from it. */
+  touchAction: "none" | "pan-x" | "pan-y" | "manipulation";
+  testID: string;
+  children: ReactElement;
 };
 
 /** Further than any finger goes, in points. */
@@ -31,7 +42,7 @@ const TAP_REACH = 24;
 /** How far in from each side edge a swipe is the system's way back, in points. */
 export const BACK_GESTURE = Platform.OS === "android" ? 30 : 0;
 
-const inWindow = (touch: TouchData): WindowPoint => ({ x: touch.absoluteX, y: touch.absoluteY });
+const inWindow = (touch: Touch): WindowPoint => ({ x: touch.absoluteX, y: touch.absoluteY });
 
 /**
  * A gesture that never activates, since one that does cancels every other touch. A pan ends by itself
@@ -44,7 +55,7 @@ function idleGesture(): GestureType {
 const hasStrayed = (from: Point, to: Point): boolean =>
   Math.hypot(to.x - from.x, to.y - from.y) > TAP_REACH;
 
-function mayBeSwipeBack({ absoluteX }: TouchData): boolean {
+function mayBeSwipeBack({ absoluteX }: Touch): boolean {
   const fromEdge = Math.min(absoluteX, Math.abs(Dimensions.get("window").width - absoluteX));
   return BACK_GESTURE > 0 && fromEdge < BACK_GESTURE;
 }
@@ -77,11 +88,10 @@ function heldBack(from: Point, land: () => Finger | void): Finger {
   };
 }
 
-/** Tracks each finger on a view by itself. React Native's responder serves one finger at a time. */
-export function trackFingers(current: () => FingerRules, testID: string): GestureType {
+export function trackFingers(current: () => FingerRules & { guard: BounceGuard }): Tracker {
   const fingers = new Map<number, Finger>();
 
-  function land(touch: TouchData): void {
+  function land(touch: Touch): void {
     const { onLand, buttonAt, repeats, guard } = current();
     const buttonInWindow =
       buttonAt &&
@@ -96,13 +106,23 @@ export function trackFingers(current: () => FingerRules, testID: string): Gestur
     fingers.set(touch.id, finger ?? {});
   }
 
-  function end(touch: TouchData, at: Point | null): void {
+  function end(touch: Touch, at: Point | null): void {
     const finger = fingers.get(touch.id);
     fingers.delete(touch.id);
     if (finger && at) noteLift(inWindow(touch));
     finger?.lift?.(at);
   }
 
+  return {
+    land,
+    move: (touch) => fingers.get(touch.id)?.move?.(touch),
+    lift: (touch) => end(touch, touch),
+    cancel: (touch) => end(touch, null),
+  };
+}
+
+/** The gesture that feeds a tracker. */
+export function gestureFor({ land, move, lift, cancel }: Tracker, testID: string): GestureType {
   return idleGesture()
     .runOnJS(true)
     .withTestId(testID)
@@ -111,13 +131,9 @@ export function trackFingers(current: () => FingerRules, testID: string): Gestur
       // the same type to any finger but the first on the screen.
       if (Platform.OS !== "web" || pointerType !== PointerType.KEY) changedTouches.forEach(land);
     })
-    .onTouchesMove(({ changedTouches }) =>
-      changedTouches.forEach((touch) => fingers.get(touch.id)?.move?.(touch)),
-    )
-    .onTouchesUp(({ changedTouches }) => changedTouches.forEach((touch) => end(touch, touch)))
-    .onTouchesCancelled(({ changedTouches }) =>
-      changedTouches.forEach((touch) => end(touch, null)),
-    );
+    .onTouchesMove(({ changedTouches }) => changedTouches.forEach(move))
+    .onTouchesUp(({ changedTouches }) => changedTouches.forEach(lift))
+    .onTouchesCancelled(({ changedTouches }) => changedTouches.forEach(cancel));
 }
 
 /** A view's `onTouchEnd`. Without it, a browser would then click on what the touch uncovered. */

@@ -1,8 +1,7 @@
 import type { TFunction } from "i18next";
-import { memo, type ReactElement } from "react";
+import { memo, useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import { WordButton } from "@/component/tagging/picker/WordButton";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import { Layer } from "@/component/touch/Layer";
@@ -10,13 +9,14 @@ import { creditName, entryDetail, entryTitle } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
 import { isEvent, latestEntries } from "@/rules/core/entries";
-import type { Tables } from "@/rules/core/model";
+import type { Entry, Tables } from "@/rules/core/model";
 import type { Credit } from "@/rules/core/settings";
 import { formatClock } from "@/rules/core/time";
 import { findMember, type Squads } from "@/rules/match/squads";
 import { cameBy, isFollowing, oppositeOf, selectFollowed } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import { failLastEntry, undoLastEntry } from "@/state/tagging/follow";
+import { useSettled } from "@/state/tagging/settled";
 import { showLastFive, useSheet } from "@/state/tagging/sheet";
 import { colors } from "@/theme/tokens";
 import { Heading, type HeadingText } from "./Heading";
@@ -36,9 +36,7 @@ function invitation(t: TFunction, tables: Tables): HeadingText {
 }
 
 /** Who has the ball and how it came to him, or else what the last entry is. */
-function lastInWords(t: TFunction, tables: Tables, squads: Squads): HeadingText {
-  const [last] = latestEntries(tables, 1);
-  if (!last) return invitation(t, tables);
+function inWords(t: TFunction, tables: Tables, squads: Squads, last: Entry): HeadingText {
   const time = formatClock(last.clockMs);
   const kind = isEvent(last) && findRow(tables.actionTypes, last.actionTypeId)?.kind;
   if (!isEvent(last) || last.teamId === null || (kind !== "reception" && kind !== "loss")) {
@@ -52,44 +50,42 @@ function lastInWords(t: TFunction, tables: Tables, squads: Squads): HeadingText 
   return { title: t(`tagging.follow.${says}`, { who }), detail: how ? `${how} · ${time}` : time };
 }
 
-function LastEntry({ squads }: { squads: Squads }): ReactElement {
-  const { t } = useTranslation();
-  const words = useTables(useShallow((tables) => lastInWords(t, tables, squads)));
-  return <Heading {...words} testID="follow-last" />;
-}
+/** What the strip shows. `opposite` is what its button would make of the last entry. */
+type Words = HeadingText & { opposite: string | undefined; hasEntry: boolean };
 
-/** It says what it would make of the last entry. */
-function OppositeButton({ width }: { width: number }): ReactElement {
-  const { t } = useTranslation();
-  const says = useTables(
-    (tables) => oppositeOf(latestEntries(tables, 1)[0], tables.actionTypes)?.says,
-  );
-  const label =
-    typeof says === "object" ? nameOf.adjective(t, says) : t(`tagging.follow.${says ?? "lost"}`);
-  return (
-    <WordButton
-      label={label}
-      spoken={t("tagging.follow.mark", { as: label })}
-      width={width}
-      tone={says ? "light" : "idle"}
-      onTouch={failLastEntry}
-      testID="follow-fail"
-    />
-  );
+function stripWords(t: TFunction, tables: Tables, squads: Squads): Words {
+  const [last] = latestEntries(tables, 1);
+  const says = oppositeOf(last, tables.actionTypes)?.says;
+  const opposite =
+    typeof says === "string" ? t(`tagging.follow.${says}`) : says && nameOf.adjective(t, says);
+  const heading = last ? inWords(t, tables, squads, last) : invitation(t, tables);
+  return { ...heading, opposite, hasEntry: last !== undefined };
 }
 
 type Props = { squads: Squads; layout: SheetLayout };
 
+/** The ring answers a touch, and these words come with the next frame. */
 const Strip = memo(function Strip({ squads, layout }: Props): ReactElement {
   const { t } = useTranslation();
   const following = useTables(isFollowing);
-  const hasEntry = useTables((tables) => latestEntries(tables, 1).length > 0);
+  const read = useCallback(() => stripWords(t, useTables.getState(), squads), [t, squads]);
+  const { opposite, hasEntry, ...heading } = useSettled(read);
+  const label = opposite ?? t("tagging.follow.lost");
   const lists = layout.quickInList && !layout.showsBoth;
   const width = lists || layout.header.width < 360 ? BUTTON_WIDTH.crowded : BUTTON_WIDTH.roomy;
   return (
     <View style={[styles.strip, following && styles.following]}>
-      <LastEntry squads={squads} />
-      {following && <OppositeButton width={width} />}
+      <Heading {...heading} testID="follow-last" />
+      {following && (
+        <WordButton
+          label={label}
+          spoken={t("tagging.follow.mark", { as: label })}
+          width={width}
+          tone={opposite ? "light" : "idle"}
+          onTouch={failLastEntry}
+          testID="follow-fail"
+        />
+      )}
       <WordButton
         label={t("common.undo")}
         width={width}

@@ -1,5 +1,5 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { memo, useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSharedValue } from "react-native-reanimated";
@@ -24,15 +24,45 @@ const NO_ANIMATION = { duration: 0 };
 const HEADROOM = 1;
 const NO_OFFSET = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function Sheet({ box, layout, squads }: Props): ReactElement {
-  const { top, left, width, height } = box;
+function StillSheet({ height, children }: { height: number; children: ReactNode }): ReactElement {
   const snapPoints = useMemo(() => [height], [height]);
   // Told its container's height, the sheet takes its place without waiting to be measured.
   const container = useSharedValue({ height: height + HEADROOM, offset: NO_OFFSET });
+  return (
+    <BottomSheet
+      snapPoints={snapPoints}
+      containerLayoutState={container}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      animationConfigs={NO_ANIMATION}
+      enableContentPanningGesture={false}
+      handleComponent={null}
+      backgroundComponent={null}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <View style={[styles.sheet, { height }]} testID="sheet">
+        {children}
+      </View>
+    </BottomSheet>
+  );
+}
+
+/**
+ * The one sheet of a tagging screen. A sheet that slides in loses the taps made meanwhile, so this
+ * one never moves, except for the keyboard: it stays up, and its layers take turns to show. It is
+ * made anew for a new height, rather than trusted to find its place again. The menus lie over it,
+ * so that their fields keep their text and their focus meanwhile.
+ */
+export const TaggingSheet = memo(function TaggingSheet(props: Props): ReactElement {
+  const { box, layout, squads } = props;
+  const { top, left, width, height } = box;
+  const { body } = layout;
   // The library's own keyboard code is wrong after a rotation, so it is never told of a text field.
   const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const room = top - useSafeAreaInsets().top;
-  const belowBody = height - layout.body.top - layout.body.height;
+  const belowBody = height - body.top - body.height;
   const lift = Math.min(room, Math.max(0, keyboard - belowBody));
   const covered = Math.max(0, keyboard - belowBody - lift);
   return (
@@ -43,41 +73,18 @@ function Sheet({ box, layout, squads }: Props): ReactElement {
         { left, width, top: top - HEADROOM - lift, height: height + HEADROOM },
       ]}
     >
-      <BottomSheet
-        snapPoints={snapPoints}
-        containerLayoutState={container}
-        enableDynamicSizing={false}
-        animateOnMount={false}
-        animationConfigs={NO_ANIMATION}
-        enableContentPanningGesture={false}
-        handleComponent={null}
-        backgroundComponent={null}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
-        <View style={[styles.sheet, { height }]} testID="sheet">
-          <Picker squads={squads} layout={layout} covered={covered} />
-          <FollowStrip squads={squads} layout={layout} />
-          <SheetHeader squads={squads} layout={layout} />
-          <AdjectiveStep layout={layout} />
-          <LocationStep squads={squads} layout={layout} />
-          <Crosshair {...layout.pitch} />
-          <RestPanel squads={squads} layout={layout} />
-          <MenuStep box={layout.body} covered={covered} />
-        </View>
-      </BottomSheet>
+      <StillSheet key={height} height={height}>
+        <Picker squads={squads} layout={layout} covered={covered} />
+        <FollowStrip squads={squads} layout={layout} />
+        <SheetHeader squads={squads} layout={layout} />
+        <AdjectiveStep layout={layout} />
+        <LocationStep squads={squads} layout={layout} />
+        <Crosshair {...layout.pitch} />
+        <RestPanel squads={squads} layout={layout} />
+      </StillSheet>
+      <MenuStep box={{ ...body, top: body.top + HEADROOM }} covered={covered} />
     </View>
   );
-}
-
-/**
- * The one sheet of a tagging screen. A sheet that slides in loses the taps made meanwhile, so this
- * one never moves, except for the keyboard: it stays up, and its layers take turns to show. It is
- * made anew for a new height, rather than trusted to find its place again.
- */
-export const TaggingSheet = memo(function TaggingSheet(props: Props): ReactElement {
-  return <Sheet key={props.box.height} {...props} />;
 });
 
 const styles = StyleSheet.create({
