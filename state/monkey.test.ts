@@ -6,8 +6,9 @@ import { selectIncidents } from "@/rules/statistics/incidents";
 import { selectStatistics } from "@/rules/statistics/statistics";
 import { countOf } from "@/rules/statistics/tally";
 import { answerConfirm, useConfirm } from "@/state/core/confirm";
-import { useTables, whenWritten } from "@/state/core/tables";
+import { retryUnsaved, useTables, useUnsaved, whenWritten } from "@/state/core/tables";
 import { dismissToast, takeToastAction, useToast } from "@/state/core/toast";
+import { useRecentChanges } from "@/state/core/undo";
 import { createRepository } from "@/storage/repository";
 import { commands } from "@/tests/support/commands";
 import { Dice } from "@/tests/support/dice";
@@ -65,6 +66,7 @@ async function roam(seed: number, moves: string[]) {
   const otherErrors: unknown[] = [];
   async function restart() {
     dismissToast();
+    useRecentChanges.setState({ changes: [] });
     const repository = createRepository(disk.run());
     const commit: typeof repository.commit = (change) =>
       repository.commit(change).catch((error) => {
@@ -80,7 +82,7 @@ async function roam(seed: number, moves: string[]) {
   const liking = new Map(
     Object.keys(commands(useTables.getState(), dice)).map((name) => [name, dice.any([0, 1, 1, 8])]),
   );
-  liking.set("toast", 25);
+  liking.set("toast", 20).set("undoEarlier", 15).set("retry", 15);
   for (let move = 0; move < MOVES; move++) {
     now += dice.any([0, 700, 5000, 240_000]);
     if (dice.chance(failing ? 0.3 : 0.05)) moves.push((failing = !failing) ? "fails" : "works");
@@ -88,20 +90,27 @@ async function roam(seed: number, moves: string[]) {
     const [name, run] = dice.weighted(offered, ([each]) => liking.get(each)!);
     moves.push(name);
     const [before, earlierToast] = [useTables.getState(), useToast.getState().toast];
+    const wasSaved = useUnsaved.getState().changes.length === 0;
     const done = run && run();
     while (useConfirm.getState().asked) answerConfirm(dice.chance(0.8));
+    // A question may also come a moment later.
+    const stopAnswering = useConfirm.subscribe(
+      ({ asked }) => asked && queueMicrotask(() => answerConfirm(true)),
+    );
     if (done instanceof Promise) await done;
+    stopAnswering();
     // Otherwise the next command comes while this one is being written.
     const wasAtRest = atRest;
     atRest = dice.chance(0.7);
     if (!atRest) continue;
+    if (!failing) await retryUnsaved();
     await whenWritten();
     const shown = useTables.getState();
     expect([...otherErrors, ...faultsIn(shown)]).toEqual([]);
     expectFiguresToAgree(shown);
     const { toast } = useToast.getState();
     const undoes = toast !== earlierToast && /Undo|Restore/.test(toast?.action?.label ?? "");
-    if (wasAtRest && !failing && undoes && name !== "toast" && dice.chance(0.4)) {
+    if (wasAtRest && wasSaved && !failing && undoes && name !== "toast" && dice.chance(0.4)) {
       moves.push("and back");
       takeToastAction();
       await whenWritten();

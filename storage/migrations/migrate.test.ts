@@ -48,8 +48,30 @@ test("the fixture of format 2 has rows in all 19 collections, and a journal with
   expect([values, patches].map(Object.keys)).toEqual([["noteDrafts"], ["bookings"]]);
 });
 
+test("a store of format 2 opens whole", async () => {
+  for (const { stored, tables } of phonesOf("format-2.json")) {
+    const found = await open(new Disk("ios", stored));
+    expect([found.unreadable, found.setAside]).toEqual([{}, {}]);
+    // What format 3 changed has tests of its own.
+    const lessMarks = ({ outcome, ...adjective }) => adjective;
+    expect(found.tables).toMatchObject({
+      ...tables,
+      actionTypes: tables.actionTypes.map(({ kind, adjectives, ...action }) => ({
+        ...action,
+        adjectives: adjectives.map(lessMarks),
+      })),
+      matches: tables.matches.map(({ trueTimes, ...match }) => match),
+      settings: tables.settings.map(({ learned, followed, ...settings }) => settings),
+      videos: tables.videos.map(({ syncs, ...video }) => ({
+        ...video,
+        syncs: syncs.map(({ period, fileId }) => ({ period, fileId })),
+      })),
+    });
+  }
+});
+
 test("every later fixture opens whole", async () => {
-  const names = readdirSync("tests/fixtures").filter((name) => /^format-(?!1\.)/.test(name));
+  const names = readdirSync("tests/fixtures").filter((name) => /^format-(?![12]\.)/.test(name));
   for (const name of names) {
     for (const { stored, tables } of phonesOf(name)) {
       const found = await open(new Disk("ios", stored));

@@ -1,4 +1,6 @@
 import { randomId } from "@/device/ids";
+import { guessMend } from "@/rules/clock/guess";
+import { giveStartTimes } from "@/rules/clock/startTimes";
 import { selectEntries } from "@/rules/core/entries";
 import { PERIODS, SIDES, type Entry, type Tables } from "@/rules/core/model";
 import { halvesOf, MINUTE } from "@/rules/core/time";
@@ -9,28 +11,33 @@ import { actionDraftOf } from "@/rules/library/libraryEdits";
 import { selectSquads, type Squads } from "@/rules/match/squads";
 import { SHAPES } from "@/rules/teams/shapes";
 import * as clock from "@/state/clock/clock";
-import { changeClock, giveTrueTimes, kickoffAt, settingTo } from "@/state/clock/clockChanges";
+import { changeClock, settingTo } from "@/state/clock/clockChanges";
 import { deleteKick, recordKick } from "@/state/clock/shootout";
+import { retryUnsaved } from "@/state/core/tables";
 import { takeToastAction, useToast } from "@/state/core/toast";
+import { undo, useRecentChanges } from "@/state/core/undo";
 import * as grids from "@/state/library/grids";
 import * as library from "@/state/library/library";
 import { shownNames } from "@/state/library/shownNames";
 import { saveCorrection, startCorrection } from "@/state/log/corrections";
 import { openSample, tagSampleAgain } from "@/state/match/match";
 import * as setup from "@/state/match/matchSetup";
+import { discardUnsaved } from "@/state/safety/unsaved";
 import { resetApp } from "@/state/settings/settings";
 import { deleteEntry, setDefault } from "@/state/tagging/entries";
 import * as follow from "@/state/tagging/follow";
+import { addGoal } from "@/state/tagging/goals";
 import * as notes from "@/state/tagging/notes";
 import { addAndPick, pick } from "@/state/tagging/picker";
 import { catchUp } from "@/state/tagging/questions";
 import { showCard, startQuickEntry } from "@/state/tagging/quickEntries";
 import { currentStep, eventOfStep } from "@/state/tagging/sheet";
+import { starMoment, toggleStar } from "@/state/tagging/stars";
 import { answerSwap, swapPitchEnds } from "@/state/tagging/swapEnds";
 import { answerAdjective, answerLocation, discardEvent, tag } from "@/state/tagging/tagging";
 import * as teams from "@/state/teams/teams";
 import { saveLineupSheet, saveTeamWithSheet } from "@/state/teams/teamSheet";
-import { seekInFile } from "@/state/video/playback";
+import { seekTo } from "@/state/video/playback";
 import { tagFromVideo } from "@/state/video/videoClock";
 import { clearKickoff, saveSync } from "@/state/video/videoSync";
 import type { Dice } from "./dice";
@@ -45,10 +52,16 @@ const SHIRTS = [10, 13, 15, 18, 30];
 
 function tagFrame(atMs: number, button: GridButton) {
   const stop = tagFromVideo();
-  seekInFile(atMs);
+  seekTo(atMs);
   tag(button);
   stop();
 }
+
+const anySheet = (dice: Dice) => ({
+  sheet: dice.any(TYPED.sheets),
+  choices: [],
+  setsLineup: dice.any([null, true, false]),
+});
 
 function inMatch(tables: Tables, squads: Squads | null, dice: Dice): Commands {
   const { team, members, side } = squads?.[dice.chance(0.8) ? "home" : "away"] ?? {};
@@ -68,9 +81,11 @@ function inMatch(tables: Tables, squads: Squads | null, dice: Dice): Commands {
   };
   const frame = dice.any([1, 2, 30, 61, 62, 90]) * MINUTE;
   const card = dice.any(["yellow", "yellow", "red"] as const);
-  const sheet = { sheet: dice.any(TYPED.sheets), firstElevenStart: dice.chance(0.5) };
-  const correct = (id: number | undefined, fields: object) =>
-    saveCorrection({ ...startCorrection(id)!.origin, ...fields } as Entry, id === undefined);
+  const sheet = anySheet(dice);
+  const correct = (entryId: number | undefined, fields: object) => {
+    const correction = startCorrection({ entryId })!;
+    return saveCorrection({ entry: { ...correction.origin, ...fields } as Entry }, correction);
+  };
   const offered: Commands = {
     tag: button && (() => tag(button)?.(dice.any([null, "success", "failure"] as const))),
     adjective: variant && (() => answerAdjective(variant.key)),
@@ -93,7 +108,7 @@ function inMatch(tables: Tables, squads: Squads | null, dice: Dice): Commands {
     undo: follow.undoLastEntry,
     setDefault: () => setDefault(credit),
     startNote: () => [notes.startNote(), notes.changeNote({ text: "Deep", playerId: one?.id })],
-    saveNote: notes.selectNoteDraft(tables) && notes.saveNote,
+    saveNote: notes.selectNoteDraft(tables) && (() => notes.saveNote()),
     discardNote: notes.discardNote,
     deleteEntry: entry && (() => deleteEntry(entry)),
     retime: entry && (() => correct(entry.id, time)),
@@ -111,15 +126,18 @@ function inMatch(tables: Tables, squads: Squads | null, dice: Dice): Commands {
         settingTo(() => time.clockMs, dice.chance(0.7)),
         "set",
       ),
-    missedKickoff: () =>
-      changeClock(
-        kickoffAt((reading) => Math.round(reading / 2)),
-        "switched",
-      ),
-    trueTimes: giveTrueTimes,
+    startTimes: () =>
+      changeClock((now, at) => {
+        const given = { starts: { [time.period]: at - time.clockMs } };
+        return giveStartTimes(now, guessMend(now, at) ?? given, at);
+      }, "set"),
+    goal: () => addGoal(team!),
+    starMoment,
+    star: entry && (() => toggleStar(entry.id)),
+    board: () => follow.chooseBoard(dice.any(["both", "home", "teams"] as const)),
     kick: () => recordKick({ side: side!, playerId: credit.playerId }, true),
     deleteKick: tables.kicks[0] && (() => deleteKick(dice.any(tables.kicks))),
-    status: one && (() => setup.stepStatus(one.id, () => undefined)),
+    status: one && (() => setup.stepStatus(one, () => undefined)),
     shape: () => setup.lineUpAs(side!, dice.any(Object.values(SHAPES).flat())),
     exchange: one !== other && one && other && (() => setup.exchangeShirts(one, other)),
     keepFormations: () =>
@@ -130,7 +148,8 @@ function inMatch(tables: Tables, squads: Squads | null, dice: Dice): Commands {
         periodLengthMin: 12,
         playedIn: dice.any(["halves", "quarters"] as const),
       }),
-    lineupSheet: () => saveLineupSheet(team!.id, sheet),
+    lineupSheet: () =>
+      saveLineupSheet({ teamId: team!.id, teamName: team!.name, into: "lineup" }, sheet),
     sync:
       tables.videos[0] &&
       (() =>
@@ -151,6 +170,7 @@ function outsideMatch(tables: Tables, dice: Dice): Commands {
   const adjective = (action && dice.any(offeredAdjectives(action))?.key) ?? null;
   const grid = dice.any(tables.grids);
   const [place, to] = [dice.any(placesOf(grid)), dice.any(placesOf(grid))];
+  const earlier = dice.any(useRecentChanges.getState().changes.slice(0, 6));
   const name = dice.any(["Shot", "Pass", "Mine", "Full"]);
   const draft = action && actionDraftOf(action, shownNames);
   const fixture = team &&
@@ -163,6 +183,9 @@ function outsideMatch(tables: Tables, dice: Dice): Commands {
     };
   return {
     toast: useToast.getState().toast?.action && takeToastAction,
+    undoEarlier: earlier && (() => undo(earlier)),
+    retry: retryUnsaved,
+    discardUnsaved: dice.chance(0.3) && discardUnsaved,
     sample: (!tables.matches[0] || dice.chance(0.2)) && openSample,
     newMatch: dice.chance(0.3) && fixture && (() => setup.saveNewMatch(fixture)),
     reset: dice.chance(0.1) && (() => resetApp(dice.chance(0.5))),
@@ -175,8 +198,7 @@ function outsideMatch(tables: Tables, dice: Dice): Commands {
           name: team.name,
           code: team.code,
           color: team.color,
-          sheet: dice.any(TYPED.sheets),
-          firstElevenStart: true,
+          ...anySheet(dice),
         })),
     addShirts: team && (() => teams.addShirts(team.id)),
     deletePlayer: player && (() => teams.deletePlayer(player)),

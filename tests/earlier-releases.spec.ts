@@ -1,10 +1,11 @@
-// The stores and their figures were both made by the code of release 1.0, commit cda0fea.
+// The stores and their figures were made by the code of release 1.0 (cda0fea) and 2.0 (76b0deb).
 import firstRelease from "./fixtures/first-release.json";
 import midMatch from "./fixtures/format-1.json";
+import secondRelease from "./fixtures/format-2.json";
 import { audit } from "./support/audit";
 import { openStored } from "./support/faults";
 import { expectCounts, expectTexts, expectTotalsToAddUp } from "./support/readStatistics";
-import { test } from "./support/test";
+import { expect, test } from "./support/test";
 
 const PHONES = [
   ["in mid-match", midMatch.stored, firstRelease.figures.midMatch],
@@ -24,3 +25,22 @@ for (const [name, stored, { score, events, totals, counts }] of PHONES) {
     await expectTotalsToAddUp(analyst, totals);
   });
 }
+
+test("a phone left in mid-match by the second release opens whole, and can follow the ball", async ({
+  analyst,
+}) => {
+  const [{ stored, tables }] = secondRelease;
+  await openStored(analyst, stored, "tab-home");
+  await audit(analyst);
+  await analyst.tap("tab-scouting", "follow-toggle", "player-home-7");
+  const { events, substitutions, bookings, notes } = await analyst.stored();
+  expect({ substitutions, bookings, notes }).toEqual({
+    substitutions: tables.substitutions,
+    bookings: tables.bookings,
+    notes: tables.notes,
+  });
+  expect(events).toEqual([
+    ...tables.events,
+    expect.objectContaining({ actionTypeId: "reception" }),
+  ]);
+});
