@@ -55,7 +55,7 @@ test("a status that a substitution needs is refused, and mended through it", asy
   await expect(analyst.find("toast")).toContainText(/substitution \(18 Nabil Fekir for 9 Olivier/);
   await expect(analyst.find("lineup-home-9")).toContainText("Starter");
   await analyst.tap("toast-action", "entry-delete");
-  await analyst.tap("toast-dismiss", "lineup-home-9");
+  await analyst.tap("lineup-home-9");
   await expect(analyst.find("lineup-home-9")).toHaveText(/Reserve · ST$/);
 });
 

@@ -107,14 +107,15 @@ export const teams = {
       repeated: "Omitida: ya aparece como {{name}}",
       namesakes: "Omitida: el nombre vale para más de un jugador. Indica quién es",
       noRoom: "Omitida: no quedan dorsales en la plantilla",
-      notPlayer: "Omitida: no es un jugador",
+      notPlayer: "Omitida: no es un jugador de esta alineación",
       noNumber: "Omitida: falta el dorsal",
       manyNumbers: "Omitida: hay más de un número",
       badNumber: `Omitida: los dorsales van del 1 al ${LIMITS.shirtNumber}`,
       usedTwice: "Omitida: el dorsal se repite, y ya lo lleva {{name}}",
       noName: "Omitida: falta el nombre",
       nameLong: `Omitida: un nombre tiene como máximo ${LIMITS.playerName} caracteres`,
-      numberLast: "Omitida: parece un título. Si es un jugador, pon el dorsal delante",
+      numberLast:
+        "Omitida: su número va al final, a diferencia del resto, y quizá no sea un dorsal",
     },
   },
   error: {

@@ -107,14 +107,15 @@ export const teams = {
       repeated: "Esclusa: compare già come {{name}}",
       namesakes: "Esclusa: il nome vale per più di un giocatore. Indica chi è",
       noRoom: "Esclusa: la rosa non ha più maglie libere",
-      notPlayer: "Esclusa: non è un giocatore",
+      notPlayer: "Esclusa: non è un giocatore di questa formazione",
       noNumber: "Esclusa: manca il numero di maglia",
       manyNumbers: "Esclusa: c’è più di un numero",
       badNumber: `Esclusa: i numeri di maglia vanno da 1 a ${LIMITS.shirtNumber}`,
       usedTwice: "Esclusa: il numero è ripetuto, ed è già di {{name}}",
       noName: "Esclusa: manca il nome",
       nameLong: `Esclusa: un nome ha al massimo ${LIMITS.playerName} caratteri`,
-      numberLast: "Esclusa: sembra un titolo. Se è un giocatore, metti prima il numero",
+      numberLast:
+        "Esclusa: ha il numero in fondo, a differenza delle altre, e forse non è una maglia",
     },
   },
   error: {

@@ -94,6 +94,12 @@ describe("the squad", () => {
     expect(shirts(tables)).toEqual([...shirts(before), "24 Quill", "25 Renner"]);
   });
 
+  test("a name that reads like a remark is taken once the squad has it", () => {
+    const ticks = (tables: Tables) => plan(tables, "Sunday Eze\nQuill").rows.map((it) => it.ticked);
+    expect(ticks(nobody())).toEqual([false, true]);
+    expect(ticks(after(nobody(), paste("9 Sunday Eze")))).toEqual([true, true]);
+  });
+
   test("numbers alone give shirts, which a later sheet names", () => {
     const before = after(nobody(), paste("1, 4, 7"));
     expect(shirts(before)).toEqual(["1 Player 1", "4 Player 4", "7 Player 7"]);

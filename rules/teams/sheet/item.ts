@@ -9,7 +9,7 @@ export type Item = {
   name: string;
   post?: Post;
   group?: Group;
-  /** In free text, whether the number came after the name. */
+  /** Whether the number came after the name. */
   numberLast?: boolean;
   /** It reads like a sentence or a title. */
   isRemark?: boolean;

@@ -38,7 +38,8 @@ export function listsNames(line: string): boolean {
 export function splitPeople(line: string, isList: boolean): string[] {
   const count = shirtsIn(line);
   if (!/\p{L}/u.test(line) && !/\d ?[-:/] ?\d/.test(line)) return line.match(/\d+(\.\d+)?/g) ?? [];
-  if (count === 0 && (isList || listsNames(line))) return piecesOf(line, BETWEEN_NAMES);
+  const isOfNames = count === 0 && (isList || listsNames(line));
+  if (isOfNames || (count < 2 && line.includes(";"))) return piecesOf(line, BETWEEN_NAMES);
   if (count < 2 && !isList) return [line];
   const people = piecesOf(line, BETWEEN_NUMBERED);
   // With no separators, it takes three numbers to tell a list from a player and his age.

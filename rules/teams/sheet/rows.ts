@@ -1,5 +1,5 @@
 import { LIMITS, type Player } from "@/rules/core/model";
-import { areAlike, inShirt, isPartOf, wordsOf } from "@/rules/teams/names";
+import { areAlike, inShirt, isPartOf, wordsOf, type Words } from "@/rules/teams/names";
 import { freeShirts } from "@/rules/teams/players";
 import type { Choice } from "./form";
 import { goesBy, knownAs, matchSquad, type Known, type Sought } from "./matching";
@@ -35,9 +35,13 @@ function doubtBeside(
   squad: readonly Known[],
   titles: readonly string[],
 ): Doubt | undefined {
+  const isKnown = (words: Words): boolean =>
+    squad.some(({ names }) => names.some((name) => isPartOf(words, name)));
+  // Per Mertesacker begins as an Italian sentence does.
+  if (line.doubt === "remark" && isKnown(wordsOf(line.text))) return undefined;
   if (line.number || (line.doubt && line.doubt !== "noNumber")) return line.doubt;
   const words = wordsOf(line.name);
-  if (squad.some(({ names }) => names.some((name) => isPartOf(words, name)))) return undefined;
+  if (isKnown(words)) return undefined;
   return titles.some((title) => areAlike(words, wordsOf(title))) ? "notPlayer" : line.doubt;
 }
 
@@ -110,13 +114,16 @@ export function numbering(rows: readonly Row[], squad: readonly Player[]): Numbe
   const renumbered = taken.flatMap(({ was, number }) => (was && number ? was : []));
   const others = squad.filter((player) => !renumbered.includes(player));
   const free = freeShirts([...claimed.map((number) => ({ number })), ...others]);
-  const vacated = renumbered.map(({ number }) => number).filter((number) => free.includes(number));
   const takeFree = (wanted = free[0]): number => free.splice(free.indexOf(wanted ?? 0), 1)[0] ?? 0;
-  // Otherwise one beyond those in use, since a gap among them is likely to be a teammate's.
   const highest = Math.max(...claimed, ...squad.map(({ number }) => number));
+  // He swaps with the teammate who takes his shirt, or else gets a number beyond those in use.
+  const nextShirt = ({ number }: Player): number | undefined => {
+    const vacated = taken.find((row) => row.number === number)?.was?.number;
+    return free.find((it) => it === vacated) ?? free.find((it) => it > highest);
+  };
   const moved = others
     .filter(({ number }) => claimed.includes(number))
-    .map((player) => inShirt(player, takeFree(vacated.shift() ?? free.find((it) => it > highest))));
+    .map((player) => inShirt(player, takeFree(nextShirt(player))));
   const ownNumber = ({ was }: Row): number | undefined =>
     (moved.find(({ id }) => id === was?.id) ?? was)?.number;
   return {

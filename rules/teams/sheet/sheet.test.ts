@@ -54,6 +54,8 @@ test.each([
   ["1 Lloris 4 Varane 7 Griezmann", ["1 Lloris", "4 Varane", "7 Griezmann"]],
   ["Suplentes: 12 Tolisso y 15 Nzonzi.", ["12 Tolisso", "15 Nzonzi"]],
   ["10 DEL PIERO\n8 Li Tie\n11 Neymar Jr.", ["10 DEL PIERO", "8 Li Tie", "11 Neymar Jr."]],
+  [",Ada Quill,GK,31\n4,Bo Renner,DF,25\n7,Cy Eze,FW,27", ["4 Bo Renner DF", "7 Cy Eze FW"]],
+  ["Quill; Renner, 9 Eze", ["Quill", "Renner", "9 Eze"]],
   ["1 Raya\n9 May", ["1 Raya", "9 May"]],
   ["15 July\nUnder 15\nKick-off 15:00\n1 Raya\n2 White", ["1 Raya", "2 White"]],
   ["Rovers 2 - 1 United\nU15 Rovers\n1 Raya", ["1 Raya"]],

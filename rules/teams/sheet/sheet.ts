@@ -59,15 +59,14 @@ function doubtsOf(items: readonly Item[]): (Doubt | undefined)[] {
   const named = share((item) => hasNumber(item) && hasName(item)) > share((item) => !hasName(item));
   const capitalised = share(endsInLowerCase) < 0.5;
   const numberLast = share((item) => item.numberLast === true) > 0.5;
-  const first = items.findIndex((item) => !ownDoubt(item) && hasNumber(item) && !item.numberLast);
-  return items.map((item, at) => {
+  return items.map((item) => {
     const own = ownDoubt(item);
     if (own) return own;
     if (capitalised && endsInLowerCase(item)) return "remark";
     if (numbered && !hasNumber(item)) return "noNumber";
     if (!hasName(item) && (named || !numbered)) return "noName";
-    // Above the players, `Under 15` would pass for one.
-    return item.numberLast && !numberLast && (at < first || first < 0) ? "numberLast" : undefined;
+    // Among `7 Saka` and his like, `Under 15` is a title and `Rice, 25` has an age.
+    return item.numberLast && !numberLast ? "numberLast" : undefined;
   });
 }
 

@@ -21,13 +21,14 @@ const OF_PLAYERS: readonly (RowDoubt | undefined)[] = [
   "usedTwice",
   "namesakes",
   "noRoom",
+  "numberLast",
 ];
 
 /** A line that could not be read may still be one of the side, and must not let a substitute start. */
 function peopleIn(rows: readonly Row[]): Row[] {
   const first = rows.findIndex(({ ticked }) => ticked);
   return rows.filter(({ ticked, decided, doubt, line }, at) => {
-    const isTitle = at < first && doubt === "noNumber";
+    const isTitle = at < first && (doubt === "noNumber" || doubt === "numberLast");
     const unread = !decided && !isTitle && OF_PLAYERS.includes(doubt);
     return line.group !== "others" && (ticked || unread);
   });

@@ -70,6 +70,7 @@ export function readBareRow(line: string): Item | undefined {
     text: textOf(cells),
     numbers: [...numbers.flatMap(numbersIn), ...named.numbers],
     name: named.name,
+    numberLast: leading.length === 0,
     post: details.map(firstPostOf).find(Boolean) ?? named.post,
     group: details.map(groupOf).find(Boolean) ?? named.group,
   };
