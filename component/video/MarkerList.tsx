@@ -79,9 +79,15 @@ export function MarkerList({
   const watched = useWatching(({ clip }) => clip?.entries[0]);
   const list = useRef<FlashListRef<Entry>>(null);
 
+  async function scrollToRow(index: number): Promise<void> {
+    await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    // The first scroll went by estimates of the rows' heights, and has had those near it measured.
+    await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+  }
+
   function showPlayhead(): void {
     const nearest = nearestMarker(shared.footage, entries, readPosition());
-    if (nearest) void list.current?.scrollToIndex({ index: nearest.index, viewPosition: 0.3 });
+    if (nearest) void scrollToRow(nearest.index);
   }
   useImperativeHandle(ref, () => ({ showPlayhead }));
 

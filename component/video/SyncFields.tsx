@@ -156,7 +156,7 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
             grow
             tone="quiet"
             label={t("video.clear")}
-            onPress={() => void clearKickoff(period)}
+            onPress={() => clearKickoff(period)}
             testID="kickoff-clear"
           />
         )}

@@ -1,7 +1,6 @@
 import { retime, type Move } from "@/rules/clock/retiming";
-import { fieldsChanged, mergeChanges, type Change, type Rule } from "@/rules/core/change";
+import { mergeChanges, type Change } from "@/rules/core/change";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { findEntry } from "@/rules/core/entries";
 import type { Entry, Tables, VideoAttachment } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import {
@@ -18,7 +17,7 @@ import {
 import { carriedOver, fileAt } from "./reel";
 
 /** What says where a moment of the match is. */
-export type Layout = Pick<VideoAttachment, "files" | "syncs">;
+type Layout = Pick<VideoAttachment, "files" | "syncs">;
 
 export function changeVideo(video: VideoAttachment, fields: Partial<VideoAttachment>): Change {
   return { videos: { put: [{ ...video, ...fields }] } };
@@ -55,43 +54,10 @@ export function keepingFrames(before: Footage, after: Footage): Move {
   };
 }
 
-function footageWith(tables: Tables, layout: Partial<Layout>): Footage {
-  const { files, syncs } = { ...required(selectVideo(tables)), ...layout };
-  return footageOf(files, syncs, selectFormat(tables));
-}
-
 /** Changes the files or the syncs. Entries tagged from the video keep their frames, others their times. */
 export function rearrange(tables: Tables, layout: Partial<Layout>): Change {
-  const move = keepingFrames(selectFootage(tables), footageWith(tables, layout));
-  return mergeChanges(retime(tables, move), changeVideo(required(selectVideo(tables)), layout));
-}
-
-/** For the undo of `change`, which was made to `before`: what was tagged since keeps its frame too. */
-export function keepingLaterFrames(before: Tables, change: Change): Rule {
-  const made = required(change.videos?.put?.[0]);
-  const altered = fieldsChanged(selectVideo(before), made);
-  const undone = altered.includes("files") ? { files: made.files } : { syncs: made.syncs };
-  return (tables) => {
-    const video = required(selectVideo(tables));
-    const from = footageWith(tables, undone);
-    const isLater = ({ id }: { id: number | string }): boolean =>
-      typeof id === "string" ? !change.noteDrafts : !findEntry(before, id) && !wasBegun(before, id);
-    // A first sync that is undone is cleared, so that its entries can still be found.
-    const cleared = from.anchors
-      .filter(({ period }) => !video.syncs.some((sync) => sync.period === period))
-      .map(({ sync }) => ({ ...sync, cleared: true as const }));
-    const syncs = [...video.syncs, ...cleared];
-    const move = keepingFrames(from, footageWith(tables, { syncs }));
-    let isNeeded = false;
-    const moved = retime(tables, (timed) => {
-      if (!isLater(timed) || timed.timedBy !== "video") return null;
-      isNeeded ||= cleared.some(({ period }) => period === timed.period);
-      return move(timed);
-    });
-    return isNeeded ? mergeChanges(moved, changeVideo(video, { syncs })) : moved;
-  };
-}
-
-function wasBegun({ halfEntries }: Tables, entryId: number): boolean {
-  return halfEntries.some(({ id }) => id === entryId);
+  const video = required(selectVideo(tables));
+  const { files, syncs } = { ...video, ...layout };
+  const move = keepingFrames(selectFootage(tables), footageOf(files, syncs, selectFormat(tables)));
+  return mergeChanges(retime(tables, move), changeVideo(video, layout));
 }

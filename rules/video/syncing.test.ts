@@ -9,7 +9,6 @@ import { after, emptyMatch, KICKOFF } from "@/tests/support/matches";
 import { tagged } from "@/tests/support/tagged";
 import { chapters, framesOf, kickoff, timesOf, videoFile, withVideo } from "@/tests/support/video";
 import { frameOf, selectFootage, timeAt, type Sync } from "./footage";
-import { keepingLaterFrames } from "./keepingFrames";
 import { positionOf } from "./reel";
 import { clearSync, fileMeant, parseOffset, resync, setSync, syncAt } from "./syncing";
 
@@ -139,9 +138,7 @@ test("whatever is set, cleared and undone, a tag from the video keeps its frame"
           taggedAt.push(minute * MINUTE);
         } else if (kind === "undo" && made.length > 0) {
           const [before, change] = made.pop()!;
-          const back = outcomeOf(() =>
-            undoOf(before, change, keepingLaterFrames(before, change))(tables),
-          );
+          const back = outcomeOf(() => undoOf(before, change)(tables));
           if (!(back instanceof Refusal)) tables = applyChange(tables, back);
         } else if (kind === "sync" || kind === "clear") {
           const sync = syncAt(footage, period, (period - 1) * 48 * MINUTE + second * SECOND);
@@ -156,4 +153,22 @@ test("whatever is set, cleared and undone, a tag from the video keeps its frame"
     }),
     { seed: 25, numRuns: 200 },
   );
+});
+
+test("a tag that is restored after its kickoff was corrected comes back to its frame", () => {
+  const tables = tagged(bothHalves, { clockMs: 30 * SECOND, timedBy }, { clockMs: 30 * SECOND });
+  const deletion = { events: { remove: [1, 2] } };
+  const corrected = synced(applyChange(tables, deletion), kickoff(1, 72 * SECOND));
+  const restored = after(corrected, undoOf(tables, deletion));
+  expect(timesOf(restored)).toEqual([
+    [1, 18_000],
+    [1, 30_000],
+  ]);
+  expect(framesOf(restored)[0]).toEqual(framesOf(tables)[0]);
+});
+
+test("undoing a later kickoff leaves a tag of the kickoff itself at 00:00", () => {
+  const tables = tagged(firstHalf, { timedBy }, { clockMs: 30 * SECOND, timedBy });
+  const correction = resync(tables, kickoff(1, 72 * SECOND));
+  expect(after(applyChange(tables, correction), undoOf(tables, correction))).toEqual(tables);
 });

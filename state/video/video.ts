@@ -17,7 +17,7 @@ import { confirm, whenDialogGone } from "@/state/core/confirm";
 import { perform, submit, useTables, whenWritten } from "@/state/core/tables";
 import { showRefusal } from "@/state/core/toast";
 import { pause, readPosition } from "./playback";
-import { submitKeepingFrames } from "./videoSync";
+import { submitCounting } from "./videoSync";
 
 /** `busy` from the picker's opening until its copies are made, which for a full match takes long. */
 type Attaching = { busy: boolean; problem: Refusal | "denied" | null };
@@ -136,7 +136,7 @@ export async function removeFile(fileId: number): Promise<void> {
 
 /** The way back is the other arrow, unless entries move: then a toast counts them, and undoes it. */
 export async function shiftFile(fileId: number, shift: Shift): Promise<void> {
-  const refusal = await submitKeepingFrames(
+  const refusal = await submitCounting(
     (tables) => rules.shiftFile(tables, fileId, shift),
     (count) => count > 0 && i18n.t("video.reordered"),
   );

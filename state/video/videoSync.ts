@@ -1,19 +1,18 @@
 import { i18n } from "@/i18n";
 import { periodName } from "@/i18n/periods";
 import { entriesMovedBy } from "@/rules/clock/retiming";
-import type { Change, Rule } from "@/rules/core/change";
+import type { Rule } from "@/rules/core/change";
 import { selectFormat } from "@/rules/core/currentMatch";
 import type { Period } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { formatClock, SECOND } from "@/rules/core/time";
 import { anchorOf, selectFootage, type Footage, type Sync } from "@/rules/video/footage";
-import { keepingLaterFrames } from "@/rules/video/keepingFrames";
 import { positionOf } from "@/rules/video/reel";
 import { clearSync, resync, setSync, startAt, syncAt } from "@/rules/video/syncing";
 import { confirm } from "@/state/core/confirm";
-import { submit, useTables } from "@/state/core/tables";
+import { useTables } from "@/state/core/tables";
 import { showRefusal } from "@/state/core/toast";
-import { offerUndo } from "@/state/core/undo";
+import { performWithUndo, submitWithUndo } from "@/state/core/undo";
 import { pause, readPosition } from "./playback";
 
 function nameOf(period: Period): string {
@@ -25,24 +24,16 @@ export function askForKickoff(period: Period): void {
   showRefusal(new Refusal("video.needsKickoff", { period: nameOf(period) }));
 }
 
-/**
- * Saves a change to the syncs or the order of the files. Its toast counts the entries that moved,
- * and its Undo keeps the frames of those tagged since.
- */
-export async function submitKeepingFrames(
+/** Saves a change to the syncs or the files, with a toast that counts the entries that it moved. */
+export function submitCounting(
   rule: Rule,
   say: (moved: number) => string | false,
 ): Promise<Refusal | null> {
-  const before = useTables.getState();
-  let change: Change = {};
-  const refusal = await submit((tables) => (change = rule(tables)));
-  const count = entriesMovedBy(change);
-  const said = !refusal && say(count);
-  if (said) {
-    const text = count > 0 ? `${said} ${i18n.t("video.moved", { count })}` : said;
-    offerUndo(text, before, change, keepingLaterFrames(before, change));
-  }
-  return refusal;
+  return submitWithUndo(rule, (_, change) => {
+    const count = entriesMovedBy(change);
+    const said = say(count);
+    return said && count > 0 ? `${i18n.t("video.moved", { count })} ${said}` : said;
+  });
 }
 
 /** Syncs a period, and first asks if that moves entries. The toast takes it all back. */
@@ -53,7 +44,7 @@ export async function saveSync(sync: Sync): Promise<Refusal | "declined" | null>
   const values = { period, time: formatClock(syncMs), clock: formatClock(sync.clockMs) };
   const saved = i18n.t(sync.clockMs === 0 ? "video.kickoffSaved" : "video.frameSaved", values);
   const save = (rule: typeof setSync): Promise<Refusal | null> =>
-    submitKeepingFrames(
+    submitCounting(
       (now) => rule(now, sync),
       () => saved,
     );
@@ -108,10 +99,7 @@ export function markStart(period: Period): Promise<boolean> {
   return markFrame(period, startAt);
 }
 
-export async function clearKickoff(period: Period): Promise<void> {
-  const refusal = await submitKeepingFrames(
-    (tables) => clearSync(tables, period),
-    () => i18n.t("video.kickoffCleared", { period: nameOf(period) }),
-  );
-  if (refusal) showRefusal(refusal);
+export function clearKickoff(period: Period): void {
+  const text = i18n.t("video.kickoffCleared", { period: nameOf(period) });
+  performWithUndo((tables) => clearSync(tables, period), text);
 }
