@@ -10,10 +10,10 @@ import type { Squads } from "@/rules/match/squads";
 import { isFollowing, selectFollowed } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import type { Gesture } from "@/state/tagging/hints";
+import { useSettled } from "@/state/tagging/settled";
 import { currentStep, type Step } from "@/state/tagging/sheet";
 import { useTurned } from "@/state/tagging/shownLineup";
 import { colors, fonts, textSizes } from "@/theme/tokens";
-import { useSettled } from "./useSettled";
 
 type Hinted = Gesture | "receive" | "receiveTeam";
 

@@ -14,10 +14,10 @@ import { useTables } from "@/state/core/tables";
 import type { Toast } from "@/state/core/toast";
 import { useAsksPlan } from "@/state/tagging/plan";
 import { catchUp } from "@/state/tagging/questions";
+import { useSettled } from "@/state/tagging/settled";
 import { currentStep, isEventStep, isHalfStep, toggleMenu, type Step } from "@/state/tagging/sheet";
 import { colors } from "@/theme/tokens";
 import { Hint } from "./Hint";
-import { useSettled } from "./useSettled";
 
 const CHIP_WIDTH = 96;
 
