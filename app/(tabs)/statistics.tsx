@@ -1,8 +1,9 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { NoMatch } from "@/component/frame/NoMatch";
+import { useWhileFocused } from "@/component/log/useWhileFocused";
 import { Report } from "@/component/statistics/report/Report";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
@@ -30,9 +31,7 @@ function NothingTagged(): ReactElement {
 
 export function StatisticsScreen(): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  // Under the Player card or the video it stands still, or every key and tag there would redraw it.
-  const tables = useTables((live) => (isFocused ? live : null)) ?? useTables.getState();
+  const tables = useWhileFocused(useTables);
   const squads = selectSquads(tables);
   const hasEntries = selectEntries(tables).length + tables.kicks.length > 0;
   if (squads && hasEntries) return <Report tables={tables} squads={squads} />;
