@@ -6,11 +6,10 @@ import {
   type PressableProps,
   type View,
 } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
 import type { Point } from "@/rules/core/pitch";
 import { noteLift, useBounceGuard, type WindowPoint } from "./bounce";
-import { endQuietly, onRelease } from "./fingers";
-import { useFingers } from "./useFingers";
+import { FingerDetector } from "./FingerDetector";
+import { onRelease } from "./fingers";
 
 type Props = Omit<PressableProps, "onPressIn"> & {
   /** Steppers, nudges and video skips count every tap, however quick. */
@@ -57,15 +56,14 @@ export function AnyFingerTappable(
   const { onPress, repeats, ...rest } = props;
   const view = useRef<View>(null);
   const onLand = (at: Point) => (rest.disabled ? undefined : onRelease(at, onPress));
-  const gesture = useFingers(view, { onLand, repeats }, rest.testID ?? "");
   return (
-    <GestureDetector gesture={gesture} touchAction="manipulation">
-      <Pressable
-        ref={view}
-        onPress={(event) => !pointOf(event) && onPress()}
-        onTouchEnd={endQuietly}
-        {...rest}
-      />
-    </GestureDetector>
+    <FingerDetector
+      view={view}
+      rules={{ onLand, repeats }}
+      touchAction="manipulation"
+      testID={rest.testID ?? ""}
+    >
+      <Pressable ref={view} onPress={(event) => !pointOf(event) && onPress()} {...rest} />
+    </FingerDetector>
   );
 }

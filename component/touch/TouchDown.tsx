@@ -1,10 +1,9 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Animated, type StyleProp, type View, type ViewProps, type ViewStyle } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
 import type { Point } from "@/rules/core/pitch";
 import { asButton } from "./activation";
-import { endQuietly, onRelease, type Finger } from "./fingers";
-import { useFingers } from "./useFingers";
+import { FingerDetector } from "./FingerDetector";
+import { onRelease, type Finger } from "./fingers";
 
 const PRESSED = 0.6;
 
@@ -39,17 +38,20 @@ export function TouchDown(props: Props): ReactElement {
     return { lift: settle };
   }
 
-  const gesture = useFingers(view, { onLand, repeats }, rest.testID ?? label);
   return (
-    <GestureDetector gesture={gesture} touchAction={waits ? "pan-y" : "none"}>
+    <FingerDetector
+      view={view}
+      rules={{ onLand, repeats }}
+      touchAction={waits ? "pan-y" : "none"}
+      testID={rest.testID ?? label}
+    >
       <Animated.View
         ref={view}
         collapsable={false}
-        onTouchEnd={endQuietly}
         style={[style, { opacity }]}
         {...asButton(label, () => onTouch(), chosen)}
         {...rest}
       />
-    </GestureDetector>
+    </FingerDetector>
   );
 }

@@ -32,14 +32,13 @@ type Props = Acting & {
 /** The control of crowded rows, in the condensed font. It keeps its size under large text. */
 export function Chip(props: Props): ReactElement {
   const { text, spoken, lead, icon = "caret-down", fill = colors.dusk, ...more } = props;
-  const { ink = textOn(fill), edge, pressed, width, grow, faceStyle, ...given } = more;
-  const acting = given.onTouch ? given : { ...given, onTouch: given.onPress, onPress: undefined };
+  const { ink = textOn(fill), edge, pressed, width, grow, faceStyle, ...acting } = more;
   const room = width && width - 2 * (MARGIN + PADDING) - (lead ? LEAD : 0);
   const fontSize = room && text ? fitLabel(text, room, TOUCH - 12, textSizes.body) : textSizes.body;
   const look = [styles.chip, { width }, grow && (width ? styles.widened : styles.shared)];
   const outline = edge ? { borderColor: edge, borderWidth: 1.5 } : null;
   return (
-    <Control acting={acting} label={spoken} chosen={pressed} look={look}>
+    <Control anyFinger acting={acting} label={spoken} chosen={pressed} look={look}>
       <View
         style={[
           styles.face,

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from "react";
-
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- this is its one use
 import { ScrollView as NativeScrollView, type ScrollViewProps } from "react-native";
 
 export type ScrollViewRef = NativeScrollView;
