@@ -118,5 +118,6 @@ test("a shoot-out reads 2–2 (3–4), can be corrected, and counts in nothing e
   await expect.poll(() => score.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
   await analyst.tap("tab-statistics");
   await expect(analyst.find("statistics-score")).toContainText("2–2 (3–4)");
-  await expect(analyst.find("summary-away-shots")).toHaveText("2");
+  await analyst.tap("view-counts");
+  await expect(analyst.find("count-away-Shot")).toHaveText("2");
 });

@@ -7,7 +7,7 @@ import type { Mend } from "@/rules/clock/startTimes";
 import { eventsIn, readingIn, type Span } from "@/rules/clock/timeline";
 import { timelineOf } from "@/rules/clock/witnessed";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { formatClock, lengthOf, SECOND } from "@/rules/core/time";
+import { formatClock, lengthOf, MINUTE, SECOND } from "@/rules/core/time";
 import { timeToDraw } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
 
@@ -30,7 +30,8 @@ export function Pauses({ span, mend, isGuess, onChange }: Props): ReactElement[]
     const counts = resumedAt !== undefined || span.stops.some((each) => each.from === from);
     if (!counts || from < span.from || ms < SECOND) return [];
     const isInPlay = to < span.to && readingIn(span, from) < length;
-    if (!isInPlay && eventsIn(tables, { ...span, from }).length === 0) return [];
+    // Otherwise it is the period's end, unless tagging went on well after it.
+    if (!isInPlay && eventsIn(tables, { ...span, from: from + MINUTE / 2 }).length === 0) return [];
     const firstTag = eventsIn(tables, stop)[0]?.createdAt ?? from;
     const answers = { kept: undefined, ...(firstTag > from && { untilTag: firstTag }), slip: from };
     const label = t(isGuess && resumedAt ? "clock.starts.pauseGuessed" : "clock.starts.pause", {

@@ -19,6 +19,7 @@ import { requireMatch } from "@/rules/core/currentMatch";
 import type { Period } from "@/rules/core/model";
 import { outcomeOf, type Refusal } from "@/rules/core/refusal";
 import { formatClock, formatMinute } from "@/rules/core/time";
+import { wasPlayed } from "@/rules/match/played";
 import { timeToDraw } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
 import { TimeField } from "./TimeField";
@@ -50,6 +51,7 @@ export function StartField(props: Props): ReactElement {
   const jumpedMs = match.jumpedMs ?? 0;
   const shown = (at: number): string => format(at + jumpedMs, "HH:mm:ss");
   const name = periodName(t, period, match);
+  const isTagged = !(period in mend.starts) && wasPlayed(tables, { period, clockMs: 0 });
   const moves = change && movesInto(tables, change, period);
 
   function type(typed: string): void {
@@ -73,7 +75,7 @@ export function StartField(props: Props): ReactElement {
     <>
       <TextField
         label={t(isGuess ? "clock.starts.guessed" : "clock.starts.began", { period: name })}
-        placeholder={t("clock.starts.notBegun")}
+        placeholder={t(isTagged ? "clock.starts.unknown" : "clock.starts.notBegun")}
         keyboardType={TIME_KEYBOARD}
         returnKeyType="done"
         autoCorrect={false}

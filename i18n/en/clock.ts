@@ -72,6 +72,7 @@ export const clock = {
       "Say when each period really began, by this phone’s time. What you timed by hand or by the video stays.",
     began: "{{period}} began at",
     guessed: "{{period}} began at (a guess)",
+    unknown: "Not known",
     notBegun: "Not begun",
     byNow: "By the time now",
     byEntry: "By an entry",

@@ -73,6 +73,7 @@ export const clock = {
       "Indica cuándo empezó de verdad cada periodo, según la hora de este teléfono. Los tiempos puestos a mano o por el vídeo no cambian.",
     began: "{{period}}: empezó a las",
     guessed: "{{period}}: empezó a las (suposición)",
+    unknown: "No se sabe",
     notBegun: "Sin empezar",
     byNow: "Por el tiempo actual",
     byEntry: "Por un registro",

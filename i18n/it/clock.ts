@@ -74,6 +74,7 @@ export const clock = {
       "Indica quando è iniziato davvero ogni tempo, secondo l’ora di questo telefono. I tempi inseriti a mano o dal video restano.",
     began: "{{period}}: iniziato alle",
     guessed: "{{period}}: iniziato alle (ipotesi)",
+    unknown: "Non noto",
     notBegun: "Non iniziato",
     byNow: "Dal tempo attuale",
     byEntry: "Da una voce",

@@ -51,7 +51,7 @@ export function mendedTimeline(tables: Tables, { starts, resumed = {} }: Mend): 
 }
 
 /** Only the entries of the periods that were spoken of move, and those that belong in them. */
-function moveTo(tables: Tables, spans: Span[], isSaid: (period: number) => boolean): Move {
+export function moveTo(tables: Tables, spans: Span[], isSaid: (period: number) => boolean): Move {
   const madeAt = whenMade(tables);
   return (timed) => {
     const at = madeAt(timed);

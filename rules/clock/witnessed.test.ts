@@ -3,7 +3,8 @@ import { schemas } from "@/rules/core/model";
 import { MINUTE } from "@/rules/core/time";
 import { migrate } from "@/storage/migrations/migrate";
 import { minute, Scout } from "@/tests/support/clockPlay";
-import { member } from "@/tests/support/matches";
+import { member, sampleMatch } from "@/tests/support/matches";
+import { timelineOf } from "./witnessed";
 
 /** The same match as an earlier format stored it, opened today. */
 function storedBy(version: 1 | 2, scout: Scout, fields: object = {}) {
@@ -57,4 +58,8 @@ test("format 2's open offer after going back from a wrong period comes back as a
   });
   old.mend(old.guess()!);
   expect([old.times(), old.at(23).reading()]).toEqual([[[1, 21]], [1, 23]]);
+});
+
+test("tags added to the finished sample give it no start and no pause", () => {
+  expect(timelineOf(new Scout(sampleMatch()).tagAt(1, 2).tables)).toEqual({ starts: [], stops: [] });
 });

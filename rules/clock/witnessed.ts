@@ -13,7 +13,10 @@ function readingsOf(tables: Tables, period: Period): { createdAt: number; clockM
     const createdAt = Math.max(match.runningSince, events.at(-1)?.createdAt ?? 0);
     return [...events, { createdAt, clockMs: match.clockMs + createdAt - match.runningSince }];
   }
-  return runningAt === undefined ? events : [...events, { createdAt: runningAt, clockMs }];
+  if (runningAt !== undefined) return [...events, { createdAt: runningAt, clockMs }];
+  // Tags on a clock that still stands, as the sample's does, show nothing of when it ran.
+  const stands = period === match.currentPeriod && events.every((e) => e.clockMs === match.clockMs);
+  return stands ? [] : events;
 }
 
 /**

@@ -84,7 +84,7 @@ export class Scout {
   tag(seen?: Point, fields: Partial<MatchEvent> = {}) {
     const time = clock.liveTime(this.tables, this.now);
     const place = seen && orient(seen, this.match.homeAttacksLeft.includes(time.period));
-    const id = this.tables.events.length + 1;
+    const id = (this.tables.events.at(-1)?.id ?? 0) + 1;
     const event = { ...SHOT, id, ...time, ...place, createdAt: this.now, ...fields };
     return this.apply({ events: { put: [event] } });
   }
