@@ -155,8 +155,11 @@ test("deleted teams all come back from the toast", async ({ analyst }) => {
   // Chromium spends the first touch after a swipe on stopping its fling.
   await analyst.find("toast-action").click();
   await expect(analyst.find("toast")).toContainText("Deleted Chelsea");
-  await analyst.page.waitForTimeout(300);
-  await analyst.find("toast-action").click();
+  // A click that follows the last one too soon is a bounce.
+  await expect(async () => {
+    await analyst.find("toast-action").click({ timeout: 1000 });
+    await expect(analyst.text("Deleted Chelsea")).toBeHidden({ timeout: 1000 });
+  }).toPass();
   await expect.poll(() => analyst.stored()).toEqual(tables);
 });
 

@@ -25,7 +25,7 @@ function candidates(squad: readonly Player[], { words, number }: Row): Player[] 
 
 type Props = { plan: Plan; teamId: string; color: string; onChoose: (choice: Choice) => void };
 
-/** Each line as it was read, in the sheet's order, so that none moves when it is ticked. */
+/** Each line as it was read, in the sheet's order. */
 export function SheetRows({ plan, teamId, color, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const squad = useTables(useShallow((tables) => playersOf(tables, teamId)));
