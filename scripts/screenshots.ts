@@ -1,9 +1,12 @@
+import { madeUpMatch } from "./madeUpMatch";
 import { holdTimeAt } from "@/tests/support/clock";
-import { changeMatch } from "@/rules/core/currentMatch";
 import type { Analyst } from "@/tests/support/analyst";
-import { after, KICKOFF, sampleMatch } from "@/tests/support/matches";
+import { KICKOFF } from "@/tests/support/matches";
 import { test } from "@/tests/support/test";
-import { shifted, Thumb } from "@/tests/support/thumb";
+import { Thumb } from "@/tests/support/thumb";
+
+
+
 
 test.use({ deviceScaleFactor: 1.25 });
 
@@ -30,48 +33,28 @@ async function strip(
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
 
-/** The sample as it stood just before France's fourth goal. */
-function inThe65thMinute() {
-  const clockMs = 19 * 60_000 + 15_000;
-  const tables = sampleMatch();
-  const soFar = <T extends { period: number; clockMs: number }>(entries: readonly T[]) =>
-    entries.filter((entry) => entry.period === 1 || entry.clockMs < clockMs);
-  const { events, substitutions, bookings } = tables;
-  return after(
-    {
-      ...tables,
-      events: soFar(events),
-      substitutions: soFar(substitutions),
-      bookings: soFar(bookings),
-    },
-    (now) => changeMatch(now, { status: "live", isSample: false, clockMs, runningSince: KICKOFF }),
-  );
-}
+const SEED = 5;
 
-test("tagging", async ({ analyst, page }) => {
+test.beforeEach(async ({ analyst, page }) => {
   await holdTimeAt(page, KICKOFF);
-  await analyst.scout(inThe65thMinute());
+  await analyst.open(madeUpMatch(SEED));
+});
+
+test("tagging", async ({ analyst }) => {
   const thumb = await Thumb.of(analyst);
   const slide = async () => {
-    await thumb.down(await analyst.pointOn("player-home-21"));
-    await thumb.moveTo(await analyst.pointOn("pitch", 0.35, 0.8));
+    await thumb.down(await analyst.pointOn("player-home-10"));
+    await thumb.moveTo(await analyst.pointOn("shirts", 0.8, 0.75));
   };
-  const flick = async () => {
+  const shot = async () => {
     await thumb.up();
-    await thumb.moveTo(shifted(await thumb.down(await analyst.pointOn("cell-3-1")), 0, -40));
+    await analyst.tap("cell-1-1");
   };
-  await strip(analyst, "tagging", [], ["follow-toggle"], slide, flick);
+  const oneTeam = ["sheet-discard", "toast-dismiss", "follow-menu", "follow-home", "team-only-away"];
+  await strip(analyst, "tagging", ["tab-scouting", "player-home-6", "player-home-7"], slide, shot, oneTeam);
 });
 
 test("around the match", async ({ analyst }) => {
-  await analyst.open(sampleMatch());
-  const pitch = ["view-pitch", "map-team-away", "map-shots"];
-  await strip(
-    analyst,
-    "screens",
-    [],
-    ["open-lineup", "open-pitch"],
-    ["back", "back", "tab-statistics"],
-    pitch,
-  );
+  const moves = ["view-pitch", "map-subject", "map-moves"];
+  await strip(analyst, "screens", [], ["tab-statistics"], moves, ["view-players"]);
 });
