@@ -8,8 +8,16 @@ import { tagged } from "@/tests/support/tagged";
 
 /** Each side's defenders, midfielders and forwards, from left to right. */
 const LINES = {
-  home: [[21, 5, 4, 2], [14, 13, 6], [7, 9, 10]],
-  away: [[3, 21, 6, 2], [7, 11, 10], [4, 17, 18]],
+  home: [
+    [21, 5, 4, 2],
+    [14, 13, 6],
+    [7, 9, 10],
+  ],
+  away: [
+    [3, 21, 6, 2],
+    [7, 11, 10],
+    [4, 17, 18],
+  ],
 };
 const LENGTH_MS = 44 * MINUTE;
 
@@ -18,7 +26,11 @@ export function madeUpMatch(seed: number) {
   const dice = new Dice(seed);
   const tags = [];
   let [clockMs, side, depth] = [0, "home" as Side, 0.5];
-  function touch(actionTypeId = "reception", adjective: string | null = null, across = dice.within(0.1, 0.9)) {
+  function touch(
+    actionTypeId = "reception",
+    adjective: string | null = null,
+    across = dice.within(0.1, 0.9),
+  ) {
     const line = LINES[side][Math.min(2, Math.floor(depth * 3))]!;
     const number = line[Math.floor(across * line.length)];
     const [x, y] = [depth, across].map((part) => +(side === "home" ? part : 1 - part).toFixed(2));
@@ -41,13 +53,26 @@ export function madeUpMatch(seed: number) {
       depth = 0.91;
     }
     if (depth === 0.91 || dice.chance(0.25)) {
-      const outcome = dice.any(["goal", "onTarget", "onTarget", "offTarget", "offTarget", "blocked"]);
+      const outcome = dice.any([
+        "goal",
+        "onTarget",
+        "onTarget",
+        "offTarget",
+        "offTarget",
+        "blocked",
+      ]);
       touch("shot", outcome, dice.within(0.35, 0.65));
       clockMs += 25 * SECOND;
     }
     turnOver();
   }
   return after(tagged(inFollow(), ...tags), (tables) =>
-    changeMatch(tables, { status: "live", clockMs: clockMs + 2 * SECOND, runningSince: KICKOFF, competition: "A made-up match", date: "2026-10-10" }),
+    changeMatch(tables, {
+      status: "live",
+      clockMs: clockMs + 2 * SECOND,
+      runningSince: KICKOFF,
+      competition: "A made-up match",
+      date: "2026-10-10",
+    }),
   );
 }

@@ -1,12 +1,9 @@
-import { madeUpMatch } from "./madeUpMatch";
-import { holdTimeAt } from "@/tests/support/clock";
 import type { Analyst } from "@/tests/support/analyst";
+import { holdTimeAt } from "@/tests/support/clock";
 import { KICKOFF } from "@/tests/support/matches";
 import { test } from "@/tests/support/test";
 import { Thumb } from "@/tests/support/thumb";
-
-
-
+import { madeUpMatch } from "./madeUpMatch";
 
 test.use({ deviceScaleFactor: 1.25 });
 
@@ -50,8 +47,21 @@ test("tagging", async ({ analyst }) => {
     await thumb.up();
     await analyst.tap("cell-1-1");
   };
-  const oneTeam = ["sheet-discard", "toast-dismiss", "follow-menu", "follow-home", "team-only-away"];
-  await strip(analyst, "tagging", ["tab-scouting", "player-home-6", "player-home-7"], slide, shot, oneTeam);
+  const oneTeam = [
+    "sheet-discard",
+    "toast-dismiss",
+    "follow-menu",
+    "follow-home",
+    "team-only-away",
+  ];
+  await strip(
+    analyst,
+    "tagging",
+    ["tab-scouting", "player-home-6", "player-home-7"],
+    slide,
+    shot,
+    oneTeam,
+  );
 });
 
 test("around the match", async ({ analyst }) => {

@@ -27,16 +27,16 @@ const shirts = (...who: string[]) =>
 const WAYS: Record<string, Way> = {
   "key moments": {
     answer: ["plan-moments"],
-    play: [["cell-3-3", "player-away-10", "sheet-skip"]],
+    play: [["cell-3-3", "player-home-6", "sheet-skip"]],
     shooter: "player-home-10",
     shows: { "summary-home-shots": 1 },
     hides: ["summary-home-possession", "summary-home-passes"],
   },
   possession: {
     answer: ["plan-possession"],
-    play: shirts("home", "away", "home"),
+    play: shirts(...Array(5).fill(["home", "away"]).flat(), "home"),
     shooter: "team-only-home",
-    shows: { "summary-home-possession": /^67/ },
+    shows: { "summary-home-possession": /^55/ },
     hides: ["summary-home-passes", "summary-home-ballKept"],
   },
   "one team": {
@@ -48,7 +48,7 @@ const WAYS: Record<string, Way> = {
   },
   "both teams": {
     answer: ["plan-both"],
-    play: shirts("home-4", "home-6", "away-10", "away-7", "home-7"),
+    play: shirts(...Array(2).fill(["home-4", "home-6", "away-10", "away-7", "home-7"]).flat()),
     shooter: "player-home-10",
     shows: { "summary-home-possession": /^60/, "summary-away-ballKept": /^50/ },
     hides: ["summary-home-passRate"],
@@ -78,14 +78,17 @@ async function pasteBothTeams(analyst: Analyst) {
 }
 
 for (const [name, { answer, play, shooter, shows, hides }] of Object.entries(WAYS)) {
-  test(`a newcomer tags ${name}, slips, mends, briefs the coach and shows the clip`, async ({ analyst, page }) => {
+  test(`a newcomer tags ${name}, slips, mends, briefs the coach and shows the clip`, async ({
+    analyst,
+    page,
+  }) => {
     test.slow();
     let now = KICKOFF;
     const pass = (seconds: number) => holdTimeAt(page, (now += seconds * SECOND));
     await pass(0);
     await analyst.open();
     await pasteBothTeams(analyst);
-    await analyst.tap("open-plan", ...answer);
+    await analyst.tap(...answer);
 
     // He forgets to start the clock, and his thumb bounces.
     for (const [first, ...rest] of play) {
@@ -112,7 +115,6 @@ for (const [name, { answer, play, shooter, shows, hides }] of Object.entries(WAY
     await analyst.tap("tab-statistics");
     await expectTexts(analyst, { "statistics-score": /1–1/, ...shows });
     for (const id of hides) await expect(analyst.find(id).filter({ hasText: /\d/ })).toHaveCount(0);
-    if (process.env.SHOT) await page.screenshot({ path: `/tmp/shots/lead/new-${name}.png` });
 
     await analyst.tap("tab-home", "open-video");
     await pickClip(analyst, await makeClip(page, { seconds: 60, width: 160, height: 90 }));

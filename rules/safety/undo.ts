@@ -1,3 +1,4 @@
+import { mendingRestored } from "@/rules/clock/restoring";
 import {
   applyChange,
   fieldsChanged,
@@ -108,7 +109,8 @@ export function undoOf(before: Tables, change: Change, realign?: Rule): Rule {
     if (patchesOf(change).length > 0 && patchesOf(back).length === 0)
       throw new Refusal("refusal.gone");
     const whole = realign ? mergeChanges(back, realign(applyChange(tables, back))) : back;
-    return checked(tables, keepingFramesOnUndo(before, tables, whole), before);
+    const timed = keepingFramesOnUndo(before, tables, mendingRestored(before, tables, whole));
+    return checked(tables, timed, before);
   };
 }
 
