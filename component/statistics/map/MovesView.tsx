@@ -22,8 +22,6 @@ import { useMapFrame } from "./useMapFrame";
 
 /** The pitch stays in view, so it leaves more room than a map does. */
 const MOST_OF_HEIGHT = 0.36;
-/** Few rows fit under the pitch, and a list would draw a whole screen of them first. */
-const FEW_ROWS = { drawDistance: 60, overrideProps: { initialDrawBatchSize: 5 } };
 
 function captionOf(t: TFunction, { squads }: Review, { owner }: Move, path: MovePath): string {
   const { steps, shown, touches } = path;
@@ -61,7 +59,6 @@ function MoveList({ review, question, selection, moves, chosen }: ListProps): Re
           </View>
         ) : null
       }
-      {...FEW_ROWS}
       testID="move-list"
     />
   );
@@ -97,11 +94,7 @@ export function MovesView({ menus, ...props }: Props): ReactElement {
     >
       {!beside && menus}
       <View testID="move-map" className={beside ? undefined : "-mx-4 self-center"}>
-        {path ? (
-          <MovePitch move={move} path={path} frame={frame} kits={kits} />
-        ) : (
-          <PitchLines {...frame} />
-        )}
+        {path ? <MovePitch move={move} path={path} frame={frame} kits={kits} /> : <PitchLines {...frame} />}
       </View>
       <View className="min-w-0 flex-1 gap-1.5">
         {beside && menus}
