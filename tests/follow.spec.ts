@@ -163,7 +163,7 @@ test("the quick buttons stay in view, and each board holds only shirts and team 
   }
 });
 
-test("a tablet takes a place by a slide or by a tap on its pitch, and only once", async ({
+test("a tablet takes a place by a slide or by a tap on its pitch, once and at the time", async ({
   analyst,
   page,
 }) => {
@@ -177,11 +177,14 @@ test("a tablet takes a place by a slide or by a tap on its pitch, and only once"
   await analyst.tapPitch(0.5, 0.5);
   await analyst.tap(SHOT, "player-away-17", "adjective-goal");
   await analyst.tapPitch(0.1, 0.5);
+  await analyst.tap("player-home-9", "period", "period-2");
+  await analyst.tapPitch(0.5, 0.5);
   expect((await analyst.stored()).events).toMatchObject([
     near(0.8, 0.2),
     NOWHERE,
     near(0.1, 0.9),
     { adjective: "goal", ...near(0.1, 0.5) },
+    NOWHERE,
   ]);
 });
 

@@ -243,16 +243,20 @@ test("a shirt that comes 10 s after a grid event is a reception, even if no time
   mockTimeAt(KICKOFF + 9900);
   await tap("player-home-6", CARRY);
   mockTimeAt(KICKOFF + 19_900);
-  await tap("player-home-7");
-  expect(credits(await stored())).toEqual(["FRA 6", "", "FRA 7"]);
+  await tap("player-home-7", CARRY, "player-more");
+  // It waits while he looks for a number.
+  mockTimeAt(KICKOFF + 60_000);
+  await tap("player-home-18");
+  expect(credits(await stored())).toEqual(["FRA 6", "", "FRA 7", "FRA 18"]);
 });
 
 test("Star is one touch in and out of Follow, and a substitution shows both teams on any board", async () => {
   await scout(emptyMatch());
   await tap("quick-star", "follow-menu", "follow-teams", "quick-star");
   expect(screen.queryByTestId("player-away-17")).toBeNull();
-  await tap("quick-substitution", "player-away-17", "player-away-9");
+  await tap("quick-substitution", "quick-substitution", "player-away-17", "player-away-9");
   expect(screen.queryByTestId("player-away-9")).toBeNull();
-  const { notes, substitutions } = await stored();
+  const { notes, substitutions, halfEntries } = await stored();
+  expect(halfEntries).toEqual([]);
   expect([notes.map(({ starred }) => starred), substitutions.length]).toEqual([[true, true], 1]);
 });

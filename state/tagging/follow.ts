@@ -8,11 +8,12 @@ import { changeSettings, type Credit } from "@/rules/core/settings";
 import { selectScore } from "@/rules/match/score";
 import { isFollowing, oppositeOf, selectFollowed, type Board } from "@/rules/tagging/follow";
 import { awaitingPlace, newEvent, openQuestions, type Tag } from "@/rules/tagging/tagging";
+import { useShownTime } from "@/state/clock/clock";
 import { perform, useTables } from "@/state/core/tables";
 import { offerUndo } from "@/state/core/undo";
 import { deleteEntry, ruleToSave } from "./entries";
 import { learn } from "./hints";
-import { ask, deadline } from "./questions";
+import { ask, deadline, PATIENCE_MS } from "./questions";
 import { closeSheet, currentStep, isPassing } from "./sheet";
 import { recordEvent } from "./tagging";
 
@@ -51,10 +52,12 @@ export function follow(credit: Credit): number | undefined {
   return action.asksLocation ? event.id : undefined;
 }
 
-/** The event that a tap on a tablet's pitch places in Follow: the last entry, if it has no place. */
+/** The event that a tap on a tablet's pitch places in Follow: the last entry, if new and unplaced. */
 export function eventToPlace(tables: Tables): MatchEvent | undefined {
   const [last] = isFollowing(tables) ? latestEntries(tables, 1) : [];
   if (!last || !isEvent(last) || last.x !== null) return undefined;
+  const { period, clockMs } = useShownTime.getState();
+  if (period !== last.period || clockMs - last.clockMs > PATIENCE_MS) return undefined;
   return findRow(tables.actionTypes, last.actionTypeId)?.asksLocation ? last : undefined;
 }
 

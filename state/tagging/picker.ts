@@ -14,7 +14,7 @@ import { perform, submit, useTables } from "@/state/core/tables";
 import { setDefault } from "./entries";
 import { follow } from "./follow";
 import { answerEntering, answerFirstPlayer } from "./quickEntries";
-import { closeSheet, currentStep, isOpen, isPassing, openStep, useSheet, type Step } from "./sheet";
+import { closeSheet, currentStep, givesWayAt, isOpen, isPassing, openStep, useSheet, type Step } from "./sheet";
 import { answerCredit } from "./tagging";
 
 /** What a touch on a shirt means. */
@@ -52,8 +52,7 @@ export function chooseDefault(credit: Credit | null): void {
  */
 export function pick(credit: Credit): number | undefined {
   // The strip's own timer may be late, as after a spell in the background.
-  const asked = currentStep();
-  if (isPassing(asked) && Date.now() >= asked.until) closeSheet();
+  if (Date.now() >= (givesWayAt(useSheet.getState()) ?? Infinity)) closeSheet();
   const step = currentStep();
   const purpose = purposeOf(step, isFollowing(useTables.getState()), true);
   if (purpose === "follow") return follow(credit);

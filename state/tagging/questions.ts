@@ -17,7 +17,7 @@ import {
 } from "./sheet";
 
 /** How long a question stands in Follow. */
-const PATIENCE_MS = 10 * SECOND;
+export const PATIENCE_MS = 10 * SECOND;
 
 /** When a question that Follow asks now gives way. */
 export function deadline(): number {

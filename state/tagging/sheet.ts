@@ -53,6 +53,11 @@ export function isPassing(step: Step): step is EventStep & { until: number } {
   return isEventStep(step) && step.until !== undefined;
 }
 
+/** When the open question gives way. It waits for as long as the analyst looks through a squad. */
+export function givesWayAt({ step, tab }: Sheet): number | undefined {
+  return isPassing(step) && tab === null ? step.until : undefined;
+}
+
 /** Whether the step asks this now or will. A tablet takes the answers in any order. */
 export function isOpen(step: Step, question: Question): step is EventStep {
   return isEventStep(step) && (step.kind === question || step.later.includes(question));

@@ -7,14 +7,20 @@ import { isFollowing } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import { startNote, useNoteDraft } from "@/state/tagging/notes";
 import { startQuickEntry } from "@/state/tagging/quickEntries";
-import { closeSheet, showLastFive, useSheet } from "@/state/tagging/sheet";
+import { closeSheet, currentStep, showLastFive, useSheet } from "@/state/tagging/sheet";
 import { starMoment } from "@/state/tagging/stars";
 import { TOUCH } from "@/theme/tokens";
 
 const GUTTER = 2;
 
-const startSubstitution = (): void => startQuickEntry("substitution");
-const startBooking = (): void => startQuickEntry("booking");
+// The buttons stay in view, and a second tap on one must not leave the first entry half made.
+function startSubstitution(): void {
+  if (currentStep().kind !== "leaves") startQuickEntry("substitution");
+}
+
+function startBooking(): void {
+  if (currentStep().kind !== "booked") startQuickEntry("booking");
+}
 
 /** A button's claim on the row, in ems: its longest word, and its icon. */
 const claim = (label: string, icon = 0): number => Math.max(...wordWidths(label)) + icon - 1;

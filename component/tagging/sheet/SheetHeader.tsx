@@ -14,6 +14,7 @@ import { answerFirstPlayer, discardHalfEntry } from "@/state/tagging/quickEntrie
 import {
   closeSheet,
   currentStep,
+  givesWayAt,
   isEventStep,
   isHalfStep,
   isPassing,
@@ -47,7 +48,7 @@ function StepHeading({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const step = useSheet((sheet) => sheet.step);
   const heading = useTables(useShallow((tables) => headingOf(t, tables, step, squads)));
-  const until = isPassing(step) ? step.until : undefined;
+  const until = useSheet(givesWayAt);
   useEffect(() => {
     if (until === undefined) return;
     const timer = setTimeout(closeSheet, until - Date.now());
