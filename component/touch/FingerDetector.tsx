@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { Gesture, GestureDetector, type GestureType } from "react-native-gesture-handler";
 import type { DetectorProps, Tracker } from "./fingers";
-import { useTracker } from "./useFingers";
+import { useFingers } from "./useFingers";
 
 /** Further than any finger goes, in points. */
 const NEVER = 1e5;
@@ -24,7 +24,7 @@ function idleGesture({ land, move, lift, cancel }: Tracker, testID: string): Ges
 
 /** Tracks each finger on its child. React Native's responder serves one finger at a time. */
 export function FingerDetector({ view, rules, testID, children }: DetectorProps): ReactElement {
-  const tracker = useTracker(view, rules);
+  const tracker = useFingers(view, rules);
   const [gesture] = useState(() => idleGesture(tracker, testID));
   return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 }

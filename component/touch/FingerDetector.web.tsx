@@ -1,6 +1,6 @@
 import { useLayoutEffect, type ReactElement } from "react";
 import type { DetectorProps, Touch, Tracker } from "./fingers";
-import { useTracker } from "./useFingers";
+import { useFingers } from "./useFingers";
 
 /** Feeds the tracker from the element's pointer events, until it is told to stop. */
 function listen(element: HTMLElement, tracker: Tracker, touchAction: string): () => void {
@@ -37,7 +37,7 @@ function listen(element: HTMLElement, tracker: Tracker, touchAction: string): ()
 /** In a browser Gesture Handler measures its view at every event, which forces a layout at each. */
 export function FingerDetector(props: DetectorProps): ReactElement {
   const { view, rules, touchAction, children } = props;
-  const tracker = useTracker(view, rules);
+  const tracker = useFingers(view, rules);
   useLayoutEffect(
     () => listen(view.current as unknown as HTMLElement, tracker, touchAction),
     [view, tracker, touchAction],

@@ -1,6 +1,5 @@
 import type { ReactElement, RefObject } from "react";
-import { Dimensions, Platform, type GestureResponderEvent, type View } from "react-native";
-import { Gesture, PointerType, type GestureType } from "react-native-gesture-handler";
+import { Dimensions, Platform, type View } from "react-native";
 import type { Point } from "@/rules/core/pitch";
 import { noteLift, type BounceGuard, type WindowPoint } from "./bounce";
 
@@ -34,8 +33,6 @@ export type DetectorProps = {
   children: ReactElement;
 };
 
-/** Further than any finger goes, in points. */
-const NEVER = 1e5;
 /** A finger that goes further than this from where it landed has left the button, in points. */
 const TAP_REACH = 24;
 
@@ -43,14 +40,6 @@ const TAP_REACH = 24;
 export const BACK_GESTURE = Platform.OS === "android" ? 30 : 0;
 
 const inWindow = (touch: Touch): WindowPoint => ({ x: touch.absoluteX, y: touch.absoluteY });
-
-/**
- * A gesture that never activates, since one that does cancels every other touch. A pan ends by itself
- * as the last finger lifts, which a phone needs; but in a browser it loses a finger that leaves its view.
- */
-function idleGesture(): GestureType {
-  return Platform.OS === "web" ? Gesture.Manual() : Gesture.Pan().minDistance(NEVER);
-}
 
 const hasStrayed = (from: Point, to: Point): boolean =>
   Math.hypot(to.x - from.x, to.y - from.y) > TAP_REACH;
@@ -88,6 +77,7 @@ function heldBack(from: Point, land: () => Finger | void): Finger {
   };
 }
 
+/** Tracks each finger on a view by itself. */
 export function trackFingers(current: () => FingerRules & { guard: BounceGuard }): Tracker {
   const fingers = new Map<number, Finger>();
 
@@ -119,26 +109,6 @@ export function trackFingers(current: () => FingerRules & { guard: BounceGuard }
     lift: (touch) => end(touch, touch),
     cancel: (touch) => end(touch, null),
   };
-}
-
-/** The gesture that feeds a tracker. */
-export function gestureFor({ land, move, lift, cancel }: Tracker, testID: string): GestureType {
-  return idleGesture()
-    .runOnJS(true)
-    .withTestId(testID)
-    .onTouchesDown(({ changedTouches, pointerType }) => {
-      // A browser's key presses the button that has the focus, through `asButton`. Android gives
-      // the same type to any finger but the first on the screen.
-      if (Platform.OS !== "web" || pointerType !== PointerType.KEY) changedTouches.forEach(land);
-    })
-    .onTouchesMove(({ changedTouches }) => changedTouches.forEach(move))
-    .onTouchesUp(({ changedTouches }) => changedTouches.forEach(lift))
-    .onTouchesCancelled(({ changedTouches }) => changedTouches.forEach(cancel));
-}
-
-/** A view's `onTouchEnd`. Without it, a browser would then click on what the touch uncovered. */
-export function endQuietly(event: GestureResponderEvent): void {
-  if (event.cancelable) event.preventDefault();
 }
 
 /** A finger that acts as it lifts, unless it has strayed from where it landed. */

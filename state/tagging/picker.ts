@@ -14,7 +14,16 @@ import { perform, submit, useTables } from "@/state/core/tables";
 import { setDefault } from "./entries";
 import { follow } from "./follow";
 import { answerEntering, answerFirstPlayer } from "./quickEntries";
-import { closeSheet, currentStep, givesWayAt, isOpen, isPassing, openStep, useSheet, type Step } from "./sheet";
+import {
+  closeSheet,
+  currentStep,
+  givesWayAt,
+  isOpen,
+  isPassing,
+  openStep,
+  useSheet,
+  type Step,
+} from "./sheet";
 import { answerCredit } from "./tagging";
 
 /** What a touch on a shirt means. */

@@ -16,9 +16,9 @@ export const PickerButton = memo(function PickerButton(props: Props): ReactEleme
   const { id, box } = piece;
   const fontSize = fitLabel(text, box.width * 0.66, box.height * 0.6, LARGEST_TEXT);
   return (
-    <View {...asButton(label, () => touchPiece(piece))} style={[styles.place, box]} testID={id}>
-      <View style={[styles.face, { backgroundColor: fill }]}>
-        <Text allowFontScaling={false} style={[styles.text, { color: textOn(fill), fontSize }]}>
+    <View {...asButton(label, () => touchPiece(piece))} style={[PIECE.place, box]} testID={id}>
+      <View style={[PIECE.face, styles.edge, { backgroundColor: fill }]}>
+        <Text allowFontScaling={false} style={[PIECE.text, { color: textOn(fill), fontSize }]}>
           {text}
         </Text>
       </View>
@@ -26,15 +26,17 @@ export const PickerButton = memo(function PickerButton(props: Props): ReactEleme
   );
 });
 
-const styles = StyleSheet.create({
+/** A piece's place takes the touch, and its face leaves a gap to the next. */
+export const PIECE = StyleSheet.create({
   place: { position: "absolute", padding: 2 },
   face: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: 8,
-    borderWidth: 2,
-    borderColor: colors.white,
+    borderWidth: 1,
   },
-  text: { fontFamily: fonts.condensed },
+  text: { maxWidth: "100%", fontFamily: fonts.condensed },
 });
+
+const styles = StyleSheet.create({ edge: { borderWidth: 2, borderColor: colors.white } });

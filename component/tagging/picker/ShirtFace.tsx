@@ -7,7 +7,8 @@ import { fitLabel } from "@/component/ui/fitLabel";
 import type { Member } from "@/rules/match/squads";
 import { pickShirt } from "@/state/tagging/picker";
 import { textOn } from "@/theme/contrast";
-import { colors, fonts } from "@/theme/tokens";
+import { colors } from "@/theme/tokens";
+import { PIECE } from "./PickerButton";
 
 /** It keeps a green shirt apart from the grass. */
 const EDGE = `${colors.white}80`;
@@ -36,12 +37,12 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
   return (
     <View
       {...asButton(label, () => pickShirt(member), chosen || undefined)}
-      style={[styles.place, box]}
+      style={[PIECE.place, box]}
       testID={testID}
     >
       <View
         style={[
-          styles.face,
+          PIECE.face,
           { backgroundColor, borderColor: keeper ? kit : EDGE },
           keeper && styles.keeper,
           chosen && styles.chosen,
@@ -49,7 +50,7 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
       >
         <Text
           allowFontScaling={false}
-          style={[styles.text, { color, fontSize: size, lineHeight: size }]}
+          style={[PIECE.text, { color, fontSize: size, lineHeight: size }]}
         >
           {number}
         </Text>
@@ -57,7 +58,7 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
           allowFontScaling={false}
           numberOfLines={1}
           style={[
-            styles.text,
+            PIECE.text,
             {
               color,
               fontSize: fitLabel(
@@ -78,17 +79,8 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  place: { position: "absolute", padding: 2 },
-  face: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: 8,
-    borderWidth: 1,
-  },
   keeper: { borderWidth: 3 },
   chosen: { borderWidth: 4, borderColor: colors.amber },
-  text: { maxWidth: "100%", fontFamily: fonts.condensed },
   card: {
     position: "absolute",
     top: 2,
