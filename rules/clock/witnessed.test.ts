@@ -61,5 +61,8 @@ test("format 2's open offer after going back from a wrong period comes back as a
 });
 
 test("tags added to the finished sample give it no start and no pause", () => {
-  expect(timelineOf(new Scout(sampleMatch()).tagAt(1, 2).tables)).toEqual({ starts: [], stops: [] });
+  expect(timelineOf(new Scout(sampleMatch()).tagAt(1, 2).tables)).toEqual({
+    starts: [],
+    stops: [],
+  });
 });
