@@ -129,8 +129,9 @@ export async function playFeed(analyst: Analyst, feed: ReturnType<typeof readFee
     const kickoff = KICKOFF + (moment.period - 1) * HALF_APART_MS;
     if (moment.period !== period) {
       period = moment.period;
+      await analyst.tap("period", `period-${period}`);
       await holdTimeAt(page, kickoff);
-      await analyst.tap("period", `period-${period}`, "clock-toggle");
+      await analyst.tap("clock-toggle");
     }
     await holdTimeAt(page, kickoff + moment.clockMs);
     if (at % RESTART_EVERY === RESTART_EVERY - 1) {
