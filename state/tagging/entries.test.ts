@@ -51,7 +51,8 @@ afterEach(async () => {
 
 test("undoing a missed yellow takes away the red that a later one has led to", async () => {
   const fields = { kind: "booking", playerId: shirt(10).id, card: "yellow", automatic: false };
-  await saveCorrection({ ...startCorrection({})!.origin, ...fields } as Booking, true);
+  const missed = startCorrection({})!;
+  await saveCorrection({ entry: { ...missed.origin, ...fields } as Booking }, missed);
   book(10);
   expect(cards()).toEqual(["yellow", "yellow", "red"]);
   takeToastAction();

@@ -35,7 +35,7 @@ function countUnfinished(): number {
 function PlanChip(): ReactElement {
   const { t } = useTranslation();
   const text = t("tagging.planTitle");
-  return <Chip text={text} spoken={text} onPress={() => toggleMenu("plan")} testID="ask-plan" />;
+  return <Chip text={text} spoken={text} onTouch={() => toggleMenu("plan")} testID="ask-plan" />;
 }
 
 type Props = {
@@ -72,7 +72,7 @@ const Notice = memo(function Notice(
             spoken={toFinish}
             icon="chevron-forward"
             fill={colors.amber}
-            onPress={catchUp}
+            onTouch={catchUp}
             testID="finish-queue"
           />
         </View>
