@@ -1,12 +1,13 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
-import { chromiumPath, PHONE, PORT, URL } from "./tests/support/browser";
+import { chromiumPath, PHONE, PORT, UNWANTED_FEATURES, URL } from "./tests/support/browser";
 
 export default defineConfig({
   testDir: "tests",
   tsconfig: "tests/tsconfig.json",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(4, Math.max(2, availableParallelism())),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",
@@ -14,7 +15,7 @@ export default defineConfig({
     ...PHONE,
     baseURL: URL,
     actionTimeout: 20_000,
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: { executablePath: chromiumPath(), args: [`--disable-features=${UNWANTED_FEATURES.join()}`] },
     screenshot: "only-on-failure",
   },
   projects: [
