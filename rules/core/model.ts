@@ -1,14 +1,14 @@
 import type { z } from "zod";
 import { entryRows } from "@/rules/core/rows/entries";
+import type { LOCALES, PERIODS, POSITIONS, SIDES } from "@/rules/core/rows/fields";
 import { libraryRows } from "@/rules/core/rows/library";
 import { matchRows } from "@/rules/core/rows/match";
 import { patternRows } from "@/rules/core/rows/patterns";
 import { settingsRows } from "@/rules/core/rows/settings";
 import { teamRows } from "@/rules/core/rows/teams";
 import { videoRows } from "@/rules/core/rows/video";
-import type { LOCALES, PERIODS, POSITIONS, SIDES } from "./fields";
 
-export { LIMITS, LOCALES, PERIODS, POSITIONS, SIDES } from "./fields";
+export { LIMITS, LOCALES, PERIODS, POSITIONS, SIDES } from "@/rules/core/rows/fields";
 
 /** The row of each collection. Users' stored data depends on these: see docs/storage.md. */
 export const schemas = {

@@ -1,4 +1,4 @@
-import { PERIODS } from "./fields";
+import { PERIODS } from "@/rules/core/rows/fields";
 import type { Match, Period } from "./model";
 import { Refusal } from "./refusal";
 

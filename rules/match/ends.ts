@@ -1,8 +1,8 @@
 import type { Change } from "@/rules/core/change";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
-import { PERIODS } from "@/rules/core/fields";
 import type { Match, MatchEvent, Period, Tables } from "@/rules/core/model";
 import { locationOf, orient } from "@/rules/core/pitch";
+import { PERIODS } from "@/rules/core/rows/fields";
 import type { MatchFormat } from "@/rules/core/time";
 
 /** `homeAttacksLeft` as it stands up to the period `kept`, and from there on as the format has it. */

@@ -129,3 +129,16 @@ export function laterChange(tables: Tables, member: Member): LaterChange | null 
   const at = involving([...tables.substitutions, ...reds], member.id).at(-1);
   return at ? { became: statusIn(lineupAt(tables), member), at } : null;
 }
+
+/** Two teammates change places: two starters, or any two of a team that has no starters. */
+export function swapPlaces(tables: Tables, oneId: string, otherId: string): Change {
+  const squads = required(selectSquads(tables));
+  const { members } = squads[required(findMember(squads, oneId)).side];
+  const starters = members.filter(({ status }) => status === "starter");
+  const places = placesOf(starters.length > 0 ? starters : members);
+  const moved = (id: string, to: string): Tables["matchPlayers"][number] => ({
+    ...matchPlayerOf(tables, id),
+    place: required(places.get(to)),
+  });
+  return { matchPlayers: { put: [moved(oneId, otherId), moved(otherId, oneId)] } };
+}

@@ -1,10 +1,7 @@
-import type { Change } from "@/rules/core/change";
-import { POSITIONS, type Position, type Tables } from "@/rules/core/model";
+import { POSITIONS, type Position } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
-import { required } from "@/rules/core/refusal";
 import { stationOf } from "@/rules/teams/roles";
-import { matchPlayerOf } from "./lineupEdits";
-import { findMember, selectSquads, type Member } from "./squads";
+import type { Member } from "./squads";
 
 /** How far from its own goal each line stands. */
 export const LINE_DEPTH: Record<Position, number> = { GK: 0, DF: 0.25, MF: 0.55, FW: 0.85 };
@@ -27,17 +24,4 @@ export function placesOf(members: readonly Placeable[]): Map<string, Point> {
         ]),
     ),
   );
-}
-
-/** Two teammates change places: two starters, or any two of a team that has no starters. */
-export function swapPlaces(tables: Tables, oneId: string, otherId: string): Change {
-  const squads = required(selectSquads(tables));
-  const { members } = squads[required(findMember(squads, oneId)).side];
-  const starters = members.filter(({ status }) => status === "starter");
-  const places = placesOf(starters.length > 0 ? starters : members);
-  const moved = (id: string, to: string): Tables["matchPlayers"][number] => ({
-    ...matchPlayerOf(tables, id),
-    place: required(places.get(to)),
-  });
-  return { matchPlayers: { put: [moved(oneId, otherId), moved(otherId, oneId)] } };
 }

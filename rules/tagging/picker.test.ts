@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import type { Side, Tables } from "@/rules/core/model";
 import { lineupAt } from "@/rules/match/lineup";
-import { swapPlaces } from "@/rules/match/places";
+import { swapPlaces } from "@/rules/match/lineupEdits";
 import { putEntries } from "@/rules/match/recording";
 import { selectSquads } from "@/rules/match/squads";
 import { after, emptyMatch, madeUpId, member } from "@/tests/support/matches";

@@ -5,7 +5,7 @@ import type { Side } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import type { Credit } from "@/rules/core/settings";
 import { lineupAt, type Slot } from "@/rules/match/lineup";
-import { swapPlaces } from "@/rules/match/places";
+import { swapPlaces } from "@/rules/match/lineupEdits";
 import { findMember, selectSquads, type Member } from "@/rules/match/squads";
 import { isFollowing } from "@/rules/tagging/follow";
 import { addShirt } from "@/rules/tagging/picker";

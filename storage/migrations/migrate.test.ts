@@ -72,6 +72,7 @@ test("a store of format 2 opens whole", async () => {
 
 test("every later fixture opens whole", async () => {
   const names = readdirSync("tests/fixtures").filter((name) => /^format-(?![12]\.)/.test(name));
+  expect(names).toContain(`format-${FORMAT_VERSION}.json`);
   for (const name of names) {
     for (const { stored, tables } of phonesOf(name)) {
       const found = await open(new Disk("ios", stored));

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { fraction, id, LIMITS, millis, period } from "@/rules/core/fields";
+import { fraction, id, LIMITS, millis, period } from "./fields";
 
 /** When something happened in the match, and how that time was come by. */
 const stamp = {

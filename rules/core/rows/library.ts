@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { color, id, LIMITS, side } from "@/rules/core/fields";
+import { color, id, LIMITS, side } from "./fields";
 
 export const ACTION_KINDS = [
   "shot",

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, millis, period, side } from "@/rules/core/fields";
+import { id, millis, period, side } from "./fields";
 
 export const matchRows = {
   matches: z.object({

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { color, fraction, id } from "@/rules/core/fields";
+import { color, fraction, id } from "./fields";
 
 const view = z.enum(["pitch", "box"]);
 const stroke = z.object({

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, LOCALES } from "@/rules/core/fields";
+import { id, LOCALES } from "./fields";
 import { statisticsSettings } from "./statistics";
 import { taggingSettings } from "./tagging";
 import { videoSettings } from "./video";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id } from "@/rules/core/fields";
+import { id } from "./fields";
 
 export const statisticsSettings = {
   /** The actions that Summary always shows. One that has been deleted is passed over. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id } from "@/rules/core/fields";
+import { id } from "./fields";
 
 export const GESTURES = ["follow", "flick", "slide"] as const;
 

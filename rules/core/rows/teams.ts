@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { color, fraction, id, LIMITS, POSITIONS } from "@/rules/core/fields";
+import { color, fraction, id, LIMITS, POSITIONS } from "./fields";
 
 const lineupChoice = {
   /** At kickoff. Later statuses come from replaying the substitutions. */

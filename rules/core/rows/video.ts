@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, millis, period } from "@/rules/core/fields";
+import { id, millis, period } from "./fields";
 
 const fileId = z.int().min(1);
 /** A frame of one of the files. */
