@@ -3,10 +3,11 @@ import type { Tables } from "@/rules/core/model";
 import { Analyst } from "./support/analyst";
 import { makeClip } from "./support/clip";
 import { holdTimeAt, running } from "./support/clock";
-import { KICKOFF, sampleMatch } from "./support/matches";
+import { inFollow } from "./support/follow";
+import { after, KICKOFF, sampleMatch } from "./support/matches";
 import { Monkey } from "./support/monkey";
 import { expect, test } from "./support/test";
-import { withVideo } from "./support/video";
+import { videoFile, withVideo } from "./support/video";
 import { wholePhone } from "./support/wholePhone";
 
 const SEEDS = (process.env.MONKEY_SEEDS ?? "1").split(",").map(Number);
@@ -17,6 +18,8 @@ type Leg = [taps: string[], shows: string, moves: number];
 /** A browser loses its video file at each start. */
 const TO_VIDEO = ["open-video", "video-reattach"];
 
+const filmed = () => withVideo(sampleMatch(), { files: [videoFile(1, { durationMs: 90_000 })] });
+
 /** Only a first leg counts on the phone's data: the later ones get what the monkey has left. */
 const OUTINGS: Record<string, [phone: () => Tables | undefined, ...Leg[]]> = {
   "tags a match": [
@@ -25,6 +28,20 @@ const OUTINGS: Record<string, [phone: () => Tables | undefined, ...Leg[]]> = {
     [["tab-log"], "log-count", 50],
     [["tab-scouting"], "action-grid", 60],
   ],
+  "follows the ball": [
+    () => running(inFollow(), { clockMs: 600_000 }),
+    [["tab-scouting"], "shirts", 90],
+    [["tab-scouting", "period", "open-start-times"], "began-1", 25],
+    [["tab-log", "open-history"], "back", 10],
+  ],
+  "stars its moves": [
+    () =>
+      after(sampleMatch(), ({ events }) => ({
+        events: { put: events.map((event) => ({ ...event, starred: true })) },
+      })),
+    [["open-starred"], "back", 15],
+    [["tab-statistics", "view-pitch", "map-subject", "map-moves"], "map-subject", 25],
+  ],
   "reviews a match": [
     sampleMatch,
     [["tab-statistics"], "view-summary", 55],
@@ -32,12 +49,12 @@ const OUTINGS: Record<string, [phone: () => Tables | undefined, ...Leg[]]> = {
     [["open-patterns", "new-pattern"], "board", 35],
   ],
   "watches a match": [
-    () => withVideo(sampleMatch()),
+    filmed,
     [TO_VIDEO, "video-picture", 40],
     [["open-library"], "add-action", 45],
   ],
   "tags a video": [
-    () => withVideo(sampleMatch()),
+    filmed,
     [[...TO_VIDEO, "video-scout"], "action-grid", 45],
     [["open-grids"], "add-grid", 45],
   ],

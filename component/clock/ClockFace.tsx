@@ -3,9 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
 import { formatClock, formatMinute, type MatchFormat } from "@/rules/core/time";
-import { scoreText } from "@/rules/match/score";
 import { useShownTime } from "@/state/clock/clock";
-import { useTables } from "@/state/core/tables";
 import { toggleMenu } from "@/state/tagging/sheet";
 import { colors, fonts, STEADY_DIGITS, textSizes, TOUCH } from "@/theme/tokens";
 
@@ -25,7 +23,6 @@ export function ClockFace({ format, halted, onTouch, children }: Props): ReactEl
   const time = useShownTime();
   const reading = formatClock(time.clockMs);
   const minute = formatMinute(time, format);
-  const score = useTables(scoreText);
   const digits = (
     <Text testID="clock" allowFontScaling={false} style={[styles.digits, !!halted && styles.amber]}>
       {reading}
@@ -58,7 +55,7 @@ export function ClockFace({ format, halted, onTouch, children }: Props): ReactEl
       )}
       {children ? (
         <TouchDown
-          label={`${minute}, ${score}, ${t("tagging.scoreTitle")}`}
+          accessibilityHint={t("tagging.scoreTitle")}
           onTouch={() => toggleMenu("score")}
           style={styles.score}
           testID="score-button"

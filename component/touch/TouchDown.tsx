@@ -11,7 +11,8 @@ type Props = Pick<ViewProps, "accessibilityHint"> & {
   /** Given for a button that is on or off. */
   chosen?: boolean;
   onTouch: () => void;
-  label: string;
+  /** Left out, it is named by its text. */
+  label?: string;
   /** It waits for the finger to lift, as it must if it deletes, lies in a list or goes away. */
   waits?: boolean;
   /** Steppers, nudges and video skips count every tap, however quick. */
@@ -43,7 +44,7 @@ export function TouchDown(props: Props): ReactElement {
       view={view}
       rules={{ onLand, repeats }}
       touchAction={waits ? "pan-y" : "none"}
-      testID={rest.testID ?? label}
+      testID={rest.testID ?? label ?? ""}
     >
       <Animated.View
         ref={view}

@@ -68,6 +68,10 @@ type Step = string | RegExp | ((analyst: Analyst) => Promise<unknown>);
 type Stop = [screen: string, ...steps: Step[]];
 
 const typing = (testId: string, text: string) => (analyst: Analyst) => analyst.type(testId, text);
+/** A tablet shows at once what lies behind these. */
+const onPhones = (testId: string) => async (analyst: Analyst) => {
+  if ((await analyst.find(testId).count()) > 0) await analyst.tap(testId);
+};
 const discarding = (analyst: Analyst) => analyst.answer("confirm");
 const adding = (side: Side): Step[] => [
   `${side}-team`,
@@ -142,7 +146,7 @@ export const LEGS = {
     ["follow menu", "follow-menu"],
     ["one team", "follow-home"],
     ["team buttons", "follow-menu", "follow-teams", "team-only-away"],
-    ["last five", "quick-star", "follow-list"],
+    ["last five", "quick-star", onPhones("follow-list")],
     ["recent changes", "undo-2", "tab-log", "open-history"],
     ["starred", "back", "tab-home", "open-starred"],
     [
@@ -178,7 +182,7 @@ export const LEGS = {
     ["counts", "view-counts"],
     ["counts by player", "players-all"],
     ["players", "view-players"],
-    ["passing", "columns-passing"],
+    ["passing", onPhones("columns-passing")],
     ["rating", "players-rate"],
     ["player card", "tab-home", "open-lineup", "card-home-10"],
     ["player's zone", "zone-2-2"],
