@@ -35,7 +35,7 @@ type Props = {
   squads: Squads;
   /** Said before whom the entry is about. */
   caption?: string;
-  /** Lets a long note take all the lines that it needs, in place of one. */
+  /** Lets a long title or note take the lines that it needs. Else rows are level, for a list that jumps. */
   whole?: boolean;
   onPress: () => void;
   testID: string;

@@ -46,7 +46,9 @@ export function RowCard(props: Props): ReactElement {
           </Text>
         </View>
         <View style={styles.what}>
-          <Text style={styles.title}>{title}</Text>
+          <Text numberOfLines={whole ? undefined : 1} style={styles.title}>
+            {title}
+          </Text>
           <Text
             numberOfLines={whole ? undefined : 1}
             style={unfinished ? styles.missing : styles.detail}

@@ -4,16 +4,16 @@ import { useEffect, useState } from "react";
 const AFTER_FRAME_MS = 40;
 
 /**
- * `value`, once it has stood for `ms`. React's own deferred value will not do: it renders at once in
+ * `value` a moment late, and `first` until then. React's own deferred value will not do: it renders at once in
  * the next task, which is still ahead of the touch's frame.
  */
-export function useLater<T>(value: T, ms = AFTER_FRAME_MS): T {
-  const [later, setLater] = useState(value);
+export function useLater<T>(value: T, first = value): T {
+  const [later, setLater] = useState(first);
   useEffect(() => {
     if (value === later) return;
-    const timer = setTimeout(() => setLater(value), ms);
+    const timer = setTimeout(() => setLater(value), AFTER_FRAME_MS);
     return () => clearTimeout(timer);
-  }, [value, later, ms]);
+  }, [value, later]);
   return later;
 }
 

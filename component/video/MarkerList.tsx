@@ -22,6 +22,7 @@ import type { Playable } from "./usePlayable";
 
 /** For how long after its moment a marker shows as the one that is playing. */
 const CURRENT_MS = 3 * SECOND;
+const MOST_SCROLLS = 5;
 
 type Shared = Pick<Playable, "footage" | "squads"> & { onUnsynced: (period: Period) => void };
 
@@ -80,9 +81,12 @@ export function MarkerList({
   const list = useRef<FlashListRef<Entry>>(null);
 
   async function scrollToRow(index: number): Promise<void> {
-    await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
-    // The first scroll went by estimates of the rows' heights, and has had those near it measured.
-    await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    // A scroll goes by the rows' mean height, which shifts as it has more of them measured.
+    for (let tries = 1; tries <= MOST_SCROLLS; tries += 1) {
+      await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+      const shown = list.current?.computeVisibleIndices();
+      if (!shown || (tries > 1 && shown.startIndex <= index && index < shown.endIndex - 1)) return;
+    }
   }
 
   function showPlayhead(): void {

@@ -55,6 +55,8 @@ export class Monkey {
     const eyes = await analyst.page.evaluateHandle(openEyes);
     const thumb = await Thumb.of(analyst);
     for (let [move, strayed] = [0, 0]; move < count; move++) {
+      // The last move's write comes first.
+      await eyes.evaluate(({ settle }) => settle());
       if (dice.chance(this.mendDisk ? 0.25 : 0.04)) await this.upsetDisk();
       if (dice.chance(0.15)) await this.wait(eyes);
       const controls = await this.look(eyes);

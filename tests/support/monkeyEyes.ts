@@ -89,6 +89,7 @@ export function openEyes() {
         garbled: GARBLED.exec(document.body.innerText)?.[0],
       };
     },
+    settle,
     control: (at: number) => touchable[at]!,
     runOutTimers(passedMs: number) {
       for (const [id, timer] of [...longTimers]) {

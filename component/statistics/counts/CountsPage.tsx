@@ -1,9 +1,10 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { AloneNote } from "@/component/statistics/CoverageNotes";
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
 import type { Review } from "@/component/statistics/review";
+import { useLater } from "@/component/touch/useLater";
 import { EmptyNote } from "@/component/ui/EmptyNote";
 import { List } from "@/component/ui/List";
 import { Pill } from "@/component/ui/Pill";
@@ -79,7 +80,7 @@ export const CountsPage = memo(function CountsPage({ review }: { review: Review 
   const actions = countedActions(selectStatistics(tables, null).all, tables.categories);
   const action = findRow(actions, byPlayer?.actionId ?? null);
   const lines = useMemo(() => teamLines(statistics, tables.categories), [statistics, tables]);
-  const isOpening = useDeferredValue(false, !byPlayer);
+  const isOpening = useLater(false, !byPlayer);
   const footer = (
     <View className="p-4">
       <PageListAndWatch selection={{ span, figure: "events", actionId: action?.id ?? null }} />

@@ -1,5 +1,5 @@
 import { groups as grouped } from "d3-array";
-import { useDeferredValue, useMemo, type ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { periodsName } from "@/component/log/selectionWords";
@@ -7,6 +7,7 @@ import { AloneNote, MoreNote, Note } from "@/component/statistics/CoverageNotes"
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
 import type { Review } from "@/component/statistics/review";
 import { useWidth } from "@/component/statistics/useWidth";
+import { useLater } from "@/component/touch/useLater";
 import { EmptyNote } from "@/component/ui/EmptyNote";
 import { Pill } from "@/component/ui/Pill";
 import { ScrollView } from "@/component/ui/ScrollView";
@@ -55,7 +56,7 @@ export function PlayerTable({ review, side, onRate }: Props): ReactElement {
   const groups = columnGroups(all, Math.floor((width + 2 * GUTTER) / TOUCH) - FIXED_COLUMNS);
   const group = groups.find(({ name }) => name === view.columns) ?? groups[0];
   const figures = group?.figures ?? all;
-  const rowsDrawn = useDeferredValue(Infinity, FIRST_ROWS);
+  const rowsDrawn = useLater(Infinity, FIRST_ROWS);
 
   const tallies = selectStatistics(tables, span)[side];
   const hasNoPlayer = tallies.noPlayer.actions.size > 0;

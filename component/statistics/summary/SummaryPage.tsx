@@ -1,10 +1,11 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { MoreNote, Note } from "@/component/statistics/CoverageNotes";
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
 import { Pickable } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
+import { useLater } from "@/component/touch/useLater";
 import { Pill } from "@/component/ui/Pill";
 import { ScrollView } from "@/component/ui/ScrollView";
 import { SIDES } from "@/rules/core/model";
@@ -89,7 +90,7 @@ export const SummaryPage = memo(function SummaryPage({ review }: { review: Revie
   const { tables, squads, kits } = review;
   const summary = useMemo(() => summarise(tables), [tables]);
   const props = useMemo(() => ({ review, summary }), [review, summary]);
-  const later = useDeferredValue<Props | null>(props, null);
+  const later = useLater<Props | null>(props, null);
   return (
     <ScrollView contentContainerClassName="px-4 pb-4 pt-2">
       <View className="gap-1">
