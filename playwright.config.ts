@@ -15,7 +15,10 @@ export default defineConfig({
     ...PHONE,
     baseURL: URL,
     actionTimeout: 20_000,
-    launchOptions: { executablePath: chromiumPath(), args: [`--disable-features=${UNWANTED_FEATURES.join()}`] },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: [`--disable-features=${UNWANTED_FEATURES.join()}`],
+    },
     screenshot: "only-on-failure",
   },
   projects: [

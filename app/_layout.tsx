@@ -1,4 +1,3 @@
-import { logScreens } from "@/app/(log)/_layout";
 import {
   createStaticNavigation,
   type InitialState,
@@ -11,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { analysisScreens } from "@/app/(analysis)/_layout";
 import { clockScreens } from "@/app/(clock)/_layout";
 import { libraryScreens } from "@/app/(library)/_layout";
+import { logScreens } from "@/app/(log)/_layout";
 import { matchScreens } from "@/app/(match)/_layout";
 import { UnreadableScreen } from "@/app/(safety)/unreadable";
 import { settingsScreens } from "@/app/(settings)/_layout";

@@ -32,7 +32,8 @@ export function madeUpMatch(seed: number) {
     across = dice.within(0.1, 0.9),
   ) {
     const line = LINES[side][Math.min(2, Math.floor(depth * 3))]!;
-    const number = line[Math.floor((actionTypeId === "shot" ? dice.within(0, 1) : across) * line.length)];
+    const number =
+      line[Math.floor((actionTypeId === "shot" ? dice.within(0, 1) : across) * line.length)];
     const [x, y] = [depth, across].map((part) => +(side === "home" ? part : 1 - part).toFixed(2));
     clockMs += Math.round(dice.within(2, 7) * SECOND);
     tags.push({ clockMs, side, number, actionTypeId, adjective, x, y });

@@ -21,7 +21,9 @@ async function whileWritesFail(analyst: Analyst) {
   };
 }
 
-test("on a full disk tagging goes on with a warning, and the match can be replaced", async ({ analyst }) => {
+test("on a full disk tagging goes on with a warning, and the match can be replaced", async ({
+  analyst,
+}) => {
   await analyst.scout(longMatch(30));
   await analyst.stored();
   await fillStorage(analyst);
@@ -38,7 +40,9 @@ test("on a full disk tagging goes on with a warning, and the match can be replac
   expect((await analyst.stored()).matches).toMatchObject([{ isSample: true }]);
 });
 
-test("a missed toast loses nothing: the notice stays on every screen until saving works", async ({ analyst }) => {
+test("a missed toast loses nothing: the notice stays on every screen until saving works", async ({
+  analyst,
+}) => {
   await analyst.scout(longMatch(3));
   const mended = await whileWritesFail(analyst);
   await analyst.tap(CARRY);
@@ -52,7 +56,9 @@ test("a missed toast loses nothing: the notice stays on every screen until savin
   await expect(analyst.find("log-count")).toHaveText("4");
 });
 
-test("a touch after a flick that was not saved hits nothing beneath the notice", async ({ analyst }) => {
+test("a touch after a flick that was not saved hits nothing beneath the notice", async ({
+  analyst,
+}) => {
   await analyst.scout(tagged(emptyMatch(), { side: "home", adjective: "goal" }));
   const [thumb, undo] = [await Thumb.of(analyst), await analyst.pointOn("undo-1")];
   const mended = await whileWritesFail(analyst);
@@ -62,12 +68,17 @@ test("a touch after a flick that was not saved hits nothing beneath the notice",
   expect(await mended()).toMatchObject([{ adjective: "goal" }, { adjective: "accurate" }]);
 });
 
-test("in Follow a slide comes back with its place, and a flick with no pass after it", async ({ analyst }) => {
+test("in Follow a slide comes back with its place, and a flick with no pass after it", async ({
+  analyst,
+}) => {
   const tables = emptyMatch();
   await analyst.scout(tables);
   await analyst.tap("follow-toggle");
   const thumb = await Thumb.of(analyst);
-  const [shirt, middle] = [await analyst.pointOn("player-home-10"), await analyst.pointOn("shirts")];
+  const [shirt, middle] = [
+    await analyst.pointOn("player-home-10"),
+    await analyst.pointOn("shirts"),
+  ];
   let mended = await whileWritesFail(analyst);
   await thumb.slide(shirt, async () => middle);
   const slid = { playerId: member(tables, "home", 10).id, x: expect.closeTo(0.5, 1) };
@@ -81,8 +92,14 @@ test("in Follow a slide comes back with its place, and a flick with no pass afte
   await expect(analyst.find("finish-queue")).toContainText("1");
 });
 
-test("no tag is made in the first half behind a second half that was not saved", async ({ analyst }) => {
-  await scoutAt(analyst, 60, running(emptyMatch(), { status: "paused", runningSince: null, clockMs: 46 * MINUTE }));
+test("no tag is made in the first half behind a second half that was not saved", async ({
+  analyst,
+}) => {
+  await scoutAt(
+    analyst,
+    60,
+    running(emptyMatch(), { status: "paused", runningSince: null, clockMs: 46 * MINUTE }),
+  );
   const carry = await analyst.pointOn(CARRY);
   const mended = await whileWritesFail(analyst);
   await analyst.tap("clock-toggle");
@@ -93,18 +110,30 @@ test("no tag is made in the first half behind a second half that was not saved",
   expect((await analyst.stored()).events).toMatchObject([{ period: 2 }]);
 });
 
-test("what waits is discarded only after a question, and then tagging goes on", async ({ analyst }) => {
+test("what waits is discarded only after a question, and then tagging goes on", async ({
+  analyst,
+}) => {
   await analyst.scout(emptyMatch());
   await analyst.stored();
   const mend = await failWrites(analyst);
-  await analyst.tap(CARRY, "unsaved-leave", "unsaved-discard", "cancel", "unsaved-discard", "confirm");
+  await analyst.tap(
+    CARRY,
+    "unsaved-leave",
+    "unsaved-discard",
+    "cancel",
+    "unsaved-discard",
+    "confirm",
+  );
   await expect(analyst.find("unsaved")).toBeHidden();
   await mend();
   await analyst.tap("tab-scouting", PASS);
   expect((await analyst.stored()).events).toMatchObject([{ actionTypeId: "pass" }]);
 });
 
-test("a first install on a full disk shows the notice, and then works", async ({ analyst, page }) => {
+test("a first install on a full disk shows the notice, and then works", async ({
+  analyst,
+  page,
+}) => {
   await page.goto("/metadata.json");
   await fillStorage(analyst);
   await analyst.open();
@@ -118,7 +147,11 @@ test("a first install on a full disk shows the notice, and then works", async ({
   await expect(analyst.find("cell-1-1")).toContainText("Shot");
 });
 
-test("a second tab writes nothing, and opens with the first one's tags once that closes", async ({ analyst, page, context }) => {
+test("a second tab writes nothing, and opens with the first one's tags once that closes", async ({
+  analyst,
+  page,
+  context,
+}) => {
   await analyst.scout(longMatch(3));
   await analyst.stored();
   const values = await rawValues(analyst);

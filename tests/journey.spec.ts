@@ -1,5 +1,5 @@
-import { holdTimeAt } from "@/tests/support/clock";
 import { MINUTE } from "@/rules/core/time";
+import { holdTimeAt } from "@/tests/support/clock";
 import { credits } from "@/tests/support/events";
 import { fillCells, finishGrid, refineButton, startGrid } from "@/tests/support/gridBuilding";
 import { kickOff, setUpClubs } from "@/tests/support/kickoff";

@@ -1,6 +1,6 @@
-import { holdTimeAt } from "@/tests/support/clock";
 import { LIMITS } from "@/rules/core/model";
 import { MINUTE } from "@/rules/core/time";
+import { holdTimeAt } from "@/tests/support/clock";
 import { emptyMatch, KICKOFF, longMatch } from "@/tests/support/matches";
 import { expect, test } from "@/tests/support/test";
 

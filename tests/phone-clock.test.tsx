@@ -1,10 +1,10 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { format } from "date-fns";
 import { MINUTE } from "@/rules/core/time";
 import { running } from "./support/clock";
-import { tagged } from "./support/tagged";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { emptyMatch } from "./support/matches";
 import { launch, stored, tap, touch } from "./support/phone";
+import { tagged } from "./support/tagged";
 
 test("the clock is set by touch and undone, and a kick joins the score", async () => {
   await launch(emptyMatch());

@@ -49,5 +49,7 @@ test("Moves draws the chosen shot's move", async () => {
   await launch(loggedMatch());
   await tap("tab-statistics", "view-pitch", "map-subject", "map-moves", "move-row");
   expect(screen.getByTestId("move-row")).toHaveTextContent(/Mbappé · goal/);
-  expect(screen.getByTestId("pitch-shirt", { includeHiddenElements: true })).toHaveTextContent("10");
+  expect(screen.getByTestId("pitch-shirt", { includeHiddenElements: true })).toHaveTextContent(
+    "10",
+  );
 });

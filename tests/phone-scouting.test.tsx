@@ -6,7 +6,8 @@ import { after, emptyMatch } from "./support/matches";
 import { launch, stored, tap, touch } from "./support/phone";
 import { tagged } from "./support/tagged";
 
-const onOneTap = () => after(emptyMatch(), (now) => changeSettings(now, { activeGridId: "oneTap" }));
+const onOneTap = () =>
+  after(emptyMatch(), (now) => changeSettings(now, { activeGridId: "oneTap" }));
 
 function centreOf(testId: string) {
   const { left, top, width, height } = StyleSheet.flatten(screen.getByTestId(testId).props.style);
@@ -37,7 +38,9 @@ test("a swipe in from the grid's edge leaves no event where the system takes it"
   await launch(onOneTap());
   await tap("tab-scouting");
   const { handlers } = getByGestureTestId("action-grid");
-  const at = (x: number) => ({ changedTouches: [{ id: 0, x, y: 20, absoluteX: x, absoluteY: 220 }] });
+  const at = (x: number) => ({
+    changedTouches: [{ id: 0, x, y: 20, absoluteX: x, absoluteY: 220 }],
+  });
   await act(async () => handlers.onTouchesDown(at(6)));
   await act(async () => handlers.onTouchesMove(at(14)));
   await act(async () => handlers.onTouchesCancelled(at(14)));

@@ -155,5 +155,3 @@ test("what the record does not support is not drawn, and says how to get it", as
   await expect(analyst.text("Open play")).toHaveCount(0);
   await expect(analyst.find("move-clip"), "there is no video").toHaveCount(0);
 });
-
-

@@ -35,7 +35,7 @@ function Notice({ count, onLeave }: { count: number; onLeave?: () => void }): Re
           onPress={() => void retryNow()}
           testID="unsaved-retry"
         />
-        
+
         {onLeave ? (
           <Button
             compact
@@ -44,14 +44,17 @@ function Notice({ count, onLeave }: { count: number; onLeave?: () => void }): Re
             label={t("common.goHome")}
             onPress={onLeave}
             testID="unsaved-leave"
-          />) : (<Button
-          compact
-          grow
-          tone="outline"
-          label={t("common.discard")}
-          onPress={() => void discardUnsaved()}
-          testID="unsaved-discard"
-        />)}
+          />
+        ) : (
+          <Button
+            compact
+            grow
+            tone="outline"
+            label={t("common.discard")}
+            onPress={() => void discardUnsaved()}
+            testID="unsaved-discard"
+          />
+        )}
       </View>
     </View>
   );

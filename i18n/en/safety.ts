@@ -93,7 +93,7 @@ export const safety = {
     title_one: "{{count, number}} change is not saved",
     title_other: "{{count, number}} changes are not saved",
     hint: "Free some space on the phone, and keep the app open. Everything comes back as it was once saving works.",
-discardAtHome: "To discard instead, go to Home.",
+    discardAtHome: "To discard instead, go to Home.",
     retry: "Retry",
     still: "It still cannot be saved.",
     first: "Nothing can be changed until the unsaved changes are saved or discarded.",

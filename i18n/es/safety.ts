@@ -99,7 +99,7 @@ export const safety = {
     title_one: "{{count, number}} cambio sin guardar",
     title_other: "{{count, number}} cambios sin guardar",
     hint: "Libera espacio en el teléfono y no cierres la app. Todo vuelve tal como estaba en cuanto se pueda guardar.",
-discardAtHome: "Para descartar, ve a Inicio.",
+    discardAtHome: "Para descartar, ve a Inicio.",
     retry: "Reintentar",
     still: "Todavía no se puede guardar.",
     first: "No se puede cambiar nada hasta guardar o descartar los cambios pendientes.",

@@ -96,7 +96,7 @@ export const safety = {
     title_one: "{{count, number}} modifica non salvata",
     title_other: "{{count, number}} modifiche non salvate",
     hint: "Libera spazio sul telefono e tieni aperta l’app. Tutto torna com’era appena si può salvare.",
-discardAtHome: "Per scartare, vai alla Home.",
+    discardAtHome: "Per scartare, vai alla Home.",
     retry: "Riprova",
     still: "Non si può ancora salvare.",
     first: "Non si può cambiare nulla finché le modifiche in attesa non sono salvate o scartate.",

@@ -68,7 +68,10 @@ export function patchesOf(change: Change): [Collection, Patch<Keyed>][] {
 const patched = new WeakMap<readonly Keyed[], WeakMap<readonly Keyed[], Patch<Keyed>>>();
 
 /** The patch that made `after` of `before`, if one change did. */
-export function patchBetween<R extends Keyed>(before: readonly R[], after: readonly R[]): Patch<R> | undefined {
+export function patchBetween<R extends Keyed>(
+  before: readonly R[],
+  after: readonly R[],
+): Patch<R> | undefined {
   return patched.get(after)?.get(before) as Patch<R> | undefined;
 }
 

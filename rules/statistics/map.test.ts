@@ -136,7 +136,8 @@ test("a close-up leaves no step out, nor the goal", () => {
   const holds = fc.property(paths, (steps) => {
     const path = [...steps, steps.at(-1)!];
     const { zoom, top } = closeUp(path, { width: 300, height: 194 }, 30);
-    const isShown = ({ x, y }) => x >= 1 - 1 / zoom && y >= top - 1e-9 && y <= top + 1 / zoom + 1e-9;
+    const isShown = ({ x, y }) =>
+      x >= 1 - 1 / zoom && y >= top - 1e-9 && y <= top + 1 / zoom + 1e-9;
     return [...path, { x: 1, y: 0.5 }].every(isShown);
   });
   fc.assert(holds, { seed: 22, numRuns: 300 });

@@ -87,4 +87,3 @@ export function deleteEntry(entry: Entry): Change | null {
   void confirmRemoval(entry, along).then((agreed) => agreed && remove(entry, along));
   return null;
 }
-

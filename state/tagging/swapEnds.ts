@@ -12,7 +12,8 @@ function swap(period: Period, turning: boolean): void {
   const earlier = new Set(placed.map(({ id }) => id));
   const count = turning ? placed.length : 0;
   performWithUndo(
-    (tables) => mergeChanges(swapEnds(tables, period, turning), turnLocations(turning ? placed : [])),
+    (tables) =>
+      mergeChanges(swapEnds(tables, period, turning), turnLocations(turning ? placed : [])),
     count > 0 ? i18n.t("tagging.swappedTurning", { count }) : i18n.t("tagging.swapped"),
     (tables) => turnLocations(locatedFrom(tables, period).filter(({ id }) => !earlier.has(id))),
   );

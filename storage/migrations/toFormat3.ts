@@ -32,7 +32,8 @@ function withNewMarks(action: OldRow): OldRow {
  */
 function withReceptions({ followed, learned, ...settings }: OldRow): OldRow {
   const { actionTypeId, adjective } = Object(followed) as OldRow;
-  const keepsChoice = followed !== undefined && !(actionTypeId === "pass" && adjective === "accurate");
+  const keepsChoice =
+    followed !== undefined && !(actionTypeId === "pass" && adjective === "accurate");
   return {
     ...settings,
     ...(keepsChoice && { followed }),

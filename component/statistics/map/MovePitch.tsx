@@ -59,8 +59,14 @@ export function MovePitch({ frame, ...drawn }: Props): ReactElement {
   const { zoom, top } = closeUp(drawn.path.steps, frame, SHIRT + 12);
   const near = { width: width * zoom, height: height * zoom, margin };
   return (
-    <View className="overflow-hidden rounded-lg" style={{ width: width + 2 * margin, height: height + 2 * margin }}>
-      <View className="absolute" style={{ right: 0, top: -top * near.height, width: near.width + 2 * margin }}>
+    <View
+      className="overflow-hidden rounded-lg"
+      style={{ width: width + 2 * margin, height: height + 2 * margin }}
+    >
+      <View
+        className="absolute"
+        style={{ right: 0, top: -top * near.height, width: near.width + 2 * margin }}
+      >
         <PitchLines {...near} />
         <MoveLayer frame={near} {...drawn} />
       </View>

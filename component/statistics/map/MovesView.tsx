@@ -94,7 +94,11 @@ export function MovesView({ menus, ...props }: Props): ReactElement {
     >
       {!beside && menus}
       <View testID="move-map" className={beside ? undefined : "-mx-4 self-center"}>
-        {path ? <MovePitch move={move} path={path} frame={frame} kits={kits} /> : <PitchLines {...frame} />}
+        {path ? (
+          <MovePitch move={move} path={path} frame={frame} kits={kits} />
+        ) : (
+          <PitchLines {...frame} />
+        )}
       </View>
       <View className="min-w-0 flex-1 gap-1.5">
         {beside && menus}

@@ -40,7 +40,13 @@ export function OriginPills({
           );
         })}
       </View>
-      {part.periods && <MapNote text={t("statistics.pitchView.originsOf", { periods: periodsName(t, tables, part.periods) })} />}
+      {part.periods && (
+        <MapNote
+          text={t("statistics.pitchView.originsOf", {
+            periods: periodsName(t, tables, part.periods),
+          })}
+        />
+      )}
     </View>
   );
 }

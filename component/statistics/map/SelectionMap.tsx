@@ -1,10 +1,10 @@
-import { selectionKey } from "@/component/statistics/picking";
 import type { TFunction } from "i18next";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { periodsName, selectionName } from "@/component/log/selectionWords";
 import { PitchLines } from "@/component/pitch/PitchLines";
+import { selectionKey } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
 import { Pill } from "@/component/ui/Pill";
 import { selectFormat } from "@/rules/core/currentMatch";

@@ -31,7 +31,8 @@ const SHOTS = { figure: "shots" } as const;
 const keyOf = (subject: Choice["subject"]): string =>
   subject === "moves" ? subject : selectionKey(subject);
 
-const isPart = (subject: Choice["subject"]): boolean => subject !== "moves" && Boolean(subject.outcome ?? subject.adjective);
+const isPart = (subject: Choice["subject"]): boolean =>
+  subject !== "moves" && Boolean(subject.outcome ?? subject.adjective);
 
 /** A line for each figure with its outcomes and, when asked for, each action with its adjectives. */
 export function SubjectChooser({ tables, whose, chosen }: Props): ReactElement {
@@ -87,7 +88,7 @@ export function SubjectChooser({ tables, whose, chosen }: Props): ReactElement {
   return (
     <View className="gap-2" testID="subject-list">
       {line([moves, ...figureChoices("shots")])}
-{LINES.map((figures) => line(figures.flatMap(figureChoices)))}
+      {LINES.map((figures) => line(figures.flatMap(figureChoices)))}
       {byAction ? (
         countedActions(tally, tables.categories).map(actionChoices).map(line)
       ) : (

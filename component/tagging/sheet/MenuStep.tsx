@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { ScrollView } from "@/component/ui/ScrollView";
 import { ClockMenu } from "@/component/clock/ClockMenu";
 import { PeriodMenu } from "@/component/clock/PeriodMenu";
 import type { Box } from "@/component/ui/box";
+import { ScrollView } from "@/component/ui/ScrollView";
 import { useSheet, type Step } from "@/state/tagging/sheet";
 import { CardMenu } from "./CardMenu";
 import { FollowMenu } from "./FollowMenu";
