@@ -32,7 +32,7 @@ test("every page of Statistics draws a player's shots, and a tap rates him", asy
   );
   await tap("view-players", "players-rate", "rate-home-1-7", "players-rate");
   expect(screen.getByTestId("rating-home-1")).toHaveTextContent("7");
-  expect(screen.getByTestId("shots-home-10")).toHaveTextContent("3");
+  expect(await screen.findByTestId("shots-home-10")).toHaveTextContent("3");
 });
 
 test("a stroke that the system interrupts is kept, saved and renamed", async () => {
