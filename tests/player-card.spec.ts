@@ -91,7 +91,7 @@ test("what is typed on the card survives a kill, and leaving says truly what is 
   await analyst.open(emptyMatch());
   await analyst.tap("open-lineup", "card-away-10");
   await analyst.type("player-judgment", "Ran the game.");
-  await analyst.find("player-rating").pressSequentially("11");
+  for (const typed of ["1", "11"]) await analyst.type("player-rating", typed);
   await analyst.restart();
   await analyst.tap("open-lineup", "card-away-10");
   await expect(analyst.find("player-judgment")).toHaveValue("Ran the game.");
