@@ -1,6 +1,7 @@
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useContext, useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
-import { LayerAppearance, noteAppearance, type Appearance } from "./bounce";
+import { Appearances, noteAppearance } from "./bounce";
+import { useLater } from "./useLater";
 
 type Props = {
   shown: boolean;
@@ -20,10 +21,10 @@ export const MOVES_ALONE = Platform.select({
 });
 
 const styles = StyleSheet.create({
-  layer: { position: "absolute", pointerEvents: "box-none" },
+  layer: { position: "absolute", pointerEvents: "box-none", ...MOVES_ALONE },
   // Not `display: none`, which would drop the layout and, on a phone, the native views.
   hidden: Platform.select<ViewStyle>({
-    web: { contentVisibility: "hidden" } as ViewStyle,
+    web: { transform: [{ scale: 0 }] },
     default: { opacity: 0 },
   }),
   untouchable: Platform.select<ViewStyle>({ web: {}, default: { pointerEvents: "none" } }),
@@ -31,11 +32,15 @@ const styles = StyleSheet.create({
 
 /** Stays mounted and laid out while hidden, so that showing it costs a tap next to nothing. */
 export function Layer({ shown, box, keepsFingers, children }: Props): ReactElement {
-  const [appearance] = useState<Appearance>({ touches: 0 });
-  useLayoutEffect(() => noteAppearance(appearance), [appearance, shown]);
+  const around = useContext(Appearances);
+  const [appearances] = useState(() => [{ touches: 0 }, ...around]);
+  useLayoutEffect(() => noteAppearance(appearances[0]), [appearances, shown]);
+  // A keyboard must not find it either. That repaints it, and so waits for the touch's answer.
+  const wasShown = useLater(shown && Platform.OS === "web");
   return (
     <View
       aria-hidden={!shown}
+      {...(Platform.OS === "web" && { inert: !shown && !wasShown })}
       collapsable={false}
       style={[
         styles.layer,
@@ -44,7 +49,7 @@ export function Layer({ shown, box, keepsFingers, children }: Props): ReactEleme
         !shown && !keepsFingers && styles.untouchable,
       ]}
     >
-      <LayerAppearance value={appearance}>{children}</LayerAppearance>
+      <Appearances value={appearances}>{children}</Appearances>
     </View>
   );
 }

@@ -16,8 +16,8 @@ let lastTouched: { control: Appearance; button: unknown } | null = null;
 let forgetting: ReturnType<typeof setTimeout> | undefined;
 const screen: Appearance = { touches: 0 };
 
-/** The appearance of the layer that a control is in, for controls that stay mounted while hidden. */
-export const LayerAppearance = createContext<Appearance>(screen);
+/** Those of the screen and the layers that a control is in, since it stays mounted while they hide. */
+export const Appearances = createContext<readonly Appearance[]>([screen]);
 
 /** Call as something comes into view. With no argument: a new screen, a dialog, or rows that move up. */
 export function noteAppearance(appearance = screen): void {
@@ -47,7 +47,7 @@ export type BounceGuard = (at: WindowPoint, repeats?: boolean, buttonAt?: Button
  * count, unless it is on another control that was there already. One that `repeats` may be the same.
  */
 export function useBounceGuard(view: RefObject<View | null>): BounceGuard {
-  const layer = useContext(LayerAppearance);
+  const around = useContext(Appearances);
   const [own] = useState<Appearance>(() => ({ touches }));
   useLayoutEffect(() => noteAppearance(own), [own]);
 
@@ -55,7 +55,7 @@ export function useBounceGuard(view: RefObject<View | null>): BounceGuard {
     const button = buttonAt?.(at);
     if (lastLift && Math.hypot(at.x - lastLift.x, at.y - lastLift.y) <= BOUNCE_POINTS) {
       const isSame = lastTouched?.control === own && lastTouched.button === button;
-      const isNew = [own, layer, screen].some((appearance) => appearance.touches === touches);
+      const isNew = [own, ...around].some((appearance) => appearance.touches === touches);
       const isBeneath = buttonAt ? buttonAt(lastLift) === button : covers(view.current, lastLift);
       if (isSame ? !repeats : isNew || isBeneath) return false;
     }

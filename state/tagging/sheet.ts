@@ -28,7 +28,7 @@ export type Step =
   /** The analyst is swapping two shirts. `from` is the starter whose place he touched first. */
   | { kind: "move"; from?: string; resume: Step };
 
-type Sheet = {
+export type Sheet = {
   step: Step;
   /** The team whose whole squad is listed in place of the shirts. */
   tab: Side | null;

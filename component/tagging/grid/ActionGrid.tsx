@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { CellFace } from "@/component/library/cell/CellFace";
 import { cellLabel, cellText, type CellText } from "@/component/library/cell/cellText";
 import { useCellContext } from "@/component/library/cell/useCellContext";
+import { Marker } from "@/component/tagging/Marker";
 import { asButton } from "@/component/touch/activation";
 import type { Finger } from "@/component/touch/fingers";
 import { Surface } from "@/component/touch/Surface";
@@ -11,10 +12,10 @@ import { contains, type Box, type Size } from "@/component/ui/box";
 import type { Point } from "@/rules/core/pitch";
 import { selectActiveButtons, selectActiveGrid, type GridButton } from "@/rules/library/library";
 import { useTables } from "@/state/core/tables";
+import { isEventStep, type Step } from "@/state/tagging/sheet";
 import { tag } from "@/state/tagging/tagging";
 import { colors } from "@/theme/tokens";
-import { CellRing } from "./CellRing";
-import { holdCell } from "./heldCell";
+import { holdCell, useHeldCell } from "./heldCell";
 
 /** The gap between cells is their border, so no tap can fall between two. */
 const BORDER = 1;
@@ -61,6 +62,12 @@ export const ActionGrid = memo(function ActionGrid(size: Size): ReactElement {
   });
   const cellAt = (at: Point): Placed | undefined => cells.find(({ box }) => contains(box, at));
 
+  /** The cell under a thumb, or else the one whose event the sheet is asking about. */
+  function ringed(step: Step): Box | undefined {
+    const id = useHeldCell.getState().held?.button.cell.id ?? (isEventStep(step) && step.cellId);
+    return cells.find(({ button }) => button.cell.id === id)?.box;
+  }
+
   function land(at: Point): Finger | undefined {
     const cell = cellAt(at);
     return cell && holdCell(cell.button, cell.box, at);
@@ -79,7 +86,12 @@ export const ActionGrid = memo(function ActionGrid(size: Size): ReactElement {
       {cells.map(({ button, box }) => (
         <Cell key={button.cell.id} button={button} {...box} {...cellText(t, button, context)} />
       ))}
-      <CellRing width={width} height={height} />
+      <Marker
+        boxOf={(_, { step }) => ringed(step)}
+        store={useHeldCell}
+        ring={colors.white}
+        testID="grid-ring"
+      />
     </Surface>
   );
 });

@@ -1,23 +1,24 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
+import { StepLayer } from "@/component/tagging/StepLayer";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
-import { Layer } from "@/component/touch/Layer";
-import type { Tables } from "@/rules/core/model";
+import type { Side, Tables } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
+import type { Moment } from "@/rules/core/time";
 import { lineupAt } from "@/rules/match/lineup";
-import { findMember, type Squads } from "@/rules/match/squads";
+import { findMember, selectSquads, type Squads } from "@/rules/match/squads";
 import { isFollowing, selectBoard } from "@/rules/tagging/follow";
-import { useTables } from "@/state/core/tables";
-import { purposeOf } from "@/state/tagging/picker";
+import { shownMoment } from "@/state/clock/clock";
+import { purposeOf, type Purpose } from "@/state/tagging/picker";
 import {
   eventOfStep,
   halfEntryOfStep,
   isPassing,
-  useSheet,
+  type Sheet,
   type Step,
 } from "@/state/tagging/sheet";
-import { useShownLineup, useTurned } from "@/state/tagging/shownLineup";
+import { isTurned } from "@/state/tagging/shownLineup";
+import { useAtOnce } from "@/state/tagging/watch";
 import { colors } from "@/theme/tokens";
 import { Grass, Veil } from "./Grass";
 import { ShirtBoard } from "./ShirtBoard";
@@ -29,75 +30,89 @@ function chosenIn(tables: Tables, step: Step): string | null {
   return step.kind === "player" ? (eventOfStep(tables, step)?.playerId ?? null) : null;
 }
 
-/** `covered` is how much of its foot lies under the keyboard. */
-type Props = { squads: Squads; layout: SheetLayout; covered: number };
+/** An entry is asked about as things stood at its own time. */
+function momentOf(tables: Tables, step: Step, purpose: Purpose | null): Moment {
+  const half = halfEntryOfStep(tables, step);
+  if (half) return { period: half.period, clockMs: half.clockMs };
+  return (purpose === "player" && eventOfStep(tables, step)) || shownMoment();
+}
 
-/** The picker, for events, Follow, substitutions, bookings and the default alike. */
-export function Picker({ squads, layout, covered }: Props): ReactElement {
-  const { step, tab, listing } = useSheet();
+type Asking = { purpose: Purpose | null; listed: Side | null | undefined };
+
+/** What the picker asks now, and the team whose squad is listed in place of the shirts. */
+function asking(tables: Tables, { step, tab, listing }: Sheet, showsBoth: boolean): Asking {
+  const purpose = purposeOf(step, isFollowing(tables) && !listing, showsBoth);
+  const [squads, leaving] = [selectSquads(tables), halfEntryOfStep(tables, step)?.playerId ?? null];
+  const listed =
+    purpose === "enters" ? squads && findMember(squads, leaving)?.side : purpose && tab;
+  return { purpose, listed };
+}
+
+type Props = { squads: Squads; layout: SheetLayout };
+
+/** The steps of a usual event change nothing here, and so draw nothing. */
+function Shirts({ squads, layout }: Props): ReactElement {
   const { showsBoth, shirts } = layout;
-  const following = useTables(isFollowing);
-  const purpose = purposeOf(step, following && !listing, showsBoth);
-  // Follow keeps its board for a question that it asks in passing, and while it is out of sight.
-  const inFollow = following && (purpose === "follow" || purpose === null || isPassing(step));
-  const board = useTables(selectBoard);
-  const now = useShownLineup();
-  // An entry is asked about as things stood at its own time.
-  const {
-    lineup = now,
-    period,
-    chosenId,
-    leaving,
-  } = useTables(
-    useShallow((tables) => {
-      const half = halfEntryOfStep(tables, step);
-      const moment = half ?? (purpose === "player" ? eventOfStep(tables, step) : undefined);
-      const at = half ? { period: half.period, clockMs: half.clockMs } : moment;
-      return {
-        lineup: at && lineupAt(tables, at),
-        period: at?.period,
-        chosenId: chosenIn(tables, step),
-        leaving: half?.playerId ?? null,
-      };
-    }),
-  );
-  const turned = useTurned(period);
-  const listed = purpose === "enters" ? findMember(squads, leaving)?.side : purpose && tab;
+  const scene = useAtOnce((tables, sheet) => {
+    const [{ step }, { purpose }] = [sheet, asking(tables, sheet, showsBoth)];
+    const rests = purpose === "follow" || purpose === null;
+    // Follow keeps its board for a question that it asks in passing, and while it is out of sight.
+    const inFollow = isFollowing(tables) && (rests || isPassing(step));
+    const at = momentOf(tables, step, purpose);
+    return {
+      lineup: lineupAt(tables, at),
+      turned: isTurned(tables, at.period),
+      purpose: rests ? "player" : purpose,
+      board: inFollow ? selectBoard(tables) : "both",
+      chosenId: chosenIn(tables, step),
+      rings: inFollow,
+    } as const;
+  });
   return (
     <>
-      <Layer shown={(showsBoth || purpose !== null) && !listed} box={shirts} keepsFingers>
-        <Grass lined={showsBoth ? undefined : shirts} />
-        <ShirtBoard
-          squads={squads}
-          lineup={lineup}
-          turned={turned}
-          // Resting and asking, the shirts are the same: only what is above and around them differs.
-          purpose={purpose === null || purpose === "follow" ? "player" : purpose}
-          board={inFollow ? board : "both"}
-          chosenId={chosenId}
-          rings={inFollow}
-          layout={layout}
-        />
-        {inFollow && !showsBoth && <Veil squads={squads} turned={turned} size={shirts} />}
-        {showsBoth && (
-          <View
-            style={[
-              styles.frame,
-              purpose === "follow" ? styles.resting : purpose ? styles.asking : styles.idle,
-            ]}
-          />
-        )}
-      </Layer>
-      {listed && (
+      <Grass lined={showsBoth ? undefined : shirts} />
+      <ShirtBoard squads={squads} layout={layout} {...scene} />
+      {scene.rings && !showsBoth && <Veil squads={squads} turned={scene.turned} size={shirts} />}
+    </>
+  );
+}
+
+/** A tablet always shows the shirts, and this says whether they take a touch. */
+function Frame(): ReactElement {
+  const purpose = useAtOnce((tables, sheet) => asking(tables, sheet, true).purpose);
+  const look = purpose === "follow" ? styles.resting : purpose ? styles.asking : styles.idle;
+  return <View style={[styles.frame, look]} />;
+}
+
+/**
+ * The picker, for events, Follow, substitutions, bookings and the default alike. `covered` is how
+ * much of its foot lies under the keyboard.
+ */
+export function Picker({ covered, ...props }: Props & { covered: number }): ReactElement {
+  const { showsBoth, shirts } = props.layout;
+  const list = useAtOnce((tables, sheet) => {
+    const { purpose, listed } = asking(tables, sheet, showsBoth);
+    return (
+      listed && {
+        side: listed,
+        purpose,
+        lineup: lineupAt(tables, momentOf(tables, sheet.step, purpose)),
+      }
+    );
+  });
+  function showsShirts(tables: Tables, sheet: Sheet): boolean {
+    const { purpose, listed } = asking(tables, sheet, showsBoth);
+    return (showsBoth || purpose !== null) && !listed;
+  }
+  return (
+    <>
+      <StepLayer when={showsShirts} box={shirts} keepsFingers>
+        <Shirts {...props} />
+        {showsBoth && <Frame />}
+      </StepLayer>
+      {list && (
         <View style={[styles.list, shirts, { height: shirts.height - covered }]}>
-          <SquadTab
-            key={listed}
-            squads={squads}
-            lineup={lineup}
-            side={listed}
-            benchOnly={purpose === "enters"}
-            swaps={purpose === "player" || purpose === "follow"}
-          />
+          <SquadTab key={list.side} squads={props.squads} {...list} />
         </View>
       )}
     </>

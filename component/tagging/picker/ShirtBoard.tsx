@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { Marker } from "@/component/tagging/Marker";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import type { Finger } from "@/component/touch/fingers";
 import { Surface } from "@/component/touch/Surface";
@@ -10,10 +11,9 @@ import type { Point } from "@/rules/core/pitch";
 import { isGoal } from "@/rules/match/lineup";
 import { useTables } from "@/state/core/tables";
 import { colors } from "@/theme/tokens";
-import { BallRing } from "./BallRing";
 import { NoStarters } from "./NoStarters";
 import { PickerButton } from "./PickerButton";
-import { piecesOf, touchPiece, type Piece, type Scene } from "./pieces";
+import { piecesOf, pieceWithBall, touchPiece, type Piece, type Scene } from "./pieces";
 import { ShirtFace } from "./ShirtFace";
 import { slideFrom } from "./slide";
 
@@ -90,7 +90,13 @@ export const ShirtBoard = memo(function ShirtBoard(props: Props): ReactElement {
       >
         {pieces.map(draw)}
       </Surface>
-      {rings && <BallRing pieces={pieces} />}
+      {rings && (
+        <Marker
+          boxOf={(tables) => pieceWithBall(pieces, tables)?.box}
+          ring={colors.amber}
+          testID="ball-ring"
+        />
+      )}
       {pieces.map(
         ({ kind, id, side, box }) =>
           kind === "noStarters" && <NoStarters key={id} team={squads[side].team} box={box} />,

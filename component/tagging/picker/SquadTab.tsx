@@ -12,7 +12,7 @@ import { SIDES, type Side } from "@/rules/core/model";
 import { playersOnBench } from "@/rules/match/candidates";
 import { statusIn, type Lineup } from "@/rules/match/lineup";
 import type { Member, Squads } from "@/rules/match/squads";
-import { pickShirt, toggleMoving } from "@/state/tagging/picker";
+import { pickShirt, toggleMoving, type Purpose } from "@/state/tagging/picker";
 import { showTeamTab } from "@/state/tagging/sheet";
 import { colors, textSizes, TOUCH } from "@/theme/tokens";
 import { NewShirtForm } from "./NewShirtForm";
@@ -33,17 +33,15 @@ type Props = {
   squads: Squads;
   lineup: Lineup;
   side: Side;
-  /** It lists just those who can come on, and has no tabs. */
-  benchOnly: boolean;
-  /** It offers to swap two shirts. */
-  swaps: boolean;
+  purpose: Purpose | null;
 };
 
 /** A team's whole squad, with who is off or sent off, and a way to add a shirt that it lacks. */
-export function SquadTab({ squads, lineup, side, benchOnly, swaps }: Props): ReactElement {
+export function SquadTab({ squads, lineup, side, purpose }: Props): ReactElement {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
   const squad = squads[side];
+  const benchOnly = purpose === "enters";
   const members = benchOnly ? playersOnBench(squad, lineup) : squad.members;
   const kit = kitsOf(squads)[side];
   return (
@@ -77,7 +75,7 @@ export function SquadTab({ squads, lineup, side, benchOnly, swaps }: Props): Rea
           onTouch={() => setAdding(!adding)}
           testID="add-shirt"
         />
-        {swaps && (
+        {(purpose === "player" || purpose === "follow") && (
           <WordButton
             width={WORDS_WIDTH}
             grow

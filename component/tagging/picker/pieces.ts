@@ -1,9 +1,8 @@
 import type { Box } from "@/component/ui/box";
-import { SIDES, type Player, type Side } from "@/rules/core/model";
-import type { Credit } from "@/rules/core/settings";
+import { SIDES, type Player, type Side, type Tables } from "@/rules/core/model";
 import type { Lineup, Slot } from "@/rules/match/lineup";
 import type { Member, Squads } from "@/rules/match/squads";
-import type { Board } from "@/rules/tagging/follow";
+import { ballHolder, type Board } from "@/rules/tagging/follow";
 import { HALF, halfOf } from "@/rules/tagging/picker";
 import { moveShirt, pick, pickShirt, type Purpose } from "@/state/tagging/picker";
 import { showTeamTab } from "@/state/tagging/sheet";
@@ -65,11 +64,12 @@ export function piecesOf(scene: Scene): Piece[] {
   });
 }
 
-/** The player's shirt or, if that is not on the board, his team's button. */
-export function pieceFor(pieces: readonly Piece[], credit: Credit): Piece | undefined {
+/** The shirt of whoever has the ball or, if that is not on the board, his team's button. */
+export function pieceWithBall(pieces: readonly Piece[], tables: Tables): Piece | undefined {
+  const holder = ballHolder(tables);
   return (
-    pieces.find((piece) => piece.kind === "shirt" && piece.member.id === credit.playerId) ??
-    pieces.find((piece) => piece.kind === "team" && piece.teamId === credit.teamId)
+    pieces.find((piece) => piece.kind === "shirt" && piece.member.id === holder?.playerId) ??
+    pieces.find((piece) => piece.kind === "team" && piece.teamId === holder?.teamId)
   );
 }
 

@@ -8,11 +8,10 @@ import type { Tables } from "@/rules/core/model";
 import { selectSettings } from "@/rules/core/settings";
 import type { Squads } from "@/rules/match/squads";
 import { isFollowing, selectFollowed } from "@/rules/tagging/follow";
-import { useTables } from "@/state/core/tables";
 import type { Gesture } from "@/state/tagging/hints";
-import { useSettled } from "@/state/tagging/settled";
-import { currentStep, type Step } from "@/state/tagging/sheet";
-import { useTurned } from "@/state/tagging/shownLineup";
+import type { Step } from "@/state/tagging/sheet";
+import { isTurned } from "@/state/tagging/shownLineup";
+import { useSettled } from "@/state/tagging/watch";
 import { colors, fonts, textSizes } from "@/theme/tokens";
 
 type Hinted = Gesture | "receive" | "receiveTeam";
@@ -35,11 +34,11 @@ function hintAt(tables: Tables, kind: Step["kind"]): Hinted | undefined {
   );
 }
 
-const currentHint = (): Hinted | undefined => hintAt(useTables.getState(), currentStep().kind);
-
-function Line({ squads, hint }: { squads: Squads; hint: Hinted | undefined }): ReactElement {
+function Line({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
-  const turned = useTurned();
+  const [hint, turned] = useSettled(
+    (tables, { step }) => [hintAt(tables, step.kind), isTurned(tables)] as const,
+  );
   return (
     <Text
       numberOfLines={2}
@@ -58,10 +57,9 @@ function Line({ squads, hint }: { squads: Squads; hint: Hinted | undefined }): R
 export const Hint = memo(function Hint({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hint = useSettled(currentHint);
   return (
     <View style={styles.row}>
-      <Line squads={squads} hint={hint} />
+      <Line squads={squads} />
       <IconButton
         waits
         icon="help-circle-outline"

@@ -1,21 +1,21 @@
+import { useIsFocused } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ClockPrompt, useClockPrompt } from "@/component/clock/ClockPrompt";
 import { ToastBar } from "@/component/frame/ToastBar";
-import { useShownToast } from "@/component/frame/useShownToast";
-import { useLater } from "@/component/touch/useLater";
 import type { Box } from "@/component/ui/box";
 import { Chip } from "@/component/ui/Chip";
+import type { Tables } from "@/rules/core/model";
 import type { Squads } from "@/rules/match/squads";
 import { isFollowing } from "@/rules/tagging/follow";
 import { selectUnfinished } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
-import type { Toast } from "@/state/core/toast";
+import { useToast } from "@/state/core/toast";
 import { useAsksPlan } from "@/state/tagging/plan";
 import { catchUp } from "@/state/tagging/questions";
-import { useSettled } from "@/state/tagging/settled";
-import { currentStep, isEventStep, isHalfStep, toggleMenu, type Step } from "@/state/tagging/sheet";
+import { isEventStep, isHalfStep, toggleMenu, type Sheet, type Step } from "@/state/tagging/sheet";
+import { useSettled } from "@/state/tagging/watch";
 import { colors } from "@/theme/tokens";
 import { Hint } from "./Hint";
 
@@ -26,9 +26,9 @@ function beingEntered(step: Step): number | null {
   return (isEventStep(step) || isHalfStep(step)) && !step.walking ? step.id : null;
 }
 
-function countUnfinished(): number {
-  const entered = beingEntered(currentStep());
-  return selectUnfinished(useTables.getState()).filter(({ id }) => id !== entered).length;
+function countUnfinished(tables: Tables, { step }: Sheet): number {
+  const entered = beingEntered(step);
+  return selectUnfinished(tables).filter(({ id }) => id !== entered).length;
 }
 
 /** While the shirts cover the last five, which would ask it. */
@@ -45,10 +45,14 @@ type Props = {
   overlies?: boolean;
 };
 
-const Notice = memo(function Notice(
-  props: Props & { toast: Toast | null; count: number },
-): ReactElement {
-  const { box, squads, overlies, toast, count } = props;
+/**
+ * A toast, or else the clock's prompt, or else a hint; and beside it the count of what is
+ * unfinished. A touch's own answer is drawn first, and these a moment later.
+ */
+export const NoticeRow = memo(function NoticeRow({ box, squads, overlies }: Props): ReactElement {
+  const focused = useIsFocused();
+  const toast = useSettled(() => focused && useToast.getState().toast);
+  const count = useSettled(countUnfinished);
   const { t } = useTranslation();
   const prompting = useClockPrompt();
   const [asksPlan, following] = [useAsksPlan(), useTables(isFollowing)];
@@ -79,15 +83,6 @@ const Notice = memo(function Notice(
       )}
     </View>
   );
-});
-
-/**
- * A toast, or else the clock's prompt, or else a hint; and beside it the count of what is
- * unfinished. A touch's own answer is drawn first, and these a moment later.
- */
-export const NoticeRow = memo(function NoticeRow(props: Props): ReactElement {
-  const toast = useLater(useShownToast());
-  return <Notice {...props} toast={toast} count={useSettled(countUnfinished)} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next";
-import { memo, useCallback, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { WordButton } from "@/component/tagging/picker/WordButton";
+import { StepLayer } from "@/component/tagging/StepLayer";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
-import { Layer } from "@/component/touch/Layer";
 import { creditName, entryDetail, entryTitle } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
@@ -16,8 +16,8 @@ import { findMember, type Squads } from "@/rules/match/squads";
 import { cameBy, isFollowing, oppositeOf, selectFollowed } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import { failLastEntry, undoLastEntry } from "@/state/tagging/follow";
-import { useSettled } from "@/state/tagging/settled";
-import { showLastFive, useSheet } from "@/state/tagging/sheet";
+import { showLastFive } from "@/state/tagging/sheet";
+import { useSettled } from "@/state/tagging/watch";
 import { colors } from "@/theme/tokens";
 import { Heading, type HeadingText } from "./Heading";
 
@@ -68,8 +68,7 @@ type Props = { squads: Squads; layout: SheetLayout };
 const Strip = memo(function Strip({ squads, layout }: Props): ReactElement {
   const { t } = useTranslation();
   const following = useTables(isFollowing);
-  const read = useCallback(() => stripWords(t, useTables.getState(), squads), [t, squads]);
-  const { opposite, hasEntry, ...heading } = useSettled(read);
+  const { opposite, hasEntry, ...heading } = useSettled((tables) => stripWords(t, tables, squads));
   const label = opposite ?? t("tagging.follow.lost");
   const lists = layout.quickInList && !layout.showsBoth;
   const width = lists || layout.header.width < 360 ? BUTTON_WIDTH.crowded : BUTTON_WIDTH.roomy;
@@ -110,11 +109,13 @@ const Strip = memo(function Strip({ squads, layout }: Props): ReactElement {
 /** The last entry, and what mends it. It has the Follow chip's colour while the shirts rest. */
 export function FollowStrip(props: Props): ReactElement | null {
   const exists = useTables(isFollowing) || props.layout.showsBoth;
-  const shown = useSheet(({ step, listing }) => exists && step.kind === "rest" && !listing);
   return exists ? (
-    <Layer shown={shown} box={props.layout.header}>
+    <StepLayer
+      when={(_, { step, listing }) => step.kind === "rest" && !listing}
+      box={props.layout.header}
+    >
       <Strip {...props} />
-    </Layer>
+    </StepLayer>
   ) : null;
 }
 

@@ -1,22 +1,21 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { PitchView, type PitchState } from "@/component/pitch/PitchView";
+import { PitchView } from "@/component/pitch/PitchView";
 import { pitchFrameIn, seenAt } from "@/component/tagging/picker/slide";
+import { StepLayer } from "@/component/tagging/StepLayer";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import { asButton } from "@/component/touch/activation";
-import { Layer } from "@/component/touch/Layer";
 import { Surface } from "@/component/touch/Surface";
-import type { Size } from "@/component/ui/box";
 import type { MatchEvent, Tables } from "@/rules/core/model";
 import { locationOf, orient, type Point } from "@/rules/core/pitch";
 import type { Squads } from "@/rules/match/squads";
 import { isFollowing } from "@/rules/tagging/follow";
-import { useTables } from "@/state/core/tables";
 import { eventToPlace } from "@/state/tagging/follow";
-import { currentStep, eventOfStep, isOpen, useSheet, type Step } from "@/state/tagging/sheet";
-import { useTurned } from "@/state/tagging/shownLineup";
+import { eventOfStep, isOpen, type Step } from "@/state/tagging/sheet";
+import { isTurned } from "@/state/tagging/shownLineup";
 import { answerLocation } from "@/state/tagging/tagging";
+import { readNow, useSettled } from "@/state/tagging/watch";
 import { colors } from "@/theme/tokens";
 
 const ACROSS = ["left", "middle", "right"] as const;
@@ -29,7 +28,7 @@ function placedEvent(tables: Tables, step: Step): MatchEvent | undefined {
 }
 
 function place(seen: Point): void {
-  const event = placedEvent(useTables.getState(), currentStep());
+  const event = readNow((tables, { step }) => placedEvent(tables, step));
   if (event) answerLocation(seen, event.id);
 }
 
@@ -50,54 +49,48 @@ const Zones = memo(function Zones(): ReactElement[] {
   );
 });
 
-/** Its whole box takes taps, so one just outside the lines still counts. */
-const Pitch = memo(function Pitch({ width, height, ...state }: Size & PitchState): ReactElement {
-  const size = { width, height };
-  return (
-    <Surface
-      onLand={(at) => place(seenAt(size, at))}
-      style={[styles.area, size]}
-      testID="pitch-area"
-    >
-      <PitchView frame={pitchFrameIn(size)} {...state}>
-        <Zones />
-      </PitchView>
-    </Surface>
-  );
-});
+type Props = { squads: Squads; layout: SheetLayout };
 
-export function LocationStep({
-  squads,
-  layout,
-}: {
-  squads: Squads;
-  layout: SheetLayout;
-}): ReactElement {
-  const { pitch, showsBoth } = layout;
-  const step = useSheet(({ step: now }) => (showsBoth || now.kind === "location" ? now : null));
-  // In Follow a tablet's pitch stays lit, and marks the last event's place.
-  const lit = useTables((tables) => step?.kind === "rest" && isFollowing(tables));
-  const event = useTables((tables) =>
-    lit ? tables.events.at(-1) : step ? placedEvent(tables, step) : undefined,
-  );
-  const turned = useTurned(lit ? undefined : event?.period);
-  const location = event ? locationOf(event) : null;
+/** Its whole box takes taps, so one just outside the lines still counts. */
+function Pitch({ squads, layout: { pitch, showsBoth } }: Props): ReactElement {
+  const { turned, idle, placed } = useSettled((tables, { step }) => {
+    // In Follow a tablet's pitch stays lit, and marks the last event's place.
+    const lit = showsBoth && step.kind === "rest" && isFollowing(tables);
+    const asked = isOpen(step, "location") ? eventOfStep(tables, step) : undefined;
+    const event = lit ? tables.events.at(-1) : asked;
+    return {
+      placed: event?.x === null ? undefined : event,
+      turned: isTurned(tables, asked?.period),
+      idle: showsBoth && !lit && !event,
+    };
+  });
+  const location = placed ? locationOf(placed) : null;
   return (
-    <Layer shown={showsBoth || step !== null} box={pitch}>
-      <Pitch
+    <Surface onLand={(at) => place(seenAt(pitch, at))} style={styles.area} testID="pitch-area">
+      <PitchView
+        frame={pitchFrameIn(pitch)}
         squads={squads}
         turned={turned}
         marker={location && orient(location, turned)}
-        width={pitch.width}
-        height={pitch.height}
-      />
-      {showsBoth && !lit && !event && <View style={styles.idle} />}
-    </Layer>
+      >
+        <Zones />
+      </PitchView>
+      {idle && <View style={styles.idle} />}
+    </Surface>
+  );
+}
+
+export function LocationStep(props: Props): ReactElement {
+  const { pitch, showsBoth } = props.layout;
+  return (
+    <StepLayer when={(_, { step }) => showsBoth || step.kind === "location"} box={pitch}>
+      <Pitch {...props} />
+    </StepLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { alignItems: "center", justifyContent: "center", backgroundColor: colors.grass },
+  area: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: colors.grass },
   zone: { position: "absolute", width: `${100 / 3}%`, height: `${100 / 3}%` },
   idle: {
     position: "absolute",

@@ -1,7 +1,16 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { asButton } from "@/component/touch/activation";
 import { Icon } from "@/component/ui/Icon";
+import { entryDetail, entryTitle } from "@/i18n/describe";
+import { periodCode } from "@/i18n/periods";
+import { findEntry } from "@/rules/core/entries";
+import type { Entry, Tables } from "@/rules/core/model";
+import { formatClock, formatMinute, type MatchFormat } from "@/rules/core/time";
+import type { Squads } from "@/rules/match/squads";
+import { missingFrom } from "@/rules/tagging/unfinished";
+import { useTables } from "@/state/core/tables";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
 
 export const ROW = TOUCH + 6;
@@ -9,77 +18,60 @@ export const STAR = TOUCH;
 export const UNDO = 56;
 export const GUTTER = 4;
 
-/** Plain values, so that a row is drawn again only when it reads differently. */
-export type RowText = {
-  time: string;
-  minute: string;
-  title: string;
-  detail: string;
-  stripe: string;
-  unfinished: boolean;
-};
-export type RowButtons = { starred: boolean; starLabel: string; undoLabel: string };
 export type Part = "row" | "star" | "undo";
-
-const Face = memo(function Face({
-  time,
-  minute,
-  title,
-  detail,
-  stripe,
-  unfinished,
-}: RowText): ReactElement {
-  return (
-    <>
-      <Text allowFontScaling={false} style={[styles.when, { borderColor: stripe }]}>
-        {time}
-        <Text style={styles.minute}>{`\n${minute}`}</Text>
-      </Text>
-      <View style={styles.what}>
-        <Text numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.title}>
-          {title}
-        </Text>
-        <Text
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.15}
-          style={[styles.detail, unfinished && styles.unfinished]}
-        >
-          {detail}
-        </Text>
-      </View>
-    </>
-  );
-});
 
 const STAR_ICON = <Icon name="star-outline" color={colors.muted} />;
 const STARRED_ICON = <Icon name="star" color={colors.blue} />;
 const UNDO_ICON = <Icon name="arrow-undo-outline" color={colors.blue} />;
 
-type Props = RowText &
-  RowButtons & {
-    id: number;
-    place: number;
-    act: (id: number, part: Part) => void;
-  };
+/** After an undo the gap closes at once, and the list catches up a frame later. */
+function Card({ entryId, children }: { entryId: number; children: ReactNode }): ReactElement {
+  const exists = useTables((tables) => findEntry(tables, entryId) !== undefined);
+  return <View style={exists ? styles.card : styles.gone}>{children}</View>;
+}
+
+type Props = Pick<Tables, "actionTypes"> & {
+  entry: Entry;
+  place: number;
+  squads: Squads;
+  format: MatchFormat;
+  stripe: string;
+  act: (id: number, part: Part) => void;
+};
 
 /** One of the last five. */
-export const RecentRow = memo(function RecentRow({
-  id,
-  place,
-  starred,
-  starLabel,
-  undoLabel,
-  act,
-  ...text
-}: Props): ReactElement {
+export const RecentRow = memo(function RecentRow(props: Props): ReactElement {
+  const { entry, place, squads, format, actionTypes, stripe, act } = props;
+  const { t } = useTranslation();
+  const { id, starred } = entry;
+  const [title, missing] = [entryTitle(t, entry, actionTypes), missingFrom(entry, actionTypes)];
+  const details = [entryDetail(t, entry, squads), missing && t(`tagging.missing.${missing}`)];
+  const starLabel = `${t(starred ? "common.star.remove" : "common.star.add")}: ${title}`;
   return (
-    <View style={styles.card}>
+    <Card entryId={id}>
       <View
         {...asButton(undefined, () => act(id, "row"))}
         style={styles.face}
         testID={`recent-${place}`}
       >
-        <Face {...text} />
+        <Text allowFontScaling={false} style={[styles.when, { borderColor: stripe }]}>
+          {formatClock(entry.clockMs)}
+          <Text style={styles.minute}>
+            {`\n${periodCode(t, entry.period, format)} ${formatMinute(entry, format)}`}
+          </Text>
+        </Text>
+        <View style={styles.what}>
+          <Text numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.title}>
+            {title}
+          </Text>
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            style={[styles.detail, missing && styles.unfinished]}
+          >
+            {details.filter(Boolean).join(" · ")}
+          </Text>
+        </View>
       </View>
       <View
         {...asButton(starLabel, () => act(id, "star"))}
@@ -89,17 +81,18 @@ export const RecentRow = memo(function RecentRow({
         {starred ? STARRED_ICON : STAR_ICON}
       </View>
       <View
-        {...asButton(undoLabel, () => act(id, "undo"))}
+        {...asButton(t("tagging.undoEntry", { entry: title }), () => act(id, "undo"))}
         style={styles.undo}
         testID={`undo-${place}`}
       >
         {UNDO_ICON}
       </View>
-    </View>
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
+  gone: { display: "none" },
   card: {
     height: ROW - GUTTER,
     flexDirection: "row",

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { StepLayer } from "@/component/tagging/StepLayer";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import type { Squads } from "@/rules/match/squads";
 import { isFollowing } from "@/rules/tagging/follow";
@@ -7,7 +8,6 @@ import { useTables } from "@/state/core/tables";
 import { useSheet, type Step } from "@/state/tagging/sheet";
 import { LastFive } from "./LastFive";
 import { QuickButtons } from "./QuickButtons";
-import { StepLayer } from "./StepLayer";
 
 /** The steps that a tablet asks beside the last five, on its shirts and its pitch. */
 const ON_BOARDS: Step["kind"][] = [
@@ -27,11 +27,11 @@ const Panel = memo(function Panel({ squads, layout }: Props): ReactElement {
   const shows = (step: Step): boolean =>
     step.kind === "rest" || (showsBoth && ON_BOARDS.includes(step.kind));
   return (
-    <StepLayer when={shows} box={list}>
+    <StepLayer when={(_, { step }) => shows(step)} box={list}>
       <View style={styles.head}>
         {quickInList && <QuickButtons width={list.width} tone="light" besideList={showsBoth} />}
       </View>
-      <LastFive squads={squads} width={list.width} shows={shows} />
+      <LastFive squads={squads} width={list.width} />
     </StepLayer>
   );
 });

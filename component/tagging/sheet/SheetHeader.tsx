@@ -1,12 +1,11 @@
 import { memo, useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import { WordButton } from "@/component/tagging/picker/WordButton";
+import { StepLayer } from "@/component/tagging/StepLayer";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import { IconButton } from "@/component/ui/IconButton";
 import type { Squads } from "@/rules/match/squads";
-import { useTables } from "@/state/core/tables";
 import { discardNote } from "@/state/tagging/notes";
 import { chooseDefault, toggleMoving } from "@/state/tagging/picker";
 import { skipQuestion } from "@/state/tagging/questions";
@@ -24,18 +23,23 @@ import {
 } from "@/state/tagging/sheet";
 import { swapPitchEnds } from "@/state/tagging/swapEnds";
 import { discardEvent } from "@/state/tagging/tagging";
+import { useSettled } from "@/state/tagging/watch";
 import { colors, TOUCH } from "@/theme/tokens";
 import { Heading, HEADING_BUTTON } from "./Heading";
 import { headingOf } from "./HeadingOfStep";
-import { StepLayer } from "./StepLayer";
 
-const isAsking = (step: Step): boolean => step.kind !== "rest";
 const hasEntry = (step: Step): boolean =>
   isEventStep(step) || isHalfStep(step) || step.kind === "note";
 const isPlacing = (step: Step): boolean => step.kind === "location";
 const isDefault = (step: Step): boolean => step.kind === "default";
 const takesSquad = (step: Step): boolean => ["player", "default", "booked"].includes(step.kind);
 const goesBack = (step: Step): boolean => ["enters", "card", "move"].includes(step.kind);
+
+/** The header is hidden at rest, and keeps the buttons that the next event will want. */
+const orAtRest =
+  (shows: (step: Step) => boolean) =>
+  (step: Step): boolean =>
+    step.kind === "rest" || shows(step);
 
 /** The room that the step's buttons take on the right. */
 function buttonsWidth(step: Step): number {
@@ -46,9 +50,11 @@ function buttonsWidth(step: Step): number {
 
 function StepHeading({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
-  const step = useSheet((sheet) => sheet.step);
-  const heading = useTables(useShallow((tables) => headingOf(t, tables, step, squads)));
-  const until = useSheet(givesWayAt);
+  const { step, until, ...heading } = useSettled((tables, sheet) => ({
+    ...headingOf(t, tables, sheet.step, squads),
+    step: sheet.step,
+    until: givesWayAt(sheet),
+  }));
   useEffect(() => {
     if (until === undefined) return;
     const timer = setTimeout(closeSheet, until - Date.now());
@@ -81,19 +87,21 @@ export const SheetHeader = memo(function SheetHeader({ squads, layout }: Props):
   // There the strip holds adjectives, and has a Skip of its own.
   const isFull = (step: Step): boolean =>
     !layout.showsBoth && isPassing(step) && step.kind === "adjective";
-  const button = (label: string, onTouch: () => void, testID: string, waits?: boolean) => (
-    <WordButton
-      label={label}
-      width={HEADING_BUTTON}
-      waits={waits}
-      onTouch={onTouch}
-      testID={testID}
-    />
-  );
+  const skips = (step: Step): boolean => isEventStep(step) && !isFull(step);
+  const words = [
+    [isPlacing, styles.second, "tagging.swapEnds", swapPitchEnds, "swap-ends"],
+    [takesSquad, styles.second, "tagging.follow.squads", toggleSquads, "player-more"],
+    [orAtRest(skips), styles.first, "tagging.skip", skipQuestion, "sheet-skip"],
+    [goesBack, styles.first, "common.back", goBack, "sheet-back"],
+    [isDefault, styles.first, "tagging.none", clearDefault, "default-none"],
+  ] as const;
   return (
-    <StepLayer when={isAsking} box={{ ...layout.header, justifyContent: "center" }}>
+    <StepLayer
+      when={(_, { step }) => step.kind !== "rest"}
+      box={{ ...layout.header, justifyContent: "center" }}
+    >
       <StepHeading squads={squads} />
-      <StepLayer when={hasEntry} box={styles.bin}>
+      <StepLayer when={(_, { step }) => orAtRest(hasEntry)(step)} box={styles.bin}>
         <IconButton
           waits
           icon="trash-outline"
@@ -103,22 +111,18 @@ export const SheetHeader = memo(function SheetHeader({ squads, layout }: Props):
           testID="sheet-discard"
         />
       </StepLayer>
-      <StepLayer when={isPlacing} box={styles.second}>
-        {button(t("tagging.swapEnds"), swapPitchEnds, "swap-ends", true)}
-      </StepLayer>
-      <StepLayer when={takesSquad} box={styles.second}>
-        {button(t("tagging.follow.squads"), toggleSquads, "player-more")}
-      </StepLayer>
-      <StepLayer when={(step) => isEventStep(step) && !isFull(step)} box={styles.first}>
-        {button(t("tagging.skip"), skipQuestion, "sheet-skip")}
-      </StepLayer>
-      <StepLayer when={goesBack} box={styles.first}>
-        {button(t("common.back"), goBack, "sheet-back")}
-      </StepLayer>
-      <StepLayer when={isDefault} box={styles.first}>
-        {button(t("tagging.none"), clearDefault, "default-none")}
-      </StepLayer>
-      <StepLayer when={(step) => !isFull(step)} box={styles.close}>
+      {words.map(([shows, box, label, onTouch, testID]) => (
+        <StepLayer key={testID} when={(_, { step }) => shows(step)} box={box}>
+          <WordButton
+            label={t(label)}
+            width={HEADING_BUTTON}
+            waits={onTouch === swapPitchEnds}
+            onTouch={onTouch}
+            testID={testID}
+          />
+        </StepLayer>
+      ))}
+      <StepLayer when={(_, { step }) => !isFull(step)} box={styles.close}>
         <IconButton
           icon="chevron-down"
           label={t("common.close")}
