@@ -1,8 +1,10 @@
 import { z } from "zod";
 import type { Keyed } from "@/rules/core/change";
-import { schemas, type Collection, type MatchEvent } from "@/rules/core/model";
+import { ENTRY_COLLECTIONS } from "@/rules/core/entries";
+import { schemas, type Collection, type Entry, type MatchEvent } from "@/rules/core/model";
 import { withoutSteps } from "@/storage/migrations/eventsOfFormat1";
 import { migrate } from "@/storage/migrations/migrate";
+import { withHandTimes } from "@/storage/migrations/timesOfFormat1";
 import { checkSize, seal, unseal } from "./envelope";
 import { createEventPacker, unpackEvents } from "./eventCodec";
 
@@ -41,7 +43,8 @@ export function checkRows(collection: Collection, found: unknown[], version: num
     ({ id }, at) => typeof id === "number" && id < Number(sound[at - 1]?.id),
   );
   if (misplaced) sound.sort((a, b) => Number(a.id) - Number(b.id));
-  return { rows: sound, setAside };
+  const isUnmarked = version === 1 && ENTRY_COLLECTIONS.some((name) => name === collection);
+  return { rows: isUnmarked ? withHandTimes(sound as Entry[]) : sound, setAside };
 }
 
 /** Turns a collection into its stored value and back. docs/storage.md describes the format. */

@@ -127,6 +127,20 @@ test("entries keep their frames when a correction is undone after more tagging",
     [1, 60_000, 1, 120_000],
   ]);
   expect(await showing()).toEqual(["match-1.mp4", 120_000, false]);
+  await screen.findByText("Undone. 2 entries moved.");
+});
+
+test("a tag before the kickoff is saved as 00:00, and keeps its frame when the kickoff moves", async () => {
+  await openVideo();
+  await tap("video-scout");
+  await tagAt(45_000);
+  expect(await record()).toEqual([[1, 0, 1, 45_000]]);
+  await tap("back", "video-tab-kickoffs");
+  await saveKickoff("1:30");
+  expect(await record()).toEqual([[1, 0, 1, 45_000]]);
+  await saveKickoff("0:40");
+  await answer("confirm");
+  expect(await record()).toEqual([[1, 5000, 1, 45_000]]);
 });
 
 test("in one file whose second half began late, first-half added time stays in the first", async () => {

@@ -6,7 +6,9 @@ import { PushedScreen } from "@/component/frame/PushedScreen";
 import { SetAsideList } from "@/component/safety/SetAsideList";
 import { UnreadableList } from "@/component/safety/UnreadableList";
 import { Button } from "@/component/ui/Button";
+import { selectMatch } from "@/rules/core/currentMatch";
 import { countSetAside, partsOf } from "@/rules/safety/unreadable";
+import { useTables } from "@/state/core/tables";
 import { deleteSetAside, keepSetAside, readAgain, startOver } from "@/state/safety/recovery";
 import { useStartup } from "@/state/startup";
 
@@ -15,6 +17,7 @@ export function UnreadableScreen(): ReactElement {
   const navigation = useNavigation();
   const unreadable = useStartup((startup) => startup.unreadable);
   const setAside = useStartup((startup) => startup.setAside);
+  const isFormat1 = useTables((tables) => selectMatch(tables)?.fromFormat === 1);
   const [busy, setBusy] = useState(false);
   const leave = (): void => navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
 
@@ -34,6 +37,9 @@ export function UnreadableScreen(): ReactElement {
       <PushedScreen title={t("safety.setAside.title")}>
         <SetAsideList setAside={setAside} />
         <Text className="text-body text-ink">{t("safety.setAside.hint")}</Text>
+        {isFormat1 && setAside.events && (
+          <Text className="text-body text-ink">{t("safety.setAside.early")}</Text>
+        )}
         <Button
           label={t("safety.setAside.keep")}
           disabled={busy}

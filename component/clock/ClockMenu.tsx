@@ -14,6 +14,7 @@ import { useShownTime } from "@/state/clock/clock";
 import { changeClock, previewClock, settingTo, type ClockRule } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
 import { closeSheet } from "@/state/tagging/sheet";
+import { Doubts } from "./Doubts";
 import { TimeField } from "./TimeField";
 
 const NUDGES = [-10, -1, 1, 10];
@@ -28,7 +29,7 @@ export function ClockMenu(): ReactElement {
   const ruleOf = (time: TypedTime): ClockRule =>
     settingTo(() => readTypedTime(time, period, format), shift);
   const preview = previewClock(ruleOf(typed));
-  const count = preview instanceof Refusal ? 0 : entriesMovedBy(preview);
+  const count = preview instanceof Refusal ? 0 : entriesMovedBy(useTables.getState(), preview);
 
   function save(time = typed): void {
     setTried(true);
@@ -83,6 +84,7 @@ export function ClockMenu(): ReactElement {
           <Button compact label={t("clock.set")} onPress={() => save()} testID="confirm" />
         </View>
       </View>
+      <Doubts change={preview} />
     </>
   );
 }

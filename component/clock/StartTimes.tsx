@@ -17,6 +17,7 @@ import { FieldRefusal, Refusal } from "@/rules/core/refusal";
 import { formatClock } from "@/rules/core/time";
 import { changeClock, previewClock, timeToDraw, type ClockRule } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
+import { Doubts } from "./Doubts";
 import { Pauses } from "./Pauses";
 import { StartField } from "./StartField";
 
@@ -70,7 +71,7 @@ export function StartTimes({ match, prompted }: Props): ReactElement {
           {!problem && change && clock ? (
             <Text aria-live="polite" className="text-body font-medium text-ink">
               {t("clock.starts.preview", {
-                count: entriesMovedBy(change),
+                count: entriesMovedBy(tables, change),
                 period: periodCode(t, clock.currentPeriod, match),
                 time: formatClock(readingAt(clock, timeToDraw())),
               })}
@@ -78,6 +79,7 @@ export function StartTimes({ match, prompted }: Props): ReactElement {
           ) : (
             <FieldError error={problem && explain(problem)} />
           )}
+          <Doubts change={preview} />
         </View>
       }
     >

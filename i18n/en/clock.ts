@@ -49,8 +49,14 @@ export const clock = {
     set: "Clock at {{time}}.",
     finished: "The match is finished.",
     reopened: "The match is reopened.",
+    undone: "Undone.",
     moved_one: "{{count}} entry moved.",
     moved_other: "{{count, number}} entries moved.",
+  },
+  doubt: {
+    swap: "An earlier version did not record Swap ends. If you used it for this play, its places will be the wrong way round: swap ends in its new period, and turn them.",
+    timedBy:
+      "Version 1.0 did not mark times set by hand or by the video. Those that can be recognised stay; any others move too.",
   },
   prompt: {
     wrongPeriod: "Tagged in the wrong period?",

@@ -82,6 +82,8 @@ export const safety = {
     banner_one: "{{count, number}} damaged record was set aside",
     banner_other: "{{count, number}} damaged records were set aside",
     hint: "They are kept on the phone, but count in no list or figure. Where others needed a damaged team, player, action, grid or match, it was rebuilt from what could be read: check its details.",
+    early:
+      "If an event’s time is damaged, the later events that version 1.0 stored are early by its gap from the event before. Check their times.",
     keep: "Keep them and continue",
     delete: "Delete the damaged records",
     deleteTitle_one: "Delete the damaged record?",

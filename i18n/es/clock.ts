@@ -50,8 +50,14 @@ export const clock = {
     set: "Reloj en {{time}}.",
     finished: "El partido ha finalizado.",
     reopened: "Partido reabierto.",
+    undone: "Deshecho.",
     moved_one: "{{count}} registro movido.",
     moved_other: "{{count, number}} registros movidos.",
+  },
+  doubt: {
+    swap: "Una versión anterior no registraba los cambios de campo. Si cambiaste de campo para estas jugadas, sus ubicaciones quedarán al revés: cambia de campo en su nuevo periodo y gíralas.",
+    timedBy:
+      "La versión 1.0 no marcaba los tiempos puestos a mano o por el vídeo. Los que se han podido reconocer se quedan; los demás también se mueven.",
   },
   prompt: {
     wrongPeriod: "¿Periodo equivocado?",

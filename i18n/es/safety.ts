@@ -88,6 +88,8 @@ export const safety = {
     banner_one: "Se ha apartado {{count, number}} registro dañado",
     banner_other: "Se han apartado {{count, number}} registros dañados",
     hint: "Se conservan en el teléfono, pero no cuentan en ninguna lista ni cifra. Si otros datos necesitaban un equipo, jugador, acción, cuadrícula o partido dañado, se ha reconstruido con lo que se pudo leer: revisa sus datos.",
+    early:
+      "Si el tiempo de un evento está dañado, los eventos posteriores que guardó la versión 1.0 se adelantan tanto como distaba del anterior. Revisa sus tiempos.",
     keep: "Conservarlos y continuar",
     delete: "Eliminar los registros dañados",
     deleteTitle_one: "¿Eliminar el registro dañado?",

@@ -51,8 +51,14 @@ export const clock = {
     set: "Cronometro a {{time}}.",
     finished: "La partita è finita.",
     reopened: "La partita è riaperta.",
+    undone: "Annullato.",
     moved_one: "{{count}} voce spostata.",
     moved_other: "{{count, number}} voci spostate.",
+  },
+  doubt: {
+    swap: "Una versione precedente non registrava l’inversione dei campi. Se li hai invertiti per queste azioni, le posizioni risulteranno al contrario: inverti i campi nel nuovo periodo e girale.",
+    timedBy:
+      "La versione 1.0 non segnava i tempi impostati a mano o dal video. Quelli riconosciuti restano; gli altri si spostano.",
   },
   prompt: {
     wrongPeriod: "Tempo di gioco sbagliato?",

@@ -86,6 +86,8 @@ export const safety = {
     banner_one: "{{count, number}} elemento danneggiato è stato messo da parte",
     banner_other: "{{count, number}} elementi danneggiati sono stati messi da parte",
     hint: "Restano sul telefono, ma non contano in nessun elenco o statistica. Se altri dati avevano bisogno di una squadra, un giocatore, un’azione, una griglia o una partita danneggiati, sono stati ricostruiti da ciò che era leggibile: controllane i dettagli.",
+    early:
+      "Se il tempo di un evento è danneggiato, gli eventi successivi salvati dalla versione 1.0 sono anticipati della sua distanza dal precedente. Controlla i loro tempi.",
     keep: "Conservali e continua",
     delete: "Elimina gli elementi danneggiati",
     deleteTitle_one: "Eliminare l’elemento danneggiato?",

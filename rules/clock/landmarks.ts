@@ -3,7 +3,7 @@ import { findEntry, isEvent, selectEntries } from "@/rules/core/entries";
 import type { Entry, Period, Tables } from "@/rules/core/model";
 import { MINUTE } from "@/rules/core/time";
 import { selectGoals } from "@/rules/match/score";
-import { whenMade } from "./startTimes";
+import { whenMade } from "./moves";
 import { isLive, startOf } from "./timeline";
 import { timelineOf } from "./witnessed";
 

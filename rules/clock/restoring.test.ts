@@ -1,3 +1,4 @@
+import { undoOf } from "@/rules/safety/undo";
 import { Scout } from "@/tests/support/clockPlay";
 import { mendingRestored } from "./restoring";
 
@@ -24,3 +25,39 @@ test.each<[string, (scout: Scout) => unknown]>([
     expect(deleted.tables.events).toEqual(kept.tables.events);
   }
 });
+
+const undoLast = (scout: Scout) => scout.undos.at(-1)!();
+
+test.each<[string, (scout: Scout) => unknown, string]>([
+  ["a shift", (scout) => scout.set(25, true), "1,15"],
+  ["two shifts", (scout) => scout.set(25, true).set(22, true), "1,12"],
+  ["a shift, then a clock set with none", (scout) => scout.set(25, true).set(40), "1,15"],
+  ["new start times, then a clock set", (scout) => scout.began(-5).set(40), "1,15"],
+  ["a shift that was undone", (scout) => undoLast(scout.set(25, true)), "1,10"],
+  ["a shift of the next period", (scout) => scout.choose(2).press().set(15, true), "1,10"],
+])("a period's only entry comes back right after %s", (_, act, time) => {
+  for (const isDeleted of [true, false]) {
+    const scout = new Scout().press().tagAt(10).at(20);
+    const typed = { ...scout.tables.events[0], clockMs: 1000, timedBy: "hand" as const };
+    const change = { events: isDeleted ? { remove: [1] } : { put: [typed] } };
+    const undo = undoOf(scout.tables, change);
+    act(scout.apply(change));
+    expect(scout.apply(undo(scout.tables)).times().join()).toBe(time);
+  }
+});
+
+test.each(["before", "after"])(
+  "an entry deleted %s a shift goes back when that is undone",
+  (when) => {
+    const scout = new Scout().press().tagAt(10).at(20);
+    const deletion = { events: { remove: [1] } };
+    if (when === "after") scout.set(25, true);
+    const restore = undoOf(scout.tables, deletion);
+    scout.apply(deletion);
+    if (when === "after") undoLast(scout);
+    else scout.set(25, true);
+    scout.apply(restore(scout.tables));
+    if (when === "before") undoLast(scout);
+    expect(scout.times()).toEqual([[1, 10]]);
+  },
+);

@@ -79,7 +79,7 @@ const shiftOf =
   ({ period, clockMs }) =>
     period === from ? { period, clockMs: clockMs + byMs } : null;
 const previewRetiming = (tables: Tables, move: Move) =>
-  outcomeOf(() => entriesMovedBy(retime(tables, move)));
+  outcomeOf(() => entriesMovedBy(tables, retime(tables, move)));
 
 const period = fc.constantFrom(...PERIODS);
 const time = fc.integer({ min: 0, max: 70 * MINUTE });

@@ -1,9 +1,18 @@
-import { mergeChanges, type Change } from "@/rules/core/change";
+import { sum } from "d3-array";
+import {
+  applyChange,
+  fieldsChanged,
+  findRow,
+  mergeChanges,
+  type Change,
+} from "@/rules/core/change";
 import { requireMatch } from "@/rules/core/currentMatch";
+import { ENTRY_COLLECTIONS } from "@/rules/core/entries";
 import type { Entry, HalfEntry, Match, MatchEvent, Period, Row, Tables } from "@/rules/core/model";
 import { orient } from "@/rules/core/pitch";
 import { Refusal } from "@/rules/core/refusal";
 import { formatClock, SECOND, type MatchTime } from "@/rules/core/time";
+import { endsOnceMoved } from "@/rules/match/ends";
 import { checkHistory } from "@/rules/match/lineup";
 import { fit, putEntries } from "@/rules/match/recording";
 
@@ -58,10 +67,13 @@ export function retime(
     return rows.flatMap((row) => {
       const to = move(row) ?? row;
       const clockMs = Math.max(0, Math.round(to.clockMs));
+      const earlyMs = row.timedBy === "video" && to.clockMs < 0 ? -to.clockMs : undefined;
       const placed = inPeriod(row, to.period, match, "x" in row ? sawLeft?.(row) : undefined);
-      if (placed === row && clockMs === row.clockMs) return [];
-      if (to.clockMs < 0) early.push({ from: row, byMs: -to.clockMs });
-      return [{ ...placed, clockMs }];
+      if (to === row || (clockMs === row.clockMs && earlyMs === row.earlyMs)) {
+        return placed === row ? [] : [placed];
+      }
+      if (to.clockMs < 0 && row.clockMs > 0) early.push({ from: row, byMs: -to.clockMs });
+      return [{ ...placed, clockMs, ...(earlyMs !== row.earlyMs && { earlyMs }) }];
     });
   }
 
@@ -78,13 +90,22 @@ export function retime(
   return checkHistory(tables, mergeChanges(change, putEntries(tables, lineupChanges)));
 }
 
-/** How many entries a change writes. A note that is being typed is not one yet. */
-export function entriesMovedBy(change: Change): number {
-  const { events, substitutions, bookings, notes, halfEntries } = change;
-  return [events, substitutions, bookings, notes, halfEntries].reduce(
-    (count, patch) => count + (patch?.put?.length ?? 0),
-    0,
-  );
+/** As `retime`, for play that was tagged in the wrong period: a swap of ends made for it goes along. */
+export function retimeWithEnds(tables: Tables, move: Move): Change {
+  const { change, sawLeft } = endsOnceMoved(tables, (event) => (move(event) ?? event).period);
+  return mergeChanges(change, retime(applyChange(tables, change), move, sawLeft));
+}
+
+/** How many entries a change gives another time or place. A note being typed is not one yet. */
+export function entriesMovedBy(tables: Tables, change: Change): number {
+  return sum([...ENTRY_COLLECTIONS, "halfEntries" as const], (name) => {
+    const put: readonly Timed[] = change[name]?.put ?? [];
+    return put.filter((row) =>
+      fieldsChanged(findRow<Timed>(tables[name], row.id) ?? row, row).some((field) =>
+        ["period", "clockMs", "x"].includes(field),
+      ),
+    ).length;
+  });
 }
 
 /**

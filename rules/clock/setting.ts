@@ -1,10 +1,9 @@
 import { mergeChanges, type Change } from "@/rules/core/change";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import type { Tables } from "@/rules/core/model";
-import { required } from "@/rules/core/refusal";
+import { movesUpTo, withRetiming } from "./moves";
 import { reading, readingAt } from "./reading";
 import { retime } from "./retiming";
-import { timeIn, whenMade } from "./startTimes";
 import { eventsIn, spansOf, startFrom, withStarts, type Stop } from "./timeline";
 import { timelineOf } from "./witnessed";
 
@@ -27,17 +26,13 @@ export function setClock(tables: Tables, targetMs: number, shift: boolean, now: 
   const period = match.currentPeriod;
   const clock = reading(match, targetMs, now);
   const byMs = clock.clockMs - readingAt(match, now);
-  const { starts, stops } = timelineOf(tables);
-  const known = { starts, stops: shortened(tables, stops, byMs, now) };
+  const { starts, stops, retimings } = timelineOf(tables);
+  const known = { starts, stops: shortened(tables, stops, byMs, now), retimings };
   const was = spansOf(tables, known).find((span) => span.period === period);
   const isOver = was && was.to < Infinity;
   const at = isOver ? was.from - byMs : startFrom(was?.stops ?? [], period, clock.clockMs, now);
-  const timeline = withStarts(known, { [period]: at });
-  const span = required(spansOf(tables, timeline).find((each) => each.period === period));
-  const madeAt = whenMade(tables);
-  const moved = retime(tables, (timed) => {
-    const made = shift && timed.period === period ? madeAt(timed) : null;
-    return made === null ? null : timeIn(span, timed, made);
-  });
+  const set = withStarts(known, { [period]: at });
+  const timeline = shift ? withRetiming(set, [period], true) : set;
+  const moved = retime(tables, movesUpTo(tables, timeline));
   return mergeChanges(moved, changeMatch(tables, { ...clock, timeline }));
 }

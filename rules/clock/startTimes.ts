@@ -1,14 +1,13 @@
 import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
-import type { Match, Tables } from "@/rules/core/model";
+import { PERIODS, type Match, type Tables } from "@/rules/core/model";
 import { FieldRefusal } from "@/rules/core/refusal";
-import { lengthOf, type MatchTime } from "@/rules/core/time";
-import { endsOnceMoved } from "@/rules/match/ends";
+import { lengthOf } from "@/rules/core/time";
 import { wasPlayed } from "@/rules/match/played";
-import { LEEWAY_MS, retime, type Move, type Timed } from "./retiming";
+import { movesUpTo, withRetiming } from "./moves";
+import { retimeWithEnds } from "./retiming";
 import {
   ended,
-  isLive,
   readingIn,
   spansOf,
   startOf,
@@ -22,54 +21,10 @@ import { timelineOf } from "./witnessed";
 /** What the analyst says: when periods began, and when pauses really ended, by their `from`. */
 export type Mend = { starts: Starts; resumed?: Record<number, number> };
 
-/** The steady time at which an entry was made, if the live clock timed it. */
-export function whenMade(tables: Tables): (timed: Timed) => number | null {
-  const spans = spansOf(tables, timelineOf(tables));
-  return (timed) => {
-    if (!isLive(tables, timed)) return null;
-    if (timed.createdAt !== undefined) return timed.createdAt;
-    // Format 1 kept it only for events.
-    const span = spans.find(({ period }) => period === timed.period);
-    if (!span || timed.clockMs === 0) return null;
-    return span.stops.reduce(
-      (at, { from, to = from }) => (from < at ? at + to - from : at),
-      span.from + timed.clockMs,
-    );
-  };
-}
-
-/** What was entered ahead of kickoff, on a clock at 00:00, stays there. */
-export function timeIn(span: Span, timed: Timed, madeAt: number): MatchTime {
-  const clockMs = readingIn(span, madeAt);
-  return { period: span.period, clockMs: timed.clockMs === 0 ? Math.max(0, clockMs) : clockMs };
-}
-
 export function mendedTimeline(tables: Tables, { starts, resumed = {} }: Mend): Timeline {
   const timeline = withStarts(timelineOf(tables), starts);
   const stops = timeline.stops.map((stop) => ({ ...stop, to: resumed[stop.from] ?? stop.to }));
   return { ...timeline, stops };
-}
-
-/** Only the entries of the periods that were spoken of move, and those that belong in them. */
-export function moveTo(tables: Tables, spans: Span[], isSaid: (period: number) => boolean): Move {
-  const madeAt = whenMade(tables);
-  return (timed) => {
-    const at = madeAt(timed);
-    if (at === null) return null;
-    const own = spans.find(({ period }) => period === timed.period);
-    const span = spans.findLast(({ from }) => from <= at) ?? own;
-    if (!span || !(isSaid(span.period) || isSaid(timed.period))) return null;
-    const endedBy = span.lastStop && span.lastStop.from <= at ? span.lastStop : undefined;
-    if (timed.period < span.period) {
-      // He went back to it from a later period's break.
-      if (endedBy && endedBy.period > timed.period && endedBy.to === undefined) return null;
-    } else if (timed.period > span.period && (endedBy || (own && own.from - at <= LEEWAY_MS))) {
-      const isEvent = "actionTypeId" in timed;
-      if (own) return isEvent ? timeIn(own, timed, at) : { period: own.period, clockMs: 0 };
-      if (timed.clockMs === 0) return null;
-    }
-    return timeIn(span, timed, at);
-  };
 }
 
 /** The clock as it should be at `now`, in the period that began last. */
@@ -88,9 +43,8 @@ function clockIn(match: Match, timeline: Timeline, span: Span, now: number): Par
 
 /** The one mend: what the live clock timed takes its period, time and place from the true starts. */
 export function giveStartTimes(tables: Tables, mend: Mend, now: number): Change {
-  const match = requireMatch(tables);
-  const timeline = { ...mendedTimeline(tables, mend), mendedAt: now };
-  const spans = spansOf(tables, timeline);
+  const given = { ...mendedTimeline(tables, mend), mendedAt: now };
+  const spans = spansOf(tables, given);
   for (const [at, { period, from }] of spans.entries()) {
     if (from > now) throw new FieldRefusal(String(period), "clock.starts.ahead");
     if (from <= (spans[at - 1]?.from ?? -Infinity)) {
@@ -100,11 +54,11 @@ export function giveStartTimes(tables: Tables, mend: Mend, now: number): Change 
   const paused = spans.filter(({ stops }) => stops.some(({ from }) => mend.resumed?.[from]));
   const isSaid = (period: number): boolean =>
     period in mend.starts || paused.some((span) => span.period === period);
-  const move = moveTo(tables, spans, isSaid);
-  const { sawLeft, ...ends } = endsOnceMoved(tables, (event) => (move(event) ?? event).period);
-  const moved = retime(applyChange(tables, changeMatch(tables, ends)), move, sawLeft);
+  const timeline = withRetiming(given, PERIODS.filter(isSaid), false);
+  const moved = retimeWithEnds(tables, movesUpTo(tables, timeline));
 
   const after = applyChange(tables, moved);
+  const match = requireMatch(after);
   const periodsLeft = spans.map((span) => {
     const { period, lastStop, to } = span;
     const left = match.periodsLeft?.find((each) => each.period === period);
@@ -124,8 +78,7 @@ export function giveStartTimes(tables: Tables, mend: Mend, now: number): Change 
   const isAffected = last && !waits && (isSaid(last.period) || isSaid(match.currentPeriod));
   return mergeChanges(
     moved,
-    changeMatch(tables, {
-      ...ends,
+    changeMatch(after, {
       timeline,
       periodsLeft: [...untimed, ...periodsLeft],
       ...(isAffected && clockIn(match, timeline, last, now)),

@@ -5,6 +5,7 @@ import type { Timed } from "./retiming";
 
 export type Timeline = NonNullable<Match["timeline"]>;
 export type Stop = Timeline["stops"][number];
+export type Retiming = NonNullable<Timeline["retimings"]>[number];
 /** When periods began; `null` for one that was not played. */
 export type Starts = Partial<Record<Period, number | null>>;
 

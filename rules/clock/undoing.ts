@@ -1,10 +1,18 @@
-import { fieldsChanged, findRow, mergeChanges, type Change } from "@/rules/core/change";
+import {
+  applyChange,
+  fieldsChanged,
+  findRow,
+  mergeChanges,
+  type Change,
+} from "@/rules/core/change";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import { findEntry } from "@/rules/core/entries";
 import type { MatchEvent, Tables } from "@/rules/core/model";
 import { Refusal } from "@/rules/core/refusal";
+import { movesUpTo } from "./moves";
 import { clockOf, readingAt } from "./reading";
 import { retime, type Move, type Timed } from "./retiming";
+import { timelineOf } from "./witnessed";
 
 /** A change to the clock, the data that it was made to, and the steady time then. */
 export type ClockChange = { before: Tables; change: Change; at: number };
@@ -30,12 +38,14 @@ export function realignWithClock(reverted: Tables, { before, change, at }: Clock
   if (fieldsChanged(clockOf(was), { ...clockOf(is), clockMs, runningSince }).length > 0) {
     throw new Refusal("refusal.changedSince", { part: "matches" });
   }
+  const moveBack = movesUpTo(applyChange(before, change), timelineOf(before));
   const move: Move = (timed) => {
     if ("kind" in timed && findEntry(before, timed.id)) return null;
     const begun = begunAs(before, timed);
     if (begun) return begun;
+    if (timed.timedBy) return null;
     // One from before the change was deleted then, and has been restored.
-    if (timed.timedBy || timed.createdAt === undefined || timed.createdAt < at) return null;
+    if (timed.createdAt === undefined || timed.createdAt < at) return moveBack(timed);
     return { period: was.currentPeriod, clockMs: readingAt(was, timed.createdAt) };
   };
   const then = (change.matches?.put?.[0] ?? was).homeAttacksLeft;

@@ -1,9 +1,12 @@
 import type { Booking, Match } from "@/rules/core/model";
 import { schemas } from "@/rules/core/model";
 import { MINUTE } from "@/rules/core/time";
+import { undoOf } from "@/rules/safety/undo";
 import { migrate } from "@/storage/migrations/migrate";
 import { minute, Scout } from "@/tests/support/clockPlay";
 import { member, sampleMatch } from "@/tests/support/matches";
+import { doubtsAbout } from "./doubts";
+import { giveStartTimes } from "./startTimes";
 import { timelineOf } from "./witnessed";
 
 /** The same match as an earlier format stored it, opened today. */
@@ -11,7 +14,8 @@ function storedBy(version: 1 | 2, scout: Scout, fields: object = {}) {
   const { timeline, periodsLeft, ...match } = scout.match;
   const row = { ...match, ...(version === 2 && { periodsLeft }), ...fields };
   const matches: Match[] = [schemas.matches.parse(migrate("matches", row, version))];
-  return Object.assign(new Scout({ ...scout.tables, matches }), { now: scout.now });
+  const events = scout.tables.events.map((event) => ({ ...event, teamId: match.homeTeamId }));
+  return Object.assign(new Scout({ ...scout.tables, matches, events }), { now: scout.now });
 }
 
 test.each([1, 2] as const)("a match of format %d is mended mid-match, and keeps its pause", (v) => {
@@ -65,4 +69,40 @@ test("tags added to the finished sample give it no start and no pause", () => {
     starts: [],
     stops: [],
   });
+});
+
+const LEFT = { x: 0.125, y: 0.75 };
+const RIGHT = { x: 0.875, y: 0.25 };
+
+test.each<[string, (scout: Scout) => Scout, number[]]>([
+  ["never", (scout) => scout.tag(RIGHT).at(63).tag(LEFT), [2, 4]],
+  ["at kickoff", (scout) => scout.swap().tag(LEFT).at(63).tag(RIGHT), [1, 3]],
+  ["after the break", (scout) => scout.tag(RIGHT).at(63).swap().tag(LEFT), [2, 4]],
+  ["a shot late", (scout) => scout.tag(RIGHT).at(63).tag(LEFT).swap().tag(LEFT), [2, 4]],
+  ["turning the places", (scout) => scout.tag(RIGHT).at(63).swap(true).tag(LEFT), [2, 4]],
+  ["for each half", (scout) => scout.swap().tag(LEFT).at(63).swap().tag(RIGHT), [1, 3]],
+])("the shots of format 2 tell that ends were swapped: %s", (_, play, ends) => {
+  const scout = play(new Scout().press().at(10)).at(70);
+  const old = storedBy(2, scout, { swaps: undefined }).began(0, 62);
+  expect(old.tables.events).toMatchObject(scout.tables.events.map(() => RIGHT));
+  expect(old.match.homeAttacksLeft).toEqual(ends);
+});
+
+test("a place of format 2 that is restored after such a mend is as it was", () => {
+  const scout = new Scout().press().at(10).tag(RIGHT).at(63).swap().tag(LEFT).at(70);
+  const old = storedBy(2, scout, { swaps: undefined });
+  const deletion = { events: { remove: [1] } };
+  const restore = undoOf(old.tables, deletion);
+  old.apply(deletion).began(0, 62);
+  expect(old.apply(restore(old.tables)).tables.events).toMatchObject([RIGHT, RIGHT]);
+});
+
+test("the preview says what an earlier format cannot tell, and only that", () => {
+  const played = (actionTypeId: string) => new Scout().press().at(63).tag(LEFT, { actionTypeId });
+  const doubts = ({ tables, now }: Scout) =>
+    doubtsAbout(tables, giveStartTimes(tables, { starts: { 2: minute(62) } }, now));
+  expect(doubts(played("pass"))).toEqual([]);
+  expect(doubts(storedBy(2, played("shot")))).toEqual([]);
+  expect(doubts(storedBy(2, played("pass")))).toEqual(["clock.doubt.swap"]);
+  expect(doubts(storedBy(1, played("shot")))).toEqual(["clock.doubt.timedBy"]);
 });

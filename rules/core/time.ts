@@ -7,7 +7,7 @@ export type MatchTime = { period: Period; clockMs: number };
 export type Moment = MatchTime & { id?: number };
 
 /** When an entry happened, when it was made by the phone's time, and whether a video timed it. */
-export type Stamp = MatchTime & { createdAt: number; timedBy?: "video" };
+export type Stamp = MatchTime & { createdAt: number; timedBy?: "video"; earlyMs?: number };
 
 export type MatchFormat = Pick<Match, "playedIn" | "periodLengthMin" | "extraLengthMin">;
 

@@ -1,9 +1,10 @@
-import type { Change } from "@/rules/core/change";
+import { findRow, type Change } from "@/rules/core/change";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
 import type { Match, MatchEvent, Period, Tables } from "@/rules/core/model";
 import { locationOf, orient } from "@/rules/core/pitch";
 import { PERIODS } from "@/rules/core/rows/fields";
 import type { MatchFormat } from "@/rules/core/time";
+import { isShot } from "@/rules/library/kinds";
 
 /** `homeAttacksLeft` as it stands up to the period `kept`, and from there on as the format has it. */
 export function endsAfter(
@@ -53,7 +54,45 @@ export function turnLocations(events: readonly MatchEvent[]): Change {
   return { events: { put } };
 }
 
-type Ends = Pick<Match, "homeAttacksLeft" | "swaps">;
+type Swap = NonNullable<Match["swaps"]>[number];
+type PeriodOf = (event: MatchEvent) => Period;
+
+/** The shots among `events` that have a place, and whether each lies in the half that its team attacks. */
+export function shotsAmong(
+  tables: Tables,
+  events: readonly MatchEvent[],
+): { id: number; isRight: boolean }[] {
+  const { homeTeamId } = requireMatch(tables);
+  return events.flatMap(({ id, actionTypeId, teamId, x }) => {
+    if (x === null || !teamId || !isShot(findRow(tables.actionTypes, actionTypeId)?.kind))
+      return [];
+    return { id, isRight: teamId === homeTeamId ? x > 0.5 : x < 0.5 };
+  });
+}
+
+/**
+ * The swaps of ends. Formats 1 and 2 recorded none, but shots that lie right in a period whose ends
+ * are not those of `periodOf` them show that one came before.
+ */
+export function swapsOf(tables: Tables, periodOf: PeriodOf): Swap[] {
+  const { homeAttacksLeft: left, swaps = [], fromFormat } = requireMatch(tables);
+  if (!fromFormat) return swaps;
+  const areMostlyWrong = (shots: { isRight: boolean }[]): boolean =>
+    shots.filter(({ isRight }) => !isRight).length > shots.length / 2;
+  const shown = PERIODS.flatMap((period) => {
+    if (swaps.some((swap) => swap.period === period)) return [];
+    const placed = tables.events.filter((event) => event.period === period && event.x !== null);
+    const turns = (event: MatchEvent): boolean =>
+      left.includes(periodOf(event)) !== left.includes(period);
+    const [leaving, staying] = [placed.filter(turns), placed.filter((event) => !turns(event))];
+    const shots = shotsAmong(tables, leaving);
+    const first = shots.findIndex(({ isRight }) => isRight);
+    if (!leaving[0] || first < 0 || areMostlyWrong(shots.slice(first))) return [];
+    const afterId = shots[first - 1]?.id ?? leaving[0].id - 1;
+    return { period, afterId, turned: areMostlyWrong(shotsAmong(tables, staying)) };
+  });
+  return [...shown, ...swaps];
+}
 
 /**
  * The ends once events have moved to `periodOf` each: a swap belongs to the period of the first place
@@ -61,10 +100,10 @@ type Ends = Pick<Match, "homeAttacksLeft" | "swaps">;
  */
 export function endsOnceMoved(
   tables: Tables,
-  periodOf: (event: MatchEvent) => Period,
-): Ends & { sawLeft: (event: Pick<MatchEvent, "id" | "period">) => boolean } {
+  periodOf: PeriodOf,
+): { change: Change; sawLeft: (event: Pick<MatchEvent, "id" | "period">) => boolean } {
   const { homeAttacksLeft: seen, swaps } = requireMatch(tables);
-  const moved = (swaps ?? []).flatMap((swap) => {
+  const moved = swapsOf(tables, periodOf).flatMap((swap) => {
     const { events } = tables;
     const next = events.find(({ id, x }) => id > swap.afterId && x !== null) ?? events.at(-1);
     const to = next?.period === swap.period ? periodOf(next) : swap.period;
@@ -80,5 +119,6 @@ export function endsOnceMoved(
     if (homeAttacksLeft.includes(to) !== left) homeAttacksLeft = turnedFrom(homeAttacksLeft, to);
   }
   const stay = swaps?.filter((swap) => !moved.some((each) => each.swap === swap));
-  return { homeAttacksLeft, ...(stay && { swaps: stay }), sawLeft };
+  const ends = { homeAttacksLeft, ...(stay && { swaps: stay }) };
+  return { change: moved.length > 0 ? changeMatch(tables, ends) : {}, sawLeft };
 }

@@ -37,7 +37,7 @@ export function clipOf(tables: Tables, entry: Entry): Clip | undefined {
   if (typeof atMs === "string") return undefined;
   const { beforeMs, afterMs } = clipLengthOf(selectSettings(tables));
   const stretch = stretchOf(footage, entry.period);
-  const firstMs = fileAt(footage, stretch?.earliestMs ?? 0)?.startMs ?? 0;
+  const firstMs = fileAt(footage, Math.min(atMs, stretch?.earliestMs ?? 0))?.startMs ?? 0;
   const endMs = stretch && stretch.toMs >= atMs ? stretch.toMs : footage.durationMs;
   return {
     fromMs: Math.max(firstMs, atMs - Math.max(beforeMs, buildUpOf(tables, entry))),

@@ -82,7 +82,8 @@ export function removeFile(tables: Tables, fileId: number): Change {
     return atMs !== undefined && fileAt(footage, atMs) === file;
   }).length;
   // The file shows play, so closing up would give the entries after it times that are wrong.
-  if (count > 0 && entriesMovedBy(change) > 0) throw new Refusal("video.fileInUse", { count });
+  if (count > 0 && entriesMovedBy(tables, change) > 0)
+    throw new Refusal("video.fileInUse", { count });
   return change;
 }
 

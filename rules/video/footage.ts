@@ -143,21 +143,23 @@ export function timeAt(footage: Footage, atMs: number): MatchTime | null {
   return timeIn(stretchAt(footage, atMs + LINING_UP_MS) ?? stretch, atMs);
 }
 
-export type Marked = MatchTime & Pick<Entry, "timedBy">;
+export type Marked = MatchTime & Pick<Entry, "timedBy" | "earlyMs">;
 
 /** Why a moment of the match has no frame. */
 export type Absence = "unsynced" | "before" | "after";
 
 /**
- * The position that shows a moment. One tagged from the video may lie past its period's part of the
+ * The position that shows a moment. One tagged from the video may lie outside its period's part of the
  * reel, and outlasts the clearing of its kickoff.
  */
-export function frameOf(footage: Footage, { period, clockMs, timedBy }: Marked): number | Absence {
+export function frameOf(footage: Footage, marked: Marked): number | Absence {
+  const { period, clockMs, timedBy, earlyMs } = marked;
   const wasSeen = timedBy === "video";
   const stretch = stretchOf(footage, period);
   const anchor = wasSeen ? anchorOf(footage, period) : stretch;
   if (!anchor) return "unsynced";
   const atMs = anchor.kickoffMs + clockMs;
+  if (wasSeen && earlyMs) return atMs < earlyMs ? "before" : atMs - earlyMs;
   if (atMs < (stretch?.earliestMs ?? 0)) return "before";
   return atMs > (stretch && !wasSeen ? stretch.toMs : footage.durationMs) ? "after" : atMs;
 }

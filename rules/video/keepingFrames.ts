@@ -1,4 +1,4 @@
-import { retime, type Move } from "@/rules/clock/retiming";
+import { retimeWithEnds, type Move } from "@/rules/clock/retiming";
 import { mergeChanges, type Change } from "@/rules/core/change";
 import { selectFormat } from "@/rules/core/currentMatch";
 import type { Entry, Tables, VideoAttachment } from "@/rules/core/model";
@@ -37,20 +37,19 @@ export function taggedAt(
 /** Gives each entry that was tagged from the reel the time that its frame has now. */
 export function keepingFrames(before: Footage, after: Footage): Move {
   return (timed) => {
-    const { period, clockMs } = timed;
+    const { period, clockMs, earlyMs = 0 } = timed;
     const wasMs = taggedAt(before, timed);
     const atMs = wasMs === undefined ? undefined : carriedOver(before, after, wasMs);
     const own = anchorOf(after, period);
     if (wasMs === undefined || atMs === undefined || !own) return null;
     const holder = stretchAt(after, atMs) ?? own;
-    const staysOwn = own.sync.cleared || timeAt(after, atMs)?.period === period;
+    const isBeforeKickoff = clockMs === 0 && atMs <= own.kickoffMs;
+    const staysOwn = isBeforeKickoff || own.sync.cleared || timeAt(after, atMs)?.period === period;
     const sameHolder = holder.period === stretchAt(before, wasMs)?.period;
-    const sameKickoff = atMs - own.kickoffMs === clockMs;
+    const sameKickoff = atMs - own.kickoffMs === clockMs - earlyMs;
     if (sameHolder && sameKickoff) return null;
     const home = staysOwn || atMs < holder.kickoffMs ? own : holder;
-    const time = { period: home.period, clockMs: atMs - home.kickoffMs };
-    // A tag made before kickoff was saved as 0, and stays there.
-    return clockMs === 0 && (home !== own || time.clockMs < 0) ? null : time;
+    return { period: home.period, clockMs: atMs - home.kickoffMs };
   };
 }
 
@@ -59,5 +58,5 @@ export function rearrange(tables: Tables, layout: Partial<Layout>): Change {
   const video = required(selectVideo(tables));
   const { files, syncs } = { ...video, ...layout };
   const move = keepingFrames(selectFootage(tables), footageOf(files, syncs, selectFormat(tables)));
-  return mergeChanges(retime(tables, move), changeVideo(video, layout));
+  return mergeChanges(retimeWithEnds(tables, move), changeVideo(video, layout));
 }

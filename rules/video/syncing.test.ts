@@ -4,6 +4,7 @@ import { applyChange, type Change } from "@/rules/core/change";
 import { PERIODS, type Tables } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { MINUTE, SECOND } from "@/rules/core/time";
+import { swapEnds } from "@/rules/match/ends";
 import { undoOf } from "@/rules/safety/undo";
 import { after, emptyMatch, KICKOFF } from "@/tests/support/matches";
 import { tagged } from "@/tests/support/tagged";
@@ -17,7 +18,7 @@ const bothHalves = after(firstHalf, (tables) => setSync(tables, kickoff(2, 64 * 
 const timedBy = "video";
 
 const synced = (tables: Tables, sync: Sync) => after(tables, (now) => resync(now, sync));
-const movedByResync = (tables: Tables, sync: Sync) => entriesMovedBy(resync(tables, sync));
+const movedByResync = (tables: Tables, sync: Sync) => entriesMovedBy(tables, resync(tables, sync));
 
 test.each(["60", " 60 ", "60 s", "60S", "1:00", "01.00", "0:01:00"])("%j is a minute", (typed) => {
   expect(parseOffset(typed)).toBe(MINUTE);
@@ -171,4 +172,24 @@ test("undoing a later kickoff leaves a tag of the kickoff itself at 00:00", () =
   const tables = tagged(firstHalf, { timedBy }, { clockMs: 30 * SECOND, timedBy });
   const correction = resync(tables, kickoff(1, 72 * SECOND));
   expect(after(applyChange(tables, correction), undoOf(tables, correction))).toEqual(tables);
+});
+
+test("a tag that a later kickoff leaves at 00:00 keeps its frame, and gets its time back", () => {
+  const tables = tagged(firstHalf, { clockMs: 4 * SECOND, timedBy });
+  const later = synced(tables, kickoff(1, 70 * SECOND));
+  expect([timesOf(later), framesOf(later)]).toEqual([[[1, 0]], framesOf(tables)]);
+  expect(synced(later, kickoff(1, MINUTE)).events).toEqual(tables.events);
+});
+
+test("places tapped after a swap of ends stay as they move to the second half, and back", () => {
+  const shot = { clockMs: 49 * MINUTE, timedBy, x: 0.875, y: 0.25 } as const;
+  const tables = tagged(
+    after(bothHalves, (now) => swapEnds(now, 1)),
+    shot,
+  );
+  const change = resync(tables, kickoff(2, 48 * MINUTE));
+  const moved = applyChange(tables, change);
+  expect(moved.events).toMatchObject([{ period: 2, x: 0.875 }]);
+  const more = tagged(moved, ...moved.events, { ...shot, period: 2, clockMs: 2 * MINUTE });
+  expect(after(more, undoOf(tables, change)).events).toMatchObject([shot, shot]);
 });

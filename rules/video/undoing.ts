@@ -1,5 +1,6 @@
-import { retime, type Timed } from "@/rules/clock/retiming";
+import { retime, type Move, type Timed } from "@/rules/clock/retiming";
 import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { requireMatch } from "@/rules/core/currentMatch";
 import { selectEntries, findEntry } from "@/rules/core/entries";
 import type { Tables } from "@/rules/core/model";
 import { footageOf, selectFootage, selectVideo, type Footage, type Sync } from "./footage";
@@ -40,9 +41,14 @@ export function keepingFramesOnUndo(before: Tables, tables: Tables, back: Change
   const cleared = clearedSyncs(undone, now, video.syncs);
   const syncs = [...video.syncs, ...cleared];
   const after = footageOf(video.files, syncs, selectFootage(undone).format);
-  const moved = retime(undone, (timed) => {
+  const move: Move = (timed) => {
     if (timed.timedBy !== "video" || (!movesFootage && isAsIn(tables, timed))) return null;
     return keepingFrames(isAsIn(before, timed) ? then : now, after)(timed);
+  };
+  // The ends may go back too, and a place that changes period was tapped by the present ones.
+  const moved = retime(undone, move, (event) => {
+    const leaves = (move(event) ?? event).period !== event.period;
+    return requireMatch(leaves ? tables : undone).homeAttacksLeft.includes(event.period);
   });
   return mergeChanges(back, moved, cleared.length > 0 ? changeVideo(video, { syncs }) : {});
 }

@@ -16,7 +16,7 @@ export type TimeSource = {
   /** The time to show. */
   show(): MatchTime;
   /** The time for an entry made now; `null` if the source must first ask the user something. */
-  stamp(): MatchTime | null;
+  stamp(): Omit<Stamp, "createdAt"> | null;
   /** What the period selector does. */
   switchPeriod(period: Period): void;
 };
@@ -55,7 +55,7 @@ export function stampTime(): Stamp | null {
     return { ...liveTime(now), createdAt: now };
   }
   const [time, createdAt] = [source.stamp(), Date.now()];
-  return time && { period: time.period, clockMs: time.clockMs, createdAt, timedBy: "video" };
+  return time && { ...time, createdAt, timedBy: "video" };
 }
 
 /** Brings the time on screen up to date, and returns the milliseconds until its next second. */

@@ -27,7 +27,7 @@ export function changeClock(rule: ClockRule, outcome: Outcome): boolean {
   if (!change) return false;
   const after = useTables.getState();
   const match = requireMatch(after);
-  const count = entriesMovedBy(change);
+  const count = entriesMovedBy(before, change);
   const reopens = requireMatch(before).status === "finished" && match.status !== "finished";
   const values = {
     period: periodName(i18n.t, match.currentPeriod, match),

@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import { i18n } from "@/i18n";
-import type { Change, Rule } from "@/rules/core/change";
+import { entriesMovedBy } from "@/rules/clock/retiming";
+import { applyChange, difference, type Change, type Rule } from "@/rules/core/change";
 import type { Tables } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import { isDeletion, undoableParts, undoOf } from "@/rules/safety/undo";
@@ -31,9 +32,20 @@ function keepOnly(stays: (recent: RecentChange) => boolean): void {
 /** The one way back. Returns whether it was undone; if not, a toast says why and it stays listed. */
 export function undo(recent: RecentChange): boolean {
   if (!useRecentChanges.getState().changes.includes(recent)) return false;
-  if (!perform(undoOf(recent.before, recent.change, recent.realign))) return false;
+  const tables = useTables.getState();
+  const { before, change, realign } = recent;
+  const back = perform(undoOf(before, change, realign));
+  if (!back) return false;
   keepOnly((other) => other !== recent);
   if (useToast.getState().toast === recent.toast) dismissToast();
+  const count = entriesMovedBy(tables, back);
+  // Moving back only what the change itself moved is no news.
+  if (
+    count > 0 &&
+    count > entriesMovedBy(tables, difference(applyChange(before, change), before))
+  ) {
+    showToast({ text: `${i18n.t("clock.done.undone")} ${i18n.t("clock.done.moved", { count })}` });
+  }
   return true;
 }
 

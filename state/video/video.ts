@@ -82,7 +82,8 @@ export function addFiles(): Promise<void> {
 
 /** How many entries a rule would give other times. */
 function movedBy(rule: Rule): number | Refusal {
-  return outcomeOf(() => entriesMovedBy(rule(useTables.getState())));
+  const tables = useTables.getState();
+  return outcomeOf(() => entriesMovedBy(tables, rule(tables)));
 }
 
 function withMoved(sentences: string[], count: number): string {

@@ -58,9 +58,13 @@ const VIDEO: TimeSource = {
   stamp() {
     const atMs = readPosition();
     const question = questionAt(atMs);
-    if (!question) return timeShownAt(atMs);
-    askForKickoff(question.period);
-    return null;
+    if (question) {
+      askForKickoff(question.period);
+      return null;
+    }
+    const time = timeShownAt(atMs);
+    const { kickoffMs = 0 } = stretchOf(selectFootage(useTables.getState()), time.period) ?? {};
+    return atMs < kickoffMs ? { ...time, earlyMs: kickoffMs - atMs } : time;
   },
 
   switchPeriod(period) {

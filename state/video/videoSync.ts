@@ -1,5 +1,6 @@
 import { i18n } from "@/i18n";
 import { periodName } from "@/i18n/periods";
+import { doubtsAbout } from "@/rules/clock/doubts";
 import { entriesMovedBy } from "@/rules/clock/retiming";
 import type { Rule } from "@/rules/core/change";
 import { selectFormat } from "@/rules/core/currentMatch";
@@ -29,8 +30,8 @@ export function submitCounting(
   rule: Rule,
   say: (moved: number) => string | false,
 ): Promise<Refusal | null> {
-  return submitWithUndo(rule, (_, change) => {
-    const count = entriesMovedBy(change);
+  return submitWithUndo(rule, (before, change) => {
+    const count = entriesMovedBy(before, change);
     const said = say(count);
     return said && count > 0 ? `${i18n.t("video.moved", { count })} ${said}` : said;
   });
@@ -51,20 +52,22 @@ export async function saveSync(sync: Sync): Promise<Refusal | "declined" | null>
 
   const old = anchorOf(footage, sync.period);
   const byMs = old ? syncMs - sync.clockMs - old.kickoffMs : 0;
-  const count = outcomeOf(() => entriesMovedBy(resync(tables, sync)));
-  if (count === 0) return save(setSync);
-  if (count instanceof Refusal) {
+  const change = outcomeOf(() => resync(tables, sync));
+  if (change instanceof Refusal) {
     // A kickoff that stays where it was needs no entry to move, so the toast only says why none did.
-    const refusal = byMs === 0 ? await save(setSync) : count;
-    if (!refusal) showRefusal(count);
+    const refusal = byMs === 0 ? await save(setSync) : change;
+    if (!refusal) showRefusal(change);
     return refusal;
   }
+  const count = entriesMovedBy(tables, change);
+  if (count === 0) return save(resync);
   pause();
+  const doubts = doubtsAbout(tables, change).map((doubt) => i18n.t(doubt));
   const confirmLabel = i18n.t("video.move");
   if (byMs === 0) {
     const agreed = await confirm({
       title: i18n.t("video.crossTitle", { count, period }),
-      message: i18n.t("video.crossMessage"),
+      message: [i18n.t("video.crossMessage"), ...doubts].join(" "),
       confirmLabel,
       cancelLabel: i18n.t("video.leave"),
     });
@@ -74,7 +77,7 @@ export async function saveSync(sync: Sync): Promise<Refusal | "declined" | null>
   const way = i18n.t(byMs > 0 ? "video.later" : "video.earlier", { seconds });
   const agreed = await confirm({
     title: i18n.t("video.shiftTitle", { count }),
-    message: `${way} ${i18n.t("video.shiftMessage")}`,
+    message: [way, i18n.t("video.shiftMessage"), ...doubts].join(" "),
     confirmLabel,
   });
   return agreed ? save(resync) : "declined";

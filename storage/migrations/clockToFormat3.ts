@@ -21,4 +21,6 @@ function withoutOffer(row: OldRow): OldRow {
   return { ...match, periodsLeft: [...others, { period, clockMs, runningAt }] };
 }
 
-export const clockToFormat3: Migration = { matches: withoutOffer };
+export const clockToFormat3: Migration = {
+  matches: (match) => ({ fromFormat: 2, ...withoutOffer(match) }),
+};

@@ -36,6 +36,7 @@ export const toFormat2: Migration = {
   actionTypes: withMarks,
   matches: (match) => ({
     ...match,
+    fromFormat: 1,
     playedIn: "halves",
     extraLengthMin: Math.max(1, Math.round(Number(match.periodLengthMin) / 3)),
   }),

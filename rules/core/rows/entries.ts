@@ -9,6 +9,8 @@ const stamp = {
   createdAt: z.int().optional(),
   /** Left out when the time is the match clock's. */
   timedBy: z.enum(["video", "hand"]).optional(),
+  /** Of a tag from the video that is saved as 00:00: how long before the kickoff its frame is. */
+  earlyMs: millis.optional(),
 };
 /** Entries share one sequence of ids, which is the order in which they were entered. */
 const entry = { id: z.int().min(1), matchId: id, ...stamp };

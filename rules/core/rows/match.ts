@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { id, millis, period, side } from "./fields";
 
+const starts = z.array(z.object({ period, at: z.int() }));
+
 export const matchRows = {
   matches: z.object({
     id,
@@ -31,7 +33,7 @@ export const matchRows = {
     /** What the clock did, in steady time. Until its first change, the entries tell it. */
     timeline: z
       .object({
-        starts: z.array(z.object({ period, at: z.int() })),
+        starts,
         stops: z.array(
           z.object({
             period,
@@ -41,6 +43,10 @@ export const matchRows = {
             switched: z.boolean().optional(),
           }),
         ),
+        /** Each time that the entries of `periods` were timed by `starts`. A shift changes no period. */
+        retimings: z
+          .array(z.object({ periods: z.array(period), starts, isShift: z.boolean() }))
+          .optional(),
         /** Nothing is guessed from the entries made before this. */
         mendedAt: z.int().optional(),
       })
@@ -50,6 +56,8 @@ export const matchRows = {
     /** Each Swap ends: its period, the last event with a place by then, and whether it `turned` those. */
     swaps: z.array(z.object({ period, afterId: z.int(), turned: z.boolean() })).optional(),
     isSample: z.boolean(),
+    /** The earlier format that first stored it. Neither recorded a swap, nor format 1 `timedBy`. */
+    fromFormat: z.literal([1, 2]).optional(),
   }),
   /** The kicks of a shoot-out, in the order taken. They count in no other figure. */
   kicks: z.object({
