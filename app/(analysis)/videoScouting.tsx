@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
-import { usePlayable } from "@/component/video/usePlayable";
+import { useVideoProblem } from "@/component/video/useVideoProblem";
 import { VideoFrame } from "@/component/video/VideoFrame";
 import { VideoTagging } from "@/component/video/VideoTagging";
+import { selectSquads } from "@/rules/match/squads";
+import { useTables } from "@/state/core/tables";
 
 export function VideoScoutingScreen(): ReactElement {
-  const playable = usePlayable();
-  return typeof playable === "string" ? (
-    <VideoFrame problem={playable} />
-  ) : (
-    <VideoTagging {...playable} />
-  );
+  const problem = useVideoProblem();
+  const squads = useTables(selectSquads);
+  return problem || !squads ? <VideoFrame problem={problem} /> : <VideoTagging squads={squads} />;
 }

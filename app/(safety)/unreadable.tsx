@@ -3,8 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { SetAsideList } from "@/component/safety/SetAsideList";
-import { UnreadableList } from "@/component/safety/UnreadableList";
+import { SetAsideCard, UnreadableCards } from "@/component/safety/DamageCards";
 import { Button } from "@/component/ui/Button";
 import { selectMatch } from "@/rules/core/currentMatch";
 import { countSetAside, partsOf } from "@/rules/safety/unreadable";
@@ -15,8 +14,7 @@ import { useStartup } from "@/state/startup";
 export function UnreadableScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unreadable = useStartup((startup) => startup.unreadable);
-  const setAside = useStartup((startup) => startup.setAside);
+  const { unreadable, setAside } = useStartup();
   const isFormat1 = useTables((tables) => selectMatch(tables)?.fromFormat === 1);
   const [busy, setBusy] = useState(false);
   const leave = (): void => navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
@@ -35,7 +33,7 @@ export function UnreadableScreen(): ReactElement {
   if (partsOf(unreadable).length === 0 && countSetAside(setAside) > 0) {
     return (
       <PushedScreen title={t("safety.setAside.title")}>
-        <SetAsideList setAside={setAside} />
+        <SetAsideCard setAside={setAside} />
         <Text className="text-body text-ink">{t("safety.setAside.hint")}</Text>
         {isFormat1 && setAside.events && (
           <Text className="text-body text-ink">{t("safety.setAside.early")}</Text>
@@ -61,7 +59,7 @@ export function UnreadableScreen(): ReactElement {
   return (
     <PushedScreen title={t("safety.title")}>
       <Text className="text-body text-ink">{t("safety.intro")}</Text>
-      <UnreadableList unreadable={unreadable} />
+      <UnreadableCards unreadable={unreadable} />
       <View className="gap-3">
         <Button
           label={t("safety.tryAgain")}

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Field } from "@/component/form/Field";
-import { Pill } from "@/component/ui/Pill";
 import type { Mend } from "@/rules/clock/startTimes";
 import { eventsIn, readingIn, type Span } from "@/rules/clock/timeline";
 import { timelineOf } from "@/rules/clock/witnessed";
@@ -10,6 +8,9 @@ import { selectFormat } from "@/rules/core/currentMatch";
 import { formatClock, lengthOf, MINUTE, SECOND } from "@/rules/core/time";
 import { timeToDraw } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
+import { PillChoice } from "./PillChoice";
+
+const ANSWERS = ["kept", "untilTag", "slip"] as const;
 
 type Props = {
   span: Span;
@@ -33,28 +34,21 @@ export function Pauses({ span, mend, isGuess, onChange }: Props): ReactElement[]
     // Otherwise it is the period's end, unless tagging went on well after it.
     if (!isInPlay && eventsIn(tables, { ...span, from: from + MINUTE / 2 }).length === 0) return [];
     const firstTag = eventsIn(tables, stop)[0]?.createdAt ?? from;
-    const answers = { kept: undefined, ...(firstTag > from && { untilTag: firstTag }), slip: from };
+    const ends = { kept: undefined, untilTag: firstTag, slip: from };
+    const answers = ANSWERS.filter((answer) => answer !== "untilTag" || firstTag > from);
     const label = t(isGuess && resumedAt ? "clock.starts.pauseGuessed" : "clock.starts.pause", {
       time: formatClock(readingIn(span, from)),
       length: formatClock(ms),
     });
     return (
       <Field key={at} label={label}>
-        <View className="flex-row gap-2">
-          {(Object.keys(answers) as (keyof typeof answers)[]).map((answer) => {
-            const end = answers[answer];
-            return (
-              <Pill
-                key={answer}
-                fitted
-                label={t(`clock.starts.${answer}`)}
-                selected={end === resumedAt}
-                onPress={() => onChange(end === undefined ? others : { ...others, [from]: end })}
-                testID={`pause-${at + 1}-${answer}`}
-              />
-            );
-          })}
-        </View>
+        <PillChoice
+          name={`pause-${at + 1}`}
+          values={answers}
+          labelOf={(answer) => t(`clock.starts.${answer}`)}
+          chosen={answers.find((answer) => ends[answer] === resumedAt)}
+          onChoose={(one) => onChange(one === "kept" ? others : { ...others, [from]: ends[one] })}
+        />
       </Field>
     );
   });

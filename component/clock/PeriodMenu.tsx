@@ -3,11 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/component/ui/Button";
+import type { IconName } from "@/component/ui/Icon";
 import { Pill } from "@/component/ui/Pill";
 import { periodName } from "@/i18n/periods";
 import { periodToStart } from "@/rules/clock/clock";
 import { guessMend } from "@/rules/clock/guess";
-import { selectFormat, selectMatch } from "@/rules/core/currentMatch";
+import { selectMatch } from "@/rules/core/currentMatch";
 import { PERIODS, type Period } from "@/rules/core/model";
 import {
   finishMatch,
@@ -21,6 +22,8 @@ import { timeToDraw } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
 import { closeSheet } from "@/state/tagging/sheet";
 
+const HALF_ROW = "grow basis-2/5";
+
 function closing(command: () => unknown): () => void {
   return () => {
     command();
@@ -28,12 +31,15 @@ function closing(command: () => unknown): () => void {
   };
 }
 
+function link(icon: IconName, label: string, testID: string, onPress: () => void): ReactElement {
+  return <Pill icon={icon} label={label} onPress={onPress} className={HALF_ROW} testID={testID} />;
+}
+
 export function PeriodMenu(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const live = useIsLive();
   const match = useTables(selectMatch);
-  const format = useTables(selectFormat);
   const current = useShownTime((time) => time.period);
   if (!match) return null;
   const finished = match.status === "finished";
@@ -53,43 +59,23 @@ export function PeriodMenu(): ReactElement | null {
         {PERIODS.map((period) => (
           <Pill
             key={period}
-            label={periodName(t, period, format)}
+            label={periodName(t, period, match)}
             selected={period === current}
             onPress={() => choose(period)}
-            className="grow basis-2/5"
+            className={HALF_ROW}
             testID={`period-${period}`}
           />
         ))}
-        <Pill
-          label={t("clock.shootout.title")}
-          icon="football-outline"
-          onPress={() => navigation.navigate("Shootout")}
-          className="grow basis-2/5"
-          testID="period-shootout"
-        />
-        <Pill
-          label={t("clock.lineup")}
-          icon="people-outline"
-          onPress={() => navigation.navigate("Lineup")}
-          className="grow basis-2/5"
-          testID="open-lineup"
-        />
-        <Pill
-          label={t("clock.starts.title")}
-          icon="time-outline"
-          onPress={openStartTimes}
-          className="grow basis-2/5"
-          testID="open-start-times"
-        />
-        {live && periodToStart(match) && (
-          <Pill
-            label={t("clock.answer.break")}
-            icon="play"
-            onPress={closing(startClock)}
-            className="grow basis-2/5"
-            testID="play-on"
-          />
+        {link("football-outline", t("clock.shootout.title"), "period-shootout", () =>
+          navigation.navigate("Shootout"),
         )}
+        {link("people-outline", t("clock.lineup"), "open-lineup", () =>
+          navigation.navigate("Lineup"),
+        )}
+        {link("time-outline", t("clock.starts.title"), "open-start-times", openStartTimes)}
+        {live &&
+          periodToStart(match) &&
+          link("play", t("clock.answer.break"), "play-on", closing(startClock))}
       </View>
       <Button
         compact

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { Icon } from "@/component/ui/Icon";
 import { useSize } from "@/component/ui/useSize";
@@ -12,7 +12,7 @@ const CHARACTER_WIDTH = 0.42;
 const CARET = 12;
 
 /** The score on one line, in type as large as fits. */
-export function ScoreLine({ squads }: { squads: Squads }): ReactElement {
+export const ScoreLine = memo(function ScoreLine({ squads }: { squads: Squads }): ReactElement {
   const [room, onLayout] = useSize();
   const text = `${squads.home.team.code} ${useTables(scoreText)} ${squads.away.team.code}`;
   const fits = Math.floor(((room?.width ?? Infinity) - CARET) / (text.length * CHARACTER_WIDTH));
@@ -30,7 +30,7 @@ export function ScoreLine({ squads }: { squads: Squads }): ReactElement {
       <Icon name="caret-down" size={CARET} color={colors.white} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   room: { flexDirection: "row", alignItems: "center" },

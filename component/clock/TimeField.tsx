@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { TIME_KEYBOARD } from "@/component/form/keyboards";
 import { TextField, type TextFieldProps } from "@/component/form/TextField";
-import { Pill } from "@/component/ui/Pill";
 import { periodName } from "@/i18n/periods";
 import { READINGS, readingsOf, type TypedTime } from "@/rules/clock/typedTime";
 import { selectFormat } from "@/rules/core/currentMatch";
@@ -11,6 +10,7 @@ import type { Period } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { formatMinute } from "@/rules/core/time";
 import { useTables } from "@/state/core/tables";
+import { PillChoice } from "./PillChoice";
 
 const LONGEST_TEXT = 12;
 
@@ -48,18 +48,13 @@ export function TimeField(props: Props): ReactElement {
         {...input}
       />
       {readings && readings.match !== null && (
-        <View className="flex-row gap-2">
-          {READINGS.map((reading) => (
-            <Pill
-              key={reading}
-              label={t(`clock.reading.${reading}`, { minute: minuteAt(readings[reading] ?? 0) })}
-              selected={value.reading === reading}
-              onPress={() => onChange({ ...value, reading })}
-              fitted
-              testID={`time-as-${reading}`}
-            />
-          ))}
-        </View>
+        <PillChoice
+          name="time-as"
+          values={READINGS}
+          labelOf={(one) => t(`clock.reading.${one}`, { minute: minuteAt(readings[one] ?? 0) })}
+          chosen={value.reading}
+          onChoose={(reading) => onChange({ ...value, reading })}
+        />
       )}
       {clockMs !== null && !input.error && (
         <Text testID={minuteTestID} className="text-caption text-muted">

@@ -35,26 +35,14 @@ function Notice({ count, onLeave }: { count: number; onLeave?: () => void }): Re
           onPress={() => void retryNow()}
           testID="unsaved-retry"
         />
-
-        {onLeave ? (
-          <Button
-            compact
-            grow
-            tone="outline"
-            label={t("common.goHome")}
-            onPress={onLeave}
-            testID="unsaved-leave"
-          />
-        ) : (
-          <Button
-            compact
-            grow
-            tone="outline"
-            label={t("common.discard")}
-            onPress={() => void discardUnsaved()}
-            testID="unsaved-discard"
-          />
-        )}
+        <Button
+          compact
+          grow
+          tone="outline"
+          label={t(onLeave ? "common.goHome" : "common.discard")}
+          onPress={onLeave ?? (() => void discardUnsaved())}
+          testID={onLeave ? "unsaved-leave" : "unsaved-discard"}
+        />
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ import { explain } from "@/i18n";
 import { formatClock, SECOND } from "@/rules/core/time";
 import { attachVideo, reattach, useAttaching } from "@/state/video/video";
 import { colors, STEADY_DIGITS } from "@/theme/tokens";
-import type { VideoProblem } from "./usePlayable";
+import type { VideoProblem } from "./useVideoProblem";
 
 const MEGABYTE = 1_000_000;
 

@@ -5,26 +5,36 @@ import { Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { entryDetail, entryTitle } from "@/i18n/describe";
+import { selectFormat } from "@/rules/core/currentMatch";
+import type { Entry } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
 import { formatMinute } from "@/rules/core/time";
+import { selectSquads } from "@/rules/match/squads";
 import { clipWith, entryAt, type Clip } from "@/rules/video/clips";
+import { selectFootage } from "@/rules/video/footage";
 import { useTables } from "@/state/core/tables";
 import { toggleStar } from "@/state/tagging/stars";
 import { goToClip, selectClips, toggleRepeat, useWatching } from "@/state/video/clips";
 import { usePlayback } from "@/state/video/playback";
 import { colors } from "@/theme/tokens";
 import { PlayerButton } from "./PlayerButton";
-import type { Playable } from "./usePlayable";
 
-type Props = Pick<Playable, "footage" | "squads"> & { clip: Clip };
+type Props = { clip: Clip };
+
+function useEntryAtPlayhead(clip: Clip): Entry {
+  const footage = useTables(selectFootage);
+  return usePlayback(({ atMs }) => entryAt(footage, clip, atMs));
+}
 
 /** Which clip this is, and the entry at the playhead, which a tap opens for correction. */
-function Caption({ clip, footage, squads }: Props): ReactElement {
+function Caption({ clip }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const selection = useWatching((watching) => watching.selection);
-  const clips = useTables((tables) => selectClips(tables, selection));
-  const actions = useTables((tables) => tables.actionTypes);
-  const entry = usePlayback(({ atMs }) => entryAt(footage, clip, atMs));
+  const tables = useTables();
+  const clips = selectClips(tables, selection);
+  const squads = required(selectSquads(tables));
+  const entry = useEntryAtPlayhead(clip);
   const listed = clipWith(clips, entry.id);
   const number = listed && clips.indexOf(listed) + 1;
   return (
@@ -45,10 +55,10 @@ function Caption({ clip, footage, squads }: Props): ReactElement {
             className="text-sky"
             testID="clip-number"
           >{`${number ?? "–"}/${clips.length}`}</Text>
-          {` ${entryTitle(t, entry, actions)}`}
+          {` ${entryTitle(t, entry, tables.actionTypes)}`}
         </Text>
         <Text numberOfLines={1} maxFontSizeMultiplier={1.1} className="text-fine text-white">
-          {`${formatMinute(entry, footage.format)} ${entryDetail(t, entry, squads)}`}
+          {`${formatMinute(entry, selectFormat(tables))} ${entryDetail(t, entry, squads)}`}
         </Text>
       </View>
       <Icon name="pencil" size={16} color={colors.sky} />
@@ -57,9 +67,9 @@ function Caption({ clip, footage, squads }: Props): ReactElement {
 }
 
 /** Over the picture: the star of the entry at the playhead, and its line of text. */
-export function ClipOverlay({ clip, footage, large }: Props & { large?: boolean }): ReactElement {
+export function ClipOverlay({ clip, large }: Props & { large?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const entry = usePlayback(({ atMs }) => entryAt(footage, clip, atMs));
+  const entry = useEntryAtPlayhead(clip);
   return (
     <>
       {entry.caption && (
@@ -89,26 +99,22 @@ export function ClipOverlay({ clip, footage, large }: Props & { large?: boolean 
 }
 
 /** The controls of the clips being watched, to go in a row. */
-export function ClipBar({ onStop, ...props }: Props & { onStop: () => void }): ReactElement {
+export function ClipBar({ clip, onStop }: Props & { onStop: () => void }): ReactElement {
   const { t } = useTranslation();
   const repeats = useWatching((watching) => watching.repeats);
   return (
     <>
-      <Caption {...props} />
-      <PlayerButton
-        icon="play-skip-back"
-        label={t("video.previousClip")}
-        repeats
-        onTouch={() => goToClip("previous")}
-        testID="clip-previous"
-      />
-      <PlayerButton
-        icon="play-skip-forward"
-        label={t("video.nextClip")}
-        repeats
-        onTouch={() => goToClip("next")}
-        testID="clip-next"
-      />
+      <Caption clip={clip} />
+      {(["previous", "next"] as const).map((way) => (
+        <PlayerButton
+          key={way}
+          icon={way === "next" ? "play-skip-forward" : "play-skip-back"}
+          label={t(`video.${way}Clip`)}
+          repeats
+          onTouch={() => goToClip(way)}
+          testID={`clip-${way}`}
+        />
+      ))}
       <PlayerButton
         icon="repeat"
         text={repeats ? "1" : undefined}

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { Pill } from "@/component/ui/Pill";
+import { PillChoice } from "@/component/clock/PillChoice";
 import { STILL_IF_IT_FITS } from "@/component/ui/ScrollView";
 import { periodCode, periodName } from "@/i18n/periods";
 import { PERIODS, type Period } from "@/rules/core/model";
@@ -19,30 +19,16 @@ type Props = {
   ref: Ref<SyncFieldsHandle>;
 };
 
-function PeriodPill({
-  footage,
-  period,
-  ...pill
-}: Pick<Props, "footage" | "period"> & { selected: boolean; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const { format } = footage;
+/** A period's kickoff as a time of the reel, which is negative if the recording began late. */
+function kickoffTime(footage: Footage, period: Period): string | undefined {
   const stretch = stretchOf(footage, period);
-  const time =
-    stretch && (stretch.kickoffMs < 0 ? "−" : "") + formatClock(Math.abs(stretch.kickoffMs));
-  return (
-    <Pill
-      label={`${periodCode(t, period, format)}\n${time ?? "–"}`}
-      spoken={`${periodName(t, period, format)}, ${time ?? t("video.notSynced")}`}
-      fitted
-      testID={`kickoff-${period}`}
-      {...pill}
-    />
-  );
+  return stretch && (stretch.kickoffMs < 0 ? "−" : "") + formatClock(Math.abs(stretch.kickoffMs));
 }
 
 /** Where each period is on the reel. */
 export function KickoffForm({ footage, period, onPeriod, onAddFile, ref }: Props): ReactElement {
   const { t } = useTranslation();
+  const { format } = footage;
   return (
     <KeyboardAwareScrollView
       {...STILL_IF_IT_FITS}
@@ -50,17 +36,16 @@ export function KickoffForm({ footage, period, onPeriod, onAddFile, ref }: Props
       keyboardShouldPersistTaps="handled"
     >
       <View className="gap-2 pb-32">
-        <View className="flex-row gap-1.5">
-          {PERIODS.map((choice) => (
-            <PeriodPill
-              key={choice}
-              footage={footage}
-              period={choice}
-              selected={choice === period}
-              onPress={() => onPeriod(choice)}
-            />
-          ))}
-        </View>
+        <PillChoice
+          name="kickoff"
+          values={PERIODS}
+          labelOf={(one) => `${periodCode(t, one, format)}\n${kickoffTime(footage, one) ?? "–"}`}
+          spokenOf={(one) =>
+            `${periodName(t, one, format)}, ${kickoffTime(footage, one) ?? t("video.notSynced")}`
+          }
+          chosen={period}
+          onChoose={onPeriod}
+        />
         <SyncFields key={period} ref={ref} footage={footage} period={period} />
         <Text className="pt-2 text-caption text-muted">{t("video.filesHint")}</Text>
         <AddFilesPill onPress={onAddFile} />

@@ -7,7 +7,9 @@ import { IconButton } from "@/component/ui/IconButton";
 import { ScrollView } from "@/component/ui/ScrollView";
 import { periodName } from "@/i18n/periods";
 import { SECOND } from "@/rules/core/time";
+import { selectFootage } from "@/rules/video/footage";
 import { isInAddedTime } from "@/rules/video/missingSync";
+import { useTables } from "@/state/core/tables";
 import { usePlayback } from "@/state/video/playback";
 import { dismissKickoffQuestion, type KickoffWanted } from "@/state/video/videoClock";
 import { markKickoff, markStart } from "@/state/video/videoSync";
@@ -26,13 +28,15 @@ const HINTS = {
   lateStart: "video.startHint",
 } as const;
 
-type Props = KickoffWanted & { finder: FinderProps };
-
 /** It has the controls that the answer is found with, and needs the height of three buttons. */
-export function KickoffQuestion({ period, sign, finder }: Props): ReactElement {
+export function KickoffQuestion({
+  period,
+  sign,
+  scrubber,
+}: KickoffWanted & FinderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { footage } = finder;
+  const footage = useTables(selectFootage);
   const late = sign === "lateStart";
   const ranLong = usePlayback(({ atMs }) => sign !== "chosen" && isInAddedTime(footage, atMs));
   const otherwise = sign === "beforeLater" ? "video.notInVideo" : "common.cancel";
@@ -57,8 +61,8 @@ export function KickoffQuestion({ period, sign, finder }: Props): ReactElement {
       className="flex-1 justify-evenly px-1"
       testID="kickoff-question"
     >
-      {finder.scrubber && text}
-      <FrameFinder {...finder}>{!finder.scrubber && text}</FrameFinder>
+      {scrubber && text}
+      <FrameFinder scrubber={scrubber}>{!scrubber && text}</FrameFinder>
       <View className="flex-row gap-1.5">
         <IconButton
           icon="ellipsis-horizontal"

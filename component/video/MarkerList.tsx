@@ -11,20 +11,20 @@ import { List } from "@/component/ui/List";
 import type { Entry, Period } from "@/rules/core/model";
 import { SECOND } from "@/rules/core/time";
 import { isNarrowed, select } from "@/rules/log/selection";
-import { frameOf } from "@/rules/video/footage";
+import type { Squads } from "@/rules/match/squads";
+import { frameOf, type Footage } from "@/rules/video/footage";
 import { nearestMarker } from "@/rules/video/markers";
 import { useTables } from "@/state/core/tables";
 import { useSelection } from "@/state/log/selection";
 import { showEntry, useWatching } from "@/state/video/clips";
 import { readPosition, usePlayback } from "@/state/video/playback";
 import { colors } from "@/theme/tokens";
-import type { Playable } from "./usePlayable";
 
 /** For how long after its moment a marker shows as the one that is playing. */
 const CURRENT_MS = 3 * SECOND;
 const MOST_SCROLLS = 5;
 
-type Shared = Pick<Playable, "footage" | "squads"> & { onUnsynced: (period: Period) => void };
+type Shared = { footage: Footage; squads: Squads; onUnsynced: (period: Period) => void };
 
 const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElement {
   const { entry, footage, squads, onUnsynced } = props;
@@ -68,12 +68,10 @@ const Marker = memo(function Marker(props: Shared & { entry: Entry }): ReactElem
 });
 
 export type MarkerListHandle = { showPlayhead(): void };
+type Props = Shared & { ref: Ref<MarkerListHandle> };
 
 /** The selected entries in match order. However close they lie, each has its own row. */
-export function MarkerList({
-  ref,
-  ...shared
-}: Shared & { ref: Ref<MarkerListHandle> }): ReactElement {
+export function MarkerList({ ref, ...shared }: Props): ReactElement {
   const { t } = useTranslation();
   const selection = useSelection();
   const entries = useTables((tables) => select(tables, selection));

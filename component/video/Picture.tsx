@@ -4,38 +4,15 @@ import { memo, useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TouchDown } from "@/component/touch/TouchDown";
-import { drivePlayer } from "@/device/videoPlayer";
+import { locateCopy } from "@/device/videoFiles";
 import { togglePlaying } from "@/state/video/clips";
-import {
-  connectPlayer,
-  reportEnd,
-  reportPlaying,
-  reportProgress,
-  timeInFile,
-} from "@/state/video/playback";
+import { connectPlayer, useShownCopy } from "@/state/video/playback";
 import { colors } from "@/theme/tokens";
-import type { Playable } from "./usePlayable";
 
-type Props = Pick<Playable, "localUri" | "uri" | "onFailure">;
-
-const Surface = memo(function Surface({ localUri, uri, onFailure }: Props): ReactElement {
-  const native = useVideoPlayer(uri);
-
+const Surface = memo(function Surface({ localUri }: { localUri: string }): ReactElement {
+  const native = useVideoPlayer(locateCopy(localUri));
   // A layout effect, because it must end before the hook above releases the player.
-  useLayoutEffect(() => {
-    const player = drivePlayer(native, timeInFile(), {
-      onProgress: (ms) => reportProgress(localUri, ms),
-      onPlaying: (playing) => reportPlaying(localUri, playing),
-      onEnded: () => reportEnd(localUri),
-      onFailure: () => onFailure(uri),
-    });
-    const disconnect = connectPlayer(localUri, player);
-    return () => {
-      disconnect();
-      player.stop();
-    };
-  }, [native, localUri, uri, onFailure]);
-
+  useLayoutEffect(() => connectPlayer(localUri, native), [localUri, native]);
   return (
     <VideoView
       player={native}
@@ -52,8 +29,9 @@ const Surface = memo(function Surface({ localUri, uri, onFailure }: Props): Reac
  * The video, in the room that it is given. A tap anywhere on it plays or pauses. Only the screen in
  * front holds a player.
  */
-export function Picture({ localUri, uri, onFailure }: Props): ReactElement {
+export function Picture(): ReactElement {
   const { t } = useTranslation();
+  const localUri = useShownCopy();
   const focused = useIsFocused();
   return (
     <TouchDown
@@ -63,7 +41,7 @@ export function Picture({ localUri, uri, onFailure }: Props): ReactElement {
       testID="video-picture"
     >
       <View pointerEvents="none" style={styles.fill}>
-        {focused && <Surface key={uri} localUri={localUri} uri={uri} onFailure={onFailure} />}
+        {focused && localUri && <Surface key={localUri} localUri={localUri} />}
       </View>
     </TouchDown>
   );

@@ -1,25 +1,17 @@
 import type { ReactElement } from "react";
+import type { Acting } from "@/component/touch/Control";
 import { Chip } from "@/component/ui/Chip";
 import type { IconName } from "@/component/ui/Icon";
 import { colors, TOUCH } from "@/theme/tokens";
 
 const TONES = {
-  plain: { fill: colors.dusk, ink: colors.white },
-  lit: { fill: colors.sky, ink: colors.night },
-  running: { fill: colors.primary, ink: colors.white },
-  stopped: { fill: colors.amber, ink: colors.night },
+  plain: colors.dusk,
+  lit: colors.sky,
+  running: colors.primary,
+  stopped: colors.amber,
 };
 
-type Props = {
-  label: string;
-  onTouch: () => void;
-  icon?: IconName;
-  text?: string;
-  tone?: keyof typeof TONES;
-  waits?: boolean;
-  repeats?: boolean;
-  testID: string;
-};
+type Props = Acting & { label: string; icon?: IconName; text?: string; tone?: keyof typeof TONES };
 
 /** A control on the player's dark ground. It works while another finger rests on the screen. */
 export function PlayerButton(props: Props): ReactElement {
@@ -29,7 +21,7 @@ export function PlayerButton(props: Props): ReactElement {
   return (
     <Chip
       {...touch}
-      {...TONES[tone]}
+      fill={TONES[tone]}
       text={text}
       spoken={spoken}
       lead={icon}

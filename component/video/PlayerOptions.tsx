@@ -7,37 +7,31 @@ import { useTables } from "@/state/core/tables";
 import { selectPausesToAsk, setPausesToAsk } from "@/state/video/videoClock";
 import { Scrubber } from "./Scrubber";
 import { SpeedButtons, StepButton } from "./Transport";
-import type { Playable } from "./usePlayable";
 
 /** `scrubber` is for a screen with no room for one beside the picture. */
-export type FinderProps = Playable & { scrubber: boolean };
+export type FinderProps = { scrubber: boolean };
 
 /** The controls for finding one frame. `children` lies between the steps. */
-export function FrameFinder({
-  scrubber,
-  children,
-  ...playable
-}: PropsWithChildren<FinderProps>): ReactElement {
+export function FrameFinder({ scrubber, children }: PropsWithChildren<FinderProps>): ReactElement {
   return (
     <View className="shrink flex-row items-center justify-center gap-1">
       <StepButton way="back" />
-      {scrubber && <Scrubber {...playable} />}
+      {scrubber && <Scrubber />}
       {children}
       <StepButton way="forward" />
     </View>
   );
 }
 
+type Props = FinderProps & { onClose: () => void };
+
 /** The player's lesser controls, which stand in the grid's place while they are open. */
-export function PlayerOptions({
-  onClose,
-  ...finder
-}: FinderProps & { onClose: () => void }): ReactElement {
+export function PlayerOptions({ scrubber, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const pausesToAsk = useTables(selectPausesToAsk);
   return (
     <View className="flex-1 justify-evenly px-1">
-      <FrameFinder {...finder} />
+      <FrameFinder scrubber={scrubber} />
       <View className="flex-row justify-evenly">
         <SpeedButtons />
       </View>

@@ -9,8 +9,10 @@ import { Pill } from "@/component/ui/Pill";
 import { ScrollView } from "@/component/ui/ScrollView";
 import { ViewTabs } from "@/component/ui/ViewTabs";
 import type { Period } from "@/rules/core/model";
-import { stretchAt } from "@/rules/video/footage";
+import { selectSquads } from "@/rules/match/squads";
+import { selectFootage, stretchAt, type Footage } from "@/rules/video/footage";
 import { periodToSync } from "@/rules/video/missingSync";
+import { useTables } from "@/state/core/tables";
 import { stopWatching, watchClips } from "@/state/video/clips";
 import { readPosition } from "@/state/video/playback";
 import { addFiles } from "@/state/video/video";
@@ -21,7 +23,6 @@ import { KickoffForm } from "./KickoffForm";
 import { MarkerList, type MarkerListHandle } from "./MarkerList";
 import { ReviewPlayer } from "./ReviewPlayer";
 import type { SyncFieldsHandle } from "./SyncFields";
-import type { Playable } from "./usePlayable";
 import { WatchRow } from "./WatchRow";
 
 /** `watch` plays the clips of the selection at once; `sync` opens on a period's kickoff. */
@@ -33,20 +34,20 @@ const TABS = ["markers", "kickoffs", "files"] as const;
 type Panel = "markers" | "files" | Period;
 
 /** A frame that seems to show a period with no kickoff needs one before anything else. */
-function firstPanel({ footage }: Playable, purpose?: Purpose): Panel {
+function firstPanel(footage: Footage, purpose?: Purpose): Panel {
   if (purpose?.watch && footage.stretches.length > 0) return "markers";
   return purpose?.sync ?? periodToSync(footage, readPosition()) ?? "markers";
 }
 
 /** Does what the screen was opened for, once, and holds the panel that shows. */
-function usePanel(playable: Playable, purpose?: Purpose): [Panel, (panel: Panel) => void] {
+function usePanel(footage: Footage, purpose?: Purpose): [Panel, (panel: Panel) => void] {
   const navigation = useNavigation();
-  const [panel, setPanel] = useState(() => firstPanel(playable, purpose));
+  const [panel, setPanel] = useState(() => firstPanel(footage, purpose));
   const [seen, setSeen] = useState(purpose);
   const isNew = Boolean(purpose?.watch ?? purpose?.sync);
   if (purpose !== seen) {
     setSeen(purpose);
-    if (isNew) setPanel(firstPanel(playable, purpose));
+    if (isNew) setPanel(firstPanel(footage, purpose));
   }
   useEffect(() => {
     if (purpose?.watch) watchClips();
@@ -56,20 +57,15 @@ function usePanel(playable: Playable, purpose?: Purpose): [Panel, (panel: Panel)
 }
 
 /** The player, and under it (or beside it, in landscape) the markers, kickoffs or files. */
-export function Review({
-  playable,
-  purpose,
-}: {
-  playable: Playable;
-  purpose?: Purpose;
-}): ReactElement {
-  const { footage, squads } = playable;
+export function Review({ purpose }: { purpose?: Purpose }): ReactElement {
+  const footage = useTables(selectFootage);
+  const squads = useTables(selectSquads);
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Hidden behind the tagging screen, the markers would still be sorted and redrawn at every tag.
   const focused = useIsFocused();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
-  const [panel, setPanel] = usePanel(playable, purpose);
+  const [panel, setPanel] = usePanel(footage, purpose);
   const list = useRef<MarkerListHandle>(null);
   const fields = useRef<SyncFieldsHandle>(null);
   // On a tablet the page is too narrow for two columns to give the larger picture.
@@ -106,7 +102,7 @@ export function Review({
   return (
     <View className={`flex-1 ${wide ? "flex-row pl-4" : "gap-2"}`}>
       <View className={wide ? "min-w-[316px] flex-1 pb-2" : upright}>
-        {focused && <ReviewPlayer {...playable} onScrubbed={() => list.current?.showPlayhead()} />}
+        {focused && <ReviewPlayer onScrubbed={() => list.current?.showPlayhead()} />}
       </View>
       <View className="flex-1 gap-1.5 px-4">
         <View className="flex-row items-center gap-3">
@@ -143,7 +139,7 @@ export function Review({
             onAddFile={() => afterSaving(() => void addFiles())}
           />
         )}
-        {panel === "markers" && focused && (
+        {panel === "markers" && focused && squads && (
           <>
             <View className="-mx-4">
               <FilterBar compact />

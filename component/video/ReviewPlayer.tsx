@@ -3,8 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ToastPlace } from "@/component/frame/ToastPlace";
-import { select } from "@/rules/log/selection";
-import { useSelection } from "@/state/log/selection";
 import { stopWatching, useWatching } from "@/state/video/clips";
 import { keepPlaying } from "@/state/video/playback";
 import { ClipBar, ClipOverlay } from "./ClipBar";
@@ -12,16 +10,13 @@ import { Picture } from "./Picture";
 import { PlayerButton } from "./PlayerButton";
 import { SeekBar } from "./SeekBar";
 import { Transport } from "./Transport";
-import type { Playable } from "./usePlayable";
 
-type Props = Playable & { full?: boolean; onScrubbed?: () => void; onStop?: () => void };
+type Props = { full?: boolean; onScrubbed?: () => void; onStop?: () => void };
 
 /** The picture with its controls under it, in one row or two. It gives up height before they do. */
-export function ReviewPlayer(props: Props): ReactElement {
-  const { full, onScrubbed, onStop = stopWatching, ...playable } = props;
+export function ReviewPlayer({ full, onScrubbed, onStop = stopWatching }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const selection = useSelection();
   const clip = useWatching((watching) => watching.clip);
 
   function resize(): void {
@@ -36,8 +31,8 @@ export function ReviewPlayer(props: Props): ReactElement {
         className={full ? "flex-1" : "aspect-video w-full shrink self-center"}
         testID="video-stage"
       >
-        <Picture {...playable} />
-        {clip && <ClipOverlay {...playable} clip={clip} large={full} />}
+        <Picture />
+        {clip && <ClipOverlay clip={clip} large={full} />}
         {full && (
           <View pointerEvents="box-none" className="absolute left-2 right-14 top-1 h-11">
             <ToastPlace />
@@ -46,15 +41,7 @@ export function ReviewPlayer(props: Props): ReactElement {
       </View>
       <View className="flex-row flex-wrap px-1">
         <View className="grow-[4] basis-[308px] flex-row items-center">
-          {clip ? (
-            <ClipBar {...playable} clip={clip} onStop={onStop} />
-          ) : (
-            <SeekBar
-              {...playable}
-              marks={(tables) => select(tables, selection)}
-              onScrubbed={onScrubbed}
-            />
-          )}
+          {clip ? <ClipBar clip={clip} onStop={onStop} /> : <SeekBar onScrubbed={onScrubbed} />}
         </View>
         <Transport>
           <PlayerButton

@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
 import { asSlider } from "@/component/touch/activation";
+import { useSize } from "@/component/ui/useSize";
 import type { Tables } from "@/rules/core/model";
 import { formatClock, MINUTE, SECOND } from "@/rules/core/time";
-import type { Marked } from "@/rules/video/footage";
+import { selectFootage, type Marked } from "@/rules/video/footage";
 import { markedSlices, nearestMarker } from "@/rules/video/markers";
 import { useTables } from "@/state/core/tables";
 import { seekTo, skipBy, usePlayback } from "@/state/video/playback";
 import { colors, TOUCH } from "@/theme/tokens";
 import { SKIP_MS } from "./Transport";
-import type { Playable } from "./usePlayable";
 
 const SLICES = 360;
 const LULL_MS = 800;
@@ -20,14 +20,16 @@ const KNOB = { width: 12, height: 20 };
 /** How far from a marker a tap still means it. */
 const REACH = 12;
 
-type Shown = Pick<Playable, "footage">;
+/** Picks the moments to mark. */
+type Marks = (tables: Tables) => readonly Marked[];
 
 /** The seams of the files, and all the markers as one path, no longer for 10,000 than for 360. */
-const Markers = memo(function Markers(props: Shown & { moments: readonly Marked[] }): ReactElement {
-  const path = markedSlices(props.footage, props.moments, SLICES)
+const Markers = memo(function Markers({ moments }: { moments: readonly Marked[] }): ReactElement {
+  const footage = useTables(selectFootage);
+  const path = markedSlices(footage, moments, SLICES)
     .map((slice) => `M${slice + 0.5} 0v1`)
     .join("");
-  const { files, durationMs } = props.footage;
+  const { files, durationMs } = footage;
   const seams = files
     .slice(1)
     .map(({ startMs }) => `M${(startMs / durationMs) * SLICES} 0v1`)
@@ -41,7 +43,7 @@ const Markers = memo(function Markers(props: Shown & { moments: readonly Marked[
 });
 
 /** The markers wait for a lull, so that no tag's next step waits for them. */
-function SettledMarkers({ marks, ...shown }: Shown & Pick<Props, "marks">): ReactElement {
+function SettledMarkers({ marks }: { marks: Marks }): ReactElement {
   const latest = useTables(marks);
   const [moments, setMoments] = useState(latest);
   useEffect(() => {
@@ -49,7 +51,7 @@ function SettledMarkers({ marks, ...shown }: Shown & Pick<Props, "marks">): Reac
     const timer = setTimeout(() => setMoments(latest), LULL_MS);
     return () => clearTimeout(timer);
   }, [latest, moments]);
-  return <Markers {...shown} moments={moments} />;
+  return <Markers moments={moments} />;
 }
 
 /** It carries the slider's role, so that playback redraws nothing but this, once a second. */
@@ -71,18 +73,15 @@ function Playhead({ durationMs, width }: { durationMs: number; width: number }):
   );
 }
 
-type Props = Shown & {
-  /** Picks the moments to mark. */
-  marks: (tables: Tables) => readonly Marked[];
-  onScrubbed?: () => void;
-};
+type Props = { marks?: Marks; onScrubbed?: () => void };
 
-const allEvents: Props["marks"] = (tables) => tables.events;
+const allEvents: Marks = (tables) => tables.events;
 
 /** The whole reel with its markers. A drag goes anywhere; a tap goes to the marker that it is near. */
-export function Scrubber(props: Shown & Partial<Props>): ReactElement {
-  const { footage, marks = allEvents, onScrubbed } = props;
-  const [width, setWidth] = useState(1);
+export function Scrubber({ marks = allEvents, onScrubbed }: Props): ReactElement {
+  const footage = useTables(selectFootage);
+  const [size, onLayout] = useSize();
+  const width = size?.width ?? 1;
   const timeAcross = (points: number): number => (points / width) * footage.durationMs;
 
   const drag = Gesture.Pan()
@@ -106,13 +105,13 @@ export function Scrubber(props: Shown & Partial<Props>): ReactElement {
       <View
         collapsable={false}
         pointerEvents="box-only"
-        onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
+        onLayout={onLayout}
         style={styles.scrubber}
         testID="video-scrubber"
       >
         <View style={styles.line}>
           <View aria-hidden style={styles.track}>
-            <SettledMarkers footage={footage} marks={marks} />
+            <SettledMarkers marks={marks} />
           </View>
           <Playhead durationMs={footage.durationMs} width={width} />
         </View>

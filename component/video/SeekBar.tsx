@@ -1,15 +1,18 @@
-import type { ComponentProps, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { periodCode } from "@/i18n/periods";
 import { formatClock } from "@/rules/core/time";
-import { timeAt } from "@/rules/video/footage";
+import { select } from "@/rules/log/selection";
+import { selectFootage, timeAt } from "@/rules/video/footage";
+import { useTables } from "@/state/core/tables";
+import { useSelection } from "@/state/log/selection";
 import { usePlayback } from "@/state/video/playback";
 import { colors, fonts, STEADY_DIGITS, textSizes } from "@/theme/tokens";
 import { Scrubber } from "./Scrubber";
-import type { Playable } from "./usePlayable";
 
-function Times({ footage }: Pick<Playable, "footage">): ReactElement {
+function Times(): ReactElement {
+  const footage = useTables(selectFootage);
   const { t } = useTranslation();
   const videoTime = usePlayback(({ atMs }) => formatClock(atMs));
   const matchTime = usePlayback(({ atMs }) => {
@@ -28,12 +31,13 @@ function Times({ footage }: Pick<Playable, "footage">): ReactElement {
   );
 }
 
-/** The scrubber and the times, to go in a row. */
-export function SeekBar(props: ComponentProps<typeof Scrubber>): ReactElement {
+/** The scrubber with the selection's markers, and the times, to go in a row. */
+export function SeekBar({ onScrubbed }: { onScrubbed?: () => void }): ReactElement {
+  const selection = useSelection();
   return (
     <>
-      <Scrubber {...props} />
-      <Times {...props} />
+      <Scrubber marks={(tables) => select(tables, selection)} onScrubbed={onScrubbed} />
+      <Times />
     </>
   );
 }

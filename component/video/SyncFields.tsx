@@ -2,12 +2,12 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
+import { PillChoice } from "@/component/clock/PillChoice";
 import { TimeField } from "@/component/clock/TimeField";
 import { FormText } from "@/component/form/FormText";
 import { TIME_KEYBOARD } from "@/component/form/keyboards";
 import { useSave } from "@/component/form/useSave";
 import { Button } from "@/component/ui/Button";
-import { Pill } from "@/component/ui/Pill";
 import { periodName } from "@/i18n/periods";
 import { NO_TIME, readTypedTime, type TypedTime } from "@/rules/clock/typedTime";
 import type { Period } from "@/rules/core/model";
@@ -17,9 +17,11 @@ import { stretchOf, timeIn, type Footage, type Sync } from "@/rules/video/footag
 import { fileMeant, parseOffset, syncAt } from "@/rules/video/syncing";
 import { pause, readPosition, usePlayback } from "@/state/video/playback";
 import { clearKickoff, markKickoff, markStart, saveSync } from "@/state/video/videoSync";
-import { OffsetReadings, type OffsetReading } from "./OffsetReadings";
 
 const LONGEST_OFFSET = 12;
+const WAYS = ["shown", "late"] as const;
+/** A typed kickoff that could be a later file's own time, or the reel's, is offered both ways. */
+const READINGS = ["file", "reel"] as const;
 
 /** Saves what has been typed, if anything, and goes on only if that worked. */
 export type SyncFieldsHandle = { saveThen(next: () => void): void };
@@ -38,8 +40,10 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
   const isDirty = Boolean(form.formState.dirtyFields[late ? "frame" : "offset"]);
 
   const typedOffset = useWatch({ control: form.control, name: "offset" });
-  const [chosen, choose] = useState<{ text: string; reading: OffsetReading }>();
+  const [chosen, choose] = useState<{ text: string; reading: (typeof READINGS)[number] }>();
   const reading = chosen?.text === typedOffset ? chosen.reading : null;
+  const typedMs = outcomeOf(() => parseOffset(typedOffset));
+  const file = typedMs instanceof Refusal ? undefined : fileMeant(footage, period, typedMs);
   const typedAtMs = useRef(0);
 
   /** The frame that is being named holds still. */
@@ -55,8 +59,7 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
     }
     // The field shows whole seconds, so saving it untouched must not round a kickoff set by eye.
     if (!isDirty && offset !== "" && stretch) return syncAt(footage, period, stretch.kickoffMs);
-    const typedMs = parseOffset(typed.offset);
-    const file = fileMeant(footage, period, typedMs);
+    if (typedMs instanceof Refusal) throw typedMs;
     if (file && !reading) throw new Refusal("video.whichOffset");
     return syncAt(footage, period, typedMs + (file && reading === "file" ? file.startMs : 0));
   }
@@ -82,18 +85,13 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
 
   return (
     <>
-      <View className="flex-row gap-1.5">
-        {[false, true].map((isLate) => (
-          <Pill
-            key={String(isLate)}
-            label={t(isLate ? "video.beganLate" : "video.showsKickoff")}
-            selected={late === isLate}
-            onPress={() => chooseWay(isLate)}
-            className="flex-1"
-            testID={isLate ? "kickoff-late" : "kickoff-shown"}
-          />
-        ))}
-      </View>
+      <PillChoice
+        name="kickoff"
+        values={WAYS}
+        labelOf={(way) => t(way === "late" ? "video.beganLate" : "video.showsKickoff")}
+        chosen={late ? "late" : "shown"}
+        onChoose={(way) => chooseWay(way === "late")}
+      />
       <Text className="text-caption text-muted">
         {t(late ? "video.lateHint" : "video.kickoffHint")}
       </Text>
@@ -135,12 +133,17 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
             onSubmitEditing={() => saveAndStay()}
             testID="kickoff-text"
           />
-          {isDirty && (
-            <OffsetReadings
-              footage={footage}
-              period={period}
-              typed={typedOffset}
-              reading={reading}
+          {isDirty && file && typeof typedMs === "number" && (
+            <PillChoice
+              name="kickoff-in"
+              values={READINGS}
+              labelOf={(one) =>
+                t(`video.offsetIn.${one}`, {
+                  time: formatClock(typedMs),
+                  number: footage.files.indexOf(file) + 1,
+                })
+              }
+              chosen={reading}
               onChoose={(meant) => {
                 form.clearErrors();
                 choose({ text: typedOffset, reading: meant });

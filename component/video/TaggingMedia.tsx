@@ -9,17 +9,11 @@ import { Picture } from "./Picture";
 import { PlayerButton } from "./PlayerButton";
 import { Scrubber } from "./Scrubber";
 import { SkipButton } from "./Transport";
-import type { Playable } from "./usePlayable";
 
-type Props = Playable & { layout: MediaLayout; optionsShown: boolean; onOptions: () => void };
+type Props = { layout: MediaLayout; optionsShown: boolean; onOptions: () => void };
 
 /** The picture of the tagging screen, with its controls under it or beside it. */
-export function TaggingMedia({
-  layout,
-  optionsShown,
-  onOptions,
-  ...playable
-}: Props): ReactElement {
+export function TaggingMedia({ layout, optionsShown, onOptions }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const speed = usePlayback((playback) => playback.speed);
@@ -37,14 +31,14 @@ export function TaggingMedia({
   return (
     <View className={`flex-1 items-center ${below ? "justify-evenly" : "flex-row"}`}>
       <View style={picture}>
-        <Picture {...playable} />
+        <Picture />
       </View>
       <View className={`self-stretch ${below ? "px-1" : "flex-1 items-end justify-evenly"}`}>
         {/* At the right edge, which a toast over the picture leaves free. */}
         <View className="flex-row flex-wrap" style={!below && { width: columns * TOUCH }}>
           {below && back}
           <SkipButton way="back" />
-          {below && <Scrubber {...playable} />}
+          {below && <Scrubber />}
           <SkipButton way="forward" />
           <PlayerButton
             {...(speed === 1 ? { icon: "options" } : { text: t("video.speedShort", { speed }) })}
@@ -57,7 +51,7 @@ export function TaggingMedia({
         </View>
         {!below && scrubber && (
           <View className="w-full flex-row px-1">
-            <Scrubber {...playable} />
+            <Scrubber />
           </View>
         )}
       </View>

@@ -6,7 +6,7 @@ import { Button } from "@/component/ui/Button";
 import { attachVideo, forgetAttachProblem, useAttaching } from "@/state/video/video";
 import { AttachBusy, AttachCard, AttachProblem } from "./AttachCard";
 import { FileList } from "./FileList";
-import type { VideoProblem } from "./usePlayable";
+import type { VideoProblem } from "./useVideoProblem";
 
 /** `children` is shown while nothing is lacking and no video is being attached. */
 type Props = { problem: VideoProblem | null; children?: ReactNode };

@@ -2,12 +2,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ClockFace } from "@/component/clock/ClockFace";
-import { PeriodChip } from "@/component/clock/PeriodChip";
-import { ScoreLine } from "@/component/clock/ScoreLine";
+import { ClockBar } from "@/component/clock/ClockBar";
 import { TaggingScreen } from "@/component/tagging/screen/TaggingScreen";
 import { useSize } from "@/component/ui/useSize";
-import { useShownTime } from "@/state/clock/clock";
+import type { Squads } from "@/rules/match/squads";
 import { usePlayback } from "@/state/video/playback";
 import { tagFromVideo, useKickoffQuestion } from "@/state/video/videoClock";
 import { KickoffQuestion } from "./KickoffQuestion";
@@ -15,43 +13,36 @@ import { mediaLayout } from "./mediaLayout";
 import { PlayerOptions } from "./PlayerOptions";
 import { TaggingMedia } from "./TaggingMedia";
 import { PlayButton } from "./Transport";
-import type { Playable } from "./usePlayable";
 
 /** What the picture is laid out for in the one frame before its box has been measured. */
 const LIKELY_BOX = { width: 360, height: 260 };
 
-function VideoClockBar({ footage, squads }: Playable): ReactElement {
+function VideoClockBar({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
-  const period = useShownTime((time) => time.period);
   const playing = usePlayback((playback) => playback.playing);
   return (
-    <View className="h-11 flex-row items-center gap-1.5">
-      <PeriodChip period={period} />
-      <ClockFace format={footage.format} halted={playing ? null : t("video.paused")}>
-        <ScoreLine squads={squads} />
-      </ClockFace>
+    <ClockBar squads={squads} halted={playing ? null : t("video.paused")}>
       <PlayButton />
-    </View>
+    </ClockBar>
   );
 }
 
 /** The tagging screen with the video on it, and the clock taking its time from playback. */
-export function VideoTagging(playable: Playable): ReactElement {
+export function VideoTagging({ squads }: { squads: Squads }): ReactElement {
   const asked = useKickoffQuestion(({ question }) => question);
   const [optionsShown, showOptions] = useState(false);
   const [box, onLayout] = useSize();
   const layout = mediaLayout(box ?? LIKELY_BOX);
-  const finder = { ...playable, scrubber: !layout.scrubber };
+  const scrubber = !layout.scrubber;
   useFocusEffect(tagFromVideo);
   return (
     <TaggingScreen
-      squads={playable.squads}
+      squads={squads}
       footer={0}
-      clockBar={<VideoClockBar {...playable} />}
+      clockBar={<VideoClockBar squads={squads} />}
       media={
         <View className="flex-1 overflow-hidden" onLayout={onLayout}>
           <TaggingMedia
-            {...playable}
             layout={layout}
             optionsShown={optionsShown}
             onOptions={() => showOptions(!optionsShown)}
@@ -60,9 +51,9 @@ export function VideoTagging(playable: Playable): ReactElement {
       }
       question={
         optionsShown ? (
-          <PlayerOptions {...finder} onClose={() => showOptions(false)} />
+          <PlayerOptions scrubber={scrubber} onClose={() => showOptions(false)} />
         ) : (
-          asked && <KickoffQuestion key={asked.period} {...asked} finder={finder} />
+          asked && <KickoffQuestion key={asked.period} {...asked} scrubber={scrubber} />
         )
       }
     />

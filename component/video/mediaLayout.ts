@@ -1,6 +1,5 @@
+import type { Size } from "@/component/ui/box";
 import { TOUCH } from "@/theme/tokens";
-
-type Size = { width: number; height: number };
 
 export type MediaLayout = {
   picture: Size;

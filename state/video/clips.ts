@@ -21,6 +21,7 @@ import { perform, useTables } from "@/state/core/tables";
 import { showRefusal } from "@/state/core/toast";
 import { useSelection } from "@/state/log/selection";
 import * as playback from "./playback";
+import type { PlaybackState } from "./playback";
 import { askForKickoff } from "./videoSync";
 
 /** The clip that is showing, while those of a selection are being watched. */
@@ -100,9 +101,7 @@ export function togglePlaying(): void {
   playClip(next ?? clip);
 }
 
-type Position = ReturnType<typeof playback.usePlayback.getState>;
-
-export function advanceClips({ atMs, playing }: Position, before: Position): void {
+export function advanceClips({ atMs, playing }: PlaybackState, before: PlaybackState): void {
   const { clip, repeats } = useWatching.getState();
   if (!clip || seeking || !playing || atMs === before.atMs || !isOver(clip, atMs)) return;
   if (repeats) playClip(clip);

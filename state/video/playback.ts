@@ -1,6 +1,7 @@
+import type { VideoPlayer } from "expo-video";
 import type { AppStateStatus } from "react-native";
 import { create } from "zustand";
-import type { Playback } from "@/device/videoPlayer";
+import { drivePlayer, type Playback } from "@/device/videoPlayer";
 import type { Tables } from "@/rules/core/model";
 import { SECOND } from "@/rules/core/time";
 import { rememberSpot, resumePosition } from "@/rules/video/files";
@@ -10,8 +11,26 @@ import { perform, useTables, useUnsaved } from "@/state/core/tables";
 
 export const SPEEDS = [0.25, 0.5, 1, 1.5, 2] as const;
 
-/** `atMs` is the position on the reel. It outlives each player, so the next one carries on from it. */
-export const usePlayback = create(() => ({ atMs: 0, playing: false, speed: 1 }));
+export type PlaybackState = {
+  /** The position on the reel. It outlives each player, so the next one carries on from it. */
+  atMs: number;
+  playing: boolean;
+  speed: number;
+  /** The copy that could not be played. */
+  failed?: string;
+};
+
+export const usePlayback = create<PlaybackState>(() => ({ atMs: 0, playing: false, speed: 1 }));
+
+/** The copy that is at the playhead. */
+export function useShownCopy(): string | undefined {
+  const footage = useTables(selectFootage);
+  return usePlayback(({ atMs }) => fileAt(footage, atMs)?.localUri);
+}
+
+export function forgetFailure(): void {
+  usePlayback.setState({ failed: undefined });
+}
 
 /** A player stops a frame or two short of the length that the picker measured. */
 const END_MARGIN_MS = 250;
@@ -36,7 +55,7 @@ function current(): Playback | null {
   return player && isShown(player.localUri) ? player : null;
 }
 
-/** A time in the file that is showing, as a position. Only `reportEnd` leaves the file. */
+/** A time in the file that is showing, as a position. Only `leaveFile` leaves the file. */
 function inShownFile(ms: number): number {
   const { startMs = 0, endMs = 0 } = shownFile() ?? {};
   return Math.min(startMs + ms, endMs < reel().durationMs ? endMs - 1 : endMs);
@@ -46,11 +65,6 @@ function inShownFile(ms: number): number {
 export function readPosition(): number {
   const ms = current()?.position();
   return ms === undefined ? usePlayback.getState().atMs : inShownFile(ms);
-}
-
-/** The time in its file at which a new player starts. */
-export function timeInFile(): number {
-  return readPosition() - (shownFile()?.startMs ?? 0);
 }
 
 function remember(): void {
@@ -86,12 +100,19 @@ export function resetPlayback(tables: Tables, before: Tables): void {
   current()?.seekTo(usePlayback.getState().atMs - (shownFile()?.startMs ?? 0));
 }
 
-/** Makes the commands below act on `next`, until the returned function is called. */
-export function connectPlayer(localUri: string, next: Playback): () => void {
-  const connected = (player = { ...next, localUri });
+/** Makes the commands below act on the player of a copy, until the returned function is called. */
+export function connectPlayer(localUri: string, native: VideoPlayer): () => void {
+  const driven = drivePlayer(native, readPosition() - (shownFile()?.startMs ?? 0), {
+    onProgress: (ms) => isShown(localUri) && moveTo(inShownFile(ms)),
+    onPlaying: (playing) => isShown(localUri) && notePlaying(playing),
+    onEnded: () => isShown(localUri) && leaveFile(),
+    onFailure: () => usePlayback.setState({ failed: localUri }),
+  });
+  const connected = (player = { ...driven, localUri });
   if (startsPlaying) play();
   else usePlayback.setState({ playing: false });
   return () => {
+    driven.stop();
     if (player !== connected) return;
     const atMs = readPosition();
     player = null;
@@ -100,20 +121,13 @@ export function connectPlayer(localUri: string, next: Playback): () => void {
   };
 }
 
-export function reportProgress(localUri: string, ms: number): void {
-  if (isShown(localUri)) moveTo(inShownFile(ms));
-}
-
-export function reportPlaying(localUri: string, playing: boolean): void {
-  if (isShown(localUri) && playing !== usePlayback.getState().playing) {
-    usePlayback.setState({ playing });
-  }
+function notePlaying(playing: boolean): void {
+  if (playing !== usePlayback.getState().playing) usePlayback.setState({ playing });
 }
 
 /** A file has played to its end, so the next one takes over. */
-export function reportEnd(localUri: string): void {
-  const endMs = shownFile()?.endMs;
-  if (endMs === undefined || !isShown(localUri)) return;
+function leaveFile(): void {
+  const endMs = shownFile()?.endMs ?? 0;
   // A player may already have said that it stopped.
   usePlayback.setState({ playing: true });
   if (endMs < reel().durationMs) return seekTo(endMs);
@@ -164,7 +178,7 @@ export function play(): void {
 export function pause(): void {
   held = startsPlaying = false;
   current()?.pause();
-  if (usePlayback.getState().playing) usePlayback.setState({ playing: false });
+  notePlaying(false);
 }
 
 /** At the end of the reel it starts again. */
