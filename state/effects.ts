@@ -10,7 +10,7 @@ import { clearSelection, keepFilterValid, useSelection } from "@/state/log/selec
 import { keepLanguage } from "@/state/settings/language";
 import { resetStatisticsView } from "@/state/statistics/statistics";
 import { closeOrphanedStep, closeSheet } from "@/state/tagging/sheet";
-import { advanceClips, stopWatching } from "@/state/video/clips";
+import { advanceClips, keepClipShown, stopWatching } from "@/state/video/clips";
 import { rememberOnLeaving, resetPlayback, usePlayback } from "@/state/video/playback";
 import { deleteUnlinkedVideo } from "@/state/video/video";
 import { keepVideoClock } from "@/state/video/videoClock";
@@ -33,6 +33,7 @@ const EFFECTS: ((tables: Tables, before: Tables) => void)[] = [
   resetPlayback,
   closeOrphanedStep,
   deleteUnlinkedVideo,
+  keepClipShown,
   keepVideoClock,
   keepLanguage,
 ];

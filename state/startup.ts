@@ -73,12 +73,6 @@ export async function openApp(repository = useStartup.getState().repository): Pr
   closeSheet();
   connect(repository, applyChange(tables, change), { unreadable: parts, unwritten });
   resumeClock();
-  useStartup.setState({
-    ready: true,
-    heldElsewhere: false,
-    unreadable,
-    setAside,
-    setAsideKept: false,
-    repository,
-  });
+  const opened = { ready: true, unreadable, setAside, repository };
+  useStartup.setState({ ...useStartup.getInitialState(), ...opened });
 }

@@ -93,7 +93,7 @@ export function createRepository(device: KeyValueStore): Repository {
       const value = checkSize(format.encode(collection, rows, setAside), deleting);
       steps.set(collection, {
         value,
-        ...(!afresh.has(collection) && { patch: change[collection] }),
+        patch: afresh.has(collection) ? undefined : change[collection],
       });
     }
     await (afresh.size > 0 ? journaled.overwrite(steps) : journaled.write(steps, deleting));
@@ -103,10 +103,8 @@ export function createRepository(device: KeyValueStore): Repository {
   async function deleteSetAside(): Promise<void> {
     for (const [collection, { rows, setAside }] of saved) {
       if (setAside.length === 0) continue;
-      await journaled.write(
-        new Map([[collection, { value: format.encode(collection, rows) }]]),
-        true,
-      );
+      const value = format.encode(collection, rows);
+      await journaled.write(new Map([[collection, { value }]]), true);
       saved.set(collection, { rows, setAside: [] });
     }
   }

@@ -12,7 +12,7 @@ import { isInAddedTime } from "@/rules/video/missingSync";
 import { useTables } from "@/state/core/tables";
 import { usePlayback } from "@/state/video/playback";
 import { dismissKickoffQuestion, type KickoffWanted } from "@/state/video/videoClock";
-import { markKickoff, markStart } from "@/state/video/videoSync";
+import { markFrame } from "@/state/video/videoSync";
 import { colors } from "@/theme/tokens";
 import { FrameFinder, type FinderProps } from "./PlayerOptions";
 
@@ -89,7 +89,7 @@ export function KickoffQuestion({
           grow
           label={t(late ? "video.startsHere" : "video.kickoffHere")}
           disabled={deaf}
-          onPress={() => void (late ? markStart : markKickoff)(period)}
+          onPress={() => void markFrame(period, late ? "start" : "kickoff")}
           testID="kickoff-here"
         />
       </View>

@@ -16,7 +16,7 @@ import { formatClock } from "@/rules/core/time";
 import { stretchOf, timeIn, type Footage, type Sync } from "@/rules/video/footage";
 import { fileMeant, parseOffset, syncAt } from "@/rules/video/syncing";
 import { pause, readPosition, usePlayback } from "@/state/video/playback";
-import { clearKickoff, markKickoff, markStart, saveSync } from "@/state/video/videoSync";
+import { clearKickoff, markFrame, saveSync } from "@/state/video/videoSync";
 
 const LONGEST_OFFSET = 12;
 const WAYS = ["shown", "late"] as const;
@@ -74,7 +74,7 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
   useImperativeHandle(ref, () => ({ saveThen }));
 
   async function markHere(): Promise<void> {
-    if (await markKickoff(period)) form.reset();
+    if (await markFrame(period, "kickoff")) form.reset();
   }
 
   function chooseWay(isLate: boolean): void {
@@ -181,7 +181,7 @@ export function SyncFields({ footage, period, ref }: Props): ReactElement {
             compact
             tone="outline"
             label={t("video.startsHere")}
-            onPress={() => void markStart(period)}
+            onPress={() => void markFrame(period, "start")}
             testID="kickoff-start"
           />
         </>

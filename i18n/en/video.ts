@@ -102,8 +102,6 @@ export const video = {
   otherWays: "It began late, or is in another file",
   move: "Move",
   leave: "Leave them",
-  moved_one: "{{count}} entry moved.",
-  moved_other: "{{count, number}} entries moved.",
   crossTitle_one: "{{period}}: move {{count}} entry here?",
   crossTitle_other: "{{period}}: move {{count, number}} entries here?",
   crossMessage:

@@ -106,8 +106,6 @@ export const video = {
   otherWays: "Empezó tarde o está en otro archivo",
   move: "Mover",
   leave: "Dejarlos",
-  moved_one: "{{count}} registro movido.",
-  moved_other: "{{count, number}} registros movidos.",
   crossTitle_one: "{{period}}: ¿mover aquí {{count}} registro?",
   crossTitle_other: "{{period}}: ¿mover aquí {{count, number}} registros?",
   crossMessage:

@@ -106,8 +106,6 @@ export const video = {
   otherWays: "È iniziato tardi o è in un altro file",
   move: "Sposta",
   leave: "Lasciale",
-  moved_one: "{{count}} voce spostata.",
-  moved_other: "{{count, number}} voci spostate.",
   crossTitle_one: "{{period}}: spostare qui {{count}} voce?",
   crossTitle_other: "{{period}}: spostare qui {{count, number}} voci?",
   crossMessage:

@@ -1,3 +1,4 @@
+import { max } from "d3-array";
 import { applyChange, type Change } from "@/rules/core/change";
 import { findEntry, isEvent, selectEntries } from "@/rules/core/entries";
 import type { Entry, Period, Tables } from "@/rules/core/model";
@@ -26,18 +27,16 @@ type Moves = { kind: "shifted" | "joined" | "early"; count: number; ms: number }
 export function movesInto(tables: Tables, change: Change, period: Period): Moves[] {
   const after = applyChange(tables, change);
   const start = startOf(timelineOf(after), period) ?? -Infinity;
-  const moves = (["shifted", "joined", "early"] as const).map((kind) => ({
-    kind,
-    count: 0,
-    ms: 0,
-  }));
-  for (const entry of selectEntries(after).filter((each) => each.period === period)) {
+  const entries = selectEntries(after).filter((entry) => entry.period === period);
+  const moves = entries.map((entry) => {
     const was = findEntry(tables, entry.id) ?? entry;
     const ms = Math.abs(entry.clockMs - was.clockMs);
     const isEarly = isEvent(entry) && isLive(tables, entry) && entry.createdAt < start;
     const kind = was.period !== period ? "joined" : ms > 0 ? "shifted" : isEarly && "early";
-    const move = moves.find((each) => each.kind === kind);
-    if (move) Object.assign(move, { count: move.count + 1, ms: Math.max(move.ms, ms) });
-  }
-  return moves.filter(({ count }) => count > 0);
+    return { kind, ms };
+  });
+  return (["shifted", "joined", "early"] as const).flatMap((kind) => {
+    const own = moves.filter((move) => move.kind === kind);
+    return own.length > 0 ? { kind, count: own.length, ms: max(own, ({ ms }) => ms) ?? 0 } : [];
+  });
 }

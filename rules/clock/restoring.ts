@@ -1,10 +1,9 @@
-import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
+import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";
-import { ENTRY_COLLECTIONS } from "@/rules/core/entries";
 import type { MatchEvent, Tables } from "@/rules/core/model";
 import { swapsOf } from "@/rules/match/ends";
 import { movesUpTo } from "./moves";
-import { retime, type Timed } from "./retiming";
+import { entriesPutBy, retime } from "./retiming";
 import { timelineOf } from "./witnessed";
 
 /**
@@ -15,13 +14,9 @@ import { timelineOf } from "./witnessed";
 export function mendingRestored(before: Tables, tables: Tables, back: Change): Change {
   const [was, is] = [selectMatch(before), selectMatch(tables)];
   const restored = new Set(
-    [...ENTRY_COLLECTIONS, "halfEntries" as const].flatMap((name) => {
-      const put: readonly Timed[] = back[name]?.put ?? [];
-      return put.filter(({ id, timedBy }) => {
-        const standing = findRow<Timed>(tables[name], id);
-        return !standing || standing.timedBy !== timedBy;
-      });
-    }),
+    entriesPutBy(tables, back).flatMap(({ row, was }) =>
+      was && was.timedBy === row.timedBy ? [] : row,
+    ),
   );
   if (!was || was.id !== is?.id || was === is || restored.size === 0) return back;
   const undone = applyChange(tables, back);

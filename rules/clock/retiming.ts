@@ -1,4 +1,3 @@
-import { sum } from "d3-array";
 import {
   applyChange,
   fieldsChanged,
@@ -96,16 +95,18 @@ export function retimeWithEnds(tables: Tables, move: Move): Change {
   return mergeChanges(change, retime(applyChange(tables, change), move, sawLeft));
 }
 
-/** How many entries a change gives another time or place. A note being typed is not one yet. */
+/** The entries that a change writes, each as it `was`. A note being typed is not one yet. */
+export function entriesPutBy(tables: Tables, change: Change): { row: Timed; was?: Timed }[] {
+  return [...ENTRY_COLLECTIONS, "halfEntries" as const].flatMap((name) =>
+    (change[name]?.put ?? []).map((row) => ({ row, was: findRow<Timed>(tables[name], row.id) })),
+  );
+}
+
+/** How many entries a change gives another time or place. */
 export function entriesMovedBy(tables: Tables, change: Change): number {
-  return sum([...ENTRY_COLLECTIONS, "halfEntries" as const], (name) => {
-    const put: readonly Timed[] = change[name]?.put ?? [];
-    return put.filter((row) =>
-      fieldsChanged(findRow<Timed>(tables[name], row.id) ?? row, row).some((field) =>
-        ["period", "clockMs", "x"].includes(field),
-      ),
-    ).length;
-  });
+  return entriesPutBy(tables, change).filter(({ row, was = row }) =>
+    fieldsChanged(was, row).some((field) => ["period", "clockMs", "x"].includes(field)),
+  ).length;
 }
 
 /**

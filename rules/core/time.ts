@@ -20,7 +20,7 @@ const LONGEST_TYPED_MS = 600 * MINUTE;
 /** Match order: period, then time, then the order of entry. */
 export function compareMoments(a: Moment, b: Moment): number {
   const last = Number.MAX_SAFE_INTEGER;
-  return a.period - b.period || a.clockMs - b.clockMs || (a.id ?? last) - (b.id ?? last);
+  return compareTimes(a, b) || (a.id ?? last) - (b.id ?? last);
 }
 
 /** A period's regular length in minutes, and the match minute at which it starts. */
@@ -40,8 +40,12 @@ export function lengthOf(period: Period, format: MatchFormat): number {
 }
 
 /** Added time beyond a quarter of a period is more likely the break, or the next period. */
+export function longestOf(period: Period, format: MatchFormat): number {
+  return lengthOf(period, format) * 1.25;
+}
+
 export function isWellPastEnd({ period, clockMs }: MatchTime, format: MatchFormat): boolean {
-  return clockMs > lengthOf(period, format) * 1.25;
+  return clockMs > longestOf(period, format);
 }
 
 export function nextPeriod(period: Period): Period | undefined {

@@ -1,4 +1,4 @@
-import { applyChange, difference, findRow, type Change } from "@/rules/core/change";
+import { applyChange, difference, findRow, patchRows, type Change } from "@/rules/core/change";
 import { lastEntryId } from "@/rules/core/entries";
 import type { Entry, Tables } from "@/rules/core/model";
 import { freelyNamed, type Names } from "@/rules/core/naming";
@@ -51,11 +51,8 @@ function withDistinctIds(tables: Tables): Tables {
         : others.flatMap(({ id }) => findRow(rows, id) ?? []),
     );
     if (clashes.length === 0) return rows;
-    const moved = new Set(clashes);
-    return [
-      ...rows.filter((row) => !moved.has(row)),
-      ...[...moved].map((row) => ({ ...row, id: (last += 1) })),
-    ];
+    const put = [...new Set(clashes)].map((row) => ({ ...row, id: (last += 1) }));
+    return patchRows(rows, { remove: clashes.map(({ id }) => id), put });
   }
   return {
     ...tables,

@@ -8,7 +8,7 @@ import { Refusal, required } from "@/rules/core/refusal";
 import { isWellPastEnd } from "@/rules/core/time";
 import { selectFootage, selectVideo, timeIn, type Footage, type Sync } from "./footage";
 import { changeVideo, rearrange, taggedAt } from "./keepingFrames";
-import { fileAt, findFile, positionOf, type ReelFile, type Spot, type VideoFile } from "./reel";
+import { fileAt, findFile, positionOf, type ReelFile, type VideoFile } from "./reel";
 import { startAt } from "./syncing";
 
 /** The app's copy of a video. */
@@ -45,7 +45,7 @@ export function attachVideo(tables: Tables, picked: Picked): Change {
 export function addFiles(tables: Tables, picked: Picked): Change {
   const video = required(findRow(tables.videos, picked.matchId));
   const added = newFiles(tables, picked);
-  return changeVideo(video, {
+  return changeVideo(tables, {
     files: withinLimit([...video.files, ...added]),
     leftAt: { fileId: required(added[0]).id, atMs: 0 },
   });
@@ -91,8 +91,4 @@ export function removeFile(tables: Tables, fileId: number): Change {
 export function resumePosition(tables: Tables): number {
   const leftAt = selectVideo(tables)?.leftAt;
   return (leftAt && positionOf(selectFootage(tables), leftAt)) ?? 0;
-}
-
-export function rememberSpot(tables: Tables, leftAt: Spot): Change {
-  return changeVideo(required(selectVideo(tables)), { leftAt });
 }

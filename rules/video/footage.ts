@@ -4,7 +4,8 @@ import type { Entry, Period, Tables, VideoAttachment } from "@/rules/core/model"
 import {
   isWellPastEnd,
   MINUTE,
-  periodSpan,
+  lengthOf,
+  longestOf,
   type MatchFormat,
   type MatchTime,
 } from "@/rules/core/time";
@@ -37,15 +38,9 @@ export type Footage = Reel & {
 
 /** The end of a break, when the teams line up, belongs to the period about to start. */
 const LINING_UP_MS = MINUTE;
-/** The most that a period is taken to last, added time included. */
-const LONGEST_PERIOD_SHARE = 1.25;
 
 export function selectVideo(tables: Tables): VideoAttachment | undefined {
   return tables.videos[0];
-}
-
-export function lengthOf(period: Period, format: MatchFormat): number {
-  return periodSpan(period, format).length * MINUTE;
 }
 
 /** Where the regular time of a period ends on the reel. */
@@ -73,7 +68,7 @@ function startOf(
     .filter((ms) => ms >= least && ms <= syncMs);
   if (!previous) return startingAt(own.period === 1 ? least : (seams[0] ?? least));
 
-  const latestMs = previous.kickoffMs + lengthOf(previous.period, format) * LONGEST_PERIOD_SHARE;
+  const latestMs = previous.kickoffMs + longestOf(previous.period, format);
   const fits = (ms: number): boolean => ms <= latestMs;
   if (!fits(least)) return startingAt(least);
   const cuts = seams.filter(fits);

@@ -19,8 +19,8 @@ import { carriedOver, fileAt } from "./reel";
 /** What says where a moment of the match is. */
 type Layout = Pick<VideoAttachment, "files" | "syncs">;
 
-export function changeVideo(video: VideoAttachment, fields: Partial<VideoAttachment>): Change {
-  return { videos: { put: [{ ...video, ...fields }] } };
+export function changeVideo(tables: Tables, fields: Partial<VideoAttachment>): Change {
+  return { videos: { put: [{ ...required(selectVideo(tables)), ...fields }] } };
 }
 
 /** The position at which an entry was tagged, if that was from a file that is on this reel. */
@@ -55,8 +55,7 @@ export function keepingFrames(before: Footage, after: Footage): Move {
 
 /** Changes the files or the syncs. Entries tagged from the video keep their frames, others their times. */
 export function rearrange(tables: Tables, layout: Partial<Layout>): Change {
-  const video = required(selectVideo(tables));
-  const { files, syncs } = { ...video, ...layout };
+  const { files, syncs } = { ...selectVideo(tables), ...layout };
   const move = keepingFrames(selectFootage(tables), footageOf(files, syncs, selectFormat(tables)));
-  return mergeChanges(retimeWithEnds(tables, move), changeVideo(video, layout));
+  return mergeChanges(retimeWithEnds(tables, move), changeVideo(tables, layout));
 }

@@ -1,3 +1,4 @@
+import { minIndex } from "d3-array";
 import { frameOf, type Footage, type Marked } from "./footage";
 
 /** Which of `count` equal slices of the reel hold a marker, in order. */
@@ -21,13 +22,8 @@ export function nearestMarker(
   moments: readonly Marked[],
   toMs: number,
 ): { index: number; atMs: number } | null {
-  let nearest = null;
-  let least = Infinity;
-  for (const [index, moment] of moments.entries()) {
-    const atMs = frameOf(footage, moment);
-    if (typeof atMs === "string" || Math.abs(atMs - toMs) >= least) continue;
-    nearest = { index, atMs };
-    least = Math.abs(atMs - toMs);
-  }
-  return nearest;
+  const frames = moments.map((moment) => frameOf(footage, moment));
+  const index = minIndex(frames, (ms) => (typeof ms === "number" ? Math.abs(ms - toMs) : null));
+  const atMs = frames[index];
+  return typeof atMs === "number" ? { index, atMs } : null;
 }

@@ -1,5 +1,6 @@
+import { sum } from "d3-array";
 import type { Change } from "@/rules/core/change";
-import { findEntry } from "@/rules/core/entries";
+import { ENTRY_COLLECTIONS, findEntry } from "@/rules/core/entries";
 import type { Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { selectionOf } from "@/rules/log/selection";
@@ -9,11 +10,8 @@ import { putEntries } from "@/rules/match/recording";
 export const PLAYLIST = selectionOf({ starred: true });
 
 /** Quicker than selecting them, since it does not read the play. */
-export function countStars({ events, substitutions, bookings, notes }: Tables): number {
-  return [events, substitutions, bookings, notes].reduce(
-    (count, rows) => count + rows.filter(({ starred }) => starred).length,
-    0,
-  );
+export function countStars(tables: Tables): number {
+  return sum(ENTRY_COLLECTIONS, (name) => tables[name].filter(({ starred }) => starred).length);
 }
 
 /** Gives an entry the line that goes with its clip, or takes the line away if nothing is typed. */

@@ -1,9 +1,8 @@
 import type { Change } from "@/rules/core/change";
 import type { Period, Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
-import { formatClock, parseClock } from "@/rules/core/time";
+import { formatClock, lengthOf, parseClock } from "@/rules/core/time";
 import {
-  lengthOf,
   regularEnd,
   selectFootage,
   selectVideo,
@@ -68,7 +67,7 @@ function syncsWith(tables: Tables, sync: Sync): Sync[] {
 
 /** Syncs a period, and leaves every entry at its time. */
 export function setSync(tables: Tables, sync: Sync): Change {
-  return changeVideo(required(selectVideo(tables)), { syncs: syncsWith(tables, sync) });
+  return changeVideo(tables, { syncs: syncsWith(tables, sync) });
 }
 
 /** Syncs a period. Entries tagged from the video keep their frames, and all others their times. */
@@ -81,5 +80,5 @@ export function clearSync(tables: Tables, period: Period): Change {
   const syncs = video.syncs.map((sync) =>
     sync.period === period ? { ...sync, cleared: true as const } : sync,
   );
-  return changeVideo(video, { syncs });
+  return changeVideo(tables, { syncs });
 }

@@ -50,5 +50,5 @@ export function keepingFramesOnUndo(before: Tables, tables: Tables, back: Change
     const leaves = (move(event) ?? event).period !== event.period;
     return requireMatch(leaves ? tables : undone).homeAttacksLeft.includes(event.period);
   });
-  return mergeChanges(back, moved, cleared.length > 0 ? changeVideo(video, { syncs }) : {});
+  return mergeChanges(back, moved, cleared.length > 0 ? changeVideo(undone, { syncs }) : {});
 }

@@ -21,16 +21,12 @@ function compare(before: Tables, change: Change): Consequences {
   return consequencesOf(before, change, { now, entriesOf: (tables) => selectPlay(tables).entries });
 }
 
-function creditSentences({ recredited, minutes, offPitch }: Credit): string[] {
+function creditSentences(credit: Credit): string[] {
   const { t } = i18n;
-  const parts = {
-    recredited: recredited.map((one) => t("match.consequences.recredited.item", one)),
-    minutes: minutes.map((one) => t("match.consequences.minutes.item", one)),
-    offPitch: offPitch.map((one) => t("match.consequences.offPitch.item", one)),
-  };
   return (["recredited", "minutes", "offPitch"] as const).flatMap((what) => {
-    const named = parts[what].slice(0, MOST_NAMED).join("; ");
-    const more = parts[what].length - MOST_NAMED;
+    const items = credit[what].map((one) => t(`match.consequences.${what}.item`, one));
+    const named = items.slice(0, MOST_NAMED).join("; ");
+    const more = items.length - MOST_NAMED;
     const list = more > 0 ? t("match.consequences.andMore", { list: named, more }) : named;
     return list ? t(`match.consequences.${what}.all`, { list }) : [];
   });
@@ -54,15 +50,9 @@ function sentencesOf({ score, lost, ...counts }: Consequences): string[] {
   const list = lost
     .map(({ what, count }) => t(`match.consequences.lost.${what}`, { count }))
     .join(", ");
+  const scores = score && { from: formatScore(score.from), to: formatScore(score.to) };
   return [
-    ...(score
-      ? [
-          t("match.consequences.score", {
-            from: formatScore(score.from),
-            to: formatScore(score.to),
-          }),
-        ]
-      : []),
+    ...(scores ? [t("match.consequences.score", scores)] : []),
     ...(list ? [t("match.consequences.deletes", { list })] : []),
     ...creditSentences(counts),
     ...(["recounted", "orphanedButtons", "loosenedButtons"] as const)

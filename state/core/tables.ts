@@ -92,11 +92,8 @@ async function drain(from: Writer): Promise<void> {
   await afterPaint();
   // Changes that pile up behind a slow write go out as one or, if that fails, one by one.
   for (let most = Infinity; from.pending.length > 0;) {
-    const batch = from.pending.slice(0, most);
-    const refusal = await write(
-      from,
-      batch.map(({ change }) => change),
-    );
+    const batch = from.pending.slice(0, most).map(({ change }) => change);
+    const refusal = await write(from, batch);
     if (!refusal) {
       for (const { after, settle } of from.pending.splice(0, batch.length)) {
         from.saved = after;

@@ -16,8 +16,8 @@ export type RecentChange = {
   change: Change;
   realign?: Rule;
   toast: Toast;
-  /** The deletions whose toasts this one's covered, the latest first. */
-  covers: readonly RecentChange[];
+  /** How many deletions had their toasts covered by this one's. */
+  covers: number;
 };
 
 /** Every change that can be undone, the newest first. They are kept until the app closes. */
@@ -56,10 +56,10 @@ export function offerUndo(text: string, before: Tables, change: Change, realign?
   const deletes = isDeletion(before, change);
   const isInARow =
     deletes && last?.toast === useToast.getState().toast && isDeletion(last.before, last.change);
-  const covers = isInARow ? [last, ...last.covers] : [];
+  const covers = isInARow ? last.covers + 1 : 0;
   const run = (): void => void (undo(recent) && isInARow && showToast(last.toast));
   const toast = {
-    text: isInARow ? i18n.t("common.andEarlier", { text, number: covers.length }) : text,
+    text: isInARow ? i18n.t("common.andEarlier", { text, number: covers }) : text,
     action: { label: i18n.t(deletes ? "common.restore" : "common.undo"), run },
   };
   const recent: RecentChange = { text, at: Date.now(), before, change, realign, toast, covers };

@@ -4,8 +4,9 @@ import { create } from "zustand";
 import { drivePlayer, type Playback } from "@/device/videoPlayer";
 import type { Tables } from "@/rules/core/model";
 import { SECOND } from "@/rules/core/time";
-import { rememberSpot, resumePosition } from "@/rules/video/files";
+import { resumePosition } from "@/rules/video/files";
 import { selectFootage, selectVideo } from "@/rules/video/footage";
+import { changeVideo } from "@/rules/video/keepingFrames";
 import { carriedOver, fileAt, spotAt, type Reel, type ReelFile } from "@/rules/video/reel";
 import { perform, useTables, useUnsaved } from "@/state/core/tables";
 
@@ -74,7 +75,7 @@ function remember(): void {
   const spot = spotAt(reel(), atMs);
   if (useUnsaved.getState().changes.length > 0) return;
   if (!spot || atMs === resumePosition(useTables.getState())) return;
-  perform((tables) => rememberSpot(tables, spot));
+  perform((tables) => changeVideo(tables, { leftAt: spot }));
 }
 
 function moveTo(atMs: number): void {

@@ -11,7 +11,6 @@ import { takeTimeFrom, tick, type TimeSource } from "@/state/clock/clock";
 import { confirm } from "@/state/core/confirm";
 import { perform, useTables } from "@/state/core/tables";
 import { useSheet } from "@/state/tagging/sheet";
-import { keepClipShown } from "./clips";
 import { holdPlayback, pause, readPosition, seekTo, usePlayback } from "./playback";
 import { askForKickoff } from "./videoSync";
 
@@ -71,17 +70,16 @@ const VIDEO: TimeSource = {
     if (period === VIDEO.show().period) return;
     const stretch = stretchOf(selectFootage(useTables.getState()), period);
     pause();
-    if (stretch && !stretch.guessed) seekTo(stretch.fromMs);
-    else if (stretch)
-      seekTo(Math.min(stretch.fromMs, Math.max(stretch.earliestMs, readPosition())));
-    standing =
-      stretch && !stretch.guessed ? null : { period, sign: stretch ? "lateStart" : "chosen" };
+    if (stretch) {
+      const { guessed, earliestMs, fromMs } = stretch;
+      seekTo(guessed ? Math.min(fromMs, Math.max(earliestMs, readPosition())) : fromMs);
+      standing = guessed ? { period, sign: "lateStart" } : null;
+    } else standing = { period, sign: "chosen" };
     refresh();
   },
 };
 
 export function keepVideoClock(tables: Tables, before: Tables): void {
-  keepClipShown(tables, before);
   if (selectFootage(tables) === selectFootage(before)) return;
   if (tables.videos[0]?.files !== before.videos[0]?.files) dismissed.clear();
   standing = null;

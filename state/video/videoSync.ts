@@ -7,7 +7,7 @@ import { selectFormat } from "@/rules/core/currentMatch";
 import type { Period } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { formatClock, SECOND } from "@/rules/core/time";
-import { anchorOf, selectFootage, type Footage, type Sync } from "@/rules/video/footage";
+import { anchorOf, selectFootage, type Sync } from "@/rules/video/footage";
 import { positionOf } from "@/rules/video/reel";
 import { clearSync, resync, setSync, startAt, syncAt } from "@/rules/video/syncing";
 import { confirm } from "@/state/core/confirm";
@@ -33,7 +33,7 @@ export function submitCounting(
   return submitWithUndo(rule, (before, change) => {
     const count = entriesMovedBy(before, change);
     const said = say(count);
-    return said && count > 0 ? `${i18n.t("video.moved", { count })} ${said}` : said;
+    return said && count > 0 ? `${i18n.t("clock.done.moved", { count })} ${said}` : said;
   });
 }
 
@@ -63,43 +63,32 @@ export async function saveSync(sync: Sync): Promise<Refusal | "declined" | null>
   if (count === 0) return save(resync);
   pause();
   const doubts = doubtsAbout(tables, change).map((doubt) => i18n.t(doubt));
-  const confirmLabel = i18n.t("video.move");
-  if (byMs === 0) {
-    const agreed = await confirm({
-      title: i18n.t("video.crossTitle", { count, period }),
-      message: [i18n.t("video.crossMessage"), ...doubts].join(" "),
-      confirmLabel,
-      cancelLabel: i18n.t("video.leave"),
-    });
-    return save(agreed ? resync : setSync);
-  }
-  const seconds = Math.abs(byMs) / SECOND;
-  const way = i18n.t(byMs > 0 ? "video.later" : "video.earlier", { seconds });
-  const agreed = await confirm({
-    title: i18n.t("video.shiftTitle", { count }),
-    message: [way, i18n.t("video.shiftMessage"), ...doubts].join(" "),
-    confirmLabel,
+  // With its kickoff where it was, a period only takes over entries, which may also be left.
+  const takesOver = byMs === 0;
+  const way = i18n.t(byMs > 0 ? "video.later" : "video.earlier", {
+    seconds: Math.abs(byMs) / SECOND,
   });
-  return agreed ? save(resync) : "declined";
+  const said = takesOver ? [i18n.t("video.crossMessage")] : [way, i18n.t("video.shiftMessage")];
+  const agreed = await confirm({
+    title: i18n.t(takesOver ? "video.crossTitle" : "video.shiftTitle", { count, period }),
+    message: [...said, ...doubts].join(" "),
+    confirmLabel: i18n.t("video.move"),
+    cancelLabel: takesOver ? i18n.t("video.leave") : undefined,
+  });
+  if (agreed) return save(resync);
+  return takesOver ? save(setSync) : "declined";
 }
 
-type SyncOf = (footage: Footage, period: Period, atMs: number) => Sync;
-
-async function markFrame(period: Period, syncOf: SyncOf): Promise<boolean> {
+/**
+ * Takes the frame that is showing as the period's kickoff, or as the start of a recording that began
+ * late. Resolves to whether it was saved.
+ */
+export async function markFrame(period: Period, as: "kickoff" | "start"): Promise<boolean> {
+  const syncOf = as === "kickoff" ? syncAt : startAt;
   const sync = outcomeOf(() => syncOf(selectFootage(useTables.getState()), period, readPosition()));
   const outcome = sync instanceof Refusal ? sync : await saveSync(sync);
   if (outcome instanceof Refusal) showRefusal(outcome);
   return outcome === null;
-}
-
-/** Takes the frame that is showing as the period's kickoff. Resolves to whether it was saved. */
-export function markKickoff(period: Period): Promise<boolean> {
-  return markFrame(period, syncAt);
-}
-
-/** Takes the frame that is showing as the first of a period whose recording began late. */
-export function markStart(period: Period): Promise<boolean> {
-  return markFrame(period, startAt);
 }
 
 export function clearKickoff(period: Period): void {

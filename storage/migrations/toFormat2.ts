@@ -1,6 +1,5 @@
 import { z } from "zod";
 import type { Migration, OldRow } from "./migration";
-import { videoToFormat2 } from "./videosToFormat2";
 
 // The presets as format 2 brought them in. Later presets must not change what this step does.
 const KINDS = {
@@ -29,6 +28,19 @@ function withMarks({ isShot, ...action }: OldRow): OldRow {
       ...adjective,
       outcome: untouched && adjective.name === null ? markOf(OUTCOMES, adjective.key) : null,
     })),
+  };
+}
+
+/** Format 1 had one file. Its first kickoff was 0 until it was set, and stays a kickoff at 0. */
+export function videoToFormat2(video: OldRow): OldRow {
+  const { id, localUri, durationMs, kickoffOffsetMs, laterOffsetsMs } = video;
+  const kickoffs = [kickoffOffsetMs, ...z.array(z.unknown()).parse(laterOffsetsMs)];
+  return {
+    id,
+    files: [{ id: 1, localUri, durationMs, attachedAt: 0 }],
+    syncs: kickoffs.flatMap((atMs, index) =>
+      atMs === null ? [] : [{ period: index + 1, fileId: 1, atMs, clockMs: 0 }],
+    ),
   };
 }
 

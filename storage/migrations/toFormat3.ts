@@ -1,7 +1,5 @@
 import { z } from "zod";
-import { clockToFormat3 } from "./clockToFormat3";
 import type { Migration, OldRow } from "./migration";
-import { videosToFormat3 } from "./videosToFormat3";
 
 /** For each preset whose kind format 3 changed: the kind that it had, and the one that it has. */
 const KINDS: Record<string, [string | null, string]> = {
@@ -41,9 +39,45 @@ function withReceptions({ followed, learned, ...settings }: OldRow): OldRow {
   };
 }
 
+/** A clock that was set and left stopped, with an open offer of true times. */
+const setWithOffer = z.object({
+  currentPeriod: z.int(),
+  clockMs: z.int(),
+  runningSince: z.null(),
+  periodsLeft: z.array(z.looseObject({})).default([]),
+  trueTimes: z.object({ kickoffAt: z.int(), restarts: z.literal(false).optional() }),
+});
+
+/** The entries tell again all that an offer said, except when a clock that stands was set. */
+function withoutOffer(row: OldRow): OldRow {
+  const { trueTimes, ...match } = row;
+  const { data } = setWithOffer.safeParse(row);
+  if (!data) return match;
+  const { currentPeriod: period, clockMs } = data;
+  const others = data.periodsLeft.filter((left) => left.period !== period);
+  const runningAt = data.trueTimes.kickoffAt + clockMs;
+  return { ...match, periodsLeft: [...others, { period, clockMs, runningAt }] };
+}
+
+const oldSyncs = z.array(z.looseObject({ fileId: z.int(), atMs: z.int(), clockMs: z.int() }));
+
+/**
+ * In format 2 no period reached into another file. One that began late and was the first of its file
+ * started with the file, or at its kickoff; it is now synced by that frame, which it says is its first.
+ */
+function onOneReel(video: OldRow): OldRow {
+  const syncs = oldSyncs.parse(video.syncs).map((sync, _, all) => {
+    const opensFile = !all.some(({ fileId, atMs }) => fileId === sync.fileId && atMs < sync.atMs);
+    if (!opensFile || sync.clockMs === 0) return sync;
+    const byMs = Math.min(sync.atMs, sync.clockMs);
+    return { ...sync, atMs: sync.atMs - byMs, clockMs: sync.clockMs - byMs, first: true };
+  });
+  return { ...video, syncs };
+}
+
 export const toFormat3: Migration = {
   actionTypes: withNewMarks,
   settings: withReceptions,
-  ...clockToFormat3,
-  ...videosToFormat3,
+  matches: (match) => ({ fromFormat: 2, ...withoutOffer(match) }),
+  videos: onOneReel,
 };

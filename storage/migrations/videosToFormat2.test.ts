@@ -4,7 +4,7 @@ import { createRepository } from "@/storage/repository";
 import version1 from "@/tests/fixtures/format-1.json";
 import { Disk } from "@/tests/support/disk";
 import { kickoff } from "@/tests/support/video";
-import { videoToFormat2 } from "./videosToFormat2";
+import { videoToFormat2 } from "./toFormat2";
 
 test("a video of format 1 opens with the same file and kickoffs", async () => {
   const { tables } = await createRepository(new Disk("ios", version1.stored).run()).open();

@@ -39,11 +39,3 @@ export const videoRows = {
     leftAt: z.object(spot).optional(),
   }),
 };
-
-export const videoSettings = {
-  /** How long before and after its moment a clip runs. */
-  clipBeforeMs: millis.optional(),
-  clipAfterMs: millis.optional(),
-  /** Whether the video being tagged pauses while the sheet asks. */
-  pausesToAsk: z.boolean().optional(),
-};
