@@ -1,3 +1,5 @@
+import * as fc from "fast-check";
+import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { undoOf } from "@/rules/safety/undo";
 import { Scout } from "@/tests/support/clockPlay";
 import { mendingRestored } from "./restoring";
@@ -61,3 +63,32 @@ test.each(["before", "after"])(
     expect(scout.times()).toEqual([[1, 10]]);
   },
 );
+
+test("after any run of mends and swaps, a restored entry is as if it had never been deleted", () => {
+  const acts: Record<string, (scout: Scout) => unknown> = {
+    firstHalf: (scout) => scout.began(-5),
+    secondHalf: (scout) => scout.began(undefined, 62),
+    noSecondHalf: (scout) => scout.began(undefined, null),
+    shift: (scout) => scout.set(scout.reading()[1] + 1, true),
+    set: (scout) => scout.set(scout.reading()[1] + 1),
+    swap: (scout) => scout.swap(),
+    turn: (scout) => scout.swap(true),
+    tag: (scout) => scout.tag(PLACE),
+    press: (scout) => scout.press(),
+  };
+  const runs = fc.array(fc.constantFrom(...Object.keys(acts)), { maxLength: 6 });
+  const property = fc.property(runs, fc.constantFrom(1, 2), (names, id) => {
+    const [kept, deleted] = [0, 1].map(() =>
+      new Scout().press().at(10).tag(PLACE).at(63).tag(PLACE).tagAt(65),
+    );
+    const deletion = { events: { remove: [id] } };
+    const restore = undoOf(deleted.tables, deletion);
+    deleted.apply(deletion);
+    for (const [at, name] of names.entries()) {
+      const outcome = outcomeOf(() => acts[name](kept.at(66 + at)));
+      if (!(outcome instanceof Refusal)) acts[name](deleted.at(66 + at));
+    }
+    expect(deleted.apply(restore(deleted.tables)).tables.events).toEqual(kept.tables.events);
+  });
+  fc.assert(property, { seed: 26, numRuns: 1000 });
+});

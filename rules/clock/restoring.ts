@@ -1,6 +1,6 @@
 import { applyChange, mergeChanges, type Change } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";
-import type { MatchEvent, Tables } from "@/rules/core/model";
+import type { MatchEvent, Period, Tables } from "@/rules/core/model";
 import { swapsOf } from "@/rules/match/ends";
 import { movesUpTo } from "./moves";
 import { entriesPutBy, retime } from "./retiming";
@@ -20,18 +20,26 @@ export function mendingRestored(before: Tables, tables: Tables, back: Change): C
   );
   if (!was || was.id !== is?.id || was === is || restored.size === 0) return back;
   const undone = applyChange(tables, back);
-  const move = movesUpTo(before, timelineOf(tables));
+  const timeline = timelineOf(tables);
+  const move = movesUpTo(before, timeline);
+  const periodAfter = (count: number, event: MatchEvent): Period => {
+    const retimings = timeline.retimings?.slice(0, count);
+    return (movesUpTo(before, { ...timeline, retimings })(event) ?? event).period;
+  };
 
   // A place stays where it was on screen, but for a swap that left the earlier places unturned.
   const then = swapsOf(before, (event) => (move(event) ?? event).period);
   const now = is.swaps ?? [];
-  const isNew = was.timeline?.mendedAt === is.timeline?.mendedAt;
   const sawLeft = (event: MatchEvent): boolean => {
     if (!restored.has(event)) return is.homeAttacksLeft.includes(event.period);
-    return [...then, ...now]
-      .filter((swap) => then.includes(swap) !== now.includes(swap))
-      .filter((swap) => !swap.turned && swap.period <= event.period)
-      .filter((swap) => event.id <= swap.afterId || (isNew && now.includes(swap)))
+    const gone = then.filter(
+      (swap) => !now.includes(swap) && swap.period <= event.period && event.id <= swap.afterId,
+    );
+    const made = now.filter(
+      (swap) => !then.includes(swap) && swap.period <= periodAfter(swap.afterRetimings ?? 0, event),
+    );
+    return [...gone, ...made]
+      .filter(({ turned }) => !turned)
       .reduce((left) => !left, was.homeAttacksLeft.includes(event.period));
   };
   return mergeChanges(

@@ -40,10 +40,9 @@ export function realignWithClock(reverted: Tables, { before, change, at }: Clock
   }
   const moveBack = movesUpTo(applyChange(before, change), timelineOf(before));
   const move: Move = (timed) => {
-    if ("kind" in timed && findEntry(before, timed.id)) return null;
+    if (timed.timedBy || ("kind" in timed && findEntry(before, timed.id))) return null;
     const begun = begunAs(before, timed);
     if (begun) return begun;
-    if (timed.timedBy) return null;
     // One from before the change was deleted then, and has been restored.
     if (timed.createdAt === undefined || timed.createdAt < at) return moveBack(timed);
     return { period: was.currentPeriod, clockMs: readingAt(was, timed.createdAt) };

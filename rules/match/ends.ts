@@ -32,11 +32,14 @@ export function turnedFrom(homeAttacksLeft: readonly Period[], from: Period): Pe
 
 /** Turns the view from this period on. `turned`: the places entered so far are turned with it. */
 export function swapEnds(tables: Tables, from: Period, turned = false): Change {
-  const { homeAttacksLeft, swaps = [] } = requireMatch(tables);
-  const afterId = tables.events.findLast(({ x }) => x !== null)?.id ?? 0;
+  const { homeAttacksLeft, swaps = [], timeline } = requireMatch(tables);
+  const { id = 0, x } = tables.events.at(-1) ?? {};
+  // The last event may be the one whose place is being asked for.
+  const afterId = x === null ? id - 1 : id;
+  const afterRetimings = timeline?.retimings?.length;
   return changeMatch(tables, {
     homeAttacksLeft: turnedFrom(homeAttacksLeft, from),
-    swaps: [...swaps, { period: from, afterId, turned }],
+    swaps: [...swaps, { period: from, afterId, afterRetimings, turned }],
   });
 }
 

@@ -3,6 +3,17 @@ import { id, millis, period, side } from "./fields";
 
 const starts = z.array(z.object({ period, at: z.int() }));
 
+/** One use of Swap ends. */
+const swap = z.object({
+  period,
+  /** The last event that came before it. */
+  afterId: z.int(),
+  /** How many of the timeline's retimings came before it. */
+  afterRetimings: z.int().optional(),
+  /** Whether the places entered by then were turned with it. */
+  turned: z.boolean(),
+});
+
 export const matchRows = {
   matches: z.object({
     id,
@@ -53,8 +64,7 @@ export const matchRows = {
       .optional(),
     /** The periods in which the analyst sees the home team attack to the left. */
     homeAttacksLeft: z.array(period),
-    /** Each Swap ends: its period, the last event with a place by then, and whether it `turned` those. */
-    swaps: z.array(z.object({ period, afterId: z.int(), turned: z.boolean() })).optional(),
+    swaps: z.array(swap).optional(),
     isSample: z.boolean(),
     /** The earlier format that first stored it. Neither recorded a swap, nor format 1 `timedBy`. */
     fromFormat: z.literal([1, 2]).optional(),
