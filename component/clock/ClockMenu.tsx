@@ -38,10 +38,8 @@ export function ClockMenu(): ReactElement {
   }
 
   function nudge(seconds: number): void {
-    changeClock(
-      settingTo((reading) => reading + seconds * SECOND, shift),
-      "set",
-    );
+    const rule = settingTo((reading) => reading + seconds * SECOND, shift);
+    changeClock(rule, "set");
   }
 
   return (

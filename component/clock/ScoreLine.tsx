@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Icon } from "@/component/ui/Icon";
 import { useSize } from "@/component/ui/useSize";
 import { scoreText } from "@/rules/match/score";
 import type { Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
-import { colors, fonts, textSizes } from "@/theme/tokens";
+import { colors, textSizes } from "@/theme/tokens";
 
 /** The width of a character of a score in the condensed font, as a share of its size. */
 const CHARACTER_WIDTH = 0.42;
@@ -18,21 +18,17 @@ export const ScoreLine = memo(function ScoreLine({ squads }: { squads: Squads })
   const fits = Math.floor(((room?.width ?? Infinity) - CARET) / (text.length * CHARACTER_WIDTH));
   const fontSize = Math.max(textSizes.fine, Math.min(textSizes.card, fits));
   return (
-    <View style={styles.room} onLayout={onLayout}>
+    <View className="flex-row items-center" onLayout={onLayout}>
       <Text
         testID="score"
         numberOfLines={1}
         allowFontScaling={false}
-        style={[styles.score, { fontSize }]}
+        className="shrink font-condensed leading-[22px] text-white"
+        style={{ fontSize }}
       >
         {text}
       </Text>
       <Icon name="caret-down" size={CARET} color={colors.white} />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  room: { flexDirection: "row", alignItems: "center" },
-  score: { flexShrink: 1, fontFamily: fonts.condensed, lineHeight: 22, color: colors.white },
 });

@@ -4,24 +4,18 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
+import { selectSettings } from "@/rules/core/settings";
 import { SECOND } from "@/rules/core/time";
 import { select } from "@/rules/log/selection";
-import { BUILD_UP_MS, CLIP_SIDE_MS, type ClipLength } from "@/rules/video/clips";
+import { BUILD_UP_MS, CLIP_SIDE_MS, clipLengthOf, type ClipLength } from "@/rules/video/clips";
 import { countStars } from "@/rules/video/playlist";
 import { useTables } from "@/state/core/tables";
 import { useSelection } from "@/state/log/selection";
-import {
-  selectClipLength,
-  selectClips,
-  setClipLength,
-  useWatching,
-  watchClips,
-} from "@/state/video/clips";
+import { selectClips, setClipSide, useWatching, watchClips } from "@/state/video/clips";
 import { colors } from "@/theme/tokens";
 
-function LengthStepper({ side }: { side: keyof ClipLength }): ReactElement {
+function LengthStepper({ side, ms }: { side: keyof ClipLength; ms: number }): ReactElement {
   const { t } = useTranslation();
-  const length = useTables(selectClipLength);
   const label = t(`video.${side}`);
   const step = (by: -1 | 1): ReactElement => (
     <IconButton
@@ -29,8 +23,8 @@ function LengthStepper({ side }: { side: keyof ClipLength }): ReactElement {
       color={colors.blue}
       label={`${label}: ${t(by < 0 ? "video.shorter" : "video.longer")}`}
       repeats
-      disabled={by < 0 ? length[side] <= CLIP_SIDE_MS.least : length[side] >= CLIP_SIDE_MS.most}
-      onPress={() => setClipLength({ ...length, [side]: length[side] + by * SECOND })}
+      disabled={by < 0 ? ms <= CLIP_SIDE_MS.least : ms >= CLIP_SIDE_MS.most}
+      onPress={() => setClipSide(side, ms + by * SECOND)}
       className="rounded-full border-2 border-blue"
       testID={`clip-${side}-${by < 0 ? "less" : "more"}`}
     />
@@ -39,7 +33,7 @@ function LengthStepper({ side }: { side: keyof ClipLength }): ReactElement {
     <View className="flex-1 flex-row items-center">
       {step(-1)}
       <Text maxFontSizeMultiplier={1.1} className="flex-1 text-center text-caption text-ink">
-        {`${t("video.seconds", { seconds: length[side] / SECOND })}\n${label}`}
+        {`${t("video.seconds", { seconds: ms / SECOND })}\n${label}`}
       </Text>
       {step(1)}
     </View>
@@ -54,7 +48,7 @@ export function WatchRow(): ReactElement {
   const stars = useTables(countStars);
   const selected = useTables((tables) => select(tables, selection).length);
   const clips = useTables((tables) => selectClips(tables, selection));
-  const { beforeMs, afterMs } = useTables(selectClipLength);
+  const { beforeMs, afterMs } = clipLengthOf(useTables(selectSettings));
   const watching = useWatching(({ clip }) => clip !== null);
   const [adjusting, setAdjusting] = useState(false);
   const absent = clips.reduce((count, { entries }) => count - entries.length, selected);
@@ -94,8 +88,8 @@ export function WatchRow(): ReactElement {
       {selected > 0 && adjusting && (
         <>
           <View className="flex-row gap-3">
-            <LengthStepper side="beforeMs" />
-            <LengthStepper side="afterMs" />
+            <LengthStepper side="beforeMs" ms={beforeMs} />
+            <LengthStepper side="afterMs" ms={afterMs} />
           </View>
           <Text maxFontSizeMultiplier={1.2} className="text-caption text-muted">
             {t("video.buildUp", { seconds: BUILD_UP_MS.least / SECOND })}

@@ -2,12 +2,11 @@ import { createSelector } from "reselect";
 import { create } from "zustand";
 import type { Entry, Tables } from "@/rules/core/model";
 import { Refusal } from "@/rules/core/refusal";
-import { changeSettings, selectSettings } from "@/rules/core/settings";
+import { changeSettings } from "@/rules/core/settings";
 import { formatClock } from "@/rules/core/time";
 import { EVERYTHING, select, type Selection } from "@/rules/log/selection";
 import {
   clipBeside,
-  clipLengthOf,
   clipOf,
   clipsOf,
   clipWith,
@@ -27,11 +26,6 @@ import { askForKickoff } from "./videoSync";
 /** The clip that is showing, while those of a selection are being watched. */
 export const useWatching = create<{ clip: Clip | null; selection: Selection; repeats: boolean }>(
   () => ({ clip: null, selection: EVERYTHING, repeats: false }),
-);
-
-export const selectClipLength: (tables: Tables) => ClipLength = createSelector(
-  [selectSettings],
-  clipLengthOf,
 );
 
 export const selectClips: (tables: Tables, selection: Selection) => Clip[] = createSelector(
@@ -149,8 +143,9 @@ export function showEntry(entry: Entry): void {
   else playback.seekTo(atMs);
 }
 
-export function setClipLength({ beforeMs, afterMs }: ClipLength): void {
-  perform((tables) => changeSettings(tables, { clipBeforeMs: beforeMs, clipAfterMs: afterMs }));
+export function setClipSide(side: keyof ClipLength, ms: number): void {
+  const field = side === "beforeMs" ? "clipBeforeMs" : "clipAfterMs";
+  perform((tables) => changeSettings(tables, { [field]: ms }));
 }
 
 export function saveCaption(entryId: number, typed: string): void {

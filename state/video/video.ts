@@ -13,8 +13,8 @@ import * as rules from "@/rules/video/files";
 import { selectFootage, selectVideo } from "@/rules/video/footage";
 import { isDoubtful, pairUp, reattachFiles, type Pair } from "@/rules/video/reattaching";
 import { fileAt } from "@/rules/video/reel";
-import { confirm, whenDialogGone } from "@/state/core/confirm";
-import { perform, submit, useTables, whenWritten } from "@/state/core/tables";
+import { confirm, whenDialogGone, type Confirmation } from "@/state/core/confirm";
+import { submit, useTables, whenWritten } from "@/state/core/tables";
 import { showRefusal } from "@/state/core/toast";
 import { pause, readPosition } from "./playback";
 import { submitCounting } from "./videoSync";
@@ -80,14 +80,13 @@ export function addFiles(): Promise<void> {
   return pick((picked) => submit((tables) => rules.addFiles(tables, picked)));
 }
 
-/** How many entries a rule would give other times. */
-function movedBy(rule: Rule): number | Refusal {
+/** Asks, with the count of entries that `rule` would give other times, and then saves it. */
+async function submitAsking(rule: Rule, question: Confirmation): Promise<Refusal | null> {
   const tables = useTables.getState();
-  return outcomeOf(() => entriesMovedBy(tables, rule(tables)));
-}
-
-function withMoved(sentences: string[], count: number): string {
-  return [...sentences, ...(count > 0 ? [i18n.t("video.willMove", { count })] : [])].join("\n");
+  const count = outcomeOf(() => entriesMovedBy(tables, rule(tables)));
+  if (count instanceof Refusal) return count;
+  const lines = [question.message, ...(count > 0 ? [i18n.t("video.willMove", { count })] : [])];
+  return (await confirm({ ...question, message: lines.join("\n") })) ? submit(rule) : null;
 }
 
 function differenceOf({ file, copy }: Pair): string {
@@ -107,32 +106,25 @@ export function reattach(): Promise<void> {
     const pairs = outcomeOf(() => pairUp(files, lacking, copies));
     if (pairs instanceof Refusal) return pairs;
     const rule: Rule = (tables) => reattachFiles(tables, pairs);
-    const count = movedBy(rule);
-    if (count instanceof Refusal) return count;
     const doubts = pairs.filter((pair) => isDoubtful(files, pair)).map(differenceOf);
-    const agreed =
-      doubts.length === 0 ||
-      (await confirm({
-        title: i18n.t("video.otherFileTitle"),
-        message: withMoved([...doubts, i18n.t("video.otherFileMessage")], count),
-        confirmLabel: i18n.t("video.useAnyway"),
-      }));
-    return agreed ? submit(rule) : null;
+    if (doubts.length === 0) return submit(rule);
+    return submitAsking(rule, {
+      title: i18n.t("video.otherFileTitle"),
+      message: [...doubts, i18n.t("video.otherFileMessage")].join("\n"),
+      confirmLabel: i18n.t("video.useAnyway"),
+    });
   });
 }
 
 /** It asks, because the copy is deleted and no Undo could bring it back. */
 export async function removeFile(fileId: number): Promise<void> {
-  const rule: Rule = (tables) => rules.removeFile(tables, fileId);
-  const count = movedBy(rule);
-  if (count instanceof Refusal) return showRefusal(count);
   const number = selectFootage(useTables.getState()).files.findIndex(({ id }) => id === fileId) + 1;
-  const agreed = await confirm({
+  const refusal = await submitAsking((tables) => rules.removeFile(tables, fileId), {
     title: i18n.t("video.removeTitle", { number }),
-    message: withMoved([i18n.t("video.removeMessage")], count),
+    message: i18n.t("video.removeMessage"),
     confirmLabel: i18n.t("video.remove"),
   });
-  if (agreed) perform(rule);
+  if (refusal) showRefusal(refusal);
 }
 
 /** The way back is the other arrow, unless entries move: then a toast counts them, and undoes it. */
