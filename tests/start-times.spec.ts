@@ -1,8 +1,9 @@
 import { format } from "date-fns";
+import { changeMatch } from "@/rules/core/currentMatch";
 import { MINUTE } from "@/rules/core/time";
 import type { Analyst } from "./support/analyst";
 import { atMinute, CARRY, running, scoutAt, storedTimes, tagAt } from "./support/clock";
-import { emptyMatch, KICKOFF } from "./support/matches";
+import { after, emptyMatch, KICKOFF } from "./support/matches";
 import { expect, test } from "./support/test";
 
 const phoneTime = (minutes: number) => format(KICKOFF + minutes * MINUTE, "HH:mm:ss");
@@ -97,4 +98,19 @@ test("setting a forgotten clock prompts, also after a restart, and a pause can b
   await analyst.tap("confirm");
   await expect(analyst.find("clock")).toHaveText("23:00");
   expect(await times(analyst)).toBe("1,2 1,4 1,15 1,22");
+});
+
+test("the preview says what a match from the first release leaves in doubt", async ({
+  analyst,
+}) => {
+  const old = after(emptyMatch(), (tables) => changeMatch(tables, { fromFormat: 1 }));
+  await scoutAt(analyst, 0, old);
+  await tapAt(analyst, 0, "clock-toggle");
+  await tapAt(analyst, 70, CARRY, "team-only-home");
+  await analyst.tapPitch(0.1, 0.5);
+  await tapAt(analyst, 71, "period", "open-start-times");
+  await expect(analyst.text("did not record Swap ends")).toBeInViewport();
+  await expect(analyst.text("did not mark times set by hand")).toBeInViewport();
+  await analyst.type("began-2", "");
+  await expect(analyst.find("start-times-preview")).not.toContainText("did not");
 });

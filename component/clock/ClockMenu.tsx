@@ -69,6 +69,7 @@ export function ClockMenu(): ReactElement {
         error={tried && preview instanceof Refusal ? explain(preview) : undefined}
         testID="clock-text"
       />
+      <Doubts change={preview} />
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <CheckRow
@@ -82,7 +83,6 @@ export function ClockMenu(): ReactElement {
           <Button compact label={t("clock.set")} onPress={() => save()} testID="confirm" />
         </View>
       </View>
-      <Doubts change={preview} />
     </>
   );
 }

@@ -40,7 +40,7 @@ export function Shootout({ squads }: { squads: Squads }): ReactElement {
   function status(): string {
     if (chosen) {
       const member = findMember(squads, chosen.playerId);
-      const who = member ? `${member.number} ${member.shirtName}` : squads[chosen.side].team.name;
+      const who = member ? `${member.number} ${member.shirtName}` : squads[chosen.side].team.code;
       return t(corrected ? "clock.shootout.correcting" : "clock.shootout.taking", { who });
     }
     if (winner) return t("clock.shootout.won", { team: squads[winner].team.name });
@@ -62,6 +62,9 @@ export function Shootout({ squads }: { squads: Squads }): ReactElement {
         </Text>
         <Text
           aria-live="polite"
+          // The shirts below must not move between one kick and the next.
+          numberOfLines={winner || corrected ? undefined : 2}
+          maxFontSizeMultiplier={1.1}
           testID="shootout-status"
           className="flex-1 text-body font-medium text-ink"
         >

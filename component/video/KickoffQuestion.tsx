@@ -47,7 +47,11 @@ export function KickoffQuestion({
   }, []);
   const text = (
     <ScrollView className="flex-1" contentContainerClassName="grow justify-center">
-      <Text role="alert" className="text-center text-body font-bold text-amber">
+      <Text
+        role="alert"
+        maxFontSizeMultiplier={1.2}
+        className="text-center text-body font-bold text-amber"
+      >
         {t(late ? "video.startQuestion" : "video.question", {
           period: periodName(t, period, footage.format),
         })}

@@ -70,7 +70,7 @@ export const clock = {
   },
   answer: {
     missedEnd: "Finalizar",
-    break: "Seguir",
+    break: "Reanudar",
     fullTime: "Finalizar",
   },
   starts: {

@@ -71,7 +71,7 @@ export const video = {
   fullScreen: "Pantalla completa",
   leaveFullScreen: "Salir de pantalla completa",
   options: "Velocidad, pasos y pausa",
-  pausesToAsk: "Pausar mientras el panel pregunta",
+  pausesToAsk: "Pausar al preguntar",
   watch_one: "Ver {{count}} clip",
   watch_other: "Ver {{count, number}} clips",
   watchAgain: "Desde el primero",

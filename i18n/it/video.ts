@@ -70,7 +70,7 @@ export const video = {
   fullScreen: "Schermo intero",
   leaveFullScreen: "Esci dallo schermo intero",
   options: "Velocità, passi e pausa",
-  pausesToAsk: "Pausa mentre il pannello chiede",
+  pausesToAsk: "Pausa alle domande",
   watch_one: "Guarda {{count}} clip",
   watch_other: "Guarda {{count, number}} clip",
   watchAgain: "Dalla prima clip",
