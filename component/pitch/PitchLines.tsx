@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import Svg, { Circle, G, Line, Path, Rect } from "react-native-svg";
+import Svg, { Path, Rect } from "react-native-svg";
 import type { Size } from "@/component/ui/box";
 import { PITCH } from "@/rules/core/pitch";
 import { colors } from "@/theme/tokens";
@@ -10,7 +10,7 @@ export type PitchFrame = Size & { margin: number };
 const { length, width: breadth, box, goalArea, spot, circleRadius, goalWidth } = PITCH;
 const MIDDLE = breadth / 2;
 const ARC_REACH = Math.sqrt(circleRadius ** 2 - (box.depth - spot) ** 2);
-const GOAL_DEPTH = 2;
+const GOAL: { depth: number; width: number } = { depth: 2, width: goalWidth };
 
 /** The largest true-to-scale field that fits `room` with `margin` all round. */
 export function fitPitch(room: Size, margin: number): PitchFrame {
@@ -18,19 +18,29 @@ export function fitPitch(room: Size, margin: number): PitchFrame {
   return { width: Math.max(1, length * scale), height: Math.max(1, breadth * scale), margin };
 }
 
-function End(): ReactElement {
-  return (
-    <>
-      <Rect y={MIDDLE - box.width / 2} width={box.depth} height={box.width} />
-      <Rect y={MIDDLE - goalArea.width / 2} width={goalArea.depth} height={goalArea.width} />
-      <Rect x={-GOAL_DEPTH} y={MIDDLE - goalWidth / 2} width={GOAL_DEPTH} height={goalWidth} />
-      <Circle cx={spot} cy={MIDDLE} r={0.25} fill={colors.white} />
-      <Path
-        d={`M${box.depth} ${MIDDLE - ARC_REACH} a${circleRadius} ${circleRadius} 0 0 1 0 ${2 * ARC_REACH}`}
-      />
-    </>
-  );
+/** The markings at one goal line. `inwards` is the sign of the way up the field from it. */
+function endAt(x: number, inwards: 1 | -1): string {
+  const area = ({ depth, width }: typeof GOAL): string =>
+    `M${x} ${MIDDLE - width / 2}h${inwards * depth}v${width}H${x}`;
+  const arc = `a${circleRadius} ${circleRadius} 0 0 1 0 ${inwards * 2 * ARC_REACH}`;
+  return [
+    ...[box, goalArea, GOAL].map(area),
+    circleAt(x + inwards * spot, 0.2),
+    `M${x + inwards * box.depth} ${MIDDLE - inwards * ARC_REACH}${arc}`,
+  ].join("");
 }
+
+function circleAt(x: number, r: number): string {
+  return `M${x - r} ${MIDDLE}a${r} ${r} 0 0 0 ${2 * r} 0a${r} ${r} 0 0 0 ${-2 * r} 0z`;
+}
+
+/** In metres. One path is far quicker to mount than a shape for each line. */
+const MARKINGS = [
+  `M0 0H${length}V${breadth}H0zM${length / 2} 0V${breadth}`,
+  circleAt(length / 2, circleRadius),
+  endAt(0, 1),
+  endAt(length, -1),
+].join("");
 
 /** The one pitch drawing, for the sheet, the shot map and the pattern board. It takes no touches. */
 export const PitchLines = memo(function PitchLines({
@@ -43,20 +53,13 @@ export const PitchLines = memo(function PitchLines({
   return (
     <Svg {...outer} pointerEvents="none" aria-hidden>
       <Rect {...outer} rx={8} fill={colors.grass} />
-      <G
+      <Path
+        d={MARKINGS}
         transform={`translate(${margin} ${margin}) scale(${scale})`}
         fill="none"
         stroke={colors.white}
         strokeWidth={1.5 / scale}
-      >
-        <Rect width={length} height={breadth} />
-        <Line x1={length / 2} x2={length / 2} y1={0} y2={breadth} />
-        <Circle cx={length / 2} cy={MIDDLE} r={circleRadius} />
-        <End />
-        <G transform={`translate(${length} 0) scale(-1 1)`}>
-          <End />
-        </G>
-      </G>
+      />
     </Svg>
   );
 });

@@ -1,4 +1,11 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { createStore, useStore, type StoreApi } from "zustand";
 import { Tappable } from "@/component/touch/Tappable";
@@ -30,7 +37,7 @@ function createPicking(): StoreApi<Picking> {
     pick: (selection) => {
       const picked = selection && !isPicked(selection) ? selection : null;
       key = picked && selectionKey(picked);
-      set({ picked });
+      set((state) => (state.picked === picked ? state : { picked }));
     },
   }));
 }
@@ -40,7 +47,8 @@ const PickingContext = createContext(createPicking());
 /** Holds the pick of the numbers inside it, until `scope` changes. */
 export function PickingScope(props: { scope: unknown; children: ReactNode }): ReactElement {
   const { scope, children } = props;
-  const { store } = useMemo(() => ({ scope, store: createPicking() }), [scope]);
+  const [store] = useState(createPicking);
+  useLayoutEffect(() => store.getState().pick(null), [store, scope]);
   return <PickingContext value={store}>{children}</PickingContext>;
 }
 

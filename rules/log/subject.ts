@@ -89,30 +89,32 @@ function isInFigure(figure: Figure, action: ActionType, variant: Adjective | und
  * Whether events of this action and adjective belong. Every count and every list asks here, and
  * for a `PlayFigure` asks `selectPlayFigures` too.
  */
-export function covers(
-  { figure, categoryIds, actionId, adjective, outcome, rated }: Partial<Subject>,
-  action: ActionType,
-  variant: Adjective | undefined,
-): boolean {
-  const result = figure === "ballKept" && action.kind === "loss" ? "failure" : variant?.outcome;
-  return (
-    (!figure || isInFigure(figure, action, variant)) &&
-    (!categoryIds?.length || categoryIds.includes(action.categoryId)) &&
-    (!actionId || actionId === action.id) &&
-    (!adjective || adjective === (variant?.key ?? NONE)) &&
-    (!outcome || outcome === result) &&
-    (!rated || Boolean(result))
-  );
+export function covering(
+  subject: Partial<Subject>,
+): (action: ActionType, variant: Adjective | undefined) => boolean {
+  const { figure, categoryIds, actionId, adjective, outcome, rated } = subject;
+  return (action, variant) => {
+    const result = figure === "ballKept" && action.kind === "loss" ? "failure" : variant?.outcome;
+    return (
+      (!figure || isInFigure(figure, action, variant)) &&
+      (!categoryIds?.length || categoryIds.includes(action.categoryId)) &&
+      (!actionId || actionId === action.id) &&
+      (!adjective || adjective === (variant?.key ?? NONE)) &&
+      (!outcome || outcome === result) &&
+      (!rated || Boolean(result))
+    );
+  };
 }
 
-/** `covers` for many events, with the actions looked up quickly. */
+/** `covering` for many events, with the actions looked up quickly. */
 export function subjectTest(
   subject: Partial<Subject>,
   actions: readonly ActionType[],
 ): (event: MatchEvent) => boolean {
   const byId = new Map(actions.map((action) => [action.id, action]));
+  const covers = covering(subject);
   return ({ actionTypeId, adjective }) => {
     const action = byId.get(actionTypeId);
-    return action !== undefined && covers(subject, action, findAdjective(action, adjective));
+    return action !== undefined && covers(action, findAdjective(action, adjective));
   };
 }

@@ -4,7 +4,8 @@ import { required } from "@/rules/core/refusal";
 import { MINUTE } from "@/rules/core/time";
 import { findMember, selectSquads, type Member, type Squads } from "@/rules/match/squads";
 import { selectPlay, type Play } from "@/rules/tagging/play";
-import { selectCounted, type Counted } from "./statistics";
+import { selectCounted } from "./statistics";
+import type { Counted } from "./tally";
 
 const FOLLOWED_EVERY_MS = 2 * MINUTE;
 const FEWEST_OF_ONE_PLAYER = 10;

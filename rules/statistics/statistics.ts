@@ -11,7 +11,7 @@ import { attackingPlace, thirdOf, type Third } from "@/rules/log/zones";
 import { ownerOf, type Owner } from "@/rules/match/owner";
 import { selectSquads, type Squad } from "@/rules/match/squads";
 import { selectPlay } from "@/rules/tagging/play";
-import { tallyOf, type Tally } from "./tally";
+import { tallyOf, type Counted, type Tally } from "./tally";
 
 /** `players` has every member of the squad; with `noPlayer` they add up to `team`. */
 export type TeamTallies = {
@@ -32,17 +32,18 @@ export const selectCounted = createSelector(
   ],
   ({ entries }, figures, actionTypes, squads) => {
     const actions = new Map(actionTypes.map((action) => [action.id, action]));
-    return entries.flatMap((event) => {
+    const counted: Counted[] = [];
+    for (const event of entries) {
       const action = event.kind === "event" && actions.get(event.actionTypeId);
-      if (!action) return [];
+      if (!action) continue;
       const owner = ownerOf(event, squads);
       const variant = findAdjective(action, event.adjective);
       const place = attackingPlace(event, owner);
-      return { event, action, variant, owner, place, figures: figures.get(event.id) ?? [] };
-    });
+      counted.push({ event, action, variant, owner, place, figures: figures.get(event.id) });
+    }
+    return counted;
   },
 );
-export type Counted = ReturnType<typeof selectCounted>[number];
 
 function teamTallies(
   when: Partial<Selection>,

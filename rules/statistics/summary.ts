@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "reselect";
 import { findRow, type Change } from "@/rules/core/change";
 import { SIDES, type ActionType, type Side, type Tables } from "@/rules/core/model";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
@@ -81,7 +82,7 @@ export function togglePin(tables: Tables, actionId: string): Change {
 const isOwn = ({ preset, name }: ActionType): boolean => !preset || name !== null;
 
 /** Which rows Summary has. They are those of the whole match, and the same in every span. */
-export function summarise(tables: Tables): Summary {
+export const summarise = weakMapMemoize((tables: Tables): Summary => {
   const whole = selectStatistics(tables, null);
   const coverage = selectCoverage(tables);
   const sides = SIDES.filter(
@@ -152,4 +153,4 @@ export function summarise(tables: Tables): Summary {
     own,
     moreOwn: Math.max(0, mine.length - MOST_OWN_ACTIONS),
   };
-}
+});

@@ -1,16 +1,21 @@
-import type { ActionType, Adjective, Category, Tables } from "@/rules/core/model";
+import type { ActionType, Adjective, Category, MatchEvent, Tables } from "@/rules/core/model";
 import { bySortIndex } from "@/rules/core/ordering";
+import type { Point } from "@/rules/core/pitch";
 import type { Selection } from "@/rules/log/selection";
-import { covers, isPlayFigure, NONE, type PlayFigure, type Subject } from "@/rules/log/subject";
+import { covering, isPlayFigure, NONE, type PlayFigure, type Subject } from "@/rules/log/subject";
+import type { Owner } from "@/rules/match/owner";
 
 type ActionCount = { action: ActionType; variants: Map<Adjective | undefined, number> };
 type ActionCounts = Map<string, ActionCount>;
 
-/** An event, by all that a tally asks about it. */
-type Marks = {
+/** An event as it is read, with all that the counts ask about it. */
+export type Counted = {
+  event: MatchEvent;
   action: ActionType;
   variant: Adjective | undefined;
-  figures: readonly PlayFigure[];
+  owner: Owner;
+  place: Point | null;
+  figures: readonly PlayFigure[] | undefined;
 };
 
 /** The events of `parts` (a span, a team, a player), counted by action id and then by adjective. */
@@ -36,7 +41,7 @@ export type Reading = {
 /** Fewer attempts say nothing about a player. */
 const FEWEST_ATTEMPTS = 5;
 
-function countActions(events: readonly Marks[]): ActionCounts {
+function countActions(events: readonly Counted[]): ActionCounts {
   const actions: ActionCounts = new Map();
   for (const { action, variant } of events) {
     let counted = actions.get(action.id);
@@ -47,7 +52,7 @@ function countActions(events: readonly Marks[]): ActionCounts {
 }
 
 /** It counts when it is first asked, since a page asks only a few of a span's tallies. */
-export function tallyOf(parts: Partial<Selection>, events: readonly Marks[] = []): Tally {
+export function tallyOf(parts: Partial<Selection>, events: readonly Counted[] = []): Tally {
   let actions: ActionCounts | undefined;
   const played: Partial<Record<PlayFigure, ActionCounts>> = {};
   return {
@@ -56,7 +61,7 @@ export function tallyOf(parts: Partial<Selection>, events: readonly Marks[] = []
       return (actions ??= countActions(events));
     },
     within: (figure) =>
-      (played[figure] ??= countActions(events.filter(({ figures }) => figures.includes(figure)))),
+      (played[figure] ??= countActions(events.filter(({ figures }) => figures?.includes(figure)))),
   };
 }
 
@@ -64,10 +69,11 @@ export function tallyOf(parts: Partial<Selection>, events: readonly Marks[] = []
 export function countOf(tally: Tally, subject: Partial<Subject>): Reading {
   const { figure, actionId } = subject;
   const actions = isPlayFigure(figure) ? tally.within(figure) : tally.actions;
+  const covers = covering(subject);
   let count = 0;
   for (const counted of actionId ? [actions.get(actionId)] : actions.values()) {
     counted?.variants.forEach((events, variant) => {
-      if (covers(subject, counted.action, variant)) count += events;
+      if (covers(counted.action, variant)) count += events;
     });
   }
   return { count, selection: { ...tally.parts, ...subject } };

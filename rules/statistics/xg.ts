@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { createSelector } from "reselect";
+import { createSelector, weakMapMemoize } from "reselect";
 import type { ActionKind, Side, Tables } from "@/rules/core/model";
 import { PITCH, type Point } from "@/rules/core/pitch";
 import { isShot } from "@/rules/library/kinds";
@@ -7,7 +7,7 @@ import { selectAmong, selectionOf } from "@/rules/log/selection";
 import { isMost } from "./coverage";
 import { selectCounted } from "./statistics";
 import { figureOf, type Question } from "./support";
-import type { Reading } from "./tally";
+import type { Counted, Reading } from "./tally";
 
 /** A logistic fit to professional men's shots in open play; docs/credits.md has the source. */
 const FIT = { base: 1.491, perMetre: 0.0868, perRadian: 1.403 };
@@ -26,36 +26,42 @@ export function xgOf(kind: ActionKind | null, place: Point | null): number | nul
   return 1 / (1 + Math.exp(FIT.base + FIT.perMetre * distance - FIT.perRadian * angle));
 }
 
+export const selectShots: (tables: Tables) => readonly Counted[] = createSelector(
+  [selectCounted],
+  (counted) => counted.filter(({ action, owner }) => isShot(action.kind) && owner !== "none"),
+);
+
 /** The xG of each shot that has one, by its id. */
 export const selectXg: (tables: Tables) => ReadonlyMap<number, number> = createSelector(
-  [selectCounted],
-  (counted) => {
+  [selectShots],
+  (shots) => {
     const chances = new Map<number, number>();
-    for (const { event, action, owner, place } of counted) {
-      const xg = isShot(action.kind) && owner !== "none" ? xgOf(action.kind, place) : null;
+    for (const { event, action, place } of shots) {
+      const xg = xgOf(action.kind, place);
       if (xg !== null) chances.set(event.id, xg);
     }
     return chances;
   },
 );
 
-const selectShots = createSelector([selectCounted], (counted) =>
-  counted.filter(({ action }) => isShot(action.kind)).map(({ event }) => event),
-);
-
 function totalOf(tables: Tables, question: Question): Reading | null {
   const shots = figureOf(tables, { ...question, figure: "shots" });
   if (!shots) return null;
   const chances = selectXg(tables);
-  const listed = selectAmong(tables, selectShots(tables), selectionOf(shots.selection));
+  const all = selectShots(tables).map(({ event }) => event);
+  const listed = selectAmong(tables, all, selectionOf({ ...shots.selection, figure: null }));
   const known = listed.flatMap(({ id }) => chances.get(id) ?? []);
   return { ...shots, xg: { total: sum(known), unplaced: shots.count - known.length } };
 }
 
+/** Whether three in four of a team's shots have an xG. */
+const hasXg = weakMapMemoize((tables: Tables, side: Side): boolean => {
+  const team = totalOf(tables, { side });
+  return team?.xg !== undefined && isMost(team.count - team.xg.unplaced, team.count);
+});
+
 /** A team's or a player's xG, or `null` where the record does not support it. */
 export function xgTotal(tables: Tables, question: Question & { side: Side }): Reading | null {
-  const team = totalOf(tables, { side: question.side });
-  if (!team?.xg || !isMost(team.count - team.xg.unplaced, team.count)) return null;
-  const total = (question.span ?? question.playerId) ? totalOf(tables, question) : team;
+  const total = hasXg(tables, question.side) && totalOf(tables, question);
   return total && (total.count === 0 || total.xg?.unplaced !== total.count) ? total : null;
 }

@@ -3,8 +3,7 @@ import { compareMoments, compareTimes, isWithin, KICKOFF, type MatchTime } from 
 import { playedMs, rangeOf, type Span } from "@/rules/log/span";
 import { endOf, reachedTime } from "@/rules/match/played";
 import { selectIncidents } from "./incidents";
-import { selectCounted } from "./statistics";
-import { selectXg } from "./xg";
+import { selectShots, selectXg } from "./xg";
 
 /** A shot or a goal: `at` is how far through the span, from 0 to 1, and `xg` the total with it. */
 export type Step = { id: number; at: number; xg: number; goal: "scored" | "own" | null };
@@ -39,7 +38,7 @@ export function xgRunOf(
     Math.max(0, ((starts.get(period) ?? 0) + clockMs - from) / length);
 
   const chances = selectXg(tables);
-  const shots = selectCounted(tables).filter(({ event }) => chances.has(event.id));
+  const shots = selectShots(tables).filter(({ event }) => chances.has(event.id));
   const lines = sides.map((side) => {
     const { goals } = selectIncidents(tables)[side];
     const own = shots.filter(({ owner }) => owner === side).map(({ event }) => event);

@@ -7,6 +7,7 @@ import { MoreNote } from "@/component/statistics/CoverageNotes";
 import { ListAndWatch } from "@/component/statistics/ListAndWatch";
 import { selectionKey } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
+import { useLater } from "@/component/touch/useLater";
 import { EmptyNote } from "@/component/ui/EmptyNote";
 import { List } from "@/component/ui/List";
 import { SIDES } from "@/rules/core/model";
@@ -22,6 +23,9 @@ import { useMapFrame } from "./useMapFrame";
 
 /** The pitch stays in view, so it leaves more room than a map does. */
 const MOST_OF_HEIGHT = 0.36;
+/** The list opens with the few rows that fit under the pitch, and draws more just after. */
+const FIRST_DRAW = { initialDrawBatchSize: 4 };
+const DRAW_DISTANCE = 250;
 
 function captionOf(t: TFunction, { squads }: Review, { owner }: Move, path: MovePath): string {
   const { steps, shown, touches } = path;
@@ -48,6 +52,8 @@ function MoveList({ review, question, selection, moves, chosen }: ListProps): Re
       data={moves}
       keyExtractor={({ shot }) => String(shot.id)}
       renderItem={({ item }) => <MoveRow review={review} move={item} chosen={item === chosen} />}
+      overrideProps={FIRST_DRAW}
+      drawDistance={useLater(DRAW_DISTANCE, 0)}
       initialScrollIndex={asked > 0 ? asked : undefined}
       ListHeaderComponent={<OriginPills tables={review.tables} question={question} />}
       ListEmptyComponent={<EmptyNote text={t("statistics.pitchView.noShots")} />}

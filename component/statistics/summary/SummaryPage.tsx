@@ -88,7 +88,7 @@ const UnderTheFold = memo(function UnderTheFold(props: Props): ReactElement {
 
 export const SummaryPage = memo(function SummaryPage({ review }: { review: Review }): ReactElement {
   const { tables, squads, kits } = review;
-  const summary = useMemo(() => summarise(tables), [tables]);
+  const summary = summarise(tables);
   const props = useMemo(() => ({ review, summary }), [review, summary]);
   const later = useLater<Props | null>(props, null);
   return (
