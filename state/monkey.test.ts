@@ -2,7 +2,7 @@ import type { Keyed } from "@/rules/core/change";
 import { SIDES, type Tables } from "@/rules/core/model";
 import { select, selectionOf } from "@/rules/log/selection";
 import { selectScore } from "@/rules/match/score";
-import { selectIncidents } from "@/rules/statistics/incidents";
+import { selectScored } from "@/rules/statistics/goals";
 import { selectStatistics } from "@/rules/statistics/statistics";
 import { countOf } from "@/rules/statistics/tally";
 import { answerConfirm, useConfirm } from "@/state/core/confirm";
@@ -36,7 +36,7 @@ function expectFiguresToAgree(tables: Tables) {
       totals[side],
       totals[side],
     ]);
-    expect(selectIncidents(tables)[side].goals).toHaveLength(goals[side]);
+    expect(selectScored(tables).filter((goal) => goal.side === side)).toHaveLength(goals[side]);
   }
 }
 

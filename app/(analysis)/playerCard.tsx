@@ -45,7 +45,7 @@ function MemberCard({ squads, member, span }: Props): ReactElement {
     >
       <View className="gap-2">
         <PlayerHeading member={member} squads={squads} />
-        <PlayerGoals review={review} playerId={member.id} />
+        <PlayerGoals tables={review.tables} playerId={member.id} />
         {begun && (
           <PlayerReport review={review} member={member} offered={span} onSpan={setChosen} />
         )}

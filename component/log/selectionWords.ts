@@ -14,8 +14,14 @@ import { NONE, type Figure } from "@/rules/log/subject";
 import type { Zone } from "@/rules/log/zones";
 import { selectSquads } from "@/rules/match/squads";
 
+type Label = string | false | null | undefined;
 /** One part of a selection in words, and the change that takes it away. */
 export type SelectionPart = { key: keyof Selection; label: string; cleared: Partial<Selection> };
+
+/** The parts that say something, with a dot between them. */
+export function dotted(...parts: Label[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
 
 /** Such as `31′–45+1′`. */
 export function rangeName(t: TFunction, tables: Tables, { from, to }: Range): string {
@@ -68,7 +74,7 @@ export function selectionParts(
   const action = findRow(tables.actionTypes, selection.actionId ?? null);
   const player = (id: string): string =>
     id === NONE ? t("statistics.noPlayer") : creditName(squads, null, id);
-  const labels: Record<keyof Selection, string | false | null | undefined> = {
+  const labels: Record<keyof Selection, Label> = {
     side: side && (side === "none" ? t("statistics.noTeam") : squads[side].team.code),
     playerId: playerId && player(playerId),
     receiverId: receiverId && t("statistics.toPlayer", { player: player(receiverId) }),
@@ -97,9 +103,7 @@ export function selectionParts(
 
 /** Such as `CRO · Losses · Own third · First half`. */
 export function selectionName(t: TFunction, tables: Tables, selection: Partial<Selection>): string {
-  return selectionParts(t, tables, selection)
-    .map(({ label }) => label)
-    .join(" · ");
+  return dotted(...selectionParts(t, tables, selection).map(({ label }) => label));
 }
 
 /** The end of a count's testID: `Shot:on target`, or `Shot:none`. */

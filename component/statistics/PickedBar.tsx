@@ -3,22 +3,20 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { useIsShort } from "@/component/frame/useIsShort";
-import { outcomeName, selectionName } from "@/component/log/selectionWords";
+import { dotted, outcomeName, selectionName } from "@/component/log/selectionWords";
 import { Button } from "@/component/ui/Button";
 import { IconButton } from "@/component/ui/IconButton";
 import { Pill } from "@/component/ui/Pill";
 import { entryDetail, entryTitle } from "@/i18n/describe";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { SIDES, type Tables } from "@/rules/core/model";
-import { required } from "@/rules/core/refusal";
+import { SIDES, type Entry, type Tables } from "@/rules/core/model";
 import { OUTCOMES } from "@/rules/core/rows/library";
 import { formatMinute } from "@/rules/core/time";
-import { select, selectionOf, type Selection } from "@/rules/log/selection";
+import { select, type Selection } from "@/rules/log/selection";
 import { spanBefore } from "@/rules/log/span";
-import { selectSquads } from "@/rules/match/squads";
+import { ownerOf } from "@/rules/match/owner";
 import { selectPlay } from "@/rules/tagging/play";
-import { showMove } from "@/state/statistics/pitchView";
-import { isMappable, showInStatistics, showOnMap } from "@/state/statistics/statistics";
+import { isMappable, showMove, showOnMap } from "@/state/statistics/statistics";
 import { ListAndWatch } from "./ListAndWatch";
 import { selectionKey, usePicking } from "./picking";
 import type { Review } from "./review";
@@ -27,7 +25,7 @@ type Props = { review: Review; offersMap?: boolean };
 type Split = { id: string; name: string; parts: Partial<Selection> };
 
 /** A rate is two numbers and so is a bin of the timeline: each can be had alone. */
-function splitsOf(t: TFunction, tables: Tables, picked: Partial<Selection>): Split[] {
+function splitsOf(t: TFunction, { squads }: Review, picked: Partial<Selection>): Split[] {
   if (picked.rated) {
     return OUTCOMES.map((outcome) => ({
       id: outcome,
@@ -36,7 +34,6 @@ function splitsOf(t: TFunction, tables: Tables, picked: Partial<Selection>): Spl
     }));
   }
   if (picked.side ?? picked.playerId ?? picked.ids) return [];
-  const squads = required(selectSquads(tables));
   return SIDES.map((side) => ({ id: side, name: squads[side].team.code, parts: { side } }));
 }
 
@@ -47,21 +44,13 @@ function earlierSplit(t: TFunction, tables: Tables, picked: Partial<Selection>):
 }
 
 /** One chosen entry is named as the log names it. */
-function nameOf(t: TFunction, { tables, squads }: Review, selection: Partial<Selection>): string {
-  const [entry] = selection.ids?.length === 1 ? select(tables, selectionOf(selection)) : [];
-  if (!entry) return selectionName(t, tables, { ...selection, rated: false });
+function entryName(t: TFunction, { tables, squads }: Review, entry: Entry): string {
   const minute = formatMinute(entry, selectFormat(tables));
-  return [minute, entryTitle(t, entry, tables.actionTypes), entryDetail(t, entry, squads)].join(
-    " · ",
-  );
+  return dotted(minute, entryTitle(t, entry, tables.actionTypes), entryDetail(t, entry, squads));
 }
 
-function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
-  const {
-    review: { tables, now },
-    offersMap,
-    picked: tapped,
-  } = props;
+function Bar({ review, offersMap, tapped }: Props & { tapped: Partial<Selection> }): ReactElement {
+  const { tables, squads, span, now } = review;
   const { t } = useTranslation();
   // The number on the page moves on with the clock, and so must its events.
   const picked =
@@ -69,17 +58,15 @@ function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
   const { pick } = usePicking();
   const [splitId, setSplitId] = useState<string | null>(null);
   const short = useIsShort();
-  const splits = [...splitsOf(t, tables, picked), ...earlierSplit(t, tables, picked)];
+  const splits = [...splitsOf(t, review, picked), ...earlierSplit(t, tables, picked)];
   const selection = { ...picked, ...splits.find(({ id }) => id === splitId)?.parts };
-  const [only, ...others] = selection.ids ?? [];
-  const shotId =
-    others.length === 0 && only !== undefined && selectPlay(tables).shots.has(only) && only;
-  const lengthOf = (parts: Partial<Selection>): number => select(tables, selectionOf(parts)).length;
+  const named = { ...selection, rated: false };
+  const [only] = selection.ids?.length === 1 ? select(tables, selection) : [];
+  const lengthOf = (parts: Partial<Selection>): number => select(tables, parts).length;
 
   /** The score names the goals of the whole match, whatever the span. */
-  function openMove(id: number): void {
-    if (lengthOf({ ids: [id], span: props.review.span }) === 0) showInStatistics({ span: "match" });
-    showMove(id);
+  function openMove(shot: Entry): void {
+    showMove(shot.id, ownerOf(shot, squads), lengthOf({ ids: [shot.id], span }) > 0 ? span : null);
   }
 
   return (
@@ -94,7 +81,7 @@ function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
           numberOfLines={2}
           className="flex-1 text-caption font-medium text-ink"
         >
-          {nameOf(t, props.review, selection)}
+          {only ? entryName(t, review, only) : selectionName(t, tables, named)}
         </Text>
         <IconButton
           icon="close"
@@ -129,12 +116,12 @@ function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
                 testID="map-these"
               />
             )}
-            {offersMap && shotId && (
+            {offersMap && only && selectPlay(tables).shots.has(only.id) && (
               <Button
                 compact
                 tone="outline"
                 label={t("statistics.showMove")}
-                onPress={() => openMove(shotId)}
+                onPress={() => openMove(only)}
                 testID="show-move"
               />
             )}
@@ -148,5 +135,5 @@ function Bar(props: Props & { picked: Partial<Selection> }): ReactElement {
 /** Names the picked number's events, and leads to them. */
 export function PickedBar(props: Props): ReactElement | null {
   const { picked } = usePicking();
-  return picked && <Bar key={selectionKey(picked)} {...props} picked={picked} />;
+  return picked && <Bar key={selectionKey(picked)} {...props} tapped={picked} />;
 }

@@ -14,8 +14,7 @@ import { attackingPlace, isInZone, type Zone } from "./zones";
 
 /**
  * Some of the match's entries, for Statistics, the log and the video. An entry must pass every part
- * that is set. Time, team and player apply to entries of every kind; the rest leaves only events,
- * or only bookings for the figure `cards`.
+ * that is set. Time, team and player apply to entries of every kind; the rest leaves only events.
  */
 export type Selection = Subject & {
   span: Span | null;
@@ -51,24 +50,18 @@ export function selectionOf(parts: Partial<Selection>): Selection {
   return { ...EVERYTHING, ...Object.fromEntries(given) };
 }
 
-function hasSubject(subject: Subject): boolean {
+function hasSubject(subject: Partial<Subject>): boolean {
   const { figure, categoryIds, actionId, adjective, outcome, rated } = subject;
-  return rated || categoryIds.length > 0 || Boolean(figure ?? actionId ?? adjective ?? outcome);
+  return [figure, categoryIds?.length, actionId, adjective, outcome, rated].some(Boolean);
 }
 
-export function isNarrowed(selection: Selection): boolean {
-  const { span, periods, side, playerId, zone, receiverId, ids, unfinished } = selection;
-  return (
-    unfinished ||
-    selection.starred ||
-    hasSubject(selection) ||
-    Boolean(span ?? periods ?? side ?? playerId ?? zone ?? receiverId ?? ids)
-  );
+export function isNarrowed({ categoryIds, ...parts }: Selection): boolean {
+  return categoryIds.length > 0 || Object.values(parts).some(Boolean);
 }
 
 type Test = (entry: Entry) => boolean;
 
-function testsOf(tables: Tables, squads: Squads, selection: Selection): Test[] {
+function testsOf(tables: Tables, squads: Squads, selection: Partial<Selection>): Test[] {
   const { span, periods, side, playerId, zone, receiverId, ids, unfinished, figure } = selection;
   const tests: Test[] = [];
   if (span) {
@@ -79,8 +72,7 @@ function testsOf(tables: Tables, squads: Squads, selection: Selection): Test[] {
   if (side) tests.push((entry) => ownerOf(entry, squads) === side);
   if (playerId === NONE) tests.push((entry) => isEvent(entry) && entry.playerId === null);
   else if (playerId) tests.push((entry) => playersIn(entry).includes(playerId));
-  if (figure === "cards") tests.push((entry) => entry.kind === "booking");
-  else if (hasSubject(selection)) {
+  if (hasSubject(selection)) {
     const isCovered = subjectTest(selection, tables.actionTypes);
     tests.push((entry) => isEvent(entry) && isCovered(entry));
   }
@@ -110,24 +102,22 @@ function testsOf(tables: Tables, squads: Squads, selection: Selection): Test[] {
 export function selectAmong(
   tables: Tables,
   entries: readonly Entry[],
-  selection: Selection,
+  selection: Partial<Selection>,
 ): readonly Entry[] {
   const squads = selectSquads(tables);
   const tests = squads ? testsOf(tables, squads, selection) : [];
   return tests.reduce((rest, test) => rest.filter(test), entries);
 }
 
-const lastResults = new WeakMap<Selection, { inputs: unknown[]; entries: readonly Entry[] }>();
+const lastResults = new WeakMap<object, { inputs: unknown[]; entries: readonly Entry[] }>();
 
 /**
  * The selected entries, in match order. The same selection of the same data gives the same array,
  * so it can be a store's selector: `useTables((tables) => select(tables, selection))`.
  */
-export function select(tables: Tables, selection: Selection): readonly Entry[] {
+export function select(tables: Tables, selection: Partial<Selection>): readonly Entry[] {
   const all = selectPlay(tables).entries;
-  const squads = selectSquads(tables);
-  if (!squads || !isNarrowed(selection)) return all;
-  const inputs = [all, squads, tables.actionTypes, tables.matches];
+  const inputs = [all, selectSquads(tables), tables.actionTypes, tables.matches];
   const last = lastResults.get(selection);
   if (last?.inputs.every((input, at) => input === inputs[at])) return last.entries;
   const entries = selectAmong(tables, all, selection);

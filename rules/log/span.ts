@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "reselect";
 import type { Period, Tables } from "@/rules/core/model";
 import { MINUTE, nextPeriod, PERIOD_END, type MatchTime, type Range } from "@/rules/core/time";
 import { endOf, periodBefore, reachedTime } from "@/rules/match/played";
@@ -15,10 +16,14 @@ export type Span =
   | { kind: "after"; at: MatchTime; now: MatchTime }
   | ({ kind: "range" } & Range);
 
+const playedBefore = weakMapMemoize((tables: Tables, period: Period): number => {
+  const earlier = periodBefore(period);
+  return earlier ? playedMs(tables, endOf(tables, earlier)) : 0;
+});
+
 /** How much was played before a time, added time included. */
 export function playedMs(tables: Tables, { period, clockMs }: MatchTime): number {
-  const earlier = periodBefore(period);
-  return clockMs + (earlier ? playedMs(tables, endOf(tables, earlier)) : 0);
+  return playedBefore(tables, period) + clockMs;
 }
 
 /** Goes back through the play, over any break, and stops at kickoff. */
@@ -43,7 +48,8 @@ export function lengthAround(tables: Tables, at: MatchTime, now: MatchTime): num
   return Math.max(0, Math.min(LAST_MS, before, after));
 }
 
-function workOut(tables: Tables, span: Span): Range {
+/** Every figure of a page asks for the same range. */
+export const rangeOf = weakMapMemoize((tables: Tables, span: Span): Range => {
   if (span.kind === "range") return span;
   if (span.kind === "period") {
     const { period } = span;
@@ -54,18 +60,7 @@ function workOut(tables: Tables, span: Span): Range {
   const { period, clockMs } = span.at;
   const to = advance(tables, span.at, lengthAround(tables, span.at, span.now), reached.period);
   return { from: { period, clockMs: clockMs + 1 }, to };
-}
-
-/** Every figure of a page asks for the same range. */
-const lastRanges = new WeakMap<Span, { tables: Tables; range: Range }>();
-
-export function rangeOf(tables: Tables, span: Span): Range {
-  const last = lastRanges.get(span);
-  if (last?.tables === tables) return last.range;
-  const range = workOut(tables, span);
-  lastRanges.set(span, { tables, range });
-  return range;
-}
+});
 
 /** As many minutes just before a span, to compare it with; `null` if there are not as many. */
 export function spanBefore(tables: Tables, span: Span | null | undefined): Span | null {

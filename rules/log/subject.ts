@@ -4,16 +4,7 @@ import { findAdjective } from "@/rules/library/library";
 
 /** Figures that gather the events of several actions, by their marks and never by their names. */
 type MarkedFigure =
-  | "events"
-  | "shots"
-  | "passes"
-  | "crosses"
-  | "duels"
-  | "losses"
-  | "ballKept"
-  | "goals"
-  | "scored"
-  | "cards";
+  "events" | "shots" | "passes" | "crosses" | "duels" | "losses" | "ballKept" | "goals" | "scored";
 
 const PLAY_FIGURES = [
   "possession",
@@ -78,8 +69,6 @@ function isInFigure(figure: Figure, action: ActionType, variant: Adjective | und
       return (variant?.goal ?? action.goal) === "for";
     case "goals":
       return (variant?.goal ?? action.goal) !== null;
-    case "cards":
-      return false;
     default:
       return true;
   }

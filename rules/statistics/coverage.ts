@@ -36,13 +36,14 @@ export function isMost(part: number, whole: number): boolean {
   return 4 * part >= 3 * whole;
 }
 
-const isAccurate = ({ action, variant }: Counted): boolean =>
+type Test = (one: Counted) => boolean;
+const isAccurate: Test = ({ action, variant }) =>
   action.kind === "pass" && variant?.outcome === "success";
-const isTeamButton = ({ action, event }: Counted): boolean =>
+const isTeamButton: Test = ({ action, event }) =>
   action.kind === "reception" && event.playerId === null;
 
 /** Whether a period has such an event for every two minutes between its first event and its last. */
-function keepsUp(events: readonly Counted[], counts: (one: Counted) => boolean): boolean {
+function keepsUp(events: readonly Counted[], counts: Test): boolean {
   const length = (events.at(-1)?.event.clockMs ?? 0) - (events[0]?.event.clockMs ?? 0);
   const count = events.filter(counts).length;
   return count > 0 && count >= Math.floor(length / FOLLOWED_EVERY_MS);
@@ -59,14 +60,12 @@ function coverageOf(
   const isOne =
     tagged.length >= FEWEST_OF_ONE_PLAYER && tagged.every(({ event }) => event.playerId === first);
   const alone = (isOne && findMember(squads, first)) || null;
-  const periods = played.map((period) => {
-    const events = own.filter(({ event }) => event.period === period);
-    const isFollowed = keepsUp(events, isAccurate);
-    return { period, isFollowed, isTimed: isFollowed || keepsUp(events, isTeamButton) };
-  });
-  const where = (test: "isFollowed" | "isTimed"): Period[] =>
-    periods.filter((each) => each[test]).map(({ period }) => period);
-  const followed = alone ? played : where("isFollowed");
+  const periodsWith = (...kinds: Test[]): Period[] =>
+    played.filter((period) => {
+      const events = own.filter(({ event }) => event.period === period);
+      return kinds.some((counts) => keepsUp(events, counts));
+    });
+  const followed = alone ? played : periodsWith(isAccurate);
   const passes = own.filter((one) => isAccurate(one) && followed.includes(one.event.period));
   const read = passes.filter(({ event }) => readFrom.has(event.id));
   const placed = passes.filter(({ event, place }) => place && links.get(event.id)?.x != null);
@@ -74,7 +73,7 @@ function coverageOf(
     isTagged: tagged.length > 0,
     alone,
     followed,
-    timed: alone ? [] : where("isTimed"),
+    timed: alone ? [] : periodsWith(isAccurate, isTeamButton),
     tagsPasses: 2 * read.length < passes.length,
     placesLinks: isMost(placed.length, passes.length),
   };

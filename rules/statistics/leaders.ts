@@ -1,4 +1,4 @@
-import { max, min, sum } from "d3-array";
+import { extent, sum } from "d3-array";
 import type { Member } from "@/rules/match/squads";
 import { isMost } from "./coverage";
 import type { PlayerFigure, PlayerLine, Readings } from "./players";
@@ -38,22 +38,11 @@ function leadersOf(
     return reading ? { member, reading, size: sizeOf(reading) } : [];
   });
   const total = team[figure];
-  if (
-    !total ||
-    !isMost(
-      sum(all, ({ reading }) => reading.count),
-      total.count,
-    )
-  )
-    return [];
-  const sizes = all.flatMap(({ size }) => size ?? []);
-  const [lowest, highest = 0] = [min(sizes), max(sizes)];
+  const named = sum(all, ({ reading }) => reading.count);
+  if (!total || !isMost(named, total.count)) return [];
+  const [lowest = 0, highest = 0] = extent(all, ({ size }) => size);
   const isRate = total.successes !== undefined;
-  if (
-    isRate ? sizes.length === 0 || lowest === highest : highest < (figure === "scored" ? 1 : FEWEST)
-  ) {
-    return [];
-  }
+  if (isRate ? lowest === highest : highest < (figure === "scored" ? 1 : FEWEST)) return [];
   return all.filter(({ size }) => size === (isRate && !isBest ? lowest : highest));
 }
 

@@ -1,17 +1,17 @@
 import { findRow } from "@/rules/core/change";
 import { isEvent } from "@/rules/core/entries";
-import type { ActionType, MatchEvent, Outcome, Period, Side, Tables } from "@/rules/core/model";
+import type { ActionType, MatchEvent, Outcome, Side, Tables } from "@/rules/core/model";
 import { locationOf, type Point } from "@/rules/core/pitch";
 import { required } from "@/rules/core/refusal";
 import { findAdjective } from "@/rules/library/library";
-import { select, selectionOf, type Selection } from "@/rules/log/selection";
+import { select, type Selection } from "@/rules/log/selection";
 import type { Figure } from "@/rules/log/subject";
 import { attackingPlace, thirdOf, THIRDS, type Third } from "@/rules/log/zones";
 import { ownerOf, type Owner } from "@/rules/match/owner";
 import { goalOf } from "@/rules/match/score";
 import { selectSquads } from "@/rules/match/squads";
 import { selectPlay } from "@/rules/tagging/play";
-import { supportedPart } from "./support";
+import { supportedPart, supportOf } from "./support";
 import type { Reading } from "./tally";
 
 export type MarkKind = "goal" | "ownGoal" | Outcome | "plain";
@@ -33,35 +33,21 @@ export function markKindOf(event: MatchEvent, action: ActionType | undefined): M
   return (action && findAdjective(action, event.adjective)?.outcome) ?? "plain";
 }
 
-/** Whether the record supports a team's pass links in a period. */
-export function linkSupport(tables: Tables, side: Side): (period: Period) => boolean {
-  const part = supportedPart(tables, { side, figure: "passesReceived" });
-  return (period) => part !== null && (part.periods?.includes(period) ?? true);
-}
-
 /** A map of one team or player shows them attacking to the right. Of both teams, home does. */
 export function mapOf(tables: Tables, selection: Partial<Selection>): EventMap {
   const squads = required(selectSquads(tables));
   const { links } = selectPlay(tables);
-  const isLinked = { home: linkSupport(tables, "home"), away: linkSupport(tables, "away") };
+  const isLinked = supportOf(tables, "passesReceived");
   const placeOf = (selection.side ?? selection.playerId) ? attackingPlace : locationOf;
   const sameKind = selection.figure && ONE_KIND[selection.figure];
-  const events = select(tables, selectionOf(selection)).filter(isEvent);
+  const events = select(tables, selection).filter(isEvent);
   const marks = events.flatMap((event): Mark | [] => {
     const owner = ownerOf(event, squads);
     const place = placeOf(event, owner);
     if (!place) return [];
-    const taken =
-      !sameKind && owner !== "none" && isLinked[owner](event.period) && links.get(event.id);
+    const taken = !sameKind && isLinked(owner, event.period) && links.get(event.id);
     const kind = sameKind ?? markKindOf(event, findRow(tables.actionTypes, event.actionTypeId));
-    return {
-      x: place.x,
-      y: place.y,
-      id: event.id,
-      owner,
-      kind,
-      to: taken ? placeOf(taken, owner) : null,
-    };
+    return { ...place, id: event.id, owner, kind, to: taken ? placeOf(taken, owner) : null };
   });
   return { selection, events, marks };
 }

@@ -1,4 +1,4 @@
-import { greatest, mean, rollup, rollups, sum } from "d3-array";
+import { flatRollup, greatest, mean, rollup, rollups, sum } from "d3-array";
 import type { MatchEvent, Side, Tables } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { required } from "@/rules/core/refusal";
@@ -11,7 +11,8 @@ import { placesOf } from "@/rules/match/places";
 import { findMember, selectSquads, type Member } from "@/rules/match/squads";
 import { selectPlay } from "@/rules/tagging/play";
 import { isMost } from "./coverage";
-import { linkSupport, type EventMap } from "./map";
+import type { EventMap } from "./map";
+import { supportOf } from "./support";
 import type { Reading } from "./tally";
 
 export type Link = Reading & { from: Member; to: Member };
@@ -35,22 +36,18 @@ type Pair = { pass: MatchEvent; taken: MatchEvent };
 
 function linksOf(tables: Tables, { selection }: EventMap, pairs: readonly Pair[]): Link[] {
   const squads = required(selectSquads(tables));
-  return rollups(
+  const links = flatRollup(
     pairs,
     (group) => group.length,
-    ({ pass }) => pass.playerId,
-    ({ taken }) => taken.playerId,
-  )
-    .flatMap(([playerId, receivers]) =>
-      receivers.flatMap(([receiverId, count]): Link[] => {
-        const [from, to] = [findMember(squads, playerId), findMember(squads, receiverId)];
-        const listed = { ...selection, side: null, playerId, receiverId };
-        return from && to ? [{ from, to, count, selection: listed }] : [];
-      }),
-    )
-    .sort(
-      (a, b) => b.count - a.count || a.from.number - b.from.number || a.to.number - b.to.number,
-    );
+    ({ pass }) => findMember(squads, pass.playerId),
+    ({ taken }) => findMember(squads, taken.playerId),
+  ).flatMap(([from, to, count]): Link[] => {
+    const listed = { ...selection, side: null, playerId: from?.id, receiverId: to?.id };
+    return from && to ? [{ from, to, count, selection: listed }] : [];
+  });
+  return links.sort(
+    (a, b) => b.count - a.count || a.from.number - b.from.number || a.to.number - b.to.number,
+  );
 }
 
 /** Who was on the pitch at a pass, each at his place in the formation. */
@@ -81,8 +78,8 @@ function busiest(tables: Tables, links: readonly Link[]): Station[] {
 export function networkOf(tables: Tables, map: EventMap, side: Side): Network {
   const { links: takers } = selectPlay(tables);
   const isAccurate = subjectTest({ figure: "passes", outcome: "success" }, tables.actionTypes);
-  const isSupported = linkSupport(tables, side);
-  const passes = map.events.filter((event) => isAccurate(event) && isSupported(event.period));
+  const isSupported = supportOf(tables, "passesReceived");
+  const passes = map.events.filter((event) => isAccurate(event) && isSupported(side, event.period));
   const pairs = passes.flatMap((pass) => {
     const taken = takers.get(pass.id);
     return taken ? { pass, taken } : [];

@@ -1,5 +1,5 @@
 import type { Tables } from "@/rules/core/model";
-import { select, selectionOf } from "@/rules/log/selection";
+import { select } from "@/rules/log/selection";
 import type { Subject } from "@/rules/log/subject";
 import { hasZones } from "./map";
 import { figureOf, supportedPart, type Question } from "./support";
@@ -11,7 +11,7 @@ const USUAL = ["passes", "losses", "shots"] as const;
 export function mappable(tables: Tables, question: Question): Reading | null {
   if (question.side ?? question.playerId) return figureOf(tables, question);
   const selection = supportedPart(tables, question);
-  const count = selection ? select(tables, selectionOf(selection)).length : 0;
+  const count = selection ? select(tables, selection).length : 0;
   return selection && count > 0 ? { count, selection } : null;
 }
 

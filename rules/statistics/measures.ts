@@ -1,8 +1,7 @@
-import { SIDES, type Side, type Tables } from "@/rules/core/model";
-import { isWithin } from "@/rules/core/time";
-import { rangeOf, type Span } from "@/rules/log/span";
+import type { Side, Tables } from "@/rules/core/model";
+import type { Span } from "@/rules/log/span";
 import { selectPlay } from "@/rules/tagging/play";
-import { selectCounted } from "./statistics";
+import { selectStatistics } from "./statistics";
 import { figureOf, supportedPart, type Question } from "./support";
 import type { Reading } from "./tally";
 import { xgTotal } from "./xg";
@@ -44,21 +43,15 @@ function possessionOf(tables: Tables, { side, span }: Whose): Reading | null {
   const selection = supportedPart(tables, { side, span, figure: "possession" });
   if (!selection) return null;
   const { heldMs } = selectPlay(tables);
-  const range = span && rangeOf(tables, span);
-  const [held, events] = [
-    { home: 0, away: 0 },
-    { home: 0, away: 0 },
-  ];
-  for (const { event, owner } of selectCounted(tables)) {
+  const held = { home: 0, away: 0 };
+  const events = { home: 0, away: 0 };
+  for (const { event, owner } of selectStatistics(tables, span, selection.periods).all.events) {
     const ms = heldMs.get(event.id);
-    if (ms === undefined || owner === "none" || (range && !isWithin(event, range))) continue;
-    if (selection.periods?.includes(event.period) === false) continue;
+    if (ms === undefined || owner === "none") continue;
     held[owner] += ms;
     events[owner] += 1;
   }
-  if (events.home + events.away < FEWEST_FOR_SHARE || SIDES.every((each) => held[each] === 0)) {
-    return null;
-  }
+  if (events.home + events.away < FEWEST_FOR_SHARE || held.home + held.away === 0) return null;
   const home = Math.round((100 * held.home) / (held.home + held.away));
   return { count: events[side], share: side === "home" ? home : 100 - home, selection };
 }

@@ -3,13 +3,13 @@ import { isEvent } from "@/rules/core/entries";
 import type { MatchEvent, Tables } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import { required } from "@/rules/core/refusal";
-import { select, selectionOf, type Selection } from "@/rules/log/selection";
+import { select, type Selection } from "@/rules/log/selection";
 import { attackingPlace } from "@/rules/log/zones";
 import { ownerOf, type Owner } from "@/rules/match/owner";
 import { findMember, selectSquads, type Member } from "@/rules/match/squads";
 import { selectPlay, type Origin } from "@/rules/tagging/play";
 import { markKindOf, type MarkKind } from "./map";
-import { supportedPart } from "./support";
+import { supportOf } from "./support";
 
 export const ORIGINS: readonly Origin[] = ["setPiece", "afterLoss", "openPlay"];
 
@@ -29,18 +29,13 @@ export type Move = {
 export function movesOf(tables: Tables, selection: Partial<Selection>): Move[] {
   const squads = required(selectSquads(tables));
   const { shots } = selectPlay(tables);
-  const open = {
-    home: supportedPart(tables, { side: "home", figure: "openPlay" }),
-    away: supportedPart(tables, { side: "away", figure: "openPlay" }),
-    none: null,
-  };
-  return select(tables, selectionOf(selection))
+  const knowsOrigins = supportOf(tables, "openPlay");
+  return select(tables, selection)
     .filter(isEvent)
     .map((shot) => {
       const owner = ownerOf(shot, squads);
       const { origin = null, cause, move = [shot] } = shots.get(shot.id) ?? {};
-      const part = open[owner];
-      const isKnown = cause ?? (part && (part.periods?.includes(shot.period) ?? true));
+      const isKnown = cause ?? knowsOrigins(owner, shot.period);
       const result = markKindOf(shot, findRow(tables.actionTypes, shot.actionTypeId));
       return { shot, owner, result, origin: isKnown ? origin : null, cause, touches: move };
     });

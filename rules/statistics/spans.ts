@@ -1,18 +1,18 @@
 import { findEntry } from "@/rules/core/entries";
-import { SIDES, type Entry, type Period, type Tables } from "@/rules/core/model";
-import { compareMoments, type MatchTime, type Range } from "@/rules/core/time";
+import { type Entry, type Period, type Tables } from "@/rules/core/model";
+import { compareMoments, compareTimes, type MatchTime, type Range } from "@/rules/core/time";
 import type { Span } from "@/rules/log/span";
 import { playedPeriods } from "@/rules/match/played";
-import { selectIncidents } from "./incidents";
+import { selectScored } from "./goals";
 
 /** What the span's menu holds. `after` is an entry's id; a range comes with a number to Pitch. */
 export type SpanChoice = "match" | "last" | Period | { after: number } | Range;
 
 /** The goals, substitutions and cards, in match order: the moments that may turn a match. */
 export function turnsOf(tables: Tables): Entry[] {
-  const incidents = selectIncidents(tables);
-  const goals = SIDES.flatMap((side) => incidents[side].goals);
-  return [...goals, ...tables.substitutions, ...tables.bookings].sort(compareMoments);
+  return [...selectScored(tables), ...tables.substitutions, ...tables.bookings].sort(
+    compareMoments,
+  );
 }
 
 export function turnOf(tables: Tables, choice: SpanChoice): Entry | undefined {
@@ -43,7 +43,6 @@ export function choiceOf(tables: Tables, span: Span | null | undefined): SpanCho
   if (span.kind === "period") return span.period;
   if (span.kind === "last") return "last";
   if (span.kind === "range") return { from: span.from, to: span.to };
-  const { period, clockMs } = span.at;
-  const turn = turnsOf(tables).find((each) => each.period === period && each.clockMs === clockMs);
+  const turn = turnsOf(tables).find((each) => compareTimes(each, span.at) === 0);
   return turn ? { after: turn.id } : "match";
 }

@@ -1,9 +1,10 @@
+import { cross } from "d3-array";
 import { SIDES, type Side, type Tables } from "@/rules/core/model";
-import { compareMoments, MINUTE, type MatchTime } from "@/rules/core/time";
+import { MINUTE, type MatchTime } from "@/rules/core/time";
 import { lengthAround, spanBefore, type Span } from "@/rules/log/span";
 import { selectCoverage } from "./coverage";
-import { selectIncidents } from "./incidents";
-import { FEWEST_FOR_SHARE, measure, type Whose } from "./measures";
+import { selectScored } from "./goals";
+import { FEWEST_FOR_SHARE, measure, MEASURES, type Whose } from "./measures";
 import { spanAfter } from "./spans";
 import { selectStatistics } from "./statistics";
 import { figureOf } from "./support";
@@ -28,33 +29,24 @@ export type Standout = {
 type Finding = Omit<Standout, "side"> | null;
 type Finder = (tables: Tables, whose: Whose, now: MatchTime) => Finding;
 
-/** All the shots or losses of the periods that a reading covers. */
-function totalBehind(
-  tables: Tables,
-  { side, span }: Whose,
-  part: Reading,
+/** A part of a team's shots or losses, against all of them in the periods that it covers. */
+function partOf(
   figure: "shots" | "losses",
-): number {
-  const { team } = selectStatistics(tables, span, part.selection.periods)[side];
-  return countOf(team, { figure }).count;
+  kind: "setPiece" | "lossesToShots" | "ownLosses",
+  standsOut: (count: number, against: number) => boolean,
+): Finder {
+  const question = kind === "ownLosses" ? MEASURES.ownLosses : { figure: kind };
+  return (tables, { side, span }) => {
+    const reading = figureOf(tables, { side, span, ...question });
+    if (!reading) return null;
+    const { team } = selectStatistics(tables, span, reading.selection.periods)[side];
+    const against = countOf(team, { figure }).count;
+    return standsOut(reading.count, against) ? { kind, reading, against } : null;
+  };
 }
 
-const setPieces: Finder = (tables, whose) => {
-  const reading = measure(tables, "setPiece", whose);
-  if (!reading) return null;
-  const against = totalBehind(tables, whose, reading, "shots");
-  return reading.count >= LARGE_PART * against ? { kind: "setPiece", reading, against } : null;
-};
-
-const costlyLosses: Finder = (tables, whose) => {
-  const reading = figureOf(tables, { ...whose, figure: "lossesToShots" });
-  if (!reading) return null;
-  return { kind: "lossesToShots", reading, against: totalBehind(tables, whose, reading, "losses") };
-};
-
 const sinceGoal: Finder = (tables, { side, span }, now) => {
-  const { home, away } = selectIncidents(tables);
-  const goal = [...home.goals, ...away.goals].sort(compareMoments).at(-1);
+  const goal = selectScored(tables).at(-1);
   if (span || !goal) return null;
   const after = spanAfter(goal, now);
   const earlier = spanBefore(tables, after);
@@ -64,15 +56,6 @@ const sinceGoal: Finder = (tables, { side, span }, now) => {
   if (!before || reading.count < 2 * before.count) return null;
   const minutes = Math.max(1, Math.round(lengthAround(tables, goal, now) / MINUTE));
   return { kind: "sinceGoal", reading, against: before.count, minutes };
-};
-
-const ownThird: Finder = (tables, whose) => {
-  const reading = measure(tables, "ownLosses", whose);
-  if (!reading) return null;
-  const against = totalBehind(tables, whose, reading, "losses");
-  return against >= FEWEST_FOR_SHARE && reading.count >= LARGE_PART * against
-    ? { kind: "ownLosses", reading, against }
-    : null;
 };
 
 /** By its passes in the final third or, if it was not followed, by its crosses from there. */
@@ -91,18 +74,24 @@ const flank: Finder = (tables, whose) => {
   return { kind: `${figure}${isLeft ? "Left" : "Right"}`, reading, against };
 };
 
+const isLarge = (count: number, all: number): boolean => count >= LARGE_PART * all;
+
 /** The most telling first. */
-const FINDERS = [setPieces, costlyLosses, sinceGoal, ownThird, flank];
+const FINDERS = [
+  partOf("shots", "setPiece", isLarge),
+  partOf("losses", "lossesToShots", () => true),
+  sinceGoal,
+  partOf("losses", "ownLosses", (count, all) => all >= FEWEST_FOR_SHARE && isLarge(count, all)),
+  flank,
+];
 
 /** What stands out in a span. A quiet or thin match has nothing. */
 export function standoutsOf(tables: Tables, span: Span | null, now: MatchTime): Standout[] {
   const teams = SIDES.filter((side) => !selectCoverage(tables)[side].alone);
   const found: Standout[] = [];
-  for (const find of FINDERS) {
-    for (const side of teams) {
-      const finding = found.length < MOST_STANDOUTS && find(tables, { side, span }, now);
-      if (finding && finding.reading.count >= FEWEST_EVENTS) found.push({ ...finding, side });
-    }
+  for (const [find, side] of cross(FINDERS, teams)) {
+    const finding = found.length < MOST_STANDOUTS && find(tables, { side, span }, now);
+    if (finding && finding.reading.count >= FEWEST_EVENTS) found.push({ ...finding, side });
   }
   return found;
 }

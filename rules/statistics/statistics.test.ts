@@ -13,7 +13,7 @@ import { Dice } from "@/tests/support/dice";
 import { emptyMatch } from "@/tests/support/matches";
 import { tagged } from "@/tests/support/tagged";
 import { playerCountLines, teamLines } from "./counts";
-import { selectIncidents } from "./incidents";
+import { selectScored } from "./goals";
 import { PLAYER_FIGURES, playerLines, readingsOf } from "./players";
 import { standoutsOf } from "./standouts";
 import { selectStatistics } from "./statistics";
@@ -285,9 +285,10 @@ test("an own goal is no shot, and is listed for the side that it counts for", ()
     { side: "away", actionTypeId: "ownGoal", clockMs: 1 },
     { adjective: "goal" },
   );
-  const { home, away } = selectIncidents(tables);
-  expect(home.goals.map(({ isOwnGoal }) => isOwnGoal)).toEqual([true, false]);
-  expect(away.goals).toEqual([]);
+  expect(selectScored(tables)).toMatchObject([
+    { side: "home", isOwnGoal: true },
+    { side: "home", isOwnGoal: false },
+  ]);
   expect(countOf(selectStatistics(tables, null).away.team, { figure: "shots" }).count).toBe(0);
 });
 

@@ -1,9 +1,10 @@
 import { sum } from "d3-array";
 import { SIDES, type Period, type Side, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
-import { select, selectionOf, type Selection } from "@/rules/log/selection";
+import { select, type Selection } from "@/rules/log/selection";
 import { rangeOf, type Span } from "@/rules/log/span";
-import { NONE, type Subject } from "@/rules/log/subject";
+import { NONE, type Figure, type Subject } from "@/rules/log/subject";
+import type { Owner } from "@/rules/match/owner";
 import { findMember, otherSide, selectSquads } from "@/rules/match/squads";
 import { isMost, selectCoverage } from "./coverage";
 import { playerTally, selectStatistics } from "./statistics";
@@ -116,9 +117,16 @@ export function supportedPart(tables: Tables, question: Question): Partial<Selec
   return (question.playerId ?? alone.id) === alone.id ? { ...part, playerId: alone.id } : null;
 }
 
+/** Whether the record supports a figure for a team in a period. */
+export function supportOf(tables: Tables, figure: Figure): (owner: Owner, at: Period) => boolean {
+  const [home, away] = SIDES.map((side) => supportedPart(tables, { side, figure }));
+  const parts = { home, away, none: null };
+  return (owner, period) => parts[owner]?.periods?.includes(period) ?? Boolean(parts[owner]);
+}
+
 function countIn(tables: Tables, side: Side, selection: Partial<Selection>): number {
   const { span = null, periods, playerId, zone } = selection;
-  if (zone && (zone.lane || playerId)) return select(tables, selectionOf(selection)).length;
+  if (zone && (zone.lane || playerId)) return select(tables, selection).length;
   const statistics = selectStatistics(tables, span, periods);
   const { team, thirds, noPlayer } = statistics[side];
   const ofPlayer = playerId && (playerId === NONE ? noPlayer : playerTally(statistics, playerId));
@@ -148,9 +156,6 @@ export function figureOf(tables: Tables, question: Question): Reading | null {
   const count = countIn(tables, side, selection);
   if (count === 0 && (question.rated || !supportsZero(tables, side, selection))) return null;
   if (!question.rated) return { count, selection };
-  return {
-    count,
-    successes: countIn(tables, side, { ...selection, outcome: "success" }),
-    selection,
-  };
+  const successes = countIn(tables, side, { ...selection, outcome: "success" });
+  return { count, successes, selection };
 }

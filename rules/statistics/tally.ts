@@ -1,4 +1,5 @@
-import type { ActionType, Adjective, Category, MatchEvent, Tables } from "@/rules/core/model";
+import { sort, sum } from "d3-array";
+import type { ActionType, Adjective, Category, MatchEvent } from "@/rules/core/model";
 import { bySortIndex } from "@/rules/core/ordering";
 import type { Point } from "@/rules/core/pitch";
 import type { Selection } from "@/rules/log/selection";
@@ -21,6 +22,7 @@ export type Counted = {
 /** The events of `parts` (a span, a team, a player), counted by action id and then by adjective. */
 export type Tally = {
   parts: Partial<Selection>;
+  events: readonly Counted[];
   readonly actions: ActionCounts;
   /** The same, for the events of one figure of the play. */
   within: (figure: PlayFigure) => ActionCounts;
@@ -57,6 +59,7 @@ export function tallyOf(parts: Partial<Selection>, events: readonly Counted[] = 
   const played: Partial<Record<PlayFigure, ActionCounts>> = {};
   return {
     parts,
+    events,
     get actions() {
       return (actions ??= countActions(events));
     },
@@ -93,10 +96,7 @@ export function sizeOf(reading: Reading): number | null {
   return reading.share ?? reading.xg?.total ?? reading.count;
 }
 
-export function variantSubject(
-  action: ActionType,
-  variant: Adjective | undefined,
-): Partial<Subject> {
+export function variantSubject(action: ActionType, variant?: Adjective): Partial<Subject> {
   return { actionId: action.id, adjective: variant?.key ?? NONE };
 }
 
@@ -110,13 +110,9 @@ export function variantsOf({ actions }: Tally, action: ActionType): (Adjective |
 type Group = { category: Category; actions: ActionType[] };
 
 /** Some actions under their categories, in the library's order. */
-export function groupsOf(
-  actions: readonly ActionType[],
-  categories: Tables["categories"],
-): Group[] {
-  const ordered = [...actions].sort(bySortIndex);
-  return [...categories]
-    .sort((a, b) => a.index - b.index)
+export function groupsOf(actions: ActionType[], categories: readonly Category[]): Group[] {
+  const ordered = sort(actions, bySortIndex);
+  return sort(categories, ({ index }) => index)
     .map((category) => ({
       category,
       actions: ordered.filter(({ categoryId }) => categoryId === category.id),
@@ -124,22 +120,18 @@ export function groupsOf(
     .filter((group) => group.actions.length > 0);
 }
 
-/** The actions that have events, hidden ones too. */
-export function countedGroups({ actions }: Tally, categories: Tables["categories"]): Group[] {
-  return groupsOf(
-    [...actions.values()].map(({ action }) => action),
-    categories,
-  );
-}
-
-export function countedActions(tally: Tally, categories: Tables["categories"]): ActionType[] {
-  return countedGroups(tally, categories).flatMap(({ actions }) => actions);
-}
-
-/** The actions that have events, the most frequent first. */
-export function frequentActions(tally: Tally): ActionType[] {
-  return [...tally.actions.values()]
-    .map(({ action }) => ({ action, count: countOf(tally, { actionId: action.id }).count }))
-    .sort((a, b) => b.count - a.count || bySortIndex(a.action, b.action))
+/** The actions that have events, hidden ones too, the most frequent first. */
+export function frequentActions({ actions }: Tally): ActionType[] {
+  const total = ({ variants }: ActionCount): number => sum(variants.values());
+  return [...actions.values()]
+    .sort((a, b) => total(b) - total(a) || bySortIndex(a.action, b.action))
     .map(({ action }) => action);
+}
+
+export function countedGroups(tally: Tally, categories: readonly Category[]): Group[] {
+  return groupsOf(frequentActions(tally), categories);
+}
+
+export function countedActions(tally: Tally, categories: readonly Category[]): ActionType[] {
+  return countedGroups(tally, categories).flatMap(({ actions }) => actions);
 }

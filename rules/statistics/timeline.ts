@@ -1,6 +1,6 @@
 import { createSelector } from "reselect";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { PERIODS, SIDES, type Period, type Side, type Tables } from "@/rules/core/model";
+import { PERIODS, type Period, type Side, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import {
   MINUTE,
@@ -13,7 +13,7 @@ import {
 import type { Span } from "@/rules/log/span";
 import { ownerOf, type Owner } from "@/rules/match/owner";
 import { selectSquads } from "@/rules/match/squads";
-import { selectIncidents } from "./incidents";
+import { selectScored } from "./goals";
 
 const BIN_MINUTES = 5;
 /** The last of these is open-ended, so a clock that was left running adds no more. */
@@ -96,19 +96,17 @@ export const selectTimeline: (tables: Tables) => PeriodBins[] = createSelector(
     (tables: Tables) => tables.events,
     (tables: Tables) => required(selectSquads(tables)),
     selectFormat,
-    selectIncidents,
+    selectScored,
   ],
-  (events, squads, format, incidents) => {
+  (events, squads, format, goals) => {
     const timeline = emptyTimeline(format);
     for (const event of events) {
       const found = binAt(timeline, event);
       if (found) found.counts[ownerOf(event, squads)] += 1;
     }
-    for (const side of SIDES) {
-      for (const goal of incidents[side].goals) {
-        const found = binAt(timeline, goal);
-        if (found) found.goals[side] += 1;
-      }
+    for (const goal of goals) {
+      const found = binAt(timeline, goal);
+      if (found) found.goals[goal.side] += 1;
     }
     return trimTimeline(timeline);
   },

@@ -3,7 +3,7 @@ import { createSelector, weakMapMemoize } from "reselect";
 import type { ActionKind, Side, Tables } from "@/rules/core/model";
 import { PITCH, type Point } from "@/rules/core/pitch";
 import { isShot } from "@/rules/library/kinds";
-import { selectAmong, selectionOf } from "@/rules/log/selection";
+import { selectAmong } from "@/rules/log/selection";
 import { isMost } from "./coverage";
 import { selectCounted } from "./statistics";
 import { figureOf, type Question } from "./support";
@@ -49,7 +49,7 @@ function totalOf(tables: Tables, question: Question): Reading | null {
   if (!shots) return null;
   const chances = selectXg(tables);
   const all = selectShots(tables).map(({ event }) => event);
-  const listed = selectAmong(tables, all, selectionOf({ ...shots.selection, figure: null }));
+  const listed = selectAmong(tables, all, { ...shots.selection, figure: null });
   const known = listed.flatMap(({ id }) => chances.get(id) ?? []);
   return { ...shots, xg: { total: sum(known), unplaced: shots.count - known.length } };
 }

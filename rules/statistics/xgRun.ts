@@ -2,7 +2,7 @@ import { PERIODS, type Period, type Side, type Tables } from "@/rules/core/model
 import { compareMoments, compareTimes, isWithin, KICKOFF, type MatchTime } from "@/rules/core/time";
 import { playedMs, rangeOf, type Span } from "@/rules/log/span";
 import { endOf, reachedTime } from "@/rules/match/played";
-import { selectIncidents } from "./incidents";
+import { selectScored } from "./goals";
 import { selectShots, selectXg } from "./xg";
 
 /** A shot or a goal: `at` is how far through the span, from 0 to 1, and `xg` the total with it. */
@@ -22,39 +22,30 @@ export function xgRunOf(
 ): XgRun {
   const reached = reachedTime(tables, now);
   const range = span ? rangeOf(tables, span) : { from: KICKOFF, to: reached };
-  const last = span?.kind === "period" && span.period < reached.period;
-  const to = last
-    ? endOf(tables, span.period)
-    : compareTimes(range.to, reached) < 0
-      ? range.to
-      : reached;
-  const periods = PERIODS.filter((period) => range.from.period <= period && period <= to.period);
-  const starts = new Map(
-    periods.map((period) => [period, playedMs(tables, { period, clockMs: 0 })]),
-  );
+  const end = span?.kind === "period" ? endOf(tables, span.period) : range.to;
+  const to = compareTimes(range.to, reached) < 0 ? end : reached;
   const from = playedMs(tables, range.from);
   const length = Math.max(1, playedMs(tables, to) - from);
-  const along = ({ period, clockMs }: MatchTime): number =>
-    Math.max(0, ((starts.get(period) ?? 0) + clockMs - from) / length);
+  const along = (time: MatchTime): number => Math.max(0, (playedMs(tables, time) - from) / length);
 
   const chances = selectXg(tables);
-  const shots = selectShots(tables).filter(({ event }) => chances.has(event.id));
   const lines = sides.map((side) => {
-    const { goals } = selectIncidents(tables)[side];
-    const own = shots.filter(({ owner }) => owner === side).map(({ event }) => event);
-    const events = [...own, ...goals.filter(({ id }) => !own.some((shot) => shot.id === id))];
+    const goals = selectScored(tables).filter((goal) => goal.side === side);
+    const misses = selectShots(tables)
+      .filter(({ owner, event }) => owner === side && chances.has(event.id))
+      .flatMap(({ event }) => (goals.some(({ id }) => id === event.id) ? [] : event));
     let total = 0;
-    const steps = events
+    const steps = [...misses, ...goals]
       .filter((event) => isWithin(event, range))
       .sort(compareMoments)
       .map((event): Step => {
-        const goal = goals.find(({ id }) => id === event.id);
-        if (own.includes(event)) total += chances.get(event.id) ?? 0;
-        const kind = goal?.isOwnGoal ? "own" : "scored";
-        return { id: event.id, at: along(event), xg: total, goal: goal ? kind : null };
+        const goal = "isOwnGoal" in event ? (event.isOwnGoal ? "own" : "scored") : null;
+        if (goal !== "own") total += chances.get(event.id) ?? 0;
+        return { id: event.id, at: along(event), xg: total, goal };
       });
     return { side, steps, total };
   });
+  const periods = PERIODS.filter((period) => range.from.period <= period && period <= to.period);
   return {
     lines,
     periods: periods.map((period) => ({ period, at: along({ period, clockMs: 0 }) })),

@@ -4,6 +4,7 @@ import type { Side } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
 import { NONE, type Subject } from "@/rules/log/subject";
 import type { Zone } from "@/rules/log/zones";
+import type { Owner } from "@/rules/match/owner";
 import { findMember, selectSquads } from "@/rules/match/squads";
 import {
   ratePlayer,
@@ -17,9 +18,8 @@ import { perform, useTables } from "@/state/core/tables";
 import { performWithUndo } from "@/state/core/undo";
 
 export const PAGES = ["summary", "pitch", "players", "counts"] as const;
-export const DRAWINGS = ["zones", "marks", "links"] as const;
 export type Page = (typeof PAGES)[number];
-export type Drawing = (typeof DRAWINGS)[number];
+export type Drawing = "zones" | "marks" | "links";
 
 export type StatisticsView = {
   page: Page;
@@ -88,6 +88,17 @@ export function showOnMap(selection: Partial<Selection>): void {
     zone,
     moves: false,
   });
+}
+
+/** A zone belongs to the number that brought it, so it goes with that subject. */
+export function showSubject(subject: Partial<Subject>, moves = false): void {
+  showInStatistics({ subject, moves, zone: null });
+}
+
+/** Opens Pitch on the Moves of a shot's team in a span, with that shot's drawn. */
+export function showMove(shotId: number, side: Owner, span: Selection["span"]): void {
+  showOnMap({ side, span, figure: "shots" });
+  showInStatistics({ moves: true, shotId });
 }
 
 export function resetStatisticsView(): void {

@@ -7,7 +7,7 @@ import type { Tables } from "@/rules/core/model";
 import { mappable } from "@/rules/statistics/mapSubjects";
 import { ORIGINS } from "@/rules/statistics/moves";
 import { supportedPart, type Question } from "@/rules/statistics/support";
-import { showSubject } from "@/state/statistics/pitchView";
+import { showSubject } from "@/state/statistics/statistics";
 import { MapNote } from "./pitchParts";
 
 /** The shots by origin, each of which narrows the list; nothing unless the record supports them. */

@@ -12,7 +12,7 @@ import { mappable } from "@/rules/statistics/mapSubjects";
 import { playerTally, selectStatistics } from "@/rules/statistics/statistics";
 import type { Question } from "@/rules/statistics/support";
 import { countedActions, countOf, variantsOf, variantSubject } from "@/rules/statistics/tally";
-import { showSubject } from "@/state/statistics/pitchView";
+import { showSubject } from "@/state/statistics/statistics";
 import { colors } from "@/theme/tokens";
 
 type Props = {

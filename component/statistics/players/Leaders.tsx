@@ -5,14 +5,14 @@ import { StyleSheet, Text, View } from "react-native";
 import { Pickable } from "@/component/statistics/picking";
 import { readingText, readingWords } from "@/component/statistics/readingWords";
 import type { Tables } from "@/rules/core/model";
-import { select, selectionOf, type Selection } from "@/rules/log/selection";
+import { select, type Selection } from "@/rules/log/selection";
 import type { Lead, Leads } from "@/rules/statistics/leaders";
 import { colors, GUTTER, textSizes } from "@/theme/tokens";
 
 function selectionOfAll(tables: Tables, { leaders }: Lead): Partial<Selection> {
   const [first, ...others] = leaders.map(({ reading }) => reading.selection);
   if (first && others.length === 0) return first;
-  const entries = leaders.flatMap(({ reading }) => select(tables, selectionOf(reading.selection)));
+  const entries = leaders.flatMap(({ reading }) => select(tables, reading.selection));
   return { ids: entries.map(({ id }) => id) };
 }
 

@@ -2,25 +2,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Pickable } from "@/component/statistics/picking";
-import type { Review } from "@/component/statistics/review";
 import { Icon } from "@/component/ui/Icon";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { compareMoments, formatMinute } from "@/rules/core/time";
-import { selectIncidents } from "@/rules/statistics/incidents";
+import type { Tables } from "@/rules/core/model";
+import { formatMinute } from "@/rules/core/time";
+import { selectScored } from "@/rules/statistics/goals";
+
+type Props = { tables: Tables; playerId: string };
 
 /** A player's goals in the whole match, with their minutes. */
-export function PlayerGoals({
-  review: { tables },
-  playerId,
-}: {
-  review: Review;
-  playerId: string;
-}): ReactElement | null {
+export function PlayerGoals({ tables, playerId }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { home, away } = selectIncidents(tables);
-  const goals = [...home.goals, ...away.goals]
-    .filter((goal) => goal.playerId === playerId)
-    .sort(compareMoments);
+  const goals = selectScored(tables).filter((goal) => goal.playerId === playerId);
   if (goals.length === 0) return null;
   const minutes = goals.map((goal) => {
     const minute = formatMinute(goal, selectFormat(tables));

@@ -10,10 +10,11 @@ import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
 import { selectFormat } from "@/rules/core/currentMatch";
 import { SIDES, type Booking, type Side } from "@/rules/core/model";
-import { formatMinute, type MatchTime } from "@/rules/core/time";
+import { compareMoments, formatMinute, type MatchTime } from "@/rules/core/time";
+import { ownerOf } from "@/rules/match/owner";
 import { scoreText } from "@/rules/match/score";
 import { findMember, otherSide } from "@/rules/match/squads";
-import { selectIncidents } from "@/rules/statistics/incidents";
+import { selectScored, type ScoredGoal } from "@/rules/statistics/goals";
 import { colors, textSizes } from "@/theme/tokens";
 
 type Line = { kind: "goal" | Booking["card"]; text: string };
@@ -23,9 +24,15 @@ type Timed = MatchTime & { playerId: string | null };
 /** More scorers than this share one paragraph. */
 const MOST_SCORER_LINES = 5;
 
+function incidentsOf({ tables, squads }: Props, side: Side): [ScoredGoal[], Booking[]] {
+  const cards = tables.bookings.filter((card) => ownerOf(card, squads) === side);
+  return [selectScored(tables).filter((goal) => goal.side === side), cards.sort(compareMoments)];
+}
+
 /** A line for each scorer, one for all who were booked, and one for each who was sent off. */
-function linesOf(t: TFunction, { tables, squads }: Props, side: Side): Line[] {
-  const { goals, bookings } = selectIncidents(tables)[side];
+function linesOf(t: TFunction, review: Props, side: Side): Line[] {
+  const { tables, squads } = review;
+  const [goals, bookings] = incidentsOf(review, side);
   const format = selectFormat(tables);
   const told = (entries: Timed[], team = side): string => {
     const name = findMember(squads, entries[0]?.playerId ?? null)?.shirtName;
@@ -56,13 +63,16 @@ function Incidents({ review, side }: { review: Props; side: Side }): ReactElemen
   const { t } = useTranslation();
   const lines = linesOf(t, review, side);
   if (lines.length === 0) return <View style={styles.empty} />;
-  const { goals, bookings } = selectIncidents(review.tables)[side];
   const spoken = lines.map(
     ({ kind, text }) => `${t(kind === "goal" ? "statistics.goal" : `common.card.${kind}`)} ${text}`,
   );
   return (
     <Pickable
-      selection={{ ids: [...goals, ...bookings].map(({ id }) => id) }}
+      selection={{
+        ids: incidentsOf(review, side)
+          .flat()
+          .map(({ id }) => id),
+      }}
       label={[review.squads[side].team.name, ...spoken].join(". ")}
       style={styles.column}
       testID={`incidents-${side}`}
@@ -90,14 +100,13 @@ function Incidents({ review, side }: { review: Props; side: Side }): ReactElemen
 export const ScoreCard = memo(function ScoreCard(review: Props): ReactElement {
   const { tables, squads, kits } = review;
   const score = scoreText(tables);
-  const { home, away } = selectIncidents(tables);
-  const hasIncidents = [home, away].some(({ goals, bookings }) => goals.length + bookings.length);
+  const goals = selectScored(tables);
   return (
     <View className="rounded-lg border border-edge p-1">
       <View className="flex-row items-center justify-between px-1.5">
         <Badge text={squads.home.team.code} color={kits.home} />
         <Pickable
-          selection={{ ids: [...home.goals, ...away.goals].map(({ id }) => id) }}
+          selection={{ ids: goals.map(({ id }) => id) }}
           label={`${squads.home.team.name} ${score} ${squads.away.team.name}`}
         >
           <Text
@@ -110,7 +119,7 @@ export const ScoreCard = memo(function ScoreCard(review: Props): ReactElement {
         </Pickable>
         <Badge text={squads.away.team.code} color={kits.away} />
       </View>
-      {hasIncidents && (
+      {goals.length + tables.bookings.length > 0 && (
         <View className="flex-row">
           {SIDES.map((side) => (
             <Incidents key={side} review={review} side={side} />
