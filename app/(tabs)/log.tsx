@@ -1,8 +1,7 @@
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { BandScreen } from "@/component/frame/BandScreen";
-import { NoMatch } from "@/component/frame/NoMatch";
 import { useIsShort } from "@/component/frame/useIsShort";
 import { NothingFound, NothingTagged } from "@/component/log/EmptyLog";
 import { FilterBar } from "@/component/log/filter/FilterBar";
@@ -21,16 +20,12 @@ function SelectedEntries({ squads }: { squads: Squads }): ReactElement {
   const selection = useWhileFocused(useSelection);
   const tables = useWhileFocused(useTables);
   const entries = select(tables, selection);
-  const rows = useMemo(
-    () => withHalfEntries(tables, selection, entries),
-    [tables, selection, entries],
-  );
+  const rows = withHalfEntries(tables, selection, entries);
   const anyTagged = selectEntries(tables).length + tables.halfEntries.length > 0;
-  const count = useMemo(() => countEvents(entries), [entries]);
-  const empty = anyTagged ? <NothingFound /> : <NothingTagged />;
+  const empty = anyTagged ? <NothingFound /> : <NothingTagged tab="log" />;
   return (
     <>
-      <LogToolbar count={count} listed={entries.length} />
+      <LogToolbar count={countEvents(entries)} listed={entries.length} />
       {rows.length > 0 ? <LogList entries={rows} squads={squads} /> : empty}
     </>
   );
@@ -45,7 +40,7 @@ export function LogScreen(): ReactElement {
       <View className={short ? "pt-2" : ""}>
         <FilterBar compact={short} />
       </View>
-      {squads ? <SelectedEntries squads={squads} /> : <NoMatch />}
+      {squads ? <SelectedEntries squads={squads} /> : <NothingTagged tab="log" />}
     </BandScreen>
   );
 }

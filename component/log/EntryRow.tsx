@@ -15,6 +15,7 @@ import { missingFrom } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
 import { textSizes } from "@/theme/tokens";
 import { RowCard } from "./RowCard";
+import { dotted } from "./selectionWords";
 import { StarButton } from "./StarButton";
 
 const MARKS = {
@@ -69,12 +70,12 @@ export function EntryRow(props: Props): ReactElement {
       stripe={stripe}
       title={
         <>
-          {[title, about].filter(Boolean).join(" · ")}
+          {dotted(title, about)}
           {mark && "\u00a0"}
           {mark && MARKS[mark]}
         </>
       }
-      detail={[caption, detail, isRead && t("log.read"), missing, line].filter(Boolean).join(" · ")}
+      detail={dotted(caption, detail, isRead && t("log.read"), missing, line)}
       unfinished={Boolean(missing)}
       hint={mark ? t(`log.mark.${mark}`) : undefined}
       {...card}

@@ -15,6 +15,7 @@ import { deleteListed } from "@/state/log/corrections";
 import { colors, textSizes } from "@/theme/tokens";
 import { EntryRow } from "./EntryRow";
 import { RowCard } from "./RowCard";
+import { dotted } from "./selectionWords";
 
 /** A row that `opensPeriod` carries the period's heading. */
 type Props = { entry: Listed; squads: Squads; opensPeriod: boolean };
@@ -50,9 +51,7 @@ export const LogRow = memo(function LogRow({ entry, squads, opensPeriod }: Props
             minute={minute}
             stripe={colors.muted}
             title={title}
-            detail={[creditName(squads, null, entry.playerId), t("log.finishIt")]
-              .filter(Boolean)
-              .join(" · ")}
+            detail={dotted(creditName(squads, null, entry.playerId), t("log.finishIt"))}
             unfinished
             whole
             onPress={() => navigation.navigate("EntryEditor", { halfId: entry.id })}

@@ -8,15 +8,15 @@ import type { Adjective, Outcome, Period, Tables } from "@/rules/core/model";
 import { formatMinute, PERIOD_END, SECOND, type Range } from "@/rules/core/time";
 import { isShot } from "@/rules/library/kinds";
 import { findAdjective } from "@/rules/library/library";
-import { EVERYTHING, type Selection } from "@/rules/log/selection";
+import type { Selection } from "@/rules/log/selection";
 import { LAST_MINUTES, rangeOf, type Span } from "@/rules/log/span";
 import { NONE, type Figure } from "@/rules/log/subject";
 import type { Zone } from "@/rules/log/zones";
 import { selectSquads } from "@/rules/match/squads";
 
 type Label = string | false | null | undefined;
-/** One part of a selection in words, and the change that takes it away. */
-export type SelectionPart = { key: keyof Selection; label: string; cleared: Partial<Selection> };
+/** One part of a selection in words. */
+type SelectionPart = { key: keyof Selection; label: string };
 
 /** The parts that say something, with a dot between them. */
 export function dotted(...parts: Label[]): string {
@@ -32,7 +32,8 @@ export function rangeName(t: TFunction, tables: Tables, { from, to }: Range): st
   return `${minute}–${formatMinute(to, format)}`;
 }
 
-export function spanName(t: TFunction, tables: Tables, span: Span): string {
+export function spanName(t: TFunction, tables: Tables, span: Span | null): string {
+  if (!span) return t("statistics.wholeMatch");
   if (span.kind === "period") return periodName(t, span.period, selectFormat(tables));
   if (span.kind !== "last") return rangeName(t, tables, rangeOf(tables, span));
   return t("statistics.lastMinutes", { minutes: LAST_MINUTES });
@@ -96,8 +97,7 @@ export function selectionParts(
   };
   return (Object.keys(labels) as (keyof Selection)[]).flatMap((key) => {
     const label = labels[key];
-    const cleared = { [key]: EVERYTHING[key], ...(key === "actionId" && { adjective: null }) };
-    return label ? [{ key, label, cleared }] : [];
+    return label ? [{ key, label }] : [];
   });
 }
 

@@ -1,15 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text } from "react-native";
+import { Text } from "react-native";
 import { selectMatch } from "@/rules/core/currentMatch";
 import type { Side } from "@/rules/core/model";
 import { selectCoverage } from "@/rules/statistics/coverage";
-import { colors, GUTTER, textSizes } from "@/theme/tokens";
 import type { Review } from "./review";
 
 export function Note({ text, testID }: { text: string; testID?: string }): ReactElement | null {
   return text ? (
-    <Text testID={testID} style={styles.note}>
+    <Text testID={testID} className="px-4 py-0.5 text-center text-caption text-muted">
       {text}
     </Text>
   ) : null;
@@ -36,13 +35,3 @@ export function MoreNote({ review: { tables }, sides }: Props): ReactElement | n
     <Note testID="more-note" text={t(isSample ? "statistics.moreOfSample" : "statistics.more")} />
   );
 }
-
-const styles = StyleSheet.create({
-  note: {
-    paddingHorizontal: GUTTER,
-    paddingVertical: 4,
-    textAlign: "center",
-    fontSize: textSizes.caption,
-    color: colors.muted,
-  },
-});

@@ -14,37 +14,28 @@ type Props = { selection: Partial<Selection>; children?: ReactNode };
 export function ListAndWatch({ selection, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasVideo = useTables(({ videos }) => videos.length > 0);
+  const likely = useTables(({ videos }) => (videos.length > 0 ? "watch" : "list"));
 
-  function list(): void {
+  function open(way: "list" | "watch"): void {
     setSelection(selection);
-    navigation.navigate("Tabs", { screen: "Log" }, { pop: true });
-  }
-
-  function watch(): void {
-    setSelection(selection);
-    navigation.navigate("Video", { watch: true }, { pop: true });
+    if (way === "list") navigation.navigate("Tabs", { screen: "Log" }, { pop: true });
+    else navigation.navigate("Video", { watch: true }, { pop: true });
   }
 
   return (
     <View className="flex-row gap-2">
       {children}
-      <Button
-        compact
-        grow
-        tone={hasVideo ? "outline" : "primary"}
-        label={t("statistics.listThese")}
-        onPress={list}
-        testID="list-these"
-      />
-      <Button
-        compact
-        grow
-        tone={hasVideo ? "primary" : "outline"}
-        label={t("statistics.watchThese")}
-        onPress={watch}
-        testID="watch-these"
-      />
+      {(["list", "watch"] as const).map((way) => (
+        <Button
+          key={way}
+          compact
+          grow
+          tone={way === likely ? "primary" : "outline"}
+          label={t(`statistics.${way}These`)}
+          onPress={() => open(way)}
+          testID={`${way}-these`}
+        />
+      ))}
     </View>
   );
 }

@@ -2,17 +2,16 @@ import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { SpanPills } from "@/component/log/filter/filterChoices";
 import { spanName } from "@/component/log/selectionWords";
 import { Tappable } from "@/component/touch/Tappable";
 import { ChoiceSheet } from "@/component/ui/ChoiceSheet";
 import { Icon } from "@/component/ui/Icon";
-import { Pill } from "@/component/ui/Pill";
 import { entryDetail, entryTitle } from "@/i18n/describe";
 import { selectFormat } from "@/rules/core/currentMatch";
 import type { Entry, Tables } from "@/rules/core/model";
 import { formatMinute } from "@/rules/core/time";
-import { playedPeriods } from "@/rules/match/played";
-import { spanOf, turnOf, turnsOf, type SpanChoice } from "@/rules/statistics/spans";
+import { choiceOf, turnOf, turnsOf, type SpanChoice } from "@/rules/statistics/spans";
 import { showInStatistics, useStatisticsView } from "@/state/statistics/statistics";
 import { colors, textSizes, TOUCH } from "@/theme/tokens";
 import type { Review } from "./review";
@@ -25,14 +24,14 @@ export function turnText(t: TFunction, { tables, squads }: Review, turn: Entry):
 }
 
 export function spanTitle(t: TFunction, tables: Tables, span: Review["span"]): string {
-  if (span?.kind !== "after") return span ? spanName(t, tables, span) : t("statistics.wholeMatch");
+  if (span?.kind !== "after") return spanName(t, tables, span);
   return t("statistics.afterMinute", { minute: formatMinute(span.at, selectFormat(tables)) });
 }
 
 function Choices({ review, onClose }: { review: Review; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { tables, span, now } = review;
-  const chosen = useStatisticsView((view) => (span ? view.span : "match"));
+  const { tables, span } = review;
+  const chosenId = useStatisticsView((view) => turnOf(tables, view.span)?.id);
   const turns = turnsOf(tables);
 
   function choose(choice: SpanChoice): void {
@@ -42,41 +41,28 @@ function Choices({ review, onClose }: { review: Review; onClose: () => void }): 
 
   return (
     <ChoiceSheet title={t("statistics.span")} onClose={onClose}>
-      <View className="flex-row flex-wrap gap-2">
-        {(["match", ...playedPeriods(tables), "last"] as const).map((choice) => (
-          <Pill
-            key={choice}
-            label={spanTitle(t, tables, spanOf(tables, choice, now))}
-            selected={choice === chosen}
-            onPress={() => choose(choice)}
-            testID={`span-${choice}`}
-          />
-        ))}
-      </View>
+      <SpanPills chosen={span} onChoose={(to) => choose(choiceOf(tables, to))} />
       {turns.length > 0 && (
         <View>
           <Text role="heading" className="pb-1 text-body font-semibold text-ink">
             {t("statistics.beforeAndAfter")}
           </Text>
-          {turns.map((turn, at) => {
-            const isChosen = turn.id === turnOf(tables, chosen)?.id;
-            return (
-              <Tappable
-                key={turn.id}
-                role="radio"
-                aria-checked={isChosen}
-                onPress={() => choose({ after: turn.id })}
-                testID={`span-turn-${at + 1}`}
-                className="min-h-11 flex-row items-center gap-3 border-t border-line py-1 active:opacity-60"
-              >
-                <Text className="min-w-9 font-condensed text-card text-ink">
-                  {formatMinute(turn, selectFormat(tables))}
-                </Text>
-                <Text className="flex-1 text-caption text-ink">{turnText(t, review, turn)}</Text>
-                {isChosen && <Icon name="checkmark" color={colors.blue} />}
-              </Tappable>
-            );
-          })}
+          {turns.map((turn, at) => (
+            <Tappable
+              key={turn.id}
+              role="radio"
+              aria-checked={turn.id === chosenId}
+              onPress={() => choose({ after: turn.id })}
+              testID={`span-turn-${at + 1}`}
+              className="min-h-11 flex-row items-center gap-3 border-t border-line py-1 active:opacity-60"
+            >
+              <Text className="min-w-9 font-condensed text-card text-ink">
+                {formatMinute(turn, selectFormat(tables))}
+              </Text>
+              <Text className="flex-1 text-caption text-ink">{turnText(t, review, turn)}</Text>
+              {turn.id === chosenId && <Icon name="checkmark" color={colors.blue} />}
+            </Tappable>
+          ))}
         </View>
       )}
     </ChoiceSheet>

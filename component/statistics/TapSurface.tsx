@@ -18,7 +18,7 @@ export function TapSurface({ onTap, style, children }: Props): ReactElement {
 
   return (
     <Tappable accessible={false} tabIndex={-1} onPress={tap} style={style}>
-      <View ref={view} collapsable={false}>
+      <View ref={view} collapsable={false} className="grow">
         {children}
       </View>
     </Tappable>

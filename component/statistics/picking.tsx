@@ -60,6 +60,7 @@ type Props = {
   selection: Picked;
   /** Spoken. */
   label: string;
+  className?: string;
   style?: StyleProp<ViewStyle>;
   pickedStyle?: StyleProp<ViewStyle>;
   testID?: string;
@@ -68,7 +69,7 @@ type Props = {
 
 /** A number that leads to its events. */
 export function Pickable(props: Props): ReactElement {
-  const { selection, label, style, pickedStyle = styles.picked, ...rest } = props;
+  const { selection, label, className = "", style, pickedStyle = styles.picked, ...rest } = props;
   const store = useContext(PickingContext);
   const chosen = useStore(store, ({ isPicked }) => isPicked(selection));
   return (
@@ -78,7 +79,7 @@ export function Pickable(props: Props): ReactElement {
       aria-label={label}
       accessibilityHint={i18n.t("statistics.pickHint")}
       onPress={() => store.getState().pick(selection)}
-      className="active:opacity-60"
+      className={`active:opacity-60 ${className}`}
       style={[styles.target, style, chosen && pickedStyle]}
       {...rest}
     />

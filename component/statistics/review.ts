@@ -45,18 +45,6 @@ export function useReview(tables: Tables, squads: Squads, choice: SpanChoice): R
 
 /** The data, renewed only when the play changes: not at each key typed on a Player card. */
 export function usePlayTables(): Tables {
-  const play = useTables(
-    useShallow(
-      ({ events, substitutions, bookings, actionTypes, categories, matches, players }) => ({
-        events,
-        substitutions,
-        bookings,
-        actionTypes,
-        categories,
-        matches,
-        players,
-      }),
-    ),
-  );
+  const play = useTables(useShallow(({ matchPlayers, noteDrafts, ...rest }) => rest));
   return useMemo(() => ({ ...useTables.getState(), ...play }), [play]);
 }

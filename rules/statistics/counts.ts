@@ -58,6 +58,7 @@ export function isTrueZero(tables: Tables, line: TeamLine, side: Side, span: Spa
 export type PlayerCountLine = { key: string; owner: Owner; tally: Tally } & (
   { kind: "team" | "noPlayer" } | { kind: "player"; member: Member }
 );
+export type CountLine = TeamLine | PlayerCountLine;
 
 /** Whoever has events of this subject, under his team. */
 export function playerCountLines(

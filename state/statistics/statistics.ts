@@ -18,11 +18,12 @@ import { perform, useTables } from "@/state/core/tables";
 import { performWithUndo } from "@/state/core/undo";
 
 export const PAGES = ["summary", "pitch", "players", "counts"] as const;
-export type Page = (typeof PAGES)[number];
 export type Drawing = "zones" | "marks" | "links";
+/** Counts by player, of one action or of all; `null` counts by team. */
+export type ByPlayer = { actionId: string | null } | null;
 
-export type StatisticsView = {
-  page: Page;
+type StatisticsView = {
+  page: (typeof PAGES)[number];
   span: SpanChoice;
   /** The team on Pitch and Players; `null` until the analyst chooses one. */
   side: Side | null;
@@ -39,8 +40,7 @@ export type StatisticsView = {
   order: Order;
   /** The columns of Players, where not all of them fit. */
   columns: ColumnGroup;
-  /** Counts by player, of one action or of all; `null` counts by team. */
-  byPlayer: { actionId: string | null } | null;
+  byPlayer: ByPlayer;
 };
 
 const FIRST_VIEW: StatisticsView = {
@@ -66,8 +66,9 @@ export function showInStatistics(parts: Partial<StatisticsView>): void {
   useStatisticsView.setState(parts);
 }
 
-export function showTeam(side: Side): void {
-  showInStatistics({ side, bothTeams: false, playerId: null, shotId: null });
+/** `null` is both teams, which only Pitch can show. */
+export function showTeam(side: Side | null, playerId: string | null = null): void {
+  showInStatistics({ ...(side && { side }), bothTeams: !side, playerId, shotId: null });
 }
 
 /** Whether Pitch's own controls can say this selection. */
@@ -79,15 +80,9 @@ export function showOnMap(selection: Partial<Selection>): void {
   const { playerId = null, zone = null, figure, actionId, adjective, outcome } = selection;
   const squads = selectSquads(useTables.getState());
   const side = (squads && findMember(squads, playerId)?.side) ?? selection.side;
-  showInStatistics({
-    page: "pitch",
-    span: choiceOf(useTables.getState(), selection.span),
-    ...(side && side !== "none" ? { side, bothTeams: false } : { bothTeams: true }),
-    playerId,
-    subject: { figure, actionId, adjective, outcome },
-    zone,
-    moves: false,
-  });
+  showTeam(side && side !== "none" ? side : null, playerId);
+  showSubject({ figure, actionId, adjective, outcome });
+  showInStatistics({ page: "pitch", span: choiceOf(useTables.getState(), selection.span), zone });
 }
 
 /** A zone belongs to the number that brought it, so it goes with that subject. */

@@ -1,28 +1,23 @@
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { selectionParts } from "@/component/log/selectionWords";
+import { categoryInk } from "@/component/library/categoryInk";
+import { MenuPill, PartPill } from "@/component/log/menuPills";
+import { dotted, selectionParts } from "@/component/log/selectionWords";
+import { TeamPills } from "@/component/log/TeamPills";
 import { useWhileFocused } from "@/component/log/useWhileFocused";
-import { ChoiceSheet } from "@/component/ui/ChoiceSheet";
 import { Pill } from "@/component/ui/Pill";
 import { ScrollView } from "@/component/ui/ScrollView";
+import { nameOf } from "@/i18n/names";
 import { periodCode } from "@/i18n/periods";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { SIDES } from "@/rules/core/model";
-import type { Selection } from "@/rules/log/selection";
+import { EVERYTHING } from "@/rules/log/selection";
 import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
+import { toggleCategory, toggleSide, toggleStarred, toggleUnfinished } from "@/state/log/filters";
 import { changeSelection, useSelection } from "@/state/log/selection";
-import { colors } from "@/theme/tokens";
+import { colors, swatches } from "@/theme/tokens";
 import { ActionFilter, OutcomeFilter, PlayerFilter, TimeFilter } from "./filterChoices";
-import {
-  CategoryPill,
-  MenuPill,
-  SidePill,
-  StarredPill,
-  UnfinishedPill,
-  type Menu,
-} from "./filterPills";
 
 /** The filters that open a sheet of choices, and the parts of the selection that each shows. */
 const MENUS = {
@@ -30,51 +25,50 @@ const MENUS = {
   time: { Choices: TimeFilter, shows: ["span"] },
   action: { Choices: ActionFilter, shows: ["actionId"] },
   outcome: { Choices: OutcomeFilter, shows: ["outcome", "adjective"] },
-} as const;
-
-/** Whether a pill shows this part. What Statistics alone can select, such as a zone, gets a chip. */
-function hasPill(part: string, { side }: Selection): boolean {
-  if (part === "side") return side !== "none";
-  return [
-    "categoryIds",
-    "unfinished",
-    "starred",
-    ...Object.values(MENUS).flatMap(({ shows }) => shows),
-  ].includes(part);
-}
+};
+/** Any other part, which only Statistics can select, gets a chip. */
+const WITH_PILL = Object.values(MENUS)
+  .flatMap(({ shows }) => shows)
+  .concat("categoryIds", "unfinished", "starred");
 
 /** The filters over the one selection. `compact` puts them on one line, for where height is short. */
 export function FilterBar({ compact }: { compact?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const tables = useWhileFocused(useTables);
   const selection = useSelection();
-  const [open, setOpen] = useState<Menu | null>(null);
-  // Any choice answers the open sheet.
-  useEffect(() => useSelection.subscribe(() => setOpen(null)), []);
   const squads = selectSquads(tables);
   if (!squads) return null;
   const parts = selectionParts(t, tables, selection);
   const player = findMember(squads, selection.playerId);
   const { span } = selection;
-  const Choices = open && MENUS[open].Choices;
+  const period = span?.kind === "period" && periodCode(t, span.period, selectFormat(tables));
 
-  function menu(name: Menu, short?: string): ReactElement {
-    const shown = parts.filter(({ key }) => MENUS[name].shows.some((part) => part === key));
-    const value = shown.map(({ label }) => label).join(" · ");
-    return <MenuPill menu={name} value={value} short={short} onOpen={setOpen} />;
+  /** `short` says what is chosen in fewer letters. */
+  function menu(name: keyof typeof MENUS, short?: string | false): ReactElement {
+    const { Choices, shows } = MENUS[name];
+    const title = t(`log.selection.${name}`);
+    const value = dotted(...parts.map(({ key, label }) => shows.includes(key) && label));
+    return (
+      <MenuPill
+        title={title}
+        label={short || value || title}
+        spoken={value ? `${title}: ${value}` : title}
+        selected={value !== ""}
+        answeredBy={useSelection}
+        testID={`filter-${name}`}
+      >
+        {squads && <Choices squads={squads} />}
+      </MenuPill>
+    );
   }
 
   const chips = parts
-    .filter(({ key }) => !hasPill(key, selection))
-    .map(({ key, label, cleared }) => (
-      <Pill
+    .filter(({ key }) => (key === "side" ? selection.side === "none" : !WITH_PILL.includes(key)))
+    .map(({ key, label }) => (
+      <PartPill
         key={key}
-        selected
-        icon="close"
         label={label}
-        spoken={t("log.selection.remove", { part: label })}
-        color={colors.ink}
-        onPress={() => changeSelection(cleared)}
+        onPress={() => changeSelection({ [key]: EVERYTHING[key] })}
         testID={`filter-${key}`}
       />
     ));
@@ -89,35 +83,43 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
         <View className={`gap-1.5 px-4 ${compact ? "flex-row" : ""}`}>
           <View className="flex-row gap-1.5">
             {compact && chips}
-            {SIDES.map((side) => (
-              <SidePill key={side} side={side} team={squads[side].team} />
-            ))}
+            <TeamPills squads={squads} chosen={selection.side} onChoose={toggleSide} id="filter" />
             {menu("player", player && shirtLabel(squads, player))}
-            {menu(
-              "time",
-              span?.kind === "period"
-                ? periodCode(t, span.period, selectFormat(tables))
-                : undefined,
-            )}
-            <UnfinishedPill />
+            {menu("time", period)}
+            <Pill
+              label={t("log.selection.unfinished")}
+              color={colors.danger}
+              selected={selection.unfinished}
+              onPress={toggleUnfinished}
+              testID="filter-unfinished"
+            />
           </View>
           <View className="flex-row gap-1.5">
-            <StarredPill />
+            <Pill
+              icon="star"
+              label={t("common.star.filter")}
+              color={swatches.orange}
+              selected={selection.starred}
+              onPress={toggleStarred}
+              testID="filter-starred"
+            />
             {menu("action")}
             {menu("outcome")}
             {tables.categories.map((category) => (
-              <CategoryPill key={category.id} category={category} />
+              <Pill
+                key={category.id}
+                label={nameOf.category(t, category)}
+                color={categoryInk(category)}
+                selected={selection.categoryIds.includes(category.id)}
+                onPress={() => toggleCategory(category.id)}
+                testID={`filter-category-${category.id}`}
+              />
             ))}
           </View>
         </View>
       </ScrollView>
       {!compact && chips.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5 px-4">{chips}</View>
-      )}
-      {Choices && (
-        <ChoiceSheet title={t(`log.selection.${open}`)} onClose={() => setOpen(null)}>
-          <Choices squads={squads} />
-        </ChoiceSheet>
       )}
     </View>
   );

@@ -6,9 +6,7 @@ import { PlayerChoices } from "@/component/match/PlayerChoices";
 import { OUTCOME_LOOK } from "@/component/ui/OutcomeMark";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
-import { periodName } from "@/i18n/periods";
 import { findRow } from "@/rules/core/change";
-import { selectFormat } from "@/rules/core/currentMatch";
 import type { Outcome } from "@/rules/core/model";
 import { OUTCOMES } from "@/rules/core/rows/library";
 import { isShot } from "@/rules/library/kinds";
@@ -21,6 +19,7 @@ import { filterByAction, filterByPlayer } from "@/state/log/filters";
 import { changeSelection, lastMinutes, useSelection } from "@/state/log/selection";
 
 type Props = { squads: Squads };
+type SpanProps = { chosen: Span | null; onChoose: (span: Span | null) => void };
 
 export function PlayerFilter({ squads }: Props): ReactElement {
   const { t } = useTranslation();
@@ -64,6 +63,7 @@ export function OutcomeFilter(): ReactElement {
   const { t } = useTranslation();
   const chosen = useSelection();
   const action = useTables((tables) => findRow(tables.actionTypes, chosen.actionId));
+  const figure = isShot(action?.kind) ? "shots" : chosen.figure;
   const choice = (label: string, id: string, outcome: Outcome | null, adjective: string | null) => (
     <Pill
       key={adjective ?? id}
@@ -78,14 +78,7 @@ export function OutcomeFilter(): ReactElement {
     <>
       {choice(t("log.selection.anyOutcome"), "filter-outcome-all", null, null)}
       <PillGroup>
-        {OUTCOMES.map((each) =>
-          choice(
-            outcomeName(t, each, isShot(action?.kind) ? "shots" : chosen.figure),
-            `filter-${each}`,
-            each,
-            null,
-          ),
-        )}
+        {OUTCOMES.map((each) => choice(outcomeName(t, each, figure), `filter-${each}`, each, null))}
       </PillGroup>
       {action && action.adjectives.length > 0 && (
         <PillGroup title={t("log.selection.adjectivesOf", { action: nameOf.action(t, action) })}>
@@ -100,33 +93,30 @@ export function OutcomeFilter(): ReactElement {
   );
 }
 
-export function TimeFilter(): ReactElement {
+const idOf = (span: Span | null): string | number =>
+  span?.kind === "period" ? span.period : (span?.kind ?? "match");
+
+/** The whole match, each period and the last minutes. */
+export function SpanPills({ chosen, onChoose }: SpanProps): ReactElement {
   const { t } = useTranslation();
   const tables = useTables();
-  const span = useSelection((selection) => selection.span);
-  const choice = (label: string, id: string | number, selected: boolean, to: () => Span | null) => (
-    <Pill
-      key={id}
-      label={label}
-      selected={selected}
-      onPress={() => changeSelection({ span: to() })}
-      testID={`span-${id}`}
-    />
-  );
+  const periods = playedPeriods(tables).map((period): Span => ({ kind: "period", period }));
   return (
-    <>
-      {choice(t("log.selection.wholeMatch"), "match", span === null, () => null)}
-      <PillGroup>
-        {playedPeriods(tables).map((period) =>
-          choice(
-            periodName(t, period, selectFormat(tables)),
-            period,
-            span?.kind === "period" && span.period === period,
-            () => ({ kind: "period", period }),
-          ),
-        )}
-        {choice(spanName(t, tables, lastMinutes()), "last", span?.kind === "last", lastMinutes)}
-      </PillGroup>
-    </>
+    <PillGroup>
+      {[null, ...periods, lastMinutes()].map((span) => (
+        <Pill
+          key={idOf(span)}
+          label={spanName(t, tables, span)}
+          selected={idOf(span) === idOf(chosen)}
+          onPress={() => onChoose(span?.kind === "last" ? lastMinutes() : span)}
+          testID={`span-${idOf(span)}`}
+        />
+      ))}
+    </PillGroup>
   );
+}
+
+export function TimeFilter(): ReactElement {
+  const chosen = useSelection(({ span }) => span);
+  return <SpanPills chosen={chosen} onChoose={(span) => changeSelection({ span })} />;
 }

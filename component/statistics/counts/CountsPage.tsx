@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { AloneNote } from "@/component/statistics/CoverageNotes";
@@ -12,56 +12,44 @@ import { pillRow } from "@/component/ui/PillRow";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
 import { SIDES, type ActionType } from "@/rules/core/model";
-import { playerCountLines, teamLines } from "@/rules/statistics/counts";
+import { playerCountLines, teamLines, type CountLine } from "@/rules/statistics/counts";
 import { selectStatistics } from "@/rules/statistics/statistics";
 import { countedActions } from "@/rules/statistics/tally";
-import { showInStatistics, useStatisticsView } from "@/state/statistics/statistics";
+import { showInStatistics, useStatisticsView, type ByPlayer } from "@/state/statistics/statistics";
 import { PlayerCountRow } from "./PlayerCountRow";
 import { TeamCountRow } from "./TeamCountRow";
-
-const keyOf = ({ key }: { key: string }): string => key;
-const kindOf = ({ kind }: { kind: string }): string => kind;
-const LIST = {
-  keyExtractor: keyOf,
-  getItemType: kindOf,
-  drawDistance: 60,
-};
 
 /** The page opens with these as plain rows, since a recycled list lays itself out several times. */
 const FIRST_LINES = 8;
 
-type Choice = "teams" | "players" | ActionType;
+type Choice = { key: string; label: string; id: string; byPlayer: ByPlayer };
+type ChoicesProps = { actions: ActionType[]; chosen: readonly (string | undefined)[] };
 
-/** By team, by player, and then by player for each action. */
-function Choices({ choices, chosen }: { choices: Choice[]; chosen: Choice }): ReactElement {
+/** By team, by player, and then by player for each action. `chosen` are their keys. */
+function Choices({ actions, chosen }: ChoicesProps): ReactElement {
   const { t } = useTranslation();
-
-  function pill(choice: Choice): ReactElement {
-    const actionId = typeof choice === "string" ? null : choice.id;
-    const [label, testID] =
-      typeof choice !== "string"
-        ? [nameOf.action(t, choice), `players-by-${nameOf.action(t, choice)}`]
-        : choice === "teams"
-          ? [t("statistics.byTeam"), "counts-teams"]
-          : [t("statistics.byPlayer"), "players-all"];
-    return (
-      <Pill
-        label={label}
-        selected={choice === chosen || (choice === "players" && chosen !== "teams")}
-        onPress={() => showInStatistics({ byPlayer: choice === "teams" ? null : { actionId } })}
-        testID={testID}
-      />
-    );
-  }
-
+  const all = { actionId: null };
+  const choices: Choice[] = [
+    { key: "teams", label: t("statistics.byTeam"), id: "counts-teams", byPlayer: null },
+    { key: "players", label: t("statistics.byPlayer"), id: "players-all", byPlayer: all },
+    ...actions.map((action) => {
+      const [key, label] = [action.id, nameOf.action(t, action)];
+      return { key, label, id: `players-by-${label}`, byPlayer: { actionId: key } };
+    }),
+  ];
   return (
     <FlatList
       horizontal
       data={choices}
-      extraData={chosen}
-      keyExtractor={(choice) => (typeof choice === "string" ? choice : `action ${choice.id}`)}
-      renderItem={({ item }) => pill(item)}
-      initialNumToRender={5}
+      renderItem={({ item: { key, label, id, byPlayer } }) => (
+        <Pill
+          label={label}
+          selected={chosen.includes(key)}
+          onPress={() => showInStatistics({ byPlayer })}
+          testID={id}
+        />
+      )}
+      initialNumToRender={4}
       maxToRenderPerBatch={3}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
@@ -72,53 +60,47 @@ function Choices({ choices, chosen }: { choices: Choice[]; chosen: Choice }): Re
 }
 
 /** Every action and adjective that has an event, by team or by player, in a recycled list. */
-export const CountsPage = memo(function CountsPage({ review }: { review: Review }): ReactElement {
+export function CountsPage({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation();
   const { tables, squads, span } = review;
   const byPlayer = useStatisticsView((view) => view.byPlayer);
   const statistics = selectStatistics(tables, span);
   const actions = countedActions(selectStatistics(tables, null).all, tables.categories);
   const action = findRow(actions, byPlayer?.actionId ?? null);
-  const lines = useMemo(() => teamLines(statistics, tables.categories), [statistics, tables]);
-  const isOpening = useLater(false, !byPlayer);
-  const footer = (
-    <View className="p-4">
-      <PageListAndWatch selection={{ span, figure: "events", actionId: action?.id ?? null }} />
-    </View>
-  );
+  const lines: CountLine[] = byPlayer
+    ? playerCountLines(statistics, squads, { actionId: action?.id })
+    : teamLines(statistics, tables.categories);
+  const row = (line: CountLine): ReactElement =>
+    "tally" in line ? (
+      <PlayerCountRow {...{ review, line, action }} />
+    ) : (
+      <TeamCountRow {...{ review, statistics, line }} />
+    );
+  const chosen = byPlayer ? ["players", action?.id] : ["teams"];
+  const isOpening = useLater(false, true);
   return (
     <View className="flex-1 pt-1.5">
-      <Choices
-        choices={["teams", "players", ...actions.slice(0, isOpening ? 2 : undefined)]}
-        chosen={byPlayer ? (action ?? "players") : "teams"}
-      />
+      <Choices actions={actions} chosen={chosen} />
       <AloneNote review={review} sides={SIDES} />
       {isOpening ? (
-        lines
-          .slice(0, FIRST_LINES)
-          .map((line) => <TeamCountRow key={line.key} {...{ review, statistics, line }} />)
-      ) : byPlayer ? (
-        <List
-          {...LIST}
-          key={action?.id ?? "players"}
-          data={playerCountLines(statistics, squads, { actionId: action?.id })}
-          renderItem={({ item }) => <PlayerCountRow review={review} line={item} action={action} />}
-          ListEmptyComponent={<EmptyNote text={t("statistics.nothingInSpan")} />}
-          ListFooterComponent={footer}
-          testID="player-table"
-        />
+        lines.slice(0, FIRST_LINES).map((line) => <View key={line.key}>{row(line)}</View>)
       ) : (
         <List
-          {...LIST}
-          key="teams"
+          key={chosen.join()}
           data={lines}
-          renderItem={({ item }) => (
-            <TeamCountRow review={review} statistics={statistics} line={item} />
-          )}
-          ListFooterComponent={footer}
-          testID="count-list"
+          keyExtractor={({ key }) => key}
+          getItemType={({ kind }) => kind}
+          drawDistance={60}
+          renderItem={({ item }) => row(item)}
+          ListEmptyComponent={<EmptyNote text={t("statistics.nothingInSpan")} />}
+          ListFooterComponent={
+            <View className="p-4">
+              <PageListAndWatch selection={{ span, figure: "events", actionId: action?.id }} />
+            </View>
+          }
+          testID={byPlayer ? "player-table" : "count-list"}
         />
       )}
     </View>
   );
-});
+}

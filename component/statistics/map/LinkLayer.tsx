@@ -11,7 +11,7 @@ import { formatMinute, type MatchFormat } from "@/rules/core/time";
 import type { Eleven, Link } from "@/rules/statistics/mapLinks";
 import { placeApart } from "@/rules/statistics/overlap";
 import { colors } from "@/theme/tokens";
-import { LAYER, OverPitch, PitchShirt, SHIRT } from "./pitchParts";
+import { OverPitch, PitchShirt, SHIRT } from "./pitchParts";
 
 /** All the pairs of a whole match would be a net with no shape. */
 const MOST_LINES = 24;
@@ -41,7 +41,7 @@ export function LinkLayer({ links, eleven, frame, kit }: Props): ReactElement {
   const widthOf = scaleQuantize([1, Math.max(WIDTHS.length, pairs[0]?.count ?? 0)], WIDTHS);
   const picked = lineOf(links.find(({ selection }) => isPicked(selection)));
   return (
-    <View aria-hidden testID="link-map" style={LAYER}>
+    <View aria-hidden testID="link-map" className="absolute">
       <OverPitch frame={frame}>
         {groups(pairs, ({ count }) => widthOf(count)).map(([width, lines]) => (
           <Path

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { outcomeName } from "@/component/log/selectionWords";
+import { Note } from "@/component/statistics/CoverageNotes";
 import type { Review } from "@/component/statistics/review";
 import { OWNERS } from "@/rules/match/owner";
 import { ONE_KIND, type EventMap, type MarkKind } from "@/rules/statistics/map";
 import { edgeOn } from "@/theme/contrast";
 import { isGathered, isShared, KINDS } from "./MarkLayer";
 import { penAt, shapeOf } from "./markShapes";
-import { MapNote } from "./pitchParts";
 
 const KEY = 20;
 
@@ -20,11 +20,7 @@ export function MarkKey({ map, review }: { map: EventMap; review: Review }): Rea
   const { figure } = map.selection;
   const hasArrows = map.marks.some(({ to }) => to !== null);
   if (isGathered(map)) {
-    return (
-      <MapNote
-        text={t(hasArrows ? "statistics.pitchView.dotsOfPasses" : "statistics.pitchView.dots")}
-      />
-    );
+    return <Note text={t(`statistics.pitchView.${hasArrows ? "dotsOfPasses" : "dots"}`)} />;
   }
   const nameOf = (kind: MarkKind): string => {
     if (figure && ONE_KIND[figure]) return t(`statistics.figure.${figure}`);
@@ -63,7 +59,7 @@ export function MarkKey({ map, review }: { map: EventMap; review: Review }): Rea
           ))}
         </View>
       ))}
-      {hasArrows && <MapNote text={t("statistics.pitchView.arrows")} />}
+      {hasArrows && <Note text={t("statistics.pitchView.arrows")} />}
     </>
   );
 }

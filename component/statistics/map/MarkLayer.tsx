@@ -1,4 +1,4 @@
-import { groups, least } from "d3-array";
+import { flatGroup, least, sort } from "d3-array";
 import { scaleSqrt } from "d3-scale";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -21,7 +21,7 @@ const MARK_GAP = 15;
 const DOT_SQUARE = 20;
 export const KINDS: readonly MarkKind[] = ["goal", "ownGoal", "success", "failure", "plain"];
 
-type Spot = Point & { ids: number[] };
+type Spot = Point & { items: Mark[] };
 type Stroke = { id: string; d: string; fill: string };
 type Layout = { spots: Spot[]; strokes: Stroke[]; tethers: string };
 
@@ -31,26 +31,20 @@ export const isShared = ({ selection }: EventMap): boolean =>
 
 /** Goals keep their exact places. A mark that had to move is tied to its own by a line. */
 function marksApart(map: EventMap, frame: PitchFrame, kits: Kits): Layout {
-  const byWeight = (mark: Mark): number => KINDS.indexOf(mark.kind);
-  const placed = placeApart(
-    [...map.marks].sort((a, b) => byWeight(a) - byWeight(b)),
-    frame,
-    MARK_GAP,
-  );
-  const strokes = groups(
+  const goalsFirst = sort(map.marks, ({ kind }) => KINDS.indexOf(kind));
+  const placed = placeApart(goalsFirst, frame, MARK_GAP);
+  const strokes = flatGroup(
     placed,
     ({ item }) => item.owner,
     ({ item }) => item.kind,
-  ).flatMap(([owner, kinds]) =>
-    kinds.map(([kind, spots]) => ({
-      id: `marks-${owner}-${kind}`,
-      d: spots.map((spot) => penAt(spot) + shapeOf(kind, owner, isShared(map))).join(""),
-      fill: kits[owner],
-    })),
-  );
+  ).map(([owner, kind, spots]) => ({
+    id: `marks-${owner}-${kind}`,
+    d: spots.map((spot) => penAt(spot) + shapeOf(kind, owner, isShared(map))).join(""),
+    fill: kits[owner],
+  }));
   return {
     strokes,
-    spots: placed.map(({ x, y, item }) => ({ x, y, ids: [item.id] })),
+    spots: placed.map(({ x, y, item }) => ({ x, y, items: [item] })),
     tethers: placed
       .map((spot) => `${penAt(spot)}L${spot.item.x * frame.width} ${spot.item.y * frame.height}`)
       .join(""),
@@ -58,14 +52,10 @@ function marksApart(map: EventMap, frame: PitchFrame, kits: Kits): Layout {
 }
 
 function marksGathered({ marks }: EventMap, frame: PitchFrame): Layout {
-  const spots = gather(marks, frame, DOT_SQUARE).map(({ x, y, items }) => ({
-    x,
-    y,
-    ids: items.map(({ id }) => id),
-  }));
-  const most = Math.max(6, ...spots.map(({ ids }) => ids.length));
+  const spots = gather(marks, frame, DOT_SQUARE);
+  const most = Math.max(6, ...spots.map(({ items }) => items.length));
   const radius = scaleSqrt([0, most], [0, DOT_SQUARE / 2 - 1]);
-  const d = spots.map((spot) => penAt(spot) + disc(Math.max(2, radius(spot.ids.length)))).join("");
+  const d = spots.map((at) => penAt(at) + disc(Math.max(2, radius(at.items.length)))).join("");
   return { spots, strokes: [{ id: "marks-gathered", d, fill: colors.amber }], tethers: "" };
 }
 
@@ -79,12 +69,14 @@ export function MarkLayer({ map, frame, kits }: Props): ReactElement {
     [map, frame, kits],
   );
   const { margin } = frame;
-  const selectionAt = ({ ids }: Spot): EventMap["selection"] => ({ ...map.selection, ids });
+  const selectionAt = ({ items }: Spot): EventMap["selection"] => ({
+    ...map.selection,
+    ids: items.map(({ id }) => id),
+  });
   const picked = spots.find((spot) => isPicked(selectionAt(spot)));
-  // Among dots, only the passes of the picked one are drawn.
   const inPoints = ({ x, y }: Point): Point => ({ x: x * frame.width, y: y * frame.height });
-  const arrows = map.marks
-    .filter(({ id }) => picked?.ids.includes(id) ?? !isGathered(map))
+  // Among dots, only the passes of the picked one are drawn.
+  const arrows = (picked?.items ?? (isGathered(map) ? [] : map.marks))
     .map((mark) => (mark.to ? arrow(inPoints(mark), inPoints(mark.to)) : ""))
     .join("");
 

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RowCard } from "@/component/log/RowCard";
+import { dotted } from "@/component/log/selectionWords";
 import { StarButton } from "@/component/log/StarButton";
 import { xgText } from "@/component/statistics/readingWords";
 import type { Review } from "@/component/statistics/review";
@@ -59,12 +60,10 @@ export const MoveRow = memo(function MoveRow({ review, move, chosen }: Props): R
   const result = adjective
     ? nameOf.adjective(t, adjective)
     : entryTitle(t, shot, tables.actionTypes);
-  const title = [whoMade(review, shot), result].filter(Boolean).join(" · ");
+  const title = dotted(whoMade(review, shot), result);
   const minute = formatMinute(shot, selectFormat(tables));
   const xg = selectXg(tables).get(shot.id);
-  const facts = [originText(t, review, move), xg !== undefined && `xG\u00a0${xgText(xg)}`]
-    .filter(Boolean)
-    .join(" · ");
+  const facts = dotted(originText(t, review, move), xg !== undefined && `xG\u00a0${xgText(xg)}`);
 
   function watch(): void {
     setSelection({ ids: [shot.id] });

@@ -1,9 +1,10 @@
 import type { TFunction } from "i18next";
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PitchLines } from "@/component/pitch/PitchLines";
-import { MoreNote } from "@/component/statistics/CoverageNotes";
+import { dotted } from "@/component/log/selectionWords";
+import { PitchLines, type PitchFrame } from "@/component/pitch/PitchLines";
+import { MoreNote, Note } from "@/component/statistics/CoverageNotes";
 import { ListAndWatch } from "@/component/statistics/ListAndWatch";
 import { selectionKey } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
@@ -15,11 +16,10 @@ import type { Selection } from "@/rules/log/selection";
 import { movesOf, pathOf, type Move, type MovePath } from "@/rules/statistics/moves";
 import type { Question } from "@/rules/statistics/support";
 import { useStatisticsView } from "@/state/statistics/statistics";
+import { MapLayout } from "./MapLayout";
 import { MovePitch } from "./MovePitch";
 import { MoveRow } from "./MoveRow";
 import { OriginPills } from "./OriginPills";
-import { MapNote } from "./pitchParts";
-import { useMapFrame } from "./useMapFrame";
 
 /** The pitch stays in view, so it leaves more room than a map does. */
 const MOST_OF_HEIGHT = 0.36;
@@ -30,15 +30,13 @@ const DRAW_DISTANCE = 250;
 function captionOf(t: TFunction, { squads }: Review, { owner }: Move, path: MovePath): string {
   const { steps, shown, touches } = path;
   const unplaced = shown - steps.length;
-  return [
+  return dotted(
     shown < touches
       ? t("statistics.pitchView.lastTouches", { shown, touches })
       : t("statistics.pitchView.touches", { count: touches }),
     unplaced > 0 && t("statistics.pitchView.unplaced", { unplaced }),
     owner !== "none" && t("statistics.pitchView.attacks", { team: squads[owner].team.code }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 type ListProps = Omit<Props, "menus"> & { moves: Move[]; chosen: Move | undefined };
@@ -82,35 +80,24 @@ export function MovesView({ menus, ...props }: Props): ReactElement {
   const { review, selection } = props;
   const { tables, kits } = review;
   const { t } = useTranslation();
-  const { frame, beside, onLayout } = useMapFrame(MOST_OF_HEIGHT);
   const shotId = useStatisticsView((view) => view.shotId);
-  const moves = useMemo(() => movesOf(tables, selection), [tables, selection]);
+  const moves = movesOf(tables, selection);
   const move =
     moves.find(({ shot }) => shot.id === shotId) ??
     moves.find(({ result }) => result === "goal") ??
     moves[0];
   const path = move && pathOf(tables, move);
-  const caption = (
-    <MapNote testID="map-caption" text={path ? captionOf(t, review, move, path) : ""} />
+  const pitch = (frame: PitchFrame): ReactElement => (
+    <View testID="move-map">
+      {path ? <MovePitch {...{ move, path, frame, kits }} /> : <PitchLines {...frame} />}
+    </View>
   );
   return (
-    <View
-      className={`mx-4 mt-1.5 flex-1 ${beside ? "flex-row gap-4" : "gap-1.5"}`}
-      onLayout={onLayout}
-    >
-      {!beside && menus}
-      <View testID="move-map" className={beside ? undefined : "-mx-4 self-center"}>
-        {path ? (
-          <MovePitch move={move} path={path} frame={frame} kits={kits} />
-        ) : (
-          <PitchLines {...frame} />
-        )}
-      </View>
-      <View className="min-w-0 flex-1 gap-1.5">
-        {beside && menus}
-        {caption}
+    <View className="mx-4 mt-1.5 flex-1">
+      <MapLayout mostOfHeight={MOST_OF_HEIGHT} pitch={pitch} menus={menus}>
+        {path && <Note testID="map-caption" text={captionOf(t, review, move, path)} />}
         <MoveList key={selectionKey(selection)} {...props} moves={moves} chosen={move} />
-      </View>
+      </MapLayout>
     </View>
   );
 }

@@ -26,14 +26,10 @@ const NEEDS: Partial<Record<Figure, Need>> = {
   openPlay: "followBoth",
 };
 
+type Props = { tables: Tables; question: Question };
+
 /** In place of a map that the record does not support: what to tag to get it. */
-export function NotTagged({
-  tables,
-  question,
-}: {
-  tables: Tables;
-  question: Question;
-}): ReactElement {
+export function NotTagged({ tables, question }: Props): ReactElement {
   const { t } = useTranslation();
   const need = NEEDS[question.figure ?? "events"] ?? "other";
   const isSample = selectMatch(tables)?.isSample;

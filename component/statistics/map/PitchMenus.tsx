@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { MenuPill } from "@/component/log/menuPills";
 import { selectionName } from "@/component/log/selectionWords";
 import type { Review } from "@/component/statistics/review";
-import { ChoiceSheet } from "@/component/ui/ChoiceSheet";
 import { Pill } from "@/component/ui/Pill";
 import { ShirtList } from "@/component/ui/ShirtList";
 import { SIDES, type Side } from "@/rules/core/model";
@@ -25,27 +25,17 @@ type Props = {
   subject: Partial<Subject> | "moves";
 };
 
-function TeamChoices({ review: { squads }, side }: Props): ReactElement {
+function TeamChoices({ review: { squads }, side }: Props): ReactElement[] {
   const { t } = useTranslation();
-  return (
-    <>
-      {SIDES.map((each) => (
-        <Pill
-          key={each}
-          label={squads[each].team.name}
-          selected={each === side}
-          onPress={() => showTeam(each)}
-          testID={`map-team-${each}`}
-        />
-      ))}
-      <Pill
-        label={t("statistics.pitchView.bothTeams")}
-        selected={!side}
-        onPress={() => showInStatistics({ bothTeams: true, playerId: null })}
-        testID="map-team-both"
-      />
-    </>
-  );
+  return [...SIDES, null].map((each) => (
+    <Pill
+      key={each ?? "both"}
+      label={each ? squads[each].team.name : t("statistics.pitchView.bothTeams")}
+      selected={each === side}
+      onPress={() => showTeam(each)}
+      testID={`map-team-${each ?? "both"}`}
+    />
+  ));
 }
 
 /** Offers those who have events. */
@@ -65,9 +55,7 @@ function PlayerChoices({ review: { tables, squads }, side, member }: Props): Rea
         squads={squads}
         members={members.filter(({ id }) => playerTally(whole, id).actions.size > 0)}
         chosenId={member?.id}
-        onPick={(picked) =>
-          showInStatistics({ side: picked.side, bothTeams: false, playerId: picked.id })
-        }
+        onPick={(picked) => showTeam(picked.side, picked.id)}
       />
     </>
   );
@@ -78,9 +66,7 @@ export function PitchMenus(props: Props): ReactElement {
   const { review, side, member, subject } = props;
   const { tables, squads, span } = review;
   const { t } = useTranslation();
-  const [open, setOpen] = useState<Menu | null>(null);
-  // Any choice answers the open sheet.
-  useEffect(() => useStatisticsView.subscribe(() => setOpen(null)), []);
+  const whose = { span, side, playerId: member?.id };
   const team = side && squads[side].team;
   const teamName = team && (team.name.length > LONGEST_NAME ? team.code : team.name);
   const labels: Record<Menu, string> = {
@@ -92,31 +78,21 @@ export function PitchMenus(props: Props): ReactElement {
   return (
     <View className="flex-row gap-1.5">
       {(["team", "subject", "player"] as const).map((menu) => (
-        <Pill
+        <MenuPill
           key={menu}
-          icon="chevron-down"
+          title={t(`statistics.pitchView.menu.${menu}`)}
           label={labels[menu]}
-          spoken={`${t(`statistics.pitchView.menu.${menu}`)}: ${labels[menu]}`}
           filled={menu !== "player" || member !== undefined}
           fitted
           style={menu === "team" && UNSQUEEZED}
-          onPress={() => setOpen(menu)}
+          answeredBy={useStatisticsView}
           testID={`map-${menu}`}
-        />
+        >
+          {menu === "team" && <TeamChoices {...props} />}
+          {menu === "subject" && <SubjectChooser tables={tables} whose={whose} chosen={subject} />}
+          {menu === "player" && <PlayerChoices {...props} />}
+        </MenuPill>
       ))}
-      {open && (
-        <ChoiceSheet title={t(`statistics.pitchView.menu.${open}`)} onClose={() => setOpen(null)}>
-          {open === "team" && <TeamChoices {...props} />}
-          {open === "player" && <PlayerChoices {...props} />}
-          {open === "subject" && (
-            <SubjectChooser
-              tables={tables}
-              whose={{ span, side, playerId: member?.id }}
-              chosen={subject}
-            />
-          )}
-        </ChoiceSheet>
-      )}
     </View>
   );
 }

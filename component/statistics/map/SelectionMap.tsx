@@ -1,9 +1,10 @@
 import type { TFunction } from "i18next";
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { periodsName, selectionName } from "@/component/log/selectionWords";
-import { PitchLines } from "@/component/pitch/PitchLines";
+import { dotted, periodsName, selectionName } from "@/component/log/selectionWords";
+import { PitchLines, type PitchFrame } from "@/component/pitch/PitchLines";
+import { Note } from "@/component/statistics/CoverageNotes";
 import { selectionKey } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
 import { Pill } from "@/component/ui/Pill";
@@ -15,17 +16,15 @@ import { mainEleven, networkOf } from "@/rules/statistics/mapLinks";
 import type { Drawing } from "@/state/statistics/statistics";
 import { ElevenStepper, LinkLayer } from "./LinkLayer";
 import { LinkList } from "./LinkList";
+import { MapLayout } from "./MapLayout";
 import { MarkKey } from "./MarkKey";
 import { MarkLayer } from "./MarkLayer";
-import { MapNote } from "./pitchParts";
-import { useMapFrame } from "./useMapFrame";
 import { sharesText, ZoneLayer } from "./ZoneLayer";
 
 const MOST_OF_HEIGHT = 0.55;
 
 type Props = {
   review: Review;
-  /** Must keep its identity between renders. */
   selection: Partial<Selection>;
   /** The team of the selection; `null` for both, which only marks can show. */
   side: Side | null;
@@ -48,9 +47,7 @@ function captionOf(t: TFunction, review: Review, map: EventMap, side: Side | nul
     ? t("statistics.pitchView.attacks", { team: review.squads[side].team.code })
     : t("statistics.pitchView.directions", { home: home.team.code, away: away.team.code });
   const only = periods && periodsName(t, review.tables, periods);
-  return [t(`statistics.pitchView.${key}`, { count, unplaced }), only, direction]
-    .filter(Boolean)
-    .join(" · ");
+  return dotted(t(`statistics.pitchView.${key}`, { count, unplaced }), only, direction);
 }
 
 /** A selection's events on the pitch, as zones, marks or pass links. It spans the gutters. */
@@ -58,92 +55,69 @@ export function SelectionMap(props: Props): ReactElement {
   const { review, selection, side, onDrawing, menus, children } = props;
   const { tables, kits } = review;
   const { t } = useTranslation();
-  const { frame, beside, onLayout } = useMapFrame(MOST_OF_HEIGHT);
-  const map = useMemo(() => mapOf(tables, selection), [tables, selection]);
+  const map = mapOf(tables, selection);
   const lacksPlaces = side !== null && !hasZones(tables, selection, side);
   const drawings = props.drawings.filter((each) => each !== "zones" || !lacksPlaces);
   const fallback = map.marks.length === 0 && drawings.includes("links") ? "links" : drawings[0];
   const drawing = drawings.includes(props.drawing) ? props.drawing : fallback;
   const zones = drawing === "zones" && zonesOf(map);
-  const linksOf = drawing === "links" ? side : null;
-  const network = useMemo(() => linksOf && networkOf(tables, map, linksOf), [linksOf, tables, map]);
+  const network = drawing === "links" && side && networkOf(tables, map, side);
   const [stepped, setStepped] = useState<{ key: string; index: number }>();
   const index = stepped?.key === selectionKey(selection) ? stepped.index : -1;
   const eleven = network && (network.elevens[index] ?? mainEleven(network));
-  return (
-    <View className={beside ? "flex-row items-start gap-4" : "gap-2"} onLayout={onLayout}>
-      {!beside && menus}
-      <View
-        testID={selection.figure === "shots" ? "shot-map" : "event-map"}
-        role="group"
-        aria-label={selectionName(t, tables, selection)}
-        className={beside ? undefined : "-mx-4 self-center"}
-      >
-        <PitchLines {...frame} />
-        {zones && <ZoneLayer zones={zones} placed={map.marks.length} frame={frame} />}
-        {drawing === "marks" && <MarkLayer map={map} frame={frame} kits={kits} />}
-        {eleven && (
-          <LinkLayer
-            links={network.links}
-            eleven={eleven}
-            frame={frame}
-            kit={kits[side ?? "none"]}
-          />
-        )}
-      </View>
-      <View className={beside ? "min-w-0 flex-1 gap-2" : "gap-2"}>
-        {beside && menus}
-        {drawings.length > 1 && (
-          <View className="flex-row gap-1.5">
-            {drawings.map((each) => (
-              <Pill
-                key={each}
-                label={t(`statistics.pitchView.drawing.${each}`)}
-                selected={each === drawing}
-                onPress={() => onDrawing(each)}
-                fitted
-                testID={`map-${each}`}
-              />
-            ))}
-          </View>
-        )}
-        {eleven && network.elevens.length > 1 && (
-          <ElevenStepper
-            elevens={network.elevens}
-            shown={eleven}
-            format={selectFormat(tables)}
-            onShow={(to) => setStepped({ key: selectionKey(selection), index: to })}
-          />
-        )}
-        <View>
-          <MapNote testID="map-caption" text={captionOf(t, review, map, side)} />
-          {zones && <MapNote testID="map-shares" text={sharesText(t, zones, selection.figure)} />}
-          {drawing === "marks" && <MarkKey map={map} review={review} />}
-          {drawing === "marks" && lacksPlaces && (
-            <MapNote testID="map-hint" text={t("statistics.pitchView.needsPlaces")} />
-          )}
-          {network && (
-            <MapNote
-              testID="map-linked"
-              text={t("statistics.pitchView.linked", {
-                linked: network.linked,
-                passes: network.passes,
-              })}
-            />
-          )}
-          {eleven && (
-            <MapNote
-              text={t(
-                network.isPlaced
-                  ? "statistics.pitchView.atAverage"
-                  : "statistics.pitchView.inFormation",
-              )}
-            />
-          )}
-        </View>
-        {children}
-        {network && <LinkList links={network.links} />}
-      </View>
+  const linked = network && { linked: network.linked, passes: network.passes };
+  const pitch = (frame: PitchFrame): ReactElement => (
+    <View
+      testID={selection.figure === "shots" ? "shot-map" : "event-map"}
+      role="group"
+      aria-label={selectionName(t, tables, selection)}
+    >
+      <PitchLines {...frame} />
+      {zones && <ZoneLayer zones={zones} placed={map.marks.length} frame={frame} />}
+      {drawing === "marks" && <MarkLayer map={map} frame={frame} kits={kits} />}
+      {eleven && <LinkLayer links={network.links} eleven={eleven} frame={frame} kit={kits[side]} />}
     </View>
+  );
+  return (
+    <MapLayout mostOfHeight={MOST_OF_HEIGHT} pitch={pitch} menus={menus}>
+      {drawings.length > 1 && (
+        <View className="flex-row gap-1.5">
+          {drawings.map((each) => (
+            <Pill
+              key={each}
+              label={t(`statistics.pitchView.drawing.${each}`)}
+              selected={each === drawing}
+              onPress={() => onDrawing(each)}
+              fitted
+              testID={`map-${each}`}
+            />
+          ))}
+        </View>
+      )}
+      {eleven && network.elevens.length > 1 && (
+        <ElevenStepper
+          elevens={network.elevens}
+          shown={eleven}
+          format={selectFormat(tables)}
+          onShow={(to) => setStepped({ key: selectionKey(selection), index: to })}
+        />
+      )}
+      <View>
+        <Note testID="map-caption" text={captionOf(t, review, map, side)} />
+        {zones && <Note testID="map-shares" text={sharesText(t, zones, selection.figure)} />}
+        {drawing === "marks" && <MarkKey map={map} review={review} />}
+        {drawing === "marks" && lacksPlaces && (
+          <Note testID="map-hint" text={t("statistics.pitchView.needsPlaces")} />
+        )}
+        {linked && <Note testID="map-linked" text={t("statistics.pitchView.linked", linked)} />}
+        {eleven && (
+          <Note
+            text={t(`statistics.pitchView.${network.isPlaced ? "atAverage" : "inFormation"}`)}
+          />
+        )}
+      </View>
+      {children}
+      {network && <LinkList links={network.links} />}
+    </MapLayout>
   );
 }

@@ -29,18 +29,14 @@ export function disc(radius: number): string {
 }
 
 const [ARM, HUB] = [6.5, 2];
-const PLUS: Corner[] = [1, -1].flatMap((sign): Corner[] =>
-  (
-    [
-      [-HUB, -ARM],
-      [HUB, -ARM],
-      [HUB, -HUB],
-      [ARM, -HUB],
-      [ARM, HUB],
-      [HUB, HUB],
-    ] as const
-  ).map(([x, y]) => [sign * x, sign * y]),
-);
+const PLUS = [1, -1].flatMap((sign): Corner[] => [
+  [-HUB * sign, -ARM * sign],
+  [HUB * sign, -ARM * sign],
+  [HUB * sign, -HUB * sign],
+  [ARM * sign, -HUB * sign],
+  [ARM * sign, HUB * sign],
+  [HUB * sign, HUB * sign],
+]);
 const STAR = outline(regular(10, (corner) => (corner % 2 === 0 ? 9 : 4)));
 const RING = `${disc(7)}m7 0${disc(3)}`;
 const TRIANGLE = regular(3, () => 6.5);
@@ -53,8 +49,7 @@ const USUAL: Record<MarkKind, string> = {
   plain: outline(TRIANGLE),
 };
 const VISITING: Record<MarkKind, string> = {
-  goal: STAR,
-  ownGoal: RING,
+  ...USUAL,
   success: outline(regular(4, () => 6.5)),
   failure: outline(PLUS),
   plain: outline(TRIANGLE, Math.PI),

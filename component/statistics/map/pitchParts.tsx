@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import Svg, { G } from "react-native-svg";
 import type { PitchFrame } from "@/component/pitch/PitchLines";
 import type { Point } from "@/rules/core/pitch";
@@ -7,22 +7,18 @@ import { textOn } from "@/theme/contrast";
 import { fonts, textSizes } from "@/theme/tokens";
 
 export const SHIRT = 24;
-/** For a view that lies over the pitch and takes no touches. */
-export const LAYER = { position: "absolute", top: 0, left: 0, pointerEvents: "none" } as const;
+
+type OverProps = { frame: PitchFrame; children: ReactNode };
 
 /** A drawing over the pitch, in points from the corner of the field of play. */
-export function OverPitch({
-  frame,
-  children,
-}: {
-  frame: PitchFrame;
-  children: ReactNode;
-}): ReactElement {
+export function OverPitch({ frame, children }: OverProps): ReactElement {
   const { width, height, margin } = frame;
   return (
-    <Svg width={width + 2 * margin} height={height + 2 * margin} aria-hidden>
-      <G transform={`translate(${margin} ${margin})`}>{children}</G>
-    </Svg>
+    <View aria-hidden className="absolute">
+      <Svg width={width + 2 * margin} height={height + 2 * margin}>
+        <G transform={`translate(${margin} ${margin})`}>{children}</G>
+      </Svg>
+    </View>
   );
 }
 
@@ -40,15 +36,6 @@ export function PitchShirt({ at, frame: { margin }, kit, number }: ShirtProps): 
       {number ?? ""}
     </Text>
   );
-}
-
-/** A line of text under the pitch. */
-export function MapNote({ text, testID }: { text: string; testID?: string }): ReactElement | null {
-  return text ? (
-    <Text testID={testID} className="text-center text-caption text-muted">
-      {text}
-    </Text>
-  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,12 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Pickable } from "@/component/statistics/picking";
 import { readingText, readingWords } from "@/component/statistics/readingWords";
 import type { Tables } from "@/rules/core/model";
 import { select, type Selection } from "@/rules/log/selection";
 import type { Lead, Leads } from "@/rules/statistics/leaders";
-import { colors, GUTTER, textSizes } from "@/theme/tokens";
 
 function selectionOfAll(tables: Tables, { leaders }: Lead): Partial<Selection> {
   const [first, ...others] = leaders.map(({ reading }) => reading.selection);
@@ -32,46 +31,33 @@ function namesOf(t: TFunction, { leaders }: Lead): string {
 /** The best beside the weakest. */
 export function Leaders({ tables, leads }: { tables: Tables; leads: Leads }): ReactElement {
   const { t } = useTranslation();
-  const card = (lead: Lead, title: string, testID: string): ReactElement => (
+  const card = (lead: Lead, id: string, title: string): ReactElement => (
     <Pickable
-      key={testID}
+      key={lead.figure}
       selection={selectionOfAll(tables, lead)}
       label={`${title}: ${namesOf(t, lead)}`}
-      style={styles.card}
+      className="justify-center px-1.5"
     >
-      <Text maxFontSizeMultiplier={1.2} style={styles.title}>
+      <Text maxFontSizeMultiplier={1.2} className="text-fine text-ink">
         {title}
       </Text>
-      <Text testID={testID} maxFontSizeMultiplier={1.2} style={styles.names}>
+      <Text
+        testID={`${id}-${lead.figure}`}
+        maxFontSizeMultiplier={1.2}
+        className="text-caption font-bold text-ink"
+      >
         {namesOf(t, lead)}
       </Text>
     </Pickable>
   );
+  const best = leads.best.map((lead) => card(lead, "best", t(`statistics.best.${lead.figure}`)));
+  const weakest = leads.weakest.map((lead) =>
+    card(lead, "weakest", t(`statistics.weakest.${lead.figure}`)),
+  );
   return (
-    <View style={styles.pair}>
-      {leads.best.length > 0 && (
-        <View style={styles.column}>
-          {leads.best.map((lead) =>
-            card(lead, t(`statistics.best.${lead.figure}`), `best-${lead.figure}`),
-          )}
-        </View>
-      )}
-      {leads.weakest.length > 0 && (
-        <View style={[styles.column, styles.weak]}>
-          {leads.weakest.map((lead) =>
-            card(lead, t(`statistics.weakest.${lead.figure}`), `weakest-${lead.figure}`),
-          )}
-        </View>
-      )}
+    <View className="flex-row gap-1.5 px-4">
+      {best.length > 0 && <View className="mb-1.5 flex-1 rounded-lg bg-mint">{best}</View>}
+      {weakest.length > 0 && <View className="mb-1.5 flex-1 rounded-lg bg-blush">{weakest}</View>}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: 6, paddingHorizontal: GUTTER },
-  column: { flex: 1, marginBottom: 6, borderRadius: 8, backgroundColor: colors.mint },
-  weak: { backgroundColor: colors.blush },
-  card: { justifyContent: "center", paddingHorizontal: 6 },
-  title: { fontSize: textSizes.fine, color: colors.ink },
-  names: { fontSize: textSizes.caption, fontWeight: "700", color: colors.ink },
-});

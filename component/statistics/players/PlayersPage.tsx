@@ -1,8 +1,8 @@
-import { memo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TeamPills } from "@/component/log/TeamPills";
 import type { Review } from "@/component/statistics/review";
-import { TeamPills } from "@/component/statistics/TeamPills";
 import { useShownSide } from "@/component/statistics/useShownSide";
 import { List } from "@/component/ui/List";
 import { Pill } from "@/component/ui/Pill";
@@ -11,9 +11,6 @@ import { playersToRate } from "@/rules/statistics/players";
 import { showTeam } from "@/state/statistics/statistics";
 import { PlayerTable } from "./PlayerTable";
 import { RatingRow } from "./RatingRow";
-
-/** Lets the last marks scroll clear of a toast. */
-const FOOT = { paddingBottom: 72 };
 
 type Props = { review: Review; side: Side; firstId: string };
 
@@ -27,14 +24,13 @@ function Ratings({ review: { tables, kits, now }, side, firstId }: Props): React
       keyExtractor={({ member }) => member.id}
       renderItem={({ item }) => <RatingRow line={item} kit={kits[side]} />}
       initialScrollIndex={first > 0 ? first : undefined}
-      contentContainerStyle={FOOT}
       testID="rating-list"
     />
   );
 }
 
 /** One team's players: a table to sort, or all their marks to give. */
-export const PlayersPage = memo(function PlayersPage({ review }: { review: Review }): ReactElement {
+export function PlayersPage({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation();
   const side = useShownSide(review);
   // The player to rate first, or empty for the top of the list; `null` while the table shows.
@@ -42,7 +38,7 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
   return (
     <View className="flex-1">
       <View className="flex-row gap-1.5 px-4 py-1.5">
-        <TeamPills squads={review.squads} chosen={side} onChoose={showTeam} id="players" />
+        <TeamPills squads={review.squads} chosen={side} onChoose={showTeam} id="players-team" />
         <Pill
           label={t("statistics.rate")}
           icon={firstId === null ? "star-outline" : "checkmark"}
@@ -55,10 +51,8 @@ export const PlayersPage = memo(function PlayersPage({ review }: { review: Revie
       {firstId === null ? (
         <PlayerTable review={review} side={side} onRate={setFirstId} />
       ) : (
-        <View className="flex-1">
-          <Ratings key={side} {...{ review, side, firstId }} />
-        </View>
+        <Ratings key={side} {...{ review, side, firstId }} />
       )}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { periodsName } from "@/component/log/selectionWords";
@@ -54,13 +54,10 @@ export const PlayerReport = memo(function PlayerReport(props: Props): ReactEleme
   const [chosen, setChosen] = useState<CardFigure["key"]>("events");
   const [drawing, setDrawing] = useState<Drawing>("zones");
   const { pick } = usePicking();
-  const figures = useMemo(() => cardFigures(tables, member, span), [tables, member, span]);
+  const figures = cardFigures(tables, member, span);
   const shown = figures.find(({ key }) => key === chosen) ?? figures[0];
-  const minutes = minutesOf(
-    tables,
-    minutesPlayed(tables, span && rangeOf(tables, span), now),
-    member,
-  );
+  const played = minutesPlayed(tables, span && rangeOf(tables, span), now);
+  const minutes = String(minutesOf(tables, played, member) ?? NOTHING);
   const part = spanOf(tables, offered, now);
 
   function redraw(change: () => void): void {
@@ -80,29 +77,21 @@ export const PlayerReport = memo(function PlayerReport(props: Props): ReactEleme
     <View className="gap-2">
       {part && (
         <View className="flex-row gap-1.5">
-          <Pill
-            fitted
-            label={spanTitle(t, tables, part)}
-            selected={span !== null}
-            onPress={() => redraw(() => onSpan(offered))}
-            testID="report-span"
-          />
-          <Pill
-            fitted
-            label={spanTitle(t, tables, null)}
-            selected={span === null}
-            onPress={() => redraw(() => onSpan("match"))}
-            testID="report-match"
-          />
+          {[part, null].map((each) => (
+            <Pill
+              key={each?.kind ?? "match"}
+              fitted
+              label={spanTitle(t, tables, each)}
+              selected={each?.kind === span?.kind}
+              onPress={() => redraw(() => onSpan(each ? offered : "match"))}
+              testID={each ? "report-span" : "report-match"}
+            />
+          ))}
         </View>
       )}
       <View className="flex-row flex-wrap gap-1.5">
         <View accessible className={`${TILE} border-field bg-field`}>
-          <Face
-            id="minutes"
-            label={t("statistics.minutesPlayed")}
-            main={String(minutes ?? NOTHING)}
-          />
+          <Face id="minutes" label={t("statistics.minutesPlayed")} main={minutes} />
         </View>
         {figures.map((figure) => (
           <Tappable

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { periodsName, variantName } from "@/component/log/selectionWords";
@@ -91,7 +91,7 @@ type Props = {
   row: Row;
 };
 
-export const PairedBar = memo(function PairedBar({ review, sides, row }: Props): ReactElement {
+export function PairedBar({ review, sides, row }: Props): ReactElement {
   const { t } = useTranslation();
   const { tables, squads, kits, span } = review;
   const coverage = selectCoverage(tables);
@@ -129,7 +129,7 @@ export const PairedBar = memo(function PairedBar({ review, sides, row }: Props):
       <ShareBar {...{ kits, parts, isComparable }} />
     </View>
   );
-});
+}
 
 /** The bar lies in the foot of the values' targets, so that a line is no taller than a thumb. */
 const FOOT = 14;

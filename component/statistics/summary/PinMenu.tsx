@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
-import { ChoiceSheet } from "@/component/ui/ChoiceSheet";
+import { PillGroup } from "@/component/library/ActionChoices";
+import { MenuPill } from "@/component/log/menuPills";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import type { Tables } from "@/rules/core/model";
@@ -18,10 +18,7 @@ function Choices({ tables }: { tables: Tables }): ReactElement[] {
     (action) => !action.hidden || counted.has(action.id) || pinned.includes(action),
   );
   return groupsOf(offered, tables.categories).map(({ category, actions }) => (
-    <View key={category.id} className="flex-row flex-wrap gap-1.5">
-      <Text role="heading" className="w-full text-body font-semibold text-ink">
-        {nameOf.category(t, category)}
-      </Text>
+    <PillGroup key={category.id} title={nameOf.category(t, category)}>
       {actions.map((action) => (
         <Pill
           key={action.id}
@@ -31,27 +28,17 @@ function Choices({ tables }: { tables: Tables }): ReactElement[] {
           testID={`pin-${nameOf.action(t, action)}`}
         />
       ))}
-    </View>
+    </PillGroup>
   ));
 }
 
 /** Chooses the actions that Summary always shows, in this match and the next. */
 export function PinMenu({ tables }: { tables: Tables }): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const title = t("statistics.pin");
   return (
-    <>
-      <Pill
-        icon="pin-outline"
-        label={t("statistics.pin")}
-        onPress={() => setOpen(true)}
-        testID="summary-pin"
-      />
-      {open && (
-        <ChoiceSheet title={t("statistics.pin")} onClose={() => setOpen(false)}>
-          <Choices tables={tables} />
-        </ChoiceSheet>
-      )}
-    </>
+    <MenuPill icon="pin-outline" title={title} label={title} testID="summary-pin">
+      <Choices tables={tables} />
+    </MenuPill>
   );
 }

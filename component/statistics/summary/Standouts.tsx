@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { periodsName } from "@/component/log/selectionWords";
@@ -8,11 +8,7 @@ import { standoutsOf } from "@/rules/statistics/standouts";
 import { colors, textSizes } from "@/theme/tokens";
 
 /** What stands out, in plain sentences that open their events. */
-export const Standouts = memo(function Standouts({
-  review,
-}: {
-  review: Review;
-}): ReactElement | null {
+export function Standouts({ review }: { review: Review }): ReactElement | null {
   const { t } = useTranslation();
   const { tables, squads, span, now } = review;
   const standouts = standoutsOf(tables, span, now);
@@ -39,7 +35,7 @@ export const Standouts = memo(function Standouts({
       })}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   list: { gap: 4, paddingTop: 2 },

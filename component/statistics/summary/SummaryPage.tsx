@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { MoreNote, Note } from "@/component/statistics/CoverageNotes";
@@ -10,7 +10,7 @@ import { Pill } from "@/component/ui/Pill";
 import { ScrollView } from "@/component/ui/ScrollView";
 import { SIDES } from "@/rules/core/model";
 import { selectStatistics } from "@/rules/statistics/statistics";
-import { summarise, type Row, type Summary } from "@/rules/statistics/summary";
+import { summarise, type Row } from "@/rules/statistics/summary";
 import { countOf } from "@/rules/statistics/tally";
 import { showInStatistics } from "@/state/statistics/statistics";
 import { Comparison, Whose } from "./Caption";
@@ -24,7 +24,7 @@ import { XgRun } from "./XgRun";
 /** The page opens with these, and draws what is under the fold just after. */
 const FIRST_ROWS = 3;
 
-type Props = { review: Review; summary: Summary };
+type Props = { review: Review };
 
 function Heading({ title }: { title: string }): ReactElement {
   return (
@@ -34,7 +34,8 @@ function Heading({ title }: { title: string }): ReactElement {
   );
 }
 
-function bars({ review, summary: { sides } }: Props, rows: readonly Row[]): ReactElement[] {
+function bars(review: Review, rows: readonly Row[]): ReactElement[] {
+  const { sides } = summarise(review.tables);
   return rows.flatMap((row) => [
     <PairedBar
       key={"action" in row ? `${row.key} ${row.action.id}` : row.key}
@@ -44,17 +45,21 @@ function bars({ review, summary: { sides } }: Props, rows: readonly Row[]): Reac
   ]);
 }
 
-const UnderTheFold = memo(function UnderTheFold(props: Props): ReactElement {
-  const { review, summary } = props;
+function AfterPaint({ children }: { children: ReactNode }): ReactNode {
+  return useLater(children, null);
+}
+
+function UnderTheFold({ review }: Props): ReactElement {
   const { t } = useTranslation();
   const { tables, span } = review;
+  const summary = summarise(tables);
   const teamless = countOf(selectStatistics(tables, span).none.team, { figure: "events" });
   const teamlessText = t("statistics.teamless", { count: teamless.count });
   return (
     <>
-      {bars(props, summary.rows.slice(FIRST_ROWS))}
+      {bars(review, summary.rows.slice(FIRST_ROWS))}
       {summary.own.length > 0 && <Heading title={t("statistics.ownActions")} />}
-      {bars(props, summary.own)}
+      {bars(review, summary.own)}
       <View className="gap-1 pt-2">
         <View className="flex-row flex-wrap justify-center gap-2">
           {summary.moreOwn > 0 && (
@@ -84,13 +89,11 @@ const UnderTheFold = memo(function UnderTheFold(props: Props): ReactElement {
       </View>
     </>
   );
-});
+}
 
-export const SummaryPage = memo(function SummaryPage({ review }: { review: Review }): ReactElement {
+export function SummaryPage({ review }: Props): ReactElement {
   const { tables, squads, kits } = review;
   const summary = summarise(tables);
-  const props = useMemo(() => ({ review, summary }), [review, summary]);
-  const later = useLater<Props | null>(props, null);
   return (
     <ScrollView contentContainerClassName="px-4 pb-4 pt-2">
       <View className="gap-1">
@@ -99,8 +102,10 @@ export const SummaryPage = memo(function SummaryPage({ review }: { review: Revie
         <Comparison review={review} />
         <Standouts review={review} />
       </View>
-      {bars(props, summary.rows.slice(0, FIRST_ROWS))}
-      {later && <UnderTheFold {...later} />}
+      {bars(review, summary.rows.slice(0, FIRST_ROWS))}
+      <AfterPaint>
+        <UnderTheFold review={review} />
+      </AfterPaint>
     </ScrollView>
   );
-});
+}

@@ -1,19 +1,16 @@
-import { scaleLinear } from "d3-scale";
-import { memo, type ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
-import Svg, { Path, Rect } from "react-native-svg";
+import { View } from "react-native";
 import { usePicking } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
 import { TapSurface } from "@/component/statistics/TapSurface";
 import { Icon } from "@/component/ui/Icon";
 import { SIDES, type Side } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
-import { OWNERS, type Owner } from "@/rules/match/owner";
 import { otherSide } from "@/rules/match/squads";
 import { spanOfBin, type Bin, type PeriodBins } from "@/rules/statistics/timeline";
 import { edgeOn } from "@/theme/contrast";
-import { colors, fonts, textSizes } from "@/theme/tokens";
+import { ChartLabel, LINE } from "./ChartLabel";
 
 type Props = Pick<Review, "squads" | "kits"> & {
   period: PeriodBins;
@@ -29,9 +26,7 @@ type Props = Pick<Review, "squads" | "kits"> & {
 /** A half of 45 minutes with all its added time. A longer period wraps. */
 export const MOST_BINS = 12;
 const BAR = 32;
-const LINE = 18;
-const HALF = BAR + LINE;
-const GAP = 3;
+const BALL = <Icon key="ball" name="football" size={14} />;
 
 function axisLabel({ from, to, added }: Bin): string {
   if (to === null) return `+${from}…`;
@@ -39,44 +34,38 @@ function axisLabel({ from, to, added }: Bin): string {
 }
 
 /** A run of bins: home's bars rise from the line of minutes, and away's hang below it. */
-export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactElement {
+export function TimelineStrip(props: Props): ReactElement {
   const { squads, kits, period, first, peak, binWidth, lone } = props;
   const { t } = useTranslation();
   const { isPicked, pick } = usePicking();
   const bins = period.bins.slice(first, first + MOST_BINS);
-  const scale = scaleLinear([0, peak], [0, BAR]);
-  const heightOf = (count: number): number => Math.ceil(scale(count));
   const upper = lone ?? "home";
-  const hasGoals = (side: Side): boolean => bins.some(({ goals }) => goals[side] > 0);
-  const lower = otherSide(upper);
-  const foot = (lone ? HALF + LINE : 2 * HALF + LINE) + (hasGoals(lower) ? LINE : 0);
-  const height = foot + (bins.some(({ counts }) => counts.none > 0) ? LINE : 0);
+  const barOf = ({ counts }: Bin, side: Side): number =>
+    counts[side] && Math.max(2, Math.ceil((BAR * counts[side]) / peak));
+  const riseOf = (bin: Bin): number =>
+    barOf(bin, upper) + LINE * (Math.sign(bin.counts[upper]) + Math.sign(bin.goals[upper]));
+  const highest = Math.max(...bins.map(riseOf));
   const selectionOf = (bin: Bin): Partial<Selection> => ({
     span: spanOfBin(period, bin),
     figure: "events",
   });
-  const pickedAt = bins.findIndex((bin) => isPicked(selectionOf(bin)));
 
-  function bars(side: Side): string {
-    return bins
-      .map(({ counts }, at) => {
-        if (counts[side] === 0) return "";
-        const [base, direction] = side === upper ? [HALF, -1] : [HALF + LINE, 1];
-        const rise = direction * heightOf(counts[side]);
-        return `M${at * binWidth + GAP} ${base}v${rise}h${binWidth - 2 * GAP}v${-rise}z`;
-      })
-      .join("");
-  }
-
-  function topOf({ counts }: Bin, owner: Owner): number {
-    if (owner === "none") return foot;
-    return owner === upper ? BAR - heightOf(counts[owner]) : HALF + LINE + heightOf(counts[owner]);
-  }
-
-  /** Beyond the team's count. */
-  function goalTop(bin: Bin, side: Side): number {
-    const count = bin.counts[side] > 0 ? LINE : 0;
-    return topOf(bin, side) + (side === upper ? -count : count);
+  /** A team's bar, count and goals, from the line of minutes outwards. */
+  function stack(bin: Bin, side: Side): ReactNode[] {
+    const [count, goals] = [bin.counts[side], bin.goals[side]];
+    const kit = { backgroundColor: kits[side], borderColor: edgeOn(kits[side]) };
+    const bar = { ...kit, height: barOf(bin, side) };
+    return [
+      count > 0 && <View key="bar" className="mx-[3px] border" style={bar} />,
+      count > 0 && <ChartLabel key="count" testID={`bin-${side}`} text={count} />,
+      goals > 0 && (
+        <ChartLabel
+          key="goals"
+          testID={`bin-goal-${side}`}
+          text={[BALL, goals > 1 && `×${goals}`]}
+        />
+      ),
+    ];
   }
 
   function spoken({ from, to, added, counts, goals }: Bin): string {
@@ -99,92 +88,29 @@ export const TimelineStrip = memo(function TimelineStrip(props: Props): ReactEle
   }
 
   return (
-    <TapSurface onTap={pickAt} style={hasGoals(upper) && styles.headroom}>
-      <Svg width={bins.length * binWidth} height={height} aria-hidden>
-        {SIDES.map((side) => (
-          <Path key={side} d={bars(side)} fill={kits[side]} stroke={edgeOn(kits[side])} />
+    <TapSurface onTap={pickAt}>
+      <View className="min-h-11 flex-row">
+        {bins.map((bin) => (
+          <View
+            key={axisLabel(bin)}
+            accessible
+            role="img"
+            aria-label={spoken(bin)}
+            style={{ width: binWidth, paddingTop: highest - riseOf(bin) }}
+          >
+            {stack(bin, upper).reverse()}
+            <ChartLabel
+              text={axisLabel(bin)}
+              className={`text-fine ${bin.added ? "bg-line text-ink" : "bg-field text-muted"}`}
+            />
+            {stack(bin, otherSide(upper))}
+            {bin.counts.none > 0 && <ChartLabel testID="bin-none" text={`(${bin.counts.none})`} />}
+            {isPicked(selectionOf(bin)) && (
+              <View className="absolute inset-0 rounded-md border-2 border-blue" />
+            )}
+          </View>
         ))}
-        {pickedAt >= 0 && (
-          <Rect
-            x={pickedAt * binWidth + 1}
-            y={1}
-            width={binWidth - 2}
-            height={height - 2}
-            rx={6}
-            fill="none"
-            stroke={colors.blue}
-            strokeWidth={2}
-          />
-        )}
-      </Svg>
-      {bins.map((bin, at) => (
-        <View
-          key={axisLabel(bin)}
-          accessible
-          role="img"
-          aria-label={spoken(bin)}
-          style={[styles.bin, { left: at * binWidth, width: binWidth }]}
-        >
-          <Text allowFontScaling={false} style={[styles.minute, bin.added && styles.added]}>
-            {axisLabel(bin)}
-          </Text>
-          {OWNERS.filter((owner) => bin.counts[owner] > 0).map((owner) => (
-            <Text
-              key={owner}
-              testID={`bin-${owner}`}
-              allowFontScaling={false}
-              style={[styles.count, { top: topOf(bin, owner) }]}
-            >
-              {owner === "none" ? `(${bin.counts.none})` : bin.counts[owner]}
-            </Text>
-          ))}
-          {SIDES.filter((side) => bin.goals[side] > 0).map((side) => (
-            <View
-              key={side}
-              testID={`bin-goal-${side}`}
-              style={[styles.goals, { top: goalTop(bin, side) }]}
-            >
-              <Icon name="football" size={14} />
-              {bin.goals[side] > 1 && (
-                <Text allowFontScaling={false} style={styles.times}>{`×${bin.goals[side]}`}</Text>
-              )}
-            </View>
-          ))}
-        </View>
-      ))}
+      </View>
     </TapSurface>
   );
-});
-
-const figure = {
-  position: "absolute",
-  left: 0,
-  right: 0,
-  fontFamily: fonts.condensed,
-  lineHeight: LINE,
-  textAlign: "center",
-} as const;
-
-const styles = StyleSheet.create({
-  bin: { position: "absolute", top: 0, bottom: 0 },
-  headroom: { paddingTop: LINE },
-  goals: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    height: LINE,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  times: { fontFamily: fonts.condensed, fontSize: textSizes.fine, color: colors.ink },
-  count: { ...figure, fontSize: textSizes.caption, color: colors.ink },
-  minute: {
-    ...figure,
-    top: HALF,
-    fontSize: textSizes.fine,
-    color: colors.muted,
-    backgroundColor: colors.field,
-  },
-  added: { color: colors.ink, backgroundColor: colors.line },
-});
+}

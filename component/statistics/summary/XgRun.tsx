@@ -1,8 +1,10 @@
 import { least } from "d3-array";
-import { memo, type ReactElement } from "react";
+import { scaleLinear } from "d3-scale";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { View } from "react-native";
+import Svg, { G, Path } from "react-native-svg";
+import { disc, penAt } from "@/component/statistics/map/markShapes";
 import { usePicking } from "@/component/statistics/picking";
 import { xgText } from "@/component/statistics/readingWords";
 import type { Review } from "@/component/statistics/review";
@@ -16,25 +18,20 @@ import { selectCoverage } from "@/rules/statistics/coverage";
 import { xgTotal } from "@/rules/statistics/xg";
 import { xgRunOf, type Step } from "@/rules/statistics/xgRun";
 import { edgeOn } from "@/theme/contrast";
-import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
+import { colors, TOUCH } from "@/theme/tokens";
+import { ChartLabel, LINE } from "./ChartLabel";
 
 const [HEIGHT, TOP, FOOT] = [104, 10, 82];
 const [LEFT, LABELS] = [7, 40];
-const LINE = 16;
-const MARK = 5.5;
 /** Small chances are not blown up to the full height. */
 const LOWEST_PEAK = 0.5;
 
-const ring = ({ x, y }: Point, r: number): string =>
-  `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
-const square = ({ x, y }: Point, r: number): string =>
-  `M${x - r} ${y - r}h${2 * r}v${2 * r}h${-2 * r}z`;
+const MARKS = { scored: disc(5.5), own: "m-5.5 -5.5h11v11h-11z" };
+
+type Props = { review: Review; sides: readonly Side[] };
 
 /** Each team's xG as it grew, with a ring for a goal and a square for an own goal in its favour. */
-export const XgRun = memo(function XgRun(props: {
-  review: Review;
-  sides: readonly Side[];
-}): ReactElement | null {
+export function XgRun(props: Props): ReactElement | null {
   const { tables, squads, kits, span, now } = props.review;
   const { t } = useTranslation();
   const [width, onLayout] = useWidth();
@@ -45,11 +42,13 @@ export const XgRun = memo(function XgRun(props: {
 
   const right = width - LABELS;
   const peak = Math.max(LOWEST_PEAK, ...lines.map(({ total }) => total));
-  const xOf = (at: number): number => LEFT + at * (right - LEFT);
-  const yOf = (xg: number): number => FOOT - (xg / peak) * (FOOT - TOP);
+  const xOf = scaleLinear([LEFT, right]);
+  const yOf = scaleLinear([0, peak], [FOOT, TOP]);
   const pointOf = ({ at, xg }: Step): Point => ({ x: xOf(at), y: yOf(xg) });
+  const markOf = (step: Step): string => (step.goal ? penAt(pointOf(step)) + MARKS[step.goal] : "");
   const steps = lines.flatMap((line) => line.steps);
   const picked = steps.find(({ id }) => isPicked({ ids: [id] }));
+  const ring = picked && penAt(pointOf(picked)) + disc(9);
   const nameOf = (side: Side): string => {
     const { alone } = selectCoverage(tables)[side];
     return alone ? `#${alone.number}` : squads[side].team.code;
@@ -83,61 +82,34 @@ export const XgRun = memo(function XgRun(props: {
             stroke={colors.line}
           />
           {lines.map(({ side, steps: own }) => (
-            <Path
-              key={side}
-              d={`M${LEFT} ${FOOT}${own.map(({ at, xg }) => `H${xOf(at)}V${yOf(xg)}`).join("")}H${right}`}
-              fill="none"
-              stroke={edgeOn(kits[side])}
-              strokeWidth={2.5}
-              strokeLinejoin="round"
-              // A pale kit is drawn in grey, which may look like the other team's.
-              strokeDasharray={edgeOn(kits[side]) === kits[side] ? undefined : "5 3"}
-            />
+            <G key={side} stroke={edgeOn(kits[side])} strokeWidth={2.5} strokeLinejoin="round">
+              <Path
+                d={`M${LEFT} ${FOOT}${own.map(({ at, xg }) => `H${xOf(at)}V${yOf(xg)}`).join("")}H${right}`}
+                fill="none"
+                // A pale kit is drawn in grey, which may look like the other team's.
+                strokeDasharray={edgeOn(kits[side]) === kits[side] ? undefined : "5 3"}
+              />
+              <Path testID={`xg-goals-${side}`} d={own.map(markOf).join("")} fill={colors.white} />
+            </G>
           ))}
-          {lines.map(({ side, steps: own }) => (
-            <Path
-              key={side}
-              testID={`xg-goals-${side}`}
-              d={own
-                .map(
-                  (step) => step.goal && (step.goal === "own" ? square : ring)(pointOf(step), MARK),
-                )
-                .join("")}
-              fill={colors.white}
-              stroke={edgeOn(kits[side])}
-              strokeWidth={2.5}
-            />
-          ))}
-          {picked && (
-            <Path d={ring(pointOf(picked), 9)} fill="none" stroke={colors.blue} strokeWidth={2} />
-          )}
+          {ring && <Path d={ring} fill="none" stroke={colors.blue} strokeWidth={2} />}
         </Svg>
         {lines.map((line) => (
-          <Text
+          <ChartLabel
             key={line.side}
-            allowFontScaling={false}
-            style={[styles.team, { top: labelTop(line), left: right + 7 }]}
-          >
-            {nameOf(line.side)}
-          </Text>
+            text={nameOf(line.side)}
+            style={{ position: "absolute", top: labelTop(line), left: right + 7 }}
+          />
         ))}
         {periods.map(({ period, at }) => (
-          <Text
+          <ChartLabel
             key={period}
-            allowFontScaling={false}
-            style={[styles.period, { left: xOf(at) + 4 }]}
-          >
-            {periodCode(t, period, selectFormat(tables))}
-          </Text>
+            text={periodCode(t, period, selectFormat(tables))}
+            className="absolute bottom-0 text-fine text-muted"
+            style={{ left: xOf(at) + 4 }}
+          />
         ))}
       </TapSurface>
     </View>
   );
-});
-
-const label = { position: "absolute", fontFamily: fonts.condensed, lineHeight: LINE } as const;
-
-const styles = StyleSheet.create({
-  team: { ...label, fontSize: textSizes.caption, color: colors.ink },
-  period: { ...label, top: HEIGHT - LINE, fontSize: textSizes.fine, color: colors.muted },
-});
+}

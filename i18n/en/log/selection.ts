@@ -4,7 +4,6 @@ export const selection = {
   player: "Player",
   allPlayers: "All players",
   time: "Time",
-  wholeMatch: "Whole match",
   action: "Action",
   allActions: "All actions",
   outcome: "Outcome",

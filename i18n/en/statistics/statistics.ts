@@ -1,5 +1,4 @@
 export const statistics = {
-  emptyTitle: "Nothing tagged yet",
   emptyHint: "The summary, the maps and the players’ figures fill in as you tag.",
   goScouting: "Go to Scouting",
   page: { summary: "Summary", pitch: "Pitch", players: "Players", counts: "Counts" },

@@ -6,7 +6,6 @@ export const selection = {
   player: "Jugador",
   allPlayers: "Todos los jugadores",
   time: "Tiempo",
-  wholeMatch: "Todo el partido",
   action: "Acción",
   allActions: "Todas las acciones",
   outcome: "Resultado",

@@ -1,7 +1,6 @@
 import type { statistics as english } from "@/i18n/en/statistics/statistics";
 
 export const statistics = {
-  emptyTitle: "Aún no hay eventos",
   emptyHint: "El resumen, los mapas y las cifras de los jugadores se completan mientras etiquetas.",
   goScouting: "Ir a Scouting",
   page: { summary: "Resumen", pitch: "Campo", players: "Jugadores", counts: "Recuentos" },

@@ -6,7 +6,6 @@ export const selection = {
   player: "Giocatore",
   allPlayers: "Tutti i giocatori",
   time: "Tempo",
-  wholeMatch: "Tutta la partita",
   action: "Azione",
   allActions: "Tutte le azioni",
   outcome: "Esito",

@@ -1,7 +1,6 @@
 import type { statistics as english } from "@/i18n/en/statistics/statistics";
 
 export const statistics = {
-  emptyTitle: "Ancora nessun evento",
   emptyHint: "Riepilogo, mappe e numeri dei giocatori si riempiono mentre tagghi.",
   goScouting: "Vai a Scouting",
   page: { summary: "Riepilogo", pitch: "Campo", players: "Giocatori", counts: "Conteggi" },

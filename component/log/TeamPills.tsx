@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { Pill } from "@/component/ui/Pill";
 import { SIDES, type Side } from "@/rules/core/model";
+import type { Owner } from "@/rules/match/owner";
 import type { Squads } from "@/rules/match/squads";
 
 /** `id` starts the pills' testIDs. */
-type Props = { squads: Squads; chosen: Side | null; onChoose: (side: Side) => void; id: string };
+type Props = { squads: Squads; chosen: Owner | null; onChoose: (side: Side) => void; id: string };
 
 /** The two teams by their codes, to go in a row. */
 export function TeamPills({ squads, chosen, onChoose, id }: Props): ReactElement[] {
@@ -15,7 +16,7 @@ export function TeamPills({ squads, chosen, onChoose, id }: Props): ReactElement
       spoken={`${squads[side].team.code}, ${squads[side].team.name}`}
       selected={side === chosen}
       onPress={() => onChoose(side)}
-      testID={`${id}-team-${side}`}
+      testID={`${id}-${side}`}
     />
   ));
 }
