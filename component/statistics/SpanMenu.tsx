@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { SpanPills } from "@/component/log/filter/filterChoices";
 import { spanName } from "@/component/log/selectionWords";
 import { Tappable } from "@/component/touch/Tappable";
@@ -13,7 +13,7 @@ import type { Entry, Tables } from "@/rules/core/model";
 import { formatMinute } from "@/rules/core/time";
 import { choiceOf, turnOf, turnsOf, type SpanChoice } from "@/rules/statistics/spans";
 import { showInStatistics, useStatisticsView } from "@/state/statistics/statistics";
-import { colors, textSizes, TOUCH } from "@/theme/tokens";
+import { colors } from "@/theme/tokens";
 import type { Review } from "./review";
 
 /** Such as `Substitution · FRA 15 Nzonzi for 13 Kanté`. */
@@ -83,10 +83,13 @@ export function SpanMenu({ review }: { review: Review }): ReactElement {
         aria-label={`${t("statistics.span")}: ${name}`}
         onPress={() => setOpen(true)}
         testID="span"
-        className="active:opacity-60"
-        style={[styles.menu, review.span && styles.narrowed]}
+        className={`min-h-11 max-w-[44%] flex-row items-center gap-0.5 rounded-[22px] border-2 border-sky pl-3 pr-2 active:opacity-60 ${review.span ? "bg-sky" : ""}`}
       >
-        <Text numberOfLines={2} maxFontSizeMultiplier={1.1} style={[styles.name, { color }]}>
+        <Text
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.1}
+          className={`shrink text-center text-caption font-semibold ${review.span ? "text-band" : "text-sky"}`}
+        >
           {name}
         </Text>
         <Icon name="chevron-down" size={16} color={color} />
@@ -95,20 +98,3 @@ export function SpanMenu({ review }: { review: Review }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  menu: {
-    minHeight: TOUCH,
-    maxWidth: "44%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 2,
-    paddingLeft: 12,
-    paddingRight: 8,
-    borderRadius: TOUCH / 2,
-    borderWidth: 2,
-    borderColor: colors.sky,
-  },
-  narrowed: { backgroundColor: colors.sky },
-  name: { flexShrink: 1, fontSize: textSizes.caption, fontWeight: "600", textAlign: "center" },
-});

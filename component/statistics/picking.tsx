@@ -6,12 +6,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 import { createStore, useStore, type StoreApi } from "zustand";
 import { Tappable } from "@/component/touch/Tappable";
 import { i18n } from "@/i18n";
 import type { Selection } from "@/rules/log/selection";
-import { colors, TOUCH } from "@/theme/tokens";
 
 type Picked = Partial<Selection>;
 type Picking = {
@@ -62,14 +61,14 @@ type Props = {
   label: string;
   className?: string;
   style?: StyleProp<ViewStyle>;
-  pickedStyle?: StyleProp<ViewStyle>;
+  pickedLook?: string;
   testID?: string;
   children: ReactNode;
 };
 
 /** A number that leads to its events. */
 export function Pickable(props: Props): ReactElement {
-  const { selection, label, className = "", style, pickedStyle = styles.picked, ...rest } = props;
+  const { selection, label, className = "", pickedLook = "border-blue bg-field", ...rest } = props;
   const store = useContext(PickingContext);
   const chosen = useStore(store, ({ isPicked }) => isPicked(selection));
   return (
@@ -79,20 +78,8 @@ export function Pickable(props: Props): ReactElement {
       aria-label={label}
       accessibilityHint={i18n.t("statistics.pickHint")}
       onPress={() => store.getState().pick(selection)}
-      className={`active:opacity-60 ${className}`}
-      style={[styles.target, style, chosen && pickedStyle]}
+      className={`min-h-11 min-w-11 rounded-lg border-2 active:opacity-60 ${className} ${chosen ? pickedLook : "border-transparent"}`}
       {...rest}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  target: {
-    minWidth: TOUCH,
-    minHeight: TOUCH,
-    borderRadius: 8,
-    borderWidth: 2,
-    borderColor: "transparent",
-  },
-  picked: { borderColor: colors.blue, backgroundColor: colors.field },
-});

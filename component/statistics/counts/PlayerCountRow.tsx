@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { variantName } from "@/component/log/selectionWords";
 import { Pickable } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
@@ -16,7 +16,6 @@ import {
   variantSubject,
   type Tally,
 } from "@/rules/statistics/tally";
-import { colors, GUTTER, textSizes } from "@/theme/tokens";
 
 type Props = { review: Review; line: PlayerCountLine; action: ActionType | undefined };
 
@@ -42,10 +41,11 @@ function detailOf(t: TFunction, tally: Tally, action: ActionType | undefined): s
 export function PlayerCountRow({ review: { squads, kits }, line, action }: Props): ReactElement {
   const { t } = useTranslation();
   const { owner, tally } = line;
+  const isTeam = line.kind === "team";
   const member = line.kind === "player" ? line.member : undefined;
   const team = owner === "none" ? t("statistics.noTeam") : squads[owner].team.name;
-  const name = member?.name ?? (line.kind === "team" ? team : t("statistics.noPlayer"));
-  const id = line.kind === "team" ? owner : `${owner}-${member?.number ?? "none"}`;
+  const name = member?.name ?? (isTeam ? team : t("statistics.noPlayer"));
+  const id = isTeam ? owner : `${owner}-${member?.number ?? "none"}`;
   const { count, selection } = countOf(
     tally,
     action ? { actionId: action.id } : { figure: "events" },
@@ -55,36 +55,20 @@ export function PlayerCountRow({ review: { squads, kits }, line, action }: Props
     <Pickable
       selection={selection}
       label={`${name} ${count}. ${detail}`}
-      style={[styles.row, line.kind === "team" && styles.team]}
+      className={`mx-4 flex-row items-center gap-3 px-2 py-1 ${isTeam ? "my-1 bg-field" : ""}`}
     >
       {member && <Badge text={member.number} color={kits[owner]} />}
-      <View style={styles.words}>
-        <Text style={[styles.name, line.kind === "team" && styles.bold]}>{name}</Text>
+      <View className="flex-1">
+        <Text className={`text-body text-ink ${isTeam ? "font-bold" : "font-medium"}`}>{name}</Text>
         {detail ? (
-          <Text testID={`player-detail-${id}`} style={styles.detail}>
+          <Text testID={`player-detail-${id}`} className="text-caption text-muted">
             {detail}
           </Text>
         ) : null}
       </View>
-      <Text testID={`player-total-${id}`} style={[styles.name, styles.bold]}>
+      <Text testID={`player-total-${id}`} className="text-body font-bold text-ink">
         {count}
       </Text>
     </Pickable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    marginHorizontal: GUTTER,
-    paddingHorizontal: 8,
-    paddingVertical: 4,
-  },
-  team: { marginVertical: 4, backgroundColor: colors.field },
-  words: { flex: 1 },
-  name: { fontSize: textSizes.body, fontWeight: "500", color: colors.ink },
-  bold: { fontWeight: "700" },
-  detail: { fontSize: textSizes.caption, color: colors.muted },
-});

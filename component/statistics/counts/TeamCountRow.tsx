@@ -1,33 +1,40 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { variantId, variantName } from "@/component/log/selectionWords";
 import { Pickable } from "@/component/statistics/picking";
 import { NOTHING } from "@/component/statistics/readingWords";
 import type { Review } from "@/component/statistics/review";
 import { nameOf } from "@/i18n/names";
-import type { Category } from "@/rules/core/model";
+import { SIDES, type Category } from "@/rules/core/model";
 import type { Owner } from "@/rules/match/owner";
 import type { Squads } from "@/rules/match/squads";
 import { isTrueZero, type TeamLine } from "@/rules/statistics/counts";
 import type { Statistics } from "@/rules/statistics/statistics";
 import { countOf } from "@/rules/statistics/tally";
 import { edgeOn, textOn } from "@/theme/contrast";
-import { colors, fonts, GUTTER, textSizes } from "@/theme/tokens";
+
+const MINOR = "text-caption text-muted";
+const PLACES = { home: "justify-start", away: "justify-end", none: "self-center" };
 
 type Props = { review: Review; statistics: Statistics; line: TeamLine };
 
 function CategoryBand({ squads, category }: { squads: Squads; category: Category }): ReactElement {
   const { t } = useTranslation();
-  const { color } = category;
-  const ink = { color: textOn(color) };
+  const ground = { backgroundColor: category.color, borderColor: edgeOn(category.color) };
+  const ink = { color: textOn(category.color) };
+  const [home, away] = SIDES.map((side) => (
+    <Text key={side} className="font-condensed text-card" style={ink}>
+      {squads[side].team.code}
+    </Text>
+  ));
   return (
-    <View style={[styles.band, { backgroundColor: color, borderColor: edgeOn(color) }]}>
-      <Text style={[styles.code, ink]}>{squads.home.team.code}</Text>
-      <Text role="heading" style={[styles.label, styles.major, ink]}>
+    <View className="mx-4 flex-row items-center gap-2 rounded-lg border px-3 py-1" style={ground}>
+      {home}
+      <Text role="heading" className="flex-1 text-center text-body font-semibold" style={ink}>
         {nameOf.category(t, category)}
       </Text>
-      <Text style={[styles.code, ink]}>{squads.away.team.code}</Text>
+      {away}
     </View>
   );
 }
@@ -40,7 +47,7 @@ export function TeamCountRow({ review, statistics, line }: Props): ReactElement 
   const name =
     line.kind === "total" ? t("statistics.figure.events") : nameOf.action(t, line.action);
   const label = line.kind === "variant" ? variantName(t, line.variant) : name;
-  const type = line.kind === "variant" ? styles.minor : styles.major;
+  const type = line.kind === "variant" ? MINOR : "text-body font-semibold text-ink";
 
   const cell = (owner: Owner): ReactElement | null => {
     const { count, selection } = countOf(statistics[owner].team, line.subject);
@@ -53,14 +60,14 @@ export function TeamCountRow({ review, statistics, line }: Props): ReactElement 
       <Pickable
         selection={selection}
         label={`${line.kind === "variant" ? `${name}, ${label}` : name}, ${who} ${isKnown ? count : t("statistics.notTagged")}`}
-        style={[styles.cell, styles[owner]]}
+        className={`min-w-16 flex-row items-center px-2.5 ${PLACES[owner]}`}
         // An action with no adjectives has one number for its total and its events with none.
         testID={isUnsplit ? `count-${owner}-${variantId(t, name, undefined)}` : undefined}
       >
-        {owner === "none" && <Text style={styles.minor}>{`${who}: `}</Text>}
+        {owner === "none" && <Text className={MINOR}>{`${who}: `}</Text>}
         <Text
           testID={line.kind === "total" ? `total-${owner}` : `count-${owner}-${id}`}
-          style={owner === "none" ? styles.minor : type}
+          className={owner === "none" ? MINOR : type}
         >
           {isKnown ? count : NOTHING}
         </Text>
@@ -69,37 +76,13 @@ export function TeamCountRow({ review, statistics, line }: Props): ReactElement 
   };
 
   return (
-    <View style={[styles.row, line.kind === "action" && styles.ruled]}>
-      <View style={styles.pair}>
+    <View className={`mx-4 ${line.kind === "action" ? "mt-0.5 rounded-lg bg-field" : ""}`}>
+      <View className="flex-row items-center">
         {cell("home")}
-        <Text style={[styles.label, type]}>{label}</Text>
+        <Text className={`flex-1 text-center ${type}`}>{label}</Text>
         {cell("away")}
       </View>
       {cell("none")}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  band: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    marginHorizontal: GUTTER,
-    paddingHorizontal: 12,
-    paddingVertical: 4,
-    borderRadius: 8,
-    borderWidth: 1,
-  },
-  code: { fontFamily: fonts.condensed, fontSize: textSizes.card },
-  row: { marginHorizontal: GUTTER },
-  ruled: { backgroundColor: colors.field, borderRadius: 8, marginTop: 2 },
-  pair: { flexDirection: "row", alignItems: "center" },
-  cell: { minWidth: 64, flexDirection: "row", alignItems: "center", paddingHorizontal: 10 },
-  home: { justifyContent: "flex-start" },
-  away: { justifyContent: "flex-end" },
-  none: { alignSelf: "center" },
-  label: { flex: 1, textAlign: "center" },
-  major: { fontSize: textSizes.body, fontWeight: "600", color: colors.ink },
-  minor: { fontSize: textSizes.caption, color: colors.muted },
-});

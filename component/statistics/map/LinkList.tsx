@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Pickable } from "@/component/statistics/picking";
 import { Pill } from "@/component/ui/Pill";
 import type { Member } from "@/rules/match/squads";
 import type { Link } from "@/rules/statistics/mapLinks";
-import { colors, textSizes } from "@/theme/tokens";
 
 const FIRST_ROWS = 8;
 
@@ -21,10 +20,13 @@ export function LinkList({ links }: { links: Link[] }): ReactElement {
           key={`${from.id} ${to.id}`}
           selection={selection}
           label={`${named(from)}, ${t("statistics.toPlayer", { player: named(to) })}: ${count}`}
-          style={styles.row}
+          className="flex-row items-center gap-2 px-1"
         >
-          <Text style={styles.names}>{`${named(from)} → ${named(to)}`}</Text>
-          <Text testID={`link-${from.number}-${to.number}`} style={styles.count}>
+          <Text className="flex-1 text-body text-ink">{`${named(from)} → ${named(to)}`}</Text>
+          <Text
+            testID={`link-${from.number}-${to.number}`}
+            className="text-body font-bold text-ink"
+          >
             {count}
           </Text>
         </Pickable>
@@ -40,9 +42,3 @@ export function LinkList({ links }: { links: Link[] }): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 4 },
-  names: { flex: 1, fontSize: textSizes.body, color: colors.ink },
-  count: { fontSize: textSizes.body, fontWeight: "700", color: colors.ink },
-});

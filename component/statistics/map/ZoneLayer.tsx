@@ -4,14 +4,14 @@ import { scaleLinear } from "d3-scale";
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { zoneName } from "@/component/log/selectionWords";
 import type { PitchFrame } from "@/component/pitch/PitchLines";
 import { Pickable } from "@/component/statistics/picking";
 import type { Figure } from "@/rules/log/subject";
 import { THIRDS, type Third } from "@/rules/log/zones";
 import type { ZoneReading } from "@/rules/statistics/map";
-import { colors, fonts, textSizes } from "@/theme/tokens";
+import { colors } from "@/theme/tokens";
 
 type Props = { zones: ZoneReading[]; placed: number; frame: PitchFrame };
 
@@ -42,67 +42,39 @@ export function sharesText(t: TFunction, zones: ZoneReading[], figure?: Figure |
 }
 
 /** Nine zones, the busier the brighter. Numbers sit on plates, clear of the tint and the lines. */
-export function ZoneLayer({ zones, placed, frame }: Props): ReactElement {
+export function ZoneLayer({ zones, placed, frame }: Props): ReactElement[] {
   const { t } = useTranslation();
   const heat = scaleLinear([0, Math.max(1, ...zones.map(({ count }) => count))], [0, 0.85]);
   const [width, height] = [frame.width / 3, frame.height / 3];
-  return (
-    <>
-      {zones.map(({ third, lane, count, selection }) => (
-        <Pickable
-          key={`${third}-${lane}`}
-          selection={selection}
-          label={`${zoneName(t, { third, lane })}: ${count} ${shareOf(count, placed)}`}
-          pickedStyle={styles.picked}
-          style={[
-            styles.zone,
-            {
-              left: frame.margin + (third - 1) * width,
-              top: frame.margin + (lane - 1) * height,
-              width,
-              height,
-              backgroundColor: colord(colors.amber).alpha(heat(count)).toRgbString(),
-            },
-          ]}
+  return zones.map(({ third, lane, count, selection }) => (
+    <Pickable
+      key={`${third}-${lane}`}
+      selection={selection}
+      label={`${zoneName(t, { third, lane })}: ${count} ${shareOf(count, placed)}`}
+      className="absolute items-center justify-center rounded-none"
+      pickedLook="border-4 border-night"
+      style={{
+        left: frame.margin + (third - 1) * width,
+        top: frame.margin + (lane - 1) * height,
+        width,
+        height,
+        backgroundColor: colord(colors.amber).alpha(heat(count)).toRgbString(),
+      }}
+    >
+      <View className="flex-row items-baseline gap-1 rounded-lg bg-night px-[7px]">
+        <Text
+          testID={`zone-${third}-${lane}`}
+          allowFontScaling={false}
+          className="font-condensed text-section leading-[30px] text-white"
         >
-          <View style={styles.plate}>
-            <Text testID={`zone-${third}-${lane}`} allowFontScaling={false} style={styles.count}>
-              {count}
-            </Text>
-            {count > 0 && placed >= FEWEST_FOR_SHARE && (
-              <Text allowFontScaling={false} style={styles.share}>
-                {shareOf(count, placed)}
-              </Text>
-            )}
-          </View>
-        </Pickable>
-      ))}
-    </>
-  );
+          {count}
+        </Text>
+        {count > 0 && placed >= FEWEST_FOR_SHARE && (
+          <Text allowFontScaling={false} className="text-fine text-sky">
+            {shareOf(count, placed)}
+          </Text>
+        )}
+      </View>
+    </Pickable>
+  ));
 }
-
-const styles = StyleSheet.create({
-  zone: {
-    position: "absolute",
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: 0,
-    borderWidth: 0,
-  },
-  picked: { borderWidth: 4, borderColor: colors.night },
-  plate: {
-    flexDirection: "row",
-    alignItems: "baseline",
-    gap: 4,
-    paddingHorizontal: 7,
-    borderRadius: 8,
-    backgroundColor: colors.night,
-  },
-  count: {
-    fontFamily: fonts.condensed,
-    fontSize: textSizes.section,
-    lineHeight: 30,
-    color: colors.white,
-  },
-  share: { fontSize: textSizes.fine, color: colors.sky },
-});

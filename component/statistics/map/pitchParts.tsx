@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import Svg, { G } from "react-native-svg";
 import type { PitchFrame } from "@/component/pitch/PitchLines";
 import type { Point } from "@/rules/core/pitch";
 import { textOn } from "@/theme/contrast";
-import { fonts, textSizes } from "@/theme/tokens";
 
 export const SHIRT = 24;
 
@@ -30,25 +29,11 @@ export function PitchShirt({ at, frame: { margin }, kit, number }: ShirtProps): 
   return (
     <Text
       allowFontScaling={false}
-      style={[styles.shirt, box, { backgroundColor: kit, borderColor: ink, color: ink }]}
+      className="absolute h-6 w-6 overflow-hidden rounded-full border-[1.5px] text-center font-condensed text-caption leading-[20px]"
+      style={[box, { backgroundColor: kit, borderColor: ink, color: ink }]}
       testID="pitch-shirt"
     >
       {number ?? ""}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  shirt: {
-    position: "absolute",
-    width: SHIRT,
-    height: SHIRT,
-    overflow: "hidden",
-    borderRadius: SHIRT / 2,
-    borderWidth: 1.5,
-    fontFamily: fonts.condensed,
-    fontSize: textSizes.caption,
-    lineHeight: SHIRT - 4,
-    textAlign: "center",
-  },
-});

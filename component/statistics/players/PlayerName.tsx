@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { CardIcon } from "@/component/statistics/CardIcon";
 import { NOTHING } from "@/component/statistics/readingWords";
 import { Tappable } from "@/component/touch/Tappable";
 import type { PlayerLine } from "@/rules/statistics/players";
 import type { SpanChoice } from "@/rules/statistics/spans";
 import { edgeOn, textOn } from "@/theme/contrast";
-import { fonts, TOUCH } from "@/theme/tokens";
 import { table, TIGHT } from "./table";
 
 type Props = { line: PlayerLine; kit: string; span?: SpanChoice };
@@ -36,19 +35,17 @@ export function PlayerName({ line, kit, span }: Props): ReactElement {
     >
       <Text
         allowFontScaling={false}
-        style={[
-          styles.shirt,
-          { backgroundColor: kit, borderColor: edgeOn(kit), color: textOn(kit) },
-        ]}
+        className="mx-[7px] w-[30px] self-center overflow-hidden rounded-lg border text-center font-condensed text-[18px] leading-[28px]"
+        style={{ backgroundColor: kit, borderColor: edgeOn(kit), color: textOn(kit) }}
       >
         {member.number}
       </Text>
-      <View style={table.named}>
+      <View className="min-h-[46px] flex-1 justify-center">
         <Text {...TIGHT} style={table.name}>
           {member.shirtName}
         </Text>
-        <View style={table.under}>
-          <Text {...TIGHT} style={table.minutes}>
+        <View className="flex-row items-center gap-[3px]">
+          <Text {...TIGHT} className="w-11 text-fine text-muted">
             <Text testID={`minutes-${id}`}>{minutes ?? NOTHING}</Text>
             {minutes !== null && "′"}
           </Text>
@@ -60,20 +57,3 @@ export function PlayerName({ line, kit, span }: Props): ReactElement {
     </Tappable>
   );
 }
-
-const SHIRT = 30;
-
-const styles = StyleSheet.create({
-  shirt: {
-    alignSelf: "center",
-    width: SHIRT,
-    marginHorizontal: (TOUCH - SHIRT) / 2,
-    overflow: "hidden",
-    borderRadius: 8,
-    borderWidth: 1,
-    fontFamily: fonts.condensed,
-    fontSize: 18,
-    lineHeight: SHIRT - 2,
-    textAlign: "center",
-  },
-});

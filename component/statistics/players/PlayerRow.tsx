@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Pickable } from "@/component/statistics/picking";
 import { NOTHING, readingText, readingWords } from "@/component/statistics/readingWords";
 import { Tappable } from "@/component/touch/Tappable";
@@ -62,7 +62,9 @@ export function TotalRow(props: CellsProps): ReactElement {
   return (
     <View style={[table.row, table.shaded]}>
       <View style={table.who}>
-        <Text style={[table.name, styles.total]}>{props.name}</Text>
+        <Text className="flex-1 self-center pl-2" style={table.name}>
+          {props.name}
+        </Text>
       </View>
       <Cells {...props} />
       <View style={table.cell} />
@@ -96,15 +98,10 @@ export const PlayerRow = memo(function PlayerRow(props: RowProps): ReactElement 
         className="active:opacity-60"
         style={table.cell}
       >
-        <Text {...TIGHT} style={[table.main, styles.rating]}>
+        <Text {...TIGHT} style={[table.main, { color: colors.blue }]}>
           {rating ?? NOTHING}
         </Text>
       </Tappable>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  total: { alignSelf: "center", flex: 1, paddingLeft: 8 },
-  rating: { color: colors.blue },
 });

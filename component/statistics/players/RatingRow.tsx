@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import { LIMITS } from "@/rules/core/model";
 import type { PlayerLine } from "@/rules/statistics/players";
 import { rate } from "@/state/statistics/statistics";
-import { colors, TOUCH } from "@/theme/tokens";
+import { colors } from "@/theme/tokens";
 import { PlayerName } from "./PlayerName";
 import { table, TIGHT } from "./table";
 
@@ -16,9 +16,13 @@ export function RatingRow({ line, kit }: { line: PlayerLine; kit: string }): Rea
   const { t } = useTranslation();
   const { member, rating } = line;
   return (
-    <View style={[table.row, styles.rated]}>
+    <View className="py-1 pr-1" style={table.row}>
       <PlayerName line={line} kit={kit} />
-      <View role="radiogroup" aria-label={member.shirtName} style={styles.marks}>
+      <View
+        role="radiogroup"
+        aria-label={member.shirtName}
+        className="grow-[5] basis-[220px] flex-row flex-wrap"
+      >
         {MARKS.map((mark) => (
           <Tappable
             key={mark}
@@ -27,10 +31,9 @@ export function RatingRow({ line, kit }: { line: PlayerLine; kit: string }): Rea
             aria-label={t("statistics.rateAs", { player: member.shirtName, rating: mark })}
             onPress={() => rate(line, mark)}
             testID={`rate-${member.side}-${member.number}-${mark}`}
-            className="active:opacity-60"
-            style={[styles.mark, mark === rating && styles.chosen]}
+            className={`h-11 w-1/5 items-center justify-center rounded-[10px] border-2 border-white active:opacity-60 ${mark === rating ? "bg-blue" : "bg-field"}`}
           >
-            <Text {...TIGHT} style={[table.main, mark === rating && styles.chosenText]}>
+            <Text {...TIGHT} style={[table.main, mark === rating && { color: colors.white }]}>
               {mark}
             </Text>
           </Tappable>
@@ -39,20 +42,3 @@ export function RatingRow({ line, kit }: { line: PlayerLine; kit: string }): Rea
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  rated: { paddingVertical: 4, paddingRight: 4 },
-  marks: { flexGrow: 5, flexBasis: 5 * TOUCH, flexDirection: "row", flexWrap: "wrap" },
-  mark: {
-    width: "20%",
-    height: TOUCH,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: 10,
-    borderWidth: 2,
-    borderColor: colors.white,
-    backgroundColor: colors.field,
-  },
-  chosen: { backgroundColor: colors.blue },
-  chosenText: { color: colors.white },
-});

@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from "react-native";
+import { Text, View, type ViewStyle } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import type { Column, Order, PlayerFigure } from "@/rules/statistics/players";
 import { showInStatistics } from "@/state/statistics/statistics";
-import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
+import { TOUCH } from "@/theme/tokens";
 import { table, TIGHT } from "./table";
+
+/** For the headings of the minutes and cards under a name. */
+const ASIDE = { width: TOUCH, alignItems: "flex-start" } as const;
 
 type Props = { figures: readonly PlayerFigure[]; order: Order };
 
@@ -20,7 +23,7 @@ export function TableHead({ figures, order }: Props): ReactElement {
     return by === "rating" ? t("statistics.column.rating") : t(`statistics.row.${by}`);
   }
 
-  function heading(by: Column, style: StyleProp<ViewStyle>): ReactElement {
+  function heading(by: Column, style: ViewStyle = { width: TOUCH }): ReactElement {
     const isSorted = by === order.by;
     const descending = isSorted ? !order.descending : by !== "number";
     return (
@@ -31,13 +34,16 @@ export function TableHead({ figures, order }: Props): ReactElement {
         aria-label={t("statistics.sortBy", { column: spokenName(by) })}
         onPress={() => showInStatistics({ order: { by, descending } })}
         testID={`sort-${by}`}
-        className="active:opacity-60"
+        className="min-h-11 items-center justify-center pt-2 active:opacity-60"
         style={style}
       >
-        <Text {...TIGHT} style={[styles.title, isSorted && styles.sorted]}>
+        <Text
+          {...TIGHT}
+          className={`font-condensed text-caption ${isSorted ? "text-blue" : "text-muted"}`}
+        >
           {t(`statistics.column.${by}`)}
         </Text>
-        <Text allowFontScaling={false} style={styles.arrow}>
+        <Text allowFontScaling={false} className="text-[9px] leading-[11px] text-blue">
           {isSorted ? (order.descending ? "▼" : "▲") : " "}
         </Text>
       </Tappable>
@@ -47,19 +53,11 @@ export function TableHead({ figures, order }: Props): ReactElement {
   return (
     <View style={[table.row, table.shaded]}>
       <View style={table.who}>
-        {heading("number", [table.shirt, styles.tall])}
-        {heading("minutes", [styles.aside, styles.tall])}
-        {heading("cards", [styles.aside, styles.tall])}
+        {heading("number")}
+        {heading("minutes", ASIDE)}
+        {heading("cards", ASIDE)}
       </View>
-      {[...figures, "rating" as const].map((by) => heading(by, [table.cell, styles.tall]))}
+      {[...figures, "rating" as const].map((by) => heading(by, table.cell))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  tall: { minHeight: TOUCH, paddingTop: 8, justifyContent: "center" },
-  aside: { width: TOUCH },
-  title: { fontFamily: fonts.condensed, fontSize: textSizes.caption, color: colors.muted },
-  sorted: { color: colors.blue },
-  arrow: { fontSize: 9, lineHeight: 11, color: colors.blue },
-});

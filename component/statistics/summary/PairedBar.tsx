@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { periodsName, variantName } from "@/component/log/selectionWords";
 import { Pickable } from "@/component/statistics/picking";
 import {
@@ -17,8 +17,10 @@ import { findAdjective } from "@/rules/library/library";
 import { selectCoverage } from "@/rules/statistics/coverage";
 import { cellOf, type Row } from "@/rules/statistics/summary";
 import { sizeOf, type Reading } from "@/rules/statistics/tally";
-import { colors, textSizes } from "@/theme/tokens";
-import { INSET, ShareBar, type Part } from "./ShareBar";
+import { ShareBar, type Part } from "./ShareBar";
+
+/** The bar lies in the foot of the values' targets, so that a line is no taller than a thumb. */
+const FOOT = "pb-3.5";
 
 /** `id` ends the values' testIDs. */
 function namesOf(t: TFunction, row: Row): { label: string; id: string } {
@@ -46,12 +48,12 @@ type ValueProps = { part: Part; who: string; label: string; id: string; right: b
 function Value({ part, who, label, id, right }: ValueProps): ReactElement {
   const { t } = useTranslation();
   const { reading, before, isTagged, side } = part;
-  const place = [styles.value, right && styles.right];
+  const place = `min-w-16 justify-center px-1 ${FOOT} ${right ? "items-end" : ""}`;
   if (!reading) {
     const notTagged = t("statistics.notTagged");
     return (
-      <View accessible role="img" aria-label={`${label}, ${who}: ${notTagged}`} style={place}>
-        <Text maxFontSizeMultiplier={1.3} style={styles.detail}>
+      <View accessible role="img" aria-label={`${label}, ${who}: ${notTagged}`} className={place}>
+        <Text maxFontSizeMultiplier={1.3} className="text-[13px] font-normal text-muted">
           {isTagged ? NOTHING : notTagged}
         </Text>
       </View>
@@ -60,26 +62,27 @@ function Value({ part, who, label, id, right }: ValueProps): ReactElement {
   const { main, detail } = readingWords(reading);
   const was = before ? t("statistics.was", { value: readingText(before) }) : "";
   const unplaced = unplacedText(reading);
+  const small = (testID: string, text: string): ReactElement => (
+    <Text testID={testID} maxFontSizeMultiplier={1.2} className="text-fine text-muted">
+      {text}
+    </Text>
+  );
   return (
     <Pickable
       selection={reading.selection}
       label={[label, `${who} ${readingText(reading)}`, unplaced, was].filter(Boolean).join(", ")}
-      style={place}
+      className={place}
     >
-      <Text testID={`summary-${side}-${id}`} maxFontSizeMultiplier={1.3} style={styles.main}>
+      <Text
+        testID={`summary-${side}-${id}`}
+        maxFontSizeMultiplier={1.3}
+        className="text-[17px] font-bold text-ink"
+      >
         {main}
-        {detail ? <Text style={styles.detail}>{` ${detail}`}</Text> : null}
+        {detail ? <Text className="text-[13px] font-normal text-muted">{` ${detail}`}</Text> : null}
       </Text>
-      {unplaced ? (
-        <Text testID={`unplaced-${side}`} maxFontSizeMultiplier={1.1} style={styles.before}>
-          {unplaced}
-        </Text>
-      ) : null}
-      {before && (
-        <Text testID={`before-${side}-${id}`} maxFontSizeMultiplier={1.3} style={styles.before}>
-          {trendOf(reading, before) + was}
-        </Text>
-      )}
+      {unplaced ? small(`unplaced-${side}`, unplaced) : null}
+      {before && small(`before-${side}-${id}`, trendOf(reading, before) + was)}
     </Pickable>
   );
 }
@@ -116,13 +119,14 @@ export function PairedBar({ review, sides, row }: Props): ReactElement {
     />
   ));
   const isComparable = isEven && !coverage.home.alone === !coverage.away.alone;
+  const aligned = second ? "text-center" : "px-1.5";
   return (
-    <View style={styles.row}>
+    <View className="-mx-1.5 flex-row">
       {second && first}
-      <Text style={[styles.label, second && styles.centred]}>
+      <Text className={`flex-1 self-center text-caption text-ink ${FOOT} ${aligned}`}>
         {label}
         {periods ? (
-          <Text testID={`periods-${id}`} style={styles.periods}>{`\n${periods}`}</Text>
+          <Text testID={`periods-${id}`} className="text-fine text-muted">{`\n${periods}`}</Text>
         ) : null}
       </Text>
       {second ?? first}
@@ -130,25 +134,3 @@ export function PairedBar({ review, sides, row }: Props): ReactElement {
     </View>
   );
 }
-
-/** The bar lies in the foot of the values' targets, so that a line is no taller than a thumb. */
-const FOOT = 14;
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "stretch", marginHorizontal: -INSET },
-  value: { minWidth: 64, justifyContent: "center", paddingHorizontal: 4, paddingBottom: FOOT },
-  right: { alignItems: "flex-end" },
-  main: { fontSize: textSizes.body + 1, fontWeight: "700", color: colors.ink },
-  detail: { fontSize: textSizes.fine + 1, fontWeight: "400", color: colors.muted },
-  before: { fontSize: textSizes.fine, color: colors.muted },
-  label: {
-    flex: 1,
-    alignSelf: "center",
-    paddingHorizontal: INSET,
-    paddingBottom: FOOT,
-    fontSize: textSizes.caption,
-    color: colors.ink,
-  },
-  periods: { fontSize: textSizes.fine, color: colors.muted },
-  centred: { textAlign: "center", paddingHorizontal: 0 },
-});

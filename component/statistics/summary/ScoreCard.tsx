@@ -2,7 +2,7 @@ import { groups } from "d3-array";
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { CardIcon } from "@/component/statistics/CardIcon";
 import { Pickable } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
@@ -15,7 +15,6 @@ import { ownerOf } from "@/rules/match/owner";
 import { scoreText } from "@/rules/match/score";
 import { findMember, otherSide } from "@/rules/match/squads";
 import { selectScored, type ScoredGoal } from "@/rules/statistics/goals";
-import { colors, textSizes } from "@/theme/tokens";
 
 type Line = { kind: "goal" | Booking["card"]; text: string };
 type Props = Pick<Review, "tables" | "squads" | "kits">;
@@ -62,7 +61,7 @@ function linesOf(t: TFunction, review: Props, side: Side): Line[] {
 function Incidents({ review, side }: { review: Props; side: Side }): ReactElement {
   const { t } = useTranslation();
   const lines = linesOf(t, review, side);
-  if (lines.length === 0) return <View style={styles.empty} />;
+  if (lines.length === 0) return <View className="min-w-[20%] grow" />;
   const spoken = lines.map(
     ({ kind, text }) => `${t(kind === "goal" ? "statistics.goal" : `common.card.${kind}`)} ${text}`,
   );
@@ -74,19 +73,19 @@ function Incidents({ review, side }: { review: Props; side: Side }): ReactElemen
           .map(({ id }) => id),
       }}
       label={[review.squads[side].team.name, ...spoken].join(". ")}
-      style={styles.column}
+      className="min-w-[43%] shrink grow p-0.5"
       testID={`incidents-${side}`}
     >
       {lines.map(({ kind, text }, at) => (
-        <View key={at} style={[styles.line, side === "away" && styles.mirrored]}>
-          <View style={styles.icon}>
+        <View key={at} className={`gap-1 ${side === "away" ? "flex-row-reverse" : "flex-row"}`}>
+          <View className="h-[19px] w-3.5 items-center justify-center">
             {kind === "goal" ? <Icon name="football" size={14} /> : <CardIcon card={kind} />}
           </View>
           <Text
             testID={`${kind}-${side}`}
             numberOfLines={kind === "goal" ? MOST_SCORER_LINES : undefined}
             maxFontSizeMultiplier={1.2}
-            style={[styles.text, side === "away" && styles.right]}
+            className={`min-w-0 shrink text-caption leading-[19px] text-ink ${side === "away" ? "text-right" : ""}`}
           >
             {text}
           </Text>
@@ -128,20 +127,4 @@ export const ScoreCard = memo(function ScoreCard(review: Props): ReactElement {
       )}
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1, minWidth: "43%", padding: 2 },
-  empty: { flexGrow: 1, minWidth: "20%" },
-  line: { flexDirection: "row", gap: 4 },
-  mirrored: { flexDirection: "row-reverse" },
-  icon: { width: 14, height: 19, alignItems: "center", justifyContent: "center" },
-  text: {
-    flexShrink: 1,
-    minWidth: 0,
-    fontSize: textSizes.caption,
-    lineHeight: 19,
-    color: colors.ink,
-  },
-  right: { textAlign: "right" },
 });

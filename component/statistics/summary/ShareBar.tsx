@@ -1,14 +1,12 @@
+import { sum } from "d3-array";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { Kits } from "@/component/ui/kits";
 import type { Side } from "@/rules/core/model";
 import type { Cell } from "@/rules/statistics/summary";
 import { percentOf, sizeOf } from "@/rules/statistics/tally";
 import { edgeOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
-
-/** How far a row's targets reach beyond its bar. */
-export const INSET = 6;
 
 export type Part = Cell & { side: Side };
 type Props = { kits: Kits; parts: Part[]; isComparable: boolean };
@@ -21,51 +19,26 @@ export function ShareBar({ kits, parts, isComparable }: Props): ReactElement {
   const lone = shown.length === 1 ? shown[0] : undefined;
   const filled = shown.filter(({ size }) => size > 0);
   if (filled.length === 0 || (lone ? lone.percent === null : !isComparable)) {
-    return <View style={styles.rule} />;
+    return <View className="absolute bottom-[5px] left-1.5 right-1.5 h-px bg-line" />;
   }
-  const total = lone ? 100 : filled.reduce((sum, { size }) => sum + size, 0);
-  const rest = lone && lone.size < 100 && (
-    <View style={[styles.part, styles.rest, { flex: 100 - lone.size }]} />
-  );
+  const bars = filled.map(({ side, size }) => ({
+    // Weights that add up to less than 1, as xG may, would not fill the row.
+    flex: (100 * size) / (lone ? 100 : sum(filled, (each) => each.size)),
+    backgroundColor: kits[side],
+    borderColor: edgeOn(kits[side]),
+  }));
+  if (lone && lone.size < 100) {
+    bars.push({ flex: 100 - lone.size, backgroundColor: colors.line, borderColor: colors.line });
+  }
+  const way = parts.length > 1 && lone?.side === "away" ? "flex-row-reverse" : "flex-row";
   return (
-    <View style={styles.bar}>
-      {parts.length > 1 && lone?.side === "away" && rest}
-      {filled.map(({ side, size }) => (
-        <View
-          key={side}
-          style={[
-            styles.part,
-            {
-              flex: (100 * size) / total,
-              backgroundColor: kits[side],
-              borderColor: edgeOn(kits[side]),
-            },
-          ]}
-        />
+    <View
+      className={`absolute bottom-[5px] left-1.5 right-1.5 gap-[3px] ${way}`}
+      style={{ pointerEvents: "none" }}
+    >
+      {bars.map((bar, at) => (
+        <View key={at} className="h-2 min-w-2 rounded border" style={bar} />
       ))}
-      {(parts.length === 1 || lone?.side === "home") && rest}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    position: "absolute",
-    left: INSET,
-    right: INSET,
-    bottom: 5,
-    flexDirection: "row",
-    gap: 3,
-    pointerEvents: "none",
-  },
-  part: { height: 8, minWidth: 8, borderRadius: 4, borderWidth: 1 },
-  rest: { backgroundColor: colors.line, borderColor: colors.line },
-  rule: {
-    position: "absolute",
-    left: INSET,
-    right: INSET,
-    bottom: 5,
-    height: 1,
-    backgroundColor: colors.line,
-  },
-});
