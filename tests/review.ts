@@ -170,6 +170,15 @@ test.describe("a record of", () => {
     await analyst.tap("back");
   }
 
+  /** A team's totals in Counts, by the action's name. */
+  async function actionCounts(analyst: Analyst, side: Side) {
+    const counts = Object.entries(await countsOf(analyst, side));
+    const totals = counts.filter(([id]) => !id.includes(":"));
+    return Object.fromEntries(
+      totals.map(([id, count]) => [id.replace(`count-${side}-`, ""), count]),
+    );
+  }
+
   test("France, and Croatia's key moments", async ({ analyst }) => {
     await open(analyst, records().oneTeam);
     await expectTexts(analyst, { ...keyMoments, "summary-home-passes": 241 });
@@ -196,6 +205,10 @@ test.describe("a record of", () => {
     });
     await expectNoFigure(analyst, /^summary-.*-(possession|pass|losses|ballKept)/);
     for (const side of SIDES) await expectUntagged(analyst, side, ["passes", "losses"]);
+    expect(await actionCounts(analyst, "home")).toMatchObject({ Cross: 2, Corner: 2, Foul: 13 });
+    const away = await actionCounts(analyst, "away");
+    expect(away).toMatchObject({ Shot: 14, Cross: 25, Corner: 6, Foul: 13 });
+    expect(away).not.toHaveProperty("Pass");
   });
 
   test("Croatia's number 10, and the score", async ({ analyst }) => {
@@ -228,6 +241,7 @@ test.describe("a record of", () => {
     await expectTexts(analyst, pair("shots", 7, 7));
     await expectNoFigure(analyst, /^summary-.*-(possession|pass|ballKept)/);
     for (const side of SIDES) await expectUntagged(analyst, side, ["passes"]);
+    for (const side of SIDES) expect(await actionCounts(analyst, side)).toEqual({ Shot: 7 });
   });
 
   test("France's shots and losses, and Croatia's goals", async ({ analyst }) => {

@@ -1,4 +1,4 @@
-import type { Tables } from "@/rules/core/model";
+import type { Side, Tables } from "@/rules/core/model";
 import { KICKOFF, MINUTE, SECOND } from "@/rules/core/time";
 import type { Span } from "@/rules/log/span";
 import { inTurn, partialRecords, playedMatch, times, type Tag } from "@/tests/statistics/records";
@@ -9,7 +9,7 @@ import { measure } from "./measures";
 import { tableFigures } from "./players";
 import { selectStatistics } from "./statistics";
 import { cellOf, summarise, togglePin } from "./summary";
-import { sizeOf } from "./tally";
+import { countOf, sizeOf } from "./tally";
 import { xgOf } from "./xg";
 import { xgRunOf } from "./xgRun";
 
@@ -31,12 +31,16 @@ function rowsOf(tables: Tables, span: Span | null = null) {
   );
 }
 
-/** The lines of Counts on which the away team has a 0. */
-function awayZeros(tables: Tables) {
-  const statistics = selectStatistics(tables, null);
-  return teamLines(statistics, tables.categories)
-    .filter((line) => line.kind === "action" && !statistics.away.team.actions.has(line.action.id))
-    .filter((line) => isTrueZero(tables, line, "away", null));
+/** A team's total of each action in Counts; `null` for a dash. */
+function countsOf(tables: Tables, side: Side, span: Span | null = null) {
+  const statistics = selectStatistics(tables, span);
+  return Object.fromEntries(
+    teamLines(statistics, tables.categories).flatMap((line) => {
+      if (line.kind !== "action") return [];
+      const { count } = countOf(statistics[side].team, line.subject);
+      return [[line.action.id, count > 0 || isTrueZero(tables, line, side, span) ? count : null]];
+    }),
+  );
 }
 
 const whole = rowsOf(full);
@@ -53,7 +57,8 @@ describe("a record of", () => {
     });
     for (const key of ["possession", "ballsWon", "setPiece"]) expect(rows).not.toHaveProperty(key);
     expect(tableFigures(records.oneTeam, "away")).toEqual(["scored", "shots", "xg"]);
-    expect(awayZeros(records.oneTeam)).toEqual([]);
+    expect(countsOf(records.oneTeam, "home")).toEqual(countsOf(full, "home"));
+    expect(Object.values(countsOf(records.oneTeam, "away"))).not.toContain(0);
   });
 
   test("key moments has those, and xG", () => {
@@ -61,6 +66,8 @@ describe("a record of", () => {
     expect(rowsOf(records.keyMoments)).toEqual(
       Object.fromEntries(keys.map((key) => [key, whole[key]])),
     );
+    const { shot, cross, corner, foul } = countsOf(full, "away");
+    expect(countsOf(records.keyMoments, "away")).toEqual({ shot, cross, corner, foul });
   });
 
   test("one player has his figures, and none of a team", () => {
@@ -74,6 +81,8 @@ describe("a record of", () => {
       expect.arrayContaining(["passes", "passRate", "ballKept"]),
     );
     expect(rows.map(({ key }) => key)).not.toContain("possession");
+    const { goal, ...others } = countsOf(records.onePlayer, "home");
+    expect(new Set(Object.values(others))).toEqual(new Set([null]));
   });
 
   test("the first half, and then only shots, has possession for that half and says so", () => {
@@ -87,6 +96,9 @@ describe("a record of", () => {
       ...{ possession: [null, null], passes: [null, null], losses: [null, null] },
       shots: rowsOf(full, half(2)).shots,
     });
+    const { shot } = countsOf(full, "home", half(2));
+    expect(countsOf(records.firstHalf, "home", half(2))).toEqual({ shot });
+    expect(countsOf(records.firstHalf, "home", half(1))).toEqual(countsOf(full, "home", half(1)));
   });
 
   test("one team's shots and losses, and the other's goals, has no rate and nothing of the other", () => {
@@ -94,7 +106,7 @@ describe("a record of", () => {
     expect(rows).toMatchObject({ shots: [whole.shots![0]], losses: [whole.losses![0]] });
     for (const key of ["passes", "passRate", "ballKept"]) expect(rows).not.toHaveProperty(key);
     expect(tableFigures(records.shotsAndLosses, "away")).toEqual(["scored"]);
-    expect(awayZeros(records.shotsAndLosses)).toEqual([]);
+    expect(Object.values(countsOf(records.shotsAndLosses, "away"))).not.toContain(0);
   });
 });
 
