@@ -78,8 +78,8 @@ function Bar({ review, offersMap, tapped }: Props & { tapped: Partial<Selection>
         <Text
           testID="picked-name"
           aria-live="polite"
-          numberOfLines={2}
-          className="flex-1 text-caption font-medium text-ink"
+          numberOfLines={4}
+          className="flex-1 py-1 text-caption font-medium text-ink"
         >
           {only ? entryName(t, review, only) : selectionName(t, tables, named)}
         </Text>

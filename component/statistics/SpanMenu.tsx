@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { Text, useWindowDimensions, View } from "react-native";
 import { SpanPills } from "@/component/log/filter/filterChoices";
 import { spanName } from "@/component/log/selectionWords";
 import { Tappable } from "@/component/touch/Tappable";
@@ -15,6 +15,9 @@ import { choiceOf, turnOf, turnsOf, type SpanChoice } from "@/rules/statistics/s
 import { showInStatistics, useStatisticsView } from "@/state/statistics/statistics";
 import { colors } from "@/theme/tokens";
 import type { Review } from "./review";
+
+/** The menu's name takes two lines before it cuts the band's title, which is longest in Spanish. */
+const [TITLE_ROOM, NARROWEST] = [254, 100];
 
 /** Such as `Substitution · FRA 15 Nzonzi for 13 Kanté`. */
 export function turnText(t: TFunction, { tables, squads }: Review, turn: Entry): string {
@@ -73,6 +76,7 @@ function Choices({ review, onClose }: { review: Review; onClose: () => void }): 
 export function SpanMenu({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const maxWidth = Math.max(NARROWEST, useWindowDimensions().width - TITLE_ROOM);
   const name = spanTitle(t, review.tables, review.span);
   const color = review.span ? colors.band : colors.sky;
   return (
@@ -83,7 +87,8 @@ export function SpanMenu({ review }: { review: Review }): ReactElement {
         aria-label={`${t("statistics.span")}: ${name}`}
         onPress={() => setOpen(true)}
         testID="span"
-        className={`min-h-11 max-w-[44%] flex-row items-center gap-0.5 rounded-[22px] border-2 border-sky pl-3 pr-2 active:opacity-60 ${review.span ? "bg-sky" : ""}`}
+        style={{ maxWidth }}
+        className={`min-h-11 flex-row items-center gap-0.5 rounded-[22px] border-2 border-sky pl-2.5 pr-1.5 active:opacity-60 ${review.span ? "bg-sky" : ""}`}
       >
         <Text
           numberOfLines={2}

@@ -102,7 +102,7 @@ export function SelectionMap(props: Props): ReactElement {
           onShow={(to) => setStepped({ key: selectionKey(selection), index: to })}
         />
       )}
-      <View>
+      <View className="-mx-4">
         <Note testID="map-caption" text={captionOf(t, review, map, side)} />
         {zones && <Note testID="map-shares" text={sharesText(t, zones, selection.figure)} />}
         {drawing === "marks" && <MarkKey map={map} review={review} />}

@@ -36,7 +36,7 @@ export function Leaders({ tables, leads }: { tables: Tables; leads: Leads }): Re
       key={lead.figure}
       selection={selectionOfAll(tables, lead)}
       label={`${title}: ${namesOf(t, lead)}`}
-      className="justify-center px-1.5"
+      className="justify-center px-1.5 py-0.5"
     >
       <Text maxFontSizeMultiplier={1.2} className="text-fine text-ink">
         {title}

@@ -3,7 +3,7 @@ import type { statistics as english } from "@/i18n/en/statistics/statistics";
 export const statistics = {
   emptyHint: "El resumen, los mapas y las cifras de los jugadores se completan mientras etiquetas.",
   goScouting: "Ir a Scouting",
-  page: { summary: "Resumen", pitch: "Campo", players: "Jugadores", counts: "Recuentos" },
+  page: { summary: "Resumen", pitch: "Campo", players: "Jugadores", counts: "Totales" },
   wholeMatch: "Todo el partido",
   lastMinutes: "Últimos {{minutes}}′",
   since: "Desde el {{minute}}",
@@ -31,7 +31,7 @@ export const statistics = {
     afterLoss: "Tiros tras pérdida",
     openPlay: "Tiros en jugada",
   },
-  periodsOnly: "Solo {{periods}}",
+  periodsOnly: "{{periods}} solamente",
   outcome: {
     ballKept: { success: "Conservados", failure: "Perdidos" },
     any: { success: "Aciertos", failure: "Fallos" },
@@ -116,8 +116,8 @@ export const statistics = {
       "{{team}} puso {{part}} de sus {{against}} centros en el último tercio desde la derecha.",
   },
   ownActions: "Tus acciones",
-  moreActions_one: "{{count, number}} más en Recuentos",
-  moreActions_other: "{{count, number}} más en Recuentos",
+  moreActions_one: "{{count, number}} más en Totales",
+  moreActions_other: "{{count, number}} más en Totales",
   teamless_one: "{{count, number}} evento aún no tiene equipo.",
   teamless_other: "{{count, number}} eventos aún no tienen equipo.",
   ownGoal: "autogol",

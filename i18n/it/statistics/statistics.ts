@@ -31,7 +31,7 @@ export const statistics = {
     afterLoss: "Tiri dopo una palla persa",
     openPlay: "Tiri su azione",
   },
-  periodsOnly: "Solo {{periods}}",
+  periodsOnly: "{{periods}} soltanto",
   outcome: {
     ballKept: { success: "Mantenute", failure: "Perse" },
     any: { success: "Riusciti", failure: "Falliti" },
