@@ -4,7 +4,7 @@ import type { Entry, Tables } from "@/rules/core/model";
 import { compareMoments } from "@/rules/core/time";
 import { readPlay } from "./play";
 
-const LISTED = 5;
+export const LISTED = 5;
 /** Room for entries that were made out of the match's order. */
 const READ = 20;
 

@@ -1,4 +1,3 @@
-import { requireMatch } from "@/rules/core/currentMatch";
 import type { ActionType, MatchEvent, Tables } from "@/rules/core/model";
 import type { Point } from "@/rules/core/pitch";
 import type { Credit } from "@/rules/core/settings";
@@ -8,23 +7,20 @@ import { attribute } from "./attribution";
 
 /** What a grid button, or a shirt in Follow, records. */
 export type Tag = Pick<MatchEvent, "actionTypeId" | "adjective">;
-export type Stamp = Pick<MatchEvent, "id" | "period" | "clockMs" | "createdAt" | "timedBy">;
+export type Stamp = Pick<
+  MatchEvent,
+  "id" | "matchId" | "period" | "clockMs" | "createdAt" | "timedBy"
+>;
 
 /** The event that a first touch makes. With no `credit`, its player is yet to be asked. */
-export function newEvent(
-  tables: Tables,
-  tag: Tag,
-  credit: Credit | null,
-  stamp: Stamp,
-): MatchEvent {
+export function newEvent(tag: Tag, credit: Credit | null, stamp: Stamp): MatchEvent {
   return {
     kind: "event",
     ...stamp,
-    matchId: requireMatch(tables).id,
-    actionTypeId: tag.actionTypeId,
-    adjective: tag.adjective,
-    teamId: credit?.teamId ?? null,
-    playerId: credit?.playerId ?? null,
+    ...tag,
+    teamId: null,
+    playerId: null,
+    ...credit,
     x: null,
     y: null,
   };
@@ -37,7 +33,7 @@ export function eventFromTap(
   stamp: Stamp,
 ): MatchEvent {
   const tag = { actionTypeId: action.id, adjective: variant?.key ?? null };
-  return newEvent(tables, tag, attribute(tables, cell, stamp), stamp);
+  return newEvent(tag, attribute(tables, cell, stamp), stamp);
 }
 
 /** The questions that this event has no answer to yet. */

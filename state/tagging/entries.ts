@@ -1,6 +1,7 @@
 import { i18n } from "@/i18n";
 import { creditName, timedTitle } from "@/i18n/describe";
 import type { Change, Rule } from "@/rules/core/change";
+import { requireMatch } from "@/rules/core/currentMatch";
 import { lastEntryId, playersIn } from "@/rules/core/entries";
 import type { Entry, Substitution, Tables } from "@/rules/core/model";
 import { changeSettings, defaultFields, selectSettings, type Credit } from "@/rules/core/settings";
@@ -9,6 +10,8 @@ import { putEntries, removedBy, removeEntry } from "@/rules/match/recording";
 import { goingWith } from "@/rules/match/recordingConflicts";
 import { findMember, selectSquads, shirtLabel } from "@/rules/match/squads";
 import { defaultIn } from "@/rules/tagging/attribution";
+import type { Stamp } from "@/rules/tagging/tagging";
+import { stampTime } from "@/state/clock/clock";
 import { withCredit } from "@/state/core/consequences";
 import { perform, useTables } from "@/state/core/tables";
 import { showToast } from "@/state/core/toast";
@@ -25,6 +28,12 @@ function noteIds(): number {
 /** Never an id that an undone entry had, since that entry can still be restored. */
 export function nextEntryId(): number {
   return (issued = noteIds() + 1);
+}
+
+/** What an entry that is made now starts from; `null` if the video must first ask something. */
+export function stampEntry(): Stamp | null {
+  const time = stampTime();
+  return time && { ...time, id: nextEntryId(), matchId: requireMatch(useTables.getState()).id };
 }
 
 /** The rule that adds an entry or replaces the one with its id. */
@@ -48,19 +57,16 @@ export function offerHeir(before: Tables, entry: Entry): void {
   if (hasLeft(lineupAt(before, justAfter), holder) || !hasLeft(lineupAt(now, justAfter), holder))
     return;
   const heir = entry.kind === "substitution" ? findMember(squads, entry.inPlayerId) : undefined;
-  const inherit =
-    (playerId: string): Rule =>
-    (tables) => {
-      const { defaultHeirs = [] } = selectSettings(tables);
-      return changeSettings(tables, {
-        defaultHeirs: [...defaultHeirs, { substitutionId: entry.id, playerId }],
-      });
-    };
+  function inherit(tables: Tables, playerId: string): Change {
+    const { defaultHeirs = [] } = selectSettings(tables);
+    const added = { substitutionId: entry.id, playerId };
+    return changeSettings(tables, { defaultHeirs: [...defaultHeirs, added] });
+  }
   showToast({
     text: i18n.t("tagging.defaultLeft", { who: creditName(squads, null, holder) }),
     action: heir && {
       label: i18n.t("tagging.useAsDefault", { who: shirtLabel(squads, heir) }),
-      run: () => perform(inherit(heir.id)),
+      run: () => perform((tables) => inherit(tables, heir.id)),
     },
   });
 }

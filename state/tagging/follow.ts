@@ -3,7 +3,7 @@ import { i18n } from "@/i18n";
 import { timedTitle } from "@/i18n/describe";
 import { findRow } from "@/rules/core/change";
 import { isEvent, latestEntries } from "@/rules/core/entries";
-import type { MatchEvent, Tables } from "@/rules/core/model";
+import type { MatchEvent, Settings, Tables } from "@/rules/core/model";
 import { changeSettings, type Credit } from "@/rules/core/settings";
 import { selectScore } from "@/rules/match/score";
 import { isFollowing, oppositeOf, selectFollowed, type Board } from "@/rules/tagging/follow";
@@ -17,25 +17,25 @@ import { ask, deadline, PATIENCE_MS } from "./questions";
 import { closeSheet, currentStep, isPassing } from "./sheet";
 import { recordEvent } from "./tagging";
 
-export function toggleFollow(): void {
-  const following = !isFollowing(useTables.getState());
-  perform((tables) => changeSettings(tables, { following }));
+function setFollow(fields: Partial<Settings>): void {
+  perform((tables) => changeSettings(tables, { following: true, ...fields }));
   learn("follow");
-  const step = currentStep();
+}
+
+export function toggleFollow(): void {
+  const [following, step] = [!isFollowing(useTables.getState()), currentStep()];
+  setFollow({ following });
   if (following || isPassing(step) || ["rest", "follow"].includes(step.kind)) closeSheet();
 }
 
 export function chooseBoard(board: Board): void {
-  const followBoard = board === "both" ? undefined : board;
-  perform((tables) => changeSettings(tables, { following: true, followBoard }));
-  learn("follow");
+  setFollow({ followBoard: board === "both" ? undefined : board });
   closeSheet();
 }
 
 /** With no tag, the shirts record receptions again. */
 export function chooseFollowed(followed: Tag | undefined): void {
-  perform((tables) => changeSettings(tables, { following: true, followed }));
-  learn("follow");
+  setFollow({ followed });
 }
 
 /** In Follow a touch on a shirt is a whole event. Returns its id, if a slide may place it. */
@@ -44,9 +44,7 @@ export function follow(credit: Credit): number | undefined {
   if (!followed) return undefined;
   const { action, variant } = followed;
   const tag = { actionTypeId: action.id, adjective: variant?.key ?? null };
-  const event = recordEvent((tables, stamp) =>
-    awaitingPlace(newEvent(tables, tag, credit, stamp), action),
-  );
+  const event = recordEvent((stamp) => awaitingPlace(newEvent(tag, credit, stamp), action));
   if (!event) return undefined;
   ask({ id: event.id, until: deadline() }, openQuestions(event, action));
   return action.asksLocation ? event.id : undefined;
@@ -71,7 +69,7 @@ export function failLastEntry(): void {
   // A team's button may have been touched a minute ago, and the team had the ball until now.
   if (says === "lost" && last.teamId !== null && last.playerId === null) {
     const team = { teamId: last.teamId, playerId: null };
-    return void recordEvent((tables, stamp) => newEvent(tables, tag, team, stamp));
+    return void recordEvent((stamp) => newEvent(tag, team, stamp));
   }
   const score = selectScore(before);
   const change = perform(ruleToSave({ ...last, ...tag }));

@@ -18,6 +18,7 @@ import {
   closeSheet,
   currentStep,
   givesWayAt,
+  isEventStep,
   isOpen,
   isPassing,
   openStep,
@@ -26,28 +27,21 @@ import {
 } from "./sheet";
 import { answerCredit } from "./tagging";
 
+const ON_SHIRTS = ["player", "default", "leaves", "enters", "booked", "move"] as const;
+
 /** What a touch on a shirt means. */
-export type Purpose = "player" | "follow" | "default" | "leaves" | "enters" | "booked" | "move";
+export type Purpose = (typeof ON_SHIRTS)[number] | "follow";
+
+export function asksOnShirts(kind: Step["kind"]): kind is (typeof ON_SHIRTS)[number] {
+  return ON_SHIRTS.some((each) => each === kind);
+}
 
 /** `null` while the shirts take no touch. Where they are `alwaysShown`, they take more. */
 export function purposeOf(step: Step, following: boolean, alwaysShown: boolean): Purpose | null {
-  switch (step.kind) {
-    case "player":
-    case "default":
-    case "leaves":
-    case "enters":
-    case "booked":
-    case "move":
-      return step.kind;
-    case "rest":
-      return following ? "follow" : null;
-    case "adjective":
-    case "location":
-      if (!alwaysShown && !isPassing(step)) return null;
-      return isOpen(step, "player") ? "player" : following ? "follow" : null;
-    default:
-      return null;
-  }
+  if (asksOnShirts(step.kind)) return step.kind;
+  const inView = step.kind === "rest" || (alwaysShown ? isEventStep(step) : isPassing(step));
+  if (!inView) return null;
+  return isOpen(step, "player") ? "player" : following ? "follow" : null;
 }
 
 export function chooseDefault(credit: Credit | null): void {

@@ -1,23 +1,15 @@
 import { haptics } from "@/device/haptics";
 import { i18n } from "@/i18n";
-import { findRow, mergeChanges, type Change } from "@/rules/core/change";
-import { requireMatch } from "@/rules/core/currentMatch";
-import type { Booking, Entry, HalfEntry, Tables } from "@/rules/core/model";
-import { required } from "@/rules/core/refusal";
-import { stampTime } from "@/state/clock/clock";
+import { mergeChanges } from "@/rules/core/change";
+import type { Booking, Entry, HalfEntry } from "@/rules/core/model";
 import { perform, useTables } from "@/state/core/tables";
 import { performWithUndo } from "@/state/core/undo";
-import { nextEntryId, offerHeir, ruleToSave } from "./entries";
+import { nextEntryId, offerHeir, ruleToSave, stampEntry } from "./entries";
 import { askAboutHalfEntry, moveOn } from "./questions";
 import { currentStep, halfEntryOfStep, isHalfStep } from "./sheet";
 
-function putHalfEntry(tables: Tables, half: HalfEntry): Change {
-  required(findRow(tables.matches, half.matchId));
-  return { halfEntries: { put: [half] } };
-}
-
 function keep(half: HalfEntry, walking?: boolean): void {
-  if (perform((tables) => putHalfEntry(tables, half))) askAboutHalfEntry(half, walking);
+  if (perform(() => ({ halfEntries: { put: [half] } }))) askAboutHalfEntry(half, walking);
 }
 
 /** The half entry that the sheet is asking about. */
@@ -29,9 +21,8 @@ function asked(): { half: HalfEntry; walking?: boolean } | undefined {
 
 /** Starts a substitution or a booking. It is timed at this tap, and waits if play restarts. */
 export function startQuickEntry(kind: HalfEntry["kind"]): void {
-  const time = stampTime();
-  const matchId = requireMatch(useTables.getState()).id;
-  if (time) keep({ kind, id: nextEntryId(), matchId, ...time, playerId: null });
+  const stamp = stampEntry();
+  if (stamp) keep({ kind, ...stamp, playerId: null });
 }
 
 /** Who leaves, or who is booked. `null` asks that again. */

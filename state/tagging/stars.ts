@@ -1,16 +1,13 @@
 import { haptics } from "@/device/haptics";
-import { requireMatch } from "@/rules/core/currentMatch";
 import { findEntry } from "@/rules/core/entries";
-import { stampTime } from "@/state/clock/clock";
 import { perform, useTables } from "@/state/core/tables";
-import { deleteEntry, nextEntryId, ruleToSave } from "./entries";
+import { deleteEntry, ruleToSave, stampEntry } from "./entries";
 
 /** Marks this moment, with no question. */
 export function starMoment(): void {
-  const time = stampTime();
-  if (!time) return;
-  const entry = { ...time, id: nextEntryId(), matchId: requireMatch(useTables.getState()).id };
-  if (perform(ruleToSave({ ...entry, kind: "note", text: "", starred: true }))) haptics.tagged();
+  const stamp = stampEntry();
+  if (stamp && perform(ruleToSave({ ...stamp, kind: "note", text: "", starred: true })))
+    haptics.tagged();
 }
 
 /** A moment that is nothing but its star goes with it. */

@@ -1,12 +1,9 @@
 import { haptics } from "@/device/haptics";
 import { findRow } from "@/rules/core/change";
-import { requireMatch } from "@/rules/core/currentMatch";
-import type { MatchEvent, Outcome, Tables } from "@/rules/core/model";
+import type { MatchEvent, Outcome } from "@/rules/core/model";
 import { orient, type Point } from "@/rules/core/pitch";
-import { required } from "@/rules/core/refusal";
 import type { Credit } from "@/rules/core/settings";
 import { adjectiveFor, type GridButton, type Question } from "@/rules/library/library";
-import { putEntries } from "@/rules/match/recording";
 import { isFollowing } from "@/rules/tagging/follow";
 import {
   awaitingPlace,
@@ -15,31 +12,25 @@ import {
   withPlace,
   type Stamp,
 } from "@/rules/tagging/tagging";
-import { stampTime } from "@/state/clock/clock";
 import { perform, useTables } from "@/state/core/tables";
-import { deleteEntry, nextEntryId } from "./entries";
+import { deleteEntry, ruleToSave, stampEntry } from "./entries";
 import { ask, deadline, moveOn } from "./questions";
 import { currentStep, eventOfStep, isEventStep, isOpen } from "./sheet";
+import { isTurned } from "./shownLineup";
 
 /** The first touch is the event: it takes the time and saves. */
-export function recordEvent(
-  make: (tables: Tables, stamp: Stamp) => MatchEvent,
-): MatchEvent | undefined {
-  const time = stampTime();
-  if (!time) return undefined;
-  const stamp = { ...time, id: nextEntryId() };
-  let event: MatchEvent | undefined;
-  if (!perform((tables) => putEntries(tables, [(event = make(tables, stamp))]))) return undefined;
+export function recordEvent(make: (stamp: Stamp) => MatchEvent): MatchEvent | undefined {
+  const stamp = stampEntry();
+  const event = stamp && make(stamp);
+  if (!event || !perform(ruleToSave(event))) return undefined;
   haptics.tagged();
   return event;
 }
 
 /** Returns whether the event was amended. */
 function amendEvent(id: number, amend: (event: MatchEvent) => MatchEvent): boolean {
-  const change = perform((tables) =>
-    putEntries(tables, [amend(required(findRow(tables.events, id)))]),
-  );
-  return change !== null;
+  const event = findRow(useTables.getState().events, id);
+  return event !== undefined && perform(ruleToSave(amend(event))) !== null;
 }
 
 /** What a flick on the cell says from now on; `null` takes the flick back. */
@@ -49,8 +40,8 @@ export type Flick = (outcome: Outcome | null) => void;
 export function tag(button: GridButton): Flick | undefined {
   const { action, cell } = button;
   const following = isFollowing(useTables.getState());
-  const event = recordEvent((tables, stamp) => {
-    const tapped = eventFromTap(tables, button, stamp);
+  const event = recordEvent((stamp) => {
+    const tapped = eventFromTap(useTables.getState(), button, stamp);
     return following && !cell.skipsLocation ? awaitingPlace(tapped, action) : tapped;
   });
   if (!event) return undefined;
@@ -92,14 +83,13 @@ export function answerCredit(credit: Credit): void {
  * `seen` is the point on the pitch as the analyst sees it. A slide names its event, since the other
  * thumb may have begun the next one by the time it lifts.
  */
-export function answerLocation(seen: Point, eventId?: number): void {
+export function answerLocation(seen: Point, eventId: number): void {
   const [tables, step] = [useTables.getState(), currentStep()];
-  const asked = eventOfStep(tables, step);
-  const event = eventId === undefined ? asked : findRow(tables.events, eventId);
+  const event = findRow(tables.events, eventId);
   if (!event) return;
-  const place = orient(seen, requireMatch(tables).homeAttacksLeft.includes(event.period));
+  const place = orient(seen, isTurned(tables, event.period));
   const amend = (now: MatchEvent): MatchEvent => withPlace(now, place);
-  if (event === asked && isOpen(step, "location")) answer("location", amend);
+  if (isOpen(step, "location") && step.id === eventId) answer("location", amend);
   else if (amendEvent(event.id, amend)) haptics.answered();
 }
 

@@ -91,7 +91,7 @@ function inMatch(tables: Tables, squads: Squads | null, dice: Dice): Commands {
     adjective: variant && (() => answerAdjective(variant.key)),
     pick: () => pick(credit),
     newShirt: () => addAndPick(side!, 30),
-    place: () => answerLocation({ x: dice.within(0, 1), y: 0.2 }),
+    place: () => answerLocation({ x: dice.within(0, 1), y: 0.2 }, asked?.id ?? 0),
     discard: discardEvent,
     swapEnds: () => [swapPitchEnds(), answerSwap(dice.chance(0.5))],
     catchUp,

@@ -5,11 +5,9 @@ import { CellFace } from "@/component/library/cell/CellFace";
 import { cellLabel, cellText, type CellText } from "@/component/library/cell/cellText";
 import { useCellContext } from "@/component/library/cell/useCellContext";
 import { Marker } from "@/component/tagging/Marker";
+import { Surface } from "@/component/tagging/Surface";
 import { asButton } from "@/component/touch/activation";
-import type { Finger } from "@/component/touch/fingers";
-import { Surface } from "@/component/touch/Surface";
-import { contains, type Box, type Size } from "@/component/ui/box";
-import type { Point } from "@/rules/core/pitch";
+import type { Box, Size } from "@/component/ui/box";
 import { selectActiveButtons, selectActiveGrid, type GridButton } from "@/rules/library/library";
 import { useTables } from "@/state/core/tables";
 import { isEventStep, type Step } from "@/state/tagging/sheet";
@@ -21,18 +19,10 @@ import { holdCell, useHeldCell } from "./heldCell";
 const BORDER = 1;
 const INSET = 2 * BORDER + 3;
 
-type Placed = { button: GridButton; box: Box };
-
 type CellProps = Box & CellText & { button: GridButton };
 
-const Cell = memo(function Cell({
-  button,
-  left,
-  top,
-  width,
-  height,
-  ...text
-}: CellProps): ReactElement {
+const Cell = memo(function Cell(props: CellProps): ReactElement {
+  const { button, left, top, width, height, ...text } = props;
   const { t } = useTranslation();
   const { row, col } = button.cell;
   const { color } = button.category;
@@ -56,27 +46,21 @@ export const ActionGrid = memo(function ActionGrid(size: Size): ReactElement {
   const { rows = 1, cols = 1 } = useTables(selectActiveGrid) ?? {};
   const context = useCellContext();
   const [width, height] = [size.width / cols, size.height / rows];
-  const cells = useTables(selectActiveButtons).map((button): Placed => {
-    const { row, col } = button.cell;
-    return { button, box: { left: (col - 1) * width, top: (row - 1) * height, width, height } };
+  const cells = useTables(selectActiveButtons).map((button) => {
+    const { id, row, col } = button.cell;
+    return { id, button, box: { left: (col - 1) * width, top: (row - 1) * height, width, height } };
   });
-  const cellAt = (at: Point): Placed | undefined => cells.find(({ box }) => contains(box, at));
 
   /** The cell under a thumb, or else the one whose event the sheet is asking about. */
   function ringed(step: Step): Box | undefined {
     const id = useHeldCell.getState().held?.button.cell.id ?? (isEventStep(step) && step.cellId);
-    return cells.find(({ button }) => button.cell.id === id)?.box;
-  }
-
-  function land(at: Point): Finger | undefined {
-    const cell = cellAt(at);
-    return cell && holdCell(cell.button, cell.box, at);
+    return cells.find((cell) => cell.id === id)?.box;
   }
 
   return (
     <Surface
-      onLand={land}
-      buttonAt={(at) => cellAt(at)?.button.cell.id}
+      buttons={cells}
+      onLand={({ button, box }, at) => holdCell(button, box, at)}
       style={[styles.grid, size]}
       testID="action-grid"
     >

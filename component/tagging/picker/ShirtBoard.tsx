@@ -2,10 +2,9 @@ import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Marker } from "@/component/tagging/Marker";
+import { Surface } from "@/component/tagging/Surface";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import type { Finger } from "@/component/touch/fingers";
-import { Surface } from "@/component/touch/Surface";
-import { contains } from "@/component/ui/box";
 import { kitsOf } from "@/component/ui/kits";
 import type { Point } from "@/rules/core/pitch";
 import { isGoal } from "@/rules/match/lineup";
@@ -36,11 +35,9 @@ export const ShirtBoard = memo(function ShirtBoard(props: Props): ReactElement {
     () => piecesOf({ squads, lineup, players, turned, purpose, board, room }),
     [squads, lineup, players, turned, purpose, board, room],
   );
-  const pieceAt = (at: Point): Piece | undefined => pieces.find(({ box }) => contains(box, at));
 
-  function land(at: Point): Finger | undefined {
-    const piece = pieceAt(at);
-    const eventId = piece && touchPiece(piece);
+  function land(piece: Piece, at: Point): Finger | undefined {
+    const eventId = touchPiece(piece);
     return eventId === undefined ? undefined : slideFrom(at, eventId, layout);
   }
 
@@ -82,12 +79,7 @@ export const ShirtBoard = memo(function ShirtBoard(props: Props): ReactElement {
 
   return (
     <>
-      <Surface
-        onLand={land}
-        buttonAt={(at) => pieceAt(at)?.id}
-        style={styles.board}
-        testID="shirts"
-      >
+      <Surface onLand={land} buttons={pieces} style={styles.board} testID="shirts">
         {pieces.map(draw)}
       </Surface>
       {rings && (

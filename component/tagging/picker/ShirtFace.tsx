@@ -31,6 +31,8 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
   const { side, number, shirtName } = member;
   const [backgroundColor, color] = keeper ? [colors.field, colors.ink] : [kit, textOn(kit)];
   const size = Math.min(34, box.height * 0.46);
+  const largest = Math.min(16, Math.round(box.height / 4));
+  const fontSize = fitLabel(shirtName, box.width - (keeper ? 11 : 7), 18, largest);
   const label = [`${code} ${number} ${shirtName}`, booked && t("common.card.yellow")]
     .filter(Boolean)
     .join(", ");
@@ -54,22 +56,7 @@ export const ShirtFace = memo(function ShirtFace(props: Props): ReactElement {
         >
           {number}
         </Text>
-        <Text
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[
-            PIECE.text,
-            {
-              color,
-              fontSize: fitLabel(
-                shirtName,
-                box.width - (keeper ? 11 : 7),
-                18,
-                Math.min(16, Math.round(box.height / 4)),
-              ),
-            },
-          ]}
-        >
+        <Text allowFontScaling={false} numberOfLines={1} style={[PIECE.text, { color, fontSize }]}>
           {shirtName}
         </Text>
         {booked && <View style={styles.card} testID={`booked-${side}-${number}`} />}

@@ -1,16 +1,15 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { Surface } from "@/component/tagging/Surface";
 import { asButton } from "@/component/touch/activation";
-import { onRelease, type Finger } from "@/component/touch/fingers";
-import { Surface } from "@/component/touch/Surface";
-import { contains, type Box, type Size } from "@/component/ui/box";
+import { onRelease } from "@/component/touch/fingers";
+import type { Box, Size } from "@/component/ui/box";
 import { fitLabel, LINE_HEIGHT } from "@/component/ui/fitLabel";
 import { OUTCOME_LOOK, OutcomeMark } from "@/component/ui/OutcomeMark";
 import { ScrollView } from "@/component/ui/ScrollView";
 import { nameOf } from "@/i18n/names";
 import type { ActionType, Adjective } from "@/rules/core/model";
-import type { Point } from "@/rules/core/pitch";
 import { offeredAdjectives } from "@/rules/library/library";
 import { answerAdjective } from "@/state/tagging/tagging";
 import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
@@ -65,23 +64,18 @@ export const AdjectiveTiles = memo(function AdjectiveTiles(props: Props): ReactE
   const width = Math.max(TOUCH, (room.width - 2 * margin) / cols);
   const height = Math.max(TOUCH, (room.height - margin) / rows);
   const tiles = adjectives.map((adjective, at) => ({
+    id: adjective.key,
     adjective,
     box: { left: margin + (at % cols) * width, top: Math.floor(at / cols) * height, width, height },
   }));
-  const keyAt = (at: Point): string | undefined =>
-    tiles.find((tile) => contains(tile.box, at))?.adjective.key;
   // Too many to fit make a list that scrolls, and so must wait for the finger to lift.
   const scrolls = inRow ? cols * TOUCH > room.width : rows * TOUCH > room.height;
-
-  function land(at: Point): Finger | void {
-    const key = keyAt(at);
-    if (key) return scrolls ? onRelease(at, () => answerAdjective(key)) : answerAdjective(key);
-  }
-
   const surface = (
     <Surface
-      onLand={land}
-      buttonAt={keyAt}
+      buttons={tiles}
+      onLand={({ id }, at) =>
+        scrolls ? onRelease(at, () => answerAdjective(id)) : answerAdjective(id)
+      }
       scrolls={scrolls && (inRow ? "across" : true)}
       style={{ width: cols * width + 2 * margin, height: rows * height }}
       testID="adjectives"

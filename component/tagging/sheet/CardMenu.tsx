@@ -1,38 +1,24 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
-import { TouchDown } from "@/component/touch/TouchDown";
+import { View } from "react-native";
 import { showCard } from "@/state/tagging/quickEntries";
-import { textOn } from "@/theme/contrast";
 import { colors } from "@/theme/tokens";
-
-const CARDS = [
-  ["yellow", colors.amber],
-  ["red", colors.danger],
-] as const;
+import { LargeButton } from "./LargeButton";
 
 export function CardMenu(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="grow flex-row gap-4 pb-2">
-      {CARDS.map(([card, color]) => (
-        <TouchDown
-          key={card}
-          waits
-          label={t(`common.card.${card}`)}
-          onTouch={() => showCard(card)}
-          style={[styles.card, { backgroundColor: color }]}
-          testID={`card-${card}`}
-        >
-          <Text className="text-center text-card font-bold" style={{ color: textOn(color) }}>
-            {t(`common.card.${card}`)}
-          </Text>
-        </TouchDown>
+    <View className="flex-row gap-4 pb-2">
+      {(["yellow", "red"] as const).map((card) => (
+        <View key={card} className="flex-1">
+          <LargeButton
+            label={t(`common.card.${card}`)}
+            fill={card === "red" ? colors.danger : colors.amber}
+            onTouch={() => showCard(card)}
+            testID={`card-${card}`}
+          />
+        </View>
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flex: 1, alignItems: "center", justifyContent: "center", padding: 8, borderRadius: 16 },
-});

@@ -1,18 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
+import { range } from "d3-array";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 import { Marker } from "@/component/tagging/Marker";
+import { Surface, type Placed } from "@/component/tagging/Surface";
 import { onRelease, type Finger } from "@/component/touch/fingers";
-import { Surface } from "@/component/touch/Surface";
-import type { Box } from "@/component/ui/box";
+import { cutLeft, type Box } from "@/component/ui/box";
 import { EmptyNote } from "@/component/ui/EmptyNote";
 import { stripeOf } from "@/component/ui/stripeOf";
 import { selectFormat } from "@/rules/core/currentMatch";
 import { findEntry, isEvent } from "@/rules/core/entries";
 import type { Point } from "@/rules/core/pitch";
 import type { Squads } from "@/rules/match/squads";
-import { selectLastFive } from "@/rules/tagging/lastFive";
+import { LISTED, selectLastFive } from "@/rules/tagging/lastFive";
 import { useTables } from "@/state/core/tables";
 import { deleteEntry } from "@/state/tagging/entries";
 import { useAsksPlan } from "@/state/tagging/plan";
@@ -21,7 +22,7 @@ import { toggleStar } from "@/state/tagging/stars";
 import { useSettled } from "@/state/tagging/watch";
 import { NewestInView } from "./NewestInView";
 import { PlanQuestion } from "./PlanMenu";
-import { GUTTER, RecentRow, ROW, STAR, UNDO, type Part } from "./RecentRow";
+import { GUTTER, PARTS, RecentRow, ROW, STAR, UNDO, type Part } from "./RecentRow";
 
 type RowsProps = { squads: Squads; act: (id: number, part: Part) => void };
 
@@ -44,6 +45,18 @@ function Rows({ squads, act }: RowsProps): ReactElement | ReactElement[] {
   ));
 }
 
+type RowButton = Placed & { place: number; part: Part };
+
+function buttonsIn(width: number): RowButton[] {
+  return range(LISTED).flatMap((place) => {
+    const whole = { left: 0, top: place * ROW, width, height: ROW };
+    const [row, rest] = cutLeft(whole, width - GUTTER - UNDO - STAR);
+    const [star, undo] = cutLeft(rest, STAR);
+    const boxes = { row, star, undo };
+    return PARTS.map((part) => ({ id: `${part} ${place}`, place, part, box: boxes[part] }));
+  });
+}
+
 /** The part of a row that is under a finger. */
 const usePressed = create<{ box?: Box }>(() => ({}));
 
@@ -64,21 +77,11 @@ export function LastFive({ squads, width }: Props): ReactElement {
     },
     [navigation],
   );
-  const undoAt = width - GUTTER - UNDO;
-  const starAt = undoAt - STAR;
-  const across = {
-    row: { left: GUTTER, width: starAt - GUTTER },
-    star: { left: starAt, width: STAR },
-    undo: { left: undoAt, width: UNDO },
-  };
-  const partAt = ({ x }: Point): Part => (x > undoAt ? "undo" : x > starAt ? "star" : "row");
-  const placeAt = ({ y }: Point): number => Math.floor(y / ROW);
 
-  function land(at: Point): Finger | undefined {
-    const [place, part] = [placeAt(at), partAt(at)];
+  function land({ place, part, box }: RowButton, at: Point): Finger | undefined {
     const entry = selectLastFive(useTables.getState())[place];
     if (!entry) return undefined;
-    usePressed.setState({ box: { ...across[part], top: place * ROW, height: ROW } });
+    usePressed.setState({ box });
     return onRelease(
       at,
       () => act(entry.id, part),
@@ -91,12 +94,7 @@ export function LastFive({ squads, width }: Props): ReactElement {
       {asksPlan ? (
         <PlanQuestion />
       ) : (
-        <Surface
-          scrolls
-          onLand={land}
-          buttonAt={(at) => `${partAt(at)} ${placeAt(at)}`}
-          testID="last-five"
-        >
+        <Surface scrolls onLand={land} buttons={buttonsIn(width)} testID="last-five">
           <Rows squads={squads} act={act} />
           <Marker boxOf={() => usePressed.getState().box} store={usePressed} />
         </Surface>

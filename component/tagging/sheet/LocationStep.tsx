@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { PitchView } from "@/component/pitch/PitchView";
 import { pitchFrameIn, seenAt } from "@/component/tagging/picker/slide";
 import { StepLayer } from "@/component/tagging/StepLayer";
+import { Surface } from "@/component/tagging/Surface";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
 import { asButton } from "@/component/touch/activation";
-import { Surface } from "@/component/touch/Surface";
 import type { MatchEvent, Tables } from "@/rules/core/model";
 import { locationOf, orient, type Point } from "@/rules/core/pitch";
 import type { Squads } from "@/rules/match/squads";
@@ -66,7 +66,12 @@ function Pitch({ squads, layout: { pitch, showsBoth } }: Props): ReactElement {
   });
   const location = placed ? locationOf(placed) : null;
   return (
-    <Surface onLand={(at) => place(seenAt(pitch, at))} style={styles.area} testID="pitch-area">
+    <Surface
+      buttons={[{ id: "pitch", box: { ...pitch, left: 0, top: 0 } }]}
+      onLand={(_, at) => place(seenAt(pitch, at))}
+      style={styles.area}
+      testID="pitch-area"
+    >
       <PitchView
         frame={pitchFrameIn(pitch)}
         squads={squads}

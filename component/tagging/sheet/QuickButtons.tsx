@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { WordButton, type WordButtonProps } from "@/component/tagging/picker/WordButton";
 import { wordWidths } from "@/component/ui/fitLabel";
+import type { HalfEntry } from "@/rules/core/model";
 import { isFollowing } from "@/rules/tagging/follow";
 import { useTables } from "@/state/core/tables";
 import { startNote, useNoteDraft } from "@/state/tagging/notes";
@@ -14,16 +15,16 @@ import { TOUCH } from "@/theme/tokens";
 const GUTTER = 2;
 
 // The buttons stay in view, and a second tap on one must not leave the first entry half made.
-function startSubstitution(): void {
-  if (currentStep().kind !== "leaves") startQuickEntry("substitution");
+function start(kind: HalfEntry["kind"]): void {
+  if (currentStep().kind !== (kind === "booking" ? "booked" : "leaves")) startQuickEntry(kind);
 }
 
-function startBooking(): void {
-  if (currentStep().kind !== "booked") startQuickEntry("booking");
-}
+/** `ems` is its claim on the row: its longest word, and any `more`, as for an icon. */
+type Button = Omit<WordButtonProps, "width"> & { ems: number };
 
-/** A button's claim on the row, in ems: its longest word, and its icon. */
-const claim = (label: string, icon = 0): number => Math.max(...wordWidths(label)) + icon - 1;
+function button(label: string, onTouch: () => void, testID: string, more = 0): Button {
+  return { label, onTouch, testID, ems: Math.max(...wordWidths(label)) + more - 1 };
+}
 
 type Props = {
   width: number;
@@ -39,45 +40,18 @@ export const QuickButtons = memo(function QuickButtons(props: Props): ReactEleme
   const drafting = Boolean(useNoteDraft()?.text.trim());
   const lists = useTables(isFollowing) && !besideList;
   const listing = useSheet((sheet) => sheet.listing);
-  const [substitution, booking, note, star, lastFive] = [
-    t("tagging.substitution"),
-    t("tagging.booking"),
-    t("tagging.note"),
-    t("common.star.add"),
-    t("tagging.follow.lastFive"),
-  ];
-  const buttons: (Omit<WordButtonProps, "width"> & { ems: number })[] = [
-    {
-      ems: claim(substitution),
-      label: substitution,
-      onTouch: startSubstitution,
-      testID: "quick-substitution",
-    },
-    { ems: claim(booking), label: booking, onTouch: startBooking, testID: "quick-booking" },
-    {
-      ems: claim(note),
-      label: drafting ? t("tagging.draft") : note,
-      filled: drafting,
-      onTouch: startNote,
-      testID: "quick-note",
-    },
-    {
-      ems: claim(star, 1),
-      label: star,
-      icon: "star-outline",
-      onTouch: starMoment,
-      testID: "quick-star",
-    },
+  const note = button(t("tagging.note"), startNote, "quick-note");
+  const buttons: Button[] = [
+    button(t("tagging.substitution"), () => start("substitution"), "quick-substitution"),
+    button(t("tagging.booking"), () => start("booking"), "quick-booking"),
+    drafting ? { ...note, label: t("tagging.draft"), filled: true } : note,
+    { ...button(t("common.star.add"), starMoment, "quick-star", 1), icon: "star-outline" },
   ];
   if (lists) {
-    buttons.push({
-      ems: claim(lastFive, 1.5),
-      label: listing ? t("tagging.follow.shirts") : lastFive,
-      spoken: t(listing ? "tagging.follow.showShirts" : "tagging.follow.showList"),
-      filled: listing,
-      onTouch: listing ? closeSheet : showLastFive,
-      testID: listing ? "follow-shirts" : "follow-list",
-    });
+    const list = button(t("tagging.follow.lastFive"), showLastFive, "follow-list", 1.5);
+    const shirts = button(t("tagging.follow.shirts"), closeSheet, "follow-shirts");
+    const spoken = t(listing ? "tagging.follow.showShirts" : "tagging.follow.showList");
+    buttons.push({ ...(listing ? shirts : list), ems: list.ems, spoken, filled: listing });
   }
   const spare = width - 2 * GUTTER - buttons.length * TOUCH;
   const perEm = spare / buttons.reduce((sum, { ems }) => sum + ems, 0);
@@ -85,8 +59,8 @@ export const QuickButtons = memo(function QuickButtons(props: Props): ReactEleme
   const waits = lists && tone === "light";
   return (
     <View style={styles.row}>
-      {buttons.map(({ ems, ...button }, at) => (
-        <WordButton key={at} width={TOUCH + ems * perEm} tone={tone} waits={waits} {...button} />
+      {buttons.map(({ ems, ...each }, at) => (
+        <WordButton key={at} width={TOUCH + ems * perEm} tone={tone} waits={waits} {...each} />
       ))}
     </View>
   );

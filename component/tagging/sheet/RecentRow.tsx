@@ -18,7 +18,8 @@ export const STAR = TOUCH;
 export const UNDO = 56;
 export const GUTTER = 4;
 
-export type Part = "row" | "star" | "undo";
+export const PARTS = ["row", "star", "undo"] as const;
+export type Part = (typeof PARTS)[number];
 
 const STAR_ICON = <Icon name="star-outline" color={colors.muted} />;
 const STARRED_ICON = <Icon name="star" color={colors.blue} />;

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
-import { TouchDown } from "@/component/touch/TouchDown";
+import { Text, View } from "react-native";
 import { kitsOf } from "@/component/ui/kits";
 import { creditName, entryTitle } from "@/i18n/describe";
 import { selectFormat } from "@/rules/core/currentMatch";
@@ -11,8 +10,7 @@ import { selectGoals } from "@/rules/match/score";
 import { selectSquads, type Squads } from "@/rules/match/squads";
 import { useTables } from "@/state/core/tables";
 import { addGoal } from "@/state/tagging/goals";
-import { textOn } from "@/theme/contrast";
-import { colors } from "@/theme/tokens";
+import { LargeButton } from "./LargeButton";
 
 /** A side's button, over the goals that it has, so that none is added twice. */
 function SideGoals({ squads, side }: { squads: Squads; side: Side }): ReactElement {
@@ -31,22 +29,7 @@ function SideGoals({ squads, side }: { squads: Squads; side: Side }): ReactEleme
   }
   return (
     <View className="flex-1 gap-1">
-      <TouchDown
-        waits
-        label={label}
-        onTouch={() => addGoal(team)}
-        style={[styles.button, { backgroundColor: kit }]}
-        testID={`goal-${side}`}
-      >
-        <Text
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.1}
-          className="text-center text-card font-bold"
-          style={{ color: textOn(kit) }}
-        >
-          {label}
-        </Text>
-      </TouchDown>
+      <LargeButton label={label} fill={kit} onTouch={() => addGoal(team)} testID={`goal-${side}`} />
       {goals.map(({ event }) => (
         <Text key={event.id} className="text-caption text-ink" testID={`goals-${side}`}>
           {describe(event)}
@@ -68,14 +51,3 @@ export function ScoreMenu(): ReactElement | null {
     )
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    height: 104,
-    justifyContent: "center",
-    padding: 8,
-    borderRadius: 16,
-    borderWidth: 1,
-    borderColor: colors.ink,
-  },
-});
