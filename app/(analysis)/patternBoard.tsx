@@ -5,13 +5,13 @@ import { useWindowDimensions, View } from "react-native";
 import { FormText } from "@/component/form/FormText";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useDraft } from "@/component/form/useDraft";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { Board } from "@/component/patterns/Board";
 import { BoardTools } from "@/component/patterns/BoardTools";
 import { LabelField } from "@/component/patterns/LabelField";
-import { useTitleForm } from "@/component/patterns/useTitleForm";
 import { ScrollView } from "@/component/ui/ScrollView";
-import { selectSketch } from "@/rules/patterns/patterns";
+import { selectSketch, titleForm } from "@/rules/patterns/patterns";
 import { useTables } from "@/state/core/tables";
 import { closeLabel, resetBoard } from "@/state/patterns/board";
 import { discardChanges, saveBoard, typeTitle } from "@/state/patterns/patterns";
@@ -24,7 +24,7 @@ export function PatternBoardScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const stored = useTables((tables) => selectSketch(tables, id).title);
-  const form = useTitleForm(stored);
+  const form = useZodForm(titleForm, { title: stored });
   const { save } = useDraft(form, {
     keep: ({ title }) => typeTitle(id, title),
     store: ({ title }) => saveBoard(id, title),

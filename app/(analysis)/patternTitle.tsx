@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { FormText } from "@/component/form/FormText";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
-import { useTitleForm } from "@/component/patterns/useTitleForm";
 import { findRow } from "@/rules/core/change";
+import { titleForm } from "@/rules/patterns/patterns";
 import { useTables } from "@/state/core/tables";
 import { saveTitle } from "@/state/patterns/patterns";
 
@@ -15,7 +16,8 @@ type Props = StaticScreenProps<{ patternId: string }>;
 export function PatternTitleScreen({ route }: Props): ReactElement {
   const { patternId } = route.params;
   const { t } = useTranslation();
-  const form = useTitleForm(useTables(({ patterns }) => findRow(patterns, patternId)?.title ?? ""));
+  const stored = useTables(({ patterns }) => findRow(patterns, patternId)?.title ?? "");
+  const form = useZodForm(titleForm, { title: stored });
   const { save } = useSave(form, ({ title }) => saveTitle(patternId, title));
   return (
     <PushedScreen title={t("patterns.rename")} action={<SaveButton onPress={save} />}>

@@ -8,6 +8,7 @@ import { PatternCard } from "@/component/patterns/PatternCard";
 import { Button } from "@/component/ui/Button";
 import { EmptyState } from "@/component/ui/EmptyState";
 import { IconButton } from "@/component/ui/IconButton";
+import { ItemButton } from "@/component/ui/ItemButton";
 import { List } from "@/component/ui/List";
 import { SwipeToDelete } from "@/component/ui/SwipeToDelete";
 import { formatDay } from "@/i18n/dates";
@@ -29,8 +30,11 @@ function SavedPattern({ pattern }: { pattern: Pattern }): ReactElement {
   const { id: patternId, title, updatedAt } = pattern;
   const unsaved = useTables((tables) => hasChanges(tables, patternId));
   const day = formatDay(lightFormat(updatedAt, "yyyy-MM-dd"), i18n.language);
+  const rename = (): void => navigation.navigate("PatternTitle", { patternId });
+  const copy = (): void => duplicatePattern(pattern);
+  const remove = (): void => deletePattern(pattern);
   return (
-    <SwipeToDelete id={patternId} onDelete={() => deletePattern(pattern)}>
+    <SwipeToDelete id={patternId} onDelete={remove}>
       <PatternCard
         title={title}
         detail={unsaved ? t("patterns.unsavedChanges") : day}
@@ -38,27 +42,9 @@ function SavedPattern({ pattern }: { pattern: Pattern }): ReactElement {
         onPress={() => navigation.navigate("PatternBoard", { patternId })}
         testID="pattern-row"
       >
-        <IconButton
-          icon="create-outline"
-          color={colors.blue}
-          label={t("patterns.renameNamed", { title })}
-          onPress={() => navigation.navigate("PatternTitle", { patternId })}
-          testID="rename-pattern"
-        />
-        <IconButton
-          icon="copy-outline"
-          color={colors.blue}
-          label={t("patterns.duplicateNamed", { title })}
-          onPress={() => duplicatePattern(pattern)}
-          testID="duplicate-pattern"
-        />
-        <IconButton
-          icon="trash-outline"
-          color={colors.danger}
-          label={t("patterns.deleteNamed", { title })}
-          onPress={() => deletePattern(pattern)}
-          testID="delete-pattern"
-        />
+        <ItemButton does="rename" name={title} onPress={rename} testID="rename-pattern" />
+        <ItemButton does="duplicate" name={title} onPress={copy} testID="duplicate-pattern" />
+        <ItemButton does="delete" name={title} onPress={remove} testID="delete-pattern" />
       </PatternCard>
     </SwipeToDelete>
   );

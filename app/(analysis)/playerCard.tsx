@@ -17,16 +17,10 @@ import { PlayerGoals } from "@/component/statistics/report/PlayerGoals";
 import { PlayerReport } from "@/component/statistics/report/PlayerReport";
 import { usePlayTables, useReview } from "@/component/statistics/review";
 import { Section } from "@/component/ui/Section";
-import { selectMatch } from "@/rules/core/currentMatch";
-import { lastEntryId } from "@/rules/core/entries";
-import type { Tables } from "@/rules/core/model";
+import { hasBegun } from "@/rules/match/lineupEdits";
 import { findMember, selectSquads, type Member, type Squads } from "@/rules/match/squads";
 import type { SpanChoice } from "@/rules/statistics/spans";
 import { useTables } from "@/state/core/tables";
-
-function hasBegun(tables: Tables): boolean {
-  return selectMatch(tables)?.status !== "setup" || lastEntryId(tables) > 0;
-}
 
 type Props = { squads: Squads; member: Member; span: SpanChoice };
 

@@ -1,12 +1,12 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { ActionTraits, CategoryField } from "@/component/library/ActionTraits";
 import { AdjectiveList } from "@/component/library/AdjectiveList";
@@ -37,12 +37,10 @@ export function ActionEditorScreen({ route }: Props): ReactElement {
   const firstCategoryId = useTables(
     (tables) => selectActionsByCategory(tables)[0]?.category.id ?? "",
   );
-  const form = useForm({
-    resolver: zodResolver(actionForm),
-    defaultValues: action
-      ? actionDraftOf(action, shownNames)
-      : blankDraft(categoryId ?? firstCategoryId),
-  });
+  const form = useZodForm(
+    actionForm,
+    action ? actionDraftOf(action, shownNames) : blankDraft(categoryId ?? firstCategoryId),
+  );
   const { save, leave } = useSave(form, (draft) => saveAction(id, draft));
   const hidden = useController({ control: form.control, name: "hidden" }).field;
 

@@ -1,11 +1,11 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useController, useForm, useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ColorField } from "@/component/form/ColorField";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { CategoryBar } from "@/component/library/CategoryBar";
 import { NameField } from "@/component/library/NameField";
@@ -24,10 +24,7 @@ export function CategoryEditorScreen({
   const { categoryId } = route.params;
   const category = required(useTables((tables) => findRow(tables.categories, categoryId)));
   const savedName = nameOf.category(t, category);
-  const form = useForm({
-    resolver: zodResolver(categoryForm),
-    defaultValues: { name: savedName, color: category.color },
-  });
+  const form = useZodForm(categoryForm, { name: savedName, color: category.color });
   const { control } = form;
   const name = useWatch({ control, name: "name" });
   const color = useController({ control, name: "color" }).field;

@@ -1,10 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { FormationFields } from "@/component/match/lineup/FormationFields";
@@ -16,10 +16,7 @@ import { keepFormations } from "@/state/match/matchSetup";
 
 function FormationsForm({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(formationsForm),
-    defaultValues: suggestFormations(squads),
-  });
+  const form = useZodForm(formationsForm, suggestFormations(squads));
   const { control } = form;
   const { save } = useSave(form, keepFormations);
   const ticks = useWatch({ control, name: ["home.keep", "away.keep"] });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { choicesOf } from "@/component/form/ChoiceField";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { ShapeField } from "@/component/match/lineup/ShapeField";
@@ -20,11 +21,7 @@ export function LineupPitchScreen(): ReactElement {
       {squads ? (
         <View className="-mt-2 w-full max-w-lg gap-3 self-center">
           <ViewTabs
-            tabs={SIDES.map((value) => ({
-              value,
-              label: squads[value].team.name,
-              testID: `pitch-team-${value}`,
-            }))}
+            tabs={choicesOf("pitch-team", SIDES, (side) => squads[side].team.name)}
             chosen={shown}
             onChoose={setShown}
             even

@@ -1,11 +1,11 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { SheetFields } from "@/component/teams/SheetFields";
 import { Section } from "@/component/ui/Section";
@@ -19,7 +19,7 @@ export function LineupSheetScreen({ route }: StaticScreenProps<{ teamId: string 
   const [teamId, setTeamId] = useState(route.params.teamId);
   const team = useTables((tables) => findRow(tables.teams, teamId));
   const target = { teamId, teamName: team?.name ?? "", into: "lineup" } as const;
-  const form = useForm({ resolver: zodResolver(sheetForm), defaultValues: NO_SHEET });
+  const form = useZodForm(sheetForm, NO_SHEET);
   const { save } = useSave(form, (pasted) => saveLineupSheet(target, pasted));
 
   function changeTeam(otherId: string): void {

@@ -1,10 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { FixedTeams } from "@/component/match/setup/FixedTeams";
 import { FixtureDetails } from "@/component/match/setup/FixtureDetails";
@@ -20,10 +19,7 @@ export function MatchSetupScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { editing = false, picked } = route.params;
-  const form = useForm({
-    resolver: zodResolver(fixtureForm),
-    defaultValues: typedFixture(initialFixture(editing)),
-  });
+  const form = useZodForm(fixtureForm, typedFixture(initialFixture(editing)));
   const { control, getValues, setValue, trigger } = form;
   const { save } = useSave(form, editing ? saveMatchDetails : saveNewMatch, {
     next: editing ? undefined : () => navigation.dispatch(StackActions.replace("Lineup")),

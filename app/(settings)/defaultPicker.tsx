@@ -5,9 +5,8 @@ import { Text, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { NoMatch } from "@/component/frame/NoMatch";
 import { PushedScreen } from "@/component/frame/PushedScreen";
+import { SquadGroups } from "@/component/match/SquadGroups";
 import { Pill } from "@/component/ui/Pill";
-import { Section } from "@/component/ui/Section";
-import { ShirtList } from "@/component/ui/ShirtList";
 import { SIDES } from "@/rules/core/model";
 import type { Credit } from "@/rules/core/settings";
 import { hasLeft, lineupAt } from "@/rules/match/lineup";
@@ -20,9 +19,11 @@ function Choices({ squads }: { squads: Squads }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lineup = useTables((tables) => lineupAt(tables));
-  const { boundPlayerId: defaultPlayerId, boundTeamId: defaultTeamId } = useTables(
-    useShallow(selectDefault),
-  );
+  const { boundPlayerId, boundTeamId } = useTables(useShallow(selectDefault));
+  const groups = [squads.home, squads.away].map(({ team, members }) => ({
+    title: team.name,
+    members: members.filter(({ id }) => id === boundPlayerId || !hasLeft(lineup, id)),
+  }));
   const choose = (credit: Credit | null): void => {
     if (!navigation.isFocused()) return;
     setDefault(credit);
@@ -34,7 +35,7 @@ function Choices({ squads }: { squads: Squads }): ReactElement {
       <View className="flex-row flex-wrap gap-2">
         <Pill
           label={t("settings.noDefault")}
-          selected={(defaultPlayerId ?? defaultTeamId) === null}
+          selected={(boundPlayerId ?? boundTeamId) === null}
           onPress={() => choose(null)}
           testID="default-none"
         />
@@ -42,26 +43,18 @@ function Choices({ squads }: { squads: Squads }): ReactElement {
           <Pill
             key={side}
             label={squads[side].team.name}
-            selected={squads[side].team.id === defaultTeamId}
+            selected={squads[side].team.id === boundTeamId}
             onPress={() => choose({ teamId: squads[side].team.id, playerId: null })}
             testID={`default-${side}`}
           />
         ))}
       </View>
-      {SIDES.map((side) => squads[side])
-        .filter(({ members }) => members.length > 0)
-        .map(({ team, members }) => (
-          <Section key={team.id} title={team.name}>
-            <View role="radiogroup" aria-label={team.name} className="-mx-1">
-              <ShirtList
-                squads={squads}
-                members={members.filter(({ id }) => id === defaultPlayerId || !hasLeft(lineup, id))}
-                chosenId={defaultPlayerId}
-                onPick={({ id, teamId }) => choose({ teamId, playerId: id })}
-              />
-            </View>
-          </Section>
-        ))}
+      <SquadGroups
+        squads={squads}
+        groups={groups}
+        chosenId={boundPlayerId}
+        onPick={({ id, teamId }) => choose({ teamId, playerId: id })}
+      />
     </>
   );
 }

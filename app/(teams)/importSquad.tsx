@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import { ChoiceField } from "@/component/form/ChoiceField";
+import { ChoiceField, choicesOf } from "@/component/form/ChoiceField";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { ClubRow } from "@/component/teams/ClubRow";
 import { EmptyState } from "@/component/ui/EmptyState";
@@ -11,24 +11,21 @@ import { readLeague } from "@/state/teams/teams";
 
 function Clubs({ league: { season, divisions } }: { league: League }): ReactElement {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState(0);
+  const names = divisions.map(({ name }) => name);
+  const [chosen, setChosen] = useState(names[0]);
   return (
     <>
       <View className="px-4 pb-3 pt-2">
         <ChoiceField
           label={t("teams.division", { season })}
-          choices={divisions.map(({ name }, at) => ({
-            value: at,
-            label: name,
-            testID: `division-${name}`,
-          }))}
+          choices={choicesOf("division", names)}
           value={chosen}
           onChange={setChosen}
         />
       </View>
       <List
         key={chosen}
-        data={divisions[chosen]?.teams}
+        data={divisions.find(({ name }) => name === chosen)?.teams}
         keyExtractor={(club) => club.name}
         renderItem={({ item }) => <ClubRow club={item} />}
         ListFooterComponent={

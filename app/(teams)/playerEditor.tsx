@@ -1,11 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { PlayerDetails } from "@/component/teams/PlayerDetails";
 import { Button } from "@/component/ui/Button";
@@ -23,10 +22,7 @@ export function PlayerEditorScreen({ route }: Props): ReactElement {
   const { teamId, playerId } = route.params;
   const [id, setId] = useState(() => playerId ?? randomId());
   const [added, setAdded] = useState<Player>();
-  const form = useForm({
-    resolver: zodResolver(playerForm),
-    defaultValues: startingValues(useTables.getState(), teamId, playerId),
-  });
+  const form = useZodForm(playerForm, startingValues(useTables.getState(), teamId, playerId));
   const { save, saveAndStay, leave } = useSave(form, (fields) =>
     savePlayer({ ...fields, id, teamId }),
   );

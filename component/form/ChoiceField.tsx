@@ -5,6 +5,15 @@ import { Field } from "./Field";
 
 export type Choice<T> = { value: T; label: string; testID?: string };
 
+/** A choice for each value, with the test id `name-value`. */
+export function choicesOf<T>(
+  name: string,
+  values: readonly T[],
+  labelOf: (value: T) => string = String,
+): Required<Choice<T>>[] {
+  return values.map((value) => ({ value, label: labelOf(value), testID: `${name}-${value}` }));
+}
+
 type Props<T> = {
   label: string;
   choices: readonly Choice<T>[];

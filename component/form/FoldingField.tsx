@@ -9,11 +9,11 @@ type Props = {
   label: string;
   /** What is chosen; `placeholder` shows while nothing is. */
   value: string | undefined;
-  placeholder: string;
+  placeholder?: string;
   /** Spoken in place of `value`, where `leading` says something too. */
   spoken?: string;
   leading?: ReactNode;
-  startsOpen: boolean;
+  startsOpen?: boolean;
   error?: string;
   testID: string;
   /** The choices, which call `close` once one is picked. */
@@ -23,7 +23,7 @@ type Props = {
 /** One of many: a field that shows the choice, and unfolds the others beneath it. */
 export function FoldingField(props: Props): ReactElement {
   const { label, value, placeholder, spoken, leading, startsOpen, error, testID, children } = props;
-  const [open, setOpen] = useState(startsOpen);
+  const [open, setOpen] = useState(startsOpen ?? false);
   return (
     <View className="gap-3">
       <Field label={label} error={error}>

@@ -4,7 +4,7 @@ import { Text, View } from "react-native";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf } from "@/i18n/names";
 import type { ActionType } from "@/rules/core/model";
-import { bySortIndex } from "@/rules/core/ordering";
+import { selectActionsByCategory } from "@/rules/library/libraryEdits";
 import { useTables } from "@/state/core/tables";
 import { categoryInk } from "./categoryInk";
 
@@ -31,18 +31,15 @@ type Props = {
 /** Actions to choose from, by category. */
 export function ActionChoices({ offers, chosenId, onPick }: Props): ReactElement {
   const { t } = useTranslation();
-  const categories = useTables((tables) => tables.categories);
-  const offered = useTables((tables) => tables.actionTypes)
-    .filter(offers)
-    .sort(bySortIndex);
+  const groups = useTables(selectActionsByCategory);
   return (
     <>
-      {categories.map((category) => {
-        const actions = offered.filter(({ categoryId }) => categoryId === category.id);
-        if (actions.length === 0) return null;
+      {groups.map(({ category, actions }) => {
+        const offered = actions.filter(offers);
+        if (offered.length === 0) return null;
         return (
           <PillGroup key={category.id} title={nameOf.category(t, category)}>
-            {actions.map((action) => (
+            {offered.map((action) => (
               <Pill
                 key={action.id}
                 label={nameOf.action(t, action)}

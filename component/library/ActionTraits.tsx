@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { CheckRow } from "@/component/form/CheckRow";
-import { ChoiceField } from "@/component/form/ChoiceField";
+import { ChoiceField, choicesOf } from "@/component/form/ChoiceField";
 import { nameOf } from "@/i18n/names";
 import { selectActionsByCategory, type ActionDraft } from "@/rules/library/libraryEdits";
 import { useTables } from "@/state/core/tables";
@@ -42,13 +42,9 @@ export function ActionTraits({ control }: Props): ReactElement {
       <KindField value={kind.value} onChange={kind.onChange} />
       <ChoiceField
         label={t("library.everyTag")}
-        choices={GOALS.map((mark) => ({
-          value: mark === "never" ? null : mark,
-          label: t(`library.goal.${mark}`),
-          testID: `goal-${mark}`,
-        }))}
-        value={goal.value}
-        onChange={goal.onChange}
+        choices={choicesOf("goal", GOALS, (mark) => t(`library.goal.${mark}`))}
+        value={goal.value ?? "never"}
+        onChange={(mark) => goal.onChange(mark === "never" ? null : mark)}
       />
       <CheckRow
         label={t("library.asksLocation")}

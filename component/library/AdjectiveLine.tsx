@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { IconButton } from "@/component/ui/IconButton";
+import { ItemButton } from "@/component/ui/ItemButton";
 import { OUTCOME_LOOK } from "@/component/ui/OutcomeMark";
 import { Pill } from "@/component/ui/Pill";
 import { nameOf, outcomeName } from "@/i18n/names";
@@ -11,7 +11,6 @@ import type { Shift } from "@/rules/core/ordering";
 import { OUTCOMES } from "@/rules/core/rows/library";
 import { sameName } from "@/rules/core/text";
 import type { ActionDraft } from "@/rules/library/libraryEdits";
-import { colors } from "@/theme/tokens";
 import { NameField } from "./NameField";
 import { OrderButtons } from "./OrderButtons";
 
@@ -78,10 +77,9 @@ export function AdjectiveLine(props: Props): ReactElement {
           ))}
         </View>
         <OrderButtons name={name} {...order} />
-        <IconButton
-          icon="trash-outline"
-          color={colors.danger}
-          label={t("library.removeNamed", { name })}
+        <ItemButton
+          does="remove"
+          name={name}
           onPress={onRemove}
           testID={`remove-adjective-${at + 1}`}
         />

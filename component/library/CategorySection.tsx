@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { View } from "react-native";
+import { EmptyNote } from "@/component/ui/EmptyNote";
 import { IconButton } from "@/component/ui/IconButton";
+import { ItemButton } from "@/component/ui/ItemButton";
 import { ListCard } from "@/component/ui/ListCard";
 import { nameOf } from "@/i18n/names";
 import type { ActionType } from "@/rules/core/model";
@@ -12,7 +14,6 @@ import type { CategoryActions } from "@/rules/library/libraryEdits";
 import { isBuiltIn } from "@/rules/library/presets";
 import { reorderAction, toggleHidden } from "@/state/library/library";
 import { textOn } from "@/theme/contrast";
-import { colors } from "@/theme/tokens";
 import { CategoryBar } from "./CategoryBar";
 import { OrderButtons } from "./OrderButtons";
 
@@ -38,10 +39,9 @@ const ActionCard = memo(function ActionCard({ action, ...order }: CardProps): Re
       testID={`action-${name}`}
     >
       {!isBuiltIn(action.id) && (
-        <IconButton
-          icon={action.hidden ? "eye-off" : "eye-outline"}
-          color={action.hidden ? colors.danger : colors.blue}
-          label={t(action.hidden ? "library.showNamed" : "library.hideNamed", { name })}
+        <ItemButton
+          does={action.hidden ? "show" : "hide"}
+          name={name}
           onPress={() => toggleHidden(action)}
           testID={`hide-${name}`}
         />
@@ -75,9 +75,7 @@ export function CategorySection({ category, actions }: CategoryActions): ReactEl
           testID={`add-action-${category.index}`}
         />
       </CategoryBar>
-      {actions.length === 0 && (
-        <Text className="p-3 text-body text-muted">{t("library.noActions")}</Text>
-      )}
+      {actions.length === 0 && <EmptyNote text={t("library.noActions")} />}
       {actions.map((action, at) => (
         <ActionCard key={action.id} action={action} at={at} count={actions.length} />
       ))}

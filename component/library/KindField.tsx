@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import { ChoiceField } from "@/component/form/ChoiceField";
+import { ChoiceField, type Choice } from "@/component/form/ChoiceField";
 import type { ActionKind } from "@/rules/core/model";
 import { ACTION_KINDS } from "@/rules/core/rows/library";
 import { isPass, isShot } from "@/rules/library/kinds";
@@ -20,7 +20,8 @@ export function KindField(props: { value: Kind; onChange: (kind: Kind) => void }
   const { value, onChange } = props;
   const { t } = useTranslation();
   const family = familyOf(value);
-  const choice = (kind: Kind) => ({
+  const narrower = ACTION_KINDS.filter((kind) => kind !== family && familyOf(kind) === family);
+  const choice = (kind: Kind): Choice<Kind> => ({
     value: kind,
     label: t(`library.kind.${kind ?? "none"}`),
     testID: `is-${kind ?? "none"}`,
@@ -38,9 +39,7 @@ export function KindField(props: { value: Kind; onChange: (kind: Kind) => void }
           label={t("library.narrower.label")}
           choices={[
             { value: family, label: t(`library.narrower.${family}`), testID: "is-plain" },
-            ...ACTION_KINDS.filter((kind) => kind !== family && familyOf(kind) === family).map(
-              choice,
-            ),
+            ...narrower.map(choice),
           ]}
           value={value}
           onChange={onChange}

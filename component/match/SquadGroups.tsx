@@ -14,21 +14,19 @@ type Props = {
 
 /** Players to choose from, under headings. A group with nobody in it is left out. */
 export function SquadGroups({ groups, ...list }: Props): ReactElement {
+  const filled = groups.filter(({ members }) => members.length > 0);
   return (
     <>
-      {groups.map(
-        ({ title, members }, at) =>
-          members.length > 0 && (
-            <View key={at} className="gap-1">
-              <Text role="heading" className="text-caption font-semibold text-muted">
-                {title}
-              </Text>
-              <View role="radiogroup" aria-label={title} className="-mx-1">
-                <ShirtList members={members} {...list} />
-              </View>
-            </View>
-          ),
-      )}
+      {filled.map(({ title, members }, at) => (
+        <View key={at} className="gap-1">
+          <Text role="heading" className="text-caption font-semibold text-muted">
+            {title}
+          </Text>
+          <View role="radiogroup" aria-label={title} className="-mx-1">
+            <ShirtList members={members} {...list} />
+          </View>
+        </View>
+      ))}
     </>
   );
 }

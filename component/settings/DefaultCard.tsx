@@ -18,16 +18,13 @@ export function DefaultCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const squads = useTables(selectSquads);
-  const { boundPlayerId: defaultPlayerId, boundTeamId: defaultTeamId } = useTables(
-    useShallow(selectDefault),
-  );
-  const hasGone = useTables(
-    (tables) => defaultPlayerId !== null && hasLeft(lineupAt(tables), defaultPlayerId),
-  );
+  const { boundPlayerId, boundTeamId } = useTables(useShallow(selectDefault));
+  const lineup = useTables((tables) => lineupAt(tables));
   if (!squads) return <Text className="text-body text-muted">{t("settings.needsMatch")}</Text>;
 
-  const member = findMember(squads, defaultPlayerId);
-  const side = member?.side ?? sideOfTeam(squads, defaultTeamId);
+  const member = findMember(squads, boundPlayerId);
+  const side = member?.side ?? sideOfTeam(squads, boundTeamId);
+  const hasGone = member && hasLeft(lineup, member.id);
   const team = side && squads[side].team;
   return (
     <ListCard

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
-import { IconButton } from "@/component/ui/IconButton";
+import { ItemButton } from "@/component/ui/ItemButton";
 import { ListCard } from "@/component/ui/ListCard";
 import { Pill } from "@/component/ui/Pill";
 import { findCopy, type BundledTeam } from "@/rules/teams/bundled";
@@ -40,12 +40,7 @@ export const ClubRow = memo(function ClubRow({ club }: { club: BundledTeam }): R
             <Icon name="checkmark-circle" size={30} color={colors.green} />
           </View>
         ) : (
-          <IconButton
-            icon="download-outline"
-            color={colors.blue}
-            label={t("teams.importNamed", { name: club.name })}
-            onPress={() => importClub(club)}
-          />
+          <ItemButton does="download" name={club.name} onPress={() => importClub(club)} />
         )}
       </ListCard>
     </View>

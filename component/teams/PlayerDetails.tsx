@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Controller, useWatch, type Control } from "react-hook-form";
+import { useController, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ChoiceField } from "@/component/form/ChoiceField";
+import { ChoiceField, choicesOf } from "@/component/form/ChoiceField";
 import { FormText } from "@/component/form/FormText";
 import { POSITIONS } from "@/rules/core/model";
 import { tidy } from "@/rules/core/text";
@@ -14,11 +14,7 @@ type Props = { control: Control<TypedPlayer, unknown, PlayerFields>; onNext?: ()
 export function PlayerDetails({ control, onNext }: Props): ReactElement {
   const { t } = useTranslation();
   const [name, number] = useWatch({ control, name: ["name", "number"] });
-  const positions = POSITIONS.map((value) => ({
-    value,
-    label: t(`common.position.${value}`),
-    testID: `position-${value}`,
-  }));
+  const position = useController({ control, name: "position" }).field;
   return (
     <>
       <FormText
@@ -48,17 +44,11 @@ export function PlayerDetails({ control, onNext }: Props): ReactElement {
         autoCorrect={false}
         testID="player-shirt-name"
       />
-      <Controller
-        control={control}
-        name="position"
-        render={({ field }) => (
-          <ChoiceField
-            label={t("teams.position")}
-            choices={positions}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <ChoiceField
+        label={t("teams.position")}
+        choices={choicesOf("position", POSITIONS, (value) => t(`common.position.${value}`))}
+        value={position.value}
+        onChange={position.onChange}
       />
       <FormText
         control={control}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Controller, type Control } from "react-hook-form";
+import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ColorField } from "@/component/form/ColorField";
 import { FormText } from "@/component/form/FormText";
@@ -9,6 +9,7 @@ type Props = { control: Control<EditedTeam>; isNew: boolean };
 
 export function TeamDetails({ control, isNew }: Props): ReactElement {
   const { t } = useTranslation();
+  const color = useController({ control, name: "color" }).field;
   return (
     <>
       <FormText
@@ -29,13 +30,7 @@ export function TeamDetails({ control, isNew }: Props): ReactElement {
         selectTextOnFocus
         testID="team-code"
       />
-      <Controller
-        control={control}
-        name="color"
-        render={({ field }) => (
-          <ColorField label={t("teams.color")} value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <ColorField label={t("teams.color")} value={color.value} onChange={color.onChange} />
     </>
   );
 }

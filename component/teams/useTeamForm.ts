@@ -1,6 +1,6 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useRef, useState } from "react";
-import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useZodForm } from "@/component/form/useZodForm";
 import { unusedKit } from "@/component/ui/kits";
 import { randomId } from "@/device/ids";
 import { findRow } from "@/rules/core/change";
@@ -18,7 +18,7 @@ function startingValues(teamId: string): EditedTeam {
 export function useTeamForm(existingId?: string): [string, UseFormReturn<EditedTeam>] {
   const [teamId] = useState(() => existingId ?? randomId());
   const [defaultValues] = useState(() => startingValues(teamId));
-  const form = useForm({ resolver: zodResolver(teamEditorForm), defaultValues });
+  const form = useZodForm(teamEditorForm, defaultValues);
   const { control, getValues, getFieldState, setValue } = form;
 
   // A new team's code follows its name, until the analyst types one.
@@ -27,10 +27,8 @@ export function useTeamForm(existingId?: string): [string, UseFormReturn<EditedT
   useEffect(() => {
     if (existingId || getValues("code") !== suggested.current) return;
     const others = useTables.getState().teams.filter(({ id }) => id !== teamId);
-    suggested.current = suggestCode(
-      name,
-      others.map(({ code }) => code),
-    );
+    const taken = others.map(({ code }) => code);
+    suggested.current = suggestCode(name, taken);
     setValue("code", suggested.current, { shouldValidate: getFieldState("code").invalid });
   }, [name, existingId, teamId, getValues, getFieldState, setValue]);
 

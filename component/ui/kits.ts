@@ -1,5 +1,6 @@
 import { colord, extend } from "colord";
 import lab from "colord/plugins/lab";
+import { greatest, min } from "d3-array";
 import type { Owner } from "@/rules/match/owner";
 import type { Squads } from "@/rules/match/squads";
 import { textOn } from "@/theme/contrast";
@@ -25,9 +26,7 @@ export function kitsOf({ home, away }: Squads): Kits {
 /** For a new team: of the swatches that show on grass, the least like any of these teams' colours. */
 export function unusedKit(teams: readonly { color: string }[]): string {
   const used = [...new Set(teams.map(({ color }) => color))];
-  const [best] = Object.values(swatches)
-    .filter((color) => colord(color).delta(colors.grass) >= CLASH)
-    .map((color) => ({ color, apart: Math.min(1, ...used.map((it) => colord(color).delta(it))) }))
-    .sort((a, b) => b.apart - a.apart);
-  return best?.color ?? swatches.red;
+  const visible = Object.values(swatches).filter((it) => colord(it).delta(colors.grass) >= CLASH);
+  const apart = (color: string): number => min(used, (it) => colord(color).delta(it)) ?? 1;
+  return greatest(visible, apart) ?? swatches.red;
 }

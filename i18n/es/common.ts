@@ -23,6 +23,17 @@ export const common = {
   leavePartMessage: "Lo marcado como erróneo no se ha guardado. El resto sí.",
   leave: "Salir",
   keepEditing: "Seguir editando",
+  item: {
+    duplicate: "Duplicar {{name}}",
+    delete: "Eliminar {{name}}",
+    up: "Subir {{name}}",
+    down: "Bajar {{name}}",
+    hide: "Ocultar {{name}}",
+    show: "Mostrar {{name}}",
+    remove: "Quitar {{name}}",
+    rename: "Renombrar {{name}}",
+    download: "Importar {{name}}",
+  },
   star: {
     filter: "Destacados",
     add: "Destacar",

@@ -16,10 +16,8 @@ export const teams = {
   playerCount_one: "{{count}} jugador",
   playerCount_other: "{{count}} jugadores",
   inMatch: "En el partido",
-  deleteNamed: "Eliminar {{name}}",
   deleted: "Has eliminado {{name}}",
   division: "División, {{season}}",
-  importNamed: "Importar {{name}}",
   imported: "En tus equipos",
   noSquads: "No hay plantillas que importar",
   squadsUnreadable:

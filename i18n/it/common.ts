@@ -23,6 +23,17 @@ export const common = {
   leavePartMessage: "Ciò che è segnato come errato non è stato salvato. Il resto sì.",
   leave: "Esci",
   keepEditing: "Continua",
+  item: {
+    duplicate: "Duplica {{name}}",
+    delete: "Elimina {{name}}",
+    up: "Sposta su {{name}}",
+    down: "Sposta giù {{name}}",
+    hide: "Nascondi {{name}}",
+    show: "Mostra {{name}}",
+    remove: "Rimuovi {{name}}",
+    rename: "Rinomina {{name}}",
+    download: "Importa {{name}}",
+  },
   star: {
     filter: "Con stella",
     add: "Stella",

@@ -16,10 +16,8 @@ export const teams = {
   playerCount_one: "{{count}} giocatore",
   playerCount_other: "{{count}} giocatori",
   inMatch: "In partita",
-  deleteNamed: "Elimina {{name}}",
   deleted: "Hai eliminato {{name}}",
   division: "Campionato, {{season}}",
-  importNamed: "Importa {{name}}",
   imported: "Tra le tue squadre",
   noSquads: "Nessuna rosa da importare",
   squadsUnreadable:

@@ -20,6 +20,9 @@ export const CellFace = memo(function CellFace(props: Props): ReactElement {
   const ink = textOn(color);
   const kit = dead ? colors.night : (teamColor ?? color);
 
+  const sign = outcome && (
+    <OutcomeMark outcome={outcome} size={action.size * MARK_EMS} color={ink} />
+  );
   const draw = (
     { text, size, lines }: TextBlock,
     style?: StyleProp<TextStyle>,
@@ -40,11 +43,7 @@ export const CellFace = memo(function CellFace(props: Props): ReactElement {
   );
   return (
     <>
-      {draw(
-        action,
-        undefined,
-        outcome && <OutcomeMark outcome={outcome} size={action.size * MARK_EMS} color={ink} />,
-      )}
+      {draw(action, undefined, sign)}
       {variant && draw(variant, outcome && [styles.strip, styles[outcome]])}
       {binding &&
         draw(binding, [

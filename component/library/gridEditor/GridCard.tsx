@@ -5,7 +5,7 @@ import { Text, View } from "react-native";
 import { OrderButtons } from "@/component/library/OrderButtons";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
-import { IconButton } from "@/component/ui/IconButton";
+import { ItemButton } from "@/component/ui/ItemButton";
 import { nameOf } from "@/i18n/names";
 import type { Grid } from "@/rules/core/model";
 import { deleteGrid, duplicateGrid, reorderGrid } from "@/state/library/grids";
@@ -44,20 +44,8 @@ export function GridCard({ grid, ...order }: Props): ReactElement {
           <UseGridPill grid={grid} />
         </View>
         <OrderButtons name={name} {...order} onShift={(shift) => reorderGrid(grid.id, shift)} />
-        <IconButton
-          icon="copy-outline"
-          color={colors.blue}
-          label={t("library.grids.duplicateNamed", { name })}
-          onPress={() => duplicateGrid(grid.id)}
-          testID={`duplicate-${name}`}
-        />
-        <IconButton
-          icon="trash-outline"
-          color={colors.danger}
-          label={t("library.grids.deleteNamed", { name })}
-          onPress={() => void deleteGrid(grid)}
-          testID={`delete-${name}`}
-        />
+        <ItemButton does="duplicate" name={name} onPress={() => duplicateGrid(grid.id)} />
+        <ItemButton does="delete" name={name} onPress={() => void deleteGrid(grid)} />
       </View>
     </View>
   );

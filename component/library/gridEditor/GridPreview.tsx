@@ -10,7 +10,7 @@ import { Icon } from "@/component/ui/Icon";
 import { placesOf, samePlace, type CellPosition } from "@/rules/library/cellEdits";
 import type { Shape } from "@/rules/library/gridEdits";
 import { colors } from "@/theme/tokens";
-import { FRAME } from "./useEditorLayout";
+import { cellBox } from "./cellBox";
 import type { GridContents } from "./useGridContents";
 
 const INSET = 4;
@@ -27,10 +27,6 @@ export function GridPreview(props: Props): ReactElement {
   const { shape, contents, selected, onPress, width, height } = props;
   const { t } = useTranslation();
   const context = useCellContext();
-  const size = {
-    width: (width - 2 * FRAME) / shape.cols,
-    height: (height - 2 * FRAME) / shape.rows,
-  };
 
   const draw = (place: CellPosition): ReactElement => {
     const { row, col } = place;
@@ -42,7 +38,7 @@ export function GridPreview(props: Props): ReactElement {
       : t(hidden ? "library.grids.hiddenCell" : "library.grids.emptyCell");
     const chosen = samePlace(place, selected);
     const color = button?.category.color ?? colors.dusk;
-    const corner = { left: FRAME + (col - 1) * size.width, top: FRAME + (row - 1) * size.height };
+    const box = cellBox(place, shape, props);
     return (
       <Tappable
         key={`${row}-${col}`}
@@ -52,15 +48,10 @@ export function GridPreview(props: Props): ReactElement {
         onPress={() => onPress(place)}
         testID={`slot-${row}-${col}`}
         className={`absolute items-center justify-center rounded-lg border border-night active:opacity-60 ${chosen ? "z-10" : ""}`}
-        style={{ ...corner, ...size, backgroundColor: color }}
+        style={{ ...box, backgroundColor: color }}
       >
         {text ? (
-          <CellFace
-            {...text}
-            color={color}
-            width={size.width - INSET}
-            height={size.height - INSET}
-          />
+          <CellFace {...text} color={color} width={box.width - INSET} height={box.height - INSET} />
         ) : (
           <Icon name={hidden ? "eye-off" : "add"} color={chosen ? colors.white : colors.sky} />
         )}

@@ -5,17 +5,12 @@ import { placesOf, samePlace } from "@/rules/library/cellEdits";
 import type { Shape } from "@/rules/library/gridEdits";
 import type { GridButton } from "@/rules/library/library";
 import { colors } from "@/theme/tokens";
-
-const FRAME = 3;
+import { cellBox } from "./cellBox";
 
 type Props = Size & { shape: Shape; buttons: readonly GridButton[] };
 
 /** A grid's shape and colours, with no text. */
 export function GridThumbnail({ shape, buttons, width, height }: Props): ReactElement {
-  const size = {
-    width: (width - 2 * FRAME) / shape.cols,
-    height: (height - 2 * FRAME) / shape.rows,
-  };
   return (
     <View aria-hidden className="self-center rounded-lg bg-night" style={{ width, height }}>
       {placesOf(shape).map((place) => (
@@ -24,9 +19,7 @@ export function GridThumbnail({ shape, buttons, width, height }: Props): ReactEl
           testID="thumbnail-cell"
           className="absolute border border-night"
           style={{
-            ...size,
-            left: FRAME + (place.col - 1) * size.width,
-            top: FRAME + (place.row - 1) * size.height,
+            ...cellBox(place, shape, { width, height }),
             borderRadius: Math.min(8, width / 24),
             backgroundColor:
               buttons.find(({ cell }) => samePlace(cell, place))?.category.color ?? colors.muted,

@@ -7,8 +7,7 @@ import { IconButton } from "@/component/ui/IconButton";
 import { ScrollView } from "@/component/ui/ScrollView";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
-import type { Grid, GridCell } from "@/rules/core/model";
-import type { Refusal } from "@/rules/core/refusal";
+import type { Grid } from "@/rules/core/model";
 import { samePlace } from "@/rules/library/cellEdits";
 import { useTables } from "@/state/core/tables";
 import { changeShape } from "@/state/library/grids";
@@ -36,19 +35,12 @@ export function GridWorkbench({ grid }: { grid: Grid }): ReactElement {
   const { place, moving, setMoving, tap, fill } = useChosenCell(grid, cells);
   const [brush, setBrush] = useState(PLAIN_BRUSH);
   const actions = useTables((tables) => tables.actionTypes);
-  // A refused step is told until the next edit of the grid.
-  const [refused, setRefused] = useState<{ refusal: Refusal | null; cells: GridCell[] }>();
-  const refusal = refused?.cells === cells ? refused.refusal : null;
-  const setRefusal = (next: Refusal | null): void => setRefused({ refusal: next, cells });
   const shared = { width: panelWidth - 2 * MARGIN, cells };
 
   const choosePanel = (): Panel => {
     if (!place) {
-      return {
-        name: "full",
-        title: t("library.grids.fullHint"),
-        body: <FinishPanel gridId={grid.id} />,
-      };
+      const body = <FinishPanel gridId={grid.id} />;
+      return { name: "full", title: t("library.grids.fullHint"), body };
     }
     const button = buttons.find(({ cell }) => samePlace(cell, place));
     if (!button) {
@@ -83,8 +75,7 @@ export function GridWorkbench({ grid }: { grid: Grid }): ReactElement {
       <ShapeSteppers
         shape={grid}
         onChange={(shape) => void changeShape(grid.id, shape)}
-        refusal={refusal}
-        onRefusal={setRefusal}
+        scope={[cells, place?.row, place?.col]}
       >
         <IconButton
           icon="create-outline"
@@ -95,16 +86,7 @@ export function GridWorkbench({ grid }: { grid: Grid }): ReactElement {
           testID="rename-grid"
         />
       </ShapeSteppers>
-      <GridPreview
-        {...preview}
-        shape={grid}
-        contents={contents}
-        selected={place}
-        onPress={(target) => {
-          setRefusal(null);
-          tap(target);
-        }}
-      />
+      <GridPreview {...preview} shape={grid} contents={contents} selected={place} onPress={tap} />
     </View>
   );
   return (

@@ -1,15 +1,14 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { NameField } from "@/component/library/NameField";
 import { Button } from "@/component/ui/Button";
 import { randomId } from "@/device/ids";
 import { freeName } from "@/rules/core/naming";
-import type { Refusal } from "@/rules/core/refusal";
 import { FIRST_SHAPE, newGridForm, type Shape } from "@/rules/library/gridEdits";
 import { useTables } from "@/state/core/tables";
 import { createGrid } from "@/state/library/grids";
@@ -22,14 +21,10 @@ export function NewGridForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [gridId] = useState(() => randomId());
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
   const grids = useTables((tables) => tables.grids);
-  const form = useForm({
-    resolver: zodResolver(newGridForm),
-    defaultValues: {
-      name: freeName(t("library.grids.firstName"), grids.map(shownNames.grid)),
-      ...FIRST_SHAPE,
-    },
+  const form = useZodForm(newGridForm, {
+    name: freeName(t("library.grids.firstName"), grids.map(shownNames.grid)),
+    ...FIRST_SHAPE,
   });
   const rows = useController({ control: form.control, name: "rows" }).field;
   const cols = useController({ control: form.control, name: "cols" }).field;
@@ -44,7 +39,7 @@ export function NewGridForm(): ReactElement {
   return (
     <PushedScreen title={t("library.grids.newGrid")}>
       <NameField control={form.control} name="name" selectTextOnFocus testID="grid-name" />
-      <ShapeSteppers shape={shape} onChange={setShape} refusal={refusal} onRefusal={setRefusal} />
+      <ShapeSteppers shape={shape} onChange={setShape} />
       <GridThumbnail shape={shape} buttons={[]} width={286} height={166} />
       <Button label={t("library.grids.create")} onPress={save} testID="confirm" />
     </PushedScreen>

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { Field, FieldError } from "@/component/form/Field";
 import { IconButton } from "@/component/ui/IconButton";
 import { explain } from "@/i18n";
@@ -44,26 +45,21 @@ function Stepper({ axis, value, onChange }: StepperProps): ReactElement {
 type Props = {
   shape: Shape;
   onChange: (shape: Shape) => void;
-  /** Why the last step was refused. The parent holds it, to clear it when the user moves on. */
-  refusal: Refusal | null;
-  onRefusal: (refusal: Refusal | null) => void;
+  /** Why a step was refused is told for as long as these stay the same. */
+  scope?: readonly unknown[];
   /** At the end of the row. */
   children?: ReactNode;
 };
 
 /** The buttons stay live at a limit, so that a step past it is told why it is refused. */
-export function ShapeSteppers({
-  shape,
-  onChange,
-  refusal,
-  onRefusal,
-  children,
-}: Props): ReactElement {
+export function ShapeSteppers({ shape, onChange, scope, children }: Props): ReactElement {
   const { rows, cols } = shape;
+  const [last, setLast] = useState<{ refusal: Refusal | null; scope: Props["scope"] }>();
+  if (last && !shallow(last.scope, scope)) setLast(undefined);
   const step = (next: Shape): void => {
-    const refused = shapeRefusal(next);
-    onRefusal(refused);
-    if (!refused) onChange(next);
+    const refusal = shapeRefusal(next);
+    setLast({ refusal, scope });
+    if (!refusal) onChange(next);
   };
   return (
     <View className="gap-1">
@@ -72,7 +68,7 @@ export function ShapeSteppers({
         <Stepper axis="cols" value={cols} onChange={(next) => step({ rows, cols: next })} />
         {children}
       </View>
-      <FieldError error={refusal ? explain(refusal) : undefined} />
+      <FieldError error={last?.refusal ? explain(last.refusal) : undefined} />
     </View>
   );
 }

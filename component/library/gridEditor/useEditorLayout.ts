@@ -3,13 +3,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Size } from "@/component/ui/box";
 import { LIMITS } from "@/rules/core/model";
 import { TOUCH } from "@/theme/tokens";
+import { FRAME } from "./cellBox";
 
 /** The body of a `PushedScreen` is at most this wide. */
 const WIDEST = 768;
 const TABLET = 600;
 
-/** The dark edge around the preview's cells. */
-export const FRAME = 4;
 /** Narrower than the app's gutter, so that seven columns fit a small phone. */
 export const MARGIN = 8;
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
 import { Icon } from "@/component/ui/Icon";
 import { roleName } from "@/i18n/roles";
 import type { Member } from "@/rules/match/squads";
 import { edgeOn, textOn } from "@/theme/contrast";
-import { colors, fonts, textSizes } from "@/theme/tokens";
+import { colors } from "@/theme/tokens";
 
 type Props = { member: Member; kit: string; held: boolean; onPress: () => void };
 
@@ -16,6 +16,8 @@ export function LineupShirt({ member, kit, held, onPress }: Props): ReactElement
   const { side, number, shirtName, status, role } = member;
   const starts = status === "starter";
   const spoken = [`${number} ${shirtName}`, t(`common.status.${status}`), roleName(t, role)];
+  const room = starts ? "min-w-12 max-w-[104px] grow basis-12" : "w-1/5";
+  const ink = starts && !held ? "bg-grass px-0.5 text-white" : "text-ink";
   return (
     <Tappable
       role="checkbox"
@@ -24,55 +26,32 @@ export function LineupShirt({ member, kit, held, onPress }: Props): ReactElement
       accessibilityHint={t("match.pitch.hint")}
       onPress={onPress}
       testID={`spot-${side}-${number}`}
-      className="active:opacity-60"
-      style={[styles.shirt, starts ? styles.onPitch : styles.onBench, held && styles.held]}
+      className={`items-center rounded-lg py-[3px] active:opacity-60 ${room} ${held ? "bg-amber" : ""}`}
     >
       <View
-        style={[
-          styles.disc,
-          { backgroundColor: kit, borderColor: starts ? colors.white : edgeOn(kit) },
-        ]}
+        className="h-9 w-9 items-center justify-center rounded-full border-2"
+        style={{ backgroundColor: kit, borderColor: starts ? colors.white : edgeOn(kit) }}
       >
-        <Text allowFontScaling={false} style={[styles.number, { color: textOn(kit) }]}>
+        <Text
+          allowFontScaling={false}
+          className="font-condensed text-card"
+          style={{ color: textOn(kit) }}
+        >
           {number}
         </Text>
       </View>
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        style={[styles.name, starts && !held && styles.nameOnGrass]}
+        className={`max-w-full font-condensed text-caption ${ink}`}
       >
         {shirtName}
       </Text>
       {held && (
-        <View style={styles.mark}>
+        <View className="absolute right-px top-px">
           <Icon name="swap-horizontal" size={14} />
         </View>
       )}
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  shirt: { alignItems: "center", paddingVertical: 3, borderRadius: 8 },
-  onPitch: { flexGrow: 1, flexBasis: 48, maxWidth: 104, minWidth: 48 },
-  onBench: { width: "20%" },
-  held: { backgroundColor: colors.amber },
-  disc: {
-    width: 36,
-    height: 36,
-    borderRadius: 18,
-    borderWidth: 2,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  number: { fontFamily: fonts.condensed, fontSize: textSizes.card },
-  name: {
-    maxWidth: "100%",
-    fontFamily: fonts.condensed,
-    fontSize: textSizes.caption,
-    color: colors.ink,
-  },
-  nameOnGrass: { color: colors.white, backgroundColor: colors.grass, paddingHorizontal: 2 },
-  mark: { position: "absolute", top: 1, right: 1 },
-});

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { Text, View, type TextProps } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Tappable } from "@/component/touch/Tappable";
 import { IconButton } from "@/component/ui/IconButton";
@@ -20,6 +20,11 @@ const LOOKS: Record<Status, { fill: string; edge: string; ink: string }> = {
   out: { fill: colors.field, edge: colors.field, ink: colors.muted },
 };
 
+/** Text in a tile, which stops growing before the tile's neighbours would leave the screen. */
+function TileText({ ink, ...text }: TextProps & { ink: string }): ReactElement {
+  return <Text maxFontSizeMultiplier={1.3} style={{ color: ink }} {...text} />;
+}
+
 type Props = { member: Member; teamCode: string; format: MatchFormat };
 
 /** A tap moves the kickoff status on. The tile keeps its size, so the next one stays in place. */
@@ -29,6 +34,7 @@ export function PlayerTile({ member, teamCode, format }: Props): ReactElement {
   const later = useTables(useShallow((tables) => laterChange(tables, member)));
   const { id, side, number, shirtName, status } = member;
   const { fill, edge, ink } = LOOKS[status];
+  const nameInk = status === "out" ? colors.ink : ink;
   const who = `${teamCode} ${number} ${shirtName}`;
   const role = shortRole(t, member.role) || t(`match.positionShort.${member.position}`);
   const standing = `${t(`common.status.${status}`)} · ${role}`;
@@ -51,34 +57,20 @@ export function PlayerTile({ member, teamCode, format }: Props): ReactElement {
         className="min-h-12 flex-1 justify-center py-0.5 pl-2 active:opacity-60"
       >
         <View className="flex-row items-center gap-1.5">
-          <Text
-            maxFontSizeMultiplier={1.3}
-            className="font-condensed text-card"
-            style={{ color: ink }}
-          >
+          <TileText ink={ink} className="font-condensed text-card">
             {number}
-          </Text>
-          <Text
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-            className="flex-1 text-caption font-bold"
-            style={{ color: status === "out" ? colors.ink : ink }}
-          >
+          </TileText>
+          <TileText ink={nameInk} numberOfLines={2} className="flex-1 text-caption font-bold">
             {shirtName}
-          </Text>
+          </TileText>
         </View>
-        <Text
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          className="text-fine"
-          style={{ color: ink }}
-        >
+        <TileText ink={ink} numberOfLines={1} className="text-fine">
           {standing}
-        </Text>
+        </TileText>
         {since && (
-          <Text maxFontSizeMultiplier={1.3} className="text-fine font-bold" style={{ color: ink }}>
+          <TileText ink={ink} className="text-fine font-bold">
             {since}
-          </Text>
+          </TileText>
         )}
       </Tappable>
       <IconButton

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ChoiceField } from "@/component/form/ChoiceField";
+import { ChoiceField, choicesOf } from "@/component/form/ChoiceField";
 import { FoldingField } from "@/component/form/FoldingField";
 import { selectPlayersASide, withStatus } from "@/rules/match/lineupEdits";
 import { shapeOf } from "@/rules/match/shaping";
@@ -31,17 +31,13 @@ export function ShapeField({ squad }: { squad: Squad }): ReactElement {
         <View className="gap-3">
           <ChoiceField
             label={t("match.pitch.size")}
-            choices={SIZES.map((value) => ({ value, label: `${value}`, testID: `size-${value}` }))}
+            choices={choicesOf("size", SIZES)}
             value={size}
             onChange={setSize}
           />
           <ChoiceField
             label={t("match.pitch.lines")}
-            choices={(SHAPES[size] ?? []).map((value) => ({
-              value,
-              label: value,
-              testID: `shape-${value}`,
-            }))}
+            choices={choicesOf("shape", SHAPES[size] ?? [])}
             value={shape}
             onChange={(chosen) => lineUpAs(squad.side, chosen) && close()}
           />

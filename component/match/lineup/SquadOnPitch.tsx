@@ -8,7 +8,6 @@ import { withStatus } from "@/rules/match/lineupEdits";
 import { standingLines } from "@/rules/match/shaping";
 import type { Member, Squad } from "@/rules/match/squads";
 import { exchangeShirts } from "@/state/match/matchSetup";
-import { colors } from "@/theme/tokens";
 import { LineupShirt } from "./LineupShirt";
 
 const MARGIN = 10;
@@ -54,10 +53,14 @@ export function SquadOnPitch({ squad, kit }: { squad: Squad; kit: string }): Rea
 
   return (
     <View className="gap-2">
-      <View onLayout={onLayout} style={styles.grass} testID="lineup-pitch">
+      <View
+        onLayout={onLayout}
+        className="min-h-[330px] justify-between overflow-hidden rounded-lg bg-grass px-1 py-2.5"
+        testID="lineup-pitch"
+      >
         {size && <OwnEnd width={size.width} />}
         {lines.map((line, at) => (
-          <View key={at} style={styles.line}>
+          <View key={at} className="flex-row flex-wrap justify-center">
             {shirts(line)}
           </View>
         ))}
@@ -83,15 +86,5 @@ export function SquadOnPitch({ squad, kit }: { squad: Squad; kit: string }): Rea
 }
 
 const styles = StyleSheet.create({
-  grass: {
-    minHeight: 330,
-    justifyContent: "space-between",
-    paddingHorizontal: 4,
-    paddingVertical: 10,
-    overflow: "hidden",
-    borderRadius: 8,
-    backgroundColor: colors.grass,
-  },
   onEnd: { position: "absolute", opacity: 0.45, transform: [{ rotate: "90deg" }] },
-  line: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
 });

@@ -5,14 +5,10 @@ import { Badge } from "@/component/ui/Badge";
 import { kitsOf } from "@/component/ui/kits";
 import type { Member, Squads } from "@/rules/match/squads";
 
+type Props = { member: Member; squads: Squads };
+
 /** Who the player is, with the notes that his team keeps from match to match. */
-export function PlayerHeading({
-  member,
-  squads,
-}: {
-  member: Member;
-  squads: Squads;
-}): ReactElement {
+export function PlayerHeading({ member, squads }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-2 rounded-lg border border-edge p-3" testID="player-heading">

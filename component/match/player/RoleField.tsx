@@ -8,14 +8,10 @@ import { listedRole, roleName, shortRole } from "@/i18n/roles";
 import { ROLE_CODES } from "@/rules/teams/roles";
 import type { CardControl } from "./useCardForm";
 
+type Props = { control: CardControl; folded?: boolean };
+
 /** Free text, which a tap on a listed role fills in and a second tap clears. */
-export function RoleField({
-  control,
-  folded,
-}: {
-  control: CardControl;
-  folded?: boolean;
-}): ReactElement {
+export function RoleField({ control, folded }: Props): ReactElement {
   const [open, setOpen] = useState(!folded);
   const { t } = useTranslation();
   const { field } = useController({ control, name: "role" });

@@ -1,21 +1,20 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
-import { useForm, type Control } from "react-hook-form";
+import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDraft } from "@/component/form/useDraft";
+import { useZodForm } from "@/component/form/useZodForm";
 import { listedRole, roleName } from "@/i18n/roles";
 import { matchPlayerOf } from "@/rules/match/lineupEdits";
 import {
   cardForm,
   cardSoFar,
-  changePlayerCard,
   typedCard,
   type Card,
   type TypedCard,
 } from "@/rules/match/playerCard";
-import { perform, useTables } from "@/state/core/tables";
+import { useTables } from "@/state/core/tables";
 import { dismissToast, showToast } from "@/state/core/toast";
-import { savePlayerCard } from "@/state/match/playerCard";
+import { keepPlayerCard, savePlayerCard } from "@/state/match/playerCard";
 
 export type CardControl = Control<TypedCard, unknown, Card>;
 
@@ -29,16 +28,12 @@ type CardForm = {
 export function useCardForm(playerId: string): CardForm {
   const { t } = useTranslation();
   const [opened] = useState(() => matchPlayerOf(useTables.getState(), playerId));
-  const form = useForm({
-    resolver: zodResolver(cardForm),
-    mode: "onChange",
-    defaultValues: { ...typedCard(opened), role: roleName(t, opened.role) },
-  });
+  const shown = { ...typedCard(opened), role: roleName(t, opened.role) };
+  const form = useZodForm(cardForm, shown, "onChange");
   const coded = (card: Card): Card => ({ ...card, role: listedRole(t, card.role) ?? card.role });
 
   function keep(typed: TypedCard): boolean {
-    const card = coded(cardSoFar(typed, opened.rating));
-    const isStored = perform((tables) => changePlayerCard(tables, playerId, card)) !== null;
+    const isStored = keepPlayerCard(playerId, coded(cardSoFar(typed, opened.rating)));
     return isStored && cardForm.safeParse(typed).success;
   }
 

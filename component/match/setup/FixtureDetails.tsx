@@ -17,8 +17,6 @@ export function FixtureDetails({ control }: { control: FixtureControl }): ReactE
       <FoldingField
         label={t("match.date")}
         value={formatDay(date.value, i18n.language)}
-        placeholder=""
-        startsOpen={false}
         testID="match-date"
       >
         {(close) => (

@@ -1,22 +1,17 @@
 import type { ReactElement } from "react";
-import { useController, useWatch, type Control } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ChoiceField } from "@/component/form/ChoiceField";
+import { ChoiceField, choicesOf } from "@/component/form/ChoiceField";
 import { FormText } from "@/component/form/FormText";
 import { halvesOf } from "@/rules/core/time";
-import { readLength, type TypedFormat } from "@/rules/match/format";
+import { readLength } from "@/rules/match/format";
+import type { FixtureControl } from "./TeamField";
 
 const FORMATS = ["halves", "quarters"] as const;
 
-type Props<Typed extends TypedFormat, Clean> = { control: Control<Typed, unknown, Clean> };
-
-/** Halves or quarters and their lengths, for a form whose schema includes `formatFields`. */
-export function FormatFields<Typed extends TypedFormat, Clean>(
-  props: Props<Typed, Clean>,
-): ReactElement {
+/** Halves or quarters, and their lengths. */
+export function FormatFields({ control }: { control: FixtureControl }): ReactElement {
   const { t } = useTranslation();
-  // react-hook-form cannot narrow a form's control to some of its fields.
-  const control = props.control as unknown as Control<TypedFormat>;
   const { field: playedIn } = useController({ control, name: "playedIn" });
   const { fieldState: extra } = useController({ control, name: "extraLengthMin" });
   const half = readLength(useWatch({ control, name: "periodLengthMin" }));
@@ -24,11 +19,7 @@ export function FormatFields<Typed extends TypedFormat, Clean>(
     <>
       <ChoiceField
         label={t("clock.format.playedIn")}
-        choices={FORMATS.map((value) => ({
-          value,
-          label: t(`clock.format.${value}`),
-          testID: `format-${value}`,
-        }))}
+        choices={choicesOf("format", FORMATS, (value) => t(`clock.format.${value}`))}
         value={playedIn.value}
         onChange={playedIn.onChange}
       />

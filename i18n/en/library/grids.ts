@@ -9,8 +9,6 @@ export const grids = {
   useThis: "Use this grid",
   buttons_one: "{{count}} button",
   buttons_other: "{{count}} buttons",
-  duplicateNamed: "Duplicate {{name}}",
-  deleteNamed: "Delete {{name}}",
   deleteMessage: "The events tagged with it stay.",
   rows: { label: "Rows", fewer: "One row fewer", more: "One row more" },
   cols: { label: "Columns", fewer: "One column fewer", more: "One column more" },

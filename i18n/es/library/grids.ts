@@ -11,8 +11,6 @@ export const grids = {
   useThis: "Usar esta cuadrícula",
   buttons_one: "{{count}} botón",
   buttons_other: "{{count}} botones",
-  duplicateNamed: "Duplicar {{name}}",
-  deleteNamed: "Eliminar {{name}}",
   deleteMessage: "Los eventos etiquetados con ella se conservan.",
   rows: { label: "Filas", fewer: "Una fila menos", more: "Una fila más" },
   cols: { label: "Columnas", fewer: "Una columna menos", more: "Una columna más" },

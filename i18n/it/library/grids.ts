@@ -11,8 +11,6 @@ export const grids = {
   useThis: "Usa questa griglia",
   buttons_one: "{{count}} pulsante",
   buttons_other: "{{count}} pulsanti",
-  duplicateNamed: "Duplica {{name}}",
-  deleteNamed: "Elimina {{name}}",
   deleteMessage: "Gli eventi già taggati restano.",
   rows: { label: "Righe", fewer: "Una riga in meno", more: "Una riga in più" },
   cols: { label: "Colonne", fewer: "Una colonna in meno", more: "Una colonna in più" },
