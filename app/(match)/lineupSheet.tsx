@@ -12,7 +12,7 @@ import { Section } from "@/component/ui/Section";
 import { findRow } from "@/rules/core/change";
 import { NO_SHEET, sheetForm } from "@/rules/teams/sheet/form";
 import { useTables } from "@/state/core/tables";
-import { saveLineupSheet } from "@/state/teams/teamSheet";
+import { saveSheet } from "@/state/teams/teamSheet";
 
 export function LineupSheetScreen({ route }: StaticScreenProps<{ teamId: string }>): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function LineupSheetScreen({ route }: StaticScreenProps<{ teamId: string 
   const team = useTables((tables) => findRow(tables.teams, teamId));
   const target = { teamId, teamName: team?.name ?? "", into: "lineup" } as const;
   const form = useZodForm(sheetForm, NO_SHEET);
-  const { save } = useSave(form, (pasted) => saveLineupSheet(target, pasted));
+  const { save } = useSave(form, (pasted) => saveSheet(target, pasted));
 
   function changeTeam(otherId: string): void {
     form.setValue("choices", []);

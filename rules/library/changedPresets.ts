@@ -37,12 +37,9 @@ function editIf(differs: boolean, of: Edit["of"], name?: string): Edit[] {
 
 function changedCategory(tables: Tables, preset: Category, names: Names): ChangedPreset[] {
   const now = findRow(tables.categories, preset.id) ?? preset;
+  const isRenamed = now.name !== restoredCategory(tables, preset, names).name;
   const loses = [
-    ...editIf(
-      now.name !== restoredCategory(tables, preset, names).name,
-      "name",
-      names.category(now),
-    ),
+    ...editIf(isRenamed, "name", names.category(now)),
     ...editIf(now.color !== preset.color, "color"),
   ];
   if (loses.length === 0) return [];
@@ -58,6 +55,7 @@ function editsLost(now: ActionType, restored: ActionType, names: Names): Edit[] 
     ({ was, back }) => was.outcome !== back.outcome || was.goal !== back.goal,
   );
   const order = restored.adjectives.filter(({ key }) => findAdjective(now, key));
+  const reordered = order.some(({ key }, at) => key !== now.adjectives[at]?.key);
   return [
     ...editIf(now.name !== restored.name, "name", names.action(now)),
     ...pairs.flatMap(({ was, back }) =>
@@ -65,10 +63,7 @@ function editsLost(now: ActionType, restored: ActionType, names: Names): Edit[] 
     ),
     ...editIf(now.categoryId !== restored.categoryId, "category"),
     ...editIf(remarked || now.kind !== restored.kind || now.goal !== restored.goal, "marks"),
-    ...editIf(
-      order.some(({ key }, at) => key !== now.adjectives[at]?.key),
-      "order",
-    ),
+    ...editIf(reordered, "order"),
     ...editIf(now.asksLocation !== restored.asksLocation, "location"),
     ...editIf(now.hidden, "hidden"),
   ];
@@ -84,14 +79,8 @@ function changedAction(tables: Tables, preset: ActionType, names: Names): Change
   if (alike(now, installed)) return [];
   const restored = restoredAction(tables, preset, names);
   const state = alike(now, restored) ? "held" : "edited";
-  return [
-    {
-      ...row,
-      state,
-      heldByEvents: !alike(restored, installed),
-      loses: editsLost(now, restored, names),
-    },
-  ];
+  const heldByEvents = !alike(restored, installed);
+  return [{ ...row, state, heldByEvents, loses: editsLost(now, restored, names) }];
 }
 
 function changedGrid(tables: Tables, preset: Grid, names: Names): ChangedPreset[] {

@@ -36,8 +36,9 @@ function checkedShape({ rows, cols }: Shape): Shape {
   return { rows, cols };
 }
 
-function otherNames(tables: Tables, id: string, names: Names): string[] {
-  return tables.grids.filter((grid) => grid.id !== id).map(names.grid);
+function checkGridName(tables: Tables, name: string, names: Names, grid?: Grid): void {
+  const others = tables.grids.filter((other) => other !== grid).map(names.grid);
+  checkNameFree(name, grid && names.grid(grid), others, "library.grids.refusal.nameTaken");
 }
 
 export function cellsOf(tables: Tables, gridId: string): GridCell[] {
@@ -55,19 +56,14 @@ export function addGrid(
   { name, ...shape }: GridNameDraft & Shape,
   names: Names,
 ): Change {
-  checkNameFree(name, undefined, otherNames(tables, id, names), "library.grids.refusal.nameTaken");
+  checkGridName(tables, name, names, findRow(tables.grids, id));
   const sortIndex = nextSortIndex(tables.grids);
   return { grids: { put: [{ id, name, ...checkedShape(shape), sortIndex }] } };
 }
 
 export function renameGrid(tables: Tables, id: string, name: string, names: Names): Change {
   const grid = required(findRow(tables.grids, id));
-  checkNameFree(
-    name,
-    names.grid(grid),
-    otherNames(tables, id, names),
-    "library.grids.refusal.nameTaken",
-  );
+  checkGridName(tables, name, names, grid);
   return { grids: { put: [renamed(grid, name, names.grid)] } };
 }
 

@@ -33,9 +33,7 @@ function keeping({ of, id }: PresetId, names: Names, creation: Creation): Rule {
 }
 
 function puttingAction(preset: ActionType, names: Names): Rule {
-  return (tables) => ({
-    actionTypes: { put: [restoredAction(tables, preset, names)] },
-  });
+  return (tables) => ({ actionTypes: { put: [restoredAction(tables, preset, names)] } });
 }
 
 /** The preset grid with its buttons. One whose adjective has been removed asks for another. */

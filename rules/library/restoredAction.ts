@@ -5,7 +5,7 @@ import { nextSortIndex } from "@/rules/core/ordering";
 import { changeSettings, selectSettings } from "@/rules/core/settings";
 import { findAdjective } from "./library";
 import { isBuiltIn } from "./presets";
-import { keysUsed, recordedUses } from "./uses";
+import { keysUsed, recordedUses, usesOf, type Use } from "./uses";
 
 /** Whether a preset stays as the user's own when it is restored. A built-in one only loses its name. */
 export function staysAsOwn(action: ActionType, names: Names): boolean {
@@ -43,10 +43,8 @@ export function restoredAction(
 
 /** Makes a renamed preset an action of the user's own, under `ownId`, with its events and buttons. */
 export function keepActionAsOwn(tables: Tables, action: ActionType, ownId: string): Change {
-  const moved = <Use extends { actionTypeId: string }>(uses: readonly Use[]): Use[] =>
-    uses
-      .filter((use) => use.actionTypeId === action.id)
-      .map((use) => ({ ...use, actionTypeId: ownId }));
+  const moved = <U extends Use>(uses: readonly U[]): U[] =>
+    usesOf(uses, action.id).map((use) => ({ ...use, actionTypeId: ownId }));
   const own = { ...action, id: ownId, preset: false, sortIndex: nextSortIndex(tables.actionTypes) };
   const [followed] = moved([selectSettings(tables).followed ?? []].flat());
   return {

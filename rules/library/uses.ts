@@ -1,7 +1,7 @@
 import type { GridCell, Tables } from "@/rules/core/model";
 import { receptionOutcomes } from "./kinds";
 
-type Use = Pick<GridCell, "actionTypeId" | "adjective">;
+export type Use = Pick<GridCell, "actionTypeId" | "adjective">;
 
 /** What the players' receptions can be read as. Nothing, while there are none. */
 export function receptionUses({ actionTypes, events }: Tables): Use[] {

@@ -1,6 +1,8 @@
+import { group } from "d3-array";
 import { findRow } from "@/rules/core/change";
 import { ENTRY_COLLECTIONS, playersIn } from "@/rules/core/entries";
 import type { Entry, Tables } from "@/rules/core/model";
+import { required } from "@/rules/core/refusal";
 import type { MatchTime } from "@/rules/core/time";
 import { areAlike, isUnnamed, wordsOf } from "@/rules/teams/names";
 import { isOnPitch, lineupAt } from "./lineup";
@@ -26,12 +28,8 @@ function membersOf(tables: Tables): Map<string, Member> {
 }
 
 function tally<T>(items: readonly T[]): (T & { count: number })[] {
-  const counted = new Map<string, T & { count: number }>();
-  for (const item of items) {
-    const key = JSON.stringify(item);
-    counted.set(key, { ...item, count: (counted.get(key)?.count ?? 0) + 1 });
-  }
-  return [...counted.values()];
+  const alike = group(items, (item) => JSON.stringify(item));
+  return [...alike.values()].map((same) => ({ ...required(same[0]), count: same.length }));
 }
 
 function isSamePerson(was: Member, now: Member): boolean {

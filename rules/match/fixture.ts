@@ -5,8 +5,8 @@ import { changeMatch, selectFormat, selectMatch } from "@/rules/core/currentMatc
 import type { MessageKey } from "@/rules/core/messages";
 import { schemas, type Match, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
-import { tidy } from "@/rules/core/text";
 import { USUAL_FORMAT } from "@/rules/core/time";
+import { typedLine } from "@/rules/teams/typedText";
 import { changeFormat, formatFields, formatFrom, typedFormat } from "./format";
 import { replaceMatch, type Fixture } from "./match";
 
@@ -20,10 +20,7 @@ export const fixtureForm = z
     homeTeamId: teamId,
     awayTeamId: teamId,
     date: schemas.matches.shape.date,
-    competition: z
-      .string()
-      .overwrite(tidy)
-      .max(LONGEST_COMPETITION, "match.error.competitionLong" satisfies MessageKey),
+    competition: typedLine(LONGEST_COMPETITION, "match.error.competitionLong"),
     ...formatFields,
   })
   .refine(({ homeTeamId, awayTeamId }) => homeTeamId === "" || homeTeamId !== awayTeamId, {

@@ -5,7 +5,7 @@ import { SIDES, type Tables } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { tidy } from "@/rules/core/text";
 import { withStatus } from "./lineupEdits";
-import { choiceOf } from "./match";
+import { savedLineupOf } from "./match";
 import { shapeOf } from "./shaping";
 import { selectSquads, type Squad, type Squads } from "./squads";
 
@@ -48,9 +48,7 @@ export function saveFormations(tables: Tables, formations: Formations): Change {
     // Not the squad's team, whose code may have been changed for display.
     ...required(findRow(tables.teams, squads[side].team.id)),
     formation: formations[side].name,
-    savedLineup: squads[side].members
-      .filter(({ status, role }) => status !== "out" || role !== "")
-      .map(choiceOf),
+    savedLineup: savedLineupOf(squads[side].members),
   }));
   return { teams: { put } };
 }

@@ -133,10 +133,10 @@ export function laterChange(tables: Tables, member: Member): LaterChange | null 
 /** Two teammates change places: two starters, or any two of a team that has no starters. */
 export function swapPlaces(tables: Tables, oneId: string, otherId: string): Change {
   const squads = required(selectSquads(tables));
-  const { members } = squads[required(findMember(squads, oneId)).side];
-  const starters = members.filter(({ status }) => status === "starter");
-  const places = placesOf(starters.length > 0 ? starters : members);
-  const moved = (id: string, to: string): Tables["matchPlayers"][number] => ({
+  const squad = squads[required(findMember(squads, oneId)).side];
+  const starters = withStatus(squad, "starter");
+  const places = placesOf(starters.length > 0 ? starters : squad.members);
+  const moved = (id: string, to: string): MatchPlayer => ({
     ...matchPlayerOf(tables, id),
     place: required(places.get(to)),
   });

@@ -14,10 +14,16 @@ export type Fixture = Pick<
   MatchFormat;
 export type LineupChoice = Pick<MatchPlayer, "status" | "role" | "place"> & { playerId: string };
 
+type LineupRow = Pick<MatchPlayer, "id" | "status" | "role" | "place">;
+
 /** What carries over from a player's lineup row to another match. */
-export function choiceOf(row: Pick<MatchPlayer, "id" | "status" | "role" | "place">): LineupChoice {
-  const { id, status, role, place } = row;
+export function choiceOf({ id, status, role, place }: LineupRow): LineupChoice {
   return { playerId: id, status, role, ...(place && { place }) };
+}
+
+/** What a team keeps of a lineup: everyone who has a status or a role. */
+export function savedLineupOf(rows: readonly LineupRow[]): LineupChoice[] {
+  return rows.filter(({ status, role }) => status !== "out" || role !== "").map(choiceOf);
 }
 
 /** The lineup row of a player about whom nothing has been said yet. */

@@ -8,7 +8,7 @@ import { goesBy, knownAs } from "@/rules/teams/sheet/matching";
 import { isInMatch } from "@/rules/teams/teams";
 import { checkHistory } from "./lineup";
 import { keepingShirts, matchPlayerOf } from "./lineupEdits";
-import { choiceOf } from "./match";
+import { savedLineupOf } from "./match";
 import { shapeOf } from "./shaping";
 import { startersOf, type Picked } from "./sheetLineup";
 import type { LineupChange, Plan } from "./sheetPlan";
@@ -21,12 +21,8 @@ function inMatchRow(tables: Tables, { id, status, role, place }: Picked): MatchP
 /** A formation keeps the name that it was saved under, unless the sheet names another shape. */
 function withSaved(team: Team, { before, after }: LineupChange, shape?: string): Team {
   const keepsName = !shape || (team.formation !== "" && shape === shapeOf(startersOf(before)));
-  const savedLineup = after.filter(({ status, role }) => status !== "out" || role !== "");
-  return {
-    ...team,
-    formation: keepsName ? team.formation : shape,
-    savedLineup: savedLineup.map(choiceOf),
-  };
+  const formation = keepsName ? team.formation : shape;
+  return { ...team, formation, savedLineup: savedLineupOf(after) };
 }
 
 /** Carries out a plan that was made for this team. */

@@ -4,36 +4,26 @@ import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, type MatchPlayer, type Tables } from "@/rules/core/model";
 import { tidy } from "@/rules/core/text";
 import { roleCodeOf } from "@/rules/teams/roles";
+import { typedLine, typedProse } from "@/rules/teams/typedText";
 import { hasBegun, keepingShirts, matchPlayerOf } from "./lineupEdits";
 
 export const LONGEST_ROLE = 40;
 /** A whole mark, as in `7`, `7.0` or `7/10`. */
 const MARK = /^(\d+)(?:[.,]0)?(?: ?\/ ?10)?$/;
 
-const prose = z
-  .string()
-  .trim()
-  .max(LIMITS.noteLength, "match.card.error.textLong" satisfies MessageKey);
+const prose = typedProse("match.card.error.textLong");
+const NOT_A_MARK: MessageKey = "match.card.error.rating";
 
 /** From what was typed on a Player card to what is stored. Its messages are message keys. */
 export const cardForm = z.object({
-  role: z
-    .string()
-    .overwrite(tidy)
-    .max(LONGEST_ROLE, "match.card.error.roleLong" satisfies MessageKey),
+  role: typedLine(LONGEST_ROLE, "match.card.error.roleLong"),
   notes: prose,
   conclusion: prose,
   rating: z
     .string()
     .overwrite(tidy)
     .transform((typed) => (typed === "" ? null : Number(MARK.exec(typed)?.[1])))
-    .pipe(
-      z
-        .number("match.card.error.rating" satisfies MessageKey)
-        .min(1)
-        .max(LIMITS.rating)
-        .nullable(),
-    ),
+    .pipe(z.number(NOT_A_MARK).min(1).max(LIMITS.rating).nullable()),
   judgment: prose,
 });
 

@@ -25,25 +25,9 @@ export function isPair(one: Entry, other: Substitution): boolean {
 
 /** The substitution that takes `off` back at `time`. */
 export function returnOf(off: Substitution, id: number, time: MatchTime): Substitution {
-  const {
-    kind,
-    matchId,
-    teamId,
-    createdAt,
-    outPlayerId: inPlayerId,
-    inPlayerId: outPlayerId,
-  } = off;
-  return {
-    kind,
-    id,
-    matchId,
-    ...time,
-    createdAt,
-    timedBy: "hand",
-    teamId,
-    outPlayerId,
-    inPlayerId,
-  };
+  const { kind, matchId, teamId, createdAt } = off;
+  const reversed = { outPlayerId: off.inPlayerId, inPlayerId: off.outPlayerId };
+  return { kind, id, matchId, ...time, createdAt, timedBy: "hand", teamId, ...reversed };
 }
 
 /** The other substitutions that must go if these entries are to be saved. */

@@ -2,7 +2,16 @@ import { z } from "zod";
 import { findRow, inTurn, type Change } from "@/rules/core/change";
 import type { Creation } from "@/rules/core/creation";
 import { changeMatch, requireMatch } from "@/rules/core/currentMatch";
-import { schemas, SIDES, type Entry, type Side, type Tables } from "@/rules/core/model";
+import {
+  schemas,
+  SIDES,
+  type Booking,
+  type Entry,
+  type MatchEvent,
+  type Side,
+  type Substitution,
+  type Tables,
+} from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 import { changeSettings } from "@/rules/core/settings";
 import { compareMoments, halvesOf } from "@/rules/core/time";
@@ -33,6 +42,7 @@ export const sampleSchema = schemas.matches
     bookings: z.array(moment.extend({ number: shirt, card: schemas.bookings.shape.card })),
   });
 export type Sample = z.infer<typeof sampleSchema>;
+type SampleEntry = Sample["events" | "substitutions" | "bookings"][number];
 
 function teamIdOf(tables: Tables, sample: Sample, side: Side): string {
   return required(findCopy(tables, sample[side])).id;
@@ -80,51 +90,29 @@ function entries(tables: Tables, sample: Sample, createdAt: number): Change {
   const matchId = requireMatch(tables).id;
   const moments = [...sample.events, ...sample.substitutions, ...sample.bookings];
   moments.sort(compareMoments);
-  const stamp = (
-    at: (typeof moments)[number],
-  ): Pick<Entry, "id" | "matchId" | "period" | "clockMs"> => ({
+  const stamp = (at: SampleEntry): Pick<Entry, "id" | "matchId" | "period" | "clockMs"> => ({
     id: moments.indexOf(at) + 1,
     matchId,
     period: at.period,
     clockMs: at.clockMs,
   });
-  const events = sample.events.map((event) => {
-    const { side, number, actionTypeId, adjective, x, y } = event;
+  const events = sample.events.map((event): MatchEvent => {
+    const { side, number, ...what } = event;
     const teamId = teamIdOf(tables, sample, side);
     const playerId = playerIdOf(tables, sample, side, number);
-    return {
-      kind: "event" as const,
-      ...stamp(event),
-      actionTypeId,
-      adjective,
-      teamId,
-      playerId,
-      x,
-      y,
-      createdAt,
-    };
+    return { kind: "event", ...stamp(event), ...what, teamId, playerId, createdAt };
   });
-  const substitutions = sample.substitutions.flatMap((swap) => {
+  const substitutions = sample.substitutions.flatMap((swap): Substitution[] => {
     const teamId = teamIdOf(tables, sample, swap.side);
     const outPlayerId = playerIdOf(tables, sample, swap.side, swap.out);
     const inPlayerId = playerIdOf(tables, sample, swap.side, swap.in);
-    return outPlayerId && inPlayerId
-      ? [{ kind: "substitution" as const, ...stamp(swap), teamId, outPlayerId, inPlayerId }]
-      : [];
+    if (!outPlayerId || !inPlayerId) return [];
+    return [{ kind: "substitution", ...stamp(swap), teamId, outPlayerId, inPlayerId }];
   });
-  const bookings = sample.bookings.flatMap((booking) => {
+  const bookings = sample.bookings.flatMap((booking): Booking[] => {
     const playerId = playerIdOf(tables, sample, booking.side, booking.number);
-    return playerId
-      ? [
-          {
-            kind: "booking" as const,
-            ...stamp(booking),
-            playerId,
-            card: booking.card,
-            automatic: false,
-          },
-        ]
-      : [];
+    if (!playerId) return [];
+    return [{ kind: "booking", ...stamp(booking), playerId, card: booking.card, automatic: false }];
   });
   return {
     events: { put: events },

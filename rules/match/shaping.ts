@@ -93,11 +93,8 @@ function selectionFor(squad: Squad, spots: readonly Spot[]): Member[] {
     const wanted = spots.filter(({ role }) => ROLES[role].line === line).length;
     call(pool.filter(inLine(line)), wanted - chosen.filter(inLine(line)).length);
   }
-  if (byNumber)
-    call(
-      pool.filter((member) => !inLine("GK")(member)),
-      spots.length,
-    );
+  const outfield = pool.filter((member) => stationOf(member).line !== "GK");
+  if (byNumber) call(outfield, spots.length);
   for (const line of ["MF", "FW", "DF", "GK"]) call(pool.filter(inLine(line)), spots.length);
   return chosen;
 }

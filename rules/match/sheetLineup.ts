@@ -66,12 +66,8 @@ function handedOver(lineup: Picked[], before: readonly Picked[], { named }: List
     moved.set(comer, inSpot(comer, { ...leaver, role: named.get(comer.id)?.role ?? leaver.role }));
     moved.set(leaver, inSpot(leaver, { role: "" }));
   }
-  return lineup.map((one) => {
-    const role = named.get(one.id)?.role ?? "";
-    return (
-      moved.get(one) ?? (started(one.id) && one.role ? one : { ...one, role: one.role || role })
-    );
-  });
+  const toldRole = ({ id }: Picked): string => named.get(id)?.role ?? "";
+  return lineup.map((one) => moved.get(one) ?? { ...one, role: one.role || toldRole(one) });
 }
 
 /**

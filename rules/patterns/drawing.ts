@@ -1,3 +1,4 @@
+import { least } from "d3-array";
 import type { Pattern } from "@/rules/core/model";
 import { PITCH, type Point } from "@/rules/core/pitch";
 import { clampToView, isOffBoard, metresBetween, viewOf } from "./views";
@@ -64,9 +65,9 @@ export function pointBetween(from: Point, to: Point, share: number): Point {
 /** In metres, from a point to a token's centre or to the nearest part of a stroke. */
 export function metresTo(mark: Mark, at: Point): number {
   if (!("points" in mark)) return metresBetween(mark, at);
-  return mark.points.reduce((least, [x, y], index) => {
+  return mark.points.reduce((metres, [x, y], index) => {
     const [fromX, fromY] = mark.points[index - 1] ?? [x, y];
-    return Math.min(least, metresToSegment(at, { x: fromX, y: fromY }, { x, y }));
+    return Math.min(metres, metresToSegment(at, { x: fromX, y: fromY }, { x, y }));
   }, Infinity);
 }
 
@@ -76,12 +77,8 @@ export function markNear<M extends Mark>(
   at: Point,
   reach: number,
 ): M | undefined {
-  let [nearest, least]: [M | undefined, number] = [undefined, reach];
-  for (const mark of marks) {
-    const metres = metresTo(mark, at);
-    if (metres <= least) [nearest, least] = [mark, metres];
-  }
-  return nearest;
+  const nearest = least([...marks].reverse(), (mark) => metresTo(mark, at));
+  return nearest && metresTo(nearest, at) <= reach ? nearest : undefined;
 }
 
 export function withoutMarks(drawing: Drawing, gone: readonly Mark[]): Drawing {

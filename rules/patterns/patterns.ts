@@ -1,11 +1,10 @@
 import { createSelector } from "reselect";
 import { z } from "zod";
 import { findRow, type Change } from "@/rules/core/change";
-import type { MessageKey } from "@/rules/core/messages";
 import type { Pattern, Row, Tables } from "@/rules/core/model";
 import { freeName } from "@/rules/core/naming";
 import { required } from "@/rules/core/refusal";
-import { tidy } from "@/rules/core/text";
+import { typedLine } from "@/rules/teams/typedText";
 import { stepsTaken } from "./history";
 import { viewOf } from "./views";
 
@@ -18,15 +17,7 @@ const STEPS_SAVED = 50;
 const BLANK: Sketch = { title: "", strokes: [], tokens: [] };
 
 export const titleForm = z.object({
-  title: z
-    .string()
-    .transform(tidy)
-    .pipe(
-      z
-        .string()
-        .min(1, "patterns.titleEmpty" satisfies MessageKey)
-        .max(TITLE_LENGTH, "patterns.titleTooLong" satisfies MessageKey),
-    ),
+  title: typedLine(TITLE_LENGTH, "patterns.titleTooLong", "patterns.titleEmpty"),
 });
 
 /** Last saved first. */

@@ -1,14 +1,10 @@
 import { z } from "zod";
 import { inTurn, type Change } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
-import { schemas, type Tables, type Team } from "@/rules/core/model";
+import { schemas, type Player, type Tables, type Team } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
 
-const bundledPlayerSchema = schemas.players.pick({
-  number: true,
-  name: true,
-  position: true,
-});
+const bundledPlayerSchema = schemas.players.pick({ number: true, name: true, position: true });
 export const bundledTeamSchema = schemas.teams
   .pick({ name: true, code: true, color: true })
   .extend({ formation: z.string().optional(), players: z.array(bundledPlayerSchema) });
@@ -44,15 +40,10 @@ export function importTeam(tables: Tables, bundled: BundledTeam, creation: Creat
     formation,
     savedLineup: [],
   };
-  const players = bundled.players.map(({ number, name: playerName, position }) => ({
-    id: newId(creation, bundledPlayerId(bundled, number)),
-    teamId: team.id,
-    number,
-    name: playerName,
-    position,
-    notes: "",
-    bundledId: bundledPlayerId(bundled, number),
-  }));
+  const players = bundled.players.map((player): Player => {
+    const bundledId = bundledPlayerId(bundled, player.number);
+    return { ...player, id: newId(creation, bundledId), teamId: team.id, notes: "", bundledId };
+  });
   return { teams: { put: [team] }, players: { put: players } };
 }
 

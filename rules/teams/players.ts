@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { z } from "zod";
 import { applyChange, findRow, mergeChanges, type Change } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
@@ -6,8 +7,8 @@ import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, POSITIONS, type Player, type Position, type Tables } from "@/rules/core/model";
 import { withChoicesCleared } from "@/rules/core/references";
 import { FieldRefusal, Refusal, required } from "@/rules/core/refusal";
-import { tidy } from "@/rules/core/text";
 import { inShirt, isUnnamed } from "./names";
+import { typedLine, typedProse } from "./typedText";
 
 const NOT_A_SHIRT: MessageKey = "teams.error.shirt";
 
@@ -21,20 +22,11 @@ export const playerForm = z.object({
     .transform(Number)
     .refine((number) => number >= 1 && number <= LIMITS.shirtNumber, NOT_A_SHIRT),
   /** Empty for a shirt with only a number. */
-  name: z
-    .string()
-    .overwrite(tidy)
-    .max(LIMITS.playerName, "teams.error.playerNameLong" satisfies MessageKey),
+  name: typedLine(LIMITS.playerName, "teams.error.playerNameLong"),
   /** Empty for the one that his name suggests. */
-  shirtName: z
-    .string()
-    .overwrite(tidy)
-    .max(LONGEST_SHIRT_NAME, "teams.error.shirtNameLong" satisfies MessageKey),
+  shirtName: typedLine(LONGEST_SHIRT_NAME, "teams.error.shirtNameLong"),
   position: z.enum(POSITIONS),
-  notes: z
-    .string()
-    .trim()
-    .max(LIMITS.noteLength, "teams.error.notesLong" satisfies MessageKey),
+  notes: typedProse("teams.error.notesLong"),
 });
 export type TypedPlayer = z.input<typeof playerForm>;
 export type PlayerFields = z.output<typeof playerForm>;
@@ -63,7 +55,7 @@ export function freeShirts(
   upTo: number = LIMITS.shirtNumber,
 ): number[] {
   const taken = new Set(squad.map(({ number }) => number));
-  return Array.from({ length: upTo }, (_, at) => at + 1).filter((number) => !taken.has(number));
+  return range(1, upTo + 1).filter((number) => !taken.has(number));
 }
 
 /** What the form opens with: the player as he is, or a new one in the lowest free shirt. */

@@ -1,3 +1,4 @@
+import { group, sort } from "d3-array";
 import { createSelector } from "reselect";
 import { z } from "zod";
 import { findRow, type Change } from "@/rules/core/change";
@@ -6,15 +7,13 @@ import type { MessageKey } from "@/rules/core/messages";
 import { LIMITS, schemas, type Player, type Tables, type Team } from "@/rules/core/model";
 import { withChoicesCleared } from "@/rules/core/references";
 import { Refusal, required } from "@/rules/core/refusal";
-import { fold, matcher, tidy } from "@/rules/core/text";
+import { fold, matcher } from "@/rules/core/text";
 import { bundledPlayerId } from "./bundled";
+import { playersOf } from "./players";
+import { typedLine } from "./typedText";
 
 export const teamForm = z.object({
-  name: z
-    .string()
-    .overwrite(tidy)
-    .min(1, "teams.error.nameBlank" satisfies MessageKey)
-    .max(LIMITS.teamName, "teams.error.teamNameLong" satisfies MessageKey),
+  name: typedLine(LIMITS.teamName, "teams.error.teamNameLong", "teams.error.nameBlank"),
   code: z
     .string()
     .overwrite((code) => code.replace(/\s/g, "").toUpperCase().normalize("NFC"))
@@ -32,15 +31,13 @@ export type TeamListing = { team: Team; playerCount: number; folded: string };
 export const selectTeamListings: (tables: Tables) => readonly TeamListing[] = createSelector(
   [(tables: Tables) => tables.teams, (tables: Tables) => tables.players],
   (teams, players) => {
-    const counts = new Map<string, number>();
-    for (const { teamId } of players) counts.set(teamId, (counts.get(teamId) ?? 0) + 1);
-    return teams
-      .map((team) => ({
-        team,
-        playerCount: counts.get(team.id) ?? 0,
-        folded: fold(`${team.name} ${team.code}`),
-      }))
-      .sort((a, b) => Number(a.folded > b.folded) - Number(a.folded < b.folded));
+    const squads = group(players, ({ teamId }) => teamId);
+    const listings = teams.map((team) => ({
+      team,
+      playerCount: squads.get(team.id)?.length ?? 0,
+      folded: fold(`${team.name} ${team.code}`),
+    }));
+    return sort(listings, ({ folded }) => folded);
   },
 );
 
@@ -83,6 +80,6 @@ export function putTeam(tables: Tables, id: string, fields: TeamFields, now: num
 export function removeTeam(tables: Tables, id: string): Change {
   const team = required(findRow(tables.teams, id));
   if (isInMatch(tables, id)) throw new Refusal("teams.error.teamInMatch", { name: team.name });
-  const playerIds = tables.players.filter(({ teamId }) => teamId === id).map((player) => player.id);
+  const playerIds = playersOf(tables, id).map((player) => player.id);
   return withChoicesCleared(tables, { teams: { remove: [id] }, players: { remove: playerIds } });
 }

@@ -50,8 +50,7 @@ export async function changeShape(id: string, shape: Shape): Promise<void> {
 }
 
 export function duplicateGrid(id: string): void {
-  const copyId = randomId();
-  perform((tables) => copyGrid(tables, id, copyId, shownNames));
+  perform((tables) => copyGrid(tables, id, randomId(), shownNames));
 }
 
 export function reorderGrid(id: string, shift: Shift): void {

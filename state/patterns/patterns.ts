@@ -26,8 +26,7 @@ export function typeTitle(id: string, title: string): boolean {
 }
 
 export function saveBoard(id: string, title: string): Promise<Refusal | null> {
-  const now = Date.now();
-  return submit((tables) => savePattern(tables, id, title, now));
+  return submit((tables) => savePattern(tables, id, title, Date.now()));
 }
 
 export function saveTitle(id: string, title: string): Promise<Refusal | null> {

@@ -27,12 +27,8 @@ type Saved = Refusal | "declined" | null;
 
 export function previewSheet(tables: Tables, target: SheetTarget, pasted: PastedSheet): Preview {
   const { teamId, teamName } = target;
-  const plan = planSheet(tables, {
-    ...target,
-    ...pasted,
-    nameFor: nameForShirt,
-    creation: newCreation(),
-  });
+  const creation = newCreation();
+  const plan = planSheet(tables, { ...target, ...pasted, nameFor: nameForShirt, creation });
   const found = mistakeIn(tables, teamId, plan);
   const mistake = found && {
     ...found,
@@ -50,10 +46,10 @@ export function previewSheet(tables: Tables, target: SheetTarget, pasted: Pasted
 }
 
 /** It asks about another team's sheet. One that makes a new team overwrites nothing, so has no Undo. */
-async function submitSheet(
+export async function saveSheet(
   target: SheetTarget,
   pasted: PastedSheet,
-  first: Rule[],
+  first: Rule[] = [],
 ): Promise<Saved> {
   const { teamId, teamName: team } = target;
   const { plan, mistake } = previewSheet(useTables.getState(), target, pasted);
@@ -71,12 +67,7 @@ async function submitSheet(
 
 export function saveTeamWithSheet(teamId: string, edited: EditedTeam): Promise<Saved> {
   const { name, code, color, ...pasted } = edited;
-  const { now } = newCreation();
-  const details: Rule = (tables) => putTeam(tables, teamId, { name, code, color }, now);
+  const details: Rule = (tables) => putTeam(tables, teamId, { name, code, color }, Date.now());
   if (pasted.sheet.trim() === "") return submit(details);
-  return submitSheet({ teamId, teamName: name, into: "team" }, pasted, [details]);
-}
-
-export function saveLineupSheet(target: SheetTarget, pasted: PastedSheet): Promise<Saved> {
-  return submitSheet(target, pasted, []);
+  return saveSheet({ teamId, teamName: name, into: "team" }, pasted, [details]);
 }

@@ -4,7 +4,7 @@ import { findRow, type Rule } from "@/rules/core/change";
 import type { Player, Team } from "@/rules/core/model";
 import type { Refusal } from "@/rules/core/refusal";
 import { keepingShirts } from "@/rules/match/lineupEdits";
-import { findCopy, importAgain, importTeam, type BundledTeam } from "@/rules/teams/bundled";
+import { importAgain, importTeam, type BundledTeam } from "@/rules/teams/bundled";
 import {
   fillShirts,
   freeShirts,
@@ -25,14 +25,11 @@ import { performWithUndo, submitWithUndo } from "@/state/core/undo";
 export { readLeague } from "@/storage/bundled";
 
 export function importClub(club: BundledTeam): void {
-  if (findCopy(useTables.getState(), club)) return;
-  const creation = newCreation();
-  perform((tables) => importTeam(tables, club, creation));
+  perform((tables) => importTeam(tables, club, newCreation()));
 }
 
 export function importClubAgain(club: BundledTeam): void {
-  const creation = newCreation();
-  perform((tables) => importAgain(tables, club, creation));
+  perform((tables) => importAgain(tables, club, newCreation()));
 }
 
 export function nameForShirt(number: number): string {
@@ -66,11 +63,10 @@ export async function savePlayer(typed: EditedPlayer): Promise<Refusal | "declin
 }
 
 export function addShirts(teamId: string): void {
-  const creation = newCreation();
   const count = freeShirts(playersOf(useTables.getState(), teamId), MATCHDAY_SHIRTS).length;
   if (count === 0) return;
   const text = i18n.t("teams.shirtsAdded", { count });
-  performWithUndo((tables) => fillShirts(tables, teamId, nameForShirt, creation), text);
+  performWithUndo((tables) => fillShirts(tables, teamId, nameForShirt, newCreation()), text);
 }
 
 /** It asks first, unless it is `harmless`: nothing of the analyst's own can go with it. */

@@ -9,6 +9,7 @@ import { findRow } from "@/rules/core/change";
 import { SIDES } from "@/rules/core/model";
 import { isBound, UNBOUND, type Binding } from "@/rules/library/cellEdits";
 import { bindableTeams } from "@/rules/match/squads";
+import { playersOf } from "@/rules/teams/players";
 import { shirtNamesOf } from "@/rules/teams/shirtNames";
 import { useTables } from "@/state/core/tables";
 
@@ -22,12 +23,10 @@ export function BindingField({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const teams = useTables(useShallow(bindableTeams));
-  const players = useTables((tables) => tables.players);
-  const teamId = findRow(players, value.boundPlayerId)?.teamId ?? value.boundTeamId;
+  const player = useTables((tables) => findRow(tables.players, value.boundPlayerId));
+  const teamId = player?.teamId ?? value.boundTeamId;
   const offered = teams.filter((team, at) => showsAll || at < FIRST_TEAMS || team.id === teamId);
-  const squad = players
-    .filter((player) => player.teamId === teamId)
-    .sort((a, b) => a.number - b.number);
+  const squad = useTables(useShallow((tables) => (teamId ? playersOf(tables, teamId) : [])));
   const shirtNames = shirtNamesOf(squad);
   const bind = (fields: Partial<Binding>): void => onChange({ ...UNBOUND, ...fields });
 
