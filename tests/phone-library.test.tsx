@@ -36,3 +36,15 @@ test("the grid editor builds and renames a grid with a bound button", async () =
     boundPlayerId: member(tables, "home", 9).id,
   });
 });
+
+test("a hidden action's cell offers to show it, with no text outside a Text", async () => {
+  await launch();
+  await tap("open-library", "hide-Pass", "back", "open-grids", "open-grid-Simple", "slot-1-1");
+  const loose = screen.UNSAFE_root.findAll(
+    ({ type, children }) =>
+      String(type) === "View" && children.some((it) => typeof it === "string"),
+  );
+  expect(loose).toHaveLength(0);
+  await tap("show-action");
+  expect(findRow((await stored()).actionTypes, "pass")?.hidden).toBe(false);
+});

@@ -20,7 +20,7 @@ export function HiddenCellPills({ cell, action }: Props): ReactElement {
         grow
         testID="show-action"
       />
-      <ClearPill cell={cell} />{" "}
+      <ClearPill cell={cell} />
     </View>
   );
 }
