@@ -1,8 +1,16 @@
 import { numbersIn } from "./item";
+import { withoutMarkup } from "./markup";
 import { columnOf, groupOf, isCaptainMark, postOf } from "./words";
 
 /** What a messenger puts before a message that is copied with others. */
 const SENDER = /^(?:\[[\d/.,: apm-]{8,}\]|[\d/.]{6,}, [\d:. apm]{4,} -) [^:]+: ?/i;
+
+/** What a spreadsheet or its author writes for a value that is missing. */
+const NO_VALUE =
+  /(^|[^\p{L}'’-])(?:#?[Nn]\/[AaDd]|n\.[ad]\.|NULL|null|NaN|TB[ACD]|tb[acd])(?![\p{L}'’-])/gu;
+
+/** A spreadsheet quotes a cell that has a line break. */
+const BROKEN_CELL = /((?:^|[\t;,])"[^"\t\r\n]*)\r?\n([^"\t\r\n]*"(?=[\t;,]|$))/gm;
 
 /** A report runs on: `… 10 Mbappé. Subs: 12 Tolisso. Coach: Deschamps`. */
 function splitAtHeadings(line: string): string[] {
@@ -55,9 +63,9 @@ export function joinRows(lines: readonly string[]): string[] {
   return joinPosts(joinCells(lines));
 }
 
-/** The lines of a message, without its emoji, emphasis, invisible marks and rules. */
+/** The lines of a message, without its markup, emoji, emphasis, invisible marks and rules. */
 export function linesOf(text: string): string[] {
-  return text
+  return withoutMarkup(text)
     .replace(/🔟/gu, "10")
     .replace(/🧤/gu, " (GK) ")
     .replace(/[©Ⓒⓒ]/gu, " ")
@@ -65,6 +73,8 @@ export function linesOf(text: string): string[] {
     .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufe0f\u20e3\u00ad]/g, "")
     .replace(/[\u2010-\u2015\u2212]/g, "-")
     .replace(/[*_~\u2190-\u2bff\u{1f000}-\u{1faff}\u{e0000}-\u{e007f}]/gu, " ")
+    .replace(NO_VALUE, "$1")
+    .replace(BROKEN_CELL, "$1 $2")
     .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
     .map((line) => line.replace(/[^\p{L}\d]{40,}/gu, "\t").replace(SENDER, ""))
     .map((line) => line.replace(/\s(?:##|\/\/)\s.*/, ""))

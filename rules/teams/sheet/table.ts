@@ -9,6 +9,7 @@ export type Header = { delimiter: string; columns: (Column | undefined)[] };
 
 /** Line by line, so that one stray quotation mark cannot swallow the players below it. */
 function cellsOf(line: string, delimiter: string): string[] {
+  if (!line.includes(delimiter)) return [tidy(line)];
   const padded = new RegExp(` *[${delimiter}] *(?=")`, "g");
   const [cells = []] = parse<string[]>(line.replace(padded, delimiter), { delimiter }).data;
   return cells.map(tidy);
@@ -16,16 +17,24 @@ function cellsOf(line: string, delimiter: string): string[] {
 
 const isNumber = (cell: string): boolean => /^([#(]|n[or]?\W*)?-?\d+([.,]\d+)?[.)]?$/i.test(cell);
 
-/** The header of a table, if this line names a column of names and one of numbers or positions. */
-export function readHeader(line: string): Header | undefined {
-  return DELIMITERS.map((delimiter) => ({
-    delimiter,
-    columns: cellsOf(line, delimiter).map(columnOf),
-  })).find(
-    ({ columns }) =>
-      (columns.includes("name") || columns.includes("surname")) &&
-      (columns.includes("number") || columns.includes("post")),
-  );
+/**
+ * The header of a table, if this line names a column of names and any other. Its empty cells keep
+ * what the header `above` says, as when `First` and `Last` stand under `Name`.
+ */
+export function readHeader(line: string, above?: Header): Header | undefined {
+  for (const delimiter of DELIMITERS) {
+    const cells = cellsOf(line, delimiter);
+    const own = cells.map(columnOf);
+    const hasNames = own.includes("name") || own.includes("surname");
+    if (!hasNames || own.filter(Boolean).length < 2) continue;
+    return { delimiter, columns: own.map((it, at) => (cells[at] ? it : above?.columns[at])) };
+  }
+  return undefined;
+}
+
+/** Whether a line only names columns, as `No Name Pos` does. */
+export function namesColumns(line: string): boolean {
+  return columnOf(line) !== undefined || tidy(line).split(" ").every(columnOf);
 }
 
 const textOf = (cells: string[]): string => cells.filter(Boolean).join(" ");

@@ -1,15 +1,19 @@
+import { lruMemoize } from "reselect";
 import type { Position } from "@/rules/core/model";
 import { fold } from "@/rules/core/text";
 import { ROLE_CODES, ROLES, type RoleCode } from "@/rules/teams/roles";
 
 // What team sheets say, in English, Spanish and Italian, whatever the app's language.
 
-/** A word or phrase as it is looked up: folded, with single spaces in place of punctuation. */
-function keyOf(text: string): string {
-  return fold(text)
+/**
+ * A word or phrase as it is looked up: folded, with single spaces in place of punctuation. The same
+ * text is looked up in several lists in a row.
+ */
+const keyOf = lruMemoize((text: string): string =>
+  fold(text)
     .replace(/[^\p{L}\d#]+/gu, " ")
-    .trim();
-}
+    .trim(),
+);
 
 const LONGEST_PHRASE = 80;
 
@@ -89,16 +93,18 @@ export function groupOf(text: string): Group | undefined {
   return groupWord(text.replace(/[([][^([]*[)\]]/, ""));
 }
 
-export type Column = "number" | "name" | "firstName" | "surname" | "post" | "group";
+export type Column = "number" | "name" | "firstName" | "surname" | "post" | "group" | "other";
 
 export const columnOf = lookUp<Column>({
   number:
     "#|no|n|nr|num|number|shirt|shirt no|shirt number|shirt #|squad no|squad number|jersey|jersey number|kit|dorsal|numero|camiseta|maglia|n maglia|numero di maglia|numero maglia",
-  name: "name|player|player name|full name|players|nombre|nombre completo|nombre y apellidos|jugador|jugadora|nome|nome e cognome|cognome e nome|nominativo|giocatore|giocatrice|calciatore",
-  firstName: "first name|firstname|given name|forename",
-  surname: "surname|last name|lastname|family name|apellido|apellidos|cognome",
+  name: "name|player|player name|full name|players|nombre|nombre completo|nombre del jugador|nombre y apellidos|jugador|jugadora|nome|nome e cognome|cognome e nome|nominativo|giocatore|giocatrice|calciatore",
+  firstName: "first|first name|firstname|given name|forename",
+  surname: "surname|last|last name|lastname|family name|apellido|apellidos|cognome",
   post: "pos|position|role|posicion|puesto|demarcacion|rol|ruolo|posizione",
   group: "status|lineup|estado|stato",
+  other:
+    "age|born|dob|date of birth|club|nationality|caps|goals|height|notes|edad|nacionalidad|notas|eta|nazionalita|note",
 });
 
 export function isCaptainMark(text: string): boolean {
