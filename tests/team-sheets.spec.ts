@@ -125,3 +125,44 @@ test("after kickoff a sheet changes the lineup only if asked, and says whose min
     "Giroud 0 instead of 90; Fekir 90 instead of 0",
   );
 });
+
+test("a paste of too many lines is refused whole, and empty lines do not count", async ({
+  analyst,
+  page,
+}) => {
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  async function paste(text: string) {
+    await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+    await analyst.find("sheet-text").press("ControlOrMeta+V");
+  }
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-lineup", "paste-home");
+  await paste("1 Lloris");
+  await paste("\n7 Quill".repeat(500));
+  await expect(analyst.text("none of it was taken")).toBeVisible();
+  await expect(analyst.find("sheet-text")).toHaveValue("1 Lloris");
+  await paste(`${"\n".repeat(19_000)}4 Varane`);
+  await expect(analyst.find("sheet-text")).toHaveValue("1 Lloris\n4 Varane");
+  await expect(analyst.text("none of it was taken")).toBeHidden();
+  await expect(analyst.find("sheet-summary")).toHaveText("2 players");
+});
+
+test("ticking a line moves no line, though the summary above it grows and shrinks", async ({
+  analyst,
+}) => {
+  await analyst.open(emptyMatch());
+  await analyst.tap("open-lineup", "paste-home");
+  await analyst.type("sheet-text", "1 Lloris\n7 Mbappé\n4 Varane\nRenner\n6 Pogba");
+  const lines = analyst.find(/^sheet-(player|fault)/);
+  await expect(lines).toHaveCount(5);
+  const last = await lines.last().boundingBox();
+  for (const [at, summary] of [
+    [3, /New: RennerRenumbered/],
+    [1, /New: Renner$/],
+    [3, /left out$/],
+  ] as const) {
+    await analyst.press(lines.nth(at));
+    await expect(analyst.find("sheet-summary")).toHaveText(summary);
+    expect(await lines.last().boundingBox()).toEqual(last);
+  }
+});

@@ -1,18 +1,15 @@
-import { useMemo, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CheckRow } from "@/component/form/CheckRow";
-import { FormText } from "@/component/form/FormText";
-import { withChoice, type PastedSheet } from "@/rules/teams/sheet/form";
-import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
+import { useSize } from "@/component/ui/useSize";
+import { withChoice, type Choice, type PastedSheet } from "@/rules/teams/sheet/form";
 import { useTables } from "@/state/core/tables";
 import { previewSheet, type SheetTarget } from "@/state/teams/teamSheet";
 import { SheetRows } from "./SheetRows";
 import { SheetSummary } from "./SheetSummary";
-
-/** Room for the whole example, in large text too. */
-const ROOMY = { minHeight: 140 };
+import { SheetText } from "./SheetText";
 
 type Props = SheetTarget & {
   color: string;
@@ -35,39 +32,38 @@ export function SheetFields({ teamId, teamName, into, color, onOtherTeam }: Prop
   );
   const { plan } = preview;
   const lineupLabel = plan.isLate ? "late" : plan.side?.byHeadings ? "named" : "first";
+  const [top, onLayout] = useSize();
+  // While lines are ticked, all that is above them keeps its height, so that none moves under the
+  // thumb: the text gives up the room that the summary needs.
+  const [held, setHeld] = useState<{ sheet: string; height?: number }>();
+  const minHeight = held?.sheet === sheet ? held.height : undefined;
+
+  function choose(choice: Choice): void {
+    setHeld({ sheet, height: top?.height });
+    setValue("choices", withChoice(choices, choice));
+  }
+
   return (
-    <View className="gap-2">
-      <FormText
-        control={control}
-        name="sheet"
-        label={t("teams.sheet.label")}
-        placeholder={t("teams.sheet.example")}
-        multiline
-        style={ROOMY}
-        autoFocus
-        autoCorrect={false}
-        testID="sheet-text"
-        {...(sheet.length > LONGEST_SHEET && { error: t("teams.sheet.tooLong") })}
-      />
-      {plan.rows.length > 0 && (
-        <View className="gap-2" testID="sheet-preview">
-          <SheetSummary preview={preview} onOtherTeam={onOtherTeam} />
-          {plan.side && (
-            <CheckRow
-              label={t(`teams.sheet.lineup.${lineupLabel}`, { starters: plan.side.size })}
-              value={plan.setsLineup}
-              onChange={(value) => setValue("setsLineup", value)}
-              testID="first-eleven"
-            />
-          )}
-          <SheetRows
-            plan={plan}
-            teamId={teamId}
-            color={color}
-            onChoose={(choice) => setValue("choices", withChoice(choices, choice))}
-          />
+    <View className="gap-2" testID={plan.rows.length > 0 ? "sheet-preview" : undefined}>
+      <View className="gap-2" style={{ minHeight }} onLayout={onLayout}>
+        <View style={minHeight !== undefined && styles.yielding}>
+          <SheetText onFocus={() => setHeld(undefined)} />
         </View>
-      )}
+        {plan.rows.length > 0 && <SheetSummary preview={preview} onOtherTeam={onOtherTeam} />}
+        {plan.side && (
+          <CheckRow
+            label={t(`teams.sheet.lineup.${lineupLabel}`, { starters: plan.side.size })}
+            value={plan.setsLineup}
+            onChange={(value) => setValue("setsLineup", value)}
+            testID="first-eleven"
+          />
+        )}
+      </View>
+      <SheetRows plan={plan} teamId={teamId} color={color} onChoose={choose} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  yielding: { height: 72, flexGrow: 1, overflow: "hidden" },
+});

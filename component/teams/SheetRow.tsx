@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { Tappable } from "@/component/touch/Tappable";
@@ -62,13 +62,22 @@ export function SheetRow(props: Props): ReactElement {
   const usable = isUsable(row);
   const isGrave = !ticked && doubt !== undefined && doubt !== "notPlayer" && doubt !== "remark";
   const box = ticked ? "checkbox" : usable ? "square-outline" : "remove-circle-outline";
+  const view = useRef<View>(null);
+  const [minHeight, setMinHeight] = useState(0);
+
+  // A line that is left out says less, and must not pull the next one up under the thumb.
+  function tick(): void {
+    setMinHeight(view.current?.getBoundingClientRect().height ?? 0);
+    onTick(!ticked);
+  }
+
   return (
-    <View style={[styles.row, isGrave && styles.grave]}>
+    <View style={[styles.row, isGrave && styles.grave, { minHeight }]} ref={view}>
       <Tappable
         role="checkbox"
         aria-checked={ticked}
         disabled={!usable}
-        onPress={() => onTick(!ticked)}
+        onPress={tick}
         className="active:opacity-60"
         style={styles.line}
         testID={player ? `sheet-player-${player.number}` : "sheet-fault"}
@@ -98,7 +107,7 @@ export function SheetRow(props: Props): ReactElement {
           </View>
         )}
       </Tappable>
-      {squad.length > 0 && (ticked || isGrave) && usable && (
+      {squad.length > 0 && (ticked || isGrave || row.decided) && usable && (
         <Pill
           label={t("teams.sheet.ask")}
           spoken={t("teams.sheet.who", { name: line.name || line.text })}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Text, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
@@ -13,8 +13,11 @@ import type { Row } from "@/rules/teams/sheet/rows";
 import { useTables } from "@/state/core/tables";
 import { SheetRow } from "./SheetRow";
 
-/** More than any squad has. Text that is no team sheet may run to thousands of lines. */
+/** More than any squad has. Text that is no team sheet may run to hundreds of lines. */
 const MOST_LEFT_OUT = 40;
+
+/** A screenful. These are drawn with the summary, and the rest after it has been painted. */
+const FIRST_ROWS = 10;
 
 /** The likeliest first: those who go by the line's name, then the wearer of its number. */
 function candidates(squad: readonly Player[], { words, number }: Row): Player[] {
@@ -33,6 +36,7 @@ export function SheetRows({ plan, teamId, color, onChoose }: Props): ReactElemen
   const asked = plan.rows.find(({ line }) => line.key === askedKey);
   const doubtful = plan.rows.filter(({ doubt, ticked }) => doubt && !ticked);
   const unshown = new Set(doubtful.slice(MOST_LEFT_OUT));
+  const drawn = Math.max(FIRST_ROWS, useDeferredValue(plan.rows.length));
   const unplaced = [...plan.players.keys()].some(({ was, line }) => !was && !line.post?.position);
 
   function ask({ line }: Row): void {
@@ -49,6 +53,7 @@ export function SheetRows({ plan, teamId, color, onChoose }: Props): ReactElemen
     <View className="gap-1">
       {plan.rows
         .filter((row) => !unshown.has(row))
+        .slice(0, drawn)
         .map((row) => (
           <SheetRow
             key={row.line.key}

@@ -1,6 +1,6 @@
 import { LIMITS } from "@/rules/core/model";
 import { LONGEST_SHIRT_NAME } from "@/rules/teams/players";
-import { MOST_LINES } from "@/rules/teams/sheet/scan";
+import { LONGEST_LINE, MOST_LINES } from "@/rules/teams/sheet/scan";
 import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
 
 export const teams = {
@@ -95,7 +95,7 @@ export const teams = {
     saved_other: "Saved {{count}} players from the sheet",
     noPlayers: "No player was found. Write one to a line, such as 7 Saka, or tick a line below.",
     cut: `Only the first ${MOST_LINES} lines or names were read. Paste just the team sheet.`,
-    tooLong: `That is too long for a team sheet. Paste at most ${LONGEST_SHEET.toLocaleString("en")} characters.`,
+    tooLong: `That is too long for a team sheet, so none of it was taken. Paste at most ${LONGEST_SHEET.toLocaleString("en")} characters and ${MOST_LINES} lines.`,
     fault: {
       unticked: "Left out",
       remark: "Left out: it reads like a remark",
@@ -109,6 +109,7 @@ export const teams = {
       usedTwice: "Left out: this number is used twice, first by {{name}}",
       noName: "Left out: no name",
       nameLong: `Left out: a name has at most ${LIMITS.playerName} characters`,
+      lineLong: `Left out: a line has at most ${LONGEST_LINE.toLocaleString("en")} characters`,
       numberLast: "Left out: its number comes last, unlike the others, so may be no shirt",
     },
   },

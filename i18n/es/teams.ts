@@ -1,7 +1,7 @@
 import type { teams as english } from "@/i18n/en/teams";
 import { LIMITS } from "@/rules/core/model";
 import { LONGEST_SHIRT_NAME } from "@/rules/teams/players";
-import { MOST_LINES } from "@/rules/teams/sheet/scan";
+import { LONGEST_LINE, MOST_LINES } from "@/rules/teams/sheet/scan";
 import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
 
 export const teams = {
@@ -98,7 +98,7 @@ export const teams = {
     noPlayers:
       "No se encontró ningún jugador. Escribe uno por línea, como 7 Saka, o marca una línea de abajo.",
     cut: `Solo se leyeron las primeras ${MOST_LINES} líneas o nombres. Pega solo la lista.`,
-    tooLong: `Es demasiado largo para una lista de jugadores. Pega como máximo ${LONGEST_SHEET.toLocaleString("es")} caracteres.`,
+    tooLong: `Es demasiado largo para una lista de jugadores, así que no se ha tomado nada. Pega como máximo ${LONGEST_SHEET.toLocaleString("es")} caracteres y ${MOST_LINES} líneas.`,
     fault: {
       unticked: "Omitida",
       remark: "Omitida: parece un comentario",
@@ -112,6 +112,7 @@ export const teams = {
       usedTwice: "Omitida: el dorsal se repite, y ya lo lleva {{name}}",
       noName: "Omitida: falta el nombre",
       nameLong: `Omitida: un nombre tiene como máximo ${LIMITS.playerName} caracteres`,
+      lineLong: `Omitida: una línea tiene como máximo ${LONGEST_LINE.toLocaleString("es")} caracteres`,
       numberLast:
         "Omitida: su número va al final, a diferencia del resto, y quizá no sea un dorsal",
     },

@@ -1,7 +1,7 @@
 import type { teams as english } from "@/i18n/en/teams";
 import { LIMITS } from "@/rules/core/model";
 import { LONGEST_SHIRT_NAME } from "@/rules/teams/players";
-import { MOST_LINES } from "@/rules/teams/sheet/scan";
+import { LONGEST_LINE, MOST_LINES } from "@/rules/teams/sheet/scan";
 import { LONGEST_SHEET } from "@/rules/teams/sheet/sheet";
 
 export const teams = {
@@ -98,7 +98,7 @@ export const teams = {
     noPlayers:
       "Nessun giocatore trovato. Scrivine uno per riga, come 7 Saka, o spunta una riga qui sotto.",
     cut: `Sono state lette solo le prime ${MOST_LINES} righe o nomi. Incolla solo la distinta.`,
-    tooLong: `È troppo lungo per una distinta. Incolla al massimo ${LONGEST_SHEET.toLocaleString("it")} caratteri.`,
+    tooLong: `È troppo lungo per una distinta, quindi non è stato preso nulla. Incolla al massimo ${LONGEST_SHEET.toLocaleString("it")} caratteri e ${MOST_LINES} righe.`,
     fault: {
       unticked: "Esclusa",
       remark: "Esclusa: sembra un commento",
@@ -112,6 +112,7 @@ export const teams = {
       usedTwice: "Esclusa: il numero è ripetuto, ed è già di {{name}}",
       noName: "Esclusa: manca il nome",
       nameLong: `Esclusa: un nome ha al massimo ${LIMITS.playerName} caratteri`,
+      lineLong: `Esclusa: una riga ha al massimo ${LONGEST_LINE.toLocaleString("it")} caratteri`,
       numberLast:
         "Esclusa: ha il numero in fondo, a differenza delle altre, e forse non è una maglia",
     },

@@ -1,3 +1,4 @@
+import { lruMemoize } from "reselect";
 import { findRow } from "@/rules/core/change";
 import { newId, type Creation } from "@/rules/core/creation";
 import type { Player, Position, Tables } from "@/rules/core/model";
@@ -105,10 +106,13 @@ function isUsuallySet(side: Side, { into }: Paste, hasSaved: boolean): boolean {
   );
 }
 
+/** Ticking a line makes a new plan of the same text. */
+const readOnce = lruMemoize(readSheet);
+
 export function planSheet(tables: Tables, paste: Paste): Plan {
   const { teamId, into } = paste;
   const squad = playersOf(tables, teamId);
-  const { lines, shape, isCut } = readSheet(paste.sheet);
+  const { lines, shape, isCut } = readOnce(paste.sheet);
   const titles = [
     paste.teamName,
     ...tables.teams.filter(({ id }) => isInMatch(tables, id)).map(({ name }) => name),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { MessageKey } from "@/rules/core/messages";
 import { teamForm } from "@/rules/teams/teams";
+import { MOST_LINES } from "./scan";
 import { LONGEST_SHEET } from "./sheet";
 
 /** What the analyst said of one line. `playerId` is who it is, or `null` for a new player. */
@@ -20,6 +21,19 @@ export const sheetForm = z.object({
 export type PastedSheet = z.infer<typeof sheetForm>;
 
 export const NO_SHEET: PastedSheet = { sheet: "", choices: [], setsLineup: null };
+
+/** A text field is slow to lay out so many lines, even if they are empty. */
+export function hasTooManyLines(text: string): boolean {
+  return text.split("\n", MOST_LINES + 1).length > MOST_LINES;
+}
+
+/** What the field takes of a text: all of it, less its empty lines if need be, or else `null`. */
+export function fittedSheet(text: string): string | null {
+  if (text.length > LONGEST_SHEET) return null;
+  if (!hasTooManyLines(text)) return text;
+  const filled = text.split("\n").filter((line) => /[\p{L}\d]/u.test(line));
+  return filled.length > MOST_LINES ? null : filled.join("\n");
+}
 
 /** The choices with one more. A player is only one line, so an earlier claim to him goes. */
 export function withChoice(choices: readonly Choice[], made: Choice): Choice[] {

@@ -13,6 +13,8 @@ export type Item = {
   numberLast?: boolean;
   /** It reads like a sentence or a title. */
   isRemark?: boolean;
+  /** Its line was too long to read. */
+  isUnread?: boolean;
 };
 
 const BRACKETS = /[([{]([^()[\]{}]*)[)\]}]/g;

@@ -2,8 +2,8 @@ import { tidy } from "@/rules/core/text";
 import { numbersIn, readItem, type Item } from "./item";
 import { joinRows, linesOf } from "./lines";
 import { listsNames, splitPeople } from "./people";
-import { readBareRow, readHeader, readRow, type Header } from "./table";
-import { columnOf, endsInDay, groupOf, isAboutMatch, postOf, type Group, type Post } from "./words";
+import { namesColumns, readBareRow, readHeader, readRow, type Header } from "./table";
+import { endsInDay, groupOf, isAboutMatch, postOf, type Group, type Post } from "./words";
 
 /** Everyone whom a sheet names, with the heading that each stands under. `isCut` if its end was not read. */
 export type Scan = { items: Item[]; shape?: string; isCut: boolean };
@@ -11,7 +11,7 @@ export type Scan = { items: Item[]; shape?: string; isCut: boolean };
 const SHAPE = /(?:^|[^\d-])(?:1-)?([1-6](?:-[1-6]){2,3})(?![\d-])/;
 
 /** Longer than any line that lists a squad. A longer one is not read, so that no paste can stall. */
-const LONGEST_LINE = 1500;
+export const LONGEST_LINE = 1500;
 /** Enough for a large squad with each cell on its own line. The rest is not read, for the same reason. */
 export const MOST_LINES = 500;
 
@@ -87,15 +87,15 @@ export function scanSheet(text: string): Scan {
   for (const written of lines) {
     if (scan.items.length >= MOST_LINES) return { ...scan, isCut: true };
     if (written.length > LONGEST_LINE) {
-      scan.items.push(notPlayer(written.slice(0, LONGEST_LINE)));
+      scan.items.push({ ...notPlayer(written.slice(0, LONGEST_LINE)), isUnread: true });
       continue;
     }
     const shape = context.header && context.begun ? undefined : SHAPE.exec(written)?.[1];
     scan.shape ??= shape;
     const line = shape ? written.replace(new RegExp(`[([]?(1-)?${shape}[)\\]]?`), "") : written;
-    const header = readHeader(line);
+    const header = readHeader(line, context.begun ? undefined : context.header);
     if (header) context.header = header;
-    const isTitle = columnOf(line) !== undefined || (shape && !/\d|[,;]/.test(line));
+    const isTitle = namesColumns(line) || (shape && !/\d|[,;]/.test(line) && !listsNames(line));
     if (header || takeHeading(context, line) || isTitle) continue;
     for (const item of itemsOn(line, context)) {
       const { group = context.group, post = context.post } = item;

@@ -1,5 +1,6 @@
 import { CLUBS } from "@/tests/support/league";
 import { CROATIA, FRANCE } from "@/tests/support/sheets";
+import { fittedSheet } from "./form";
 import { rowsOf } from "./rows";
 import { LONGEST_SHEET, readSheet } from "./sheet";
 import { sideOf } from "./side";
@@ -41,6 +42,13 @@ test.each([
   "1\tGK\tHugo Lloris (captain)\t26 December 1986 (aged 31)\t98\tSpurs\n10\tFW\tKylian Mbappé\t20 December 1998 (aged 19)\t15\tParis",
   "1   Hugo Lloris   GK   31   Spurs\n10   Kylian Mbappé   FW   19   Paris",
   "1 Hugo Lloris - GK - arrives 14:30\n10 Kylian Mbappé (FW) (81') 1st half only",
+  "No\tName\t\tPos\n\tFirst\tLast\t\n1\tHugo\tLloris\tGK\n10\tKylian\tMbappé\tFW",
+  "No,Name,Pos\nNúm.,Nombre del jugador,Puesto\n1,Hugo Lloris,GK\n10,Kylian Mbappé,FW",
+  '<table><tr><th>No</th><th>Name</th><th>Pos</th></tr><tr><td>1</td><td><a href="/p/12">Hugo Lloris</a></td><td>GK</td></tr>\n<TR>\n <TD>10</TD>\n <TD>Kylian&nbsp;Mbapp&eacute;</TD>\n <TD>FW</TD></TR></table>',
+  "<ul><li>1 Hugo <b>Lloris</b> <GK><br>10 Kylian Mbapp&#233; FW</li></ul>",
+  "1\tHugo Lloris\tn/a\tGK\n10\t#N/A\tKylian Mbappé\tFW",
+  "1 Hugo Lloris N/A GK\n10 Kylian Mbappé n.d. FW",
+  'No\tName\tPos\n1\t"Hugo\nLloris"\tGK\n10\tKylian Mbappé\tFW',
 ])("%j gives Lloris and Mbappé", (text) => {
   expect(read(text)).toEqual(["1 Hugo Lloris GK", "10 Kylian Mbappé FW"]);
   expect(faults(text).filter((fault) => fault !== "noNumber")).toEqual([]);
@@ -59,6 +67,7 @@ test.each([
   ["1 Raya\n9 May", ["1 Raya", "9 May"]],
   ["15 July\nUnder 15\nKick-off 15:00\n1 Raya\n2 White", ["1 Raya", "2 White"]],
   ["Rovers 2 - 1 United\nU15 Rovers\n1 Raya", ["1 Raya"]],
+  ["1,Quill,NULL\n4,Renner,N/A\n7 TBC\n9 Na Sang-ho", ["1 Quill", "4 Renner", "9 Na Sang-ho"]],
 ])("%j keeps its names as typed", (text, players) => {
   expect(read(text)).toEqual(players);
 });
@@ -100,6 +109,9 @@ test.each([
   "Rovers (4-4-2): Quill – Renner, Ångström (Eze 67) and Okafor. Coach: Hale",
   "Rovers\nTeam for Saturday\n- Quill\n- Renner (c)\n- Ångström - first half only\nSubs: Okafor\nBring shinpads\nCaptain: Renner",
   "Quill, Renner\nÅngström, Okafor, Quill",
+  "Rovers (4-4-2): Quill – Renner – Ångström – Okafor",
+  "Name Position\nQuill\nRenner\nName Position\nÅngström\nOkafor",
+  "Name,Age\nQuill,31\nRenner,n/a\nPlayer,Club\nÅngström,Lund\nOkafor,Aba",
 ])("%j gives four names", (text) => {
   expect(read(text)).toEqual(["Quill", "Renner", "Ångström", "Okafor"]);
 });
@@ -159,4 +171,16 @@ test("a text of very many lines is read in part, and says so", () => {
   const lines = (count: number) => readSheet("7 Quill\n".repeat(count));
   expect(lines(500)).toMatchObject({ isCut: false, lines: { length: 500 } });
   expect(lines(501)).toMatchObject({ isCut: true, lines: { length: 500 } });
+});
+
+test("the field takes a text whole, less its empty lines if they are many, or not at all", () => {
+  expect(fittedSheet("1 Quill\n\n2 Renner\n")).toBe("1 Quill\n\n2 Renner\n");
+  expect(fittedSheet(`1 Quill${"\n,,".repeat(2000)}\n2 Renner`)).toBe("1 Quill\n2 Renner");
+  expect(fittedSheet("7 Quill\n".repeat(500))?.split("\n")).toHaveLength(500);
+  expect(fittedSheet("7 Quill\n".repeat(501))).toBeNull();
+  expect(fittedSheet("(".repeat(LONGEST_SHEET + 1))).toBeNull();
+});
+
+test("a line that is too long to read says so", () => {
+  expect(faults(`1 Quill\n${"7 Renner, ".repeat(200)}`)).toEqual(["lineLong"]);
 });

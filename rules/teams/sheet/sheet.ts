@@ -14,6 +14,7 @@ export type Doubt =
   | "badNumber"
   | "noName"
   | "nameLong"
+  | "lineLong"
   | "numberLast";
 
 export type SheetLine = {
@@ -44,6 +45,7 @@ const hasNumber = ({ numbers }: Item): boolean => numbers.length > 0;
 const endsInLowerCase = ({ name }: Item): boolean => /(^| )\p{Ll}\S*$/u.test(name);
 
 function ownDoubt(item: Item): Doubt | undefined {
+  if (item.isUnread) return "lineLong";
   if (item.group === "others") return "notPlayer";
   if (item.name.length > LIMITS.playerName) return "nameLong";
   if (item.isRemark || !(hasName(item) || hasNumber(item))) return "remark";
