@@ -36,17 +36,12 @@ export function PlayerEditorScreen({ route }: Props): ReactElement {
     });
   // After "add another", Save on the untouched form means that the last player was the last.
   const finished = added !== undefined && !form.formState.isDirty;
+  const done = <SaveButton label={t("common.done")} onPress={leave} />;
 
   return (
     <PushedScreen
       title={t(playerId ? "teams.editPlayer" : "teams.newPlayer")}
-      action={
-        finished ? (
-          <SaveButton label={t("common.done")} onPress={leave} />
-        ) : (
-          <SaveButton onPress={save} />
-        )
-      }
+      action={finished ? done : <SaveButton onPress={save} />}
     >
       {added && (
         <Text role="alert" className="text-body font-medium text-green">

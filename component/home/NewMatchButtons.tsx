@@ -10,20 +10,19 @@ export function NewMatchButtons({ onNight }: { onNight: boolean }): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [readable] = useState(isSampleReadable);
+  const size = { compact: onNight, grow: onNight };
   return (
     <View className="gap-2">
       <View className={onNight ? "flex-row gap-2" : "gap-2"}>
         <Button
-          compact={onNight}
-          grow={onNight}
+          {...size}
           tone={onNight ? "outline" : "primary"}
           label={t("home.createMatch")}
           onPress={() => navigation.navigate("MatchSetup", {})}
           testID="create-match"
         />
         <Button
-          compact={onNight}
-          grow={onNight}
+          {...size}
           tone="outline"
           label={t("home.loadSample")}
           disabled={!readable}

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { PitchLines } from "@/component/pitch/PitchLines";
 import { PITCH } from "@/rules/core/pitch";
 import type { Drawing } from "@/rules/patterns/drawing";
@@ -17,7 +17,7 @@ function Grass({ frame }: { frame: BoardFrame }): ReactElement {
     ? { left: (height - width) / 2, top: (width - height) / 2, transform: [{ rotate: "-90deg" }] }
     : { left: frame.width - width, top: 0 };
   return (
-    <View style={[styles.grass, { width, height }, place]}>
+    <View className="absolute" style={[{ width, height }, place]}>
       <PitchLines {...field} margin={margin} />
     </View>
   );
@@ -26,9 +26,10 @@ function Grass({ frame }: { frame: BoardFrame }): ReactElement {
 /** A drawing on the pitch, at any size. */
 export const PatternPicture = memo(function PatternPicture(props: Props): ReactElement {
   const { frame, strokes, tokens } = props;
+  const { width, height } = frame;
   const ballLast = [...tokens].sort((a, b) => Number(a.isBall ?? 0) - Number(b.isBall ?? 0));
   return (
-    <View pointerEvents="none" style={[styles.crop, { width: frame.width, height: frame.height }]}>
+    <View pointerEvents="none" className="overflow-hidden rounded-lg" style={{ width, height }}>
       <Grass frame={frame} />
       <Overlay frame={frame}>
         {strokes.map((stroke, at) => (
@@ -40,9 +41,4 @@ export const PatternPicture = memo(function PatternPicture(props: Props): ReactE
       </Overlay>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  crop: { overflow: "hidden", borderRadius: 8 },
-  grass: { position: "absolute" },
 });

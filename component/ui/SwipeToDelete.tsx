@@ -53,6 +53,7 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
     return false;
   }
 
+  const fill = pulled < DELETES_AT ? "bg-muted" : "bg-danger";
   const face = (
     <View
       collapsable={false}
@@ -61,7 +62,7 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
       testID="swipe-row"
     >
       {pulled > 0 && (
-        <View style={[styles.bin, pulled < DELETES_AT && styles.undecided]}>
+        <View className={`absolute inset-0 items-end justify-center rounded-lg pr-6 ${fill}`}>
           <Icon name="trash" color={colors.white} />
         </View>
       )}
@@ -74,14 +75,4 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   // A browser would otherwise take a sideways drag for the list's scrolling, and cancel the gesture.
   row: { touchAction: "pan-y" },
-  bin: {
-    position: "absolute",
-    inset: 0,
-    alignItems: "flex-end",
-    justifyContent: "center",
-    paddingRight: 24,
-    borderRadius: 8,
-    backgroundColor: colors.danger,
-  },
-  undecided: { backgroundColor: colors.muted },
 });

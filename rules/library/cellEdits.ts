@@ -1,5 +1,5 @@
 import { findRow, type Change } from "@/rules/core/change";
-import type { GridCell, Tables } from "@/rules/core/model";
+import type { Grid, GridCell, Tables } from "@/rules/core/model";
 import { Refusal, required } from "@/rules/core/refusal";
 import type { Shape } from "./gridEdits";
 import { cellId, findAdjective, questionsFor, type GridButton, type Question } from "./library";
@@ -34,16 +34,9 @@ export function nextEmptyPlace(
   return round.find((place) => !cells.some((cell) => samePlace(cell, place))) ?? null;
 }
 
-function placed(
-  tables: Tables,
-  gridId: string,
-  place: CellPosition,
-  content: CellContent,
-): GridCell {
-  const { row, col } = place;
-  const { rows, cols } = required(findRow(tables.grids, gridId));
-  if (row > rows || col > cols) throw new Refusal("refusal.gone");
-  return { ...content, id: cellId(gridId, row, col), gridId, row, col };
+function placed(grid: Grid, { row, col }: CellPosition, content: CellContent): GridCell {
+  if (row > grid.rows || col > grid.cols) throw new Refusal("refusal.gone");
+  return { ...content, id: cellId(grid.id, row, col), gridId: grid.id, row, col };
 }
 
 export function putCell(
@@ -52,9 +45,10 @@ export function putCell(
   place: CellPosition,
   content: CellContent,
 ): Change {
+  const grid = required(findRow(tables.grids, gridId));
   const action = required(findRow(tables.actionTypes, content.actionTypeId));
   if (content.adjective !== null) required(findAdjective(action, content.adjective));
-  return { gridCells: { put: [placed(tables, gridId, place, content)] } };
+  return { gridCells: { put: [placed(grid, place, content)] } };
 }
 
 export function clearCell(gridId: string, { row, col }: CellPosition): Change {
@@ -68,11 +62,12 @@ export function moveCell(
   from: CellPosition,
   to: CellPosition,
 ): Change {
+  const grid = required(findRow(tables.grids, gridId));
   const moving = required(findRow(tables.gridCells, cellId(gridId, from.row, from.col)));
   const other = findRow(tables.gridCells, cellId(gridId, to.row, to.col));
-  const moved = placed(tables, gridId, to, moving);
+  const moved = placed(grid, to, moving);
   return other
-    ? { gridCells: { put: [moved, placed(tables, gridId, from, other)] } }
+    ? { gridCells: { put: [moved, placed(grid, from, other)] } }
     : { gridCells: { remove: [moving.id], put: [moved] } };
 }
 

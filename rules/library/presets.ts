@@ -102,12 +102,8 @@ export function isBuiltIn(actionId: string): actionId is typeof RECEPTION | type
 }
 
 export const PRESET_ACTIONS: ActionType[] = [
-  ...VOCABULARY.flatMap((category) =>
-    Object.entries(category.actions).map(([id, traits]) => ({
-      id,
-      categoryId: category.id,
-      traits,
-    })),
+  ...VOCABULARY.flatMap(({ id: categoryId, actions }) =>
+    Object.entries(actions).map(([id, traits]) => ({ id, categoryId, traits })),
   ),
   ...BUILT_IN,
 ].map(({ id, categoryId, traits }, sortIndex) => ({

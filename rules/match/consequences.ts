@@ -1,7 +1,7 @@
 import { applyChange, findRow, type Change, type Keyed } from "@/rules/core/change";
 import { selectMatch } from "@/rules/core/currentMatch";
 import { isEvent } from "@/rules/core/entries";
-import type { Entry, MatchPlayer, Tables } from "@/rules/core/model";
+import type { Entry, GridCell, MatchPlayer, Tables } from "@/rules/core/model";
 import type { MatchTime } from "@/rules/core/time";
 import { findAdjective } from "@/rules/library/library";
 import { compareCredit, SAME_CREDIT, type Credit } from "./credit";
@@ -112,7 +112,7 @@ function countOrphaned(before: Tables, after: Tables): number {
 }
 
 function countLoosened(before: Tables, after: Tables): number {
-  const fixes = (tables: Tables, cell: Tables["gridCells"][number] | undefined): boolean => {
+  const fixes = (tables: Tables, cell: GridCell | undefined): boolean => {
     const action = cell && findRow(tables.actionTypes, cell.actionTypeId);
     return Boolean(action && findAdjective(action, cell.adjective)?.hidden === false);
   };

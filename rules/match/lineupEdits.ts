@@ -10,11 +10,10 @@ import { playersIn } from "@/rules/core/entries";
 import {
   POSITIONS,
   SIDES,
-  type Booking,
+  type Entry,
   type MatchPlayer,
   type Side,
   type Status,
-  type Substitution,
   type Tables,
 } from "@/rules/core/model";
 import { required } from "@/rules/core/refusal";
@@ -113,11 +112,8 @@ export function benchRest(tables: Tables, side: Side): Change {
   return { matchPlayers: { put } };
 }
 
-/** The substitutions or bookings that are about a player, in match order. */
-export function involving<E extends Substitution | Booking>(
-  entries: readonly E[],
-  playerId: string,
-): E[] {
+/** The entries that are about a player, in match order. */
+export function involving<E extends Entry>(entries: readonly E[], playerId: string): E[] {
   return entries.filter((entry) => playersIn(entry).includes(playerId)).sort(compareMoments);
 }
 

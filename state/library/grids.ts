@@ -23,9 +23,9 @@ import {
   type Shape,
 } from "@/rules/library/gridEdits";
 import { confirm } from "@/state/core/confirm";
-import { confirmConsequences } from "@/state/core/consequences";
 import { perform, submit, useTables } from "@/state/core/tables";
 import { performWithUndo } from "@/state/core/undo";
+import { deleteAsked } from "./library";
 import { shownNames } from "./shownNames";
 
 export function createGrid(id: string, draft: GridNameDraft & Shape): Promise<Refusal | null> {
@@ -58,15 +58,8 @@ export function reorderGrid(id: string, shift: Shift): void {
 }
 
 export async function deleteGrid(grid: Grid): Promise<void> {
-  const name = shownNames.grid(grid);
   const remove: Rule = (tables) => removeGrid(tables, grid.id);
-  const agreed = await confirmConsequences(remove, {
-    title: i18n.t("library.deleteTitle", { name }),
-    message: i18n.t("library.grids.deleteMessage"),
-    confirmLabel: i18n.t("common.delete"),
-    always: true,
-  });
-  if (agreed) performWithUndo(remove, i18n.t("library.deleted", { name }));
+  await deleteAsked(shownNames.grid(grid), remove, i18n.t("library.grids.deleteMessage"));
 }
 
 export function saveButton(gridId: string, place: CellPosition, content: CellContent): void {

@@ -62,6 +62,14 @@ async function offerHiding({ id }: ActionType, name: string, message: string): P
   return agreed && perform((tables) => setActionHidden(tables, id, true)) !== null;
 }
 
+/** Deletes an action or a grid once the user agrees, and resolves to whether it has gone. */
+export async function deleteAsked(name: string, remove: Rule, message?: string): Promise<boolean> {
+  const title = i18n.t("library.deleteTitle", { name });
+  const confirmLabel = i18n.t("common.delete");
+  const agreed = await confirmConsequences(remove, { title, message, confirmLabel, always: true });
+  return agreed && performWithUndo(remove, i18n.t("library.deleted", { name })) !== null;
+}
+
 /** Asks first, and offers Hide while events use the action. Resolves to what became of it. */
 export async function deleteAction(action: ActionType): Promise<"deleted" | "hidden" | "kept"> {
   const tables = useTables.getState();
@@ -77,14 +85,8 @@ export async function deleteAction(action: ActionType): Promise<"deleted" | "hid
   }
   const count = usesOf(tables.gridCells, action.id).length;
   const remove: Rule = (now) => removeAction(now, action.id);
-  const agreed = await confirmConsequences(remove, {
-    title: i18n.t("library.deleteTitle", { name }),
-    message: count > 0 ? i18n.t("library.deleteMessage", { count }) : undefined,
-    confirmLabel: i18n.t("common.delete"),
-    always: true,
-  });
-  const deleted = agreed && performWithUndo(remove, i18n.t("library.deleted", { name }));
-  return deleted ? "deleted" : "kept";
+  const message = count > 0 ? i18n.t("library.deleteMessage", { count }) : undefined;
+  return (await deleteAsked(name, remove, message)) ? "deleted" : "kept";
 }
 
 function lostLine({ name, loses = [] }: ChangedPreset): string | false {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { shallow } from "zustand/shallow";
 import { Field, FieldError } from "@/component/form/Field";
+import type { IconName } from "@/component/ui/Icon";
 import { IconButton } from "@/component/ui/IconButton";
 import { explain } from "@/i18n";
 import type { Refusal } from "@/rules/core/refusal";
@@ -13,29 +14,25 @@ type StepperProps = { axis: keyof Shape; value: number; onChange: (value: number
 
 function Stepper({ axis, value, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const button = (way: "fewer" | "more", icon: IconName, next: number): ReactElement => (
+    <IconButton
+      icon={icon}
+      color={colors.blue}
+      label={t(`library.grids.${axis}.${way}`)}
+      repeats
+      onPress={() => onChange(next)}
+      testID={`${axis}-${way}`}
+    />
+  );
   return (
     <View className="flex-1">
       <Field label={t(`library.grids.${axis}.label`)}>
         <View className="flex-row items-center justify-between rounded-lg border border-line bg-field">
-          <IconButton
-            icon="remove"
-            color={colors.blue}
-            label={t(`library.grids.${axis}.fewer`)}
-            repeats
-            onPress={() => onChange(value - 1)}
-            testID={`${axis}-fewer`}
-          />
+          {button("fewer", "remove", value - 1)}
           <Text aria-live="polite" className="text-card font-semibold text-ink" testID={axis}>
             {value}
           </Text>
-          <IconButton
-            icon="add"
-            color={colors.blue}
-            label={t(`library.grids.${axis}.more`)}
-            repeats
-            onPress={() => onChange(value + 1)}
-            testID={`${axis}-more`}
-          />
+          {button("more", "add", value + 1)}
         </View>
       </Field>
     </View>

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import type { GridCell } from "@/rules/core/model";
 import { cellsOf } from "@/rules/library/gridEdits";
@@ -12,8 +11,5 @@ export function useGridContents(gridId: string): GridContents {
   const cells = useTables(useShallow((tables) => cellsOf(tables, gridId)));
   const actionTypes = useTables((tables) => tables.actionTypes);
   const categories = useTables((tables) => tables.categories);
-  return useMemo(
-    () => ({ cells, buttons: buttonsOf(cells, { actionTypes, categories }) }),
-    [cells, actionTypes, categories],
-  );
+  return { cells, buttons: buttonsOf(cells, { actionTypes, categories }) };
 }

@@ -37,20 +37,16 @@ export function VerdictFields({ control }: Props): ReactElement {
           selectTextOnFocus
           testID="player-rating"
         />
-        <FormText
-          multiline
-          control={control}
-          name="judgment"
-          label={t("match.card.judgment")}
-          testID="player-judgment"
-        />
-        <FormText
-          multiline
-          control={control}
-          name="conclusion"
-          label={t("match.card.conclusion")}
-          testID="player-conclusion"
-        />
+        {(["judgment", "conclusion"] as const).map((name) => (
+          <FormText
+            key={name}
+            multiline
+            control={control}
+            name={name}
+            label={t(`match.card.${name}`)}
+            testID={`player-${name}`}
+          />
+        ))}
       </View>
     </Section>
   );

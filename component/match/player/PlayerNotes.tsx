@@ -2,25 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import { Tappable } from "@/component/touch/Tappable";
 import { Section } from "@/component/ui/Section";
 import { selectFormat } from "@/rules/core/currentMatch";
-import { compareMoments, formatMinute } from "@/rules/core/time";
+import { formatMinute } from "@/rules/core/time";
+import { involving } from "@/rules/match/lineupEdits";
 import { useTables } from "@/state/core/tables";
 
+type Props = { playerId: string };
+
 /** The match notes that name a player. A note opens for editing. */
-export const PlayerNotes = memo(function PlayerNotes(props: {
-  playerId: string;
-}): ReactElement | null {
+export const PlayerNotes = memo(function PlayerNotes({ playerId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useTables(selectFormat);
-  const notes = useTables(
-    useShallow((tables) =>
-      tables.notes.filter(({ playerId }) => playerId === props.playerId).sort(compareMoments),
-    ),
-  );
+  const all = useTables((tables) => tables.notes);
+  const notes = involving(all, playerId);
   if (notes.length === 0) return null;
   return (
     <Section title={t("match.card.namedNotes")}>
