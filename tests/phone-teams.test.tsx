@@ -53,3 +53,14 @@ test("another name for a player with entries says whose they become, and can be 
   await tap("toast-action");
   expect((await stored()).players).toEqual(before.players);
 });
+
+test("an overlong sheet is refused, and the next one's lines can be left out", async () => {
+  await launch();
+  await tap("open-teams", "add-team", "paste-sheet");
+  fireEvent.changeText(screen.getByTestId("team-name"), "Visitors");
+  fireEvent.changeText(screen.getByTestId("sheet-text"), "7 Quill\n".repeat(501));
+  expect(await screen.findByText(/none of it was taken/)).toBeTruthy();
+  fireEvent.changeText(screen.getByTestId("sheet-text"), "7 Quill\n9 Renner");
+  await tap("sheet-player-7", "confirm");
+  expect((await stored()).players).toMatchObject([{ number: 9, name: "Renner" }]);
+});
