@@ -13,6 +13,7 @@ export function CategoryBar({ name, color, children }: Props): ReactElement {
     >
       <Text
         role="heading"
+        maxFontSizeMultiplier={1.2}
         className="flex-1 py-1 text-card font-bold"
         style={{ color: textOn(color) }}
       >

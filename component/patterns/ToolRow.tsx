@@ -40,7 +40,7 @@ export function ToolRow(): ReactElement {
             <Text
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.1}
               className={`text-fine font-medium ${chosen ? "text-white" : "text-blue"}`}
             >
               {t(`patterns.tool.${tool}`)}

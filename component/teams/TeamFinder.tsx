@@ -38,7 +38,7 @@ export function TeamFinder({ listings, renderTeam, chosenFor }: Props): ReactEle
 
   return (
     <>
-      <View className="gap-2 px-4 pb-3 pt-2">
+      <View className="gap-3 px-4 pb-3 pt-2">
         <View className="flex-row gap-2">
           <Button
             compact

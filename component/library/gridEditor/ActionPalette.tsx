@@ -74,7 +74,11 @@ export function ActionPalette({ width, variants, placed, onPick }: Props): React
     <View className="flex-row" style={{ gap: GAP }}>
       {groups.map(({ category, actions }) => (
         <View key={category.id} style={{ width: column, gap: GAP }}>
-          <Text numberOfLines={1} className="text-center font-condensed text-caption text-muted">
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+            className="text-center font-condensed text-caption text-muted"
+          >
             {nameOf.category(t, category)}
           </Text>
           {actions.flatMap((action) => (action.hidden ? [] : tiles(category.color, action)))}

@@ -32,7 +32,9 @@ export function GridCard({ grid, ...order }: Props): ReactElement {
       >
         <GridThumbnail shape={grid} buttons={buttons} width={90} height={54} />
         <View className="flex-1">
-          <Text className="text-card font-semibold text-ink">{name}</Text>
+          <Text maxFontSizeMultiplier={1.2} className="text-card font-semibold text-ink">
+            {name}
+          </Text>
           <Text className="text-caption text-muted">
             {`${grid.rows}×${grid.cols} · ${t("library.grids.buttons", { count: buttons.length })}`}
           </Text>
