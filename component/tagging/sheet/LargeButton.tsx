@@ -10,7 +10,7 @@ export function LargeButton({ fill, ...touch }: Props): ReactElement {
   return (
     <TouchDown waits {...touch} style={[styles.button, { backgroundColor: fill }]}>
       <Text
-        numberOfLines={3}
+        numberOfLines={4}
         maxFontSizeMultiplier={1.1}
         className="text-center text-card font-bold"
         style={{ color: textOn(fill) }}

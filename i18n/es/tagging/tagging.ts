@@ -105,7 +105,7 @@ export const tagging = {
     out: "Fuera de la alineación",
     off: "Sustituido",
     sentOff: "Expulsado",
-    booked: "amonestado",
+    booked: "amarilla",
   },
   zone: {
     left: "Tercio izquierdo",
