@@ -11,7 +11,7 @@ import { formatClock, formatMinute, type MatchFormat } from "@/rules/core/time";
 import type { Squads } from "@/rules/match/squads";
 import { missingFrom } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
-import { colors, fonts, textSizes, TOUCH } from "@/theme/tokens";
+import { colors, fonts, swatches, textSizes, TOUCH } from "@/theme/tokens";
 
 export const ROW = TOUCH + 6;
 export const STAR = TOUCH;
@@ -22,7 +22,7 @@ export const PARTS = ["row", "star", "undo"] as const;
 export type Part = (typeof PARTS)[number];
 
 const STAR_ICON = <Icon name="star-outline" color={colors.muted} />;
-const STARRED_ICON = <Icon name="star" color={colors.blue} />;
+const STARRED_ICON = <Icon name="star" color={swatches.orange} />;
 const UNDO_ICON = <Icon name="arrow-undo-outline" color={colors.blue} />;
 
 /** After an undo the gap closes at once, and the list catches up a frame later. */
