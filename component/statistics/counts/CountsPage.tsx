@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { AloneNote } from "@/component/statistics/CoverageNotes";
 import { PageListAndWatch } from "@/component/statistics/ListAndWatch";
+import { PageList } from "@/component/statistics/PageList";
 import type { Review } from "@/component/statistics/review";
-import { useLater } from "@/component/touch/useLater";
 import { EmptyNote } from "@/component/ui/EmptyNote";
-import { List } from "@/component/ui/List";
 import { Pill } from "@/component/ui/Pill";
 import { pillRow } from "@/component/ui/PillRow";
 import { nameOf } from "@/i18n/names";
@@ -18,9 +17,6 @@ import { countedActions } from "@/rules/statistics/tally";
 import { showInStatistics, useStatisticsView, type ByPlayer } from "@/state/statistics/statistics";
 import { PlayerCountRow } from "./PlayerCountRow";
 import { TeamCountRow } from "./TeamCountRow";
-
-/** The page opens with these as plain rows, since a recycled list lays itself out several times. */
-const FIRST_LINES = 8;
 
 type Choice = { key: string; label: string; id: string; byPlayer: ByPlayer };
 type ChoicesProps = { actions: ActionType[]; chosen: readonly (string | undefined)[] };
@@ -77,30 +73,25 @@ export function CountsPage({ review }: { review: Review }): ReactElement {
       <TeamCountRow {...{ review, statistics, line }} />
     );
   const chosen = byPlayer ? ["players", action?.id] : ["teams"];
-  const isOpening = useLater(false, true);
   return (
     <View className="flex-1 pt-1.5">
       <Choices actions={actions} chosen={chosen} />
       <AloneNote review={review} sides={SIDES} />
-      {isOpening ? (
-        lines.slice(0, FIRST_LINES).map((line) => <View key={line.key}>{row(line)}</View>)
-      ) : (
-        <List
-          key={chosen.join()}
-          data={lines}
-          keyExtractor={({ key }) => key}
-          getItemType={({ kind }) => kind}
-          drawDistance={60}
-          renderItem={({ item }) => row(item)}
-          ListEmptyComponent={<EmptyNote text={t("statistics.nothingInSpan")} />}
-          ListFooterComponent={
-            <View className="p-4">
-              <PageListAndWatch selection={{ span, figure: "events", actionId: action?.id }} />
-            </View>
-          }
-          testID={byPlayer ? "player-table" : "count-list"}
-        />
-      )}
+      <PageList
+        key={chosen.join()}
+        data={lines}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        firstRows={8}
+        row={row}
+        ListEmptyComponent={<EmptyNote text={t("statistics.nothingInSpan")} />}
+        ListFooterComponent={
+          <View className="p-4">
+            <PageListAndWatch selection={{ span, figure: "events", actionId: action?.id }} />
+          </View>
+        }
+        testID={byPlayer ? "player-table" : "count-list"}
+      />
     </View>
   );
 }

@@ -6,11 +6,10 @@ import { dotted } from "@/component/log/selectionWords";
 import { PitchLines, type PitchFrame } from "@/component/pitch/PitchLines";
 import { MoreNote, Note } from "@/component/statistics/CoverageNotes";
 import { ListAndWatch } from "@/component/statistics/ListAndWatch";
+import { PageList } from "@/component/statistics/PageList";
 import { selectionKey } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
-import { useLater } from "@/component/touch/useLater";
 import { EmptyNote } from "@/component/ui/EmptyNote";
-import { List } from "@/component/ui/List";
 import { SIDES } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
 import { movesOf, pathOf, type Move, type MovePath } from "@/rules/statistics/moves";
@@ -23,9 +22,6 @@ import { OriginPills } from "./OriginPills";
 
 /** The pitch stays in view, so it leaves more room than a map does. */
 const MOST_OF_HEIGHT = 0.36;
-/** The list opens with the few rows that fit under the pitch, and draws more just after. */
-const FIRST_DRAW = { initialDrawBatchSize: 4 };
-const DRAW_DISTANCE = 250;
 
 function captionOf(t: TFunction, { squads }: Review, { owner }: Move, path: MovePath): string {
   const { steps, shown, touches } = path;
@@ -46,12 +42,11 @@ function MoveList({ review, question, selection, moves, chosen }: ListProps): Re
   const shotId = useStatisticsView((view) => view.shotId);
   const [asked] = useState(() => moves.findIndex(({ shot }) => shot.id === shotId));
   return (
-    <List
+    <PageList
       data={moves}
       keyExtractor={({ shot }) => String(shot.id)}
-      renderItem={({ item }) => <MoveRow review={review} move={item} chosen={item === chosen} />}
-      overrideProps={FIRST_DRAW}
-      drawDistance={useLater(DRAW_DISTANCE, 0)}
+      firstRows={4}
+      row={(item) => <MoveRow review={review} move={item} chosen={item === chosen} />}
       initialScrollIndex={asked > 0 ? asked : undefined}
       ListHeaderComponent={<OriginPills tables={review.tables} question={question} />}
       ListEmptyComponent={<EmptyNote text={t("statistics.pitchView.noShots")} />}
