@@ -38,12 +38,12 @@ export function Leaders({ tables, leads }: { tables: Tables; leads: Leads }): Re
       label={`${title}: ${namesOf(t, lead)}`}
       className="justify-center px-1.5 py-0.5"
     >
-      <Text maxFontSizeMultiplier={1.2} className="text-fine text-ink">
+      <Text maxFontSizeMultiplier={1.1} className="text-fine text-ink">
         {title}
       </Text>
       <Text
         testID={`${id}-${lead.figure}`}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
         className="text-caption font-bold text-ink"
       >
         {namesOf(t, lead)}
