@@ -22,7 +22,8 @@ export const MOVES_ALONE = Platform.select({
 
 const styles = StyleSheet.create({
   layer: { position: "absolute", pointerEvents: "box-none", ...MOVES_ALONE },
-  // Not `display: none`, which would drop the layout and, on a phone, the native views.
+  // Not `display: none`, which would drop the layout and, on a phone, the native views. A browser
+  // would still find a transparent layer under a finger.
   hidden: Platform.select<ViewStyle>({
     web: { transform: [{ scale: 0 }] },
     default: { opacity: 0 },

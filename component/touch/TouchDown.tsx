@@ -1,5 +1,6 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Animated, type StyleProp, type View, type ViewProps, type ViewStyle } from "react-native";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import type { StyleProp, View, ViewProps, ViewStyle } from "react-native";
+import Animated, { useSharedValue } from "react-native-reanimated";
 import type { Point } from "@/rules/core/pitch";
 import { asButton } from "./activation";
 import { FingerDetector } from "./FingerDetector";
@@ -29,11 +30,11 @@ type Props = Pick<ViewProps, "accessibilityHint"> & {
 export function TouchDown(props: Props): ReactElement {
   const { onTouch, label, chosen, waits, repeats, style, ...rest } = props;
   const view = useRef<View>(null);
-  const [opacity] = useState(() => new Animated.Value(1));
-  const settle = (): void => opacity.setValue(1);
+  const opacity = useSharedValue(1);
+  const settle = (): void => opacity.set(1);
 
   function onLand(at: Point): Finger {
-    opacity.setValue(PRESSED);
+    opacity.set(PRESSED);
     if (waits) return onRelease(at, onTouch, settle);
     onTouch();
     return { lift: settle };

@@ -6,6 +6,7 @@ import { create } from "zustand";
 import { Marker } from "@/component/tagging/Marker";
 import { Surface, type Placed } from "@/component/tagging/Surface";
 import { onRelease, type Finger } from "@/component/touch/fingers";
+import { useLater } from "@/component/touch/useLater";
 import { cutLeft, type Box } from "@/component/ui/box";
 import { EmptyNote } from "@/component/ui/EmptyNote";
 import { stripeOf } from "@/component/ui/stripeOf";
@@ -28,7 +29,10 @@ type RowsProps = { squads: Squads; act: (id: number, part: Part) => void };
 
 function Rows({ squads, act }: RowsProps): ReactElement | ReactElement[] {
   const { t } = useTranslation();
-  const tables = useSettled((now) => now);
+  const [latest, rests] = useSettled((now, { step }) => [now, step.kind === "rest"] as const);
+  // Behind a question, the rows let its heading go first.
+  const earlier = useLater(latest);
+  const tables = rests ? latest : earlier;
   const entries = selectLastFive(tables);
   if (entries.length === 0) return <EmptyNote text={t("tagging.nothingYet")} />;
   return entries.map((entry, at) => (
