@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pill } from "@/component/ui/Pill";
 import { SIDES, type Side } from "@/rules/core/model";
 import type { Owner } from "@/rules/match/owner";
@@ -8,7 +8,8 @@ import type { Squads } from "@/rules/match/squads";
 type Props = { squads: Squads; chosen: Owner | null; onChoose: (side: Side) => void; id: string };
 
 /** The two teams by their codes, to go in a row. */
-export function TeamPills({ squads, chosen, onChoose, id }: Props): ReactElement[] {
+export const TeamPills = memo(function TeamPills(props: Props): ReactElement[] {
+  const { squads, chosen, onChoose, id } = props;
   return SIDES.map((side) => (
     <Pill
       key={side}
@@ -19,4 +20,4 @@ export function TeamPills({ squads, chosen, onChoose, id }: Props): ReactElement
       testID={`${id}-${side}`}
     />
   ));
-}
+});

@@ -1,4 +1,11 @@
-import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from "react";
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceSheet } from "@/component/ui/ChoiceSheet";
 import { Pill } from "@/component/ui/Pill";
@@ -14,11 +21,12 @@ type MenuProps = Omit<ComponentProps<typeof Pill>, "onTouch"> & {
 /** A pill that opens a sheet of choices. */
 export function MenuPill({ title, answeredBy, children, ...pill }: MenuProps): ReactElement {
   const [open, setOpen] = useState(false);
+  const show = useCallback(() => setOpen(true), []);
   useEffect(() => answeredBy?.subscribe(() => setOpen(false)), [answeredBy]);
   const spoken = pill.label === title ? title : `${title}: ${pill.label}`;
   return (
     <>
-      <Pill icon="chevron-down" spoken={spoken} {...pill} onPress={() => setOpen(true)} />
+      <Pill icon="chevron-down" spoken={spoken} {...pill} onPress={show} />
       {open && (
         <ChoiceSheet title={title} onClose={() => setOpen(false)}>
           {children}

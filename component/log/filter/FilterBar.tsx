@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { categoryInk } from "@/component/library/categoryInk";
@@ -30,6 +30,22 @@ const MENUS = {
 const WITH_PILL = Object.values(MENUS)
   .flatMap(({ shows }) => shows)
   .concat("categoryIds", "unfinished", "starred");
+
+const CategoryPills = memo(function CategoryPills(): ReactElement[] {
+  const { t } = useTranslation();
+  const categories = useTables((tables) => tables.categories);
+  const chosen = useSelection(({ categoryIds }) => categoryIds);
+  return categories.map((category) => (
+    <Pill
+      key={category.id}
+      label={nameOf.category(t, category)}
+      color={categoryInk(category)}
+      selected={chosen.includes(category.id)}
+      onPress={() => toggleCategory(category.id)}
+      testID={`filter-category-${category.id}`}
+    />
+  ));
+});
 
 /** The filters over the one selection. `compact` puts them on one line, for where height is short. */
 export function FilterBar({ compact }: { compact?: boolean }): ReactElement | null {
@@ -105,16 +121,7 @@ export function FilterBar({ compact }: { compact?: boolean }): ReactElement | nu
             />
             {menu("action")}
             {menu("outcome")}
-            {tables.categories.map((category) => (
-              <Pill
-                key={category.id}
-                label={nameOf.category(t, category)}
-                color={categoryInk(category)}
-                selected={selection.categoryIds.includes(category.id)}
-                onPress={() => toggleCategory(category.id)}
-                testID={`filter-category-${category.id}`}
-              />
-            ))}
+            <CategoryPills />
           </View>
         </View>
       </ScrollView>
