@@ -36,7 +36,7 @@ import { starMoment, toggleStar } from "@/state/tagging/stars";
 import { answerSwap, swapPitchEnds } from "@/state/tagging/swapEnds";
 import { answerAdjective, answerLocation, discardEvent, tag } from "@/state/tagging/tagging";
 import * as teams from "@/state/teams/teams";
-import { saveLineupSheet, saveTeamWithSheet } from "@/state/teams/teamSheet";
+import { saveSheet, saveTeamWithSheet } from "@/state/teams/teamSheet";
 import { seekTo } from "@/state/video/playback";
 import { tagFromVideo } from "@/state/video/videoClock";
 import { clearKickoff, saveSync } from "@/state/video/videoSync";
@@ -148,8 +148,7 @@ function inMatch(tables: Tables, squads: Squads | null, dice: Dice): Commands {
         periodLengthMin: 12,
         playedIn: dice.any(["halves", "quarters"] as const),
       }),
-    lineupSheet: () =>
-      saveLineupSheet({ teamId: team!.id, teamName: team!.name, into: "lineup" }, sheet),
+    lineupSheet: () => saveSheet({ teamId: team!.id, teamName: team!.name, into: "lineup" }, sheet),
     sync:
       tables.videos[0] &&
       (() =>
