@@ -7,6 +7,14 @@ import { findAdjective } from "@/rules/library/library";
 import { findMember, shirtLabel, sideOfTeam, type Squads } from "@/rules/match/squads";
 import { nameOf } from "./names";
 
+/** Words, or nothing to say. */
+export type Label = string | false | null | undefined;
+
+/** The parts that say something, with a dot between them. */
+export function dotted(...parts: Label[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
 /** What an entry is, such as `Shot · goal`. */
 export function entryTitle(t: TFunction, entry: Entry, actions: readonly ActionType[]): string {
   if (isEvent(entry)) {

@@ -1,10 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SaveButton } from "@/component/form/SaveButton";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { PushedScreen } from "@/component/frame/PushedScreen";
 import { NameField } from "@/component/library/NameField";
 import { nameOf } from "@/i18n/names";
@@ -17,10 +16,7 @@ export function GridNameScreen({ route }: StaticScreenProps<{ gridId: string }>)
   const { t } = useTranslation();
   const { gridId } = route.params;
   const grid = useTables((tables) => findRow(tables.grids, gridId));
-  const form = useForm({
-    resolver: zodResolver(gridNameForm),
-    defaultValues: { name: grid ? nameOf.grid(t, grid) : "" },
-  });
+  const form = useZodForm(gridNameForm, { name: grid ? nameOf.grid(t, grid) : "" });
   const { save } = useSave(form, (draft) => saveGridName(gridId, draft));
   return (
     <PushedScreen title={t("library.grids.rename")} action={<SaveButton onPress={save} />}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Field } from "@/component/form/Field";
+import { PillChoice } from "@/component/ui/PillChoice";
 import type { Mend } from "@/rules/clock/startTimes";
 import { eventsIn, readingIn, type Span } from "@/rules/clock/timeline";
 import { timelineOf } from "@/rules/clock/witnessed";
@@ -8,7 +9,6 @@ import { selectFormat } from "@/rules/core/currentMatch";
 import { formatClock, lengthOf, MINUTE, SECOND } from "@/rules/core/time";
 import { timeToDraw } from "@/state/clock/clockChanges";
 import { useTables } from "@/state/core/tables";
-import { PillChoice } from "./PillChoice";
 
 const ANSWERS = ["kept", "untilTag", "slip"] as const;
 

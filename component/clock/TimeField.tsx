@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { TIME_KEYBOARD } from "@/component/form/keyboards";
 import { TextField, type TextFieldProps } from "@/component/form/TextField";
+import { PillChoice } from "@/component/ui/PillChoice";
 import { periodName } from "@/i18n/periods";
 import { READINGS, readingsOf, type TypedTime } from "@/rules/clock/typedTime";
 import { selectFormat } from "@/rules/core/currentMatch";
@@ -10,7 +11,6 @@ import type { Period } from "@/rules/core/model";
 import { outcomeOf, Refusal } from "@/rules/core/refusal";
 import { formatMinute } from "@/rules/core/time";
 import { useTables } from "@/state/core/tables";
-import { PillChoice } from "./PillChoice";
 
 const LONGEST_TEXT = 12;
 

@@ -6,6 +6,7 @@ import { useTicking } from "@/component/clock/useTicking";
 import { Button } from "@/component/ui/Button";
 import { Pill } from "@/component/ui/Pill";
 import { formatDay } from "@/i18n/dates";
+import { dotted } from "@/i18n/describe";
 import { periodCode } from "@/i18n/periods";
 import { selectFormat } from "@/rules/core/currentMatch";
 import type { Match } from "@/rules/core/model";
@@ -29,9 +30,7 @@ function Fixture({ match }: { match: Match }): ReactElement {
     formatDay(match.date, i18n.language),
     underWay && `${periodCode(t, period, format)} ${formatClock(clockMs)}`,
   ];
-  return (
-    <Text className="flex-1 text-caption text-muted">{parts.filter(Boolean).join(" · ")}</Text>
-  );
+  return <Text className="flex-1 text-caption text-muted">{dotted(...parts)}</Text>;
 }
 
 export function MatchCard({ match, squads }: { match: Match; squads: Squads }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Icon } from "@/component/ui/Icon";
 import { OutcomeMark } from "@/component/ui/OutcomeMark";
 import { stripeOf } from "@/component/ui/stripeOf";
-import { creditName, entryDetail, entryTitle } from "@/i18n/describe";
+import { creditName, dotted, entryDetail, entryTitle } from "@/i18n/describe";
 import { findRow } from "@/rules/core/change";
 import { selectFormat } from "@/rules/core/currentMatch";
 import { isEvent } from "@/rules/core/entries";
@@ -15,7 +15,6 @@ import { missingFrom } from "@/rules/tagging/unfinished";
 import { useTables } from "@/state/core/tables";
 import { textSizes } from "@/theme/tokens";
 import { RowCard } from "./RowCard";
-import { dotted } from "./selectionWords";
 import { StarButton } from "./StarButton";
 
 const MARKS = {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { IconButton } from "@/component/ui/IconButton";
 import { SwipeToDelete } from "@/component/ui/SwipeToDelete";
-import { creditName, entryTitle } from "@/i18n/describe";
+import { creditName, dotted, entryTitle } from "@/i18n/describe";
 import { periodName } from "@/i18n/periods";
 import { selectFormat } from "@/rules/core/currentMatch";
 import { formatMinute } from "@/rules/core/time";
@@ -15,7 +15,6 @@ import { deleteListed } from "@/state/log/corrections";
 import { colors, textSizes } from "@/theme/tokens";
 import { EntryRow } from "./EntryRow";
 import { RowCard } from "./RowCard";
-import { dotted } from "./selectionWords";
 
 /** A row that `opensPeriod` carries the period's heading. */
 type Props = { entry: Listed; squads: Squads; opensPeriod: boolean };

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { creditName } from "@/i18n/describe";
+import { creditName, dotted, type Label } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
 import { periodCode, periodName } from "@/i18n/periods";
 import { findRow } from "@/rules/core/change";
@@ -14,14 +14,8 @@ import { NONE, type Figure } from "@/rules/log/subject";
 import type { Zone } from "@/rules/log/zones";
 import { selectSquads } from "@/rules/match/squads";
 
-type Label = string | false | null | undefined;
 /** One part of a selection in words. */
 type SelectionPart = { key: keyof Selection; label: string };
-
-/** The parts that say something, with a dot between them. */
-export function dotted(...parts: Label[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
 
 /** Such as `31′–45+1′`. */
 export function rangeName(t: TFunction, tables: Tables, { from, to }: Range): string {

@@ -6,6 +6,7 @@ import { Tappable } from "@/component/touch/Tappable";
 import { Badge } from "@/component/ui/Badge";
 import { Icon } from "@/component/ui/Icon";
 import { Pill } from "@/component/ui/Pill";
+import { dotted } from "@/i18n/describe";
 import { roleName } from "@/i18n/roles";
 import { findRow } from "@/rules/core/change";
 import type { Player } from "@/rules/core/model";
@@ -29,13 +30,11 @@ type Props = {
 function detailsOf(t: TFunction, { row, plan, squad }: Props, player: Player): string {
   const picked = findRow((plan.inMatch ?? plan.saved)?.after ?? [], player.id);
   const role = picked?.role ?? "";
-  return [
+  return dotted(
     picked && t(`common.status.${picked.status}`),
     role ? roleName(t, role) : t(`common.position.${player.position}`),
     squad.length > 0 && !row.was && t("teams.sheet.new"),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 /** What the analyst should check on a line that is taken. */

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { Icon } from "@/component/ui/Icon";
 import { Pill } from "@/component/ui/Pill";
+import { dotted } from "@/i18n/describe";
 import { findRow } from "@/rules/core/change";
 import type { Player } from "@/rules/core/model";
 import { startersOf, type Picked } from "@/rules/match/sheetLineup";
@@ -21,14 +22,12 @@ const shortName = ({ name, shirtName }: Player): string => shirtName ?? suggestS
 function countsOf(t: TFunction, { rows, players, side, inMatch, saved }: Plan): string {
   const lineup = inMatch ?? saved;
   const leftOut = rows.length - players.size;
-  return [
+  return dotted(
     t("teams.playerCount", { count: players.size }),
     lineup && t("teams.sheet.starters", { count: startersOf(lineup.after).length }),
     lineup && side?.shape,
     leftOut > 0 && t("teams.sheet.leftOut", { count: leftOut }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 /** Who is new, renumbered, renamed, in or out: a line for each that anybody is. */

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { PillChoice } from "@/component/clock/PillChoice";
+import { PillChoice } from "@/component/ui/PillChoice";
 import { STILL_IF_IT_FITS } from "@/component/ui/ScrollView";
 import { periodCode, periodName } from "@/i18n/periods";
 import { PERIODS, type Period } from "@/rules/core/model";

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { choicesOf } from "@/component/form/ChoiceField";
 import { useIsShort } from "@/component/frame/useIsShort";
 import { FilterBar } from "@/component/log/filter/FilterBar";
 import { Pill } from "@/component/ui/Pill";
@@ -107,11 +108,7 @@ export function Review({ purpose }: { purpose?: Purpose }): ReactElement {
       <View className="flex-1 gap-1.5 px-4">
         <View className="flex-row items-center gap-3">
           <ViewTabs
-            tabs={TABS.map((value) => ({
-              value,
-              label: t(`video.${value}`),
-              testID: `video-tab-${value}`,
-            }))}
+            tabs={choicesOf("video-tab", TABS, (tab) => t(`video.${tab}`))}
             chosen={typeof panel === "string" ? panel : "kickoffs"}
             onChoose={showTab}
             className="flex-1"

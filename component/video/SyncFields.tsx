@@ -2,12 +2,12 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
-import { PillChoice } from "@/component/clock/PillChoice";
 import { TimeField } from "@/component/clock/TimeField";
 import { FormText } from "@/component/form/FormText";
 import { TIME_KEYBOARD } from "@/component/form/keyboards";
 import { useSave } from "@/component/form/useSave";
 import { Button } from "@/component/ui/Button";
+import { PillChoice } from "@/component/ui/PillChoice";
 import { periodName } from "@/i18n/periods";
 import { NO_TIME, readTypedTime, type TypedTime } from "@/rules/clock/typedTime";
 import type { Period } from "@/rules/core/model";

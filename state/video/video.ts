@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { deleteCopy, deletePartialCopies, locateCopy } from "@/device/videoFiles";
 import { pickVideos } from "@/device/videoLibrary";
 import { i18n } from "@/i18n";
+import { dotted } from "@/i18n/describe";
 import { entriesMovedBy } from "@/rules/clock/retiming";
 import { EMPTY_TABLES, type Rule } from "@/rules/core/change";
 import { requireMatch } from "@/rules/core/currentMatch";
@@ -91,7 +92,7 @@ async function submitAsking(rule: Rule, question: Confirmation): Promise<Refusal
 
 function differenceOf({ file, copy }: Pair): string {
   const [was, now] = [file, copy].map(({ name, durationMs }) =>
-    [name, formatClock(durationMs)].filter(Boolean).join(" · "),
+    dotted(name, formatClock(durationMs)),
   );
   return i18n.t("video.otherFileLine", { was, now });
 }

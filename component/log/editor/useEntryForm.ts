@@ -1,6 +1,6 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useZodForm } from "@/component/form/useZodForm";
 import { explain } from "@/i18n";
 import { findEntry } from "@/rules/core/entries";
 import type { Entry, Match } from "@/rules/core/model";
@@ -41,8 +41,8 @@ export function useEntryForm(
   const tables = useTables();
   const [origin, setOrigin] = useState(opened);
   const initial = useMemo(() => entryDraftOf(origin, squads, half), [origin, squads, half]);
-  const resolver = useMemo(() => zodResolver(draftSchema(origin, match, explain)), [origin, match]);
-  const form = useForm({ defaultValues: initial, resolver });
+  const schema = useMemo(() => draftSchema(origin, match, explain), [origin, match]);
+  const form = useZodForm(schema, initial);
   const draft = useWatch({ control: form.control, compute: (values: Draft) => ({ ...values }) });
   const { isSubmitted, isSubmitting } = form.formState;
   const { period } = draft;

@@ -2,12 +2,13 @@ import type { TFunction } from "i18next";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { dotted, periodsName, selectionName } from "@/component/log/selectionWords";
+import { periodsName, selectionName } from "@/component/log/selectionWords";
 import { PitchLines, type PitchFrame } from "@/component/pitch/PitchLines";
 import { Note } from "@/component/statistics/CoverageNotes";
 import { selectionKey } from "@/component/statistics/picking";
 import type { Review } from "@/component/statistics/review";
-import { Pill } from "@/component/ui/Pill";
+import { PillChoice } from "@/component/ui/PillChoice";
+import { dotted } from "@/i18n/describe";
 import { selectFormat } from "@/rules/core/currentMatch";
 import type { Side } from "@/rules/core/model";
 import type { Selection } from "@/rules/log/selection";
@@ -81,18 +82,13 @@ export function SelectionMap(props: Props): ReactElement {
   return (
     <MapLayout mostOfHeight={MOST_OF_HEIGHT} pitch={pitch} menus={menus}>
       {drawings.length > 1 && (
-        <View className="flex-row gap-1.5">
-          {drawings.map((each) => (
-            <Pill
-              key={each}
-              label={t(`statistics.pitchView.drawing.${each}`)}
-              selected={each === drawing}
-              onPress={() => onDrawing(each)}
-              fitted
-              testID={`map-${each}`}
-            />
-          ))}
-        </View>
+        <PillChoice
+          name="map"
+          values={drawings}
+          labelOf={(each) => t(`statistics.pitchView.drawing.${each}`)}
+          chosen={drawing}
+          onChoose={onDrawing}
+        />
       )}
       {eleven && network.elevens.length > 1 && (
         <ElevenStepper

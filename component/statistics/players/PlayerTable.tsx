@@ -9,7 +9,7 @@ import type { Review } from "@/component/statistics/review";
 import { useWidth } from "@/component/statistics/useWidth";
 import { useLater } from "@/component/touch/useLater";
 import { EmptyNote } from "@/component/ui/EmptyNote";
-import { Pill } from "@/component/ui/Pill";
+import { PillChoice } from "@/component/ui/PillChoice";
 import { ScrollView } from "@/component/ui/ScrollView";
 import type { Side } from "@/rules/core/model";
 import { NONE } from "@/rules/log/subject";
@@ -78,17 +78,14 @@ export function PlayerTable({ review, side, onRate }: Props): ReactElement {
         {!alone && <Leaders tables={tables} leads={leadsOf(players, team)} />}
         <Note testID="players-periods" text={partial.join(" ")} />
         {groups.length > 0 && (
-          <View className="flex-row gap-1.5 px-4 pb-1.5">
-            {groups.map(({ name }) => (
-              <Pill
-                key={name}
-                fitted
-                label={t(`statistics.columns.${name}`)}
-                selected={name === group?.name}
-                onPress={() => showInStatistics({ columns: name })}
-                testID={`columns-${name}`}
-              />
-            ))}
+          <View className="px-4 pb-1.5">
+            <PillChoice
+              name="columns"
+              values={groups.map(({ name }) => name)}
+              labelOf={(name) => t(`statistics.columns.${name}`)}
+              chosen={group?.name}
+              onChoose={(columns) => showInStatistics({ columns })}
+            />
           </View>
         )}
       </View>

@@ -1,5 +1,6 @@
 import { useMemo, type ComponentType, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { choicesOf } from "@/component/form/ChoiceField";
 import { BandScreen } from "@/component/frame/BandScreen";
 import { CountsPage } from "@/component/statistics/counts/CountsPage";
 import { PitchPage } from "@/component/statistics/map/PitchPage";
@@ -28,11 +29,7 @@ export function Report({ tables, squads }: { tables: Tables; squads: Squads }): 
   const review = useReview(tables, squads, view.span);
   const scope = useMemo(() => [view, tables.events], [view, tables.events]);
   const PageView = PAGE_VIEWS[view.page];
-  const tabs = PAGES.map((value) => ({
-    value,
-    label: t(`statistics.page.${value}`),
-    testID: `view-${value}`,
-  }));
+  const tabs = choicesOf("view", PAGES, (page) => t(`statistics.page.${page}`));
   return (
     <BandScreen title={t("common.tab.statistics")} action={<SpanMenu review={review} />}>
       <PickingScope scope={scope}>

@@ -1,21 +1,20 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FormText } from "@/component/form/FormText";
 import { useSave } from "@/component/form/useSave";
+import { useZodForm } from "@/component/form/useZodForm";
 import { Button } from "@/component/ui/Button";
 import type { Side } from "@/rules/core/model";
 import { playerForm } from "@/rules/teams/players";
 import { addAndPick } from "@/state/tagging/picker";
 
-const resolver = zodResolver(playerForm.pick({ number: true }));
+const shirtForm = playerForm.pick({ number: true });
 
 /** Adds a shirt number that the squad lacks. He can be given his name in Teams, after the match. */
 export function NewShirtForm({ side }: { side: Side }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ resolver, defaultValues: { number: "" } });
+  const form = useZodForm(shirtForm, { number: "" });
   const { saveAndStay } = useSave(form, ({ number }) => addAndPick(side, number), {
     keepsDraft: true,
   });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { WordButton } from "@/component/tagging/picker/WordButton";
 import { StepLayer } from "@/component/tagging/StepLayer";
 import type { SheetLayout } from "@/component/tagging/taggingLayout";
-import { creditName, entryDetail, entryTitle } from "@/i18n/describe";
+import { creditName, dotted, entryDetail, entryTitle } from "@/i18n/describe";
 import { nameOf } from "@/i18n/names";
 import { findRow } from "@/rules/core/change";
 import { isEvent, latestEntries } from "@/rules/core/entries";
@@ -40,7 +40,7 @@ function inWords(t: TFunction, tables: Tables, squads: Squads, last: Entry): Hea
   const time = formatClock(last.clockMs);
   const kind = isEvent(last) && findRow(tables.actionTypes, last.actionTypeId)?.kind;
   if (!isEvent(last) || last.teamId === null || (kind !== "reception" && kind !== "loss")) {
-    const detail = [time, entryDetail(t, last, squads)].filter(Boolean).join(" · ");
+    const detail = dotted(time, entryDetail(t, last, squads));
     return { title: entryTitle(t, last, tables.actionTypes), detail };
   }
   const who = shortName(squads, { teamId: last.teamId, playerId: last.playerId });

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { creditName, entryTitle } from "@/i18n/describe";
+import { creditName, dotted, entryTitle } from "@/i18n/describe";
 import { periodCode } from "@/i18n/periods";
 import { selectFormat } from "@/rules/core/currentMatch";
 import type { Tables } from "@/rules/core/model";
@@ -25,10 +25,9 @@ export function headingOf(
   if (event) {
     const who = creditName(squads, event.teamId, event.playerId);
     const asksWho = isPassing(step) ? isOpen(step, "player") : step.kind === "player";
-    const detail = [when(event), asksWho && !who ? t("tagging.who") : who];
     return {
       title: entryTitle(t, event, tables.actionTypes),
-      detail: detail.filter(Boolean).join(" · "),
+      detail: dotted(when(event), asksWho && !who ? t("tagging.who") : who),
     };
   }
   const half = halfEntryOfStep(tables, step);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { asButton } from "@/component/touch/activation";
 import { Icon } from "@/component/ui/Icon";
-import { entryDetail, entryTitle } from "@/i18n/describe";
+import { dotted, entryDetail, entryTitle } from "@/i18n/describe";
 import { periodCode } from "@/i18n/periods";
 import { findEntry } from "@/rules/core/entries";
 import type { Entry, Tables } from "@/rules/core/model";
@@ -46,7 +46,6 @@ export const RecentRow = memo(function RecentRow(props: Props): ReactElement {
   const { t } = useTranslation();
   const { id, starred } = entry;
   const [title, missing] = [entryTitle(t, entry, actionTypes), missingFrom(entry, actionTypes)];
-  const details = [entryDetail(t, entry, squads), missing && t(`tagging.missing.${missing}`)];
   const starLabel = `${t(starred ? "common.star.remove" : "common.star.add")}: ${title}`;
   return (
     <Card entryId={id}>
@@ -70,7 +69,7 @@ export const RecentRow = memo(function RecentRow(props: Props): ReactElement {
             maxFontSizeMultiplier={1.15}
             style={[styles.detail, missing && styles.unfinished]}
           >
-            {details.filter(Boolean).join(" · ")}
+            {dotted(entryDetail(t, entry, squads), missing && t(`tagging.missing.${missing}`))}
           </Text>
         </View>
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { kitsOf } from "@/component/ui/kits";
-import { creditName, entryTitle } from "@/i18n/describe";
+import { creditName, dotted, entryTitle } from "@/i18n/describe";
 import { selectFormat } from "@/rules/core/currentMatch";
 import { SIDES, type MatchEvent, type Side } from "@/rules/core/model";
 import { formatMinute } from "@/rules/core/time";
@@ -24,8 +24,8 @@ function SideGoals({ squads, side }: { squads: Squads; side: Side }): ReactEleme
   function describe(event: MatchEvent): string {
     const scorer = creditName(squads, null, event.playerId);
     const isPlain = scorer !== "" && event.teamId === team.id;
-    const parts = [scorer, !isPlain && entryTitle(t, event, actions)].filter(Boolean);
-    return `${formatMinute(event, format)} ${parts.join(" · ")}`;
+    const goal = dotted(scorer, !isPlain && entryTitle(t, event, actions));
+    return `${formatMinute(event, format)} ${goal}`;
   }
   return (
     <View className="flex-1 gap-1">

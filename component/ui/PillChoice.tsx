@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Pill } from "@/component/ui/Pill";
+import { Pill } from "./Pill";
 
 type Props<T> = {
   /** Each pill's test id is `name-value`. */
