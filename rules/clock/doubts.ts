@@ -8,11 +8,12 @@ import { entriesMovedBy } from "./retiming";
 /** What to say before a retiming, where the record of an earlier format cannot tell that it is right. */
 export function doubtsAbout(tables: Tables, change: Change): MessageKey[] {
   const { fromFormat } = requireMatch(tables);
+  if (!fromFormat) return [];
   const doubts: MessageKey[] = [];
   const turned = (change.events?.put ?? []).filter(
     ({ id, x }) => findRow(tables.events, id)?.x !== x,
   );
-  if (fromFormat && turned.length > 0 && shotsAmong(tables, turned).length === 0) {
+  if (turned.length > 0 && shotsAmong(tables, turned).length === 0) {
     doubts.push("clock.doubt.swap");
   }
   if (fromFormat === 1 && !change.videos && entriesMovedBy(tables, change) > 0) {
