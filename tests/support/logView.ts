@@ -1,5 +1,6 @@
 import type { Tables } from "@/rules/core/model";
 import type { Analyst } from "./analyst";
+import { expect } from "./test";
 
 export async function openLog(analyst: Analyst, tables: Tables) {
   await analyst.open(tables);
@@ -8,6 +9,13 @@ export async function openLog(analyst: Analyst, tables: Tables) {
 
 export function row(analyst: Analyst, text: string | RegExp) {
   return analyst.find("log-row").filter({ hasText: text });
+}
+
+/** Saves the entry editor, and gives what is stored once the log is back. */
+export async function save(analyst: Analyst) {
+  await analyst.tap("confirm");
+  await expect(analyst.find("log-count")).toBeVisible();
+  return analyst.stored();
 }
 
 /** The rows' times from top to bottom. The list recycles rows, so their order in the page says nothing. */
